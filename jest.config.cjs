@@ -1,0 +1,38 @@
+const expoPreset = require("jest-expo/jest-preset");
+
+const ESM_PACKAGES = "d3-|internmap";
+const NEEDS_REACT_NATIVE = [
+  "src/screens/",
+  "src/components/",
+  "src/navigation/",
+  "src/hooks/",
+  "src/stores/",
+  "src/services/device/",
+  "src/services/runtime/",
+  "test/",
+].map((folder) => `<rootDir>/${folder}`);
+
+module.exports = {
+  testTimeout: 120_000,
+  globalSetup: "<rootDir>/test/scratchFolder.cjs",
+  projects: [
+    {
+      displayName: "core",
+      testMatch: ["<rootDir>/**/*.test.js"],
+      testPathIgnorePatterns: ["/node_modules/", ...NEEDS_REACT_NATIVE],
+      transform: { "\\.js$": ["babel-jest", { plugins: ["@babel/plugin-transform-modules-commonjs"] }] },
+      transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
+      sandboxInjectedGlobals: ["Math"],
+    },
+    {
+      displayName: "app",
+      preset: "jest-expo",
+      testMatch: NEEDS_REACT_NATIVE.map((folder) => `${folder}**/*.test.js`),
+      setupFiles: ["<rootDir>/test/setup.js"],
+      setupFilesAfterEnv: ["<rootDir>/test/setupAfterEnv.js"],
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace("(?!(", `(?!(${ESM_PACKAGES}|`),
+      ),
+    },
+  ],
+};

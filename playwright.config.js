@@ -1,0 +1,21 @@
+import { defineConfig } from "@playwright/test";
+import { CHROMIUM } from "./scripts/lib/chromium.js";
+
+const port = process.env.WEB_PORT ?? 8099;
+const folder = process.env.WEB_BUILD ?? "dist/web";
+
+export default defineConfig({
+  testDir: "e2e",
+  testMatch: "*.spec.js",
+  outputDir: `test-results/${port}`,
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  workers: 2,
+  reporter: "list",
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    viewport: { width: 390, height: 844 },
+    launchOptions: CHROMIUM,
+  },
+  webServer: { command: `sirv ${folder} --dev --quiet --host 127.0.0.1 --port ${port}`, port: Number(port) },
+});
