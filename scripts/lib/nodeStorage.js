@@ -1,0 +1,53 @@
+import { randomUUID } from "node:crypto";
+import fs from "node:fs";
+import os from "node:os";
+import path from "node:path";
+import Database from "better-sqlite3";
+import { createStorage } from "../../src/services/storage/createStorage.js";
+
+/** As expo-sqlite binds: booleans as integers, undefined as NULL. */
+const bindable = (value) => (typeof value === "boolean" ? Number(value) : (value ?? null));
+
+/** The part of expo-sqlite's async API that storage uses, over better-sqlite3 on a real file. */
+export const createNodeDriver = (file) => ({
+  open: async () => {
+    const db = new Database(file);
+    const statements = new Map();
+    const call =
+      (method) =>
+      async (sql, values = []) => {
+        if (!statements.has(sql)) statements.set(sql, db.prepare(sql));
+        return statements.get(sql)[method](values.map(bindable)) ?? null;
+      };
+    return {
+      execAsync: async (sql) => void db.exec(sql),
+      runAsync: (sql, values) =>
+        call("run")(sql, values).then(({ changes, lastInsertRowid }) => ({
+          changes,
+          lastInsertRowId: lastInsertRowid,
+        })),
+      getFirstAsync: call("get"),
+      getAllAsync: call("all"),
+      isInTransactionAsync: async () => db.inTransaction,
+      closeAsync: async () => void db.close(),
+    };
+  },
+  remove: async () => {
+    for (const suffix of ["", "-wal", "-shm", "-journal"]) fs.rmSync(file + suffix, { force: true });
+  },
+});
+
+export const openNodeStorage = (file, options) =>
+  createStorage({ driver: createNodeDriver(file), newId: randomUUID, ...options });
+
+/** Storage in a new temporary folder; `dispose` closes it and removes the folder. */
+export const openScratchStorage = (options) => {
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), "fuel-"));
+  const file = path.join(folder, "trips.db");
+  const storage = openNodeStorage(file, options);
+  const dispose = async () => {
+    await storage.connection.close();
+    fs.rmSync(folder, { recursive: true });
+  };
+  return { storage, folder, file, dispose };
+};

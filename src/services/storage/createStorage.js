@@ -1,0 +1,25 @@
+import { createAiReportRepository } from "./aiReportRepository.js";
+import { createConnection } from "./connection.js";
+import { createPrivacyRepository } from "./privacyRepository.js";
+import { createRecordingRepository } from "./recordingRepository.js";
+import { createReportRepository } from "./reportRepository.js";
+import { createSampleRepository } from "./sampleRepository.js";
+import { createSteadyRepository } from "./steadyRepository.js";
+import { createTripRepository } from "./tripRepository.js";
+import { createVehicleRepository } from "./vehicleRepository.js";
+
+export const createStorage = ({ driver, newId, now = Date.now }) => {
+  const connection = createConnection(driver);
+  const tools = { newId, now };
+  return {
+    connection,
+    vehicles: createVehicleRepository(connection, tools),
+    trips: createTripRepository(connection, tools),
+    samples: createSampleRepository(connection),
+    reports: createReportRepository(connection),
+    recording: createRecordingRepository(connection, tools),
+    steady: createSteadyRepository(connection),
+    aiReports: createAiReportRepository(connection, tools),
+    privacy: createPrivacyRepository(connection, tools),
+  };
+};

@@ -1,0 +1,2 @@
+export const RECORDING = `
+  CREATE TABLE notices (id INTEGER PRIMARY KEY, kind TEXT NOT NULL, tripId TEXT REFERENCES trips (id) ON DELETE CASCADE)`;

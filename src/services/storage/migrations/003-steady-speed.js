@@ -1,0 +1,2 @@
+export const STEADY_SPEED = `
+  CREATE TABLE steadySums (trip INTEGER PRIMARY KEY REFERENCES trips (key) ON DELETE CASCADE, json TEXT NOT NULL)`;

@@ -1,0 +1,10 @@
+export const AI_REPORTS = `
+  CREATE TABLE aiReports (
+    id TEXT PRIMARY KEY,
+    tripId TEXT NOT NULL REFERENCES trips (id) ON DELETE CASCADE,
+    createdAt INTEGER NOT NULL,
+    status TEXT NOT NULL,
+    sectionsJson TEXT,
+    model TEXT
+  );
+  CREATE INDEX aiReportsByTrip ON aiReports (tripId, createdAt)`;

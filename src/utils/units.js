@@ -1,0 +1,39 @@
+export const KM_PER_MILE = 1.609344;
+export const LITRES_PER_GALLON = 3.785411784;
+const METRES_PER_FOOT = 0.3048;
+const MPG_AT_ONE_L_PER_100 = 235.215;
+
+const same = (value) => value;
+const perMile = (km) => km / KM_PER_MILE;
+const perGallon = (litres) => litres / LITRES_PER_GALLON;
+const whole = () => 0;
+const tenths = () => 1;
+const tenthsUnder100 = (value) => (value < 100 ? 1 : 0);
+const volumeDigits = (value) => (value < 10 ? 2 : 1);
+const smallVolumeDigits = (value) => (value > 0 && value < 0.1 ? 3 : volumeDigits(value));
+
+/** Everything is stored in metric; these say how each quantity is shown. */
+export const UNIT_SYSTEMS = {
+  metric: {
+    distance: { unit: "km", convert: same, digits: tenthsUnder100 },
+    speed: { unit: "km/h", convert: same, digits: whole },
+    height: { unit: "m", convert: same, digits: whole },
+    fuel: { unit: "L", convert: same, digits: volumeDigits },
+    fuelRate: { unit: "L/h", convert: same, digits: tenths },
+    consumption: { unit: "L/100 km", convert: same, digits: tenths },
+    temperature: { unit: "°C", convert: same, digits: whole },
+  },
+  us: {
+    distance: { unit: "mi", convert: perMile, digits: tenthsUnder100 },
+    speed: { unit: "mph", convert: perMile, digits: whole },
+    height: { unit: "ft", convert: (metres) => metres / METRES_PER_FOOT, digits: whole },
+    fuel: { unit: "gal", convert: perGallon, digits: smallVolumeDigits },
+    fuelRate: { unit: "gal/h", convert: perGallon, digits: volumeDigits },
+    consumption: {
+      unit: "mpg",
+      convert: (lPer100) => MPG_AT_ONE_L_PER_100 / lPer100,
+      digits: tenthsUnder100,
+    },
+    temperature: { unit: "°F", convert: (celsius) => celsius * 1.8 + 32, digits: whole },
+  },
+};
