@@ -1,0 +1,61 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { test as base, expect } from "@playwright/test";
+
+/** Every browser test also fails on a console error or warning, and on a request to another origin. */
+export const test = base.extend({
+  allowedOrigins: [[], { option: true }],
+  expectedConsole: [null, { option: true }],
+  page: async ({ page, baseURL, allowedOrigins, expectedConsole }, runTest) => {
+    const faults = [];
+    page.on("pageerror", (error) => faults.push(String(error)));
+    page.on("console", (message) => {
+      if (["error", "warning"].includes(message.type()) && !expectedConsole?.test(message.text()))
+        faults.push(message.text());
+    });
+    page.context().on("request", (request) => {
+      const { origin, protocol } = new URL(request.url());
+      if (protocol !== "data:" && ![baseURL, ...allowedOrigins].includes(origin))
+        faults.push(`Request to ${origin}`);
+    });
+    await runTest(page);
+    expect(faults).toEqual([]);
+  },
+});
+
+export { expect };
+
+export const press = (page, name, role = "button") => page.getByRole(role, { name, exact: true }).click();
+
+export const openTab = (page, name) => press(page, name, "tab");
+
+/** Opens the app as someone who has been through onboarding. */
+export const openApp = async (page, preferences = {}) => {
+  await page.addInitScript(
+    (state) => {
+      if (sessionStorage.prepared) return;
+      sessionStorage.prepared = "yes";
+      localStorage.setItem("preferences", JSON.stringify({ state, version: 1 }));
+    },
+    { onboarded: true, ...preferences },
+  );
+  await page.goto("/");
+  await expect(page.getByRole("tab", { name: "Trips" })).toBeVisible();
+};
+
+export const addVehicle = async (page, name = "Golf", displacement = "") => {
+  await openTab(page, "Vehicles");
+  await press(page, "Add vehicle");
+  await page.getByLabel("Name", { exact: true }).fill(name);
+  await page.getByLabel("Engine size in litres (optional)").fill(displacement);
+  await press(page, "Save");
+  await expect(page.getByRole("button", { name: `Edit ${name}` })).toBeVisible();
+};
+
+export const expectAccessible = async (page) => {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(["wcag2a", "wcag2aa", "wcag21aa", "wcag22aa"])
+    .analyze();
+  expect(
+    violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)),
+  ).toEqual([]);
+};

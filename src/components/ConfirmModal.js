@@ -1,0 +1,46 @@
+import { View } from "react-native";
+import { SPACE } from "../constants/theme.js";
+import { useAction } from "../hooks/useAction.js";
+import { AppText } from "./AppText.js";
+import { Button } from "./Button.js";
+import { ErrorCallout } from "./Callout.js";
+import { SheetModal } from "./SheetModal.js";
+
+/** Asks before `onConfirm`. It closes when that succeeds, and stays open to show why when it fails. */
+export const ConfirmModal = ({
+  message,
+  confirmTitle,
+  cancelTitle = "Cancel",
+  destructive,
+  disabled,
+  onConfirm,
+  onClose,
+  children,
+  ...sheet
+}) => {
+  const confirm = useAction(async () => {
+    await onConfirm();
+    onClose();
+  });
+  const cancel = () => {
+    confirm.clearError();
+    onClose();
+  };
+  return (
+    <SheetModal onClose={confirm.busy ? undefined : cancel} {...sheet}>
+      {message ? <AppText>{message}</AppText> : null}
+      {children}
+      <ErrorCallout error={confirm.error} />
+      <View style={{ gap: SPACE.small }}>
+        <Button
+          title={confirmTitle}
+          kind={destructive ? "destructive" : "primary"}
+          busy={confirm.busy}
+          disabled={disabled}
+          onPress={confirm.run}
+        />
+        <Button title={cancelTitle} kind="plain" disabled={confirm.busy} onPress={cancel} />
+      </View>
+    </SheetModal>
+  );
+};

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../constants/theme.js";
+import { AppText } from "./AppText.js";
+import { Card } from "./Card.js";
+import { Icon, IconBadge } from "./Icon.js";
+
+/** An icon, a title and a detail at the left, and `children` at the right. */
+export const InfoRow = ({ icon, tone, title, detail, children }) => (
+  <View style={styles.row}>
+    {icon ? <IconBadge name={icon} tone={tone} /> : null}
+    <View style={styles.words}>
+      <AppText variant="strong">{title}</AppText>
+      {detail ? <AppText variant="secondary">{detail}</AppText> : null}
+    </View>
+    {children}
+  </View>
+);
+
+/** A list's row: an `InfoRow` on its own card. Without `children`, one that can be tapped shows a chevron. */
+export const RowCard = ({ icon, tone, title, detail, children, ...cardProps }) => (
+  <Card shape="row" {...cardProps}>
+    <InfoRow icon={icon} tone={tone} title={title} detail={detail}>
+      {children ?? (cardProps.onPress && <Icon name="chevron-right" tone="secondary" />)}
+    </InfoRow>
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACE.medium },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,58 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import Modal from "react-native-modal";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FADE_MS } from "../constants/motion.js";
+import { MAX_PAGE_WIDTH, RADIUS, SPACE } from "../constants/theme.js";
+import { usePalette } from "../hooks/usePalette.js";
+import { AppText } from "./AppText.js";
+
+/**
+ * A sheet that rises from the bottom. Without `onClose` only its own buttons dismiss it.
+ * iOS shows one modal at a time, so open a second sheet or a system dialog from `onHidden`.
+ */
+export const SheetModal = ({ visible, title, onClose, onHidden, children }) => {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const timing = useReducedMotion() ? 1 : FADE_MS;
+  return (
+    <Modal
+      isVisible={visible}
+      aria-label={title}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      backdropColor={palette.backdrop}
+      backdropOpacity={0.55}
+      animationInTiming={timing}
+      animationOutTiming={timing}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.dock, { paddingTop: insets.top + SPACE.page }]}>
+        <View style={[styles.sheet, { backgroundColor: palette.card }]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.hero }]}
+          >
+            <AppText variant="section">{title}</AppText>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  dock: { flex: 1, justifyContent: "flex-end", alignItems: "center", pointerEvents: "box-none" },
+  sheet: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: MAX_PAGE_WIDTH,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  content: { padding: SPACE.hero, gap: SPACE.page },
+});

@@ -1,0 +1,77 @@
+import { scaleLinear } from "d3-scale";
+import { useState } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Svg, { G, Line } from "react-native-svg";
+import { usePalette } from "../../hooks/usePalette.js";
+import { ChartText } from "./ChartText.js";
+
+const MARGIN = { top: 26, right: 12, bottom: 40, left: 36 };
+const WIDTH_BEFORE_LAYOUT = 320;
+const WIDTH_PER_TICK = 60;
+const Y_TICKS = 4;
+const DRAG_START = 6;
+
+/**
+ * Axes, grid and touch for a chart. `x` and `y` are `{ domain, label, ticks? }` in the units shown, and
+ * `children({ x, y })` draws with the two scales. `onScrub` gets the x under a finger, and `summary` is spoken.
+ */
+export const ChartFrame = ({ summary, height = 200, x: xAxis, y: yAxis, onScrub, children }) => {
+  const palette = usePalette();
+  const [width, setWidth] = useState(WIDTH_BEFORE_LAYOUT);
+  const [left, right, bottom] = [MARGIN.left, width - MARGIN.right, height - MARGIN.bottom];
+  const x = scaleLinear(xAxis.domain, [left, right]).clamp(true);
+  const y = scaleLinear(yAxis.domain, [bottom, MARGIN.top]).nice(Y_TICKS);
+
+  const scrub = (event) => onScrub(x.invert(event.x));
+  // Only a sideways drag scrubs, so the page still scrolls under a finger on the chart.
+  const touch = Gesture.Race(
+    Gesture.Pan()
+      .enabled(Boolean(onScrub))
+      .runOnJS(true)
+      .activeOffsetX([-DRAG_START, DRAG_START])
+      .onUpdate(scrub),
+    Gesture.Tap().enabled(Boolean(onScrub)).runOnJS(true).onStart(scrub),
+  );
+
+  return (
+    <GestureDetector gesture={touch} touchAction="pan-y">
+      <View
+        accessible
+        role="img"
+        aria-label={summary}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      >
+        <Svg width="100%" height={height}>
+          <ChartText x={0} y={12}>
+            {yAxis.label}
+          </ChartText>
+          {(yAxis.ticks ?? y.ticks(Y_TICKS)).map((tick) => (
+            <G key={tick}>
+              <Line
+                x1={left}
+                x2={right}
+                y1={y(tick)}
+                y2={y(tick)}
+                stroke={palette.line}
+                strokeDasharray="3 4"
+              />
+              <ChartText x={left - 6} y={y(tick) + 4} textAnchor="end">
+                {String(tick)}
+              </ChartText>
+            </G>
+          ))}
+          {(xAxis.ticks ?? x.ticks((right - left) / WIDTH_PER_TICK)).map((tick) => (
+            <ChartText key={tick} x={x(tick)} y={bottom + 18} textAnchor="middle">
+              {String(tick)}
+            </ChartText>
+          ))}
+          <ChartText x={(left + right) / 2} y={height - 4} textAnchor="middle">
+            {xAxis.label}
+          </ChartText>
+          {children({ x, y })}
+        </Svg>
+      </View>
+    </GestureDetector>
+  );
+};

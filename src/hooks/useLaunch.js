@@ -1,0 +1,35 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { loadAsync } from "expo-font";
+import { hide } from "expo-splash-screen";
+import { useEffect, useState } from "react";
+import { startCredits } from "../services/runtime/credits.js";
+import { resumeRecording } from "../services/runtime/recorder.js";
+import { finishInterruptedWipe } from "../services/runtime/wipe.js";
+import { loadPreferences } from "../stores/preferenceStore.js";
+
+const launch = async () => {
+  await finishInterruptedWipe();
+  await Promise.all([
+    loadPreferences(),
+    loadAsync(MaterialCommunityIcons.font),
+    resumeRecording(),
+    startCredits(),
+  ]);
+};
+
+/** What must be in place before the first screen. It answers as `useStored` does. */
+export const useLaunch = () => {
+  const [outcome, setOutcome] = useState({});
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    launch()
+      .then(
+        () => setOutcome({ data: true }),
+        (error) => setOutcome({ error }),
+      )
+      .finally(hide);
+  }, [attempt]);
+
+  return { ...outcome, retry: () => setAttempt(attempt + 1) };
+};

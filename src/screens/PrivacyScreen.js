@@ -1,0 +1,3 @@
+import { Page } from "../components/Page.js";
+
+export const PrivacyScreen = () => <Page title="Privacy" />;

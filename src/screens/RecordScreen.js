@@ -1,0 +1,3 @@
+import { Page } from "../components/Page.js";
+
+export const RecordScreen = () => <Page title="Record" />;

@@ -1,0 +1,3 @@
+import { Page } from "../components/Page.js";
+
+export const RouteMapScreen = () => <Page title="RouteMap" />;

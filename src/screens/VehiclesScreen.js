@@ -1,0 +1,3 @@
+import { Page } from "../components/Page.js";
+
+export const VehiclesScreen = () => <Page title="Vehicles" />;

@@ -1,0 +1,5 @@
+import { randomUUID } from "expo-crypto";
+import { databaseDriver } from "../device/database.js";
+import { createStorage } from "../storage/createStorage.js";
+
+export const storage = createStorage({ driver: databaseDriver, newId: randomUUID });

@@ -1,0 +1,26 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+export const AUTO_END_RANGE_MIN = { min: 3, max: 10 };
+
+const DEFAULTS = { units: "metric", autoEndMin: 5, onboarded: false };
+
+export const usePreferenceStore = create(
+  persist(() => DEFAULTS, {
+    name: "preferences",
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+/** A failed read is an error, never a fresh install. */
+export const loadPreferences = async () => {
+  await usePreferenceStore.persist.rehydrate();
+  if (!usePreferenceStore.persist.hasHydrated()) throw new Error("Your settings could not be read.");
+};
+
+export const setPreferences = (changes) => usePreferenceStore.setState(changes);
+
+export const resetPreferences = () => usePreferenceStore.setState(DEFAULTS, true);

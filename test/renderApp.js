@@ -1,0 +1,29 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { App } from "../src/App.js";
+import { storage } from "../src/services/runtime/storage.js";
+import { resetPreferences, setPreferences } from "../src/stores/preferenceStore.js";
+
+/** Empties the database and the settings, as on a new phone whose owner has been through onboarding. */
+export const freshInstall = async (preferences = { onboarded: true }) => {
+  await storage.connection.run(() => {});
+  await storage.connection.destroy();
+  await resetPreferences();
+  await AsyncStorage.clear();
+  await setPreferences(preferences);
+};
+
+export const renderApp = async () => {
+  render(<App />);
+  await screen.findByRole("tab", { name: "Trips" });
+};
+
+export const press = async (name, role = "button") =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+export const openTab = (name) => press(name, "tab");
+
+export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export const addVehicle = (fields) =>
+  storage.vehicles.add({ name: "Golf", fuelType: "petrol", massClass: "medium", ...fields });

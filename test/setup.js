@@ -1,0 +1,21 @@
+import "react-native-gesture-handler/jestSetup";
+import "./mocks/bluetooth.js";
+import "./mocks/files.js";
+import "./mocks/location.js";
+import "./mocks/store.js";
+
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/lib/module/mock"));
+jest.mock(
+  "@react-native-async-storage/async-storage",
+  () =>
+    (globalThis.phoneKeyValues ??= jest.requireActual(
+      "@react-native-async-storage/async-storage/jest/async-storage-mock",
+    )),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+jest.mock("../node_modules/expo-sqlite/build/ExpoSQLite", () => jest.requireActual("./nativeSqlite.js"));
+jest.mock("../node_modules/expo-sqlite/build/SQLiteDevToolsClient");
