@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEventAsync, renderAsync, screen } from "@testing-library/react-native";
 import { App } from "../src/App.js";
 import { storage } from "../src/services/runtime/storage.js";
 import { resetPreferences, setPreferences } from "../src/stores/preferenceStore.js";
@@ -14,16 +14,17 @@ export const freshInstall = async (preferences = { onboarded: true }) => {
 };
 
 export const renderApp = async () => {
-  render(<App />);
+  await renderAsync(<App />);
   await screen.findByRole("tab", { name: "Trips" });
 };
 
 export const press = async (name, role = "button") =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEventAsync.press(await screen.findByRole(role, { name }));
 
 export const openTab = (name) => press(name, "tab");
 
-export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+export const type = async (label, text) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
 export const addVehicle = (fields) =>
   storage.vehicles.add({ name: "Golf", fuelType: "petrol", massClass: "medium", ...fields });

@@ -1,3 +1,70 @@
+import { useState } from "react";
+import { AppText } from "../components/AppText.js";
+import { Button, IconButton } from "../components/Button.js";
 import { Page } from "../components/Page.js";
+import { EmptyState, Loaded } from "../components/StateView.js";
+import { RemoveVehicleModal } from "../components/vehicles/RemoveVehicleModal.js";
+import { SwipeToRemove } from "../components/vehicles/SwipeToRemove.js";
+import { VehicleCard } from "../components/vehicles/VehicleCard.js";
+import { useVehicles } from "../hooks/useVehicles.js";
 
-export const VehiclesScreen = () => <Page title="Vehicles" />;
+const ARCHIVE = { label: "Archive", icon: "archive-outline", fill: "accentFill" };
+const DELETE = { label: "Delete", icon: "trash-can-outline", fill: "dangerFill" };
+
+const VehicleList = ({ vehicles, onSwipe }) => {
+  const inUse = vehicles.filter((vehicle) => !vehicle.archived);
+  const archived = vehicles.filter((vehicle) => vehicle.archived);
+  return (
+    <>
+      {inUse.map((vehicle) => (
+        <SwipeToRemove
+          key={vehicle.id}
+          {...(vehicle.hasTrips ? ARCHIVE : DELETE)}
+          onSwipe={() => onSwipe(vehicle)}
+        >
+          {(guard) => <VehicleCard vehicle={vehicle} guard={guard} />}
+        </SwipeToRemove>
+      ))}
+      {inUse.length > 0 && (
+        <AppText variant="caption" center>
+          Swipe a vehicle to the left to delete or archive it.
+        </AppText>
+      )}
+      {archived.length > 0 && <AppText variant="section">Archived</AppText>}
+      {archived.map((vehicle) => (
+        <VehicleCard key={vehicle.id} vehicle={vehicle} />
+      ))}
+    </>
+  );
+};
+
+export const VehiclesScreen = ({ navigation }) => {
+  const stored = useVehicles();
+  const [removal, setRemoval] = useState(null);
+  const add = () => navigation.navigate("VehicleForm");
+  return (
+    <Page
+      title="Vehicles"
+      action={stored.data?.length ? <IconButton icon="plus" label="Add vehicle" onPress={add} /> : null}
+    >
+      <Loaded from={stored}>
+        {(vehicles) =>
+          vehicles.length ? (
+            <VehicleList vehicles={vehicles} onSwipe={(vehicle) => setRemoval({ vehicle, visible: true })} />
+          ) : (
+            <EmptyState
+              icon="car"
+              title="Add your car"
+              message="Its fuel type and size turn a drive into fuel figures."
+            >
+              <Button title="Add vehicle" icon="plus" onPress={add} />
+            </EmptyState>
+          )
+        }
+      </Loaded>
+      {removal && (
+        <RemoveVehicleModal {...removal} onClose={() => setRemoval({ ...removal, visible: false })} />
+      )}
+    </Page>
+  );
+};
