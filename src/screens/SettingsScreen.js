@@ -1,3 +1,38 @@
+import { CreditsRow } from "../components/aiReport/CreditsRow.js";
+import { AppText } from "../components/AppText.js";
+import { Card } from "../components/Card.js";
+import { RowCard } from "../components/InfoRow.js";
 import { Page } from "../components/Page.js";
+import { DataSummaryCard } from "../components/privacy/DataSummaryCard.js";
+import { DeleteDataButton } from "../components/privacy/DeleteDataButton.js";
+import { BackgroundStatusCard } from "../components/record/BackgroundStatusCard.js";
+import { AutoEndCard } from "../components/settings/AutoEndCard.js";
+import { UnitsControl } from "../components/settings/UnitsControl.js";
+import { DISCLAIMERS } from "../constants/disclaimers.js";
 
-export const SettingsScreen = () => <Page title="Settings" />;
+export const SettingsScreen = ({ navigation }) => (
+  <Page title="Settings">
+    <BackgroundStatusCard />
+    <Card title="Units">
+      <UnitsControl />
+    </Card>
+    <AutoEndCard />
+    <CreditsRow />
+    <RowCard
+      icon="shield-lock-outline"
+      title="Privacy"
+      detail="What is stored, what can leave, export and import"
+      aria-label="Privacy"
+      onPress={() => navigation.navigate("Privacy")}
+    />
+    <DataSummaryCard />
+    <DeleteDataButton />
+    <Card title="Good to know">
+      {Object.values(DISCLAIMERS).map((disclaimer) => (
+        <AppText key={disclaimer} variant="secondary">
+          {disclaimer}
+        </AppText>
+      ))}
+    </Card>
+  </Page>
+);
