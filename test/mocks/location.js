@@ -1,1 +1,11 @@
-export {};
+import "../fakePhone/phone.js";
+
+const mockNative = (name) => jest.requireActual("../fakePhone/nativeModules.js")[name];
+const mockDefault = (name) => ({ __esModule: true, default: mockNative(name) });
+
+jest.mock("../../node_modules/expo-location/build/ExpoLocation", () => mockDefault("location"));
+jest.mock("../../node_modules/expo-task-manager/build/ExpoTaskManager", () => mockDefault("taskManager"));
+jest.mock("../../node_modules/expo-sensors/build/ExponentPedometer", () => mockDefault("pedometer"));
+jest.mock("../../node_modules/expo-battery/build/ExpoBattery", () => mockDefault("battery"));
+jest.mock("react-native/Libraries/AppState/AppState", () => mockDefault("appState"));
+jest.mock("../../src/services/device/clock.js", () => ({ systemClock: mockNative("clock") }));

@@ -1,0 +1,1 @@
+export const readBackgroundLimits = async () => ["browser"];

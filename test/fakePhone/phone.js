@@ -1,0 +1,183 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { createVirtualClock } from "../../src/services/simulation/virtualClock.js";
+import { movedBy } from "../../src/utils/geo.js";
+import { CHARACTERS, toLocation } from "./characters.js";
+
+/**
+ * `permission` is "unasked", "denied", "whileUsing" or "always", and `allows` is the one that the owner
+ * gives when asked. `motion` is "unasked", "denied", "granted" or "absent".
+ */
+const SETTINGS = {
+  permission: "always",
+  allows: "always",
+  precise: true,
+  locationOn: true,
+  motion: "granted",
+  batteryOptimised: false,
+  batterySaver: false,
+};
+const HOME = { lat: 48.137154, lon: 11.576124 };
+const GENTLE_KMH_PER_S = 5;
+const WALKING_KMH = 5;
+
+const setRealTimer = (callback, delayMs) => {
+  const timer = setTimeout(callback, delayMs).unref();
+  return () => clearTimeout(timer);
+};
+
+const newState = ({ system = "ios", ...settings } = {}) => ({
+  system,
+  settings: { ...SETTINGS, ...settings },
+  appState: "active",
+  /** Registered tasks by name. They outlive the app. */
+  tasks: new Map(),
+  /** The system's questions that the owner has been shown. */
+  questions: [],
+  /** Deliveries that the app has not finished with. */
+  openCallbacks: new Set(),
+  heldLocations: [],
+  stepTimes: [],
+  place: HOME,
+  speedKmh: 0,
+});
+
+const character = () => CHARACTERS[phone.system];
+const isLocked = () => phone.appState !== "active";
+
+const emit = (name, payload) =>
+  [...phone.listeners].forEach(({ event, listener }) => event === name && listener(payload));
+
+/** React is looked up late, because a relaunch replaces it. */
+const happen = async (events) => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = true;
+  await jest.requireActual("react").act(async () => {
+    await events();
+    await nextTurn();
+  });
+};
+
+const callTasks = (body) => {
+  for (const [taskName, { live }] of phone.tasks) {
+    if (!live) continue;
+    const eventId = Symbol("delivery");
+    phone.openCallbacks.add(eventId);
+    emit("task", { data: null, error: null, ...body, executionInfo: { eventId, taskName } });
+  }
+};
+
+const deliverHeld = () => {
+  const locations = phone.heldLocations.splice(0);
+  if (locations.length > 0) callTasks({ data: { locations } });
+};
+
+const canLocate = () =>
+  phone.tasks.size > 0 && phone.settings.locationOn && phone.settings.permission !== "denied";
+
+/** One second at `row`, which is null or has no position where there is no reception. */
+const passSecond = async (row, batchS = isLocked() ? character().lockedBatchS : 0) => {
+  const { fixesPerSecond } = character();
+  const from = phone.place;
+  for (let part = 1; part <= fixesPerSecond; part++) {
+    await phone.clock.advanceBy(1000 / fixesPerSecond);
+    if (row?.lat != null) {
+      const between = (axis) => from[axis] + ((row[axis] - from[axis]) * part) / fixesPerSecond;
+      phone.place = { lat: between("lat"), lon: between("lon") };
+      if (canLocate())
+        phone.heldLocations.push(toLocation(character(), { ...row, ...phone.place }, phone.clock.now()));
+    }
+    if (phone.heldLocations.length >= batchS * fixesPerSecond || row?.lat == null) deliverHeld();
+    await nextTurn();
+  }
+};
+
+const nextRow = (fields) => ({
+  ...movedBy(phone.place, phone.speedKmh / 3.6, 0),
+  altM: 520,
+  gpsSpeedKmh: phone.speedKmh,
+  ...fields,
+});
+
+const repeat = (seconds, second) =>
+  happen(async () => {
+    for (let t = 0; t < seconds; t++) await second();
+  });
+
+const setAppState = (state) =>
+  happen(async () => {
+    phone.appState = state;
+    phone.clock.freezeTimers?.(isLocked() && character().freezesTimers);
+    emit("change", state);
+    deliverHeld();
+  });
+
+/** Until `reset` it is an iPhone on real time that allows everything. It is global, to outlive the app. */
+export const phone = (globalThis.fakePhone ??= {
+  ...newState(),
+  clock: { now: () => Date.now(), setTimer: setRealTimer, schedule: setRealTimer },
+  listeners: new Set(),
+  launches: 0,
+
+  /** A phone of `system` with these `SETTINGS`, whose time passes only in the calls below. */
+  reset: (options) => {
+    Object.assign(phone, newState(options), {
+      clock: createVirtualClock(Math.ceil(Date.now() / 1000) * 1000),
+    });
+    phone.applySystem();
+  },
+
+  applySystem: () =>
+    Object.defineProperties(jest.requireActual("react-native").Platform, {
+      OS: { value: phone.system, configurable: true, writable: true },
+      Version: { value: character().version, configurable: true },
+    }),
+
+  /** Changes speed gently to `speedKmh` and holds it. `batchS` delays delivery; other fields go into each row. */
+  drive: (speedKmh, seconds, { batchS, ...fields } = {}) =>
+    repeat(seconds, () => {
+      phone.speedKmh += Math.max(-GENTLE_KMH_PER_S, Math.min(GENTLE_KMH_PER_S, speedKmh - phone.speedKmh));
+      return passSecond(nextRow(fields), batchS);
+    }),
+
+  stand: (seconds, fields) => phone.drive(0, seconds, fields),
+
+  /** Plays a drive's rows, one a second. */
+  play: (rows) =>
+    happen(async () => {
+      phone.place = rows.find((row) => row.lat != null);
+      for (const row of rows) await passSecond(row);
+    }),
+
+  /** Time with no reception. */
+  wait: (seconds) => repeat(seconds, () => passSecond(null)),
+
+  walk: (seconds) =>
+    repeat(seconds, () => {
+      phone.speedKmh = WALKING_KMH;
+      phone.stepTimes.push(phone.clock.now(), phone.clock.now() + 500);
+      if (!isLocked()) emit("Exponent.pedometerUpdate", { steps: phone.stepTimes.length });
+      return passSecond(nextRow());
+    }),
+
+  lock: () => setAppState("background"),
+  unlock: () => setAppState("active"),
+
+  /** The owner changes `SETTINGS`. iOS tells a running task that it has lost location; Android says nothing. */
+  change: (settings) =>
+    happen(async () => {
+      Object.assign(phone.settings, settings);
+      if (phone.system === "ios" && !canLocate()) callTasks({ error: { code: 1, message: "Denied" } });
+    }),
+
+  /** One callback with exactly this body, as a job that the system had queued, registered or not. */
+  deliver: (taskName, body) =>
+    happen(async () => emit("task", { data: null, error: null, ...body, executionInfo: { taskName } })),
+
+  /** The process dies: its timers, listeners and modules go, and its files and registered tasks stay. */
+  kill: () => {
+    phone.launches++;
+    phone.listeners.clear();
+    phone.openCallbacks.clear();
+    jest.resetModules();
+    phone.applySystem();
+  },
+});
