@@ -1,1 +1,40 @@
-export const createAiReportRepository = () => ({});
+import { insertRow, updateRow } from "./sql.js";
+
+/** A report and its line in the record of what was sent share one id, and go from pending to done or refunded. */
+export const createAiReportRepository = (connection, { now }) => ({
+  /** Called before anything is sent, so the record cannot miss a request. */
+  begin: ({ id, tripId, bytes }) =>
+    connection.change(async (db) => {
+      await insertRow(db, "aiReports", { id, tripId, createdAt: now(), status: "pending" });
+      await insertRow(db, "aiRequests", { id, sentAt: now(), bytes, status: "pending" });
+    }),
+
+  complete: (id, { sections, model }) =>
+    connection.change(async (db) => {
+      const report = { status: "done", sectionsJson: JSON.stringify(sections), model };
+      const { changes } = await updateRow(db, "aiReports", id, report);
+      if (!changes) throw new Error("The trip was deleted before its AI Report arrived.");
+      await updateRow(db, "aiRequests", id, { status: "done" });
+    }),
+
+  markRefunded: (id) =>
+    connection.change(async (db) => {
+      for (const table of ["aiReports", "aiRequests"]) await updateRow(db, table, id, { status: "refunded" });
+    }),
+
+  wasDelivered: async (id) => {
+    const sql = "SELECT 1 FROM aiRequests WHERE id = ? AND status = 'done'";
+    return Boolean(await connection.run((db) => db.getFirstAsync(sql, [id])));
+  },
+
+  /** The trip's finished report as `{ sections, model }`, or null. */
+  get: async (tripId) => {
+    const sql = "SELECT * FROM aiReports WHERE tripId = ? AND status = 'done' ORDER BY createdAt DESC";
+    const row = await connection.run((db) => db.getFirstAsync(sql, [tripId]));
+    return row && { sections: JSON.parse(row.sectionsJson), model: row.model };
+  },
+
+  /** Newest first. */
+  listSent: () =>
+    connection.run((db) => db.getAllAsync("SELECT * FROM aiRequests ORDER BY sentAt DESC, rowid DESC")),
+});

@@ -7,4 +7,12 @@ export const AI_REPORTS = `
     sectionsJson TEXT,
     model TEXT
   );
-  CREATE INDEX aiReportsByTrip ON aiReports (tripId, createdAt)`;
+  CREATE INDEX aiReportsByTrip ON aiReports (tripId, createdAt);
+
+  -- What has left this phone. A row outlives its trip and holds nothing of it.
+  CREATE TABLE aiRequests (
+    id TEXT PRIMARY KEY,
+    sentAt INTEGER NOT NULL,
+    bytes INTEGER NOT NULL,
+    status TEXT NOT NULL
+  )`;

@@ -1,0 +1,33 @@
+import { SENT_SERIES } from "./payloadSchema.js";
+
+const sum = (rows, of) => rows.reduce((total, row) => total + of(row), 0);
+const roundTo = (value, scale) => (value == null ? null : Math.round(value * scale) / scale);
+
+const sentValues = (values, { min, max, scale }) =>
+  values.map((value) => (value == null ? null : roundTo(Math.min(max, Math.max(min, value)), scale)));
+
+const recentAverageOf = ({ baseline, lPer100 }) => {
+  if (!baseline.length) return null;
+  const metric = lPer100 == null ? "drivingScore" : "lPer100";
+  const average = sum(baseline, (t) => t[metric] * t.distanceKm) / sum(baseline, (t) => t.distanceKm);
+  return { metric, average: roundTo(average, 1000), tripCount: baseline.length };
+};
+
+/** All that an AI Report sends. Each field is copied by name, so nothing added to a trip can leave by accident. */
+export const buildPayload = ({ trip, phases, series }) => ({
+  vehicle: { fuelType: trip.fuelType, massClass: trip.massClass },
+  phases: phases.map(({ phase, seconds, fuelL }) => ({ phase, seconds, fuelL: roundTo(fuelL, 10_000) })),
+  recentAverage: recentAverageOf(trip),
+  perSecond: Object.fromEntries(
+    Object.entries(SENT_SERIES).map(([name, range]) => [name, sentValues(series[name], range)]),
+  ),
+});
+
+export const loadPayload = async (storage, tripId) => {
+  const [stored, series] = await Promise.all([
+    storage.reports.get(tripId),
+    storage.reports.readSeries(tripId),
+  ]);
+  if (!stored || !series) throw new Error("This trip has no Trip Report to send.");
+  return buildPayload({ ...stored, series });
+};

@@ -1,0 +1,81 @@
+import { MAX_PAYLOAD_HOURS, MAX_PAYLOAD_S } from "./payloadSchema.js";
+import { loadPayload } from "./payload.js";
+
+/**
+ * Takes a credit, asks for a report and stores it. The database alone says whether a report was delivered,
+ * and every other way out, a kill included, ends in the ledger giving the credit back.
+ */
+export const createRequester = ({ storage, ledger, getServer, requireOnline, fetchReport, newId }) => {
+  const running = new Map();
+
+  /** Throws what stands in the way of a request, before any credit is taken. */
+  const check = async (trip) => {
+    await requireOnline();
+    if (!getServer().url) throw new Error("This build of the app has no AI Report server.");
+    if (trip.durationS > MAX_PAYLOAD_S) {
+      throw new Error(`An AI Report covers trips of up to ${MAX_PAYLOAD_HOURS} hours.`);
+    }
+  };
+
+  const refund = async (id) => {
+    await ledger.settle(id, { delivered: false });
+    // A full disk must not hide the refund. A row that stays pending is never shown as a report.
+    await storage.aiReports.markRefunded(id).catch(() => {});
+  };
+
+  const run = async (trip, id, signal) => {
+    if (await storage.aiReports.get(trip.id)) return;
+    await check(trip);
+    const body = JSON.stringify(await loadPayload(storage, trip.id));
+    if (signal.aborted) return;
+    await ledger.take(id);
+    try {
+      await storage.aiReports.begin({ id, tripId: trip.id, bytes: body.length });
+      await storage.aiReports.complete(id, await fetchReport({ server: getServer(), body, signal }));
+    } catch (error) {
+      await refund(id);
+      throw Object.assign(error, { refunded: true });
+    }
+    // The report is safe. If this write fails, the next launch closes the use.
+    await ledger.settle(id, { delivered: true }).catch(() => {});
+  };
+
+  /** Settles the uses that an earlier run of the app left open. Resolves to how many it refunded. */
+  const settleInterrupted = async () => {
+    const isRunning = (id) => [...running.values()].some((request) => request.id === id);
+    let refunded = 0;
+    for (const id of await ledger.load()) {
+      if (isRunning(id)) continue;
+      if (await storage.aiReports.wasDelivered(id)) {
+        await ledger.settle(id, { delivered: true });
+      } else {
+        await refund(id);
+        refunded++;
+      }
+    }
+    return refunded;
+  };
+
+  return {
+    check,
+    settleInterrupted,
+
+    /** A second call for the same trip joins the first. */
+    request: (trip) => {
+      if (!running.has(trip.id)) {
+        const id = newId();
+        const controller = new AbortController();
+        const done = run(trip, id, controller.signal).finally(() => running.delete(trip.id));
+        running.set(trip.id, { id, controller, done });
+      }
+      return running.get(trip.id).done;
+    },
+
+    /** Resolves once no request can write anything more. */
+    cancelAll: async () => {
+      const requests = [...running.values()];
+      requests.forEach(({ controller }) => controller.abort());
+      await Promise.allSettled(requests.map(({ done }) => done));
+    },
+  };
+};

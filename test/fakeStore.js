@@ -1,0 +1,84 @@
+// The native sides of expo-iap, expo-secure-store and netinfo, so that the libraries' own JavaScript runs in tests.
+import { Platform } from "react-native";
+
+const PRICES = { ai_reports_5: "1,99 €", ai_reports_10: "2,99 €" };
+
+const untouched = () => ({
+  online: true,
+  keychain: new Map(),
+  unfinished: [],
+  /** How the next purchase ends: "purchased", "pending", or one of the store's error codes. */
+  outcome: "purchased",
+  quantity: 1,
+  sold: 0,
+});
+
+// Kept on the global object, to outlive a relaunch as the real ones do.
+export const fakeStore = (globalThis.fakeStore ??= untouched());
+export const resetFakeStore = () => Object.assign(fakeStore, untouched());
+
+const listeners = new Set();
+const storeError = (code) => Object.assign(new Error(`The store said ${code}.`), { code });
+const isIos = () => Platform.OS === "ios";
+let signatures = 0;
+const asAnnounced = (purchase) => ({
+  ...purchase,
+  ...(isIos() && { purchaseToken: `signed-${++signatures}` }),
+});
+
+export const announcePurchase = (purchase) =>
+  listeners.forEach((listener) => listener(asAnnounced(purchase)));
+
+/** A purchase that the store has taken and the app has not heard of. */
+export const sell = (productId, purchaseState = "purchased") => {
+  const id = `order-${++fakeStore.sold}`;
+  const purchase = {
+    id,
+    productId,
+    purchaseState,
+    quantity: fakeStore.quantity,
+    transactionDate: 0,
+    isAutoRenewing: false,
+    ...(isIos() ? { store: "apple", transactionId: id } : { store: "google", purchaseToken: `token-${id}` }),
+  };
+  fakeStore.unfinished.push(purchase);
+  return purchase;
+};
+
+const finishWhere = (matches) => {
+  fakeStore.unfinished = fakeStore.unfinished.filter((purchase) => !matches(purchase));
+};
+
+export const nativeIap = {
+  addListener: (_event, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  },
+  initConnection: async () => true,
+  fetchProducts: async (request, skus) =>
+    (skus ?? request.skus).map((id) => ({ id, platform: Platform.OS, displayPrice: PRICES[id] })),
+  requestPurchase: async ({ request, skus }) => {
+    if (!["purchased", "pending"].includes(fakeStore.outcome)) throw storeError(fakeStore.outcome);
+    const purchase = sell(skus?.[0] ?? request.apple.sku, fakeStore.outcome);
+    announcePurchase(purchase);
+    return isIos() ? asAnnounced(purchase) : [purchase];
+  },
+  getAvailableItems: async () => (isIos() ? [] : [...fakeStore.unfinished]),
+  getPendingTransactionsIOS: async () => fakeStore.unfinished.map(asAnnounced),
+  finishTransaction: async ({ id }) => finishWhere((purchase) => purchase.id === id),
+  consumePurchaseAndroid: async (token) => finishWhere((purchase) => purchase.purchaseToken === token),
+};
+
+export const nativeKeychain = {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  getValueWithKeyAsync: async (key) => fakeStore.keychain.get(key) ?? null,
+  setValueWithKeyAsync: async (value, key) => void fakeStore.keychain.set(key, value),
+};
+
+// As on iOS, which gives no answer about the internet and so sets the library's probe off.
+export const nativeNetInfo = {
+  configure: () => {},
+  addListener: () => {},
+  removeListeners: () => {},
+  getCurrentState: async () => ({ type: fakeStore.online ? "wifi" : "none", isConnected: fakeStore.online }),
+};
