@@ -1,0 +1,214 @@
+import { execFileSync } from "node:child_process";
+import fs from "node:fs";
+import path from "node:path";
+import { AndroidConfig, IOSConfig, XML } from "expo/config-plugins.js";
+import { excludeDatabaseFromBackup } from "./withNoBackups.cjs";
+
+const plist = require("@expo/plist").default;
+
+const ROOT = path.join(__dirname, "..");
+const MAPS_KEY = "key-from-the-environment";
+const project = fs.mkdtempSync(path.join(process.env.TEST_SCRATCH, "prebuild-"));
+
+const read = (file) => fs.readFileSync(path.join(project, file), "utf8");
+const readIos = (file) => read(`ios/FuelConsumptionAnalyzer/${file}`);
+const readXml = (file) => XML.parseXMLAsync(read(`android/app/src/${file}`));
+const nameOf = ({ $ }) => $["android:name"].replace("android.permission.", "");
+
+const runExpo = (folder, words, mapsKey) =>
+  execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...words], {
+    cwd: folder,
+    stdio: "pipe",
+    env: {
+      ...process.env,
+      CI: "1",
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      EXPO_PUBLIC_ANDROID_MAPS_KEY: mapsKey,
+    },
+  });
+
+let manifest, application, infoPlist;
+
+// The projects that a phone build compiles, generated from the template that ships with Expo.
+beforeAll(async () => {
+  for (const name of ["app.config.js", "package.json", "plugins", "src/assets"]) {
+    fs.cpSync(path.join(ROOT, name), path.join(project, name), { recursive: true });
+  }
+  fs.symlinkSync(path.join(ROOT, "node_modules"), path.join(project, "node_modules"));
+  const template = path.join(ROOT, "node_modules/expo/template.tgz");
+  runExpo(project, ["prebuild", "--no-install", "--template", template], MAPS_KEY);
+  const parsed = await readXml("main/AndroidManifest.xml");
+  manifest = parsed.manifest;
+  application = AndroidConfig.Manifest.getMainApplicationOrThrow(parsed);
+  infoPlist = plist.parse(readIos("Info.plist"));
+}, 300_000);
+
+describe("the Android project", () => {
+  const declared = (removed) =>
+    manifest["uses-permission"].filter(({ $ }) => ($["tools:node"] === "remove") === removed);
+
+  it("asks for what recording, pairing and billing need, and nothing else", () => {
+    expect(declared(false).map(nameOf).sort()).toEqual([
+      "ACCESS_BACKGROUND_LOCATION",
+      "ACCESS_COARSE_LOCATION",
+      "ACCESS_FINE_LOCATION",
+      "ACTIVITY_RECOGNITION",
+      "BLUETOOTH",
+      "BLUETOOTH_ADMIN",
+      "BLUETOOTH_CONNECT",
+      "BLUETOOTH_SCAN",
+      "FOREGROUND_SERVICE",
+      "FOREGROUND_SERVICE_LOCATION",
+      "INTERNET",
+      "POST_NOTIFICATIONS",
+      "RECEIVE_BOOT_COMPLETED",
+      "com.android.vending.BILLING",
+    ]);
+  });
+
+  it("removes every other permission that a library's own manifest would merge in", () => {
+    const { dependencies } = require("../package.json");
+    const fromLibraries = Object.keys(dependencies)
+      .map((name) => path.join(ROOT, "node_modules", name, "android/src/main/AndroidManifest.xml"))
+      .filter((file) => fs.existsSync(file))
+      .flatMap((file) => [
+        ...fs.readFileSync(file, "utf8").matchAll(/android:name="android\.permission\.(\w+)/g),
+      ]);
+    const accountedFor = manifest["uses-permission"].map(nameOf);
+    const others = fromLibraries.map(([, name]) => name).filter((name) => !accountedFor.includes(name));
+    expect([...new Set(others)]).toEqual(["ACCESS_NETWORK_STATE"]);
+    expect(declared(true).map(nameOf)).toEqual(
+      expect.arrayContaining(["SYSTEM_ALERT_WINDOW", "READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE"]),
+    );
+  });
+
+  it("keeps location on every Android version", () => {
+    const entries = [...manifest["uses-permission"], ...manifest["uses-permission-sdk-23"]];
+    const capped = entries.filter(
+      (entry) => /LOCATION/.test(nameOf(entry)) && entry.$["android:maxSdkVersion"],
+    );
+    expect(capped).toEqual([]);
+  });
+
+  it("installs on a phone without Bluetooth", () => {
+    expect(manifest["uses-feature"].map(({ $ }) => [$["android:name"], $["android:required"]])).toEqual([
+      ["android.hardware.bluetooth", "false"],
+      ["android.hardware.bluetooth_le", "false"],
+    ]);
+  });
+
+  it("takes part in neither backups nor device transfer", async () => {
+    expect(application.$["android:allowBackup"]).toBe("false");
+    expect(application.$["android:fullBackupContent"]).toBeUndefined();
+    const file = `main/res/${application.$["android:dataExtractionRules"].slice(1)}.xml`;
+    const rules = (await readXml(file))["data-extraction-rules"];
+    const exclude = ["root", "file", "database", "sharedpref", "external"].map((domain) => ({
+      $: { domain, path: "." },
+    }));
+    expect(rules).toEqual({ "cloud-backup": [{ exclude }], "device-transfer": [{ exclude }] });
+  });
+
+  it("forbids clear text, except in the debug build that talks to Metro", async () => {
+    expect(application.$["android:usesCleartextTraffic"]).toBe("false");
+    expect((await readXml("debug/AndroidManifest.xml")).manifest.application[0].$).toMatchObject({
+      "android:usesCleartextTraffic": "true",
+      "tools:replace": "android:usesCleartextTraffic",
+    });
+  });
+
+  it("carries a maps key only when the environment gives one", () => {
+    expect(application["meta-data"].map(({ $ }) => $)).toContainEqual({
+      "android:name": "com.google.android.geo.API_KEY",
+      "android:value": MAPS_KEY,
+    });
+    const withoutKey = String(runExpo(ROOT, ["config", "--type", "introspect", "--json"], ""));
+    expect(withoutKey).toContain("android:dataExtractionRules");
+    expect(withoutKey).not.toContain("geo.API_KEY");
+  });
+});
+
+describe("the iOS project", () => {
+  it("runs in the background for location and Bluetooth only", () => {
+    expect([...infoPlist.UIBackgroundModes].sort()).toEqual(["bluetooth-central", "location"]);
+    expect(infoPlist.UIRequiredDeviceCapabilities).toEqual(["arm64"]);
+  });
+
+  it("gives a reason of its own for each permission, and asks for no others", () => {
+    const keys = Object.keys(infoPlist).filter((key) => key.endsWith("UsageDescription"));
+    expect(keys.sort()).toEqual([
+      "NSBluetoothAlwaysUsageDescription",
+      // The development launcher's, which removes it from release builds.
+      "NSLocalNetworkUsageDescription",
+      "NSLocationAlwaysAndWhenInUseUsageDescription",
+      "NSLocationAlwaysUsageDescription",
+      "NSLocationWhenInUseUsageDescription",
+      "NSMotionUsageDescription",
+    ]);
+    for (const key of keys) expect(infoPlist[key]).not.toContain("PRODUCT_NAME");
+  });
+
+  it("has no entitlement, and opens its files and purchase history to nothing", () => {
+    expect(plist.parse(readIos("FuelConsumptionAnalyzer.entitlements"))).toEqual({});
+    const opened = /FileSharing|DocumentsInPlace|ExcludeFromBackup|IncludeConsumable/;
+    expect(Object.keys(infoPlist).filter((key) => opened.test(key))).toEqual([]);
+  });
+
+  it("flags the database's folder before React Native starts, once", () => {
+    const swift = readIos("AppDelegate.swift");
+    expect(swift).toMatch(
+      /didFinishLaunching[^}]*"SQLite"[^}]*isExcludedFromBackup = true[^}]*ReactNativeDelegate/,
+    );
+    expect(excludeDatabaseFromBackup(swift)).toBe(swift);
+    const library = fs.readFileSync(
+      path.join(ROOT, "node_modules/expo-sqlite/ios/SQLiteModule.swift"),
+      "utf8",
+    );
+    expect(library).toContain('documentDirectory?.appendingPathComponent("SQLite")');
+  });
+
+  it("fails the build if the launch method cannot be found", () => {
+    expect(() => excludeDatabaseFromBackup("class AppDelegate {}")).toThrow("iCloud backups");
+  });
+
+  it("allows clear text only to the local network, and withdraws that outside Debug", () => {
+    expect(infoPlist.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: true,
+    });
+    const phases = IOSConfig.XcodeUtils.getPbxproj(project).hash.project.objects.PBXShellScriptBuildPhase;
+    const scripts = Object.values(phases).filter((phase) =>
+      phase.shellScript?.includes("NSAllowsLocalNetworking"),
+    );
+    expect(scripts).toHaveLength(1);
+    const script = JSON.parse(scripts[0].shellScript).replace("/usr/libexec/PlistBuddy", "echo");
+    const build = (CONFIGURATION) =>
+      String(
+        execFileSync("sh", ["-c", script], {
+          env: { CONFIGURATION, TARGET_BUILD_DIR: "out", INFOPLIST_PATH: "Info.plist" },
+        }),
+      );
+    expect(build("Debug")).toBe("");
+    expect(build("Release")).toBe(
+      "-c Set :NSAppTransportSecurity:NSAllowsLocalNetworking false out/Info.plist\n",
+    );
+  });
+
+  it("declares no tracking and no collected data in its privacy manifest", () => {
+    const declaration = plist.parse(readIos("PrivacyInfo.xcprivacy"));
+    expect(declaration).toMatchObject({
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+    });
+    expect(declaration.NSPrivacyAccessedAPITypes).toHaveLength(4);
+  });
+});
+
+it("has no tracking, advertising, update or hosted-service package installed", () => {
+  const unwanted =
+    /analytics|sentry|firebase|crashlytics|bugsnag|amplitude|mixpanel|@segment|posthog|datadog|newrelic|appsflyer|react-native-adjust|onesignal|admob|mobile-ads|fbsdk|supabase|amplify|revenuecat|react-native-purchases|code-push|geocod|mapbox|expo-(updates|insights|observe|notifications|tracking-transparency)$/;
+  const installed = Object.keys(require("../package-lock.json").packages);
+  expect(installed).toContain("node_modules/expo-sqlite");
+  expect(installed.filter((name) => unwanted.test(name))).toEqual([]);
+});
