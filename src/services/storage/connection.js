@@ -1,5 +1,6 @@
 import pLimit from "p-limit";
 import { migrate } from "./migrate.js";
+import { emptyLog, oweRebuild, rebuildIfOwed } from "./rebuild.js";
 import { inTransaction } from "./sql.js";
 
 // auto_vacuum hands a deleted trip's space back, and secure_delete zeroes what it held.
@@ -26,6 +27,7 @@ export const createConnection = (driver) => {
     try {
       await opened.execAsync(PRAGMAS);
       await migrate(opened);
+      await rebuildIfOwed(opened);
       return opened;
     } catch (error) {
       await opened.closeAsync();
@@ -54,11 +56,19 @@ export const createConnection = (driver) => {
     transaction,
     /** All or nothing, and screens reload afterwards. */
     change: (job) => transaction(job).then(announce),
-    /** A change that must leave no old bytes behind: the write-ahead log is emptied after it. */
-    erase: (job) =>
+    /** A change whose old values are zeroed, in the write-ahead log too. Its cost does not grow with the file. */
+    overwrite: (job) =>
       run(async (db) => {
         const result = await inTransaction(db, job);
-        await db.execAsync("PRAGMA wal_checkpoint(TRUNCATE)");
+        await emptyLog(db);
+        return result;
+      }).then(announce),
+    /** A change that must leave no old bytes behind: the whole file is written afresh after it. */
+    erase: (job) =>
+      run(async (db) => {
+        const result = await inTransaction(db, () => oweRebuild(db).then(() => job(db)));
+        await emptyLog(db);
+        await rebuildIfOwed(db);
         return result;
       }).then(announce),
     subscribe: (listener) => {

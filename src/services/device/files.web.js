@@ -1,0 +1,27 @@
+import { getDocumentAsync } from "expo-document-picker";
+
+const DOWNLOAD_START_MS = 60_000;
+
+// A browser writes a download and reads a chosen file in place, so the app holds no copies.
+export const removeSharedCopies = () => {};
+export const removeLeftoverCopies = () => {};
+export const emptyCache = () => {};
+
+export const shareFile = async ({ name, mimeType }, fill) => {
+  // Blobs live outside the page's memory, and the browser moves large ones to disk.
+  const pieces = [];
+  await fill((text) => pieces.push(new Blob([text])));
+  const href = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
+  Object.assign(document.createElement("a"), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+};
+
+export const readChosenFile = async (read) => {
+  const { canceled, assets } = await getDocumentAsync({ base64: false });
+  if (canceled) return null;
+  const { file, uri } = assets[0];
+  URL.revokeObjectURL(uri);
+  const readBytes = async (offset, length) =>
+    new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
+  return read({ size: file.size, readBytes });
+};
