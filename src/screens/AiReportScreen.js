@@ -1,3 +1,37 @@
+import { ActivityIndicator } from "react-native";
+import { ReportBody } from "../components/aiReport/ReportBody.js";
+import { RequestReportButton } from "../components/aiReport/RequestReportButton.js";
 import { Page } from "../components/Page.js";
+import { EmptyState, Loaded, LoadingState } from "../components/StateView.js";
+import { useAiReport } from "../hooks/useAiReport.js";
+import { usePalette } from "../hooks/usePalette.js";
+import { REQUEST_TIMEOUT_MS } from "../services/aiReport/reportClient.js";
 
-export const AiReportScreen = () => <Page title="AiReport" />;
+export const AiReportScreen = ({ route }) => {
+  const { stored, running, error } = useAiReport(route.params.tripId);
+  const palette = usePalette();
+
+  const draw = ({ trip, report }) => {
+    if (report) return <ReportBody report={report} />;
+    if (running) {
+      return (
+        <EmptyState
+          icon="creation"
+          title="Writing your report"
+          message={`This can take up to ${REQUEST_TIMEOUT_MS / 1000} seconds. You can use the rest of the app meanwhile.`}
+        >
+          <ActivityIndicator aria-label="Writing your report" size="large" color={palette.accent} />
+        </EmptyState>
+      );
+    }
+    if (!trip) return <EmptyState icon="delete-outline" title="This trip was deleted" />;
+    // With no failure, the report is stored and about to be read.
+    return error ? <RequestReportButton trip={trip} title="Try again" failure={error} /> : <LoadingState />;
+  };
+
+  return (
+    <Page title="AI Report" back>
+      <Loaded from={stored}>{draw}</Loaded>
+    </Page>
+  );
+};

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../constants/theme.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { SECTION_TITLES, fillItem } from "../../services/aiReport/reply.js";
+import { AppText } from "../AppText.js";
+import { Card } from "../Card.js";
+import { IconBadge } from "../Icon.js";
+
+const BADGES = {
+  addedFuel: { name: "gas-station" },
+  inControl: { name: "steering", tone: "good" },
+  notInControl: { name: "traffic-light-outline", tone: "secondary" },
+  changes: { name: "format-list-numbered" },
+  health: { name: "engine-outline", tone: "warning" },
+};
+
+export const ReportSectionCard = ({ section, items }) => {
+  const format = useFormat();
+  const ranked = section === "changes" && items.length > 1;
+  return (
+    // Focusable, so that a keyboard can scroll a page that holds only text.
+    <Card tabIndex={0}>
+      <View style={styles.heading}>
+        <IconBadge {...BADGES[section]} />
+        <AppText variant="section">{SECTION_TITLES[section]}</AppText>
+      </View>
+      {items.map((item, index) => (
+        <View key={index} style={styles.item}>
+          <AppText variant="strong">{ranked ? `${index + 1}. ${item.title}` : item.title}</AppText>
+          <AppText>{fillItem(item, format)}</AppText>
+          {item.caveat ? <AppText variant="secondary">{item.caveat}</AppText> : null}
+        </View>
+      ))}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: "row", alignItems: "center", gap: SPACE.medium },
+  item: { gap: 2 },
+});
