@@ -1,0 +1,83 @@
+import { obdError } from "./obdError.js";
+import { parseReply } from "./parseReply.js";
+
+const PROMPT = ">";
+const REPLY_TIMEOUT_MS = 2000;
+const MAX_REPLY_LENGTH = 4096;
+/** Keeps the car under 10 requests a second. */
+const MIN_REQUEST_GAP_MS = 112;
+/** Answered by the adapter alone, and harmless even if its first letters are lost. */
+export const VOLTAGE_COMMAND = "ATRV";
+const MAX_FILLERS = 200;
+/** Adapter settings, live values and stored fault codes. Nothing else can be sent: no VIN, and no writes. */
+const ALLOWED = /^(AT(Z|E0|L0|S0|H1|SP0|DPN|RV)|01([0-9A-F]{2}){1,6}|03)$/;
+const OUT_OF_STEP = ["timeout", "stopped", "malformed"];
+
+/** The exchange with an ELM327 over one channel: one command in flight, and each reply read up to its prompt. */
+export const createDialogue = ({ channel, clock, deadlines }) => {
+  let received = "";
+  let inFlight = null;
+  let endedBy = null;
+  let inStep = true;
+  let lastRequestMs = -Infinity;
+
+  const takeInFlight = () => {
+    const taken = inFlight;
+    inFlight = null;
+    taken?.cancelDeadline();
+    return taken;
+  };
+
+  const settle = (reply) => {
+    inStep = !OUT_OF_STEP.includes(reply.error);
+    takeInFlight().resolve(reply);
+  };
+  const timeOut = () => settle({ error: "timeout" });
+
+  const end = (error) => {
+    if (endedBy) return;
+    endedBy = error;
+    stopListening();
+    takeInFlight()?.reject(error);
+  };
+
+  const stopListening = channel.listen((packet) => {
+    if (!inFlight) return;
+    if (received.length < MAX_REPLY_LENGTH) received += packet;
+    if (!packet.includes(PROMPT)) return;
+    settle(parseReply(inFlight.command, received.split(PROMPT, 1)[0], inFlight.isCanBus));
+  }, end);
+
+  /** Resolves to the parsed reply, or to `{ error: "timeout" }`. Rejects once the channel has ended. */
+  const send = (command, { timeoutMs = REPLY_TIMEOUT_MS, isCanBus } = {}) =>
+    new Promise((resolve, reject) => {
+      if (endedBy) throw endedBy;
+      if (inFlight || !ALLOWED.test(command)) throw new Error(`Refused to send ${command} to the adapter.`);
+      received = "";
+      inFlight = { command, isCanBus, resolve, reject, cancelDeadline: deadlines.set(timeOut, timeoutMs) };
+      channel.write(`${command}\r`);
+    });
+
+  const mustWait = () => !inStep || Math.abs(clock.now() - lastRequestMs) < MIN_REQUEST_GAP_MS;
+
+  /**
+   * Sends a request that reaches the car, and stamps the reply with the time of asking.
+   *
+   * Until it may go, the adapter is asked for its voltage instead. A timer would stall on a locked
+   * Android phone, whereas a reply always wakes the app. It also proves that the adapter is listening:
+   * a busy one swallows the first characters, and the rest of "0104" is the order to clear fault codes.
+   */
+  const request = async (command, options) => {
+    for (let fillers = 0; mustWait(); fillers++) {
+      const { error } = await send(VOLTAGE_COMMAND);
+      if (error === "timeout" || fillers >= MAX_FILLERS) throw obdError("adapterSilent");
+    }
+    const atMs = clock.now();
+    lastRequestMs = atMs;
+    const reply = await send(command, options);
+    reply.atMs = atMs;
+    return reply;
+  };
+
+  return { send, request, end };
+};

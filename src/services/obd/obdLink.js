@@ -1,0 +1,96 @@
+import { createDeadlines } from "./deadlines.js";
+import { createDialogue } from "./dialogue.js";
+import { obdError } from "./obdError.js";
+import { pollCar } from "./pollCar.js";
+import { createSharingProbe } from "./sharingProbe.js";
+import { findCar, listPids, resetAdapter } from "./startUp.js";
+
+export const SCAN_MS = 15_000;
+/** Longer than the transport's own timeout, which does not cover finding the device's services. */
+const CONNECT_TIMEOUT_MS = 20_000;
+const DIESEL_FUEL_CODES = [4, 19];
+
+/**
+ * The link to one adapter. Failures are `obdError`s.
+ *
+ * A transport moves bytes, as strings of one character a byte:
+ * - `scan(onDevice, onError)` returns a function that stops it; a device is `{ id, name, rssi, likelyAdapter }`.
+ * - `connect(id)` returns `{ ready, close() }`. `ready` resolves to the channels that may lead to the adapter's
+ *   chip, likeliest first, each `{ listen(onPacket, onEnd) -> stop, write(bytes) }`.
+ */
+export const createObdLink = ({ transport, clock }) => {
+  const deadlines = createDeadlines(clock);
+  const sharing = createSharingProbe();
+  let connection = null;
+
+  const current = () => {
+    if (!connection) throw obdError("dropped");
+    return connection;
+  };
+
+  const disconnect = () => {
+    const closing = connection;
+    connection = null;
+    closing?.abort(obdError("dropped"));
+    closing?.dialogue?.end(obdError("dropped"));
+    closing?.close();
+  };
+
+  /** Calls `onDevice` for each advertisement, and `onEnd(error?)` after 15 s. Returns a function that stops it. */
+  const scan = (onDevice, onEnd) => {
+    const stop = () => {
+      cancelDeadline();
+      stopScan();
+    };
+    const finish = (error) => {
+      stop();
+      onEnd(error);
+    };
+    const cancelDeadline = deadlines.set(finish, SCAN_MS);
+    const stopScan = transport.scan(onDevice, finish);
+    return stop;
+  };
+
+  const connect = async (id) => {
+    disconnect();
+    const { ready, close } = transport.connect(id);
+    const opening = { close };
+    connection = opening;
+    const aborted = new Promise((_, reject) => (opening.abort = reject));
+    const cancelDeadline = deadlines.set(() => opening.abort(obdError("unreachable")), CONNECT_TIMEOUT_MS);
+    opening.channels = await Promise.race([ready, aborted]).finally(cancelDeadline);
+    if (!opening.channels.length) throw obdError("notAdapter");
+  };
+
+  const findChip = async (open) => {
+    let failure;
+    for (const channel of open.channels) {
+      if (open !== connection) break;
+      open.dialogue = createDialogue({ channel, clock, deadlines });
+      failure = await resetAdapter(open.dialogue).catch((error) => error);
+      if (!failure) return;
+      open.dialogue.end(failure);
+    }
+    throw failure;
+  };
+
+  /** Resets the adapter and finds the car. It may be called again on the same connection. */
+  const init = async () => {
+    const open = current();
+    await (open.dialogue ? resetAdapter(open.dialogue) : findChip(open));
+    Object.assign(open, await findCar(open.dialogue));
+  };
+
+  const supportedPids = async () => listPids(current().dialogue, current().firstPids);
+
+  const saysDiesel = async () =>
+    DIESEL_FUEL_CODES.includes((await current().dialogue.request("0151")).values?.[51]);
+
+  /** Calls `onReading` once a second. It ends only by rejecting, with the cause. */
+  const stream = async (pids, { fuelType, onReading }) => {
+    const { dialogue, isCanBus } = current();
+    return pollCar({ dialogue, clock, pids, fuelType, isCanBus, sharing, onReading });
+  };
+
+  return { scan, connect, init, supportedPids, saysDiesel, stream, disconnect, wake: deadlines.wake };
+};
