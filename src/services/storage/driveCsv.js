@@ -35,6 +35,9 @@ const MAX_OTHER_MAGNITUDE = 1e7;
 /** The first line with a cell named t_s, after any title rows, and the delimiter beside that cell. */
 const HEADER_LINE = /^(?:[^\n]*?([,;\t|]))? *"? *t[ _-]s *"? *(?:([,;\t|])|$)/im;
 
+/** A spreadsheet's #DIV/0! or #N/A is a broken cell, not a comment. */
+const COMMENT = /^\s*(#(?![A-Z/0]+[!?]?\s*$)|```)/;
+
 const lineError = (line, cause) => new Error(`Line ${line}: ${cause}.`);
 
 const plainName = (cell) =>
@@ -78,7 +81,7 @@ const splitRows = (text, delimiter, firstLine) => {
     return { cells, line };
   });
   if (errors.length) throw lineError(rows[errors[0].row].line, "a quotation mark is not closed");
-  return rows.filter(({ cells }) => cells.some(isFilled) && !/^\s*#(?!n\/a)/i.test(cells[0]));
+  return rows.filter(({ cells }) => cells.some(isFilled) && !COMMENT.test(cells[0]));
 };
 
 const readRow = ({ cells, line }, columns, decimalMark) => {
@@ -95,9 +98,8 @@ const readRow = ({ cells, line }, columns, decimalMark) => {
     }
   }
   if (row.tS === undefined) throw lineError(line, "t_s is empty");
-  if ((row.lat === undefined) !== (row.lon === undefined))
-    throw lineError(line, "lat and lon must come together");
-  return row;
+  const { lat, lon, ...withoutPosition } = row;
+  return lat === undefined || lon === undefined ? withoutPosition : row;
 };
 
 /** Drive rows `{ tS, ...sample fields }` in the file's order, without the fields whose cells are empty. */
