@@ -86,7 +86,7 @@ export const createTripRepository = (connection, { newId }) => ({
   setState: (id, changes) =>
     connection.change((db) => updateRow(db, "trips", id, pick(changes, ["state", "endedBy", "endedAt"]))),
 
-  rename: (id, title) => connection.erase((db) => updateRow(db, "trips", id, { title })),
+  rename: (id, title) => connection.overwrite((db) => updateRow(db, "trips", id, { title })),
 
   remove: (id) => connection.erase((db) => db.runAsync("DELETE FROM trips WHERE id = ?", [id])),
 });

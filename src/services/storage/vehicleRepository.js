@@ -38,7 +38,7 @@ export const createVehicleRepository = (connection, { newId, now }) => ({
       return readVehicle(db, id);
     }),
 
-  update: (id, changes) => connection.erase((db) => updateRow(db, "vehicles", id, toRow(changes))),
+  update: (id, changes) => connection.overwrite((db) => updateRow(db, "vehicles", id, toRow(changes))),
 
   /** Fails while the vehicle has trips. */
   remove: (id) => connection.erase((db) => db.runAsync("DELETE FROM vehicles WHERE id = ?", [id])),
