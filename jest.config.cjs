@@ -30,6 +30,7 @@ module.exports = {
       testMatch: NEEDS_REACT_NATIVE.map((folder) => `${folder}**/*.test.js`),
       setupFiles: ["<rootDir>/test/setup.js"],
       setupFilesAfterEnv: ["<rootDir>/test/setupAfterEnv.js"],
+      transform: { "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"] },
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
         pattern.replace("(?!(", `(?!(${ESM_PACKAGES}|`),
       ),

@@ -3,6 +3,7 @@ import { fireEventAsync, renderAsync, screen } from "@testing-library/react-nati
 import { App } from "../src/App.js";
 import { storage } from "../src/services/runtime/storage.js";
 import { resetPreferences, setPreferences } from "../src/stores/preferenceStore.js";
+import { resetFakeStore } from "./fakeStore.js";
 
 /** Empties the database and the settings, as on a new phone whose owner has been through onboarding. */
 export const freshInstall = async (preferences = { onboarded: true }) => {
@@ -10,6 +11,7 @@ export const freshInstall = async (preferences = { onboarded: true }) => {
   await storage.connection.destroy();
   await resetPreferences();
   await AsyncStorage.clear();
+  resetFakeStore();
   await setPreferences(preferences);
 };
 

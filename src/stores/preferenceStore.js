@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from "zustand/middleware";
 
 export const AUTO_END_RANGE_MIN = { min: 3, max: 10 };
 
-const DEFAULTS = { units: "metric", autoEndMin: 5, onboarded: false };
+const DEFAULTS = { units: "metric", autoEndMin: 5, onboarded: false, lastVehicleId: null };
 
 export const usePreferenceStore = create(
   persist(() => DEFAULTS, {
