@@ -1,0 +1,48 @@
+import { NODE_M } from "./cleaning/height.js";
+import { bridge, meanOver, roundTo } from "./series.js";
+
+const TIMELINE_POINTS = 240;
+const ELEVATION_POINTS = 120;
+
+/** The value that most of `values[from..to)` have. */
+export const commonest = (values, from, to) => {
+  const counts = {};
+  let best = values[from];
+  for (let i = from; i < to; i++) {
+    counts[values[i]] = (counts[values[i]] ?? 0) + 1;
+    if (counts[values[i]] > counts[best]) best = values[i];
+  }
+  return best;
+};
+
+const inSteps = (length, step, summarise) =>
+  Array.from({ length: Math.ceil(length / step) }, (_, i) =>
+    summarise(i * step, Math.min(length, (i + 1) * step)),
+  );
+
+export const buildTimeline = ({ speedKmh, fuelRateLh }, part, hasFuel) => {
+  const stepS = Math.ceil(part.length / TIMELINE_POINTS);
+  const means = (values, scale) =>
+    inSteps(part.length, stepS, (from, to) => roundTo(meanOver(values, from, to), scale));
+  return {
+    stepS,
+    speedKmh: means(speedKmh, 1),
+    fuelRateLh: hasFuel ? means(fuelRateLh, 10) : null,
+    part: inSteps(part.length, stepS, (from, to) => commonest(part, from, to)),
+  };
+};
+
+/** Heights along the road relative to the start, since the phone's zero is not sea level. */
+export const buildElevation = (nodes) => {
+  const step = Math.ceil(nodes.length / ELEVATION_POINTS);
+  const heights = bridge(
+    inSteps(nodes.length, step, (from, to) => meanOver(nodes, from, to)),
+    1,
+  );
+  const known = heights.filter((height) => height !== null);
+  if (known.length < 2) return null;
+  return {
+    stepKm: (step * NODE_M) / 1000,
+    heightM: heights.map((height) => (height === null ? null : roundTo(height - known[0], 10) + 0)),
+  };
+};

@@ -1,0 +1,111 @@
+import { DRIVING_KMH, KMH_PER_MS, MAX_BRIDGE_S, STANDING_KMH } from "../motion.js";
+import { runsOf, sumOver, unknowns } from "../series.js";
+import { MAX_SPEED_KMH, metresBetween } from "./fixes.js";
+import { dropSpikes } from "./spikes.js";
+import { trackSpeed } from "./trackSpeed.js";
+
+/** Jitter and a jump at a red light move the track too, but not this fast for this long. */
+const CLEARLY_MOVING = { kmh: 15, share: 0.75, seconds: 30 };
+/** A standstill is false if the car came out of it this much further on than its speeds explain. */
+const UNEXPLAINED_M = 60;
+
+const SHORTEST_MOVE_S = 4;
+/** A move that claims less than this must be borne out by the positions. */
+const DOUBTFUL_MOVE_M = 200;
+const BORNE_OUT_SHARE = 0.5;
+
+const isNear = (a, b) => a && b && b.second - a.second <= MAX_BRIDGE_S + 1;
+
+/** Android reports an unknown speed as 0. Returns how to replace a run of zeros: by "track", by a "gap", or not at all. */
+const judgeZeros = (fixes, { from, to }, track) => {
+  let clearS = 0;
+  for (let i = from; i < to; i++) if (track[fixes[i].second] >= CLEARLY_MOVING.kmh) clearS++;
+  const [before, after] = [fixes[from - 1], fixes[to]];
+  if (clearS >= CLEARLY_MOVING.share * (to - from)) return "track";
+  if (clearS >= CLEARLY_MOVING.seconds && !(before?.speedKmh && after?.speedKmh && clearS < (to - from) / 4))
+    return "track";
+
+  const isFrozen =
+    isNear(before, fixes[from]) &&
+    isNear(fixes[to - 1], after) &&
+    before.lat !== null &&
+    after.lat !== null &&
+    Math.min(before.speedKmh, after.speedKmh) >= DRIVING_KMH;
+  if (!isFrozen) return null;
+  const explainedM =
+    (before.speedKmh * (fixes[from].timeS - before.timeS) +
+      after.speedKmh * (after.timeS - fixes[to - 1].timeS)) /
+    KMH_PER_MS;
+  return metresBetween(before, after) > explainedM + UNEXPLAINED_M ? "gap" : null;
+};
+
+/** The phone's own speeds where it had them, and the track's where it had none for longer than can be bridged. */
+const speedReadings = (fixes, track) => {
+  const speeds = fixes.map((fix) => fix.speedKmh);
+  const lost = new Uint8Array(fixes.length);
+  for (const run of runsOf(fixes.length, (i) => speeds[i] === 0)) {
+    const verdict = judgeZeros(fixes, run, track);
+    if (verdict) speeds.fill(null, run.from, run.to);
+    if (verdict === "gap") lost.fill(1, run.from, run.to);
+  }
+  const readings = fixes.slice();
+  for (const { from, to } of runsOf(fixes.length, (i) => speeds[i] === null)) {
+    const isBridged = isNear(fixes[from - 1], fixes[to]);
+    for (let i = from; i < to; i++) {
+      const { second } = fixes[i];
+      const speedKmh = isBridged || lost[i] ? null : track[second];
+      readings[i] =
+        speedKmh === null || speedKmh > MAX_SPEED_KMH ? null : { second, timeS: second, speedKmh };
+    }
+  }
+  return readings.filter(Boolean);
+};
+
+/** One speed a second, read off the line between the readings at their own times. */
+const resample = (readings, length) => {
+  const speedKmh = unknowns(length);
+  for (let i = 0; i < readings.length; i++) {
+    const a = readings[i];
+    const b = readings[i + 1];
+    if (speedKmh[a.second] === null) speedKmh[a.second] = a.speedKmh;
+    if (!isNear(a, b)) continue;
+    const slope = (b.speedKmh - a.speedKmh) / (b.timeS - a.timeS);
+    for (let t = Math.ceil(a.timeS); t < b.timeS; t++) speedKmh[t] = a.speedKmh + slope * (t - a.timeS);
+  }
+  return speedKmh;
+};
+
+const isDrift = (speedKmh, { from, to }, positionAt) => {
+  if (speedKmh[from - 1] == null && speedKmh[to] == null) return false;
+  const claimedM = sumOver(speedKmh, from, to) / KMH_PER_MS;
+  if (claimedM > DOUBTFUL_MOVE_M || speedKmh[from - 1] === null || speedKmh[to] === null) return false;
+  if (to - from < SHORTEST_MOVE_S) return true;
+  const start = positionAt[Math.max(0, from - 1)];
+  const last = Math.min(to + 1, speedKmh.length - 1);
+  if (start === positionAt[last]) return false;
+  for (let t = from; t <= last; t++)
+    if (metresBetween(start, positionAt[t]) >= BORNE_OUT_SHARE * claimedM) return false;
+  return true;
+};
+
+/** A parked phone's speed is rarely 0. Sets it to 0 wherever the car did not go anywhere. */
+const settleDrift = (speedKmh, positionAt) => {
+  for (const move of runsOf(speedKmh.length, (t) => speedKmh[t] >= STANDING_KMH))
+    if (isDrift(speedKmh, move, positionAt)) speedKmh.fill(0, move.from, move.to);
+  for (let t = 0; t < speedKmh.length; t++)
+    if (speedKmh[t] > 0 && speedKmh[t] < STANDING_KMH) speedKmh[t] = 0;
+  return speedKmh;
+};
+
+/** The phone's speed for each second, null where it has none. */
+export function* gpsSpeed({ fixes, positions, positionAt }, length) {
+  const track = yield* trackSpeed(positions, length);
+  yield;
+  const readings = speedReadings(fixes, track);
+  yield;
+  const believed = dropSpikes(readings);
+  yield;
+  const speedKmh = resample(believed, length);
+  yield;
+  return settleDrift(speedKmh, positionAt);
+}

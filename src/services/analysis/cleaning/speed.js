@@ -1,0 +1,83 @@
+import { median } from "d3-array";
+import { MAX_BRIDGE_S } from "../motion.js";
+import { bridge, runsOf, unknowns } from "../series.js";
+import { dropSpikes } from "./spikes.js";
+
+/** 255 is the top of the scale, and what a control unit sends when it has no speed. */
+const MAX_WHEEL_KMH = 254;
+/** Wheel readings further apart than this miss what the driver did, so GPS fills in between them. */
+const MAX_WHEEL_HOLE_S = 2;
+const CALIBRATION = { minKmh: 25, minSeconds: 30, samples: 600, minRatio: 0.8, maxRatio: 1.25 };
+/** A car that says 0 while GPS says this for this long has stopped updating its speed. */
+const STUCK = { gpsKmh: 25, seconds: 8 };
+/** The step between the two sources at a switch fades at this rate, far below a harsh event. */
+const FADE_KMH_PER_S = 2;
+
+const wheelSpeed = ({ t, wheelSpeedKmh }, length) => {
+  const readings = [];
+  for (let i = 0; i < t.length; i++) {
+    const speedKmh = wheelSpeedKmh[i];
+    if (speedKmh !== null && speedKmh >= 0 && speedKmh <= MAX_WHEEL_KMH)
+      readings.push({ timeS: t[i] - t[0], speedKmh });
+  }
+  if (!readings.length) return null;
+  const speedKmh = unknowns(length);
+  for (const reading of dropSpikes(readings)) speedKmh[reading.timeS] = reading.speedKmh;
+  return speedKmh;
+};
+
+/** GPS speed over wheel speed. Tyre size and wear put a speedometer out by a few percent. */
+const wheelRatio = (wheel, gps) => {
+  const ratios = [];
+  const stride = Math.ceil(wheel.length / CALIBRATION.samples / 4);
+  for (let t = 0; t < wheel.length; t += stride)
+    if (wheel[t] !== null && gps[t] >= CALIBRATION.minKmh) ratios.push(gps[t] / Math.max(1, wheel[t]));
+  return ratios.length * stride < CALIBRATION.minSeconds ? 1 : median(ratios);
+};
+
+const faded = (stepKmh, seconds) =>
+  Math.sign(stepKmh) * Math.max(0, Math.abs(stepKmh) - FADE_KMH_PER_S * seconds);
+
+/** Fills a hole in the wheel speed from GPS, shifted so that it meets the wheels at both ends. */
+const fillFromGps = (wheel, gps, { from, to }) => {
+  const stepAt = (t) => (wheel[t] == null || gps[t] === null ? 0 : wheel[t] - gps[t]);
+  const [stepIn, stepOut] = [stepAt(from - 1), stepAt(to)];
+  const span = to - from + 1;
+  for (let t = from; t < to; t++) {
+    if (gps[t] === null) continue;
+    const share = (t - from + 1) / span;
+    const shift =
+      span <= MAX_BRIDGE_S
+        ? stepIn + (stepOut - stepIn) * share
+        : faded(stepIn, t - from + 1) + faded(stepOut, to - t);
+    wheel[t] = Math.max(0, gps[t] + shift);
+  }
+};
+
+/**
+ * One speed a second, null in a gap. GPS is the ruler; the wheels, scaled to it, give the second-by-second
+ * shape, since they neither lag behind the fuel nor drift at a standstill.
+ */
+export function* mergeSpeeds(samples, gps) {
+  const wheel = wheelSpeed(samples, gps.length);
+  const phoneOnly = { speedKmh: gps, fromWheels: new Uint8Array(gps.length) };
+  if (!wheel) return phoneOnly;
+  yield;
+  bridge(wheel, MAX_WHEEL_HOLE_S);
+  const ratio = wheelRatio(wheel, gps);
+  if (ratio < CALIBRATION.minRatio || ratio > CALIBRATION.maxRatio) return phoneOnly;
+
+  for (const { from, to } of runsOf(gps.length, (t) => wheel[t] === 0)) {
+    const contradictedS = gps.slice(from, to).filter((kmh) => kmh >= STUCK.gpsKmh).length;
+    if (contradictedS >= STUCK.seconds) wheel.fill(null, from, to);
+  }
+  yield;
+  const fromWheels = new Uint8Array(gps.length);
+  for (let t = 0; t < wheel.length; t++) {
+    if (wheel[t] === null) continue;
+    wheel[t] *= ratio;
+    fromWheels[t] = 1;
+  }
+  for (const hole of runsOf(wheel.length, (t) => wheel[t] === null)) fillFromGps(wheel, gps, hole);
+  return { speedKmh: bridge(wheel, MAX_BRIDGE_S), fromWheels };
+}

@@ -1,0 +1,25 @@
+/** Below this the car is standing. */
+export const STANDING_KMH = 2;
+/** Faster than anyone walks or a parked phone drifts. */
+export const DRIVING_KMH = 10;
+/** The longest run of missing seconds that is filled in from the readings around it. */
+export const MAX_BRIDGE_S = 10;
+/** A fix that is vaguer than this came from a mast or a Wi-Fi list, not from satellites. */
+export const MAX_ACCURACY_M = 100;
+
+export const KMH_PER_MS = 3.6;
+export const SECONDS_PER_HOUR = 3600;
+
+/** True, false, or null when the car did not say. The rpm decides, since a stopped engine's air sensor reads above 0. */
+export const isEngineRunning = ({ rpm, fuelRateLh, mafGs }) => {
+  const sign = rpm ?? fuelRateLh ?? mafGs;
+  return sign == null ? null : sign > 0;
+};
+
+export const isAccurate = (accuracyM) => accuracyM == null || (accuracyM >= 0 && accuracyM <= MAX_ACCURACY_M);
+
+/** Receivers give 0, 0 for "no position". */
+export const isOnEarth = (lat, lon) =>
+  lat != null && lon != null && Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
+
+export const isUsablePosition = ({ lat, lon, accuracyM }) => isOnEarth(lat, lon) && isAccurate(accuracyM);

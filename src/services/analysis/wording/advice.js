@@ -1,0 +1,45 @@
+import { greatest } from "d3-array";
+import { cruiseSaving } from "../steady/describeSteady.js";
+
+/** A saving under this share of the trip's fuel is not worth a driver's attention. */
+const WORTHWHILE_SHARE = 0.02;
+/** With this much lost to traffic, the time of day and the route are the only levers left. */
+const HEAVY_TRAFFIC = { share: 0.15, stops: 3 };
+
+const ADVICE = {
+  smooth: (change, { trip, saving }) =>
+    `leave a longer gap and lift off early when you see a reason to slow, so that ${
+      trip.fuelType === "hybrid" ? "the car rolls or brakes lightly" : "the car rolls instead of braking"
+    }. Avoiding half of that speeding up and slowing down would save ${saving}.`,
+  slower: ({ fromKmh, toKmh, addedS }, { saving, format }) =>
+    `ease off on the fast stretches. ${format.speed(toKmh)} instead of ${format.speed(fromKmh)} would save ${saving} and add ${format.duration(addedS)}.`,
+  switchOff: ({ seconds }, { knowsEngine, saving, format }) =>
+    `switch the engine off when you are parked or in for a long wait. ${
+      knowsEngine ? "That" : `If it ran for those ${format.duration(seconds)}, that`
+    } would save ${saving}.`,
+  combineTrips: (change, { saving }) =>
+    `join short trips like this one together, so that the engine warms up once. Starting warm would save ${saving}.`,
+};
+
+/** The car's own measured curve knows better than the model what easing off would save. */
+const candidates = ({ added, steady }) => {
+  const measured = steady && cruiseSaving(steady);
+  if (!measured) return added.changes;
+  return [...added.changes.filter(({ kind }) => kind !== "slower"), { ...measured, kind: "slower" }];
+};
+
+const nothingToChange = ({ trip, report: { added }, litres }) => {
+  const trafficL = added.causes.find(({ kind }) => kind === "stops")?.fuelL ?? 0;
+  if (trip.stopCount < HEAVY_TRAFFIC.stops || trafficL < HEAVY_TRAFFIC.share * added.totalL)
+    return "No change in how you drove would have saved much on this trip, so keep driving it this way.";
+  return `Your driving left little to save. What would save most is a quieter time or a route with fewer stops: each cost ${litres(trafficL / trip.stopCount)}.`;
+};
+
+/** The last sentence of a report: the one change that would save most. */
+export const describeBestChange = (context) => {
+  const { report, litres, format } = context;
+  const best = greatest(candidates(report), ({ savedL }) => savedL);
+  if (!best || !(best.savedL >= WORTHWHILE_SHARE * report.added.totalL)) return nothingToChange(context);
+  const saving = `${litres(best.savedL)} (${format.percent(best.savedL / report.added.totalL)})`;
+  return `To save the most, ${ADVICE[best.kind](best, { ...context, saving })}`;
+};
