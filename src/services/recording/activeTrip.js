@@ -1,0 +1,130 @@
+import { noticeDisconnection } from "./engineTrack.js";
+import { takeIn } from "./intake.js";
+import { createLatestValues, liveFigures } from "./liveStatus.js";
+import { createOutbox, takeSteps, takeStop, takeTime } from "./session.js";
+import { LEAP_S, placeStamp, readClock } from "./tripClock.js";
+import { createTripWriter } from "./tripWriter.js";
+
+/** After the clock leaps, readings wait this long for a fix to show whether that time really passed. */
+const LEAP_DOUBT_S = 3;
+
+/**
+ * A session at work: its adapter, its timer and its writes. `requestStep` asks the recorder for a turn,
+ * so that one `step` runs at a time.
+ */
+export const createActiveTrip = (
+  { storage, clock, openAdapter, processor, requestStep, tickMs },
+  { trip, vehicle, session },
+) => {
+  const outbox = createOutbox();
+  const writer = createTripWriter({ storage, trip, session, outbox });
+  const latest = createLatestValues();
+  const readings = [];
+  let [adapter, adapterStatus, cancelTimer, isReleased] = [null, "none", null, false];
+  let [steppedAtMs, leapT, isSessionSaved, locationProblem] = [clock.now(), -Infinity, false, null];
+
+  // Fixes normally bring a step every second. The timer and the adapter step in only where they do not.
+  const stepIfDue = () => {
+    if (isReleased || Math.abs(clock.now() - steppedAtMs) < tickMs * 1.5) return;
+    steppedAtMs = clock.now();
+    requestStep();
+  };
+
+  const tick = () => {
+    cancelTimer = clock.setTimer(tick, tickMs);
+    stepIfDue();
+  };
+
+  const onReading = (reading) => {
+    if (isReleased) return;
+    readings.push(reading);
+    latest.add(reading);
+    stepIfDue();
+  };
+
+  const onStatus = (status) => {
+    if (isReleased || status === adapterStatus) return;
+    adapterStatus = status;
+    requestStep();
+  };
+
+  /** Lets go of the adapter and the timer. Nothing more is taken in. */
+  const release = () => {
+    if (isReleased) return;
+    isReleased = true;
+    cancelTimer?.();
+    adapter?.stop();
+  };
+
+  const takeReadings = () => {
+    const taken = readings.splice(0);
+    for (const { faultCodes } of taken) {
+      if (faultCodes?.length) outbox.faultCodes.push({ t: Math.round(session.time.nowT), codes: faultCodes });
+    }
+    return taken.filter((reading) => !reading.faultCodes);
+  };
+
+  const advance = async ({ fixes = [], steps, stop }) => {
+    const { time } = session;
+    const beforeT = time.nowT;
+    steppedAtMs = clock.now();
+    readClock(time, steppedAtMs);
+    if (time.nowT - beforeT >= LEAP_S) leapT = time.nowT;
+    const isInDoubt = !fixes.length && !stop && time.nowT >= leapT && time.nowT < leapT + LEAP_DOUBT_S;
+
+    if (fixes.length) locationProblem = null;
+    if (steps) takeSteps(session, placeStamp(time, steps.atMs, time.nowT) ?? time.nowT, steps.count);
+    await takeIn(storage, session, outbox, { fixes, readings: isInDoubt ? [] : takeReadings() });
+    if (adapterStatus === "lost") noticeDisconnection(session.engine, time.nowT);
+    takeTime(session, outbox);
+    if (stop) takeStop(session, outbox);
+  };
+
+  return {
+    session,
+    release,
+
+    connect: () => {
+      if (session.closed || cancelTimer) return;
+      cancelTimer = clock.setTimer(tick, tickMs);
+      if (!vehicle.adapterId) return;
+      adapterStatus = "connecting";
+      adapter = openAdapter({ vehicle, onReading, onStatus });
+      adapter.start();
+    },
+
+    reportLocationProblem: (kind) => {
+      if (kind && kind !== "error" && kind !== locationProblem && !session.end)
+        outbox.notices.push("locationLost");
+      locationProblem = kind;
+    },
+
+    /** Takes in what has arrived and stores it. Resolves to true once the trip needs the recorder no more. */
+    step: async (event) => {
+      const wasLost = session.engine.lost;
+      if (!session.closed) await advance(event);
+      if (session.closed) release();
+      else adapter?.wake();
+
+      const { change, samples, notices, faultCodes } = outbox;
+      const hasRows = samples.length + notices.length + faultCodes.length > 0;
+      const isWorthSaving = hasRows || change || session.closed || event.steps || event.insist;
+      if (session.engine.lost !== wasLost && !session.end) isSessionSaved = false;
+      if (!isWorthSaving && isSessionSaved) return false;
+
+      if (change) processor.cancel(trip.id);
+      const outcome = await writer.save({ insist: event.insist || event.stop });
+      isSessionSaved = outcome === "saved";
+      if (isSessionSaved && change && session.end) processor.process(trip.id);
+      return outcome === "gone" || (isSessionSaved && session.closed);
+    },
+
+    getStatus: () => ({
+      ...liveFigures({ session, vehicle, latest, nowMs: clock.now() }),
+      state: session.closed ? "processing" : session.end ? "watching" : "recording",
+      tripId: trip.id,
+      adapter: adapterStatus,
+      problem: writer.getProblem() ?? locationProblem,
+    }),
+  };
+};

@@ -1,0 +1,52 @@
+import { max } from "d3-array";
+import { MAX_BRIDGE_S, STANDING_KMH } from "../analysis/motion.js";
+
+export const NEVER_MOVED_S = 45 * 60;
+export const WATCH_S = 10 * 60;
+const RESUME_WITHIN_S = 10 * 60;
+const IGNITION_OFF_S = 2 * 60;
+const TUNNEL = { fromKmh: 30, seconds: 30 * 60 };
+const STEPS_TO_LEAVE = 30;
+
+/** The last second in which the car was travelling, or undefined if it has yet to move. */
+export const lastTravelT = ({ gps, engine }) => max([gps.travelT, engine.travelT]);
+
+/** The latest speed from either source, as `{ t, kmh }`. The wheels are believed first. */
+export const lastSpeed = ({ gps, engine }) =>
+  engine.wheelT !== null && !(gps.last?.t > engine.wheelT + 2)
+    ? { t: engine.wheelT, kmh: engine.wheelKmh }
+    : { t: gps.last?.t ?? null, kmh: gps.speedKmh };
+
+const hasDriverLeft = ({ gps, steps }, travelT) =>
+  gps.leftT > travelT || (steps.t > travelT && steps.count >= STEPS_TO_LEAVE);
+
+const isIgnitionOff = ({ gps, engine }) =>
+  engine.lost && engine.wheelKmh <= STANDING_KMH && gps.travelT <= engine.answeredT;
+
+const final = (endT, endedBy) => ({ endT, closeT: endT, endedBy });
+
+const byMotion = (session) => {
+  const travelT = lastTravelT(session);
+  if (travelT === undefined) return final(NEVER_MOVED_S, "parked");
+
+  const speed = lastSpeed(session);
+  if (speed.kmh >= TUNNEL.fromKmh && speed.t - travelT <= MAX_BRIDGE_S) {
+    return final(speed.t + TUNNEL.seconds, "interrupted");
+  }
+
+  const parkedT = travelT + session.autoEndS;
+  const ignitionT = isIgnitionOff(session) ? session.engine.answeredT + IGNITION_OFF_S : Infinity;
+  const watchedT = hasDriverLeft(session, travelT) ? parkedT : parkedT + WATCH_S;
+  return { endT: Math.min(parkedT, ignitionT), closeT: Math.min(watchedT, ignitionT), endedBy: "parked" };
+};
+
+/**
+ * What happens if nothing more is heard, in trip time: the trip ends at `endT`, and can be reopened by
+ * driving on until `closeT`. It depends on what was measured, never on when that arrived.
+ */
+export const judgeEnd = (session) => {
+  const plan = byMotion(session);
+  if (session.killedAfterT === null) return plan;
+  const resumeByT = session.killedAfterT + RESUME_WITHIN_S;
+  return session.time.nowT >= resumeByT ? { ...final(resumeByT - 1, "interrupted"), isOverdue: true } : plan;
+};

@@ -1,0 +1,127 @@
+import { DRIVING_KMH, KMH_PER_MS, MAX_BRIDGE_S, isUsablePosition } from "../analysis/motion.js";
+import { metresBetween, paceKmh, provenPaceKmh } from "./pace.js";
+
+// What the fixes so far say about the car, in a few numbers that do not grow with the trip.
+
+/** Driving pace must hold from one fix to another this much later: drift comes in single spikes. */
+const HOLD_S = 2;
+/** Positions are compared over legs of this length, across which jitter no longer looks like driving. */
+const LEG_S = 10;
+/** After a silence, one fix proves driving if it is this fast and this far from the last. */
+const LONE_FIX = { kmh: 20, metres: 30 };
+/** After this much silence, the distance covered proves driving by itself. */
+const LONG_SILENCE_S = 60;
+/** Someone who stood, then kept up a walk for this long and far, has left the car. A queue moves in fits. */
+const WALK = { fromKmh: 2.5, seconds: 90, metres: 80 };
+
+export const createGpsTrack = () => ({
+  last: null,
+  speedKmh: null,
+  distanceM: 0,
+  /** Metres that count once the car proves to be travelling. */
+  unprovenM: 0,
+  travelT: null,
+  fastSinceT: null,
+  leg: null,
+  drivenLegFrom: null,
+  hasStood: false,
+  walkFrom: null,
+  leftT: null,
+});
+
+const travelled = (track, t) => {
+  track.distanceM += track.unprovenM;
+  Object.assign(track, { travelT: t, unprovenM: 0, hasStood: false, walkFrom: null });
+};
+
+/** The receiver's speed, or the positions' where it gives none: null on iOS, a sudden 0 on Android. */
+const speedAt = (track, fix) => {
+  if (fix.gpsSpeedKmh > 0 || !track.last) return fix.gpsSpeedKmh;
+  const byPosition = paceKmh(track.last, fix) ?? track.speedKmh;
+  if (fix.gpsSpeedKmh === 0) {
+    return track.speedKmh >= LONE_FIX.kmh && byPosition >= track.speedKmh / 2 ? byPosition : 0;
+  }
+  return track.travelT !== null && fix.t - track.travelT <= 2 * LEG_S ? byPosition : null;
+};
+
+const droveAcrossSilence = (last, fix) =>
+  (fix.gpsSpeedKmh >= LONE_FIX.kmh && metresBetween(last, fix) >= LONE_FIX.metres) ||
+  (fix.t - last.t >= LONG_SILENCE_S && provenPaceKmh(last, fix) >= DRIVING_KMH);
+
+const followWalk = (track, from, to, kmh) => {
+  if (track.travelT >= from.t) return;
+  if (kmh < WALK.fromKmh) return void Object.assign(track, { hasStood: true, walkFrom: null });
+  if (!track.hasStood) return;
+  const start = (track.walkFrom ??= from);
+  if (to.t - start.t >= WALK.seconds && metresBetween(start, to) >= WALK.metres) track.leftT = to.t;
+};
+
+/** With no speeds, driving shows as two legs in a row that lead somewhere. A stray fix leads out and back. */
+const closeLeg = (track, to) => {
+  const { from, speedSum, speedCount } = track.leg;
+  const driven = speedCount === 0 && provenPaceKmh(from, to) >= DRIVING_KMH;
+  const before = track.drivenLegFrom;
+  if (driven && before && provenPaceKmh(before, to) >= DRIVING_KMH) {
+    track.unprovenM = Math.max(track.unprovenM, metresBetween(from, to));
+    travelled(track, to.t);
+  }
+  track.drivenLegFrom = driven ? from : null;
+  followWalk(track, from, to, speedSum ? speedSum / track.leg.fixCount : (provenPaceKmh(from, to) ?? 0));
+};
+
+const startLeg = (track, from) => {
+  track.leg = { from, speedSum: 0, speedCount: 0, fixCount: 0 };
+};
+
+const followLegs = (track, fix) => {
+  const { leg } = track;
+  leg.fixCount++;
+  if (fix.gpsSpeedKmh > 0) {
+    leg.speedSum += fix.gpsSpeedKmh;
+    leg.speedCount++;
+  }
+  if (fix.t - leg.from.t < LEG_S) return;
+  closeLeg(track, fix);
+  startLeg(track, fix);
+};
+
+/** Takes in a sample's fix. One that is unusable, or no newer than the last, changes nothing. */
+export const followFix = (track, { t, lat, lon, accuracyM, gpsSpeedKmh }) => {
+  const { last } = track;
+  const fix = { t, lat, lon, accuracyM, gpsSpeedKmh };
+  if (!isUsablePosition(fix) || (last && t <= last.t)) return;
+  const isFast = gpsSpeedKmh >= DRIVING_KMH;
+  // A receiver that has lost the sky may go on repeating its last fix.
+  if (isFast && last?.lat === lat && last.lon === lon) return;
+
+  const speedKmh = speedAt(track, fix);
+  if (last && t - last.t <= 2 * MAX_BRIDGE_S) {
+    if (speedKmh >= WALK.fromKmh) track.unprovenM += (speedKmh / KMH_PER_MS) * (t - last.t);
+    track.fastSinceT = isFast ? (track.fastSinceT ?? t) : null;
+    if (isFast && t - track.fastSinceT >= HOLD_S) travelled(track, t);
+    followLegs(track, fix);
+  } else {
+    Object.assign(track, {
+      fastSinceT: isFast ? t : null,
+      drivenLegFrom: null,
+      hasStood: true,
+      walkFrom: null,
+    });
+    if (last && paceKmh(last, fix) !== null) {
+      track.unprovenM += metresBetween(last, fix);
+      if (droveAcrossSilence(last, fix)) travelled(track, t);
+    }
+    startLeg(track, fix);
+  }
+  Object.assign(track, { last: fix, speedKmh });
+};
+
+/** How many seconds around a fix can help to show that the car was travelling at it. */
+export const EVIDENCE_S = 2 * LEG_S + MAX_BRIDGE_S;
+
+/** Fixes that came out of order may show later travel than was known. `samples` holds them and their neighbours. */
+export const reviewTravel = (track, samples) => {
+  const review = createGpsTrack();
+  for (const sample of [...samples].sort((a, b) => a.t - b.t)) followFix(review, sample);
+  if (review.travelT > track.travelT) track.travelT = review.travelT;
+};

@@ -1,0 +1,173 @@
+import pLimit from "p-limit";
+import { createActiveTrip } from "./activeTrip.js";
+import { IDLE_STATUS } from "./liveStatus.js";
+import { createProcessor } from "./processor.js";
+import { recover } from "./recovery.js";
+import { createSession } from "./session.js";
+import { judgeStart } from "./startCheck.js";
+import { defaultTripTitle } from "./tripTitle.js";
+
+const TICK_MS = 1000;
+
+/**
+ * Records one trip at a time from timestamped events, which it handles one after another. Every call
+ * first restores what an earlier runtime left, and no decision rests on a timer.
+ *
+ * `playback` ({ tickMs }) is for drives played from a file: it skips the parked-start rule, leaves no
+ * notices, and keeps away from the real recorder's trip.
+ */
+export const createRecorder = ({ storage, clock, location, openAdapter, pause, playback }) => {
+  const queue = pLimit(1);
+  const listeners = new Set();
+  /** Fixes wait here until a step has taken them, so a database that fails to open loses none. */
+  const fixes = [];
+  let [active, isRestored, stopListening] = [null, Boolean(playback), null];
+
+  const getStatus = () => {
+    const status = active?.getStatus() ?? IDLE_STATUS;
+    const tripId = processor.currentTripId();
+    return tripId && status.state !== "recording" ? { ...status, state: "processing", tripId } : status;
+  };
+  const publish = () => listeners.forEach((listener) => listener(getStatus()));
+  const processor = createProcessor({ storage, pause, silent: Boolean(playback), onChange: publish });
+
+  const forget = () => {
+    active?.release();
+    stopListening?.();
+    [active, stopListening] = [null, null];
+  };
+
+  const step = async (event = {}) => {
+    const arrived = fixes.splice(0);
+    const isOver = await active?.step({ ...event, fixes: arrived });
+    if (isOver) forget();
+    if (active && !active.session.closed) active.connect();
+    else if (!event.keepLocation) await location.stop();
+    publish();
+  };
+
+  // These have no caller to tell. A failure shows in the status, or again at the next wake-up.
+  const inBackground = (job) => void queue(() => active && job()).catch(() => {});
+  const requestStep = () => inBackground(step);
+
+  /** A trip that is only watched writes nothing, so it would not find out that it has been deleted. */
+  const checkStillThere = () =>
+    inBackground(async () => {
+      if (!active.session.end || (await storage.recording.isOpen(active.session.tripId))) return;
+      forget();
+      await step();
+    });
+
+  const tools = { storage, clock, openAdapter, processor, requestStep, tickMs: playback?.tickMs ?? TICK_MS };
+
+  const adopt = (state) => {
+    active = createActiveTrip(tools, state);
+    stopListening = storage.connection.subscribe(checkStillThere);
+  };
+
+  const handle = (job, { headless = false } = {}) =>
+    queue(async () => {
+      if (!isRestored) {
+        const state = await recover(tools, { headless });
+        if (state) adopt(state);
+        isRestored = true;
+      }
+      if (active && !headless) active.session.headless = false;
+      return job();
+    });
+
+  const begin = async ({ vehicle, autoEndMin }) => {
+    // Receivers and the adapter session both stamp on whole seconds.
+    const originMs = Math.floor(clock.now() / 1000) * 1000;
+    await location.start();
+    const trip = await storage.trips.begin({ vehicle, originMs, title: defaultTripTitle(originMs) });
+    const session = createSession({ tripId: trip.id, originMs, autoEndS: autoEndMin * 60 });
+    await storage.recording.open(trip, session).catch(async (error) => {
+      await storage.trips.remove(trip.id);
+      throw error;
+    });
+    adopt({ trip, vehicle, session });
+    return { tripId: trip.id };
+  };
+
+  const settled = async () => {
+    await queue(() => {});
+    await processor.settled();
+    await queue(() => {});
+  };
+
+  return {
+    start: (options) => {
+      const verdict = playback ? "parked" : judgeStart(options.fixes, clock.now());
+      return handle(async () => {
+        try {
+          await step({ keepLocation: true });
+          if (active && !active.session.end) return { tripId: active.session.tripId };
+          if (verdict !== "parked") return { refused: verdict };
+          await step({ stop: true, keepLocation: true });
+          if (active)
+            throw new Error("The last trip could not be saved yet. Free some space, then try again.");
+          return await begin(options);
+        } finally {
+          await step();
+        }
+      });
+    },
+
+    /** Resolves once the fixes are committed, or kept for later because storage is full. */
+    addFixes: (batch) => {
+      for (const fix of batch) fixes.push(fix);
+      return handle(step, { headless: true });
+    },
+
+    /** `count` is the number of steps since the last call. */
+    addSteps: (steps) => handle(() => step({ steps }), { headless: true }),
+
+    reportLocationProblem: (kind) =>
+      handle(
+        () => {
+          active?.reportLocationProblem(kind);
+          return step();
+        },
+        { headless: true },
+      ),
+
+    /** At launch, and on every return to the screen. */
+    wake: () =>
+      handle(async () => {
+        processor.retryStuck();
+        await step({ insist: true });
+        if (!active || active.session.closed) return;
+        // Android's foreground service can be brought back only from the screen. The trip goes on without it.
+        await Promise.resolve(location.start()).catch(() => active.reportLocationProblem("error"));
+        publish();
+      }),
+
+    stop: () => handle(() => step({ stop: true })).then(settled),
+
+    retry: (tripId) =>
+      handle(async () => {
+        if ((await storage.trips.get(tripId))?.state !== "failed") return;
+        await storage.trips.setState(tripId, { state: "processing" });
+        processor.process(tripId);
+      }).then(settled),
+
+    /** For the wipe: once this resolves, nothing more is written for any trip so far. */
+    abandon: () =>
+      queue(() => {
+        isRestored = true;
+        fixes.length = 0;
+        forget();
+        processor.cancelAll();
+        publish();
+      }),
+
+    /** Resolves once every event so far is handled, and every analysis that it led to is stored. */
+    settled,
+    getStatus,
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+};

@@ -1,0 +1,149 @@
+import { WATCH_S, judgeEnd, lastTravelT } from "./endRule.js";
+import { createEngineTrack, followReading, forgetLink, noticeSilence } from "./engineTrack.js";
+import { createGpsTrack, followFix } from "./gpsTrack.js";
+import { createTripClock } from "./tripClock.js";
+
+// The state machine. A session is plain JSON of a fixed size, stored with every sample, so that a new
+// JavaScript runtime carries on from it. It is recording, then ended (`end`), then `closed`; until it
+// is closed it can go back to recording. What has to be stored is put in the `outbox`.
+
+/** While fixes keep arriving, their stamps decide the end, and the clock waits for them to catch up. */
+const FIXES_FLOW_S = 20;
+/** How long fixes that are still on their way get, after the clock alone has ended a trip. */
+const LATE_FIXES_S = 30;
+/** Android can hold fixes back for minutes. */
+const BUNCHED_FIXES_S = 5 * 60;
+/** A trip below these might be discarded, which cannot be undone. */
+const SURELY_KEPT = { metres: 400, seconds: 120 };
+
+export const createSession = ({ tripId, originMs, autoEndS }) => ({
+  tripId,
+  autoEndS,
+  time: createTripClock(originMs),
+  gps: createGpsTrack(),
+  engine: createEngineTrack(),
+  steps: { t: null, count: 0 },
+  firstTravelT: null,
+  lastStoredT: 0,
+  newestFixT: null,
+  fixArrivedT: null,
+  /** The runtime was started by the system for a fix, and may be dropped between fixes. */
+  headless: false,
+  killedAfterT: null,
+  end: null,
+  closed: false,
+});
+
+/** `held` are the samples after the end: they are stored only if the trip reopens. */
+export const createOutbox = () => ({ samples: [], held: [], faultCodes: [], notices: [], change: null });
+
+export const distanceSoFarM = ({ gps, engine }) => Math.max(gps.distanceM, engine.distanceM);
+
+const store = (session, outbox, sample) => {
+  outbox.samples.push(sample);
+  session.lastStoredT = Math.max(session.lastStoredT, sample.t);
+};
+
+const end = (session, outbox, { endT, endedBy }) => {
+  if (session.end) return;
+  session.end = { t: endT, by: endedBy, noticedT: session.time.nowT };
+  outbox.change = "ended";
+};
+
+const reopen = (session, outbox) => {
+  session.end = null;
+  outbox.change = "reopened";
+  for (const sample of outbox.held.splice(0)) store(session, outbox, sample);
+};
+
+const keep = (session, outbox, sample) =>
+  session.end ? outbox.held.push(sample) : store(session, outbox, sample);
+
+/** The trip goes on after all if what was just heard moved its end, or came late and belongs before it. */
+const reconsider = (session, outbox, t) => {
+  session.firstTravelT ??= lastTravelT(session) ?? null;
+  if (t > session.killedAfterT) session.killedAfterT = null;
+  const plan = judgeEnd(session);
+  if (session.end && t <= plan.endT) reopen(session, outbox);
+  return plan;
+};
+
+export const takeFix = (session, outbox, sample) => {
+  const { t } = sample;
+  session.newestFixT = Math.max(session.newestFixT, t);
+  const before = judgeEnd(session);
+  if (t > before.closeT) return end(session, outbox, before);
+
+  followFix(session.gps, sample);
+  noticeSilence(session.engine, t);
+  const plan = reconsider(session, outbox, t);
+  if (t > plan.endT) end(session, outbox, plan);
+  keep(session, outbox, sample);
+};
+
+const areFixesFlowing = ({ fixArrivedT, time }) =>
+  fixArrivedT !== null && time.nowT - fixArrivedT < FIXES_FLOW_S;
+
+const mightBeDiscarded = (session) =>
+  distanceSoFarM(session) < SURELY_KEPT.metres ||
+  lastTravelT(session) - session.firstTravelT < SURELY_KEPT.seconds;
+
+const endByClock = (session, outbox, plan, t) => {
+  const waitS = mightBeDiscarded(session) ? BUNCHED_FIXES_S : 0;
+  if (plan.isOverdue || (t > plan.endT + waitS && !areFixesFlowing(session))) end(session, outbox, plan);
+};
+
+export const takeReading = (session, outbox, sample) => {
+  const before = judgeEnd(session);
+  if (sample.t > before.closeT) endByClock(session, outbox, before, sample.t);
+  if (!session.end || sample.t <= before.closeT) {
+    followReading(session.engine, sample);
+    reconsider(session, outbox, sample.t);
+  }
+  keep(session, outbox, sample);
+};
+
+/** Steps count from the car's last movement: bumps in the road make some too. */
+export const takeSteps = (session, t, count) => {
+  const { steps } = session;
+  steps.count = (steps.t > lastTravelT(session) ? steps.count : 0) + count;
+  steps.t = t;
+};
+
+const stopWatchingT = (session, plan) => {
+  const lateT = session.end.noticedT + LATE_FIXES_S;
+  if (plan.isOverdue) return lateT;
+  const fixesWereComing = session.newestFixT > session.end.t;
+  return Math.max(lateT, plan.endT + WATCH_S + (fixesWereComing ? BUNCHED_FIXES_S : 0));
+};
+
+/** Ends or closes the trip if it is time. Runs at every wake-up, after what came with it. */
+export const takeTime = (session, outbox) => {
+  const { nowT } = session.time;
+  noticeSilence(session.engine, nowT);
+  const plan = judgeEnd(session);
+  if (session.newestFixT > plan.endT) end(session, outbox, plan);
+  else endByClock(session, outbox, plan, nowT);
+  if (!session.end) return;
+  const hasWaited = nowT >= stopWatchingT(session, plan) && !areFixesFlowing(session);
+  session.closed = session.newestFixT > plan.closeT || hasWaited;
+};
+
+export const takeStop = (session, outbox) => {
+  end(session, outbox, {
+    endT: Math.max(session.lastStoredT, Math.ceil(session.time.nowT)),
+    endedBy: "stop",
+  });
+  session.closed = true;
+};
+
+/**
+ * A new runtime has taken the session over. Android drops a headless runtime whenever fixes pause, so
+ * from one of those to the next a silence is a tunnel or a garage. Any other restart was a kill.
+ */
+export const takeRestart = (session, { headless }) => {
+  if (!session.end && !(headless && session.headless)) session.killedAfterT = session.lastStoredT;
+  session.headless = headless;
+  session.fixArrivedT = session.time.nowT;
+  forgetLink(session.engine);
+};
