@@ -1,0 +1,31 @@
+import fs from "node:fs";
+import { extent } from "d3-array";
+import { MAX_DRIVE_CSV_MB, readDriveCsv } from "../../src/services/storage/driveCsv.js";
+
+const MAX_DRIVE_H = 48;
+const FILE_PROBLEMS = { ENOENT: "There is no such file.", EACCES: "The file may not be read." };
+
+const readRows = (file) => {
+  const stats = fs.statSync(file);
+  if (!stats.isFile()) throw new Error("This is not a file. Name the CSV files themselves.");
+  if (stats.size > MAX_DRIVE_CSV_MB * 1e6) throw new Error(`The file is larger than ${MAX_DRIVE_CSV_MB} MB.`);
+  const text = fs.readFileSync(file, "utf8");
+  if (!text.trim()) throw new Error("Line 1: the file is empty.");
+  const rows = readDriveCsv(text);
+  const [firstS, lastS] = extent(rows, ({ tS }) => tS);
+  if (lastS - firstS > MAX_DRIVE_H * 3600) {
+    throw new Error(
+      `t_s runs from ${firstS} to ${lastS}, which is more than ${MAX_DRIVE_H} hours. It must be in seconds.`,
+    );
+  }
+  return rows;
+};
+
+/** A drive file's rows. Any error names the file. */
+export const readDriveFile = (file) => {
+  try {
+    return readRows(file);
+  } catch (error) {
+    throw new Error(`${file}: ${FILE_PROBLEMS[error.code] ?? error.message}`);
+  }
+};

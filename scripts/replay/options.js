@@ -1,0 +1,53 @@
+import { parseArgs } from "node:util";
+import { FUEL_TYPES, MASS_CLASSES } from "../../src/constants/vehicles.js";
+import { FORMATS } from "../../src/utils/format.js";
+import { displacementField } from "../../src/utils/vehicleForm.js";
+
+const CHOICES = {
+  fuel: Object.keys(FUEL_TYPES),
+  mass: Object.keys(MASS_CLASSES),
+  units: Object.keys(FORMATS),
+};
+const choiceUsage = (name) => `[--${name} ${CHOICES[name].join("|")}]`;
+
+export const USAGE = `Usage: npm run -s replay -- [--json] ${choiceUsage("fuel")} ${choiceUsage("mass")}
+         [--litres 1.6] [--phone] ${choiceUsage("units")} [--ai-payload] FILE...`;
+
+const OPTIONS = {
+  json: { type: "boolean" },
+  phone: { type: "boolean" },
+  "ai-payload": { type: "boolean" },
+  help: { type: "boolean", short: "h" },
+  fuel: { type: "string", default: "petrol" },
+  mass: { type: "string", default: "medium" },
+  units: { type: "string", default: "metric" },
+  litres: { type: "string", default: "" },
+};
+
+export const readOptions = (args) => {
+  const { values, positionals: files } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
+  if (values.help) return { help: true };
+
+  const choice = (name) => {
+    const value = values[name].toLowerCase();
+    if (CHOICES[name].includes(value)) return value;
+    throw new Error(`--${name} ${values[name]}: choose from ${CHOICES[name].join(", ")}.`);
+  };
+  const litres = displacementField.safeParse(values.litres);
+  if (!litres.success) throw new Error(`--litres ${values.litres}: ${litres.error.issues[0].message}`);
+  if (!files.length) throw new Error(`Name at least one drive file.\n${USAGE}`);
+
+  return {
+    files,
+    vehicle: {
+      name: "Replay",
+      fuelType: choice("fuel"),
+      massClass: choice("mass"),
+      displacementL: litres.data,
+    },
+    format: FORMATS[choice("units")],
+    phone: values.phone,
+    json: values.json,
+    aiPayload: values["ai-payload"],
+  };
+};
