@@ -1,3 +1,18 @@
 import { Page } from "../components/Page.js";
+import { DataSummaryCard } from "../components/privacy/DataSummaryCard.js";
+import { PayloadPickerCard } from "../components/privacy/PayloadPickerCard.js";
+import { PromiseCard } from "../components/privacy/PromiseCard.js";
+import { SentCard } from "../components/privacy/SentCard.js";
+import { TransferCard } from "../components/privacy/TransferCard.js";
+import { WhatCanLeaveCard } from "../components/privacy/WhatCanLeaveCard.js";
 
-export const PrivacyScreen = () => <Page title="Privacy" />;
+export const PrivacyScreen = () => (
+  <Page title="Privacy" back>
+    <PromiseCard />
+    <DataSummaryCard />
+    <TransferCard />
+    <WhatCanLeaveCard />
+    <SentCard />
+    <PayloadPickerCard />
+  </Page>
+);

@@ -1,1 +1,52 @@
-export const DeleteDataButton = () => null;
+import { useRef, useState } from "react";
+import { useAction } from "../../hooks/useAction.js";
+import { deleteMyData } from "../../services/runtime/wipe.js";
+import { Button } from "../Button.js";
+import { Callout, ErrorCallout } from "../Callout.js";
+import { ConfirmModal } from "../ConfirmModal.js";
+import { TextField } from "../Field.js";
+
+const WORD = "DELETE";
+
+export const DeleteDataButton = () => {
+  const [asking, setAsking] = useState(false);
+  const [typed, setTyped] = useState("");
+  const agreed = useRef(false);
+  const wipe = useAction(deleteMyData);
+  const ask = () => {
+    agreed.current = false;
+    setTyped("");
+    setAsking(true);
+  };
+  return (
+    <>
+      <Button title="Delete My Data" icon="trash-can-outline" kind="caution" busy={wipe.busy} onPress={ask} />
+      <ErrorCallout title="Not all was deleted. The rest goes when the app next opens." error={wipe.error} />
+      <ConfirmModal
+        visible={asking}
+        title="Delete all your data?"
+        message="Every trip, route, report, vehicle and setting is erased from this phone. There is no backup, so this cannot be undone."
+        confirmTitle="Delete everything"
+        destructive
+        disabled={typed.trim().toUpperCase() !== WORD}
+        onConfirm={() => (agreed.current = true)}
+        onClose={() => setAsking(false)}
+        // The wipe opens onboarding, which iOS would not show while this sheet is still up.
+        onHidden={() => agreed.current && wipe.run()}
+      >
+        <Callout
+          title="What is kept"
+          message="Your unspent AI Report credits, the ids of your purchases, and that the free credits were given: no dates and no trips. Files that you exported stay where you put them."
+        />
+        <TextField
+          label={`Type ${WORD} to confirm`}
+          value={typed}
+          onChangeText={setTyped}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      </ConfirmModal>
+    </>
+  );
+};

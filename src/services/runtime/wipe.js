@@ -1,1 +1,42 @@
-export const finishInterruptedWipe = async () => {};
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { resetPreferences } from "../../stores/preferenceStore.js";
+import { LEDGER_KEY } from "../credits/ledger.js";
+import { emptyCache, removeLeftoverCopies } from "../device/files.js";
+import { releaseAdapter } from "./adapter.js";
+import { cancelAiRequests } from "./aiReports.js";
+import { resetCreditsAfterWipe } from "./credits.js";
+import { stopEverythingForWipe } from "./recorder.js";
+import { storage } from "./storage.js";
+import { stopTransfer } from "./transfer.js";
+
+/** Present from before the first thing is deleted until after the last. */
+const WIPE_KEY = "wipeUnfinished";
+const KEPT_KEYS = [WIPE_KEY, LEDGER_KEY];
+
+/** Each step can be repeated, so a wipe that was cut off simply runs again. */
+const wipe = async () => {
+  // Whatever will not stop has nothing left to write to, and must not keep the data alive.
+  for (const stop of [stopEverythingForWipe, releaseAdapter, cancelAiRequests, stopTransfer]) {
+    await Promise.resolve()
+      .then(stop)
+      .catch(() => {});
+  }
+  await storage.connection.destroy();
+  emptyCache();
+  await resetCreditsAfterWipe();
+  await resetPreferences();
+  await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => !KEPT_KEYS.includes(key)));
+  await AsyncStorage.removeItem(WIPE_KEY);
+};
+
+export const deleteMyData = async () => {
+  // On a full disk the note cannot be written, and deleting is then all the more wanted.
+  await AsyncStorage.setItem(WIPE_KEY, "yes").catch(() => {});
+  await wipe();
+};
+
+/** At launch, before anything is read: finishes what a kill left of a wipe, an export or an import. */
+export const finishInterruptedWipe = async () => {
+  if (await AsyncStorage.getItem(WIPE_KEY)) await wipe();
+  else removeLeftoverCopies();
+};

@@ -12,6 +12,8 @@ const LAYOUTS = {
 };
 export const SERIES_NAMES = Object.keys(LAYOUTS);
 
+export const bytesPerSecond = (name) => LAYOUTS[name].Type.BYTES_PER_ELEMENT;
+
 const PHASE_CODES = Object.fromEntries(PHASES.map((phase, code) => [phase, code]));
 
 const limitOf = (Type) => 2 ** (8 * Type.BYTES_PER_ELEMENT - 1) - 1;

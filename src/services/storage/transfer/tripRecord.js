@@ -1,0 +1,67 @@
+import { fromByteArray } from "base64-js";
+import { SERIES_NAMES } from "../seriesCodec.js";
+import { insertRow, pick } from "../sql.js";
+import { readTripSteadySums, writeSteadySums } from "../steadyRepository.js";
+import { tripRowSchema } from "./exportFormat.js";
+import { countSampleLines } from "./sampleRows.js";
+
+const LIST_TABLES = {
+  faultCodes: "code, t",
+  phaseTotals: "phase, seconds, fuelL",
+  engineSignals: "kind, t, value",
+};
+const JSON_TABLES = { report: "reports", route: "routes" };
+
+const AI_REPORTS = `
+  SELECT id, createdAt, model, sectionsJson FROM aiReports WHERE tripId = ? AND status = 'done' ORDER BY createdAt`;
+
+/** All that belongs to a row of `trips` but its samples, as plain JSON values. */
+export const readTripRecord = async (db, row) => {
+  const own = (columns, table) => db.getAllAsync(`SELECT ${columns} FROM ${table} WHERE trip = ?`, [row.key]);
+  // The recorder's working state stays behind, so a trip caught in processing arrives with Retry on offer.
+  const state = row.state === "complete" ? "complete" : "failed";
+  const record = { trip: { ...pick(row, Object.keys(tripRowSchema.shape)), state } };
+
+  for (const [table, columns] of Object.entries(LIST_TABLES)) record[table] = await own(columns, table);
+  for (const [name, table] of Object.entries(JSON_TABLES)) {
+    record[name] = JSON.parse((await own("json", table))[0]?.json ?? null);
+  }
+  const [blobs] = await own(SERIES_NAMES, "series");
+  const aiReports = await db.getAllAsync(AI_REPORTS, [row.id]);
+  return {
+    ...record,
+    report: state === "complete" ? record.report : null,
+    series: blobs
+      ? Object.fromEntries(SERIES_NAMES.map((name) => [name, blobs[name] && fromByteArray(blobs[name])]))
+      : null,
+    steadySums: await readTripSteadySums(db, row.key),
+    aiReports: aiReports.map(({ sectionsJson, ...rest }) => ({
+      ...rest,
+      sections: JSON.parse(sectionsJson),
+    })),
+    sampleLines: await countSampleLines(db, row.key),
+  };
+};
+
+/** Adds a checked record's trip, and gives its key. */
+export const insertTripRecord = async (db, record) => {
+  const { lastInsertRowId: key } = await insertRow(db, "trips", record.trip);
+  const insert = (table, row) => insertRow(db, table, { trip: key, ...row });
+  for (const table of Object.keys(LIST_TABLES)) for (const row of record[table]) await insert(table, row);
+  for (const [name, table] of Object.entries(JSON_TABLES)) {
+    if (record[name]) await insert(table, { json: JSON.stringify(record[name]) });
+  }
+  if (record.series) await insert("series", record.series);
+  await writeSteadySums(db, key, record.steadySums);
+  return key;
+};
+
+/** An AI Report was paid for, so it joins its trip even when that trip is already here. */
+export const mergeAiReports = async (db, { trip, aiReports }) => {
+  for (const { id, createdAt, model, sections } of aiReports) {
+    await db.runAsync(
+      "INSERT OR IGNORE INTO aiReports (id, tripId, createdAt, status, sectionsJson, model) VALUES (?, ?, ?, 'done', ?, ?)",
+      [id, trip.id, createdAt, JSON.stringify(sections), model],
+    );
+  }
+};

@@ -1,0 +1,9 @@
+import { create } from "zustand";
+
+/**
+ * The export or import that is running, `{ task, share }`, or how the last one ended, `{ task, added | error }`.
+ * It lives here because the work goes on when its screen is left.
+ */
+export const useTransferStore = create(() => ({}));
+
+export const setTransfer = (state) => useTransferStore.setState(state, true);
