@@ -2,6 +2,7 @@ import "react-native-gesture-handler/jestSetup";
 import "./mocks/bluetooth.js";
 import "./mocks/files.js";
 import "./mocks/location.js";
+import "./mocks/maps.js";
 import "./mocks/store.js";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/lib/module/mock"));

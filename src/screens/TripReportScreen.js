@@ -1,3 +1,36 @@
+import { Button } from "../components/Button.js";
 import { Page } from "../components/Page.js";
+import { RenameButton } from "../components/report/RenameButton.js";
+import { TripReport } from "../components/report/TripReport.js";
+import { UnfinishedTrip } from "../components/report/UnfinishedTrip.js";
+import { EmptyState, Loaded } from "../components/StateView.js";
+import { useTripReport } from "../hooks/useTripReport.js";
 
-export const TripReportScreen = () => <Page title="TripReport" />;
+export const TripReportScreen = ({ navigation, route: { params } }) => {
+  const stored = useTripReport(params.tripId);
+  const trip = stored.data?.trip;
+  return (
+    <Page
+      key={params.tripId}
+      back
+      title={trip?.title ?? "Trip Report"}
+      action={trip && <RenameButton trip={trip} />}
+    >
+      <Loaded from={stored}>
+        {(data) => {
+          if (trip?.state === "complete") return <TripReport stored={data} />;
+          if (trip) return <UnfinishedTrip trip={trip} />;
+          return (
+            <EmptyState
+              icon="map-marker-off-outline"
+              title="This trip is no longer here"
+              message="It was deleted, or was too short to keep."
+            >
+              <Button title="Go back" onPress={() => navigation.goBack()} />
+            </EmptyState>
+          );
+        }}
+      </Loaded>
+    </Page>
+  );
+};

@@ -1,3 +1,22 @@
+import { useState } from "react";
 import { Page } from "../components/Page.js";
+import { TripList } from "../components/trips/TripList.js";
+import { VehicleFilter } from "../components/trips/VehicleFilter.js";
+import { useStored } from "../hooks/useStored.js";
 
-export const TripsScreen = () => <Page title="Trips" />;
+const loadDrivenVehicles = async (storage) =>
+  (await storage.vehicles.list()).filter(({ hasTrips }) => hasTrips);
+
+export const TripsScreen = () => {
+  const { data: vehicles = [] } = useStored(loadDrivenVehicles);
+  const [chosenId, setChosenId] = useState(null);
+  const hasChoice = vehicles.length > 1;
+  // A filter whose last trip was deleted would hide every other trip.
+  const vehicleId = hasChoice && vehicles.some(({ id }) => id === chosenId) ? chosenId : null;
+  return (
+    <Page title="Trips" scroll={false}>
+      {hasChoice ? <VehicleFilter vehicles={vehicles} vehicleId={vehicleId} onChange={setChosenId} /> : null}
+      <TripList key={vehicleId} vehicleId={vehicleId} showVehicle={hasChoice && !vehicleId} />
+    </Page>
+  );
+};

@@ -2,7 +2,7 @@ const METRES_PER_DEGREE = 111_195;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Degrees east from one longitude to another, the short way round. */
-const degreesEast = (fromLon, toLon) => ((toLon - fromLon + 540) % 360) - 180;
+export const degreesEast = (fromLon, toLon) => ((toLon - fromLon + 540) % 360) - 180;
 
 /** Straight-line distance on a locally flat Earth: within 0.1% of the great circle up to a few hundred km. */
 export const distanceM = (fromLat, fromLon, toLat, toLon) => {

@@ -1,27 +1,31 @@
 import { scaleLinear } from "d3-scale";
-import { useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { G, Line } from "react-native-svg";
 import { usePalette } from "../../hooks/usePalette.js";
 import { ChartText } from "./ChartText.js";
+import { useChartWidth } from "./useChartWidth.js";
 
 const MARGIN = { top: 26, right: 12, bottom: 40, left: 36 };
-const WIDTH_BEFORE_LAYOUT = 320;
+const BOTTOM_WITHOUT_AXIS = 8;
 const WIDTH_PER_TICK = 60;
-const Y_TICKS = 4;
+const HEIGHT_PER_TICK = 36;
 const DRAG_START = 6;
 
 /**
  * Axes, grid and touch for a chart. `x` and `y` are `{ domain, label, ticks? }` in the units shown, and
  * `children({ x, y })` draws with the two scales. `onScrub` gets the x under a finger, and `summary` is spoken.
+ * An `x` without a label draws no axis, for a chart that shares the one below it.
  */
 export const ChartFrame = ({ summary, height = 200, x: xAxis, y: yAxis, onScrub, children }) => {
   const palette = usePalette();
-  const [width, setWidth] = useState(WIDTH_BEFORE_LAYOUT);
-  const [left, right, bottom] = [MARGIN.left, width - MARGIN.right, height - MARGIN.bottom];
+  const { width, onLayout } = useChartWidth();
+  const [left, right] = [MARGIN.left, width - MARGIN.right];
+  const bottom = height - (xAxis.label ? MARGIN.bottom : BOTTOM_WITHOUT_AXIS);
+  const yTickCount = Math.round((bottom - MARGIN.top) / HEIGHT_PER_TICK);
   const x = scaleLinear(xAxis.domain, [left, right]).clamp(true);
-  const y = scaleLinear(yAxis.domain, [bottom, MARGIN.top]).nice(Y_TICKS);
+  const y = scaleLinear(yAxis.domain, [bottom, MARGIN.top]).nice(yTickCount);
+  const xTicks = xAxis.label ? (xAxis.ticks ?? x.ticks((right - left) / WIDTH_PER_TICK)) : [];
 
   const scrub = (event) => onScrub(x.invert(event.x));
   // Only a sideways drag scrubs, so the page still scrolls under a finger on the chart.
@@ -36,17 +40,12 @@ export const ChartFrame = ({ summary, height = 200, x: xAxis, y: yAxis, onScrub,
 
   return (
     <GestureDetector gesture={touch} touchAction="pan-y">
-      <View
-        accessible
-        role="img"
-        aria-label={summary}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-      >
+      <View accessible role="img" aria-label={summary} onLayout={onLayout}>
         <Svg width="100%" height={height}>
           <ChartText x={0} y={12}>
             {yAxis.label}
           </ChartText>
-          {(yAxis.ticks ?? y.ticks(Y_TICKS)).map((tick) => (
+          {(yAxis.ticks ?? y.ticks(yTickCount)).map((tick) => (
             <G key={tick}>
               <Line
                 x1={left}
@@ -61,7 +60,7 @@ export const ChartFrame = ({ summary, height = 200, x: xAxis, y: yAxis, onScrub,
               </ChartText>
             </G>
           ))}
-          {(xAxis.ticks ?? x.ticks((right - left) / WIDTH_PER_TICK)).map((tick) => (
+          {xTicks.map((tick) => (
             <ChartText key={tick} x={x(tick)} y={bottom + 18} textAnchor="middle">
               {String(tick)}
             </ChartText>

@@ -1,5 +1,6 @@
 import { createAiReportRepository } from "./aiReportRepository.js";
 import { createConnection } from "./connection.js";
+import { createDemoRepository } from "./demoRepository.js";
 import { createPrivacyRepository } from "./privacyRepository.js";
 import { createRecordingRepository } from "./recordingRepository.js";
 import { createReportRepository } from "./reportRepository.js";
@@ -20,6 +21,7 @@ export const createStorage = ({ driver, newId, now = Date.now }) => {
     recording: createRecordingRepository(connection, tools),
     steady: createSteadyRepository(connection),
     aiReports: createAiReportRepository(connection, tools),
+    demo: createDemoRepository(connection),
     privacy: createPrivacyRepository(connection, tools),
   };
 };

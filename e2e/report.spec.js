@@ -1,0 +1,79 @@
+import { expect, expectAccessible, openApp, press, test } from "./fixtures.js";
+
+const EMPTY = "No trips yet. Start one from Record.";
+
+const playDemo = async (page, kind) => {
+  await press(page, `Demo with ${kind}`);
+  await expect(page.getByRole("heading", { name: "In plain words" })).toBeVisible({ timeout: 90_000 });
+};
+
+for (const colorScheme of ["light", "dark"]) {
+  test(`both demos give an accessible report and list, in ${colorScheme}`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+    await openApp(page);
+    await expect(page.getByText(EMPTY)).toBeVisible();
+    await expectAccessible(page);
+
+    for (const [kind, basis] of [
+      ["adapter", "fuel"],
+      ["phone only", "time"],
+    ]) {
+      await playDemo(page, kind);
+      await expect(page.getByRole("img", { name: `Where the ${basis} went` })).toBeVisible();
+      await expect(page.getByRole("button", { name: "Show on map" })).toHaveCount(0);
+      await expectAccessible(page);
+      await press(page, "Back");
+    }
+    await expect(page.getByRole("button", { name: ". Demo. " })).toHaveCount(2);
+    await expectAccessible(page);
+  });
+}
+
+test("a report is scrubbed, renamed, found again after a reload, and deleted", async ({ page }) => {
+  await openApp(page);
+  await playDemo(page, "adapter");
+
+  const speed = page.getByRole("img", { name: "Speed over" });
+  const moment = page.getByRole("slider", { name: "Moment of the trip" });
+  await speed.hover();
+  const { x, y, width } = await speed.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.66, y + 60, { steps: 8 });
+  await expect(moment).toHaveAttribute(
+    "aria-valuetext",
+    /^(18|19|20):\d\d, .*, (9\d|1\d\d) km\/h, [\d.]+ L\/h$/,
+  );
+  await page.mouse.move(x, y + 60, { steps: 8 });
+  await page.mouse.up();
+  await expect(moment).toHaveAttribute("aria-valuetext", /^0:00, /);
+
+  await press(page, "Rename");
+  await page.getByLabel("Trip name").fill("To the coast");
+  await press(page, "Save");
+  await expect(page.getByRole("heading", { name: "To the coast" })).toBeVisible();
+
+  await page.reload();
+  await page.getByRole("button", { name: "To the coast." }).click();
+  await press(page, "Delete trip");
+  await press(page, "Delete");
+  await expect(page.getByText(EMPTY)).toBeVisible();
+});
+
+test("a demo cut off by a reload leaves nothing, and the next one fits a small phone", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { units: "us" });
+  await press(page, "Demo with adapter");
+  await expect(page.getByRole("progressbar", { name: "Demo drive" })).toHaveAttribute(
+    "aria-valuenow",
+    /^[1-6]/,
+  );
+  await page.reload();
+  await expect(page.getByText(EMPTY)).toBeVisible();
+
+  await playDemo(page, "adapter");
+  await expect(page.getByRole("img", { name: "mpg. Driving Score" })).toBeVisible();
+  const rightEdges = await page
+    .getByRole("img")
+    .evaluateAll((charts) => charts.map((chart) => chart.getBoundingClientRect().right));
+  expect(Math.max(...rightEdges)).toBeLessThanOrEqual(320);
+});

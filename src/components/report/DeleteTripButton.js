@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { storage } from "../../services/runtime/storage.js";
+import { tidyDemo } from "../../stores/demoStore.js";
+import { announce } from "../../stores/noticeStore.js";
+import { Button } from "../Button.js";
+import { ConfirmModal } from "../ConfirmModal.js";
+
+export const DeleteTripButton = ({ trip }) => {
+  const navigation = useNavigation();
+  const [asking, setAsking] = useState(false);
+  const remove = async () => {
+    await storage.trips.remove(trip.id);
+    navigation.goBack();
+    announce("Trip deleted");
+    if (trip.demo) await tidyDemo();
+  };
+  return (
+    <>
+      <Button title="Delete trip" icon="trash-can-outline" kind="caution" onPress={() => setAsking(true)} />
+      <ConfirmModal
+        visible={asking}
+        title="Delete this trip?"
+        message={`“${trip.title}”, its route and its reports are erased from this phone. This cannot be undone.`}
+        confirmTitle="Delete"
+        destructive
+        onConfirm={remove}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+};

@@ -1,0 +1,43 @@
+import { extent } from "d3-array";
+import { useFormat } from "../../hooks/useFormat.js";
+import { usePalette } from "../../hooks/usePalette.js";
+import { AreaSeries } from "../charts/AreaSeries.js";
+import { ChartFrame } from "../charts/ChartFrame.js";
+import { ChartCard } from "./ChartCard.js";
+
+/** The axis spans at least this, so that a flat road looks flat. */
+const MIN_SPAN_M = 40;
+
+const Profile = ({ elevation: { stepKm, heightM } }) => {
+  const { distance, height } = useFormat();
+  const palette = usePalette();
+  const [lowM, highM] = extent(heightM);
+  const spareM = Math.max(0, MIN_SPAN_M - (highM - lowM)) / 2;
+  const lengthKm = stepKm * (heightM.length - 1);
+  return (
+    <ChartFrame
+      summary={`Height over ${distance(lengthKm)}, from ${height(-lowM)} below the start to ${height(highM)} above it.`}
+      height={180}
+      x={{ domain: [0, distance.convert(lengthKm)], label: `Distance, ${distance.unit}` }}
+      y={{
+        domain: [lowM - spareM, highM + spareM].map(height.convert),
+        label: `Height above the start, ${height.unit}`,
+      }}
+    >
+      {(scales) => (
+        <AreaSeries
+          values={heightM.map((metres) => (metres === null ? null : height.convert(metres)))}
+          step={distance.convert(stepKm)}
+          color={palette.parts.climb}
+          {...scales}
+        />
+      )}
+    </ChartFrame>
+  );
+};
+
+export const ElevationCard = ({ elevation, takeaway }) => (
+  <ChartCard title="Hills" takeaway={takeaway}>
+    {elevation ? <Profile elevation={elevation} /> : null}
+  </ChartCard>
+);

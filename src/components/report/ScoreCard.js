@@ -1,0 +1,57 @@
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../constants/theme.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { countOf } from "../../utils/format.js";
+import { AppText } from "../AppText.js";
+import { InfoRow } from "../InfoRow.js";
+import { idleLabelOf } from "../trips/tripWords.js";
+import { ChartCard } from "./ChartCard.js";
+
+const Deduction = ({ points, ...row }) => {
+  const tone = points > 0 ? "warning" : "good";
+  return (
+    <View accessible role="group" aria-label={`${row.title}: ${countOf(points, "point")} off. ${row.detail}`}>
+      <InfoRow tone={tone} {...row}>
+        <AppText variant="figure" tone={tone} style={styles.points}>
+          {points > 0 ? `−${points}` : "0"}
+        </AppText>
+      </InfoRow>
+    </View>
+  );
+};
+
+export const ScoreCard = ({ trip, report, takeaway }) => {
+  const { deductions } = report;
+  const format = useFormat();
+  return (
+    <ChartCard title={`Driving Score: ${trip.drivingScore}`} takeaway={takeaway}>
+      <Deduction
+        icon="car-brake-alert"
+        title="Harsh moves"
+        detail={
+          trip.harshCount ? `Braked or sped up hard ${countOf(trip.harshCount, "time")}` : "None at all"
+        }
+        points={deductions.harsh}
+      />
+      <Deduction
+        icon="timer-sand"
+        title={idleLabelOf(trip, report)}
+        detail={`${format.duration(trip.idleS)} of ${format.duration(trip.durationS)}`}
+        points={deductions.idle}
+      />
+      <Deduction
+        icon="sine-wave"
+        title="Uneven speed"
+        detail="Drifting up and down on faster roads"
+        points={deductions.uneven}
+      />
+      {trip.fuelUsedL === null ? null : (
+        <AppText variant="secondary">Style cost (estimate): {format.fuel(trip.styleCostL)}</AppText>
+      )}
+    </ChartCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  points: { flexShrink: 0, paddingLeft: SPACE.tiny },
+});

@@ -1,0 +1,20 @@
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../constants/theme.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { AppText } from "../AppText.js";
+import { DemoTag } from "../trips/DemoTag.js";
+import { modeLabelOf, whenOf } from "../trips/tripWords.js";
+
+export const TripByline = ({ trip }) => (
+  <View style={styles.byline}>
+    <AppText variant="secondary" style={styles.words}>
+      {[whenOf(trip, useFormat()), trip.vehicleName, modeLabelOf(trip)].join(" · ")}
+    </AppText>
+    {trip.demo ? <DemoTag /> : null}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  byline: { flexDirection: "row", alignItems: "center", gap: SPACE.small, marginTop: -SPACE.small },
+  words: { flex: 1 },
+});

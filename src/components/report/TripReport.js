@@ -1,0 +1,49 @@
+import { DISCLAIMERS } from "../../constants/disclaimers.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { describeTrip } from "../../services/analysis/describeTrip.js";
+import { AiReportCard } from "../aiReport/AiReportCard.js";
+import { AppText } from "../AppText.js";
+import { TripDataActions } from "../privacy/TripDataActions.js";
+import { TripSteadyCard } from "../steady/TripSteadyCard.js";
+import { BreakdownCard } from "./BreakdownCard.js";
+import { ComparisonCard } from "./ComparisonCard.js";
+import { DeleteTripButton } from "./DeleteTripButton.js";
+import { ElevationCard } from "./ElevationCard.js";
+import { EngineCard } from "./EngineCard.js";
+import { HeroCard } from "./HeroCard.js";
+import { RouteCard } from "./RouteCard.js";
+import { ScoreCard } from "./ScoreCard.js";
+import { StoryCard } from "./StoryCard.js";
+import { TimelineCard } from "./TimelineCard.js";
+import { TripByline } from "./TripByline.js";
+import { TripTiles } from "./TripTiles.js";
+import { TrustNotes } from "./TrustNotes.js";
+
+/** A complete trip's report. `stored` is what `storage.reports.get` gives. */
+export const TripReport = ({ stored }) => {
+  const { trip, report, route } = stored;
+  const { headline, sentences, takeaways, notes, engineNotes } = describeTrip(stored, useFormat());
+  return (
+    <>
+      <TripByline trip={trip} />
+      <HeroCard trip={trip} headline={headline} />
+      <TripTiles trip={trip} report={report} />
+      <TrustNotes notes={notes} />
+      <TimelineCard trip={trip} timeline={report.timeline} takeaway={takeaways.timeline} />
+      <BreakdownCard report={report} takeaway={takeaways.breakdown} />
+      <ElevationCard elevation={report.elevation} takeaway={takeaways.elevation} />
+      <ComparisonCard trip={trip} takeaway={takeaways.comparison} />
+      <StoryCard sentences={sentences} />
+      <ScoreCard trip={trip} report={report} takeaway={takeaways.score} />
+      <TripSteadyCard trip={trip} report={report} />
+      <EngineCard notes={engineNotes} />
+      {route ? <RouteCard trip={trip} route={route} /> : null}
+      <AiReportCard trip={trip} />
+      <TripDataActions trip={trip} hasRoute={Boolean(route)} />
+      <DeleteTripButton trip={trip} />
+      <AppText variant="caption" center>
+        {DISCLAIMERS.estimates}
+      </AppText>
+    </>
+  );
+};

@@ -1,0 +1,73 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../constants/theme.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { compareTrip } from "../../services/analysis/compareTrip.js";
+import { AppText } from "../AppText.js";
+import { Card } from "../Card.js";
+import { IconBadge } from "../Icon.js";
+import { DemoTag } from "./DemoTag.js";
+import { TrendBadge } from "./TrendBadge.js";
+import { UNFINISHED, leadFigureOf, trendInWords, whenOf } from "./tripWords.js";
+
+const MODE_ICONS = { adapter: "gas-station", phone: "cellphone" };
+
+const TripRow = ({ trip, showVehicle, onOpen }) => {
+  const format = useFormat();
+  const unfinished = UNFINISHED[trip.state];
+  const lead = unfinished ? null : leadFigureOf(trip, format);
+  const comparison = unfinished ? null : compareTrip(trip);
+  const when = whenOf(trip, format);
+  const vehicle = showVehicle ? trip.vehicleName : null;
+  const detail = unfinished
+    ? [unfinished.title]
+    : [format.distance(trip.distanceKm), format.duration(trip.durationS)];
+  const spoken = [
+    trip.title,
+    trip.demo && "Demo",
+    when,
+    vehicle,
+    ...detail,
+    lead?.spoken,
+    comparison && trendInWords(comparison),
+  ];
+
+  return (
+    <Card
+      shape="row"
+      aria-label={spoken.filter(Boolean).join(". ")}
+      onPress={() => onOpen(trip)}
+      style={styles.row}
+    >
+      <IconBadge name={unfinished?.icon ?? MODE_ICONS[trip.mode]} tone={unfinished?.tone} />
+      <View style={styles.words}>
+        <View style={styles.heading}>
+          <AppText variant="strong" numberOfLines={2}>
+            {trip.title}
+          </AppText>
+          {trip.demo ? <DemoTag /> : null}
+        </View>
+        <AppText variant="secondary">{when}</AppText>
+        <AppText variant="secondary" tone={unfinished?.tone} numberOfLines={2}>
+          {[...detail, vehicle].filter(Boolean).join(" · ")}
+        </AppText>
+      </View>
+      {lead ? (
+        <View style={styles.figure}>
+          <AppText variant="figure">{lead.figure}</AppText>
+          <AppText variant="caption">{lead.unit}</AppText>
+          {comparison ? <TrendBadge comparison={comparison} /> : null}
+        </View>
+      ) : null}
+    </Card>
+  );
+};
+
+export const TripCard = memo(TripRow);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", paddingVertical: SPACE.medium },
+  words: { flex: 1, gap: 1 },
+  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  figure: { alignItems: "flex-end", gap: 1, maxWidth: "35%" },
+});

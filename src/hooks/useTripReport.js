@@ -1,0 +1,6 @@
+import { useCallback } from "react";
+import { useStored } from "./useStored.js";
+
+/** A trip with its report and route; `data` is null for a trip that is gone. */
+export const useTripReport = (tripId) =>
+  useStored(useCallback((storage) => storage.reports.get(tripId), [tripId]));

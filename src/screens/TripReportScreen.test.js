@@ -1,0 +1,147 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { phone } from "../../test/fakePhone/phone.js";
+import { addVehicle, freshInstall, press, renderApp, type } from "../../test/renderApp.js";
+import { storeTrip } from "../../test/storeTrip.js";
+import { DISCLAIMERS } from "../constants/disclaimers.js";
+import { storage } from "../services/runtime/storage.js";
+
+const chart = (name) => screen.getByRole("img", { name });
+const tile = (name) => screen.getByLabelText(name);
+const without =
+  (...fields) =>
+  (rows) =>
+    rows.map((row) => ({ ...row, ...Object.fromEntries(fields.map((field) => [field, undefined])) }));
+
+const openReport = async (options) => {
+  const trip = await storeTrip(await addVehicle(), { title: "Commute", durationS: 900, ...options });
+  await renderApp();
+  await press(/^Commute\./);
+  await screen.findByText(DISCLAIMERS.estimates);
+  return trip;
+};
+
+beforeEach(() => freshInstall());
+
+test("an adapter trip leads with its consumption, and splits its fuel by phase", async () => {
+  const trip = await openReport();
+  expect(
+    chart(`${trip.lPer100.toFixed(1)} L/100 km. Driving Score ${trip.drivingScore} out of 100`),
+  ).toBeOnTheScreen();
+  expect(tile(`Fuel used: ${trip.fuelUsedL.toFixed(2)} L`)).toBeOnTheScreen();
+  expect(tile(`Stops: ${trip.stopCount}`)).toBeOnTheScreen();
+  for (const name of [
+    /^Speed over 15 min/,
+    /^Fuel rate/,
+    /^Where the fuel went: .*Cruising \d+%/,
+    /^Height over/,
+    /^The route/,
+  ])
+    expect(chart(name)).toBeOnTheScreen();
+  expect(screen.getByRole("heading", { name: "Engine" })).toBeOnTheScreen();
+});
+
+test("a phone-only trip leads with its score, splits its time, and claims no fuel or idling", async () => {
+  const trip = await openReport({ phone: true });
+  expect(chart(`Driving Score ${trip.drivingScore} out of 100`)).toBeOnTheScreen();
+  expect(tile(/^Style cost \(estimate\): [\d.]+ L$/)).toBeOnTheScreen();
+  for (const name of [/^Speed over/, /^Where the time went/, /^Height over/, /^The route/])
+    expect(chart(name)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Idling|^Fuel used|^Engine$/)).toBeNull();
+});
+
+test("the three deductions add up to the score", async () => {
+  const trip = await openReport();
+  const points = screen
+    .getAllByLabelText(/: \d+ points? off/)
+    .map(({ props }) => Number(props["aria-label"].match(/\d+/)));
+  expect(points).toHaveLength(3);
+  expect(100 - points[0] - points[1] - points[2]).toBe(trip.drivingScore);
+});
+
+test("in US units no metric unit is shown or spoken", async () => {
+  await freshInstall({ onboarded: true, units: "us" });
+  await openReport();
+  expect(chart(/^[\d.]+ mpg\./)).toBeOnTheScreen();
+  const metric = /\d (km|L|m|°C)\b/;
+  expect([...screen.queryAllByText(metric), ...screen.queryAllByLabelText(metric)]).toHaveLength(0);
+});
+
+test("a screen reader steps through the timeline and stops at its start", async () => {
+  await openReport();
+  const slider = () => screen.getByLabelText("Moment of the trip");
+  for (let step = 0; step < 32; step++)
+    fireEvent(slider(), "accessibilityAction", { nativeEvent: { actionName: "decrement" } });
+  expect(slider()).toHaveAccessibilityValue({ text: /^0:00, Idling, 0 km\/h, [\d.]+ L\/h$/ });
+});
+
+test("a trip with no positions or heights has no route and no profile, and the rest stands", async () => {
+  await openReport({ alter: without("lat", "lon", "altM", "gpsSpeedKmh", "accuracyM") });
+  expect(screen.queryByRole("img", { name: /^The route|^Height over/ })).toBeNull();
+  expect(tile(/^Top speed: \d+ km\/h$/)).toBeOnTheScreen();
+});
+
+test("the note about gaps leads to the battery setting", async () => {
+  phone.reset({ system: "android" });
+  await openReport({ phone: true, alter: (rows) => rows.filter(({ tS }) => tS < 300 || tS > 500) });
+  await press("Open battery settings");
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test("the map opens only after its notice is accepted", async () => {
+  phone.reset({ system: "ios" });
+  await openReport();
+  await press("Show on map");
+  await screen.findByText("Apple provides the map, and will see the area that you look at.");
+  expect(screen.queryByTestId("map")).toBeNull();
+  await press("Open the map");
+  await screen.findByTestId("map");
+  expect(screen.getAllByTestId("map-line").length).toBeGreaterThan(3);
+});
+
+test("Android without a key offers no map", async () => {
+  phone.reset({ system: "android" });
+  await openReport();
+  expect(screen.queryByRole("button", { name: "Show on map" })).toBeNull();
+});
+
+test("renaming refuses an empty or overlong name, and shows the new one in the list", async () => {
+  await openReport({ durationS: 240 });
+  await press("Rename");
+  for (const [name, fault] of [
+    ["  ", "Give the trip a name."],
+    ["x".repeat(61), "Use at most 60 characters."],
+  ]) {
+    await type("Trip name", name);
+    expect(screen.getByText(fault)).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+  }
+  await type("Trip name", " Nan's   house ");
+  await press("Save");
+  await screen.findByRole("heading", { name: "Nan's house" });
+  await press("Back");
+  await screen.findByRole("button", { name: /^Nan's house\./ });
+});
+
+test("deleting asks first, then returns to the list", async () => {
+  const trip = await openReport({ durationS: 240 });
+  await press("Delete trip");
+  expect(await storage.trips.get(trip.id)).not.toBeNull();
+  await press("Delete");
+  await screen.findByText("No trips yet. Start one from Record.");
+  expect(await storage.trips.get(trip.id)).toBeNull();
+});
+
+test("Retry makes the report of a trip whose analysis failed", async () => {
+  const trip = await openReport({ durationS: 240 });
+  await act(() => storage.trips.setState(trip.id, { state: "failed" }));
+  await waitFor(() => expect(screen.queryByText(DISCLAIMERS.estimates)).toBeNull());
+  await press("Retry");
+  await screen.findByText(DISCLAIMERS.estimates);
+});
+
+test("a trip that is gone says so", async () => {
+  const trip = await openReport({ durationS: 240 });
+  await act(() => storage.trips.remove(trip.id));
+  expect(await screen.findByText("This trip is no longer here")).toBeOnTheScreen();
+});

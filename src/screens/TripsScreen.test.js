@@ -1,0 +1,95 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { FlashList } from "@shopify/flash-list";
+import { addVehicle, freshInstall, press, renderApp } from "../../test/renderApp.js";
+import { storeTrip } from "../../test/storeTrip.js";
+import { storage } from "../services/runtime/storage.js";
+import { setPreferences } from "../stores/preferenceStore.js";
+
+const EMPTY = "No trips yet. Start one from Record.";
+
+const row = (name) => screen.findByRole("button", { name });
+const listed = () => screen.UNSAFE_getByType(FlashList).props.data.map(({ title }) => title);
+const burning = (fuelRateLh) => (rows) => rows.map((each) => ({ ...each, fuelRateLh }));
+
+const addUnfinished = async (vehicle, title, state, originMs = 0) => {
+  const { id } = await storage.trips.begin({ vehicle, title, originMs });
+  await storage.trips.setState(id, { state });
+  return id;
+};
+
+beforeEach(() => freshInstall());
+
+test("trips are listed newest first, each with its figures and its trend in words", async () => {
+  const vehicle = await addVehicle();
+  await storeTrip(vehicle, { day: 0, alter: burning(6) });
+  const frugal = await storeTrip(vehicle, { day: 1, alter: burning(3) });
+  const unplugged = await storeTrip(vehicle, { day: 2, phone: true });
+  await renderApp();
+
+  const figures = `${frugal.distanceKm.toFixed(1)} km. 4 min. ${frugal.lPer100.toFixed(1)} L/100 km`;
+  await row(`Day 1. 5 Mar 2024, 08:15. ${figures}. Better than the previous trip`);
+  await row(new RegExp(`^Day 2\\..* Driving Score ${unplugged.drivingScore}$`));
+  expect(listed()).toEqual(["Day 2", "Day 1", "Day 0"]);
+
+  await act(() => setPreferences({ units: "us" }));
+  await row(/^Day 1\. Mar 5, 2024, 8:15 AM\. [\d.]+ mi\. 4 min\. [\d.]+ mpg\. Better than/);
+});
+
+test("the filter shows one vehicle's trips, and lets go when its last trip is deleted", async () => {
+  await storeTrip(await addVehicle(), { title: "Commute" });
+  const delivery = await storeTrip(await addVehicle({ name: "Van" }), { day: 1, title: "Delivery" });
+  await renderApp();
+  await press("Van", "radio");
+  await waitFor(() => expect(listed()).toEqual(["Delivery"]));
+
+  await act(() => storage.trips.remove(delivery.id));
+  await waitFor(() => expect(listed()).toEqual(["Commute"]));
+  expect(screen.queryByRole("radio", { name: "Van" })).toBeNull();
+});
+
+test("opening reads one page, the end of the list reads the next, and a change keeps both", async () => {
+  const vehicle = await addVehicle();
+  const ids = [];
+  for (let index = 0; index < 70; index++)
+    ids.push(await addUnfinished(vehicle, `T${index}`, "failed", index));
+  await renderApp();
+  await row(/^T69\./);
+  expect(listed()).toHaveLength(30);
+
+  await act(() => fireEvent(screen.UNSAFE_getByType(FlashList), "endReached"));
+  await waitFor(() => expect(new Set(listed()).size).toBe(60));
+
+  await act(() => storage.trips.rename(ids[15], "Renamed"));
+  await waitFor(() => expect(listed()).toContain("Renamed"));
+  expect(listed()).toHaveLength(60);
+});
+
+test("a trip shows while its report is prepared, and says so when that fails", async () => {
+  const vehicle = await addVehicle();
+  await renderApp();
+  await screen.findByText(EMPTY);
+  const id = await act(() => addUnfinished(vehicle, "Errand", "processing"));
+  await row(/^Errand\..*Preparing the report$/);
+  await act(() => storage.trips.setState(id, { state: "failed" }));
+  await row(/^Errand\..*The report could not be made$/);
+});
+
+test("the demo opens its report, is labelled in the list, and is removed with its car", async () => {
+  await renderApp();
+  await press("Demo with phone only");
+  await screen.findByRole("heading", { name: "Where the time went" });
+  await press("Back");
+  await row(/\. Demo\. Today|\. Demo\. Yesterday/);
+
+  await press("Remove demo trips");
+  await press("Remove");
+  await screen.findByText(EMPTY);
+  expect(await storage.vehicles.list()).toEqual([]);
+});
+
+test("a demo that was cut off is gone at the next launch", async () => {
+  await addUnfinished(await addVehicle({ demo: true }), "Cut off", "processing");
+  await renderApp();
+  await screen.findByText(EMPTY);
+  expect(await storage.vehicles.list()).toEqual([]);
+});
