@@ -1,7 +1,12 @@
 import { Linking, Platform } from "react-native";
 
-/** Opens the app's own page. With `page` "location" Android opens its location switch, which iOS cannot. */
+const ANDROID_PAGES = {
+  location: "android.settings.LOCATION_SOURCE_SETTINGS",
+  bluetooth: "android.settings.BLUETOOTH_SETTINGS",
+};
+
+/** Opens the app's own page. With a `page` Android opens that switch instead, which iOS cannot. */
 export const openSystemSettings = (page) =>
-  page === "location" && Platform.OS === "android"
-    ? Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS")
+  ANDROID_PAGES[page] && Platform.OS === "android"
+    ? Linking.sendIntent(ANDROID_PAGES[page])
     : Linking.openSettings();

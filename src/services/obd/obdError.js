@@ -1,7 +1,9 @@
 const CAUSES = {
   unsupported: "This device has no Bluetooth LE.",
+  browser: "A browser cannot reach an adapter. Pair it in the phone app.",
   denied: "The app is not allowed to use Bluetooth.",
   off: "Bluetooth is switched off.",
+  locationDenied: "Android finds Bluetooth devices only for apps that may use precise location.",
   locationOff: "Android finds Bluetooth devices only while Location is switched on.",
   scanFailed: "The phone could not search for devices.",
   unreachable: "The phone could not connect. The adapter may be unplugged, asleep or in use by another app.",

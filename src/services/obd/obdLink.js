@@ -8,6 +8,7 @@ import { findCar, listPids, resetAdapter } from "./startUp.js";
 export const SCAN_MS = 15_000;
 /** Longer than the transport's own timeout, which does not cover finding the device's services. */
 const CONNECT_TIMEOUT_MS = 20_000;
+const PETROL_FUEL_CODES = [1, 17];
 const DIESEL_FUEL_CODES = [4, 19];
 
 /**
@@ -38,9 +39,11 @@ export const createObdLink = ({ transport, clock }) => {
 
   /** Calls `onDevice` for each advertisement, and `onEnd(error?)` after 15 s. Returns a function that stops it. */
   const scan = (onDevice, onEnd) => {
+    let isScanning = true;
     const stop = () => {
       cancelDeadline();
-      stopScan();
+      if (isScanning) stopScan();
+      isScanning = false;
     };
     const finish = (error) => {
       stop();
@@ -83,8 +86,11 @@ export const createObdLink = ({ transport, clock }) => {
 
   const supportedPids = async () => listPids(current().dialogue, current().firstPids);
 
-  const saysDiesel = async () =>
-    DIESEL_FUEL_CODES.includes((await current().dialogue.request("0151")).values?.[51]);
+  /** Null when the car does not say. */
+  const saysDiesel = async () => {
+    const code = (await current().dialogue.request("0151")).values?.[51];
+    return PETROL_FUEL_CODES.includes(code) ? false : DIESEL_FUEL_CODES.includes(code) || null;
+  };
 
   /** Calls `onReading` once a second. It ends only by rejecting, with the cause. */
   const stream = async (pids, { fuelType, onReading }) => {

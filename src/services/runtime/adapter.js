@@ -1,0 +1,72 @@
+import { bluetooth } from "../device/bluetooth.js";
+import { systemClock as clock } from "../device/clock.js";
+import { createAdapterSession } from "../obd/adapterSession.js";
+import { createObdLink } from "../obd/obdLink.js";
+
+/** True only in a browser that was opened with `?simulated-adapters`. Screens must say so. */
+export const adaptersAreSimulated = bluetooth.isSimulated;
+
+const newLink = () => createObdLink({ transport: bluetooth, clock });
+
+/** An adapter takes one connection. Its newest user has it, and hands it back to the one before. */
+let users = [];
+
+const join = (user) => {
+  if (users.includes(user)) return;
+  users[0]?.stop();
+  users = [user, ...users];
+  user.start();
+};
+
+const leave = (user) => {
+  const hadIt = users[0] === user;
+  users = users.filter((other) => other !== user);
+  user.stop();
+  if (hadIt) users[0]?.start();
+};
+
+/** A session that does nothing until it is started. */
+export const openAdapterSession = (options) => {
+  const session = createAdapterSession({ ...options, link: newLink(), clock });
+  return { start: () => join(session), wake: session.wake, stop: () => leave(session) };
+};
+
+/** Asks for Bluetooth, and searches as `link.scan` does. Returns a function that stops it. */
+export const searchForAdapters = ({ onStart, onDevice, onEnd }) => {
+  let stopScan = null;
+  let isStopped = false;
+  bluetooth.prepare().then(
+    () => {
+      if (isStopped) return;
+      onStart();
+      stopScan = newLink().scan(onDevice, onEnd);
+    },
+    (error) => isStopped || onEnd(error),
+  );
+  return () => {
+    isStopped = true;
+    stopScan?.();
+  };
+};
+
+/** Connects once to find out what the car offers. `result` resolves to `{ supportedPids, isDiesel }`. */
+export const examineCar = (adapterId, onStep) => {
+  const link = newLink();
+  const user = { start: () => {}, stop: link.disconnect };
+  const examine = async () => {
+    onStep("connect");
+    await link.connect(adapterId);
+    onStep("findCar");
+    await link.init();
+    onStep("listValues");
+    const supportedPids = await link.supportedPids();
+    return { supportedPids, isDiesel: supportedPids.includes("51") ? await link.saysDiesel() : null };
+  };
+  join(user);
+  return { result: examine().finally(() => leave(user)), cancel: () => leave(user) };
+};
+
+export const releaseAdapter = () => {
+  for (const user of users) user.stop();
+  users = [];
+};
