@@ -20,7 +20,7 @@ module.exports = {
       displayName: "core",
       testMatch: ["<rootDir>/**/*.test.js"],
       testPathIgnorePatterns: ["/node_modules/", ...NEEDS_REACT_NATIVE],
-      transform: { "\\.js$": ["babel-jest", { plugins: ["@babel/plugin-transform-modules-commonjs"] }] },
+      transform: { "\\.m?js$": ["babel-jest", { plugins: ["@babel/plugin-transform-modules-commonjs"] }] },
       transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
       sandboxInjectedGlobals: ["Math"],
     },
