@@ -40,8 +40,25 @@ const added = shape({
 
 const curve = shape({
   bestKmh: figure,
-  bins: list(shape({ fromKmh: amount, seconds: amount, lPer100: amount })),
-});
+  tie: shape({ fromKmh: amount, toKmh: amount }).nullable(),
+  edge: z.enum(["slowest", "fastest"]).nullable(),
+  bins: list(
+    shape({
+      fromKmh: amount,
+      kmh: amount,
+      seconds: amount,
+      stretches: amount,
+      electric: z.boolean(),
+      lPer100: amount,
+      low: figure,
+      high: figure,
+    }),
+  ),
+  thinBins: list(shape({ fromKmh: amount, seconds: amount })),
+  missingS: amount,
+}).refine(
+  ({ bestKmh, bins }) => bestKmh === null || bins.some(({ kmh, electric }) => kmh === bestKmh && !electric),
+);
 
 export const reportSchema = shape({
   basis: z.enum(["fuel", "time"]),
@@ -63,7 +80,7 @@ export const reportSchema = shape({
     part: list(part),
   }).refine(...sameLength("speedKmh", "fuelRateLh", "part")),
   elevation: shape({ stepKm: amount.positive(), heightM: list(figure).min(2) }).nullable(),
-  steady: curve.nullable(),
+  steady: curve,
 });
 
 const lat = z.number().min(-90).max(90);
