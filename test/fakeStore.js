@@ -10,7 +10,6 @@ const untouched = () => ({
   /** How the next purchase ends: "purchased", "pending", or one of the store's error codes. */
   outcome: "purchased",
   quantity: 1,
-  sold: 0,
 });
 
 // Kept on the global object, to outlive a relaunch as the real ones do.
@@ -20,6 +19,7 @@ export const resetFakeStore = () => Object.assign(fakeStore, untouched());
 const listeners = new Set();
 const storeError = (code) => Object.assign(new Error(`The store said ${code}.`), { code });
 const isIos = () => Platform.OS === "ios";
+let sold = 0;
 let signatures = 0;
 const asAnnounced = (purchase) => ({
   ...purchase,
@@ -31,7 +31,7 @@ export const announcePurchase = (purchase) =>
 
 /** A purchase that the store has taken and the app has not heard of. */
 export const sell = (productId, purchaseState = "purchased") => {
-  const id = `order-${++fakeStore.sold}`;
+  const id = `order-${++sold}`;
   const purchase = {
     id,
     productId,
@@ -60,6 +60,8 @@ export const nativeIap = {
   requestPurchase: async ({ request, skus }) => {
     if (!["purchased", "pending"].includes(fakeStore.outcome)) throw storeError(fakeStore.outcome);
     const purchase = sell(skus?.[0] ?? request.apple.sku, fakeStore.outcome);
+    // StoreKit has no transaction to show until a pending purchase clears.
+    if (isIos() && fakeStore.outcome === "pending") throw storeError("deferred-payment");
     announcePurchase(purchase);
     return isIos() ? asAnnounced(purchase) : [purchase];
   },

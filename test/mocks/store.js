@@ -7,7 +7,7 @@ jest.mock(
   () => jest.requireActual("../fakeStore.js").nativeKeychain,
 );
 jest.mock(
-  "../../node_modules/@react-native-community/netinfo/src/internal/nativeModule",
+  "../../node_modules/@react-native-community/netinfo/lib/commonjs/internal/nativeModule",
   () => jest.requireActual("../fakeStore.js").nativeNetInfo,
 );
 // Jest has no XMLHttpRequest, so requests go through axios's adapter for Node.

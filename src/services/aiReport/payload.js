@@ -1,16 +1,16 @@
+import { compareTrip } from "../analysis/compareTrip.js";
 import { SENT_SERIES } from "./payloadSchema.js";
 
-const sum = (rows, of) => rows.reduce((total, row) => total + of(row), 0);
 const roundTo = (value, scale) => (value == null ? null : Math.round(value * scale) / scale);
 
 const sentValues = (values, { min, max, scale }) =>
   values.map((value) => (value == null ? null : roundTo(Math.min(max, Math.max(min, value)), scale)));
 
-const recentAverageOf = ({ baseline, lPer100 }) => {
-  if (!baseline.length) return null;
-  const metric = lPer100 == null ? "drivingScore" : "lPer100";
-  const average = sum(baseline, (t) => t[metric] * t.distanceKm) / sum(baseline, (t) => t.distanceKm);
-  return { metric, average: roundTo(average, 1000), tripCount: baseline.length };
+const recentAverageOf = (trip) => {
+  const recent = compareTrip(trip);
+  return (
+    recent && { metric: recent.metric, average: roundTo(recent.average, 10_000), tripCount: recent.tripCount }
+  );
 };
 
 /** All that an AI Report sends. Each field is copied by name, so nothing added to a trip can leave by accident. */

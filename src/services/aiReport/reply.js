@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { countOf } from "../../utils/format.js";
 
 export const SECTION_TITLES = {
   addedFuel: "Added fuel",
@@ -8,8 +9,6 @@ export const SECTION_TITLES = {
   health: "Car health hints",
 };
 
-const whole = (value) => String(Math.round(value));
-
 /** How each kind of metric amount is written in the driver's units. */
 const WRITERS = {
   fuel: (value, format) => format.fuel(value),
@@ -18,8 +17,11 @@ const WRITERS = {
   temperature: (value, format) => format.temperature(value),
   duration: (value, format) => format.duration(value),
   share: (value, format) => (value > 0 && value < 0.005 ? "under 1%" : format.percent(value)),
-  rpm: (value) => `${whole(value)} rpm`,
-  count: whole,
+  rpm: (value) => `${Math.round(value)} rpm`,
+  score: (value) => `${Math.round(value)} out of 100`,
+  earlierTrips: (value) => countOf(value, "earlier trip"),
+  stops: (value) => countOf(value, "stop"),
+  harshEvents: (value) => countOf(value, "harsh event"),
 };
 
 const PLACEHOLDER = /\{(\w+)\}/g;

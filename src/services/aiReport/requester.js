@@ -18,9 +18,9 @@ export const createRequester = ({ storage, ledger, getServer, requireOnline, fet
   };
 
   const refund = async (id) => {
-    await ledger.settle(id, { delivered: false });
-    // A full disk must not hide the refund. A row that stays pending is never shown as a report.
+    // A full disk must not hold up the refund. A row that stays pending is never shown as a report.
     await storage.aiReports.markRefunded(id).catch(() => {});
+    return ledger.settle(id, { delivered: false });
   };
 
   const run = async (trip, id, signal) => {
@@ -46,12 +46,8 @@ export const createRequester = ({ storage, ledger, getServer, requireOnline, fet
     let refunded = 0;
     for (const id of await ledger.load()) {
       if (isRunning(id)) continue;
-      if (await storage.aiReports.wasDelivered(id)) {
-        await ledger.settle(id, { delivered: true });
-      } else {
-        await refund(id);
-        refunded++;
-      }
+      if (await storage.aiReports.wasDelivered(id)) await ledger.settle(id, { delivered: true });
+      else if (await refund(id)) refunded++;
     }
     return refunded;
   };
@@ -71,11 +67,12 @@ export const createRequester = ({ storage, ledger, getServer, requireOnline, fet
       return running.get(trip.id).done;
     },
 
-    /** Resolves once no request can write anything more. */
+    /** Resolves once no request can write anything more, and no credit depends on what the database says. */
     cancelAll: async () => {
       const requests = [...running.values()];
       requests.forEach(({ controller }) => controller.abort());
       await Promise.allSettled(requests.map(({ done }) => done));
+      await settleInterrupted();
     },
   };
 };

@@ -29,7 +29,9 @@ const askStore = async (call) => {
     await initConnection();
     return await call();
   } catch (error) {
-    throw UNREACHABLE.includes(error.code) ? offlineError() : error;
+    if (UNREACHABLE.includes(error.code)) throw offlineError();
+    const message = `The store could not do that (${error.code ?? error.message}). Try again later.`;
+    throw Object.assign(new Error(message), { code: error.code });
   }
 };
 
@@ -74,5 +76,5 @@ export const billing = {
 
   finish: ({ original }) => finishTransaction({ purchase: original, isConsumable: true }),
 
-  onPurchase: (listener) => void purchaseUpdatedListener((purchase) => listener(toPurchase(purchase))),
+  onPurchase: async (listener) => void purchaseUpdatedListener((purchase) => listener(toPurchase(purchase))),
 };

@@ -45,7 +45,7 @@ let listening = false;
 export const startCredits = async () => {
   if (!listening) {
     listening = true;
-    billing.onPurchase((purchase) => shop.deliver(purchase).catch(tryAgainLater));
+    billing.onPurchase((purchase) => shop.deliver(purchase).catch(tryAgainLater)).catch(tryAgainLater);
     onReturnToScreen(catchUp);
   }
   await catchUp();

@@ -1,0 +1,73 @@
+import Anthropic from "@anthropic-ai/sdk";
+import { zodOutputFormat } from "@anthropic-ai/sdk/helpers/zod";
+import { z } from "zod";
+import { SECTION_TITLES, fillItem } from "../src/services/aiReport/reply.js";
+import { FORMATS } from "../src/utils/format.js";
+import { faultIn } from "./wordingRules.js";
+
+/** Every call, retry and correction shares this, which leaves the upload its part of the app's 90 s. */
+export const MODEL_DEADLINE_MS = 70_000;
+const MAX_ANSWERS = 2;
+const MAX_TOKENS = 4000;
+
+const INSTRUCTIONS = `You word a fuel report for the driver of a car. Code has computed every finding from the trip.
+For each finding, rewrite its draft as a few short, friendly sentences in plain English that explain why it costs or saves fuel.
+- Keep the draft's meaning, and any word that marks a figure as an estimate. Add no fact about this trip and no diagnosis.
+- Use every placeholder of the draft, such as {fuel}, and no other. The app replaces each with a figure and its unit, in the driver's own units; "example" shows how that reads.
+- Write no number of your own, in digits or in words (not even "one", "half" or "twice"), and no unit of fuel, distance, speed, time or temperature.
+- Never advise anything unsafe or unlawful, such as coasting in neutral or not stopping.
+- Plain text only, under 500 characters a finding.`;
+
+const FORMAT = zodOutputFormat(z.object({ wordings: z.array(z.object({ id: z.int(), text: z.string() })) }));
+
+class RejectedWordingError extends Error {}
+
+// Only the findings go to the model. The per-second values stay on this server.
+const briefOf = (findings) =>
+  findings.map((finding, id) => ({
+    id,
+    section: SECTION_TITLES[finding.section],
+    title: finding.title,
+    draft: finding.text,
+    example: fillItem(finding, FORMATS.metric),
+  }));
+
+export const createModelWriter = ({ apiKey, baseURL, model, deadlineMs = MODEL_DEADLINE_MS }) => {
+  const client = new Anthropic({
+    apiKey,
+    baseURL,
+    timeout: deadlineMs,
+    maxRetries: 1,
+    // Either could be switched on from the environment, and would record what is asked.
+    logLevel: "off",
+    openTelemetry: false,
+  });
+
+  const word = async (findings, clientGone) => {
+    const signal = AbortSignal.any([clientGone, AbortSignal.timeout(deadlineMs)]);
+    const messages = [{ role: "user", content: JSON.stringify(briefOf(findings)) }];
+
+    for (let answers = 0; answers < MAX_ANSWERS; answers++) {
+      const { parsed_output: answer } = await client.messages.parse(
+        { model, max_tokens: MAX_TOKENS, system: INSTRUCTIONS, messages, output_config: { format: FORMAT } },
+        { signal },
+      );
+      if (!answer) break;
+      const texts = findings.map(
+        (_finding, id) => answer.wordings.find((wording) => wording.id === id)?.text,
+      );
+      const faults = findings.flatMap((finding, id) => {
+        const fault = faultIn(texts[id], finding);
+        return fault ? [`Finding ${id}: ${fault}.`] : [];
+      });
+      if (!faults.length) return texts;
+      messages.push(
+        { role: "assistant", content: JSON.stringify(answer) },
+        { role: "user", content: `${faults.join("\n")}\nAnswer again, with every finding.` },
+      );
+    }
+    throw new RejectedWordingError();
+  };
+
+  return { model, word };
+};

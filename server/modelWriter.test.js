@@ -1,0 +1,89 @@
+import { REQUEST_TIMEOUT_MS } from "../src/services/aiReport/reportClient.js";
+import { MADE_UP_KEY, modelMessage, rewording, startStandIn } from "../test/aiServer.js";
+import { simulatePayload } from "../test/simulatedPayload.js";
+import { findingsOf } from "./findings/findingsOf.js";
+import { MODEL_DEADLINE_MS, createModelWriter } from "./modelWriter.js";
+
+// The SDK reads more than its key and address from the environment.
+for (const name of Object.keys(process.env)) if (name.startsWith("ANTHROPIC_")) delete process.env[name];
+
+let model, findings;
+beforeAll(async () => {
+  model = await startStandIn();
+  findings = findingsOf((await simulatePayload({ durationS: 900 })).payload);
+});
+afterAll(() => model.stop());
+
+const word = (answers, { deadlineMs, signal = new AbortController().signal } = {}) => {
+  model.requests = [];
+  model.answer = (request) => (answers[model.requests.length - 1] ?? answers.at(-1))(request);
+  const writer = createModelWriter({
+    apiKey: MADE_UP_KEY,
+    baseURL: model.url,
+    model: "scripted",
+    deadlineMs,
+  });
+  return writer.word(findings, signal);
+};
+const good = rewording((draft) => `Well: ${draft}`);
+const goodTexts = () => findings.map(({ text }) => `Well: ${text}`);
+
+test("the model is asked for structured output, and is given the findings and no series", async () => {
+  expect(await word([good])).toEqual(goodTexts());
+  const [{ url, headers, body }] = model.requests;
+  expect([url, headers.authorization]).toEqual(["/v1/messages", `Bearer ${MADE_UP_KEY}`]);
+  expect(JSON.parse(body)).toMatchObject({
+    model: "scripted",
+    output_config: { format: { type: "json_schema" } },
+  });
+  expect(body).not.toMatch(/\d,\d|speedKmh/);
+  expect(body.length).toBeLessThan(10_000);
+});
+
+test.each([
+  ["a number of its own", (draft) => `${draft} Save 15 more.`],
+  ["a number in words", (draft) => `${draft} That is Twenty more.`],
+  ["a fraction", (draft) => `${draft} Nearly ½ of it.`],
+  ["a multiple", (draft) => `${draft} That is twice the usual.`],
+  ["a unit of its own", (draft) => draft.replace("{fuel}", "{fuel} litres")],
+  ["a placeholder of its own", (draft) => `${draft} It cost {money}.`],
+  ["a broken placeholder", (draft) => `${draft} {fuel`],
+  ["a figure left out", (draft) => draft.replace("{fuel}", "some")],
+  ["nothing", () => " "],
+  ["an essay", (draft) => draft.repeat(30)],
+])("wording with %s is rejected, after one chance to correct it", async (_name, reword) => {
+  await expect(word([rewording(reword)])).rejects.toThrow();
+  expect(model.requests).toHaveLength(2);
+  expect(await word([rewording(reword), good])).toEqual(goodTexts());
+  expect(JSON.parse(model.requests[1].body).messages[2].content).toMatch(/^Finding 0: /);
+});
+
+test.each([
+  ["a refusal", () => modelMessage([], "refusal")],
+  ["cut-off JSON", () => modelMessage([{ type: "text", text: '{"wordings":[' }], "max_tokens")],
+  ["no findings", () => modelMessage([{ type: "text", text: '{"wordings":[]}' }])],
+  ["a refused key", () => ({ status: 401 })],
+])("%s gives no report", async (_name, answer) => {
+  await expect(word([answer])).rejects.toThrow();
+});
+
+test("an overloaded model is tried once more", async () => {
+  const overloaded = () => ({ status: 529, headers: { "retry-after-ms": "1" } });
+  expect(await word([overloaded, good])).toEqual(goodTexts());
+  await expect(word([overloaded])).rejects.toMatchObject({ status: 529 });
+  expect(model.requests).toHaveLength(2);
+});
+
+test.each([
+  ["stays silent", () => null],
+  ["asks for a long wait", () => ({ status: 429, headers: { "retry-after": "3600" } })],
+])("a model that %s is given up at the deadline, which is inside the app's", async (_name, answer) => {
+  await expect(word([answer], { deadlineMs: 200 })).rejects.toThrow(/aborted|timed out/);
+  expect(MODEL_DEADLINE_MS).toBeLessThan(REQUEST_TIMEOUT_MS);
+});
+
+test("the model is given up when the client goes", async () => {
+  const client = new AbortController();
+  await expect(word([() => client.abort()], { signal: client.signal })).rejects.toThrow(/aborted/);
+  expect(model.requests).toHaveLength(1);
+});

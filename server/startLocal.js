@@ -1,0 +1,4 @@
+import { serve } from "./serve.js";
+import { templateWriter } from "./templateWriter.js";
+
+serve(() => templateWriter);
