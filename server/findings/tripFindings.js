@@ -1,7 +1,5 @@
+import { WHOLE_FUEL_SHARE } from "../../src/services/analysis/wording/notes.js";
 import { finding } from "./finding.js";
-
-/** Below this share of the distance, the fuel figure is plainly not the whole trip's. */
-const WHOLE_TRIP_SHARE = 0.98;
 
 export const fuelUsed = ({ totals, added }, recent) => {
   const values = {
@@ -10,7 +8,7 @@ export const fuelUsed = ({ totals, added }, recent) => {
     usualConsumption: recent?.average,
     earlierTrips: recent?.tripCount,
   };
-  const partial = totals.fuelShare < WHOLE_TRIP_SHARE;
+  const partial = totals.fuelShare < WHOLE_FUEL_SHARE;
   const measured = [
     partial ? "The part of the trip with fuel readings used {fuel}." : "The trip used {fuel}.",
     totals.lPer100 > 0 && "That is {consumption}.",
