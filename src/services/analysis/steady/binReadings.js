@@ -1,0 +1,70 @@
+import { sum } from "d3-array";
+import { createFuelModel } from "../fuelModel.js";
+import { KMH_PER_MS } from "../motion.js";
+import { clamp } from "../series.js";
+import { fitExtraCosts } from "./extraCosts.js";
+import { dot, times } from "./matrix.js";
+import { referenceRateLh } from "./referenceCar.js";
+import { BIN_KMH, EXTRAS } from "./steadyRules.js";
+
+/** The finer level's scatter counts as this many observations of the next, which may have few or none. */
+const BORROWED_OBSERVATIONS = 4;
+/** Keeps noise-free input from giving a singular matrix. */
+const LEAST_NOISE = 1e-3;
+/** A bin is shown at its middle, or as near to it as this many standard deviations of its speeds reach. */
+const SPEED_REACH = 2;
+
+/**
+ * How noisy this driving is, as a multiple of the typical variance. It is judged between trips, where there are
+ * several, else between stretches of road, and between blocks only where neither can be compared.
+ */
+const measureNoise = (bins) => {
+  const total = (name) => sum(bins, (bin) => bin[name]);
+  const betweenBlocks = total("blockScatter") / Math.max(1, total("blocks") - total("trips"));
+  const coarser = [
+    [total("stretchScatter"), total("stretches") - total("trips")],
+    [sum(bins, (bin) => bin.levelSq - bin.level ** 2 / bin.weight), total("trips") - bins.length],
+  ];
+  const noise = coarser.reduce(
+    (finer, [scatter, count]) => (BORROWED_OBSERVATIONS * finer + scatter) / (BORROWED_OBSERVATIONS + count),
+    betweenBlocks,
+  );
+  return Math.max(LEAST_NOISE, noise);
+};
+
+/**
+ * Each bin's own level, with the extras taken out, for the bins in which the engine ran. A hybrid's battery
+ * has to be filled again, so `level` counts its seconds at what they would cost in fuel; `burnt` counts them as free.
+ */
+export const readBins = (sums, vehicle) => {
+  const bins = sums.filter((bin) => bin.weight > 0);
+  const { levelOf, covariance } = fitExtraCosts(bins, vehicle);
+  const model = createFuelModel(vehicle);
+  const noise = measureNoise(bins);
+
+  const readings = bins.map((bin) => {
+    const { fromKmh, weight, seconds, electricS } = bin;
+    const drivenKmh = bin.kmh / weight;
+    const reach = SPEED_REACH * Math.sqrt(Math.max(0, bin.kmhSq / weight - drivenKmh ** 2));
+    const onEngine = levelOf(bin) / weight;
+    const electricShare = electricS / (seconds + electricS);
+    const typical = model.movingLh(model.levelKw(drivenKmh / KMH_PER_MS, 0)) / referenceRateLh(drivenKmh);
+    const owed = electricShare * Math.min(onEngine, typical);
+    const burnt = (1 - electricShare) * onEngine;
+    return {
+      fromKmh,
+      weight,
+      drivenKmh,
+      shownKmh: clamp(fromKmh + BIN_KMH / 2, drivenKmh - reach, drivenKmh + reach),
+      level: burnt + owed,
+      burnt,
+      variance: noise / weight + (owed / 2) ** 2,
+      extras: EXTRAS.map((name) => bin[name] / weight),
+      dayCount: weight ** 2 / bin.weightSq,
+    };
+  });
+
+  // A wrong cost of slope, say, errs in every bin that was driven uphill.
+  const errorCovariance = (a, b) => (a === b ? a.variance : 0) + dot(a.extras, times(covariance, b.extras));
+  return { readings, errorCovariance };
+};

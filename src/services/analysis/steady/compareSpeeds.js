@@ -1,0 +1,83 @@
+import { range, sum } from "d3-array";
+import { scaleLinear } from "d3-scale";
+import { FORMATS } from "../../../utils/format.js";
+import { SECONDS_PER_HOUR } from "../motion.js";
+
+/** Speeds are named in fives of the driver's unit. */
+const SPEED_STEP = 5;
+/** The speed that a driver cruised at is the fastest with this share of the distance at or above it. */
+const FAST_SHARE = 0.15;
+/** A realistic lower speed keeps up with the same road. Below the last row there is no room to ease off. */
+const EASE_OFF = [
+  { fromKmh: 110, byKmh: 20 },
+  { fromKmh: 70, byKmh: 10 },
+];
+/** Less than this is not worth a sentence. */
+const LEAST_SAVING_L = 0.01;
+
+const stepKmh = (format) => SPEED_STEP / format.speed.convert(1);
+
+/** The nearest speed that is round in the driver's unit, still in km/h. */
+export const roundKmh = (kmh, format) => Math.round(kmh / stepKmh(format)) * stepKmh(format);
+
+export const fuelBins = (curve) => curve.bins.filter((bin) => !bin.electric);
+
+/** L/100 km as a function of km/h: straight between the bins, and never extended beyond them. */
+export const consumptionOf = (curve) => {
+  const bins = fuelBins(curve);
+  return scaleLinear(
+    bins.map((bin) => bin.kmh),
+    bins.map((bin) => bin.lPer100),
+  ).clamp(true);
+};
+
+/** The round speeds that a curve with an answer covers, slowest first, in km/h. */
+export const speedChoices = (curve, format) => {
+  const bins = fuelBins(curve);
+  const [first, last] = [bins[0], bins[bins.length - 1]].map(({ kmh }) => Math.round(kmh / stepKmh(format)));
+  return range(first, Math.max(first + 1, last) + 1).map((steps) => steps * stepKmh(format));
+};
+
+const distanceKm = (bin) => (bin.kmh * bin.seconds) / SECONDS_PER_HOUR;
+
+const cruisingKmh = (curve) => {
+  const bins = fuelBins(curve);
+  const enoughKm = FAST_SHARE * sum(bins, distanceKm);
+  return bins.filter((_, i) => sum(bins.slice(i), distanceKm) >= enoughKm).pop().kmh;
+};
+
+/** The round speed that `curve` mostly cruised at, and a realistic lower one, or null where there is none. */
+export const easeOff = (curve, format) => {
+  const fromKmh = roundKmh(cruisingKmh(curve), format);
+  const rule = EASE_OFF.find((row) => fromKmh >= row.fromKmh);
+  return { fromKmh, toKmh: rule ? fromKmh - roundKmh(rule.byKmh, format) : null };
+};
+
+/** What driving `km` at the slower speed saves (below 0: uses more) and adds. */
+export const compareSpeeds = (curve, slowerKmh, fasterKmh, km) => {
+  const lPer100 = consumptionOf(curve);
+  return {
+    savedL: ((lPer100(fasterKmh) - lPer100(slowerKmh)) * km) / 100,
+    addedS: (km / slowerKmh - km / fasterKmh) * SECONDS_PER_HOUR,
+  };
+};
+
+/**
+ * What easing off would have saved on a trip: `{ fromKmh, toKmh, savedL, addedS }`, or null when it would not,
+ * or when the speeds were never measured. `prices` is the curve to read them from, where the trip's own is too thin.
+ */
+export const cruiseSaving = (curve, format = FORMATS.metric, prices = curve) => {
+  if (prices?.bestKmh == null || !fuelBins(curve).length) return null;
+  const { fromKmh, toKmh } = easeOff(curve, format);
+  if (toKmh === null || toKmh < fuelBins(prices)[0].fromKmh) return null;
+  // The few faster miles ease off by the same step, not all the way down.
+  const changes = fuelBins(curve)
+    .filter((bin) => bin.kmh > toKmh)
+    .map((bin) =>
+      compareSpeeds(prices, Math.max(toKmh, bin.kmh - (fromKmh - toKmh)), bin.kmh, distanceKm(bin)),
+    );
+  const savedL = sum(changes, (change) => change.savedL);
+  return savedL >= LEAST_SAVING_L
+    ? { fromKmh, toKmh, savedL, addedS: sum(changes, (change) => change.addedS) }
+    : null;
+};

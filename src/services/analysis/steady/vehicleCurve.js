@@ -1,0 +1,112 @@
+import { least, sum } from "d3-array";
+import { roundTo } from "../series.js";
+import { readBins } from "./binReadings.js";
+import { fitLevels } from "./levelFit.js";
+import { dayVariance, referenceRateLh, referenceShares } from "./referenceCar.js";
+import { BAND_DEVIATIONS, BIN_KMH, MIN_BINS, MIN_BIN_S } from "./steadyRules.js";
+
+/** What more driving never removes, such as the same hills every day, as a share of the figure. */
+const LASTING_ERROR = 0.015;
+/** Speeds within this share of the best tie with it, however well they were measured. */
+const NEGLIGIBLE = 0.01;
+/** A winner needs a rival, and electric bins are none. */
+const MIN_RIVALS = 2;
+
+const timeOf = (bin) => bin.seconds + bin.electricS;
+const isElectric = (bin) => bin.electricS > bin.seconds;
+const toLPer100 = (level, kmh) => (100 * Math.max(0, level) * referenceRateLh(kmh)) / kmh;
+const hundredths = (value) => roundTo(value, 100);
+/** Rounded down, so that it stays inside its bin. */
+const shownSpeed = ({ fromKmh, shownKmh }) => Math.max(fromKmh, Math.floor(shownKmh * 10 + 1e-6) / 10);
+
+/** An electric bin shows the fuel that was really burnt, and has no band. */
+const electricFigures = (bin, reading) => ({
+  kmh: reading ? shownSpeed(reading) : bin.fromKmh + BIN_KMH / 2,
+  lPer100: reading ? hundredths(toLPer100(reading.burnt, reading.drivenKmh)) : 0,
+  low: null,
+  high: null,
+});
+
+/** Fits the bins that ran mostly on fuel. `tie(a, b)` says whether bin a may be as good as bin b. */
+const fitFuelBins = (readings, errorCovariance) => {
+  const { levels, covariance } = fitLevels(readings, errorCovariance);
+  const scales = readings.map(({ shownKmh }) => toLPer100(1, shownKmh));
+  const indexOf = (bin) => readings.findIndex(({ fromKmh }) => fromKmh === bin.fromKmh);
+  const between = (i, j) => scales[i] * scales[j] * covariance[i][j];
+  return {
+    figures: (bin) => {
+      const i = indexOf(bin);
+      const { shownKmh, dayCount, burnt } = readings[i];
+      const lPer100 = toLPer100(levels[i], shownKmh);
+      // The day's wind and load move all bins together, so the fit cannot see them.
+      const unseen =
+        lPer100 ** 2 *
+        (dayVariance(shownKmh) / dayCount + LASTING_ERROR ** 2 + (0.06 * referenceShares(shownKmh)[0]) ** 2);
+      const margin = BAND_DEVIATIONS * Math.sqrt(Math.max(0, between(i, i)) + unseen);
+      const low = Math.min(lPer100 - margin, bin.electricS ? toLPer100(burnt, shownKmh) : Infinity);
+      return {
+        kmh: shownSpeed(readings[i]),
+        lPer100: hundredths(lPer100),
+        low: hundredths(Math.max(0, low)),
+        high: hundredths(lPer100 + margin),
+      };
+    },
+    tie: (bin, best) => {
+      const [i, j] = [indexOf(bin), indexOf(best)];
+      const margin =
+        BAND_DEVIATIONS * Math.sqrt(Math.max(0, between(i, i) + between(j, j) - 2 * between(i, j)));
+      return bin.lPer100 - best.lPer100 <= Math.max(margin, NEGLIGIBLE * best.lPer100);
+    },
+  };
+};
+
+const pickBest = (rivals, tie) => {
+  const best = least(rivals, (bin) => bin.lPer100);
+  const tied = rivals.filter((bin) => tie(bin, best));
+  return {
+    bestKmh: best.kmh,
+    tie: tied.length > 1 ? { fromKmh: tied[0].kmh, toKmh: tied[tied.length - 1].kmh } : null,
+    edge: best === rivals[0] ? "slowest" : best === rivals[rivals.length - 1] ? "fastest" : null,
+  };
+};
+
+/** The least steady driving that would fill enough bins, those begun first. */
+const missingSeconds = (sums) => {
+  const fullest = sums.map((bin) => Math.min(MIN_BIN_S, timeOf(bin))).sort((a, b) => b - a);
+  return MIN_BINS * MIN_BIN_S - sum(fullest.slice(0, MIN_BINS));
+};
+
+/**
+ * Consumption by speed on a level road with a warm engine, from the sums of one trip or of many, slowest first.
+ *
+ * - `bins`: those that qualify, each `{ fromKmh, kmh, seconds, stretches, electric, lPer100, low, high }`.
+ * - `thinBins`: the others, each `{ fromKmh, seconds }`, and `missingS`: how far they are from an answer.
+ * - `bestKmh`, or null. `tie`: the range of speeds that may be as good, or null.
+ * - `edge`: "slowest" or "fastest" when the best is just the end of what was tried, else null.
+ */
+export const vehicleCurve = (sums, vehicle) => {
+  const { readings, errorCovariance } = readBins(sums, vehicle);
+  const readingOf = (bin) => readings.find(({ fromKmh }) => fromKmh === bin.fromKmh);
+  const onFuel = sums.filter((bin) => !isElectric(bin) && bin.weight > 0).map(readingOf);
+  const { figures, tie } = fitFuelBins(onFuel, errorCovariance);
+
+  const bins = sums
+    .filter((bin) => timeOf(bin) >= MIN_BIN_S)
+    .map((bin) => ({
+      fromKmh: bin.fromKmh,
+      seconds: timeOf(bin),
+      stretches: bin.stretches,
+      electric: isElectric(bin),
+      ...(isElectric(bin) ? electricFigures(bin, readingOf(bin)) : figures(bin)),
+    }));
+  const rivals = bins.filter((bin) => !bin.electric);
+  const answered = bins.length >= MIN_BINS && rivals.length >= MIN_RIVALS;
+  return {
+    ...(answered ? pickBest(rivals, tie) : { bestKmh: null, tie: null, edge: null }),
+    bins,
+    thinBins: sums
+      .filter((bin) => timeOf(bin) < MIN_BIN_S)
+      .map((bin) => ({ fromKmh: bin.fromKmh, seconds: timeOf(bin) })),
+    missingS: missingSeconds(sums),
+  };
+};
