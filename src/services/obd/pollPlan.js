@@ -1,7 +1,7 @@
 import { VOLTAGE_COMMAND } from "./dialogue.js";
 import { PIDS } from "./pids.js";
 import { secondOf } from "./readingMerger.js";
-import { FAULT_CODES, fuelSourceOf, wantedValues } from "./wantedValues.js";
+import { FAULT_CODES, FUEL_PIDS, fuelSourceOf, wantedValues } from "./wantedValues.js";
 
 const MAX_PIDS_PER_REQUEST = 6;
 const MISSES_UNTIL_QUIET = 3;
@@ -13,25 +13,34 @@ const MAX_ESSENTIALS_IN_A_ROW = 3;
 const ESSENTIAL = 1e9;
 const NEVER_ASKED = 1e6;
 
+const newItem = (key, misses) => ({
+  key,
+  misses,
+  askedMs: null,
+  answeredSecond: null,
+  answersSeen: -1,
+  canShare: false,
+});
+const isQuiet = (item) => item.misses >= MISSES_UNTIL_QUIET;
+
 /**
  * Chooses what to ask next. A PID that stops answering goes quiet: the next best takes its place,
  * and it is tried again now and then, by itself, so that it cannot spoil a request for the others.
  */
 export const createPollPlan = (supportedPids, fuelType) => {
-  const items = new Map(
-    [...supportedPids.filter((pid) => PIDS[pid]), VOLTAGE_COMMAND, FAULT_CODES].map((key) => [
-      key,
-      { key, askedMs: null, answeredSecond: null, answersSeen: -1, misses: 0, canShare: false },
-    ]),
-  );
+  const listed = supportedPids.filter((pid) => PIDS[pid]);
+  // The engine's list may have been lost while other units gave theirs.
+  const unlisted = fuelSourceOf(listed) ? [] : FUEL_PIDS;
+  const items = new Map([
+    ...[...listed, VOLTAGE_COMMAND, FAULT_CODES].map((key) => [key, newItem(key, 0)]),
+    ...unlisted.map((key) => [key, newItem(key, MISSES_UNTIL_QUIET)]),
+  ]);
   let active = [];
   let answerCount = 0;
   let essentialsInARow = 0;
 
-  const isQuiet = (item) => item.misses >= MISSES_UNTIL_QUIET;
-
   const arrange = () => {
-    const answering = supportedPids.filter((pid) => items.has(pid) && !isQuiet(items.get(pid)));
+    const answering = [...items.keys()].filter((key) => !isQuiet(items.get(key)));
     active = [];
     for (const { keys, everyS, essential = false } of wantedValues(fuelSourceOf(answering), fuelType)) {
       for (const item of keys.map((key) => items.get(key)).filter(Boolean)) {
@@ -47,7 +56,7 @@ export const createPollPlan = (supportedPids, fuelType) => {
   const urgencyOf = (item, nowMs) => {
     const mayGoFirst = item.essential && essentialsInARow < MAX_ESSENTIALS_IN_A_ROW;
     if (mayGoFirst && item.answeredSecond !== secondOf(nowMs)) return ESSENTIAL;
-    if (item.askedMs === null) return NEVER_ASKED;
+    if (item.askedMs === null) return isQuiet(item) ? NEVER_ASKED - 1 : NEVER_ASKED;
     const overdue = Math.min(NEVER_ASKED, Math.abs(nowMs - item.askedMs) / (item.everyS * 1000));
     return overdue >= 1 || item.everyS <= FAST_S ? overdue : -1;
   };

@@ -4,7 +4,7 @@ export const FAULT_CODES = "faultCodes";
 
 /** Best first. The names are those of a report's `fuel.source`. */
 export const FUEL_SOURCES = { engine: ["5E", "9D"], airflow: ["10", "66"], pressure: ["0B"] };
-const FUEL_PIDS = Object.values(FUEL_SOURCES).flat();
+export const FUEL_PIDS = Object.values(FUEL_SOURCES).flat();
 const MEASURED_LAMBDA = ["24", "34"];
 export const COOLANT_PIDS = ["05", "67"];
 
