@@ -1,0 +1,74 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../constants/theme.js";
+import { fuelOutlook, listReadings } from "../../services/obd/describeCar.js";
+import { storage } from "../../services/runtime/storage.js";
+import { AppText } from "../AppText.js";
+import { Button } from "../Button.js";
+import { Callout } from "../Callout.js";
+import { Card } from "../Card.js";
+import { ConfirmModal } from "../ConfirmModal.js";
+import { Icon, IconBadge } from "../Icon.js";
+import { EngineSizeCard } from "./EngineSizeCard.js";
+import { FuelTypeNotice } from "./FuelTypeNotice.js";
+
+const TONES = { measured: "good", estimated: "accentText", none: "warning" };
+
+const ReadingsCard = ({ vehicle }) => (
+  <Card title="What this car reports">
+    {listReadings(vehicle).map(({ label, isReported }) => (
+      <View key={label} accessible style={styles.reading}>
+        <Icon
+          name={isReported ? "check-circle" : "minus-circle-outline"}
+          tone={isReported ? "good" : "secondary"}
+          size={20}
+        />
+        <AppText style={styles.label}>{label}</AppText>
+        <AppText variant="secondary">{isReported ? "Yes" : "No"}</AppText>
+      </View>
+    ))}
+  </Card>
+);
+
+export const PairedAdapter = ({ vehicle, isDiesel, onSearch, onUnpaired }) => {
+  const [isAsking, setAsking] = useState(false);
+  const { kind, quality, title, message } = fuelOutlook(vehicle);
+  const unpair = async () => {
+    await storage.vehicles.update(vehicle.id, { adapterId: null, supportedPids: [] });
+    onUnpaired();
+  };
+  return (
+    <>
+      <Card shape="hero" style={styles.hero}>
+        <IconBadge name="bluetooth-connect" tone="good" size={64} />
+        <AppText variant="section" center>
+          Adapter paired
+        </AppText>
+        <AppText tone="secondary" center>
+          It connects by itself when you start a trip in {vehicle.name}.
+        </AppText>
+      </Card>
+      <FuelTypeNotice vehicle={vehicle} isDiesel={isDiesel} />
+      <Callout tone={TONES[quality]} icon="gas-station" title={title} message={message} />
+      {kind === "needsDisplacement" ? <EngineSizeCard vehicle={vehicle} /> : null}
+      <ReadingsCard vehicle={vehicle} />
+      <Button title="Pair another adapter" kind="secondary" onPress={onSearch} />
+      <Button title="Unpair" kind="caution" onPress={() => setAsking(true)} />
+      <ConfirmModal
+        visible={isAsking}
+        title="Unpair this adapter?"
+        message="New trips will be recorded with the phone alone. Earlier trips keep their figures."
+        confirmTitle="Unpair adapter"
+        destructive
+        onConfirm={unpair}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  hero: { alignItems: "center", padding: SPACE.hero },
+  reading: { flexDirection: "row", alignItems: "center", gap: SPACE.medium },
+  label: { flex: 1 },
+});
