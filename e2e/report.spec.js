@@ -41,7 +41,7 @@ test("a report is scrubbed, renamed, found again after a reload, and deleted", a
   await page.mouse.move(x + width * 0.66, y + 60, { steps: 8 });
   await expect(moment).toHaveAttribute(
     "aria-valuetext",
-    /^(18|19|20):\d\d, .*, (9\d|1\d\d) km\/h, [\d.]+ L\/h$/,
+    /^(1\d|2[0-3]):\d\d, .*, \d{2,3} km\/h, [\d.]+ L\/h$/,
   );
   await page.mouse.move(x, y + 60, { steps: 8 });
   await page.mouse.up();

@@ -6,15 +6,14 @@ import { storeTrip } from "../../test/storeTrip.js";
 import { DISCLAIMERS } from "../constants/disclaimers.js";
 import { storage } from "../services/runtime/storage.js";
 
-const chart = (name) => screen.getByRole("img", { name });
-const tile = (name) => screen.getByLabelText(name);
+const spoken = (name) => screen.getByLabelText(name);
 const without =
   (...fields) =>
   (rows) =>
     rows.map((row) => ({ ...row, ...Object.fromEntries(fields.map((field) => [field, undefined])) }));
 
 const openReport = async (options) => {
-  const trip = await storeTrip(await addVehicle(), { title: "Commute", durationS: 900, ...options });
+  const trip = await storeTrip(await addVehicle(), { title: "Commute", durationS: 600, ...options });
   await renderApp();
   await press(/^Commute\./);
   await screen.findByText(DISCLAIMERS.estimates);
@@ -26,27 +25,27 @@ beforeEach(() => freshInstall());
 test("an adapter trip leads with its consumption, and splits its fuel by phase", async () => {
   const trip = await openReport();
   expect(
-    chart(`${trip.lPer100.toFixed(1)} L/100 km. Driving Score ${trip.drivingScore} out of 100`),
+    spoken(`${trip.lPer100.toFixed(1)} L/100 km. Driving Score ${trip.drivingScore} out of 100`),
   ).toBeOnTheScreen();
-  expect(tile(`Fuel used: ${trip.fuelUsedL.toFixed(2)} L`)).toBeOnTheScreen();
-  expect(tile(`Stops: ${trip.stopCount}`)).toBeOnTheScreen();
+  expect(spoken(`Fuel used: ${trip.fuelUsedL.toFixed(2)} L`)).toBeOnTheScreen();
+  expect(spoken(`Stops: ${trip.stopCount}`)).toBeOnTheScreen();
   for (const name of [
-    /^Speed over 15 min/,
+    /^Speed over 10 min/,
     /^Fuel rate/,
     /^Where the fuel went: .*Cruising \d+%/,
     /^Height over/,
     /^The route/,
   ])
-    expect(chart(name)).toBeOnTheScreen();
+    expect(spoken(name)).toBeOnTheScreen();
   expect(screen.getByRole("heading", { name: "Engine" })).toBeOnTheScreen();
 });
 
 test("a phone-only trip leads with its score, splits its time, and claims no fuel or idling", async () => {
   const trip = await openReport({ phone: true });
-  expect(chart(`Driving Score ${trip.drivingScore} out of 100`)).toBeOnTheScreen();
-  expect(tile(/^Style cost \(estimate\): [\d.]+ L$/)).toBeOnTheScreen();
+  expect(spoken(`Driving Score ${trip.drivingScore} out of 100`)).toBeOnTheScreen();
+  expect(spoken(/^Style cost \(estimate\): [\d.]+ L$/)).toBeOnTheScreen();
   for (const name of [/^Speed over/, /^Where the time went/, /^Height over/, /^The route/])
-    expect(chart(name)).toBeOnTheScreen();
+    expect(spoken(name)).toBeOnTheScreen();
   expect(screen.queryByText(/^Idling|^Fuel used|^Engine$/)).toBeNull();
 });
 
@@ -62,7 +61,7 @@ test("the three deductions add up to the score", async () => {
 test("in US units no metric unit is shown or spoken", async () => {
   await freshInstall({ onboarded: true, units: "us" });
   await openReport();
-  expect(chart(/^[\d.]+ mpg\./)).toBeOnTheScreen();
+  expect(spoken(/^[\d.]+ mpg\./)).toBeOnTheScreen();
   const metric = /\d (km|L|m|°C)\b/;
   expect([...screen.queryAllByText(metric), ...screen.queryAllByLabelText(metric)]).toHaveLength(0);
 });
@@ -78,7 +77,7 @@ test("a screen reader steps through the timeline and stops at its start", async 
 test("a trip with no positions or heights has no route and no profile, and the rest stands", async () => {
   await openReport({ alter: without("lat", "lon", "altM", "gpsSpeedKmh", "accuracyM") });
   expect(screen.queryByRole("img", { name: /^The route|^Height over/ })).toBeNull();
-  expect(tile(/^Top speed: \d+ km\/h$/)).toBeOnTheScreen();
+  expect(spoken(/^Top speed: \d+ km\/h$/)).toBeOnTheScreen();
 });
 
 test("the note about gaps leads to the battery setting", async () => {

@@ -5,6 +5,17 @@ import { storeTrip } from "../../test/storeTrip.js";
 import { storage } from "../services/runtime/storage.js";
 import { setPreferences } from "../stores/preferenceStore.js";
 
+// With no layout, the list would believe that every row fits and ask for every page.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const measuring = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: measuring(700),
+    measureFirstChildLayout: measuring(700),
+    measureItemLayout: measuring(100),
+  };
+});
+
 const EMPTY = "No trips yet. Start one from Record.";
 
 const row = (name) => screen.findByRole("button", { name });

@@ -9,7 +9,7 @@ import { useChartWidth } from "./useChartWidth.js";
 const MARGIN = { top: 26, right: 12, bottom: 40, left: 36 };
 const BOTTOM_WITHOUT_AXIS = 8;
 const WIDTH_PER_TICK = 60;
-const HEIGHT_PER_TICK = 36;
+const HEIGHT_PER_TICK = 32;
 const DRAG_START = 6;
 
 /**
@@ -24,7 +24,7 @@ export const ChartFrame = ({ summary, height = 200, x: xAxis, y: yAxis, onScrub,
   const bottom = height - (xAxis.label ? MARGIN.bottom : BOTTOM_WITHOUT_AXIS);
   const yTickCount = Math.round((bottom - MARGIN.top) / HEIGHT_PER_TICK);
   const x = scaleLinear(xAxis.domain, [left, right]).clamp(true);
-  const y = scaleLinear(yAxis.domain, [bottom, MARGIN.top]).nice(yTickCount);
+  const y = scaleLinear(yAxis.domain, [bottom, MARGIN.top]).nice(2 * yTickCount);
   const xTicks = xAxis.label ? (xAxis.ticks ?? x.ticks((right - left) / WIDTH_PER_TICK)) : [];
 
   const scrub = (event) => onScrub(x.invert(event.x));
@@ -35,7 +35,7 @@ export const ChartFrame = ({ summary, height = 200, x: xAxis, y: yAxis, onScrub,
       .runOnJS(true)
       .activeOffsetX([-DRAG_START, DRAG_START])
       .onUpdate(scrub),
-    Gesture.Tap().enabled(Boolean(onScrub)).runOnJS(true).onStart(scrub),
+    Gesture.Tap().maxDistance(DRAG_START).enabled(Boolean(onScrub)).runOnJS(true).onStart(scrub),
   );
 
   return (

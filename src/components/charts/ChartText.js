@@ -4,7 +4,9 @@ import { TYPE } from "../../constants/theme.js";
 import { usePalette } from "../../hooks/usePalette.js";
 
 // In a browser, SVG text is serif unless it is told otherwise.
-const FONT_FAMILY = Platform.select({ web: "system-ui, -apple-system, Roboto, sans-serif" });
+const FONT_FAMILY = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+});
 
 export const ChartText = (props) => (
   <Text fontFamily={FONT_FAMILY} fontSize={TYPE.caption.fontSize} fill={usePalette().secondary} {...props} />

@@ -1,45 +1,41 @@
 import { line } from "d3-shape";
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle, G, Path } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 import { RADIUS, SPACE } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { usePalette } from "../../hooks/usePalette.js";
 import { ChartText } from "./ChartText.js";
 import { partRuns } from "./partRuns.js";
-import { fitRoute, mergePins, roundDistance } from "./routeLayout.js";
-import { PIN_RADIUS, RoutePin } from "./RoutePin.js";
+import { fitRoute, mergePins, placeHeads, roundDistance } from "./routeLayout.js";
+import { END_RADIUS, PIN_RADIUS, RoutePin } from "./RoutePin.js";
 import { useChartWidth } from "./useChartWidth.js";
 
-const MAP_HEIGHT = 260;
+const MAP_HEIGHT = 280;
 const FOOT_HEIGHT = 24;
-const PADDING = 44;
-const END_LABEL_GAP = 13;
+const STEM = 30;
 
 const trace = line().digits(1);
 
-const RouteEnd = ({ point: [x, y], label, leftwards, filled }) => {
-  const palette = usePalette();
-  return (
-    <G>
-      <Circle
-        cx={x}
-        cy={y}
-        r={5}
-        fill={filled ? palette.text : palette.control}
-        stroke={palette.text}
-        strokeWidth={2.5}
-      />
-      <ChartText
-        x={x + (leftwards ? -END_LABEL_GAP : END_LABEL_GAP)}
-        y={y + 4}
-        textAnchor={leftwards ? "end" : "start"}
-        fontWeight="600"
-        fill={palette.text}
-      >
-        {label}
-      </ChartText>
-    </G>
-  );
+const endMark = (label, [x, y]) => ({ kind: "end", label, radius: END_RADIUS, x, y });
+
+const layOut = (route, width) => {
+  const { place, pointsPerKm } = fitRoute(route, {
+    width,
+    height: MAP_HEIGHT,
+    padding: STEM + END_RADIUS + 2,
+  });
+  const points = route.lat.map((lat, index) => place(lat, route.lon[index]));
+  const marks = [
+    endMark("Start", points[0]),
+    endMark("End", points[points.length - 1]),
+    ...mergePins(route.pins, place, STEM).map((pin) => ({
+      ...pin,
+      label: String(pin.count),
+      radius: PIN_RADIUS,
+    })),
+  ];
+  return { points, pointsPerKm, pins: placeHeads(marks, points, STEM) };
 };
 
 /** The route as a line coloured by phase, drawn with no map behind it and so with no network. */
@@ -47,9 +43,7 @@ export const RouteChart = ({ route, summary }) => {
   const palette = usePalette();
   const { distance } = useFormat();
   const { width, onLayout } = useChartWidth();
-  const { place, pointsPerKm } = fitRoute(route, { width, height: MAP_HEIGHT, padding: PADDING });
-  const points = route.lat.map((lat, index) => place(lat, route.lon[index]));
-  const [start, end] = [points[0], points[points.length - 1]];
+  const { points, pointsPerKm, pins } = useMemo(() => layOut(route, width), [route, width]);
   const pointsPerUnit = pointsPerKm / distance.convert(1);
   const scaleUnits = roundDistance(width / pointsPerUnit);
   const footY = MAP_HEIGHT + FOOT_HEIGHT - SPACE.medium;
@@ -75,11 +69,9 @@ export const RouteChart = ({ route, summary }) => {
             strokeLinejoin="round"
           />
         ))}
-        {mergePins(route.pins, place, 2.4 * PIN_RADIUS).map((pin, index) => (
+        {pins.map((pin, index) => (
           <RoutePin key={index} {...pin} />
         ))}
-        <RouteEnd point={start} label="Start" leftwards={start[0] <= end[0]} />
-        <RouteEnd point={end} label="End" leftwards={start[0] > end[0]} filled />
         <Path
           d={`M${SPACE.medium} ${footY - 5} v5 h${scaleUnits * pointsPerUnit} v-5`}
           fill="none"

@@ -1,37 +1,37 @@
-import { Circle, G, Line, Path } from "react-native-svg";
+import { Circle, G, Line, Rect } from "react-native-svg";
 import { usePalette } from "../../hooks/usePalette.js";
 import { ChartText } from "./ChartText.js";
 
 export const PIN_RADIUS = 10;
-const STEM = 20;
-const DIAMOND = PIN_RADIUS + 3;
+export const END_RADIUS = 20;
 
-/** A stop is a disc above the route and a harsh event a diamond below it, so that neither hides the other. */
-export const RoutePin = ({ kind, x, y, count }) => {
+/** Each kind has its own shape: a disc for stops, a diamond for harsh moves, a tag for the route's ends. */
+const LOOKS = {
+  stop: { fill: "text", ink: "card", corner: PIN_RADIUS, turn: 0 },
+  harsh: { fill: "dangerFill", ink: "onFill", corner: 3, turn: 45 },
+  end: { fill: "card", ink: "text", edge: "text", corner: 6, turn: 0 },
+};
+
+/** A labelled head on a stem that points at `x`, `y`. */
+export const RoutePin = ({ kind, label, radius, x, y, headX, headY }) => {
   const palette = usePalette();
-  const isHarsh = kind === "harsh";
-  const color = isHarsh ? palette.dangerFill : palette.text;
-  const headY = y + (isHarsh ? STEM : -STEM);
-  const head = { fill: color, stroke: palette.control, strokeWidth: 1.5, strokeLinejoin: "round" };
+  const { fill, ink, edge = fill, corner, turn } = LOOKS[kind];
   return (
     <G>
-      <Line x1={x} x2={x} y1={y} y2={headY} stroke={color} strokeWidth={1.5} />
-      {isHarsh ? (
-        <Path
-          d={`M${x} ${headY - DIAMOND} l${DIAMOND} ${DIAMOND} l${-DIAMOND} ${DIAMOND} l${-DIAMOND} ${-DIAMOND}z`}
-          {...head}
-        />
-      ) : (
-        <Circle cx={x} cy={headY} r={PIN_RADIUS} {...head} />
-      )}
-      <ChartText
-        x={x}
-        y={headY + 4}
-        textAnchor="middle"
-        fontWeight="700"
-        fill={isHarsh ? palette.onFill : palette.card}
-      >
-        {String(count)}
+      <Line x1={x} y1={y} x2={headX} y2={headY} stroke={palette[edge]} strokeWidth={1.25} />
+      <Circle cx={x} cy={y} r={kind === "end" ? 4 : 2.5} fill={palette[edge]} />
+      <Rect
+        x={headX - radius}
+        y={headY - PIN_RADIUS}
+        width={2 * radius}
+        height={2 * PIN_RADIUS}
+        rx={corner}
+        transform={`rotate(${turn} ${headX} ${headY})`}
+        fill={palette[fill]}
+        stroke={palette[edge]}
+      />
+      <ChartText x={headX} y={headY + 4} textAnchor="middle" fontWeight="700" fill={palette[ink]}>
+        {label}
       </ChartText>
     </G>
   );

@@ -1,4 +1,4 @@
-import { extent } from "d3-array";
+import { extent, greatest, min, range } from "d3-array";
 import { scaleLinear } from "d3-scale";
 import { degreesEast, distanceM } from "../../utils/geo.js";
 
@@ -39,6 +39,28 @@ export const mergePins = (pins, place, apart) => {
     else merged.push({ kind, x, y, count });
   }
   return merged;
+};
+
+const HEAD_DIRECTIONS = range(12).map((hour) => [
+  Math.sin((hour * Math.PI) / 6),
+  -Math.cos((hour * Math.PI) / 6),
+]);
+
+/**
+ * Gives each mark a `headX` and `headY`, `reach` away in the direction that is clearest of the route's
+ * `points` and of the heads before it. A head keeps other heads its `radius` further off.
+ */
+export const placeHeads = (marks, points, reach) => {
+  const taken = points.map(([x, y]) => ({ x, y, radius: 0 }));
+  return marks.map((mark) => {
+    const near = taken.filter(({ x, y }) => Math.abs(x - mark.x) + Math.abs(y - mark.y) < 4 * reach);
+    const head = greatest(
+      HEAD_DIRECTIONS.map(([dx, dy]) => ({ x: mark.x + dx * reach, y: mark.y + dy * reach })),
+      ({ x, y }) => min(near, (other) => Math.hypot(other.x - x, other.y - y) - other.radius) ?? reach,
+    );
+    taken.push({ ...head, radius: mark.radius });
+    return { ...mark, headX: head.x, headY: head.y };
+  });
 };
 
 /** A round distance for a scale bar, a fraction of `span`. */

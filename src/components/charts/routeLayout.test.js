@@ -1,6 +1,6 @@
 import { movedBy } from "../../utils/geo.js";
 import { partRuns } from "./partRuns.js";
-import { fitRoute, mergePins, roundDistance } from "./routeLayout.js";
+import { fitRoute, mergePins, placeHeads, roundDistance } from "./routeLayout.js";
 
 const BOX = { width: 300, height: 200, padding: 20 };
 
@@ -38,6 +38,18 @@ test("close pins merge only with their own kind, and keep the count", () => {
     ["harsh", 1],
     ["stop", 1],
   ]);
+});
+
+test("pins at one spot lean away from the road and from each other", () => {
+  const road = Array.from({ length: 50 }, (_, index) => [0, -2 * index]);
+  const mark = { x: 0, y: 0, radius: 10 };
+  const heads = placeHeads([mark, mark, mark], road, 30).map(({ headX, headY }) => [headX, headY]);
+  for (const [index, [x, y]] of heads.entries()) {
+    const others = [...road, ...heads.slice(0, index)];
+    expect(Math.min(...others.map(([otherX, otherY]) => Math.hypot(otherX - x, otherY - y)))).toBeGreaterThan(
+      20,
+    );
+  }
 });
 
 test("the scale bar is a round distance", () => {

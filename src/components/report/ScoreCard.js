@@ -29,7 +29,9 @@ export const ScoreCard = ({ trip, report, takeaway }) => {
         icon="car-brake-alert"
         title="Harsh moves"
         detail={
-          trip.harshCount ? `Braked or sped up hard ${countOf(trip.harshCount, "time")}` : "None at all"
+          trip.harshCount
+            ? `Braked or sped up hard ${trip.harshCount === 1 ? "once" : `${trip.harshCount} times`}`
+            : "None at all"
         }
         points={deductions.harsh}
       />
@@ -42,7 +44,7 @@ export const ScoreCard = ({ trip, report, takeaway }) => {
       <Deduction
         icon="sine-wave"
         title="Uneven speed"
-        detail="Drifting up and down on faster roads"
+        detail={`${deductions.uneven ? "Drifting" : "Little or no drifting"} on faster roads`}
         points={deductions.uneven}
       />
       {trip.fuelUsedL === null ? null : (

@@ -12,7 +12,7 @@ import { TimelineReadout } from "./TimelineReadout.js";
 const MINUTES = { seconds: 60, label: "Minutes into the trip" };
 const HOURS = { seconds: 3600, label: "Hours into the trip" };
 const HOURS_FROM_S = 3 * HOURS.seconds;
-const PANEL_HEIGHT = { alone: 200, upper: 130, lower: 150 };
+const PANEL_HEIGHT = { alone: 200, upper: 140, lower: 164 };
 
 const panelOf = (name, quantity, metricValues, color) => ({
   name,

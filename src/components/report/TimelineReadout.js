@@ -42,7 +42,7 @@ export const TimelineReadout = ({ timeline: { stepS, speedKmh, fuelRateLh, part 
           {figures.join("  ·  ")}
         </AppText>
         <AppText variant="secondary" style={styles.digits}>
-          at {time}
+          {time} in
         </AppText>
       </View>
       <View style={styles.line}>

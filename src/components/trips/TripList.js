@@ -20,7 +20,7 @@ const NoTrips = () => {
   const navigation = useNavigation();
   return (
     <ScrollView contentContainerStyle={[styles.empty, { paddingBottom: useBottomClearance() }]}>
-      <EmptyState icon="map-marker-path" title="No trips yet. Start one from Record.">
+      <EmptyState icon="map-marker-path" title={"No trips yet.\nStart one from Record."}>
         <Button
           title="Go to Record"
           icon="record-circle-outline"
