@@ -23,7 +23,7 @@ export const ComparisonChart = ({ values, average, quantity, summary }) => {
       x={{
         domain: [values.length - 0.5, -0.5],
         ticks: [],
-        label: "Dashed line: the average before this trip",
+        label: "Dashed line: the earlier average",
       }}
       y={{ domain: [0, top], label: quantity.unit }}
     >

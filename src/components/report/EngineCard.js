@@ -3,6 +3,7 @@ import { SPACE } from "../../constants/theme.js";
 import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
 import { IconBadge } from "../Icon.js";
+import { Sentence } from "./Sentence.js";
 
 const SIGNAL_ICONS = {
   dtc_present: "engine-outline",
@@ -22,7 +23,7 @@ export const EngineCard = ({ notes }) =>
             tone={SIGNAL_ICONS[kind] ? "warning" : "accentText"}
           />
           <View style={styles.words}>
-            <AppText>{text}</AppText>
+            <Sentence text={text} />
             {caveat ? <AppText variant="secondary">{caveat}</AppText> : null}
           </View>
         </View>

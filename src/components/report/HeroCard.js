@@ -5,6 +5,7 @@ import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
 import { ScoreRing } from "../charts/ScoreRing.js";
 import { leadFigureOf } from "../trips/tripWords.js";
+import { Sentence } from "./Sentence.js";
 
 /** The ring is always the Driving Score. The figure inside is the consumption, where the trip has one. */
 export const HeroCard = ({ trip, headline }) => {
@@ -26,9 +27,7 @@ export const HeroCard = ({ trip, headline }) => {
           {lead.isScore ? "out of 100" : lead.unit}
         </AppText>
       </ScoreRing>
-      <AppText center style={styles.headline}>
-        {headline}
-      </AppText>
+      <Sentence center text={headline} style={styles.headline} />
     </Card>
   );
 };

@@ -7,7 +7,7 @@ export const PIN_KINDS = {
 };
 
 export const RouteLegend = ({ route }) => (
-  <PartLegend parts={route.part}>
+  <PartLegend parts={route.part.slice(0, -1)}>
     {Object.entries(PIN_KINDS)
       .filter(([kind]) => route.pins.some((pin) => pin.kind === kind))
       .map(([kind, { label, icon, tone }]) => (

@@ -6,6 +6,7 @@ import { AppText } from "../AppText.js";
 import { InfoRow } from "../InfoRow.js";
 import { idleLabelOf } from "../trips/tripWords.js";
 import { ChartCard } from "./ChartCard.js";
+import { Sentence } from "./Sentence.js";
 
 const Deduction = ({ points, ...row }) => {
   const tone = points > 0 ? "warning" : "good";
@@ -47,9 +48,10 @@ export const ScoreCard = ({ trip, report, takeaway }) => {
         detail={`${deductions.uneven ? "Drifting" : "Little or no drifting"} on faster roads`}
         points={deductions.uneven}
       />
-      {trip.fuelUsedL === null ? null : (
-        <AppText variant="secondary">Style cost (estimate): {format.fuel(trip.styleCostL)}</AppText>
-      )}
+      <Sentence
+        variant="secondary"
+        text={`Style cost: an estimated ${format.fuel(trip.styleCostL)} more than driving smoothly from stop to stop in the same time.`}
+      />
     </ChartCard>
   );
 };

@@ -32,7 +32,7 @@ export const TimelineCard = ({ trip, timeline, takeaway }) => {
 
   const panels = [
     panelOf("Speed", format.speed, speedKmh, palette.accent),
-    ...(fuelRateLh ? [panelOf("Fuel", format.fuelRate, fuelRateLh, palette.warning)] : []),
+    ...(fuelRateLh ? [panelOf("Fuel", format.fuelRate, fuelRateLh, palette.fuel)] : []),
   ];
   const time = trip.durationS < HOURS_FROM_S ? MINUTES : HOURS;
   const step = stepS / time.seconds;

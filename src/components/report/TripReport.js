@@ -1,4 +1,6 @@
+import { View } from "react-native";
 import { DISCLAIMERS } from "../../constants/disclaimers.js";
+import { SPACE } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { describeTrip } from "../../services/analysis/describeTrip.js";
 import { AiReportCard } from "../aiReport/AiReportCard.js";
@@ -33,14 +35,16 @@ export const TripReport = ({ stored }) => {
       <BreakdownCard report={report} takeaway={takeaways.breakdown} />
       <ElevationCard elevation={report.elevation} takeaway={takeaways.elevation} />
       <ComparisonCard trip={trip} takeaway={takeaways.comparison} />
-      <StoryCard sentences={sentences} />
+      <StoryCard headline={headline} sentences={sentences} />
       <ScoreCard trip={trip} report={report} takeaway={takeaways.score} />
       <TripSteadyCard trip={trip} report={report} />
       <EngineCard notes={engineNotes} />
       {route ? <RouteCard trip={trip} route={route} /> : null}
       <AiReportCard trip={trip} />
-      <TripDataActions trip={trip} hasRoute={Boolean(route)} />
-      <DeleteTripButton trip={trip} />
+      <View style={{ gap: SPACE.small }}>
+        <TripDataActions trip={trip} hasRoute={Boolean(route)} />
+        <DeleteTripButton trip={trip} />
+      </View>
       <AppText variant="caption" center>
         {DISCLAIMERS.estimates}
       </AppText>
