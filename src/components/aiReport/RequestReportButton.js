@@ -11,7 +11,7 @@ import { ConfirmModal } from "../ConfirmModal.js";
 import { ProblemCallout } from "./ProblemCallout.js";
 
 const WITHOUT_FUEL =
-  "It cannot say how much fuel you really used, so its amounts are estimates from speed and hills.";
+  "The report cannot say how much fuel you really used, so its amounts are estimates from speed and hills.";
 
 const limitOf = (trip) => {
   if (trip.mode === "phone") {

@@ -19,12 +19,13 @@ const describeAverage = ({ metric, average, tripCount }, format) => {
 /** The payload in words, read from the payload itself. */
 export const describePayload = ({ vehicle, phases, recentAverage, perSecond }, format) => {
   const measured = Object.keys(perSecond).filter((name) => perSecond[name].some((value) => value !== null));
-  const kind = `${MASS_CLASSES[vehicle.massClass].label} ${FUEL_TYPES[vehicle.fuelType].label}`.toLowerCase();
+  const kind =
+    `${MASS_CLASSES[vehicle.massClass].label}, ${FUEL_TYPES[vehicle.fuelType].label}`.toLowerCase();
   const totals = phases.some(({ fuelL }) => fuelL !== null) ? "time and fuel" : "time";
   return [
     `For each second of ${format.duration(perSecond.speedKmh.length)}, counted from the start: ${measured.map((name) => SERIES_WORDS[name]).join(", ")}.`,
     `The ${totals} spent in each driving phase.`,
-    `That the car is a ${kind} car.`,
+    `The kind of car: ${kind}.`,
     ...(recentAverage ? [describeAverage(recentAverage, format)] : []),
   ];
 };

@@ -93,7 +93,7 @@ test("the words name only what the payload holds", async () => {
   expect(describePayload(payload, FORMATS.metric)).toEqual([
     expect.stringMatching(/^For each second of \d+ min, counted from the start: speed, slope\.$/),
     "The time spent in each driving phase.",
-    "That the car is a medium petrol car.",
+    "The kind of car: medium, petrol.",
     "The average of 1 earlier trip: a Driving Score of 80.",
   ]);
 });

@@ -1,3 +1,4 @@
+import fs from "node:fs";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Platform } from "react-native";
 import { announcePurchase, fakeStore, nativeIap, resetFakeStore, sell } from "../../../test/fakeStore.js";
@@ -9,6 +10,16 @@ const balance = async () => {
   await new Promise(setImmediate);
   return useCreditStore.getState().balance;
 };
+
+test("only the browser's bundle holds the sandbox, and no bundle holds the server's templates", () => {
+  const importers = fs
+    .readdirSync("src", { recursive: true })
+    .filter((file) => /(?<!\.test)\.js$/.test(file))
+    .filter((file) =>
+      /sandboxBilling\.js|billing\.web\.js|\/server\//.test(fs.readFileSync(`src/${file}`, "utf8")),
+    );
+  expect(importers).toEqual(["services/device/billing.web.js"]);
+});
 
 describe.each(["ios", "android"])("the store on %s", (system) => {
   const finishing = system === "ios" ? "finishTransaction" : "consumePurchaseAndroid";
