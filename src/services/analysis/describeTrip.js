@@ -7,6 +7,8 @@ import { describeCharts } from "./wording/takeaways.js";
 
 /** A cause gets a sentence from this share of the fuel and this amount, and only the largest few do. */
 const NOTABLE = { share: 0.04, fuelL: 0.005, count: 3 };
+/** With no cause this large, the news is that the trip was steady. */
+const LEADING_SHARE = 0.07;
 const NOTABLE_ELECTRIC_SHARE = 0.05;
 
 const createContext = ({ trip, report, signals }, format) => {
@@ -29,18 +31,20 @@ const createContext = ({ trip, report, signals }, format) => {
 
 const baseShare = ({ causes, totalL }) => Math.max(0, 1 - sum(causes, ({ fuelL }) => fuelL) / totalL);
 
-const steadyOpening = ({ trip, report: { added }, theFuel, format }) => {
+const steadyOpening = ({ trip, report: { added }, theFuel, format }, notable) => {
   if (trip.fuelUsedL === 0)
     return { headline: "No fuel was burnt on this trip.", sentence: "The engine stayed off all the way." };
   if (trip.gapS > trip.durationS / 2)
     return {
       headline: `Only ${format.duration(trip.durationS - trip.gapS)} of this ${format.duration(trip.durationS)} trip was recorded.`,
-      sentence: "Nothing in that part added much fuel.",
+      sentence: "That is too little to say where the fuel went.",
     };
   const share = added.totalL ? format.percent(baseShare(added)) : "all";
   return {
     headline: `A steady trip: ${added.modelled ? "an estimated" : "about"} ${share} of ${theFuel} went on simply covering the ${format.distance(trip.distanceKm)}.`,
-    sentence: "Braking, waiting and high speed are what usually add to that, and there was little of any.",
+    sentence:
+      !notable.length &&
+      "Braking, waiting and high speed are what usually add to that, and there was little of any.",
   };
 };
 
@@ -59,16 +63,19 @@ const ceiling = ({ report: { fuel }, format }) =>
 export const describeTrip = (stored, format) => {
   const context = createContext(stored, format);
   const { causes, totalL } = stored.report.added;
-  const [leading, ...lesser] = causes
+  const notable = causes
     .filter(({ fuelL }) => fuelL >= Math.max(NOTABLE.fuelL, NOTABLE.share * totalL))
     .slice(0, NOTABLE.count);
-  const { headline, sentence } = leading ? describeLeadingCause(leading, context) : steadyOpening(context);
+  const leading = notable[0]?.fuelL >= LEADING_SHARE * totalL ? notable.shift() : null;
+  const { headline, sentence } = leading
+    ? describeLeadingCause(leading, context)
+    : steadyOpening(context, notable);
 
   return {
     headline,
     sentences: [
       sentence,
-      ...lesser.map((cause) => describeCause(cause, context)),
+      ...notable.map((cause) => describeCause(cause, context)),
       battery(context),
       ceiling(context),
       describeBestChange(context),

@@ -32,6 +32,7 @@ const measureDistance = ({ speedKmh, fuelRateLh }, gapKm) => {
   return {
     distanceKm,
     maxSpeedKmh,
+    explainsTrip: fuelledKmh >= EXPLAINING_SHARE * sumKmh,
     fuelUsedL: allLh === null ? null : allLh / SECONDS_PER_HOUR,
     fuelShare: allLh === null ? null : distanceKm && fuelledKm / distanceKm,
     lPer100: fuelledKm >= SHORTEST_CONSUMPTION_KM ? (fuelledLh / fuelledKmh) * 100 : null,
@@ -40,15 +41,15 @@ const measureDistance = ({ speedKmh, fuelRateLh }, gapKm) => {
 
 /** `measureSeries`, yielding between its passes. `gapKm` is the distance across gaps, which the series cannot show. */
 export function* measureInPasses(series, vehicle, gapKm = 0) {
-  const { speedKmh, gradePct, fuelRateLh, coolantC } = series;
-  const distance = measureDistance(series, gapKm);
+  const { speedKmh, gradePct, coolantC } = series;
+  const { explainsTrip, ...distance } = measureDistance(series, gapKm);
   const hasFuel = distance.fuelUsedL !== null;
   const accelMs2 = accelerations(speedKmh);
   const standstills = findStandstills(speedKmh);
   const { part, phase } = yield* classify(series, accelMs2, standstills);
   yield;
-  const { breakdown, phases } = totalByPart(part, fuelRateLh, hasFuel);
-  const events = { stops: findStops(speedKmh, standstills), harsh: findHarshEvents(accelMs2) };
+  const { breakdown, phases } = totalByPart(part, series, hasFuel);
+  const events = { stops: findStops(speedKmh, standstills), harsh: findHarshEvents(speedKmh, accelMs2) };
   yield;
   const totalOf = (name) => breakdown.find((total) => total.part === name) ?? { seconds: 0, fuelL: 0 };
   const gap = totalOf("gap");
@@ -63,7 +64,7 @@ export function* measureInPasses(series, vehicle, gapKm = 0) {
   const signals = engineSignals(series, part, vehicle);
   const climbM = totalClimbM(speedKmh, gradePct);
   yield;
-  const measuredL = distance.fuelShare >= EXPLAINING_SHARE ? distance.fuelUsedL : null;
+  const measuredL = explainsTrip ? distance.fuelUsedL : null;
   const added = yield* explainFuel(series, { part, standstills, warmUp, measuredL }, vehicle);
 
   return {

@@ -8,6 +8,8 @@ const POSITION_NOISE_M = 30;
 const STRAY_ACCEL_MS2 = 3;
 /** Positions that agree with each other for this long are believed, wherever they are. */
 const SELF_EVIDENT_FIXES = 30;
+/** Many phones stop updating as the car comes to rest, and repeat their last slow fix until it moves again. */
+const AT_REST = { belowKmh: 15, afterS: 3 };
 const HEIGHT_RANGE_M = { min: -500, max: 6500 };
 
 export const metresBetween = (a, b) => distanceM(a.lat, a.lon, b.lat, b.lon);
@@ -42,8 +44,10 @@ export const readFixes = ({ t, fixOffsetS, lat, lon, altM, gpsSpeedKmh, accuracy
       speedKmh: timed ? speed : null,
       noiseM: accuracyM[i] > POSITION_NOISE_M ? accuracyM[i] : POSITION_NOISE_M,
     };
-    if (last && (fix.timeS <= last.timeS || isRepeat(fix, last))) continue;
-    fixes.push((last = fix));
+    if (last && fix.timeS <= fixes[fixes.length - 1].timeS) continue;
+    if (!last || !isRepeat(fix, last)) fixes.push((last = fix));
+    else if (last.speedKmh < AT_REST.belowKmh && second - last.second >= AT_REST.afterS)
+      fixes.push({ ...fix, speedKmh: 0 });
   }
   return fixes;
 };

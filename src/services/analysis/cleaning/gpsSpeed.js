@@ -30,7 +30,8 @@ const judgeZeros = (fixes, { from, to }, track) => {
     isNear(fixes[to - 1], after) &&
     before.lat !== null &&
     after.lat !== null &&
-    Math.min(before.speedKmh, after.speedKmh) >= DRIVING_KMH;
+    before.speedKmh > 0 &&
+    after.speedKmh >= DRIVING_KMH;
   if (!isFrozen) return null;
   const explainedM =
     (before.speedKmh * (fixes[from].timeS - before.timeS) +

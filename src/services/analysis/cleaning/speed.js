@@ -1,4 +1,4 @@
-import { median } from "d3-array";
+import { least, median } from "d3-array";
 import { MAX_BRIDGE_S } from "../motion.js";
 import { bridge, runsOf, unknowns } from "../series.js";
 import { dropSpikes } from "./spikes.js";
@@ -7,11 +7,14 @@ import { dropSpikes } from "./spikes.js";
 const MAX_WHEEL_KMH = 254;
 /** Wheel readings further apart than this miss what the driver did, so GPS fills in between them. */
 const MAX_WHEEL_HOLE_S = 2;
-const CALIBRATION = { minKmh: 25, minSeconds: 30, samples: 600, minRatio: 0.8, maxRatio: 1.25 };
+const CALIBRATION = { minKmh: 25, minSeconds: 30, minRatio: 0.8, maxRatio: 1.25 };
+/** The two sources are compared on at most this many seconds, spread over the trip. */
+const COMPARED_SECONDS = 1500;
+const GPS_LAGS_S = [0, 1, 2, 3, -1, -2];
 /** A car that says 0 while GPS says this for this long has stopped updating its speed. */
 const STUCK = { gpsKmh: 25, seconds: 8 };
 /** The step between the two sources at a switch fades at this rate, far below a harsh event. */
-const FADE_KMH_PER_S = 2;
+const FADE_KMH_PER_S = 1;
 
 const wheelSpeed = ({ t, wheelSpeedKmh }, length) => {
   const readings = [];
@@ -26,10 +29,27 @@ const wheelSpeed = ({ t, wheelSpeedKmh }, length) => {
   return speedKmh;
 };
 
+/** GPS speed moved in time to where it best matches the wheels. Phones filter it, which delays it. */
+const inStepWith = (wheel, gps) => {
+  const stride = Math.ceil(wheel.length / COMPARED_SECONDS);
+  const mismatchKmh = (lagS) => {
+    let sum = 0;
+    let count = 0;
+    for (let t = 0; t < wheel.length; t += stride) {
+      if (wheel[t] === null || gps[t + lagS] == null) continue;
+      sum += (wheel[t] - gps[t + lagS]) ** 2;
+      count++;
+    }
+    return count ? sum / count : Infinity;
+  };
+  const lagS = least(GPS_LAGS_S, mismatchKmh);
+  return gps.map((kmh, t) => (kmh === null ? null : (gps[t + lagS] ?? kmh)));
+};
+
 /** GPS speed over wheel speed. Tyre size and wear put a speedometer out by a few percent. */
 const wheelRatio = (wheel, gps) => {
   const ratios = [];
-  const stride = Math.ceil(wheel.length / CALIBRATION.samples / 4);
+  const stride = Math.ceil(wheel.length / COMPARED_SECONDS);
   for (let t = 0; t < wheel.length; t += stride)
     if (wheel[t] !== null && gps[t] >= CALIBRATION.minKmh) ratios.push(gps[t] / Math.max(1, wheel[t]));
   return ratios.length * stride < CALIBRATION.minSeconds ? 1 : median(ratios);
@@ -58,12 +78,14 @@ const fillFromGps = (wheel, gps, { from, to }) => {
  * One speed a second, null in a gap. GPS is the ruler; the wheels, scaled to it, give the second-by-second
  * shape, since they neither lag behind the fuel nor drift at a standstill.
  */
-export function* mergeSpeeds(samples, gps) {
-  const wheel = wheelSpeed(samples, gps.length);
-  const phoneOnly = { speedKmh: gps, fromWheels: new Uint8Array(gps.length) };
+export function* mergeSpeeds(samples, phoneKmh) {
+  const wheel = wheelSpeed(samples, phoneKmh.length);
+  const fromWheels = new Uint8Array(phoneKmh.length);
+  const phoneOnly = { speedKmh: phoneKmh, fromWheels };
   if (!wheel) return phoneOnly;
   yield;
   bridge(wheel, MAX_WHEEL_HOLE_S);
+  const gps = inStepWith(wheel, phoneKmh);
   const ratio = wheelRatio(wheel, gps);
   if (ratio < CALIBRATION.minRatio || ratio > CALIBRATION.maxRatio) return phoneOnly;
 
@@ -72,7 +94,6 @@ export function* mergeSpeeds(samples, gps) {
     if (contradictedS >= STUCK.seconds) wheel.fill(null, from, to);
   }
   yield;
-  const fromWheels = new Uint8Array(gps.length);
   for (let t = 0; t < wheel.length; t++) {
     if (wheel[t] === null) continue;
     wheel[t] *= ratio;

@@ -34,14 +34,16 @@ const waitWithin = ({ from, to }, length) => {
 };
 
 const sumStanding = ({ fuelRateLh, coolantC }, { part, standstills }, model, modelled) => {
-  const sums = { waitingLh: 0, waitingS: 0, trafficLh: 0, otherLh: 0 };
+  const sums = { waitingLh: 0, waitingS: 0, trafficLh: 0, trafficS: 0, otherLh: 0 };
   for (const standstill of standstills) {
     const wait = waitWithin(standstill, part.length);
     const isEnd = standstill.from === 0 || standstill.to === part.length;
     for (let t = standstill.from; t < standstill.to; t++) {
+      const isWait = t >= wait.from && t < wait.to;
+      if (!isWait && !isEnd) sums.trafficS++;
       if (part[t] === "engineOff") continue;
       const lh = modelled ? model.idleLh : (fuelRateLh[t] ?? 0) * (1 - coldShare(coolantC[t]));
-      if (t >= wait.from && t < wait.to) {
+      if (isWait) {
         sums.waitingLh += lh;
         if (lh > 0) sums.waitingS++;
       } else if (isEnd) sums.otherLh += lh;
@@ -112,8 +114,9 @@ const largestFirst = (items, field) =>
  * What added fuel beyond steady, level driving with a warm engine, and the changes that would save most.
  * With `measuredL`, the model only shares out what the car really burnt; without, every litre is the model's.
  */
-export function* explainFuel(series, { part, standstills, warmUp, measuredL }, vehicle) {
-  const model = createFuelModel(vehicle);
+export function* explainFuel(series, { part, standstills, warmUp, measuredL }, { fuelType, massClass }) {
+  // The engine size is left out because the AI Report is not sent it, and the two must agree.
+  const model = createFuelModel({ fuelType, massClass });
   const modelled = measuredL === null;
   const { sums, fast } = yield* sumMoving(series, model, modelled);
   yield;
@@ -129,12 +132,17 @@ export function* explainFuel(series, { part, standstills, warmUp, measuredL }, v
   const litres = (lh) => lh / SECONDS_PER_HOUR;
   const scaled = (lh) => litres(lh * scale);
 
-  const mostlyCold = cold.seconds >= MOSTLY_COLD_SHARE * part.length && vehicle.fuelType !== "hybrid";
+  const mostlyCold = cold.seconds >= MOSTLY_COLD_SHARE * part.length && fuelType !== "hybrid";
   const causes = [
     { kind: "uneven", fuelL: scaled(uneven), controllable: true },
     { kind: "speed", fuelL: scaled(sums.fast), controllable: true, seconds: fast.seconds },
     { kind: "waiting", fuelL: litres(standing.waitingLh), controllable: true, seconds: standing.waitingS },
-    { kind: "stops", fuelL: scaled(sums.braked) + litres(standing.trafficLh), controllable: false },
+    {
+      kind: "stops",
+      fuelL: scaled(sums.braked) + litres(standing.trafficLh),
+      controllable: false,
+      seconds: standing.trafficS,
+    },
     { kind: "hills", fuelL: scaled(hills), controllable: false },
     { kind: "cold", fuelL: litres(cold.lh), controllable: mostlyCold, seconds: cold.seconds },
   ];

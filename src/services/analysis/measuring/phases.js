@@ -104,13 +104,17 @@ export function* classify({ speedKmh, gradePct, fuelRateLh, rpm }, accelMs2, sta
   return { part, phase: part.map((name) => PHASE_OF_PART[name]) };
 }
 
-/** Seconds and fuel by part, for the parts that occurred, and by phase, for all five. */
-export const totalByPart = (part, fuelRateLh, hasFuel) => {
-  const byPart = Object.fromEntries(Object.keys(PART_LABELS).map((name) => [name, { seconds: 0, sumLh: 0 }]));
+/** Seconds and fuel by part, for the parts that occurred, and by phase, for all five. `fuelledKm` is the distance that a part's fuel covered. */
+export const totalByPart = (part, { speedKmh, fuelRateLh }, hasFuel) => {
+  const byPart = Object.fromEntries(
+    Object.keys(PART_LABELS).map((name) => [name, { seconds: 0, sumLh: 0, sumKmh: 0 }]),
+  );
   for (let t = 0; t < part.length; t++) {
     const total = byPart[part[t]];
     total.seconds++;
-    total.sumLh += fuelRateLh[t] ?? 0;
+    if (fuelRateLh[t] === null) continue;
+    total.sumLh += fuelRateLh[t];
+    total.sumKmh += speedKmh[t] ?? 0;
   }
   const add = (names) => ({
     seconds: names.reduce((sum, name) => sum + byPart[name].seconds, 0),
@@ -118,7 +122,9 @@ export const totalByPart = (part, fuelRateLh, hasFuel) => {
   });
   const names = Object.keys(byPart);
   return {
-    breakdown: names.filter((name) => byPart[name].seconds).map((name) => ({ part: name, ...add([name]) })),
+    breakdown: names
+      .filter((name) => byPart[name].seconds)
+      .map((name) => ({ part: name, ...add([name]), fuelledKm: byPart[name].sumKmh / SECONDS_PER_HOUR })),
     phases: PHASES.map((phase) => ({ phase, ...add(names.filter((name) => PHASE_OF_PART[name] === phase)) })),
   };
 };

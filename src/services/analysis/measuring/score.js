@@ -1,6 +1,9 @@
-import { clamp, movingMean, runsOf } from "../series.js";
+import { KMH_PER_MS } from "../motion.js";
+import { clamp, movingMean } from "../series.js";
 
 const HARSH_MS2 = 3;
+/** A reading that was stuck and catches up makes one leap. A real event is this strong in both of its seconds. */
+const HARSH_EACH_SECOND_KMH = 2.4 * KMH_PER_MS;
 /** A run that lets up for no longer than this is still the same event. */
 const SAME_EVENT_S = 2;
 const HARSH = { pointsEach: 2, maxPoints: 40 };
@@ -16,19 +19,17 @@ const UNEVEN = {
 };
 
 /** Each run above the limit, as `{ t, braking }`. */
-export const findHarshEvents = (accelMs2) => {
+export const findHarshEvents = (speedKmh, accelMs2) => {
   const events = [];
-  let lastEnd = -Infinity;
-  for (const { from, to } of runsOf(
-    accelMs2.length,
-    (t) => accelMs2[t] > HARSH_MS2 || accelMs2[t] < -HARSH_MS2,
-  )) {
-    for (let t = from; t < to; t++) {
-      const braking = accelMs2[t] < 0;
-      if (t - lastEnd > SAME_EVENT_S || events[events.length - 1].braking !== braking)
-        events.push({ t, braking });
-      lastEnd = t;
-    }
+  let lastT = -Infinity;
+  for (let t = 1; t < speedKmh.length - 1; t++) {
+    const braking = accelMs2[t] < 0;
+    if (!((braking ? -accelMs2[t] : accelMs2[t]) > HARSH_MS2)) continue;
+    const steps = [t - 1, t + 1].map((other) => Math.abs((speedKmh[other] ?? speedKmh[t]) - speedKmh[t]));
+    if (Math.min(...steps) < HARSH_EACH_SECOND_KMH) continue;
+    if (t - lastT > SAME_EVENT_S || events[events.length - 1].braking !== braking)
+      events.push({ t, braking });
+    lastT = t;
   }
   return events;
 };

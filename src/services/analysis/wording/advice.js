@@ -1,5 +1,6 @@
 import { greatest } from "d3-array";
-import { cruiseSaving } from "../steady/describeSteady.js";
+import { FAST_KMH } from "../measuring/addedFuel.js";
+import { cruiseSaving, roundKmh } from "../steady/compareSpeeds.js";
 
 /** A saving under this share of the trip's fuel is not worth a driver's attention. */
 const WORTHWHILE_SHARE = 0.02;
@@ -11,8 +12,14 @@ const ADVICE = {
     `leave a longer gap and lift off early when you see a reason to slow, so that ${
       trip.fuelType === "hybrid" ? "the car rolls or brakes lightly" : "the car rolls instead of braking"
     }. Avoiding half of that speeding up and slowing down would save ${saving}.`,
-  slower: ({ fromKmh, toKmh, addedS }, { saving, format }) =>
-    `ease off on the fast stretches. ${format.speed(toKmh)} instead of ${format.speed(fromKmh)} would save ${saving} and add ${format.duration(addedS)}.`,
+  slower: ({ fromKmh, toKmh, addedS }, { saving, format }) => {
+    const [from, to] = [fromKmh, toKmh].map((kmh) => roundKmh(kmh, format));
+    const slower =
+      from > to
+        ? `Holding ${format.speed.number(to)} instead of ${format.speed(from)}`
+        : `Staying at ${format.speed(FAST_KMH)} or less`;
+    return `ease off on the fast stretches, where traffic allows. ${slower} would save ${saving} and take ${format.duration(addedS)} longer.`;
+  },
   switchOff: ({ seconds }, { knowsEngine, saving, format }) =>
     `switch the engine off when you are parked or in for a long wait. ${
       knowsEngine ? "That" : `If it ran for those ${format.duration(seconds)}, that`
@@ -22,8 +29,8 @@ const ADVICE = {
 };
 
 /** The car's own measured curve knows better than the model what easing off would save. */
-const candidates = ({ added, steady }) => {
-  const measured = steady && cruiseSaving(steady);
+const candidates = ({ report: { added, steady }, format }) => {
+  const measured = !added.modelled && cruiseSaving(steady, format);
   if (!measured) return added.changes;
   return [...added.changes.filter(({ kind }) => kind !== "slower"), { ...measured, kind: "slower" }];
 };
@@ -38,8 +45,8 @@ const nothingToChange = ({ trip, report: { added }, litres }) => {
 /** The last sentence of a report: the one change that would save most. */
 export const describeBestChange = (context) => {
   const { report, litres, format } = context;
-  const best = greatest(candidates(report), ({ savedL }) => savedL);
-  if (!best || !(best.savedL >= WORTHWHILE_SHARE * report.added.totalL)) return nothingToChange(context);
+  const best = greatest(candidates(context), ({ savedL }) => savedL);
+  if (!best || best.savedL < WORTHWHILE_SHARE * report.added.totalL) return nothingToChange(context);
   const saving = `${litres(best.savedL)} (${format.percent(best.savedL / report.added.totalL)})`;
   return `To save the most, ${ADVICE[best.kind](best, { ...context, saving })}`;
 };

@@ -1,98 +1,94 @@
 import { countOf } from "../../../utils/format.js";
 import { FAST_KMH } from "../measuring/addedFuel.js";
 
-const stopsWords = ({ trip, standingS, format }) => {
-  if (!trip.stopCount)
-    return {
-      subject: "Slowing for bends, junctions and traffic",
-      fact: "there were no full stops, but the road kept making you slow down",
-      why: "Each slowdown throws away speed that fuel had paid for. That is the route, not your driving.",
-    };
-  const stops = countOf(trip.stopCount, "stop");
-  const standing = `${format.duration(standingS)} standing still`;
+const STOP_AND_GO = { stops: 3, perKm: 1 };
+const NOT_THE_DRIVER = "That is the route, not your driving.";
+
+// Each cause has a `subject`; a `fact`, for a headline without litres; a `why`, to follow that fact;
+// and a `full` account, for when the fact has not been given.
+
+const stops = ({ trip: { stopCount, distanceKm }, cause, format }) => {
+  if (!stopCount) {
+    const why = `Every slowdown loses speed that takes fuel to regain. ${NOT_THE_DRIVER}`;
+    return { subject: "Slowing down for the road", fact: "there were no stops on the way", why, full: why };
+  }
+  const isDense = stopCount >= Math.max(STOP_AND_GO.stops, STOP_AND_GO.perKm * distanceKm);
+  const standing = cause.seconds ? `, with ${format.duration(cause.seconds)} standing still` : "";
+  const fact = `${countOf(stopCount, "stop")}${standing}`;
+  const again = "the whole weight of the car has to be got moving again";
   return {
-    subject: trip.stopCount < 3 ? "Slowing and stopping for traffic" : "Stop-and-go traffic",
-    fact: `${stops}, and ${standing}`,
-    detail: `With ${stops} and ${standing}, the car kept losing speed that fuel had paid for. That is the route, not your driving.`,
-    why: `${trip.stopCount === 1 ? "After the one stop" : `After each of the ${stops}`}, the whole weight of the car had to be got moving again. That is the route, not your driving.`,
+    subject: isDense ? "Stop-and-go traffic" : "Slowing and stopping for traffic",
+    fact,
+    why: `After every stop, ${again}. ${NOT_THE_DRIVER}`,
+    full: `You had ${fact}, and after every stop ${again}. ${NOT_THE_DRIVER}`,
   };
 };
 
-const unevenWords = ({ trip, report, share, format }) => {
-  const { harshBrakingCount: hard } = report;
+const uneven = ({ trip, report: { harshBrakingCount, added }, cause, format }) => {
   const lost =
     trip.fuelType === "hybrid"
       ? "The battery wins back only about half of the speed that you brake away"
-      : "Braking turns speed that fuel has paid for into heat";
+      : "Fuel buys speed, and the brakes turn that speed into heat";
+  const hard = harshBrakingCount === 1 ? "once" : `${harshBrakingCount} times`;
+  const why = `${lost}.${harshBrakingCount ? ` You braked hard ${hard}.` : ""}`;
   return {
     subject: "Speeding up only to slow down again",
-    fact: `an even pace would have taken an estimated ${format.percent(share)} less fuel`,
-    why: `${lost}${hard ? `, and you braked hard ${hard === 1 ? "once" : `${hard} times`}` : ""}.`,
+    fact: `an even pace would have used an estimated ${format.percent(cause.fuelL / added.totalL)} less fuel`,
+    why,
+    full: why,
   };
 };
 
-const speedWords = ({ cause, format }) => ({
-  subject: `Driving above ${format.speed(FAST_KMH)}`,
-  fact: `you spent ${format.duration(cause.seconds)} there`,
-  why: `Pushing the air aside gets steeply harder with speed${cause.said ? "" : `, and you spent ${format.duration(cause.seconds)} that fast`}.`,
-});
-
-const waitingWords = ({ cause, knowsEngine, format }) => {
-  const time = format.duration(cause.seconds);
-  return knowsEngine
-    ? {
-        subject: "Waiting with the engine running",
-        fact: `${time} of it, not counting ordinary stops`,
-        why: `${cause.said ? "An idling engine" : `For ${time}, not counting ordinary stops, it`} burnt fuel and took you nowhere.`,
-      }
-    : {
-        subject: "Standing in long waits",
-        fact: `${time} more than any red light lasts`,
-        why: "That assumes the engine was running, which the phone cannot tell.",
-      };
+const speed = ({ cause, format }) => {
+  const fact = `you were that fast for ${format.duration(cause.seconds)}`;
+  const why =
+    "At that pace most of the engine's work is pushing air aside, which gets steeply harder with speed.";
+  const full = `You were that fast for ${format.duration(cause.seconds)}. ${why}`;
+  return { subject: `Driving above ${format.speed(FAST_KMH)}`, fact, why, full };
 };
 
-const hillsWords = ({ trip, cause, format }) => ({
-  subject: "Climbing",
-  fact: `the road rose ${format.height(trip.climbM)} in all`,
-  why: `${cause.said ? "Lifting the car takes fuel" : `The road rose ${format.height(trip.climbM)} in all`}, and the way down gave back only part of it.`,
-});
+const waiting = ({ cause, knowsEngine, format }) => {
+  const fact = `${format.duration(cause.seconds)}, not counting ordinary stops`;
+  const why = knowsEngine
+    ? "An idling engine burns fuel and takes you nowhere."
+    : "This assumes that the engine was running, which the phone cannot tell.";
+  return {
+    subject: knowsEngine ? "Waiting with the engine running" : "Standing in long waits",
+    fact,
+    why,
+    full: `You waited for ${fact}. ${why}`,
+  };
+};
 
-const coldWords = ({ trip, format }) => ({
+const hills = ({ trip, format }) => {
+  const fact = `the road rose ${format.height(trip.climbM)} in all`;
+  const why = "Lifting the car takes fuel, and going down never gives all of it back";
+  return { subject: "Climbing", fact, why: `${why}.`, full: `${why}: ${fact}.` };
+};
+
+/** Only measured fuel has this cause, so it never needs a headline without litres. */
+const cold = ({ trip: { warmupS }, format }) => ({
   subject: "Warming up the cold engine",
-  why: `An engine burns more until it is warm, and ${
-    trip.warmupS === null ? "this trip ended before it was" : `that took ${format.duration(trip.warmupS)}`
+  full: `An engine burns more until it is warm, and ${
+    warmupS === null ? "this trip ended before it was" : `that took ${format.duration(warmupS)}`
   }.`,
 });
 
-const WORDS = {
-  stops: stopsWords,
-  uneven: unevenWords,
-  speed: speedWords,
-  waiting: waitingWords,
-  hills: hillsWords,
-  cold: coldWords,
-};
+const WORDS = { stops, uneven, speed, waiting, hills, cold };
 
-const wordsFor = (cause, context) =>
-  WORDS[cause.kind]({ ...context, cause, share: cause.fuelL / context.report.added.totalL });
-
-const amountOf = (cause, { report: { added }, litres, theFuel, format }) =>
-  `${litres(cause.fuelL)}, ${format.percent(cause.fuelL / added.totalL)} of ${theFuel}`;
+const amountOf = ({ fuelL }, { report: { added }, litres, theFuel, format }) =>
+  `${format.percent(fuelL / added.totalL)} of ${theFuel}, ${litres(fuelL)}`;
 
 /** The headline for the largest cause, and the sentence that explains it. Modelled litres stay out of a headline. */
 export const describeLeadingCause = (cause, context) => {
-  const { modelled } = context.report.added;
-  const { subject, fact, why, detail } = wordsFor({ ...cause, said: modelled }, context);
-  return modelled
-    ? {
-        headline: `${subject} mattered most: ${fact}.`,
-        sentence: `That cost ${cause.kind === "uneven" ? context.litres(cause.fuelL) : amountOf(cause, context)}. ${why}`,
-      }
-    : { headline: `${subject} cost ${amountOf(cause, context)}.`, sentence: detail ?? why };
+  const { subject, fact, why, full } = WORDS[cause.kind]({ ...context, cause });
+  if (!context.report.added.modelled)
+    return { headline: `${subject} cost ${amountOf(cause, context)}.`, sentence: full };
+  const amount = cause.kind === "uneven" ? context.litres(cause.fuelL) : amountOf(cause, context);
+  return { headline: `${subject} mattered most: ${fact}.`, sentence: `That cost ${amount}. ${why}` };
 };
 
 export const describeCause = (cause, context) => {
-  const { subject, why } = wordsFor(cause, context);
-  return `${subject} cost ${amountOf(cause, context)}. ${why}`;
+  const { subject, full } = WORDS[cause.kind]({ ...context, cause });
+  return `${subject} cost ${amountOf(cause, context)}. ${full}`;
 };

@@ -6,6 +6,7 @@ import { SECONDS_PER_HOUR } from "../motion.js";
 
 const LEVEL_M = 10;
 const LONG_ENOUGH_S = 30;
+const FAR_ENOUGH_KM = 0.5;
 const MOVING_PARTS = ["pullaway", "speedingUp", "cruise", "climb", "slowingDown"];
 
 const doing = (part) => PART_LABELS[part].toLowerCase();
@@ -23,13 +24,25 @@ const timeline = ({ trip, report, standingS, format }) => {
   return `Fuel flowed fastest ${when}${during}: ${format.fuelRate(fuelRateLh[peak])}.`;
 };
 
+const consumptionIn = (totals, parts) => {
+  const chosen = totals.filter(({ part }) => parts.includes(part));
+  const km = sum(chosen, ({ fuelledKm }) => fuelledKm);
+  return km >= FAR_ENOUGH_KM ? (sum(chosen, ({ fuelL }) => fuelL) / km) * 100 : null;
+};
+
 const breakdown = ({ trip, report, standingS, theMeasuredFuel, format }) => {
   const recorded = report.breakdown.filter(({ part }) => part !== "gap");
   const timeShare = (seconds) => format.percent(seconds / trip.durationS);
   if (trip.fuelUsedL) {
     const most = greatest(recorded, ({ fuelL }) => fuelL);
     const share = format.percent(most.fuelL / trip.fuelUsedL);
-    return `${PART_LABELS[most.part]} took the most: ${share} of ${theMeasuredFuel}, in ${timeShare(most.seconds)} of the time.`;
+    const lead = `${PART_LABELS[most.part]} took the most: ${share} of ${theMeasuredFuel}`;
+    const [cruising, gaining] = [["cruise"], ["pullaway", "speedingUp"]].map((parts) =>
+      consumptionIn(recorded, parts),
+    );
+    return cruising && gaining
+      ? `${lead}. The car did ${format.consumption(cruising)} at a steady speed, and ${format.consumption(gaining)} while gaining speed.`
+      : `${lead}, in ${timeShare(most.seconds)} of the time.`;
   }
   const cruiseS = recorded.find(({ part }) => part === "cruise")?.seconds ?? 0;
   const cruising = `You held a steady speed, the cheapest way to cover ground, for ${timeShare(cruiseS)} of the time`;
@@ -75,10 +88,13 @@ const comparison = ({ trip, format }) => {
   return `${size} than ${earlier}: ${figures}.`;
 };
 
-const score = ({ trip, report: { deductions }, knowsEngine, format }) => {
+const score = ({ trip, report: { deductions, added }, knowsEngine, format }) => {
+  const inTraffic = added.causes.some(({ kind }) => kind === "waiting")
+    ? ""
+    : ", which is mostly up to the traffic";
   const reasons = {
     harsh: countOf(trip.harshCount, "harsh move"),
-    idle: `${format.duration(trip.idleS)} ${knowsEngine ? "of idling" : "stopped"}, which traffic often decides`,
+    idle: `${format.duration(trip.idleS)} ${knowsEngine ? "of idling" : "stopped"}${inTraffic}`,
     uneven: "uneven speed on the faster roads",
   };
   const lost = sum(Object.values(deductions));

@@ -1,0 +1,43 @@
+import { analyse, drive, expectWithin, figuresOf, hop, noise, steady } from "../../../../test/drives.js";
+
+const ROAD = hop(55, 320);
+const sawTooth = ({ t }) => (t % 2) * 6;
+/** 60 m up between 1.5 and 2.7 km. */
+const hill = (metres) => Math.min(60, Math.max(0, metres - 1500) / 20);
+const scatter = noise(1, 3);
+
+describe.each([
+  ["saw-teeth", sawTooth],
+  ["scatter", scatter],
+  ["one fix 300 m too high", ({ t }) => (t === 50 ? 300 : 0)],
+  ["a first fix 80 m too low", ({ t }) => (t < 3 ? -80 : 0)],
+  ["a leap of 45 m that stays", ({ t }) => (t > 60 ? 45 : 0)],
+])("heights with %s", (_, error) => {
+  test("show no climb on a level road", async () => {
+    const { figures, phases } = await analyse(drive(ROAD, (sample) => ({ altM: 400 + error(sample) })));
+    expectWithin(figures.climbM, 0, 6);
+    expect(phases.find(({ phase }) => phase === "climb").seconds).toBe(0);
+  });
+
+  test("still show a real hill", async () => {
+    const { figures, report } = await analyse(
+      drive(ROAD, (sample, metres) => ({ altM: 400 + hill(metres) + error(sample) })),
+    );
+    expectWithin(figures.climbM, 55, 67);
+    expect(report.elevation.heightM[0]).toBe(0);
+    expectWithin(report.elevation.heightM.at(-1), 55, 65);
+  });
+});
+
+test("Android's 0 for an unknown height is no valley", async () => {
+  const figures = await figuresOf(drive(ROAD, ({ t }) => ({ altM: t % 50 < 8 ? 0 : 11 })));
+  expect(figures.climbM).toBe(0);
+});
+
+test("height that wanders at a red light is no hill", async () => {
+  const wander = ({ t }) => (t > ROAD.length && t < ROAD.length + 120 ? 15 * Math.sin(t / 6) : 0);
+  const figures = await figuresOf(
+    drive([...ROAD, ...steady(0, 120), ...ROAD], (sample) => ({ altM: 90 + wander(sample) })),
+  );
+  expect(figures.climbM).toBe(0);
+});
