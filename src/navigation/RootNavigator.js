@@ -2,27 +2,36 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { AdapterPairingScreen } from "../screens/AdapterPairingScreen.js";
 import { AiPayloadScreen } from "../screens/AiPayloadScreen.js";
 import { AiReportScreen } from "../screens/AiReportScreen.js";
+import { DrivingScreen } from "../screens/DrivingScreen.js";
 import { PrivacyScreen } from "../screens/PrivacyScreen.js";
 import { RouteMapScreen } from "../screens/RouteMapScreen.js";
 import { SteadySpeedScreen } from "../screens/SteadySpeedScreen.js";
 import { StoreScreen } from "../screens/StoreScreen.js";
 import { TripReportScreen } from "../screens/TripReportScreen.js";
 import { VehicleFormScreen } from "../screens/VehicleFormScreen.js";
+import { isUnderWay, useRecordingStore } from "../stores/recordingStore.js";
 import { TabNavigator } from "./TabNavigator.js";
 
 const Stack = createNativeStackNavigator();
 
-export const RootNavigator = () => (
-  <Stack.Navigator screenOptions={{ headerShown: false }}>
-    <Stack.Screen name="Tabs" component={TabNavigator} />
-    <Stack.Screen name="TripReport" component={TripReportScreen} />
-    <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
-    <Stack.Screen name="AdapterPairing" component={AdapterPairingScreen} />
-    <Stack.Screen name="SteadySpeed" component={SteadySpeedScreen} />
-    <Stack.Screen name="RouteMap" component={RouteMapScreen} />
-    <Stack.Screen name="AiReport" component={AiReportScreen} />
-    <Stack.Screen name="AiPayload" component={AiPayloadScreen} />
-    <Stack.Screen name="Store" component={StoreScreen} />
-    <Stack.Screen name="Privacy" component={PrivacyScreen} />
-  </Stack.Navigator>
-);
+const DRIVING_OPTIONS = { gestureEnabled: false, animation: "fade" };
+
+/** Driving exists only during a trip, so it leaves the stack when the trip is over, and no sooner. */
+export const RootNavigator = () => {
+  const underWay = useRecordingStore(isUnderWay);
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="TripReport" component={TripReportScreen} />
+      <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
+      <Stack.Screen name="AdapterPairing" component={AdapterPairingScreen} />
+      <Stack.Screen name="SteadySpeed" component={SteadySpeedScreen} />
+      <Stack.Screen name="RouteMap" component={RouteMapScreen} />
+      <Stack.Screen name="AiReport" component={AiReportScreen} />
+      <Stack.Screen name="AiPayload" component={AiPayloadScreen} />
+      <Stack.Screen name="Store" component={StoreScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      {underWay ? <Stack.Screen name="Driving" component={DrivingScreen} options={DRIVING_OPTIONS} /> : null}
+    </Stack.Navigator>
+  );
+};

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useTripNavigation } from "../hooks/useTripNavigation.js";
 import { RecordScreen } from "../screens/RecordScreen.js";
 import { SettingsScreen } from "../screens/SettingsScreen.js";
 import { TripsScreen } from "../screens/TripsScreen.js";
@@ -9,11 +10,14 @@ const Tab = createBottomTabNavigator();
 
 const renderTabBar = (props) => <FloatingTabBar {...props} />;
 
-export const TabNavigator = () => (
-  <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-    <Tab.Screen name="Trips" component={TripsScreen} options={{ icon: "map-marker-path" }} />
-    <Tab.Screen name="Record" component={RecordScreen} options={{ icon: "record-circle-outline" }} />
-    <Tab.Screen name="Vehicles" component={VehiclesScreen} options={{ icon: "car" }} />
-    <Tab.Screen name="Settings" component={SettingsScreen} options={{ icon: "cog" }} />
-  </Tab.Navigator>
-);
+export const TabNavigator = ({ navigation }) => {
+  useTripNavigation(navigation);
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Trips" component={TripsScreen} options={{ icon: "map-marker-path" }} />
+      <Tab.Screen name="Record" component={RecordScreen} options={{ icon: "record-circle-outline" }} />
+      <Tab.Screen name="Vehicles" component={VehiclesScreen} options={{ icon: "car" }} />
+      <Tab.Screen name="Settings" component={SettingsScreen} options={{ icon: "cog" }} />
+    </Tab.Navigator>
+  );
+};

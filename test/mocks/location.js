@@ -9,3 +9,7 @@ jest.mock("../../node_modules/expo-sensors/build/ExponentPedometer", () => mockD
 jest.mock("../../node_modules/expo-battery/build/ExpoBattery", () => mockDefault("battery"));
 jest.mock("react-native/Libraries/AppState/AppState", () => mockDefault("appState"));
 jest.mock("../../src/services/device/clock.js", () => ({ systemClock: mockNative("clock") }));
+jest.mock("../../node_modules/expo/src/environment/ExpoGo", () => ({
+  isRunningInExpoGo: () => false,
+  getExpoGoProjectConfig: () => null,
+}));

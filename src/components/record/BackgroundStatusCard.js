@@ -1,1 +1,51 @@
-export const BackgroundStatusCard = () => null;
+import { BACKGROUND_LIMITS, LOCATION_BLOCKS } from "../../constants/recordingMessages.js";
+import { useAction } from "../../hooks/useAction.js";
+import { usePhoneStatus } from "../../hooks/usePhoneStatus.js";
+import { askForLocation } from "../../services/device/locationAccess.js";
+import { AppText } from "../AppText.js";
+import { Button } from "../Button.js";
+import { Callout, ErrorCallout } from "../Callout.js";
+import { Card } from "../Card.js";
+import { InfoRow } from "../InfoRow.js";
+import { SettingsButton } from "./SettingsButton.js";
+
+const VERDICTS = {
+  unknown: { icon: "cellphone-cog", tone: "secondary", detail: "Not checked" },
+  blocked: { icon: "map-marker-off-outline", tone: "danger", detail: "Will not work" },
+  limited: { icon: "cellphone-lock", tone: "warning", detail: "May stop with the screen locked" },
+  ready: { icon: "cellphone-check", tone: "good", detail: "Set up to record with the screen locked" },
+};
+
+const verdictOf = ({ block, limits }) => {
+  if (!limits) return "unknown";
+  if (block) return "blocked";
+  return limits.length > 0 ? "limited" : "ready";
+};
+
+export const BackgroundStatusCard = () => {
+  const status = usePhoneStatus();
+  const { block, limits = [], error, refresh } = status;
+  const ask = useAction(() => askForLocation().finally(refresh));
+  const verdict = verdictOf(status);
+  const causes = block ? [LOCATION_BLOCKS[block]] : limits.map((limit) => BACKGROUND_LIMITS[limit]);
+  return (
+    <Card>
+      <InfoRow title="Background recording" {...VERDICTS[verdict]} />
+      {causes.map((cause) => (
+        <Callout key={cause.title} tone={VERDICTS[verdict].tone} {...cause} />
+      ))}
+      {verdict === "ready" ? (
+        <AppText variant="secondary">
+          Some phones have battery rules of their own that no app can see. If a report shows gaps, charge the
+          phone while you drive, and leave the app open in the background.
+        </AppText>
+      ) : null}
+      <ErrorCallout error={error ?? ask.error} />
+      {block === "unasked" ? (
+        <Button title="Allow location" busy={ask.busy} onPress={ask.run} />
+      ) : (
+        causes.length > 0 && <SettingsButton kind="secondary" page={causes[0].page} />
+      )}
+    </Card>
+  );
+};

@@ -1,6 +1,7 @@
 import {
   Accuracy,
   ActivityType,
+  hasServicesEnabledAsync,
   hasStartedLocationUpdatesAsync,
   startLocationUpdatesAsync,
   stopLocationUpdatesAsync,
@@ -40,9 +41,11 @@ export const defineLocationTask = ({ onFixes, onFailure }) =>
  * Android refuses to start its service from the background. A task that is registered delivers there
  * all the same, so the start is left to the next return to the screen.
  */
+const isRefused = () => Platform.OS === "android" && !isOnScreen();
+
 export const startLocationUpdates = async () => {
-  const isRefused = () => Platform.OS === "android" && !isOnScreen();
-  if (isRefused()) return;
+  // With location off, Android would drop the request that resumes by itself, and make no new one.
+  if (isRefused() || !(await hasServicesEnabledAsync())) return;
   try {
     await startLocationUpdatesAsync(TASK_NAME, OPTIONS);
   } catch (error) {

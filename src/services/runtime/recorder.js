@@ -1,1 +1,59 @@
-export const resumeRecording = async () => {};
+import { onReturnToScreen, yieldToScreen } from "../device/appState.js";
+import { systemClock } from "../device/clock.js";
+import { readLocationBlock } from "../device/locationAccess.js";
+import { watchSteps } from "../device/steps.js";
+import { createRecorder } from "../recording/recorder.js";
+import { openAdapterSession } from "./adapter.js";
+import { forgetLocation, holdLocation, releaseLocation } from "./locationUse.js";
+import { createStarter } from "./startAttempt.js";
+import { storage } from "./storage.js";
+
+let stopSteps = null;
+let wasBlocked = false;
+
+const location = {
+  start: () => {
+    stopSteps ??= watchSteps((steps) => recorder.addSteps(steps));
+    return holdLocation("trip");
+  },
+  stop: () => {
+    stopSteps?.();
+    stopSteps = null;
+    return releaseLocation("trip");
+  },
+};
+
+export const recorder = createRecorder({
+  storage,
+  clock: systemClock,
+  location,
+  openAdapter: openAdapterSession,
+  pause: yieldToScreen,
+});
+
+export const starter = createStarter(recorder);
+
+/** Finds out whether fixes have stopped because location was taken away, and not for poor reception. */
+export const checkLocation = async () => {
+  const block = await readLocationBlock();
+  const isCured = wasBlocked && !block;
+  wasBlocked = Boolean(block);
+  await recorder.reportLocationProblem(block === "unasked" ? "denied" : block);
+  // A task that Android registered while location was off never delivers, until it is started again.
+  if (isCured) await recorder.wake();
+  return block;
+};
+
+export const resumeRecording = async () => {
+  await recorder.wake();
+  if (recorder.getStatus().state === "recording") await checkLocation();
+};
+
+export const stopEverythingForWipe = async () => {
+  starter.cancel();
+  await recorder.abandon();
+  await location.stop();
+  await forgetLocation();
+};
+
+onReturnToScreen(resumeRecording);

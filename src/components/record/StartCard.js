@@ -1,0 +1,82 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from "react-native";
+import { START_REFUSALS } from "../../constants/recordingMessages.js";
+import { SPACE, tintOf } from "../../constants/theme.js";
+import { usePalette } from "../../hooks/usePalette.js";
+import { AppText } from "../AppText.js";
+import { Button } from "../Button.js";
+import { Card } from "../Card.js";
+import { Icon } from "../Icon.js";
+import { Touchable } from "../Touchable.js";
+import { ModeBadge } from "./ModeBadge.js";
+
+const DISC = 176;
+const HALO = 14;
+
+const WAITING = { title: "Waiting for GPS", message: "Stay parked. Recording begins by itself." };
+const READY = {
+  adapter: {
+    message: "Switch on the ignition first. If the adapter does not answer, the phone records alone.",
+  },
+  phone: { message: "Tap Start, then lock the phone. The trip ends by itself once you have parked." },
+};
+
+export const StartCard = ({ mode, waiting, refused, onStart, onCancel }) => {
+  const palette = usePalette();
+  const refusal = START_REFUSALS[refused];
+  const { title, message } = waiting ? WAITING : (refusal ?? READY[mode]);
+
+  useEffect(() => {
+    if (title) AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <Card shape="hero" style={styles.card}>
+      <ModeBadge mode={mode} />
+      <View style={[styles.halo, { backgroundColor: tintOf(palette.accent) }]}>
+        <Touchable
+          aria-label="Start"
+          aria-busy={waiting}
+          onPress={onStart}
+          style={[styles.disc, { backgroundColor: palette.accentFill }]}
+        >
+          {waiting ? (
+            <ActivityIndicator aria-hidden size="large" color={palette.onFill} />
+          ) : (
+            <>
+              <Icon name="steering" size={48} tone="onFill" />
+              <AppText variant="figure" tone="onFill">
+                Start
+              </AppText>
+            </>
+          )}
+        </Touchable>
+      </View>
+      <View style={styles.words}>
+        {title ? (
+          <AppText variant="section" tone={refusal && "warning"} center>
+            {title}
+          </AppText>
+        ) : null}
+        <AppText tone="secondary" center>
+          {message}
+        </AppText>
+        {waiting ? <Button title="Cancel" kind="plain" onPress={onCancel} /> : null}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { padding: SPACE.hero, gap: SPACE.hero },
+  halo: { alignSelf: "center", padding: HALO, borderRadius: DISC / 2 + HALO },
+  disc: {
+    width: DISC,
+    height: DISC,
+    borderRadius: DISC / 2,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.tiny,
+  },
+  words: { gap: SPACE.tiny },
+});

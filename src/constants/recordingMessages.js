@@ -1,0 +1,72 @@
+/** Why nothing can be recorded. `page` is the page of the system's settings that puts it right. */
+export const LOCATION_BLOCKS = {
+  unasked: {
+    title: "Location is not allowed yet",
+    message: "A trip is recorded from your phone's GPS. The route stays on this phone.",
+  },
+  denied: {
+    title: "Location is not allowed",
+    message: "A trip cannot be recorded without it. Allow location for this app in settings.",
+  },
+  approximate: {
+    title: "Precise location is off",
+    message: "An approximate position gives no speed. Turn on precise location for this app in settings.",
+  },
+  off: {
+    title: "Location is switched off",
+    message: "Switch on location for the whole phone, in its settings.",
+    page: "location",
+  },
+};
+
+/** What may stop a recording once the phone is locked. */
+export const BACKGROUND_LIMITS = {
+  whileUsing: {
+    title: "Location is allowed only while using the app",
+    message:
+      "A locked screen may stop recording, and if the system closes the app the trip cannot resume by itself. Set location to “Always” or “Allow all the time”.",
+  },
+  batteryOptimised: {
+    title: "Battery optimisation is on",
+    message:
+      "Android may hold back GPS while the screen is off, which leaves gaps. Set this app's battery use to “Unrestricted”.",
+  },
+  batterySaver: {
+    title: "Battery saver is on",
+    message:
+      "It can slow or stop GPS while the screen is off. Turn it off, or charge the phone, for the drive.",
+  },
+  browser: {
+    title: "A browser records only while this tab is in view",
+    message: "Keep it open with the screen on. The phone app also records with the screen locked.",
+  },
+};
+
+export const START_REFUSALS = {
+  moving: { title: "Start while parked", message: "The car is moving. Tap Start once it stands still." },
+  waiting: { title: "No GPS signal", message: "Try again where the phone can see the sky." },
+};
+
+/** The recorder's `problem`, in the few words that a driver can take in at a glance. */
+export const DRIVING_PROBLEMS = {
+  denied: "Not recording: location is not allowed",
+  approximate: "Not recording: precise location is off",
+  off: "Not recording: location is switched off",
+  error: "Location is not working",
+  storageFull: "Not saving: storage is full",
+  storageError: "Not saving: storage failed",
+};
+
+/** What the recorder left for the next time that the app is opened. */
+export const TRIP_NOTICES = {
+  complete: { opensReport: true },
+  failed: { opensReport: true },
+  interrupted: {
+    opensReport: true,
+    message: "Recording was interrupted. The trip is saved up to that point.",
+  },
+  discarded: { message: "Trip discarded: it was under 200 m or under a minute." },
+  neverMoved: { message: "Trip discarded: the car never moved." },
+  locationLost: { message: "Location was turned off during the trip." },
+  storageFull: { message: "Storage filled up during the trip." },
+};

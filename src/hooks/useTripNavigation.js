@@ -1,0 +1,35 @@
+import { useEffect } from "react";
+import { TRIP_NOTICES } from "../constants/recordingMessages.js";
+import { isOnScreen, onReturnToScreen } from "../services/device/appState.js";
+import { recorder } from "../services/runtime/recorder.js";
+import { storage } from "../services/runtime/storage.js";
+import { announce } from "../stores/noticeStore.js";
+import { isUnderWay, useRecordingStore } from "../stores/recordingStore.js";
+
+const deliverNotices = async (navigation) => {
+  if (!isOnScreen() || isUnderWay(recorder.getStatus())) return;
+  const notices = await storage.recording.takeNotices();
+  const messages = new Set(notices.map(({ kind }) => TRIP_NOTICES[kind].message).filter(Boolean));
+  if (messages.size > 0) announce([...messages].join(" "));
+  const finished = notices.filter(({ kind, tripId }) => tripId && TRIP_NOTICES[kind].opensReport).pop();
+  if (finished) navigation.navigate("TripReport", { tripId: finished.tripId });
+};
+
+/** Covers the app with the Driving screen during a trip, and afterwards shows what has been waiting for the driver. */
+export const useTripNavigation = (navigation) => {
+  const recording = useRecordingStore(({ state }) => state === "recording");
+  const underWay = useRecordingStore(isUnderWay);
+
+  useEffect(() => {
+    if (recording) navigation.navigate("Driving");
+  }, [recording, navigation]);
+
+  useEffect(() => {
+    if (underWay) return;
+    // Notices that cannot be taken now stay in storage for the next time.
+    const deliver = () => deliverNotices(navigation).catch(() => {});
+    deliver();
+    const stops = [storage.connection.subscribe(deliver), onReturnToScreen(deliver)];
+    return () => stops.forEach((stop) => stop());
+  }, [underWay, navigation]);
+};

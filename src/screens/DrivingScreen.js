@@ -1,0 +1,70 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { useEffect } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { Callout, ErrorCallout } from "../components/Callout.js";
+import { LiveFigure } from "../components/record/LiveFigure.js";
+import { ModeBadge } from "../components/record/ModeBadge.js";
+import { StopButton } from "../components/record/StopButton.js";
+import { LoadingState } from "../components/StateView.js";
+import { DRIVING_PROBLEMS } from "../constants/recordingMessages.js";
+import { MAX_PAGE_WIDTH, SPACE } from "../constants/theme.js";
+import { useAction } from "../hooks/useAction.js";
+import { useFormat } from "../hooks/useFormat.js";
+import { checkLocation, recorder } from "../services/runtime/recorder.js";
+import { useRecordingStore } from "../stores/recordingStore.js";
+
+/** After this long the badge says "Phone only", though the adapter is still tried. */
+const MODE_SETTLES_S = 10;
+const CHECK_LOCATION_MS = 3000;
+
+const modeOf = ({ adapter, elapsedS }) => {
+  if (adapter === "live") return "adapter";
+  return adapter === "connecting" && elapsedS < MODE_SETTLES_S ? "connecting" : "phone";
+};
+
+const shown = (label, quantity, value) => ({ label, figure: quantity.number(value), unit: quantity.unit });
+
+export const DrivingScreen = () => {
+  const status = useRecordingStore();
+  const { state, elapsedS, distanceKm, speedKmh, fuelRateLh, hasFix, problem } = status;
+  const format = useFormat();
+  const stop = useAction(() => recorder.stop());
+  usePreventRemove(true, () => {});
+
+  // Android says nothing when location is switched off: the fixes only stop.
+  useEffect(() => {
+    if (hasFix) return;
+    checkLocation();
+    const timer = setInterval(checkLocation, CHECK_LOCATION_MS);
+    return () => clearInterval(timer);
+  }, [hasFix]);
+
+  if (state !== "recording") return <LoadingState label="Preparing your report" />;
+  const instant =
+    fuelRateLh === null
+      ? shown("Speed", format.speed, speedKmh)
+      : shown("Fuel now", format.fuelRate, fuelRateLh);
+  return (
+    <SafeAreaView style={styles.screen}>
+      <View style={styles.column}>
+        <ModeBadge mode={modeOf(status)} />
+        {problem ? <Callout tone="danger" title={DRIVING_PROBLEMS[problem]} /> : null}
+        {problem || hasFix ? null : <Callout tone="warning" icon="satellite-variant" title="No GPS signal" />}
+        <ErrorCallout title="The trip could not be stopped" error={stop.error} />
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.figures}>
+          <LiveFigure {...instant} scale={1.6} />
+          <LiveFigure {...shown("Distance", format.distance, distanceKm)} />
+          <LiveFigure label="Time" figure={format.elapsed(elapsedS)} />
+        </ScrollView>
+        <StopButton onStop={stop.run} />
+      </View>
+    </SafeAreaView>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignItems: "center" },
+  column: { flex: 1, width: "100%", maxWidth: MAX_PAGE_WIDTH, padding: SPACE.page, gap: SPACE.medium },
+  figures: { flexGrow: 1, justifyContent: "space-evenly" },
+});
