@@ -1,4 +1,4 @@
-import { range, sum } from "d3-array";
+import { least, range, sum } from "d3-array";
 import { scaleLinear } from "d3-scale";
 import { FORMATS } from "../../../utils/format.js";
 import { SECONDS_PER_HOUR } from "../motion.js";
@@ -47,11 +47,27 @@ const cruisingKmh = (curve) => {
 };
 
 /** The round speed that `curve` mostly cruised at, and a realistic lower one, or null where there is none. */
-export const easeOff = (curve, format) => {
+const easeOff = (curve, format) => {
   const fromKmh = roundKmh(cruisingKmh(curve), format);
   const rule = EASE_OFF.find((row) => fromKmh >= row.fromKmh);
   return { fromKmh, toKmh: rule ? fromKmh - roundKmh(rule.byKmh, format) : null };
 };
+
+const nearest = (choices, kmh) => least(choices, (choice) => Math.abs(choice - kmh));
+
+/** The two speeds to compare first: the driver's own cruising speed, and a realistic lower one. */
+export const openingPair = (curve, format) => {
+  const choices = speedChoices(curve, format);
+  const { fromKmh, toKmh } = easeOff(curve, format);
+  const faster = nearest(choices.slice(1), fromKmh);
+  return [nearest(choices.slice(0, choices.indexOf(faster)), toKmh ?? fromKmh - 2 * stepKmh(format)), faster];
+};
+
+/** Moves whichever of two speeds is nearer to `kmh` there, to one of the `choices`. They never meet or cross. */
+export const dragPair = ([slower, faster], kmh, choices) =>
+  kmh < (slower + faster) / 2
+    ? [nearest(choices.slice(0, choices.indexOf(faster)), kmh), faster]
+    : [slower, nearest(choices.slice(choices.indexOf(slower) + 1), kmh)];
 
 /** What driving `km` at the slower speed saves (below 0: uses more) and adds. */
 export const compareSpeeds = (curve, slowerKmh, fasterKmh, km) => {

@@ -2,10 +2,8 @@ import { countOf } from "../../../utils/format.js";
 import { compareSpeeds, consumptionOf, cruiseSaving, fuelBins, roundKmh } from "./compareSpeeds.js";
 import { BIN_KMH, MIN_BINS, MIN_BIN_S } from "./steadyRules.js";
 
-export { cruiseSaving };
-
 export const NOT_ENOUGH = "Not enough steady driving";
-export const LIMITS_FIRST = "Speed limits and traffic come first.";
+export const LIMITS_FIRST = "Speed limits and traffic come first. Keep up with the road that you are on.";
 
 /** Comparisons are for this many kilometres or miles. */
 const COMPARED_DISTANCE = 100;
@@ -25,7 +23,7 @@ export const NO_FUEL_REASONS = {
 const roundNumber = (kmh, format) => format.speed.number(roundKmh(kmh, format));
 
 /** "65 km/h", "40 mph". */
-export const roundSpeed = (kmh, format) => format.speed(roundKmh(kmh, format));
+const roundSpeed = (kmh, format) => format.speed(roundKmh(kmh, format));
 
 /** "60–70 km/h". */
 export const binRange = ({ fromKmh }, format) =>
@@ -52,13 +50,40 @@ export const describeBest = (curve, format) => {
   return `${answer} It is also the ${edge} speed ${tried}, so a ${edge === "slowest" ? "lower" : "higher"} one may do better.`;
 };
 
+/** The car's answer in a few words, or why there is none. */
+export const describeStanding = ({ curve, missingFuel }, format) => {
+  if (missingFuel) return missingFuel === "phone" ? "Needs a trip with an adapter" : "No fuel figures so far";
+  if (curve.bestKmh === null) return NOT_ENOUGH;
+  const { figure, unit } = bestSpeed(curve, format);
+  return `${figure} ${unit}`;
+};
+
 /** What a curve without an answer still needs. */
-export const describeMissing = ({ missingS, bins }, format) => {
+export const describeMissing = ({ missingS, bins }) => {
   if (missingS === 0) {
-    return "The battery did most of the work at these speeds. Two speeds driven mostly on the engine are needed.";
+    return "The battery did most of the work. It takes two speeds that were held mostly on the engine.";
   }
-  const speeds = countOf(MIN_BINS - bins.length, bins.length ? "more speed" : "speed");
-  return `It takes ${MIN_BIN_S} s at each of ${MIN_BINS} different speeds. At least ${format.duration(missingS)} of steady driving is still missing, at ${speeds}.`;
+  const count = bins.length
+    ? `${countOf(bins.length, "speed has", "speeds have")} that so far`
+    : "None has that yet";
+  return `It takes ${MIN_BIN_S} s of steady driving at each of ${MIN_BINS} different speeds. ${count}. Ordinary driving fills them: do not hold up traffic for it.`;
+};
+
+/** What is known of one of a curve's `bins` or `thinBins`. */
+export const describeBin = (bin, { bestKmh }, format) => {
+  if (bin.seconds < MIN_BIN_S) return `Needs ${format.duration(MIN_BIN_S - bin.seconds)} more`;
+  if (bin.electric) return "Mostly electric";
+  if (bestKmh === null) return "Enough";
+  return `${bin.kmh === bestKmh ? "Best: " : ""}${format.consumption(bin.lPer100)}`;
+};
+
+/** The chart, for a screen reader. */
+export const describeChart = (curve, format) => {
+  const points = curve.bins.map(({ kmh, electric, low, high }) => {
+    const ends = [low, high].sort((a, b) => format.consumption.convert(a) - format.consumption.convert(b));
+    return `${roundSpeed(kmh, format)}: ${electric ? "mostly electric" : ends.map(format.consumption.number).join(" to ")}`;
+  });
+  return `Consumption by steady speed, in ${format.consumption.unit}. ${points.join("; ")}.`;
 };
 
 /** "110 instead of 130 km/h saves 0.90 L and costs 8 min per 100 km." */
@@ -81,5 +106,5 @@ export const steadySentence = (curve, format, prices = curve) => {
   const saving = curve && cruiseSaving(curve, format, prices);
   if (!saving) return null;
   const { fromKmh, toKmh, savedL, addedS } = saving;
-  return `Cruising at ${format.speed.number(toKmh)} instead of ${format.speed(fromKmh)} would have saved about ${format.fuel(savedL)} and taken ${format.duration(addedS)} longer, where limits and traffic allow.`;
+  return `Cruising at ${format.speed.number(toKmh)} instead of ${format.speed(fromKmh)} would have saved about ${format.fuel(savedL)} and taken ${format.duration(addedS)} longer.`;
 };

@@ -4,6 +4,7 @@ export const SLOWEST_KMH = 20;
 export const TOP_KMH = 260;
 export const MIN_BIN_S = 30;
 export const MIN_BINS = 3;
+export const NEEDED_S = MIN_BINS * MIN_BIN_S;
 
 /** How often the band should hold the true value, and the standard deviations that this takes. */
 export const BAND_CONFIDENCE = 0.9;

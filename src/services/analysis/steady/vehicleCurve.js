@@ -3,7 +3,7 @@ import { roundTo } from "../series.js";
 import { readBins } from "./binReadings.js";
 import { fitLevels } from "./levelFit.js";
 import { dayVariance, referenceRateLh, referenceShares } from "./referenceCar.js";
-import { BAND_DEVIATIONS, BIN_KMH, MIN_BINS, MIN_BIN_S } from "./steadyRules.js";
+import { BAND_DEVIATIONS, BIN_KMH, MIN_BINS, MIN_BIN_S, NEEDED_S } from "./steadyRules.js";
 
 /** What more driving never removes, such as the same hills every day, as a share of the figure. */
 const LASTING_ERROR = 0.015;
@@ -73,7 +73,7 @@ const pickBest = (rivals, tie) => {
 /** The least steady driving that would fill enough bins, those begun first. */
 const missingSeconds = (sums) => {
   const fullest = sums.map((bin) => Math.min(MIN_BIN_S, timeOf(bin))).sort((a, b) => b - a);
-  return MIN_BINS * MIN_BIN_S - sum(fullest.slice(0, MIN_BINS));
+  return NEEDED_S - sum(fullest.slice(0, MIN_BINS));
 };
 
 /**

@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import { useFormat } from "../../hooks/useFormat.js";
+import { describeStanding } from "../../services/analysis/steady/describeSteady.js";
+import { Icon } from "../Icon.js";
+import { InfoRow } from "../InfoRow.js";
+import { Touchable } from "../Touchable.js";
+
+/** A row that gives the car's answer and opens its screen. `from` is the result of `useVehicleCurve`. */
+export const CurveLink = ({ title, vehicleId, from: { data, error }, guard = (onPress) => onPress }) => {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const detail = data ? describeStanding(data, format) : error ? "Could not be loaded" : "…";
+  return (
+    <Touchable
+      aria-label={`${title}: ${detail}`}
+      onPress={guard(() => navigation.navigate("SteadySpeed", { vehicleId }))}
+    >
+      <InfoRow
+        icon="speedometer"
+        tone={data?.curve.bestKmh ? "good" : "secondary"}
+        title={title}
+        detail={detail}
+      >
+        <Icon name="chevron-right" tone="secondary" />
+      </InfoRow>
+    </Touchable>
+  );
+};
