@@ -17,13 +17,16 @@ const uriOf = (file) => pathToFileURL(file).href;
 export const fakeFiles = (globalThis.fakeFiles ??= { shared: [], nextPick: null });
 
 /** Every file that the app has on the fake phone, by its path within it. */
-export const readPhoneFiles = () =>
-  Object.fromEntries(
-    fs
-      .readdirSync(globalThis.phoneFolder, { recursive: true })
-      .filter((name) => fs.statSync(path.join(globalThis.phoneFolder, name)).isFile())
-      .map((name) => [name, fs.readFileSync(path.join(globalThis.phoneFolder, name))]),
-  );
+export const phoneFileNames = () =>
+  fs
+    .readdirSync(globalThis.phoneFolder, { recursive: true })
+    .filter((name) => fs.statSync(path.join(globalThis.phoneFolder, name)).isFile());
+
+/** Those of `traces`, each text or bytes, that any of the files holds. */
+export const foundOnPhone = (traces) => {
+  const contents = phoneFileNames().map((name) => fs.readFileSync(path.join(globalThis.phoneFolder, name)));
+  return traces.filter((trace) => contents.some((bytes) => bytes.includes(trace)));
+};
 
 class Entry {
   constructor(uri) {
