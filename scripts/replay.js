@@ -15,11 +15,10 @@ const playFiles = async (storage, vehicle, { files, phone }) => {
   const drives = files.map((file) => ({ file, rows: readDriveFile(file), reports: [] }));
   for (const [index, { file, rows, reports }] of drives.entries()) {
     const originMs = FIRST_ORIGIN_MS + index * FILE_SPACING_MS;
-    for (const tripId of await playDrive({ storage, rows, vehicle, originMs, phone })) {
-      const stored = await storage.reports.get(tripId);
-      if (!stored.report) throw new Error(`${file}: The trip was recorded, but its analysis failed.`);
-      reports.push(stored);
-    }
+    const tripIds = await playDrive({ storage, rows, vehicle, originMs, phone }).catch((error) => {
+      throw new Error(`${file}: The drive could not be played. ${error.stack}`);
+    });
+    for (const tripId of tripIds) reports.push(await storage.reports.get(tripId));
   }
   return drives;
 };

@@ -8,6 +8,9 @@ import { createTripWriter } from "./tripWriter.js";
 /** After the clock leaps, readings wait this long for a fix to show whether that time really passed. */
 const LEAP_DOUBT_S = 3;
 
+/** What the next runtime must know although no sample comes with it. */
+const findingsOf = ({ engine, end }) => `${engine.lost} ${end?.passedT}`;
+
 /**
  * A session at work: its adapter, its timer and its writes. `requestStep` asks the recorder for a turn,
  * so that one `step` runs at a time.
@@ -20,8 +23,14 @@ export const createActiveTrip = (
   const writer = createTripWriter({ storage, trip, session, outbox });
   const latest = createLatestValues();
   const readings = [];
-  let [adapter, adapterStatus, cancelTimer, isReleased] = [null, "none", null, false];
-  let [steppedAtMs, leapT, isSessionSaved, locationProblem] = [clock.now(), -Infinity, false, null];
+  let adapter = null;
+  let adapterStatus = "none";
+  let locationProblem = null;
+  let cancelTimer = null;
+  let steppedAtMs = clock.now();
+  let leapT = -Infinity;
+  let isSessionSaved = false;
+  let isReleased = false;
 
   // Fixes normally bring a step every second. The timer and the adapter step in only where they do not.
   const stepIfDue = () => {
@@ -101,7 +110,7 @@ export const createActiveTrip = (
 
     /** Takes in what has arrived and stores it. Resolves to true once the trip needs the recorder no more. */
     step: async (event) => {
-      const wasLost = session.engine.lost;
+      const before = findingsOf(session);
       if (!session.closed) await advance(event);
       if (session.closed) release();
       else adapter?.wake();
@@ -109,7 +118,7 @@ export const createActiveTrip = (
       const { change, samples, notices, faultCodes } = outbox;
       const hasRows = samples.length + notices.length + faultCodes.length > 0;
       const isWorthSaving = hasRows || change || session.closed || event.steps || event.insist;
-      if (session.engine.lost !== wasLost && !session.end) isSessionSaved = false;
+      if (findingsOf(session) !== before) isSessionSaved = false;
       if (!isWorthSaving && isSessionSaved) return false;
 
       if (change) processor.cancel(trip.id);

@@ -3,7 +3,7 @@ import { MAX_BRIDGE_S, STANDING_KMH } from "../analysis/motion.js";
 
 export const NEVER_MOVED_S = 45 * 60;
 export const WATCH_S = 10 * 60;
-const RESUME_WITHIN_S = 10 * 60;
+export const RESUME_WITHIN_S = 10 * 60;
 const IGNITION_OFF_S = 2 * 60;
 const TUNNEL = { fromKmh: 30, seconds: 30 * 60 };
 const STEPS_TO_LEAVE = 30;
@@ -44,9 +44,7 @@ const byMotion = (session) => {
  * What happens if nothing more is heard, in trip time: the trip ends at `endT`, and can be reopened by
  * driving on until `closeT`. It depends on what was measured, never on when that arrived.
  */
-export const judgeEnd = (session) => {
-  const plan = byMotion(session);
-  if (session.killedAfterT === null) return plan;
-  const resumeByT = session.killedAfterT + RESUME_WITHIN_S;
-  return session.time.nowT >= resumeByT ? { ...final(resumeByT - 1, "interrupted"), isOverdue: true } : plan;
-};
+export const judgeEnd = (session) =>
+  session.killedAfterT === null
+    ? byMotion(session)
+    : { ...final(session.killedAfterT + RESUME_WITHIN_S - 1, "interrupted"), isOverdue: true };

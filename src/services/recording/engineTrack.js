@@ -20,6 +20,7 @@ export const createEngineTrack = () => ({
 
 export const followReading = (track, sample) => {
   const { t, wheelSpeedKmh } = sample;
+  if (t < track.answeredT) return;
   const isAnswer = Object.keys(sample).some(
     (field) => sample[field] != null && !NOT_FROM_THE_CAR.includes(field),
   );

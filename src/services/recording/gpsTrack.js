@@ -1,5 +1,6 @@
+import { MAX_SPEED_KMH, metresBetween } from "../analysis/cleaning/fixes.js";
 import { DRIVING_KMH, KMH_PER_MS, MAX_BRIDGE_S, isUsablePosition } from "../analysis/motion.js";
-import { metresBetween, paceKmh, provenPaceKmh } from "./pace.js";
+import { paceKmh, provenPaceKmh } from "./pace.js";
 
 // What the fixes so far say about the car, in a few numbers that do not grow with the trip.
 
@@ -7,8 +8,8 @@ import { metresBetween, paceKmh, provenPaceKmh } from "./pace.js";
 const HOLD_S = 2;
 /** Positions are compared over legs of this length, across which jitter no longer looks like driving. */
 const LEG_S = 10;
-/** After a silence, one fix proves driving if it is this fast and this far from the last. */
-const LONE_FIX = { kmh: 20, metres: 30 };
+/** Where fixes are seconds apart or more, one proves driving if it is this fast and the position bears it out. */
+const LONE_FIX = { afterS: 3, kmh: 20, metres: 15 };
 /** After this much silence, the distance covered proves driving by itself. */
 const LONG_SILENCE_S = 60;
 /** Someone who stood, then kept up a walk for this long and far, has left the car. A queue moves in fits. */
@@ -44,9 +45,14 @@ const speedAt = (track, fix) => {
   return track.travelT !== null && fix.t - track.travelT <= 2 * LEG_S ? byPosition : null;
 };
 
+const isLoneProof = (last, fix) =>
+  fix.t - last.t >= LONE_FIX.afterS &&
+  fix.gpsSpeedKmh >= LONE_FIX.kmh &&
+  metresBetween(last, fix) >= LONE_FIX.metres &&
+  paceKmh(last, fix) !== null;
+
 const droveAcrossSilence = (last, fix) =>
-  (fix.gpsSpeedKmh >= LONE_FIX.kmh && metresBetween(last, fix) >= LONE_FIX.metres) ||
-  (fix.t - last.t >= LONG_SILENCE_S && provenPaceKmh(last, fix) >= DRIVING_KMH);
+  fix.t - last.t >= LONG_SILENCE_S && provenPaceKmh(last, fix) >= DRIVING_KMH;
 
 const followWalk = (track, from, to, kmh) => {
   if (track.travelT >= from.t) return;
@@ -86,7 +92,9 @@ const followLegs = (track, fix) => {
 };
 
 /** Takes in a sample's fix. One that is unusable, or no newer than the last, changes nothing. */
-export const followFix = (track, { t, lat, lon, accuracyM, gpsSpeedKmh }) => {
+export const followFix = (track, sample) => {
+  const { t, lat, lon, accuracyM } = sample;
+  const gpsSpeedKmh = sample.gpsSpeedKmh <= MAX_SPEED_KMH ? sample.gpsSpeedKmh : null;
   const { last } = track;
   const fix = { t, lat, lon, accuracyM, gpsSpeedKmh };
   if (!isUsablePosition(fix) || (last && t <= last.t)) return;
@@ -98,7 +106,7 @@ export const followFix = (track, { t, lat, lon, accuracyM, gpsSpeedKmh }) => {
   if (last && t - last.t <= 2 * MAX_BRIDGE_S) {
     if (speedKmh >= WALK.fromKmh) track.unprovenM += (speedKmh / KMH_PER_MS) * (t - last.t);
     track.fastSinceT = isFast ? (track.fastSinceT ?? t) : null;
-    if (isFast && t - track.fastSinceT >= HOLD_S) travelled(track, t);
+    if ((isFast && t - track.fastSinceT >= HOLD_S) || isLoneProof(last, fix)) travelled(track, t);
     followLegs(track, fix);
   } else {
     Object.assign(track, {
@@ -109,7 +117,7 @@ export const followFix = (track, { t, lat, lon, accuracyM, gpsSpeedKmh }) => {
     });
     if (last && paceKmh(last, fix) !== null) {
       track.unprovenM += metresBetween(last, fix);
-      if (droveAcrossSilence(last, fix)) travelled(track, t);
+      if (isLoneProof(last, fix) || droveAcrossSilence(last, fix)) travelled(track, t);
     }
     startLeg(track, fix);
   }

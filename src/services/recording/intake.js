@@ -1,14 +1,13 @@
 import { extent } from "d3-array";
 import { MAX_BRIDGE_S, isUsablePosition } from "../analysis/motion.js";
-import { lastTravelT } from "./endRule.js";
+import { judgeEnd, lastTravelT } from "./endRule.js";
 import { EVIDENCE_S, reviewTravel } from "./gpsTrack.js";
-import { takeFix, takeReading } from "./session.js";
+import { inOrderOfTime, takeSample } from "./session.js";
 import { followReceiver, leapBetween, moveOrigin, placeStamp } from "./tripClock.js";
 
 // Turns what arrived, in any order and at any rate, into samples in order of time.
 
 const finite = (value) => (Number.isFinite(value) ? value : null);
-const inOrderOfTime = (a, b) => a.t - b.t || (a.fixOffsetS ?? 1) - (b.fixOffsetS ?? 1);
 
 const fixSample = (fix, exactT) => {
   // A missing position is stored as unknown, never as 0, 0.
@@ -86,12 +85,18 @@ const reviewStragglers = async (storage, session, outbox, samples) => {
   const sinceT = session.end ? 0 : (lastTravelT(session) ?? 0) - EVIDENCE_S;
   const stragglers = samples.filter(({ t }) => t < session.newestFixT && t >= sinceT);
   if (!stragglers.length) return samples;
+  // New fixes must not be lost because old ones could not be read.
   const stored = await readFixes(
     storage,
     session.tripId,
     extent(stragglers, ({ t }) => t),
+  ).catch(() => []);
+  const { closeT } = judgeEnd(session);
+  const known = [...stored, ...outbox.samples, ...outbox.held, ...stragglers];
+  reviewTravel(
+    session.gps,
+    known.filter(({ t }) => t <= closeT),
   );
-  reviewTravel(session.gps, [...stored, ...outbox.samples, ...outbox.held, ...stragglers]);
   const offsets = new Map(stored.map(({ t, fixOffsetS }) => [t, fixOffsetS ?? NaN]));
   return samples.filter(({ t, fixOffsetS }) => !(Math.abs(offsets.get(t) - fixOffsetS) < 0.01));
 };
@@ -99,6 +104,6 @@ const reviewStragglers = async (storage, session, outbox, samples) => {
 export const takeIn = async (storage, session, outbox, { fixes, readings }) => {
   const fixSamples = await reviewStragglers(storage, session, outbox, placeFixes(session, outbox, fixes));
   for (const sample of [...fixSamples, ...placeReadings(session, readings)].sort(inOrderOfTime)) {
-    (sample.fixOffsetS === undefined ? takeReading : takeFix)(session, outbox, sample);
+    takeSample(session, outbox, sample);
   }
 };

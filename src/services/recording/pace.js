@@ -1,17 +1,13 @@
+import { MAX_SPEED_KMH, metresBetween } from "../analysis/cleaning/fixes.js";
 import { KMH_PER_MS } from "../analysis/motion.js";
-import { distanceM } from "../../utils/geo.js";
 
-/** Two positions that need more than this are a receiver's mistake, not a drive. */
-const FASTEST_KMH = 300;
 /** Assumed where a fix does not say how accurate it is. */
 const USUAL_ACCURACY_M = 10;
-
-export const metresBetween = (from, to) => distanceM(from.lat, from.lon, to.lat, to.lon);
 
 /** The speed that two places `{ t, lat, lon }` imply, or null if no car could do it. */
 export const paceKmh = (from, to) => {
   const kmh = (metresBetween(from, to) / (to.t - from.t)) * KMH_PER_MS;
-  return kmh <= FASTEST_KMH ? kmh : null;
+  return kmh <= MAX_SPEED_KMH ? kmh : null;
 };
 
 /** As `paceKmh`, less what the two fixes' inaccuracy could explain. */

@@ -6,12 +6,11 @@ import { NEVER_MOVED_S } from "./endRule.js";
  * Takes trips from `processing` to `complete`, `failed` or discarded. It has a queue of its own, so
  * recording never waits for an analysis, and it keeps nothing that a kill could lose.
  */
-export const createProcessor = ({ storage, pause, silent, onChange }) => {
+export const createProcessor = ({ storage, pause, playback, onChange }) => {
   const queue = pLimit(1);
   /** The one run that may still write, for each trip. */
   const runs = new Map();
-  /** Trips whose failure could not even be stored. */
-  const stuck = new Set();
+  const noticeOf = (kind) => (playback ? null : kind);
 
   const analyse = async (tripId, isCurrent) => {
     const trip = isCurrent() && (await storage.trips.get(tripId));
@@ -21,7 +20,7 @@ export const createProcessor = ({ storage, pause, silent, onChange }) => {
     const faultCodes = await storage.samples.readFaultCodes(tripId);
     const analysis = await analyseTrip({ samples, vehicle: trip, faultCodes }, { pause });
 
-    const outcome = (notice) => ({ tripId, isCurrent, analysis, notice: silent ? null : notice });
+    const outcome = (notice) => ({ tripId, isCurrent, analysis, notice: noticeOf(notice) });
     if (!isCurrent()) return;
     if (analysis)
       await storage.recording.complete(outcome(trip.endedBy === "interrupted" ? "interrupted" : "complete"));
@@ -31,16 +30,19 @@ export const createProcessor = ({ storage, pause, silent, onChange }) => {
       );
   };
 
+  const markFailed = async (tripId, isCurrent, error) => {
+    playback?.onFailure(error);
+    // If not even this can be stored, the trip stays in `processing` and is taken up at the next wake-up.
+    await storage.recording.fail({ tripId, isCurrent, notice: noticeOf("failed") }).catch(() => {});
+  };
+
   const process = (tripId) => {
     const run = {};
     const isCurrent = () => runs.get(tripId) === run;
     runs.set(tripId, run);
-    stuck.delete(tripId);
     onChange();
     return queue(async () => {
-      await analyse(tripId, isCurrent)
-        .catch(() => storage.recording.fail({ tripId, isCurrent, notice: silent ? null : "failed" }))
-        .catch(() => isCurrent() && stuck.add(tripId));
+      await analyse(tripId, isCurrent).catch((error) => markFailed(tripId, isCurrent, error));
       if (isCurrent()) runs.delete(tripId);
       onChange();
     });
@@ -50,8 +52,8 @@ export const createProcessor = ({ storage, pause, silent, onChange }) => {
     process,
     /** The trip has changed, so whatever is being worked out for it is out of date. */
     cancel: (tripId) => runs.delete(tripId),
-    cancelAll: () => [runs, stuck].forEach((trips) => trips.clear()),
-    retryStuck: () => [...stuck].forEach(process),
+    cancelAll: () => runs.clear(),
+    isBusyWith: (tripId) => runs.has(tripId),
     currentTripId: () => [...runs.keys()].pop() ?? null,
     settled: () => queue(() => {}),
   };

@@ -2,7 +2,7 @@ import pLimit from "p-limit";
 import { createActiveTrip } from "./activeTrip.js";
 import { IDLE_STATUS } from "./liveStatus.js";
 import { createProcessor } from "./processor.js";
-import { recover } from "./recovery.js";
+import { finishLeftovers, restoreTrip } from "./recovery.js";
 import { createSession } from "./session.js";
 import { judgeStart } from "./startCheck.js";
 import { defaultTripTitle } from "./tripTitle.js";
@@ -13,7 +13,7 @@ const TICK_MS = 1000;
  * Records one trip at a time from timestamped events, which it handles one after another. Every call
  * first restores what an earlier runtime left, and no decision rests on a timer.
  *
- * `playback` ({ tickMs }) is for drives played from a file: it skips the parked-start rule, leaves no
+ * `playback` ({ tickMs, onFailure }) is for drives played from a file: it skips the parked-start rule, leaves no
  * notices, and keeps away from the real recorder's trip.
  */
 export const createRecorder = ({ storage, clock, location, openAdapter, pause, playback }) => {
@@ -21,7 +21,10 @@ export const createRecorder = ({ storage, clock, location, openAdapter, pause, p
   const listeners = new Set();
   /** Fixes wait here until a step has taken them, so a database that fails to open loses none. */
   const fixes = [];
-  let [active, isRestored, stopListening] = [null, Boolean(playback), null];
+  let active = null;
+  let stopListening = null;
+  let isRestored = Boolean(playback);
+  let isAbandoned = false;
 
   const getStatus = () => {
     const status = active?.getStatus() ?? IDLE_STATUS;
@@ -29,7 +32,7 @@ export const createRecorder = ({ storage, clock, location, openAdapter, pause, p
     return tripId && status.state !== "recording" ? { ...status, state: "processing", tripId } : status;
   };
   const publish = () => listeners.forEach((listener) => listener(getStatus()));
-  const processor = createProcessor({ storage, pause, silent: Boolean(playback), onChange: publish });
+  const processor = createProcessor({ storage, pause, playback, onChange: publish });
 
   const forget = () => {
     active?.release();
@@ -65,12 +68,16 @@ export const createRecorder = ({ storage, clock, location, openAdapter, pause, p
     stopListening = storage.connection.subscribe(checkStillThere);
   };
 
+  // Never at the cost of the trip in hand: on a full disk, this can wait for the next wake-up.
+  const tidyUp = () => isAbandoned || finishLeftovers(tools, active?.session.tripId).catch(() => {});
+
   const handle = (job, { headless = false } = {}) =>
     queue(async () => {
       if (!isRestored) {
-        const state = await recover(tools, { headless });
+        const state = await restoreTrip(tools, { headless });
         if (state) adopt(state);
         isRestored = true;
+        await tidyUp();
       }
       if (active && !headless) active.session.headless = false;
       return job();
@@ -87,6 +94,7 @@ export const createRecorder = ({ storage, clock, location, openAdapter, pause, p
       throw error;
     });
     adopt({ trip, vehicle, session });
+    isAbandoned = false;
     return { tripId: trip.id };
   };
 
@@ -135,8 +143,8 @@ export const createRecorder = ({ storage, clock, location, openAdapter, pause, p
     /** At launch, and on every return to the screen. */
     wake: () =>
       handle(async () => {
-        processor.retryStuck();
         await step({ insist: true });
+        await tidyUp();
         if (!active || active.session.closed) return;
         // Android's foreground service can be brought back only from the screen. The trip goes on without it.
         await Promise.resolve(location.start()).catch(() => active.reportLocationProblem("error"));
@@ -155,7 +163,7 @@ export const createRecorder = ({ storage, clock, location, openAdapter, pause, p
     /** For the wipe: once this resolves, nothing more is written for any trip so far. */
     abandon: () =>
       queue(() => {
-        isRestored = true;
+        [isRestored, isAbandoned] = [true, true];
         fixes.length = 0;
         forget();
         processor.cancelAll();

@@ -1,4 +1,4 @@
-import { WATCH_S, judgeEnd, lastTravelT } from "./endRule.js";
+import { RESUME_WITHIN_S, WATCH_S, judgeEnd, lastTravelT } from "./endRule.js";
 import { createEngineTrack, followReading, forgetLink, noticeSilence } from "./engineTrack.js";
 import { createGpsTrack, followFix } from "./gpsTrack.js";
 import { createTripClock } from "./tripClock.js";
@@ -11,6 +11,8 @@ import { createTripClock } from "./tripClock.js";
 const FIXES_FLOW_S = 20;
 /** How long fixes that are still on their way get, after the clock alone has ended a trip. */
 const LATE_FIXES_S = 30;
+/** Prompt fixes are no later than this, and no further apart. */
+const LONGEST_PAUSE_S = 10;
 /** Android can hold fixes back for minutes. */
 const BUNCHED_FIXES_S = 5 * 60;
 /** A trip below these might be discarded, which cannot be undone. */
@@ -27,8 +29,11 @@ export const createSession = ({ tripId, originMs, autoEndS }) => ({
   lastStoredT: 0,
   newestFixT: null,
   fixArrivedT: null,
+  /** When a fix last came late, or after a pause. */
+  unevenT: 0,
   /** The runtime was started by the system for a fix, and may be dropped between fixes. */
   headless: false,
+  /** The last second before a kill that lasted too long to resume from, unless late fixes fill it. */
   killedAfterT: null,
   end: null,
   closed: false,
@@ -38,6 +43,8 @@ export const createSession = ({ tripId, originMs, autoEndS }) => ({
 export const createOutbox = () => ({ samples: [], held: [], faultCodes: [], notices: [], change: null });
 
 export const distanceSoFarM = ({ gps, engine }) => Math.max(gps.distanceM, engine.distanceM);
+
+export const inOrderOfTime = (a, b) => a.t - b.t || (a.fixOffsetS ?? 1) - (b.fixOffsetS ?? 1);
 
 const store = (session, outbox, sample) => {
   outbox.samples.push(sample);
@@ -53,11 +60,11 @@ const end = (session, outbox, { endT, endedBy }) => {
 const reopen = (session, outbox) => {
   session.end = null;
   outbox.change = "reopened";
-  for (const sample of outbox.held.splice(0)) store(session, outbox, sample);
+  for (const sample of outbox.held.splice(0).sort(inOrderOfTime)) takeSample(session, outbox, sample);
 };
 
 const keep = (session, outbox, sample) =>
-  session.end ? outbox.held.push(sample) : store(session, outbox, sample);
+  sample.t > session.end?.t ? outbox.held.push(sample) : store(session, outbox, sample);
 
 /** The trip goes on after all if what was just heard moved its end, or came late and belongs before it. */
 const reconsider = (session, outbox, t) => {
@@ -68,15 +75,17 @@ const reconsider = (session, outbox, t) => {
   return plan;
 };
 
-export const takeFix = (session, outbox, sample) => {
+const takeFix = (session, outbox, sample) => {
   const { t } = sample;
+  if (t > session.newestFixT + LONGEST_PAUSE_S || t < session.time.nowT - LONGEST_PAUSE_S)
+    session.unevenT = session.time.nowT;
   session.newestFixT = Math.max(session.newestFixT, t);
-  const before = judgeEnd(session);
-  if (t > before.closeT) return end(session, outbox, before);
-
-  followFix(session.gps, sample);
-  noticeSilence(session.engine, t);
-  const plan = reconsider(session, outbox, t);
+  let plan = judgeEnd(session);
+  if (t <= plan.closeT) {
+    followFix(session.gps, sample);
+    noticeSilence(session.engine, t);
+    plan = reconsider(session, outbox, t);
+  }
   if (t > plan.endT) end(session, outbox, plan);
   keep(session, outbox, sample);
 };
@@ -93,7 +102,7 @@ const endByClock = (session, outbox, plan, t) => {
   if (plan.isOverdue || (t > plan.endT + waitS && !areFixesFlowing(session))) end(session, outbox, plan);
 };
 
-export const takeReading = (session, outbox, sample) => {
+const takeReading = (session, outbox, sample) => {
   const before = judgeEnd(session);
   if (sample.t > before.closeT) endByClock(session, outbox, before, sample.t);
   if (!session.end || sample.t <= before.closeT) {
@@ -102,6 +111,9 @@ export const takeReading = (session, outbox, sample) => {
   }
   keep(session, outbox, sample);
 };
+
+export const takeSample = (session, outbox, sample) =>
+  (sample.fixOffsetS === undefined ? takeReading : takeFix)(session, outbox, sample);
 
 /** Steps count from the car's last movement: bumps in the road make some too. */
 export const takeSteps = (session, t, count) => {
@@ -117,6 +129,14 @@ const stopWatchingT = (session, plan) => {
   return Math.max(lateT, plan.endT + WATCH_S + (fixesWereComing ? BUNCHED_FIXES_S : 0));
 };
 
+/** Fixes that were held back are let go in any order, so older ones may still follow the one that passed. */
+const haveFixesPassed = (session, plan) => {
+  const { end: ended, time } = session;
+  if (session.newestFixT <= plan.closeT) return false;
+  ended.passedT ??= time.nowT;
+  return time.nowT - Math.min(session.unevenT, ended.passedT) >= LONGEST_PAUSE_S;
+};
+
 /** Ends or closes the trip if it is time. Runs at every wake-up, after what came with it. */
 export const takeTime = (session, outbox) => {
   const { nowT } = session.time;
@@ -126,7 +146,7 @@ export const takeTime = (session, outbox) => {
   else endByClock(session, outbox, plan, nowT);
   if (!session.end) return;
   const hasWaited = nowT >= stopWatchingT(session, plan) && !areFixesFlowing(session);
-  session.closed = session.newestFixT > plan.closeT || hasWaited;
+  session.closed = hasWaited || haveFixesPassed(session, plan);
 };
 
 export const takeStop = (session, outbox) => {
@@ -142,7 +162,10 @@ export const takeStop = (session, outbox) => {
  * from one of those to the next a silence is a tunnel or a garage. Any other restart was a kill.
  */
 export const takeRestart = (session, { headless }) => {
-  if (!session.end && !(headless && session.headless)) session.killedAfterT = session.lastStoredT;
+  const wasKilled = !(headless && session.headless);
+  if (wasKilled && !session.end && session.time.nowT - session.lastStoredT >= RESUME_WITHIN_S) {
+    session.killedAfterT = session.lastStoredT;
+  }
   session.headless = headless;
   session.fixArrivedT = session.time.nowT;
   forgetLink(session.engine);

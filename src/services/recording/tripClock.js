@@ -1,6 +1,6 @@
 import { least } from "d3-array";
+import { metresBetween } from "../analysis/cleaning/fixes.js";
 import { KMH_PER_MS, MAX_BRIDGE_S } from "../analysis/motion.js";
-import { metresBetween } from "./pace.js";
 
 // Trip time is seconds since Start. It runs on when the system clock is changed under it.
 

@@ -66,13 +66,14 @@ export const playDrive = async ({
   const car = phone ? null : carFromDrive(inOrder, originMs);
   const driven = { ...vehicle, adapterId: car && SIMULATED_ADAPTER_ID };
   const adapter = car && plugInAdapter({ clock, car, character, vehicle: driven });
+  const failures = [];
   const recorder = createRecorder({
     storage,
     clock,
     pause,
     location: { start: () => {}, stop: () => {} },
     openAdapter: adapter?.open,
-    playback: { tickMs: STEP_MS },
+    playback: { tickMs: STEP_MS, onFailure: (error) => failures.push(error) },
   });
 
   const tripIds = [];
@@ -102,6 +103,7 @@ export const playDrive = async ({
     await recorder.abandon();
   }
 
+  if (failures.length) throw failures[0];
   const trips = await Promise.all(tripIds.map(storage.trips.get));
   return trips.flatMap((trip) => trip?.id ?? []);
 };
