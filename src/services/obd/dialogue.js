@@ -13,6 +13,10 @@ const MAX_FILLERS = 200;
 const ALLOWED = /^(AT(Z|E0|L0|S0|H1|SP0|DPN|RV)|01([0-9A-F]{2}){1,6}|03)$/;
 const OUT_OF_STEP = ["timeout", "stopped", "malformed"];
 
+/** False when the adapter may still be busy. A word about the car, in answer to a setting, is left over. */
+const isOwnReply = (command, { error }) =>
+  command.startsWith("AT") ? !error || error === "unknown-command" : !OUT_OF_STEP.includes(error);
+
 /** The exchange with an ELM327 over one channel: one command in flight, and each reply read up to its prompt. */
 export const createDialogue = ({ channel, clock, deadlines }) => {
   let received = "";
@@ -29,8 +33,9 @@ export const createDialogue = ({ channel, clock, deadlines }) => {
   };
 
   const settle = (reply) => {
-    inStep = !OUT_OF_STEP.includes(reply.error);
-    takeInFlight().resolve(reply);
+    const { command, resolve } = takeInFlight();
+    inStep = isOwnReply(command, reply);
+    resolve(reply);
   };
   const timeOut = () => settle({ error: "timeout" });
 

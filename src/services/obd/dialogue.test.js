@@ -98,6 +98,14 @@ test("after a timeout nothing goes to the car until the adapter has shown that i
   expect((await answer).values).toEqual({ "04": 100 });
 });
 
+test.each(["?", "OK", "--.-V"])("a clone that answers %j for its voltage is still in step", async (text) => {
+  const line = openDialogue();
+  line.send("ATRV");
+  await line.receive(`${text}\r>`);
+  line.request("0110");
+  expect(line.sent).toEqual(["ATRV\r", "0110\r"]);
+});
+
 test("a drop fails the command in flight and all later ones", async () => {
   const line = openDialogue();
   const answer = line.send("0110");

@@ -4,7 +4,7 @@ import { HEX_BYTES, LIST_PIDS, PIDS, isMeasurement } from "./pids.js";
 const NOISE = /[^\r\n!-=?-~]/g;
 const PROGRESS = /SEARCHING\.*|BUSINIT:\.*(OK)?/g;
 const HEX_LINE = /^([0-9A-F]:)?[0-9A-F]+$/;
-const VOLTS = /^(\d+\.?\d*)V?$/;
+const VOLTS = /^\d\d?(\.\d+)?V?$/;
 const RESTARTED = /ERR94|LVRESET|ELM327/;
 const COMPLAINTS = [
   ["stopped", /STOPPED/],
@@ -25,10 +25,8 @@ const failure = (text, otherwise = "malformed") => ({
 });
 
 const parseSetting = (command, lines, text) => {
-  if (command === "ATRV") {
-    const volts = lines.map((line) => VOLTS.exec(line)).find(Boolean)?.[1];
-    return volts && volts.length < 6 ? { volts: Number(volts) } : failure(text);
-  }
+  const volts = command === "ATRV" && lines.find((line) => VOLTS.test(line));
+  if (volts) return { volts: parseFloat(volts) };
   const last = lines[lines.length - 1] ?? "";
   const isLeftOver = HEX_LINE.test(last) && last.length > 2;
   const isComplaint = COMPLAINTS.some(([, pattern]) => pattern.test(last));
