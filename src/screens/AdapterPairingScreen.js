@@ -10,46 +10,45 @@ import { useStored } from "../hooks/useStored.js";
 import { adaptersAreSimulated } from "../services/runtime/adapter.js";
 import { announce } from "../stores/noticeStore.js";
 
-const Pairing = ({ vehicle, onLeave }) => {
-  const [isSearching, setSearching] = useState(!vehicle.adapterId);
-  const showResult = useCallback(() => setSearching(false), []);
-  const pairing = usePairing(vehicle.id, showResult);
-  const unpaired = () => {
-    announce("Adapter unpaired");
-    onLeave();
-  };
-  return (
-    <>
-      {adaptersAreSimulated ? (
-        <Callout
-          tone="warning"
-          title="Simulated adapters"
-          message="Their fuel figures are made up, and go into this vehicle's trips. Use a vehicle kept for trying things out."
-        />
-      ) : null}
-      {isSearching ? (
-        <AdapterSearch onChoose={pairing.begin} />
-      ) : (
-        <PairedAdapter
-          vehicle={vehicle}
-          isDiesel={pairing.found?.isDiesel}
-          onSearch={() => setSearching(true)}
-          onUnpaired={unpaired}
-        />
-      )}
-      <ConnectModal pairing={pairing} />
-    </>
-  );
-};
-
 export const AdapterPairingScreen = ({ route, navigation }) => {
   const { vehicleId } = route.params;
   const stored = useStored(useCallback((storage) => storage.vehicles.get(vehicleId), [vehicleId]));
+  const [chosenView, setView] = useState(null);
+  const showResult = useCallback(() => setView("paired"), []);
+  const pairing = usePairing(vehicleId, showResult);
+  // Settled once, so that unpairing does not start a search on the way out.
+  if (!chosenView && stored.data) setView(stored.data.adapterId ? "paired" : "search");
+
+  const leaveUnpaired = () => {
+    announce("Adapter unpaired");
+    navigation.goBack();
+  };
+  const content = (vehicle) =>
+    chosenView === "paired" ? (
+      <PairedAdapter
+        vehicle={vehicle}
+        isDiesel={pairing.found?.isDiesel}
+        onSearch={() => setView("search")}
+        onUnpaired={leaveUnpaired}
+      />
+    ) : (
+      <AdapterSearch onChoose={pairing.begin} />
+    );
+
   return (
-    <Page title="Adapter" back>
-      <Loaded from={stored}>
-        {(vehicle) => vehicle && <Pairing vehicle={vehicle} onLeave={navigation.goBack} />}
-      </Loaded>
-    </Page>
+    <>
+      {/* The key opens each view scrolled to its top. */}
+      <Page key={chosenView} title="Adapter" back>
+        {adaptersAreSimulated ? (
+          <Callout
+            tone="warning"
+            title="Simulated adapters"
+            message="Their fuel figures are made up, and go into this vehicle's trips. Use a vehicle kept for trying things out."
+          />
+        ) : null}
+        <Loaded from={stored}>{(vehicle) => vehicle && content(vehicle)}</Loaded>
+      </Page>
+      <ConnectModal pairing={pairing} />
+    </>
   );
 };

@@ -1,6 +1,5 @@
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
-import { usePalette } from "../../hooks/usePalette.js";
 import { AppText } from "../AppText.js";
 import { Button } from "../Button.js";
 import { Callout } from "../Callout.js";
@@ -41,7 +40,6 @@ const DeviceGroup = ({ title, icon, devices, onChoose }) =>
 
 export const AdapterSearch = ({ onChoose }) => {
   const { stage, devices, error, restart, stop } = useAdapterSearch();
-  const { accent } = usePalette();
   if (error) return <BluetoothNotice error={error} onRetry={restart} />;
 
   const isOver = stage === "over";
@@ -55,16 +53,19 @@ export const AdapterSearch = ({ onChoose }) => {
     <>
       <Card shape="hero" style={styles.hero}>
         <IconBadge name={isOver ? "bluetooth" : "bluetooth-audio"} size={64} />
-        <View style={styles.heading} aria-live="polite">
-          {isOver ? null : <ActivityIndicator aria-hidden color={accent} />}
-          <AppText variant="section" center>
-            {isOver ? overTitle : "Searching"}
-          </AppText>
-        </View>
+        <AppText variant="section" center aria-live="polite">
+          {isOver ? overTitle : "Looking for adapters"}
+        </AppText>
         <AppText tone="secondary" center>
           While parked, plug the adapter into the OBD-II port under the dashboard and turn the ignition on.
         </AppText>
-        {isOver ? <Button title="Search again" icon="refresh" kind="secondary" onPress={restart} /> : null}
+        <Button
+          title={isOver ? "Search again" : "Searching"}
+          icon="refresh"
+          kind="secondary"
+          busy={!isOver}
+          onPress={restart}
+        />
       </Card>
       <DeviceGroup
         title="Adapters"
@@ -88,6 +89,5 @@ export const AdapterSearch = ({ onChoose }) => {
 
 const styles = StyleSheet.create({
   hero: { alignItems: "center", padding: SPACE.hero },
-  heading: { flexDirection: "row", alignItems: "center", gap: SPACE.small },
   group: { gap: SPACE.medium },
 });

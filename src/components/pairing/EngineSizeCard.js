@@ -21,9 +21,8 @@ export const EngineSizeCard = ({ vehicle }) => {
     <Card>
       <TextField
         label="Engine size in litres"
-        hint="It is in the car's papers, and often on its badge."
+        hint="Such as 1.6. It is in the car's papers, and often on its badge."
         error={problem}
-        placeholder="1.6"
         inputMode="decimal"
         value={text}
         onChangeText={setText}
