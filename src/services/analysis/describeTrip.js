@@ -23,6 +23,8 @@ const createContext = ({ trip, report, signals }, format) => {
     format,
     standingS: seconds("idle", "stopped", "engineOff"),
     knowsEngine: seconds("idle", "engineOff") > seconds("stopped"),
+    isEstimate,
+    mostlyMissing: trip.gapS > trip.durationS / 2,
     litres: (fuelL) => `${isEstimate ? "an estimated" : "about"} ${format.fuel(fuelL)}`,
     theMeasuredFuel,
     theFuel: report.added.modelled ? "the fuel" : theMeasuredFuel,
@@ -31,10 +33,10 @@ const createContext = ({ trip, report, signals }, format) => {
 
 const baseShare = ({ causes, totalL }) => Math.max(0, 1 - sum(causes, ({ fuelL }) => fuelL) / totalL);
 
-const steadyOpening = ({ trip, report: { added }, theFuel, format }, notable) => {
+const steadyOpening = ({ trip, report: { added }, mostlyMissing, theFuel, format }, notable) => {
   if (trip.fuelUsedL === 0)
     return { headline: "No fuel was burnt on this trip.", sentence: "The engine stayed off all the way." };
-  if (trip.gapS > trip.durationS / 2)
+  if (mostlyMissing)
     return {
       headline: `Only ${format.duration(trip.durationS - trip.gapS)} of this ${format.duration(trip.durationS)} trip was recorded.`,
       sentence: "That is too little to say where the fuel went.",

@@ -1,11 +1,13 @@
+import { min } from "d3-array";
 import { distanceM } from "../../../utils/geo.js";
-import { DRIVING_KMH, KMH_PER_MS, STANDING_KMH, isAccurate, isOnEarth } from "../motion.js";
+import { KMH_PER_MS, STANDING_KMH, isAccurate, isOnEarth } from "../motion.js";
 
 export const MAX_SPEED_KMH = 300;
 const MAX_SPEED_MS = MAX_SPEED_KMH / KMH_PER_MS;
 /** How far a good position may lie from the truth when its own accuracy claims less. */
 const POSITION_NOISE_M = 30;
 const STRAY_ACCEL_MS2 = 3;
+const STRAIGHT_SHARE = 0.9;
 /** Positions that agree with each other for this long are believed, wherever they are. */
 const SELF_EVIDENT_FIXES = 30;
 /** Many phones stop updating as the car comes to rest, and repeat their last slow fix until it moves again. */
@@ -13,20 +15,27 @@ const AT_REST = { belowKmh: 15, afterS: 3 };
 const HEIGHT_RANGE_M = { min: -500, max: 6500 };
 
 export const metresBetween = (a, b) => distanceM(a.lat, a.lon, b.lat, b.lon);
+const paceBetween = (a, b) => metresBetween(a, b) / (b.timeS - a.timeS);
+
+/** The speed of the last of `fixes`: its own, else its lowest pace from those just before, one of which may be a stray. */
+const lastKmh = (fixes) => {
+  const last = fixes[fixes.length - 1];
+  const before = fixes.slice(-4, -1).filter((fix) => fix.lat !== null);
+  return last.speedKmh ?? (min(before, (fix) => paceBetween(fix, last)) ?? 0) * KMH_PER_MS;
+};
 
 /** A phone with nothing new hands over its last fix again, which a moving car cannot produce. */
 const isRepeat = (fix, last) =>
   fix.lat === last.lat &&
   fix.lon === last.lon &&
   fix.lat !== null &&
-  (fix.speedKmh === null
-    ? last.speedKmh >= DRIVING_KMH
-    : fix.speedKmh === last.speedKmh && fix.speedKmh >= STANDING_KMH);
+  (fix.speedKmh === null || (fix.speedKmh === last.speedKmh && fix.speedKmh >= STANDING_KMH));
 
 /** The fixes worth believing, with what the phone did not know set to null. Seconds count from the first sample. */
 export const readFixes = ({ t, fixOffsetS, lat, lon, altM, gpsSpeedKmh, accuracyM }) => {
   const fixes = [];
   let last = null;
+  let wasSlow = null;
   for (let i = 0; i < t.length; i++) {
     const placed = isOnEarth(lat[i], lon[i]);
     const speed = gpsSpeedKmh[i];
@@ -45,9 +54,13 @@ export const readFixes = ({ t, fixOffsetS, lat, lon, altM, gpsSpeedKmh, accuracy
       noiseM: accuracyM[i] > POSITION_NOISE_M ? accuracyM[i] : POSITION_NOISE_M,
     };
     if (last && fix.timeS <= fixes[fixes.length - 1].timeS) continue;
-    if (!last || !isRepeat(fix, last)) fixes.push((last = fix));
-    else if (last.speedKmh < AT_REST.belowKmh && second - last.second >= AT_REST.afterS)
-      fixes.push({ ...fix, speedKmh: 0 });
+    if (last && isRepeat(fix, last)) {
+      wasSlow ??= lastKmh(fixes) < AT_REST.belowKmh;
+      if (wasSlow && second - last.second >= AT_REST.afterS) fixes.push({ ...fix, speedKmh: 0 });
+    } else {
+      fixes.push((last = fix));
+      wasSlow = null;
+    }
   }
   return fixes;
 };
@@ -59,22 +72,32 @@ const canReach = (a, b, metres, paceMs) => {
   return metres <= reachMs * seconds + Math.max(a.noiseM, b.noiseM);
 };
 
-/** Cuts the positions wherever one jumps further than the steps around it and its own speed allow. */
+/** The pace of the two steps from `placed[i]` on, if they carry straight on from the step before. Strays zigzag. */
+const paceAhead = (placed, i) => {
+  const [a, b, c, d] = placed.slice(i - 1, i + 3);
+  if (!d) return 0;
+  const pathM = metresBetween(a, b) + metresBetween(b, c) + metresBetween(c, d);
+  return metresBetween(a, d) >= STRAIGHT_SHARE * pathM ? Math.min(paceBetween(b, c), paceBetween(c, d)) : 0;
+};
+
+/** Cuts the positions wherever one jumps further than the pace before it, the pace after it and its own speed allow. */
 const cutAtJumps = (placed) => {
-  const steps = placed.length - 1;
-  const metres = new Float64Array(steps);
-  const paces = new Float64Array(steps);
-  for (let i = 0; i < steps; i++) {
-    metres[i] = metresBetween(placed[i], placed[i + 1]);
-    paces[i] = metres[i] / (placed[i + 1].timeS - placed[i].timeS);
-  }
   const pieces = [{ from: 0, to: placed.length, paceMs: 0 }];
-  for (let i = 0; i < steps; i++) {
-    if (metres[i] <= POSITION_NOISE_M) continue;
-    const paceMs = Math.min(paces[i - 1] ?? MAX_SPEED_MS, paces[i + 1] ?? MAX_SPEED_MS);
-    if (canReach(placed[i], placed[i + 1], metres[i], paceMs)) continue;
-    pieces[pieces.length - 1].to = i + 1;
-    pieces.push({ from: i + 1, to: placed.length, paceMs });
+  let paceMs = 0;
+  for (let i = 1; i < placed.length; i++) {
+    const a = placed[i - 1];
+    const b = placed[i];
+    const metres = metresBetween(a, b);
+    if (
+      metres <= POSITION_NOISE_M ||
+      canReach(a, b, metres, paceMs) ||
+      canReach(a, b, metres, paceAhead(placed, i))
+    ) {
+      paceMs = metres / (b.timeS - a.timeS);
+    } else {
+      pieces[pieces.length - 1].to = i;
+      pieces.push({ from: i, to: placed.length, paceMs });
+    }
   }
   return pieces;
 };
@@ -95,7 +118,10 @@ export const believedPositions = (fixes) => {
     for (let i = anchor + step; pieces[i]; i += step) {
       const [earlier, later] = step > 0 ? [trusted, pieces[i]] : [pieces[i], trusted];
       const [a, b] = [placed[earlier.to - 1], placed[later.from]];
-      if (size(pieces[i]) >= SELF_EVIDENT_FIXES || canReach(a, b, metresBetween(a, b), later.paceMs))
+      if (
+        size(pieces[i]) >= SELF_EVIDENT_FIXES ||
+        canReach(a, b, metresBetween(a, b), Math.max(later.paceMs, earlier.paceMs))
+      )
         trusted = pieces[i];
       else pieces[i].stray = true;
     }

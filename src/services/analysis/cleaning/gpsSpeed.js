@@ -4,15 +4,18 @@ import { MAX_SPEED_KMH, metresBetween } from "./fixes.js";
 import { dropSpikes } from "./spikes.js";
 import { trackSpeed } from "./trackSpeed.js";
 
-/** Jitter and a jump at a red light move the track too, but not this fast for this long. */
-const CLEARLY_MOVING = { kmh: 15, share: 0.75, seconds: 30 };
+/**
+ * Zeros are false where the track moves this fast for `share` of them, or, since a long run of false zeros
+ * has real stops in it, for `seconds` and `longShare` of them. Jitter at a red light does neither.
+ */
+const CLEARLY_MOVING = { kmh: 15, share: 0.75, seconds: 30, longShare: 0.1 };
 /** A standstill is false if the car came out of it this much further on than its speeds explain. */
 const UNEXPLAINED_M = 60;
 
 const SHORTEST_MOVE_S = 4;
-/** A move that claims less than this must be borne out by the positions. */
-const DOUBTFUL_MOVE_M = 200;
-const BORNE_OUT_SHARE = 0.5;
+/** A move that is slow, or no longer than this, must be borne out by the positions. */
+const DOUBTFUL_MOVE_S = 20;
+const BORNE_OUT = { share: 0.5, metres: 50 };
 
 const isNear = (a, b) => a && b && b.second - a.second <= MAX_BRIDGE_S + 1;
 
@@ -22,8 +25,7 @@ const judgeZeros = (fixes, { from, to }, track) => {
   for (let i = from; i < to; i++) if (track[fixes[i].second] >= CLEARLY_MOVING.kmh) clearS++;
   const [before, after] = [fixes[from - 1], fixes[to]];
   if (clearS >= CLEARLY_MOVING.share * (to - from)) return "track";
-  if (clearS >= CLEARLY_MOVING.seconds && !(before?.speedKmh && after?.speedKmh && clearS < (to - from) / 4))
-    return "track";
+  if (clearS >= Math.max(CLEARLY_MOVING.seconds, CLEARLY_MOVING.longShare * (to - from))) return "track";
 
   const isFrozen =
     isNear(before, fixes[from]) &&
@@ -77,15 +79,15 @@ const resample = (readings, length) => {
 };
 
 const isDrift = (speedKmh, { from, to }, positionAt) => {
-  if (speedKmh[from - 1] == null && speedKmh[to] == null) return false;
+  if (speedKmh[from - 1] === null || speedKmh[to] === null) return false;
   const claimedM = sumOver(speedKmh, from, to) / KMH_PER_MS;
-  if (claimedM > DOUBTFUL_MOVE_M || speedKmh[from - 1] === null || speedKmh[to] === null) return false;
+  if (to - from > DOUBTFUL_MOVE_S && (claimedM / (to - from)) * KMH_PER_MS >= DRIVING_KMH) return false;
   if (to - from < SHORTEST_MOVE_S) return true;
   const start = positionAt[Math.max(0, from - 1)];
   const last = Math.min(to + 1, speedKmh.length - 1);
   if (start === positionAt[last]) return false;
-  for (let t = from; t <= last; t++)
-    if (metresBetween(start, positionAt[t]) >= BORNE_OUT_SHARE * claimedM) return false;
+  const enoughM = Math.min(BORNE_OUT.metres, BORNE_OUT.share * claimedM);
+  for (let t = from; t <= last; t++) if (metresBetween(start, positionAt[t]) >= enoughM) return false;
   return true;
 };
 

@@ -1,10 +1,14 @@
 import { median } from "d3-array";
-import { distanceM } from "../../../utils/geo.js";
+import { degreesEast, distanceM } from "../../../utils/geo.js";
 import { KMH_PER_MS, MAX_BRIDGE_S } from "../motion.js";
 import { clamp, movingMean, unknowns } from "../series.js";
 
 const SMOOTHING_S = { min: 1, max: 5, perMsOfJitter: 0.6 };
 const JITTER_SAMPLES = 400;
+const JITTER_WINDOW_S = 4;
+const JITTER_MARGIN = 1.2;
+/** Positions alone cannot tell anything slower from a receiver that wanders. */
+const SLOWEST_MS = 1.2;
 
 /** Velocity north and east in m/s for each second, from one position to the next. */
 const velocities = (positions, length) => {
@@ -16,7 +20,7 @@ const velocities = (positions, length) => {
     if (b.second - a.second > MAX_BRIDGE_S + 1) continue;
     const seconds = Math.max(0.5, b.timeS - a.timeS);
     const northMs = (Math.sign(b.lat - a.lat) * distanceM(a.lat, a.lon, b.lat, a.lon)) / seconds;
-    const eastMs = (Math.sign(b.lon - a.lon) * distanceM(a.lat, a.lon, a.lat, b.lon)) / seconds;
+    const eastMs = (Math.sign(degreesEast(a.lon, b.lon)) * distanceM(a.lat, a.lon, a.lat, b.lon)) / seconds;
     for (let t = a.second; t <= b.second; t++) {
       north[t] = northMs;
       east[t] = eastMs;
@@ -25,32 +29,46 @@ const velocities = (positions, length) => {
   return { north, east };
 };
 
-/** How much the velocity typically changes from one fix to the next. Noise raises this far more than driving does. */
-const jitterMs = ({ north, east }, positions) => {
-  const changes = [];
+/** How much the velocity changes at each second. Noise raises this far more than driving does. */
+const jitters = ({ north, east }) =>
+  north.map((ms, t) =>
+    ms === null ? null : Math.hypot(ms - (north[t - 1] ?? ms), east[t] - (east[t - 1] ?? east[t])),
+  );
+
+const smoothingS = (jitterMs, positions) => {
   const stride = Math.ceil(positions.length / JITTER_SAMPLES);
-  for (let i = 1; i < positions.length; i += stride) {
-    const t = positions[i].second;
-    if (north[t] !== null && north[t - 1] !== null)
-      changes.push(Math.hypot(north[t] - north[t - 1], east[t] - east[t - 1]));
-  }
-  return median(changes) ?? 0;
+  const typicalMs =
+    median(
+      positions.filter((_, i) => i % stride === 0),
+      ({ second }) => jitterMs[second],
+    ) ?? 0;
+  return clamp(Math.ceil(typicalMs * SMOOTHING_S.perMsOfJitter), SMOOTHING_S.min, SMOOTHING_S.max);
 };
+
+/** The share of the jitter that smoothing twice over `half` seconds on each side can leave behind as speed. */
+const leftOver = (half) => (JITTER_MARGIN * Math.sqrt(2 * (2 * half + 1))) / (2 * half + 1) ** 2;
 
 /**
  * Speed in km/h from positions alone. Velocity is smoothed before its size is taken, so that jitter
- * cancels instead of adding up, and the noisier the positions the more.
+ * cancels instead of adding up, and the noisier the positions the more. What the jitter alone could explain is 0.
  */
 export function* trackSpeed(positions, length) {
   const velocity = velocities(positions, length);
-  const { min, max, perMsOfJitter } = SMOOTHING_S;
-  const half = clamp(Math.ceil(jitterMs(velocity, positions) * perMsOfJitter), min, max);
+  yield;
+  const jitterMs = jitters(velocity);
+  const half = smoothingS(jitterMs, positions);
+  const nearbyJitterMs = movingMean(jitterMs, JITTER_WINDOW_S);
   yield;
   const north = movingMean(movingMean(velocity.north, half), half);
   yield;
   const east = movingMean(movingMean(velocity.east, half), half);
   yield;
-  const speedKmh = north.map((ms, t) => (ms === null ? null : Math.hypot(ms, east[t]) * KMH_PER_MS));
+  const noiseShare = leftOver(half);
+  const speedKmh = north.map((ms, t) => {
+    if (ms === null) return null;
+    const speedMs = Math.hypot(ms, east[t]);
+    return speedMs > SLOWEST_MS && speedMs > noiseShare * nearbyJitterMs[t] ? speedMs * KMH_PER_MS : 0;
+  });
 
   // The smoothing narrows towards an edge, so the seconds there take the first value that had it in full.
   for (let t = 0; t < length; t++) {

@@ -2,7 +2,8 @@ import { DRIVING_KMH, KMH_PER_MS, MAX_BRIDGE_S, STANDING_KMH, isEngineRunning } 
 import { runsOf, sumOver } from "../series.js";
 import { MAX_SPEED_KMH, metresBetween } from "./fixes.js";
 
-const DRIVING_FOR_S = 5;
+/** Driving pace must last this long and this far before it counts as the car moving. */
+const DRIVING_FOR = { seconds: 5, metres: 40 };
 /** Getting out of a parking space or into one. Anything slow for longer may be the driver on foot. */
 const MANOEUVRE_S = 30;
 const SHORTEST_TRAVELLED_GAP_M = 100;
@@ -31,7 +32,10 @@ export const findGaps = (speedKmh, positionAt) =>
 const travelSpan = ({ speedKmh, fromWheels, gaps }) => {
   const { length } = speedKmh;
   const stretches = [
-    ...runsOf(length, (t) => speedKmh[t] >= DRIVING_KMH).filter(({ from, to }) => to - from >= DRIVING_FOR_S),
+    ...runsOf(length, (t) => speedKmh[t] >= DRIVING_KMH).filter(
+      ({ from, to }) =>
+        to - from >= DRIVING_FOR.seconds && sumOver(speedKmh, from, to) / KMH_PER_MS >= DRIVING_FOR.metres,
+    ),
     ...runsOf(length, (t) => fromWheels[t] && speedKmh[t] >= STANDING_KMH),
     ...gaps
       .filter(

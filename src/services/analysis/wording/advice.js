@@ -36,7 +36,7 @@ const candidates = ({ report: { added, steady }, format }) => {
 };
 
 const nothingToChange = ({ trip, report: { added }, mostlyMissing, litres }) => {
- if (mostlyMissing) return "A trip that is recorded in full will show which change saves most.";
+  if (mostlyMissing) return "A trip that is recorded in full will show which change saves most.";
   const trafficL = added.causes.find(({ kind }) => kind === "stops")?.fuelL ?? 0;
   if (trip.stopCount < HEAVY_TRAFFIC.stops || trafficL < HEAVY_TRAFFIC.share * added.totalL)
     return "No change in how you drove would have saved much on this trip, so keep driving it this way.";

@@ -15,12 +15,12 @@ const stops = ({ trip: { stopCount, distanceKm }, cause, format }) => {
   const isDense = stopCount >= Math.max(STOP_AND_GO.stops, STOP_AND_GO.perKm * distanceKm);
   const standing = cause.seconds ? `, with ${format.duration(cause.seconds)} standing still` : "";
   const fact = `${countOf(stopCount, "stop")}${standing}`;
-  const again = "the whole weight of the car has to be got moving again";
+  const why = `After every stop, the car's whole weight has to be set moving again. ${NOT_THE_DRIVER}`;
   return {
     subject: isDense ? "Stop-and-go traffic" : "Slowing and stopping for traffic",
     fact,
-    why: `After every stop, ${again}. ${NOT_THE_DRIVER}`,
-    full: `You had ${fact}, and after every stop ${again}. ${NOT_THE_DRIVER}`,
+    why,
+    full: `You had ${fact}. ${why}`,
   };
 };
 
@@ -29,7 +29,7 @@ const uneven = ({ trip, report: { harshBrakingCount, added }, cause, format }) =
     trip.fuelType === "hybrid"
       ? "The battery wins back only about half of the speed that you brake away"
       : "Fuel buys speed, and the brakes turn that speed into heat";
-  const hard = harshBrakingCount === 1 ? "once" : `${harshBrakingCount} times`;
+  const hard = ["once", "twice"][harshBrakingCount - 1] ?? `${harshBrakingCount} times`;
   const why = `${lost}.${harshBrakingCount ? ` You braked hard ${hard}.` : ""}`;
   return {
     subject: "Speeding up only to slow down again",
@@ -61,9 +61,9 @@ const waiting = ({ cause, knowsEngine, format }) => {
 };
 
 const hills = ({ trip, format }) => {
-  const fact = `the road rose ${format.height(trip.climbM)} in all`;
-  const why = "Lifting the car takes fuel, and going down never gives all of it back";
-  return { subject: "Climbing", fact, why: `${why}.`, full: `${why}: ${fact}.` };
+  const rose = `road rose ${format.height(trip.climbM)} in all`;
+  const why = "Lifting the car takes fuel, and this is the part that the downhills did not give back.";
+  return { subject: "Climbing", fact: `the ${rose}`, why, full: `The ${rose}. ${why}` };
 };
 
 /** Only measured fuel has this cause, so it never needs a headline without litres. */
@@ -76,8 +76,10 @@ const cold = ({ trip: { warmupS }, format }) => ({
 
 const WORDS = { stops, uneven, speed, waiting, hills, cold };
 
-const amountOf = ({ fuelL }, { report: { added }, litres, theFuel, format }) =>
-  `${format.percent(fuelL / added.totalL)} of ${theFuel}, ${litres(fuelL)}`;
+const amountOf = ({ fuelL }, { report: { added }, isEstimate, litres, theFuel, format }) => {
+  const share = `${format.percent(fuelL / added.totalL)} of ${theFuel}`;
+  return isEstimate ? `${litres(fuelL)}, or ${share}` : `${share}, ${litres(fuelL)}`;
+};
 
 /** The headline for the largest cause, and the sentence that explains it. Modelled litres stay out of a headline. */
 export const describeLeadingCause = (cause, context) => {

@@ -89,9 +89,8 @@ const comparison = ({ trip, format }) => {
 };
 
 const score = ({ trip, report: { deductions, added }, knowsEngine, format }) => {
-  const inTraffic = added.causes.some(({ kind }) => kind === "waiting")
-    ? ""
-    : ", which is mostly up to the traffic";
+  const trafficS = added.causes.find(({ kind }) => kind === "stops")?.seconds ?? 0;
+  const inTraffic = trafficS > trip.idleS / 2 ? ", which is mostly up to the traffic" : "";
   const reasons = {
     harsh: countOf(trip.harshCount, "harsh move"),
     idle: `${format.duration(trip.idleS)} ${knowsEngine ? "of idling" : "stopped"}${inTraffic}`,
