@@ -14,12 +14,23 @@ import { clamp, sumOver } from "./series.js";
 import { measureSteady } from "./steady/tripCurve.js";
 
 const SHORTEST_TRIP = { metres: 200, seconds: 60 };
-/** A trip shorter than this is analysed in about a frame or two, so pausing would only slow it down. */
+/** A trip shorter than this is analysed too quickly to be felt, so pausing would only slow it down. */
 const PAUSE_FROM_S = 1800;
 
 /** Rounds as the stored series does, so that figures worked out from it later come out the same. */
 const rounded = (values, scale) =>
   values.map((value) => (value === null ? null : Math.round(value * scale) / scale));
+
+/** Rounds to hundredths, passing each remainder on, so that a steady rate does not lose the same amount every second. */
+const roundedRates = (ratesLh) => {
+  let owedLh = 0;
+  return ratesLh.map((lh) => {
+    if (!lh) return lh;
+    const storedLh = Math.max(0, Math.round((lh + owedLh) * 100) / 100);
+    owedLh += lh - storedLh;
+    return storedLh;
+  });
+};
 
 /** Metres from the trip's start at each second. A gap's straight line is spread over its seconds. */
 const distanceAlong = (speedKmh, gaps) => {
@@ -96,7 +107,7 @@ function* analyse({ samples, vehicle, faultCodes = [] }) {
   const series = {
     speedKmh,
     gradePct: rounded(gradePct, 10),
-    fuelRateLh: rounded(fuelRateLh, 100),
+    fuelRateLh: roundedRates(fuelRateLh),
     rpm: engine.rpm,
     coolantC: engine.coolantC,
   };
@@ -136,7 +147,8 @@ function* analyse({ samples, vehicle, faultCodes = [] }) {
  * `pause` is awaited between passes, so that a long trip does not freeze the screen.
  */
 export const analyseTrip = async (trip, options = {}) => {
-  const pause = trip.samples.t.length >= PAUSE_FROM_S ? options.pause : undefined;
+  const { t } = trip.samples;
+  const pause = t[t.length - 1] - t[0] >= PAUSE_FROM_S ? options.pause : undefined;
   const passes = analyse(trip);
   let step = passes.next();
   for (; !step.done; step = passes.next()) await pause?.();

@@ -93,6 +93,7 @@ test("US words hold no metric unit, and name round speeds", async () => {
     { units: "us", baseline },
   );
   expect(JSON.stringify(words)).not.toMatch(/km|\d L\b|°C|\d m\b/);
+  expect(words.headline).toMatch(/^Driving above 60 mph/);
   expect(words.sentences.at(-1)).toMatch(/Holding 75 instead of 80 mph would save about 0\.\d+ gal/);
   expect(words.takeaways.comparison).toMatch(
     /^3\d% better than your previous trip: 3\d\.\d mpg against 26\.1 mpg\.$/,

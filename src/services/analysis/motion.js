@@ -5,7 +5,7 @@ export const DRIVING_KMH = 10;
 /** The longest run of missing seconds that is filled in from the readings around it. */
 export const MAX_BRIDGE_S = 10;
 /** A fix that is vaguer than this came from a mast or a Wi-Fi list, not from satellites. */
-export const MAX_ACCURACY_M = 100;
+const MAX_ACCURACY_M = 100;
 
 export const KMH_PER_MS = 3.6;
 export const SECONDS_PER_HOUR = 3600;

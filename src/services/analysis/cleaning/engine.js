@@ -27,24 +27,18 @@ const LOST_WHILE_DRIVING_S = 5;
 /** Each engine reading as one value a second, and in `answered` the seconds in which the car said anything. */
 export function* readEngine(samples, length) {
   const { t } = samples;
-  const engine = { answered: new Uint8Array(length) };
-  for (const field of new Set([...ANSWERS, ...Object.keys(READINGS)])) {
-    const column = samples[field];
-    const { min, max, holeS, isSwitch } = READINGS[field] ?? {};
-    const isAnswer = ANSWERS.includes(field);
-    const values = unknowns(length);
-    let count = 0;
-    for (let i = 0; i < column.length; i++) {
-      const value = column[i];
-      if (value === null) continue;
-      const second = t[i] - t[0];
-      if (isAnswer) engine.answered[second] = 1;
-      if (!(value >= min && value <= max)) continue;
-      values[second] = value;
-      count++;
-    }
-    engine[field] = count ? bridge(values, holeS, isSwitch) : values;
+  const answered = new Uint8Array(length);
+  for (const column of ANSWERS.map((field) => samples[field]))
+    for (let i = 0; i < t.length; i++) if (column[i] !== null) answered[t[i] - t[0]] = 1;
+
+  const engine = { answered };
+  for (const [field, { min, max, holeS, isSwitch }] of Object.entries(READINGS)) {
     yield;
+    const column = samples[field];
+    const values = unknowns(length);
+    for (let i = 0; i < t.length; i++)
+      if (column[i] !== null && column[i] >= min && column[i] <= max) values[t[i] - t[0]] = column[i];
+    engine[field] = bridge(values, holeS, isSwitch);
   }
   return engine;
 }

@@ -62,6 +62,10 @@ describe("the fuel of ten minutes", () => {
     expect(figures.fuelUsedL).toBeCloseTo(0.138, 2);
   });
 
+  test("loses nothing to rounding", async () => {
+    expect((await cruiseWith({ mafGs: 5 })).figures.fuelUsedL).toBeCloseTo((5 * 600) / (14.7 * 740), 5);
+  });
+
   test("is not cut at full load, which has the same status", async () => {
     const { figures } = await cruiseWith({ rpm: 3000, mafGs: 5, fuelStatus: 4, engineLoadPct: 95 });
     expect(figures.fuelUsedL).toBeCloseTo(0.276, 2);

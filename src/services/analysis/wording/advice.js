@@ -17,7 +17,7 @@ const ADVICE = {
     const slower =
       from > to
         ? `Holding ${format.speed.number(to)} instead of ${format.speed(from)}`
-        : `Staying at ${format.speed(FAST_KMH)} or less`;
+        : `Staying at ${format.speed(roundKmh(FAST_KMH, format))} or less`;
     return `ease off on the fast stretches, where traffic allows. ${slower} would save ${saving} and take ${format.duration(addedS)} longer.`;
   },
   switchOff: ({ seconds }, { knowsEngine, saving, format }) =>

@@ -1,5 +1,6 @@
 import { countOf } from "../../../utils/format.js";
 import { FAST_KMH } from "../measuring/addedFuel.js";
+import { roundKmh } from "../steady/compareSpeeds.js";
 
 const STOP_AND_GO = { stops: 3, perKm: 1 };
 const NOT_THE_DRIVER = "That is the route, not your driving.";
@@ -44,7 +45,7 @@ const speed = ({ cause, format }) => {
   const why =
     "At that pace most of the engine's work is pushing air aside, which gets steeply harder with speed.";
   const full = `You were that fast for ${format.duration(cause.seconds)}. ${why}`;
-  return { subject: `Driving above ${format.speed(FAST_KMH)}`, fact, why, full };
+  return { subject: `Driving above ${format.speed(roundKmh(FAST_KMH, format))}`, fact, why, full };
 };
 
 const waiting = ({ cause, knowsEngine, format }) => {
