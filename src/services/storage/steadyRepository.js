@@ -1,11 +1,15 @@
 import { SUM_NAMES } from "../analysis/steady/sumsSchema.js";
-import { insertRow, pick } from "./sql.js";
 
 const COLUMNS = ["fromKmh", ...SUM_NAMES];
 
 const POOLED_SUMS = `
-  SELECT fromKmh, ${SUM_NAMES.map((name) => `total(steadySums.${name}) AS ${name}`)}
-  FROM trips JOIN steadySums ON trip = key WHERE vehicleId = ? GROUP BY fromKmh ORDER BY fromKmh`;
+  SELECT fromKmh, ${SUM_NAMES.map((name) => `total(${name}) AS ${name}`)}
+  FROM steadySums WHERE vehicleId = ? GROUP BY fromKmh ORDER BY fromKmh`;
+
+const ROW_MARKS = `(${COLUMNS.map(() => "?")})`;
+const insertSql = (bins) => `
+  INSERT INTO steadySums (trip, vehicleId, ${COLUMNS})
+  SELECT key, vehicleId, bins.* FROM trips, (VALUES ${bins.map(() => ROW_MARKS)}) AS bins WHERE key = ?`;
 
 const LATEST_ADAPTER_TRIP = `
   SELECT json ->> '$.fuel.missing' AS missing FROM trips JOIN reports ON trip = key
@@ -13,7 +17,8 @@ const LATEST_ADAPTER_TRIP = `
 
 export const writeSteadySums = async (db, tripKey, sums) => {
   await db.runAsync("DELETE FROM steadySums WHERE trip = ?", [tripKey]);
-  for (const bin of sums ?? []) await insertRow(db, "steadySums", { trip: tripKey, ...pick(bin, COLUMNS) });
+  if (!sums?.length) return;
+  await db.runAsync(insertSql(sums), [...sums.flatMap((bin) => COLUMNS.map((name) => bin[name])), tripKey]);
 };
 
 /** What `writeSteadySums` was given. */

@@ -1,16 +1,19 @@
-import { sum } from "d3-array";
-import { createFuelModel } from "../fuelModel.js";
-import { KMH_PER_MS } from "../motion.js";
+import { min, sum } from "d3-array";
 import { clamp } from "../series.js";
 import { fitExtraCosts } from "./extraCosts.js";
 import { dot, times } from "./matrix.js";
-import { referenceRateLh } from "./referenceCar.js";
-import { BIN_KMH, EXTRAS } from "./steadyRules.js";
+import { referenceLPer100 } from "./referenceCar.js";
+import { BIN_KMH, EXTRAS, MIN_BIN_S } from "./steadyRules.js";
 
 /** The finer level's scatter counts as this many observations of the next, which may have few or none. */
 const BORROWED_OBSERVATIONS = 4;
+/** Stretches that follow each other share a little of their error, which their scatter does not show. */
+const SHARED_ERROR = 1.3;
 /** Keeps noise-free input from giving a singular matrix. */
-const LEAST_NOISE = 1e-3;
+const LEAST_NOISE = 1e-6;
+/** Below this noise, the regression trusts the driving more than it usually does, up to so many times. */
+const CALM_NOISE = 0.1;
+const MOST_TRUST = 100;
 /** A bin is shown at its middle, or as near to it as this many standard deviations of its speeds reach. */
 const SPEED_REACH = 2;
 
@@ -29,18 +32,22 @@ const measureNoise = (bins) => {
     (finer, [scatter, count]) => (BORROWED_OBSERVATIONS * finer + scatter) / (BORROWED_OBSERVATIONS + count),
     betweenBlocks,
   );
-  return Math.max(LEAST_NOISE, noise);
+  return Math.max(LEAST_NOISE, SHARED_ERROR * noise);
 };
 
 /**
  * Each bin's own level, with the extras taken out, for the bins in which the engine ran. A hybrid's battery
- * has to be filled again, so `level` counts its seconds at what they would cost in fuel; `burnt` counts them as free.
+ * has to be filled again, so `level` counts its seconds at the car's best consumption on the engine, which lets
+ * no bin win by them. `burnt` counts them as free.
  */
 export const readBins = (sums, vehicle) => {
   const bins = sums.filter((bin) => bin.weight > 0);
-  const { levelOf, covariance } = fitExtraCosts(bins, vehicle);
-  const model = createFuelModel(vehicle);
   const noise = measureNoise(bins);
+  const { levelOf, covariance } = fitExtraCosts(bins, vehicle, clamp(noise / CALM_NOISE, 1 / MOST_TRUST, 1));
+  const bestOnEngine = min(
+    bins.filter((bin) => bin.seconds >= MIN_BIN_S),
+    (bin) => (levelOf(bin) / bin.weight) * referenceLPer100(bin.kmh / bin.weight),
+  );
 
   const readings = bins.map((bin) => {
     const { fromKmh, weight, seconds, electricS } = bin;
@@ -48,17 +55,17 @@ export const readBins = (sums, vehicle) => {
     const reach = SPEED_REACH * Math.sqrt(Math.max(0, bin.kmhSq / weight - drivenKmh ** 2));
     const onEngine = levelOf(bin) / weight;
     const electricShare = electricS / (seconds + electricS);
-    const typical = model.movingLh(model.levelKw(drivenKmh / KMH_PER_MS, 0)) / referenceRateLh(drivenKmh);
-    const owed = electricShare * Math.min(onEngine, typical);
+    const owed = electricShare * Math.min(onEngine, (bestOnEngine ?? Infinity) / referenceLPer100(drivenKmh));
     const burnt = (1 - electricShare) * onEngine;
     return {
       fromKmh,
       weight,
+      seconds,
       drivenKmh,
       shownKmh: clamp(fromKmh + BIN_KMH / 2, drivenKmh - reach, drivenKmh + reach),
       level: burnt + owed,
       burnt,
-      variance: noise / weight + (owed / 2) ** 2,
+      variance: noise / weight,
       extras: EXTRAS.map((name) => bin[name] / weight),
       dayCount: weight ** 2 / bin.weightSq,
     };

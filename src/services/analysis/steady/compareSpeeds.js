@@ -85,7 +85,9 @@ export const compareSpeeds = (curve, slowerKmh, fasterKmh, km) => {
 export const cruiseSaving = (curve, format = FORMATS.metric, prices = curve) => {
   if (prices?.bestKmh == null || !fuelBins(curve).length) return null;
   const { fromKmh, toKmh } = easeOff(curve, format);
-  if (toKmh === null || toKmh < fuelBins(prices)[0].fromKmh) return null;
+  const choices = speedChoices(prices, format);
+  if (toKmh === null || roundKmh(toKmh, format) < choices[0] || fromKmh > choices[choices.length - 1])
+    return null;
   // The few faster miles ease off by the same step, not all the way down.
   const changes = fuelBins(curve)
     .filter((bin) => bin.kmh > toKmh)

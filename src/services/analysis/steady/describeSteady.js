@@ -71,7 +71,7 @@ export const describeMissing = ({ missingS, bins }) => {
 
 /** What is known of one of a curve's `bins` or `thinBins`. */
 export const describeBin = (bin, { bestKmh }, format) => {
-  if (bin.seconds < MIN_BIN_S) return `Needs ${format.duration(MIN_BIN_S - bin.seconds)} more`;
+  if (bin.seconds < MIN_BIN_S) return "Too little yet";
   if (bin.electric) return "Mostly electric";
   if (bestKmh === null) return "Enough";
   return `${bin.kmh === bestKmh ? "Best: " : ""}${format.consumption(bin.lPer100)}`;
@@ -96,7 +96,11 @@ export const describeComparison = (curve, slowerKmh, fasterKmh, format) => {
     (isTied(slowerKmh) && isTied(fasterKmh)) ||
     Math.abs(savedL) < (SAME_FUEL_SHARE * consumptionOf(curve)(fasterKmh) * km) / 100;
   const amount = format.fuel(Math.abs(savedL));
-  const fuel = isSame ? "uses about the same fuel" : savedL > 0 ? `saves ${amount}` : `uses ${amount} more`;
+  const fuel = isSame
+    ? "uses about the same fuel"
+    : savedL > 0
+      ? `saves about ${amount}`
+      : `uses about ${amount} more`;
   const speeds = `${format.speed.number(slowerKmh)} instead of ${format.speed(fasterKmh)}`;
   return `${speeds} ${fuel} and costs ${format.duration(addedS)} per ${COMPARED_DISTANCE} ${format.distance.unit}.`;
 };

@@ -12,7 +12,9 @@ const MAX_LAG_S = 3;
 const FUEL_CUT_LH = 0.1;
 /** A colder engine is left out. From here to warm, its extra fuel is corrected for. */
 const COLDEST_C = 30;
-const WARM_C = 80;
+const FULLY_WARM_C = 80;
+/** Cold oil costs fuel at every turn, so the correction is scaled from this engine speed. */
+const CRUISING_RPM = 1500;
 
 /** In W per kg. Summed over a block it is the change in kinetic energy, so rounded speeds do little harm. */
 const powerToAccelerate = (speedKmh) =>
@@ -39,7 +41,7 @@ const findLagS = (power, fuelRateLh) => {
  * Cuts a trip's cruising into blocks that each lie in one bin. A block holds sums over its seconds, with
  * fuel and its extras divided by the reference rate. `electricS` maps a bin to its seconds on the battery.
  */
-export const cutBlocks = ({ speedKmh, gradePct, fuelRateLh, coolantC, phase }, isHybrid) => {
+export const cutBlocks = ({ speedKmh, gradePct, fuelRateLh, rpm, coolantC, phase }, isHybrid) => {
   const power = powerToAccelerate(speedKmh);
   const lagS = findLagS(power, fuelRateLh);
   const blocks = [];
@@ -51,7 +53,7 @@ export const cutBlocks = ({ speedKmh, gradePct, fuelRateLh, coolantC, phase }, i
     const rateLh = fuelRateLh[t];
     km += kmh / SECONDS_PER_HOUR;
     if (phase[t] !== "cruise" || rateLh === null || kmh < SLOWEST_KMH || kmh >= TOP_KMH) continue;
-    const celsius = coolantC[t] ?? WARM_C;
+    const celsius = coolantC[t] ?? FULLY_WARM_C;
     if (celsius < COLDEST_C) continue;
     const fromKmh = Math.floor(kmh / BIN_KMH) * BIN_KMH;
     if (rateLh < FUEL_CUT_LH) {
@@ -80,7 +82,9 @@ export const cutBlocks = ({ speedKmh, gradePct, fuelRateLh, coolantC, phase }, i
     block.fuel += rateLh / referenceLh;
     block.accel += (power[t - lagS] ?? 0) / referenceLh;
     block.slope += (GRAVITY_MS2 * (gradePct[t - lagS] ?? 0) * kmh) / (100 * KMH_PER_MS * referenceLh);
-    if (celsius < WARM_C) block.cold += (WARM_C - celsius) / (100 * referenceLh);
+    if (celsius >= FULLY_WARM_C) continue;
+    const turning = (rpm[t] ?? CRUISING_RPM) / CRUISING_RPM;
+    block.cold += (turning * (FULLY_WARM_C - celsius)) / (100 * referenceLh);
   }
   return { blocks, electricS };
 };

@@ -1,6 +1,6 @@
 import { group, groups, sum, union } from "d3-array";
 import { fitExtraCosts } from "./extraCosts.js";
-import { TYPICAL_SECOND_VARIANCE, dayVariance } from "./referenceCar.js";
+import { dayVariance, secondVariance } from "./referenceCar.js";
 import { BLOCK_S } from "./steadyBlocks.js";
 import { EXTRAS, PRODUCT_NAMES } from "./steadyRules.js";
 import { SUM_NAMES } from "./sumsSchema.js";
@@ -9,8 +9,6 @@ import { SUM_NAMES } from "./sumsSchema.js";
 const STRETCH_WORTH_S = 40;
 /** A block that spends this much on speed and height together counts half, since its correction is large. */
 const LARGE_POWER = 2;
-/** Neighbouring blocks share their errors, so it takes this many to make one observation. */
-const BLOCKS_PER_OBSERVATION = 2;
 /** Scatter is judged against one fixed class, so that editing the vehicle leaves the sums valid. */
 const ANY_CAR = { fuelType: "petrol", massClass: "medium" };
 
@@ -42,10 +40,8 @@ const toStretch = ([, blocks]) => {
 
 /** A short block's acceleration is mostly rounding, which would flatten the regression, so it counts less. */
 const sumProducts = (blocks, centre) => {
-  const weights = blocks.map(
-    ({ weight, seconds }) =>
-      (weight * seconds) / (BLOCK_S * TYPICAL_SECOND_VARIANCE * BLOCKS_PER_OBSERVATION),
-  );
+  const variance = secondVariance(centre.kmh);
+  const weights = blocks.map(({ weight, seconds }) => (weight * seconds) / (BLOCK_S * variance));
   const offsets = FACTORS.map((name) => blocks.map((block) => block[name] - centre[name]));
   const products = {};
   PRODUCT_NAMES.forEach((row, i) =>
@@ -62,9 +58,10 @@ const sumProducts = (blocks, centre) => {
 const sumBin = ({ blocks, centre, products }, levelOf) => {
   const stretches = groups(blocks, (block) => block.stretch).map(toStretch);
   const mean = average(stretches);
-  const weight = 1 / (TYPICAL_SECOND_VARIANCE / mean.weight + dayVariance(mean.kmh));
+  const variance = secondVariance(mean.kmh);
+  const weight = 1 / (variance / mean.weight + dayVariance(mean.kmh));
   const scatter = (parts, level) =>
-    sum(parts, (part) => part.weight * (levelOf(part) - level) ** 2) / TYPICAL_SECOND_VARIANCE;
+    sum(parts, (part) => part.weight * (levelOf(part) - level) ** 2) / variance;
   const level = levelOf(mean);
   return {
     seconds: sum(blocks, (block) => block.seconds),
@@ -90,7 +87,11 @@ export const sumTrip = ({ blocks, electricS }) => {
     bins.set(fromKmh, { blocks: own, centre, products: sumProducts(own, centre) });
   }
   const { levelOf } = fitExtraCosts(
-    [...bins.values()].map((bin) => bin.products),
+    [...bins.values()].map(({ centre, products }) => ({
+      ...products,
+      weight: centre.weight,
+      fuel: centre.weight * centre.fuel,
+    })),
     ANY_CAR,
   );
   return [...union(bins.keys(), electricS.keys())]

@@ -2,11 +2,12 @@ import { least, sum } from "d3-array";
 import { roundTo } from "../series.js";
 import { readBins } from "./binReadings.js";
 import { fitLevels } from "./levelFit.js";
-import { dayVariance, referenceRateLh, referenceShares } from "./referenceCar.js";
+import { dayVariance, referenceLPer100, referenceShares } from "./referenceCar.js";
 import { BAND_DEVIATIONS, BIN_KMH, MIN_BINS, MIN_BIN_S, NEEDED_S } from "./steadyRules.js";
 
-/** What more driving never removes, such as the same hills every day, as a share of the figure. */
+/** What more driving never removes: the same hills every day, and the gears held, as a share of the engine's part. */
 const LASTING_ERROR = 0.015;
+const LASTING_GEAR_ERROR = 0.08;
 /** Speeds within this share of the best tie with it, however well they were measured. */
 const NEGLIGIBLE = 0.01;
 /** A winner needs a rival, and electric bins are none. */
@@ -14,7 +15,7 @@ const MIN_RIVALS = 2;
 
 const timeOf = (bin) => bin.seconds + bin.electricS;
 const isElectric = (bin) => bin.electricS > bin.seconds;
-const toLPer100 = (level, kmh) => (100 * Math.max(0, level) * referenceRateLh(kmh)) / kmh;
+const toLPer100 = (level, kmh) => Math.max(0, level) * referenceLPer100(kmh);
 const hundredths = (value) => roundTo(value, 100);
 /** Rounded down, so that it stays inside its bin. */
 const shownSpeed = ({ fromKmh, shownKmh }) => Math.max(fromKmh, Math.floor(shownKmh * 10 + 1e-6) / 10);
@@ -39,9 +40,8 @@ const fitFuelBins = (readings, errorCovariance) => {
       const { shownKmh, dayCount, burnt } = readings[i];
       const lPer100 = toLPer100(levels[i], shownKmh);
       // The day's wind and load move all bins together, so the fit cannot see them.
-      const unseen =
-        lPer100 ** 2 *
-        (dayVariance(shownKmh) / dayCount + LASTING_ERROR ** 2 + (0.06 * referenceShares(shownKmh)[0]) ** 2);
+      const gearError = LASTING_GEAR_ERROR * referenceShares(shownKmh)[0];
+      const unseen = lPer100 ** 2 * (dayVariance(shownKmh) / dayCount + LASTING_ERROR ** 2 + gearError ** 2);
       const margin = BAND_DEVIATIONS * Math.sqrt(Math.max(0, between(i, i)) + unseen);
       const low = Math.min(lPer100 - margin, bin.electricS ? toLPer100(burnt, shownKmh) : Infinity);
       return {
@@ -55,7 +55,9 @@ const fitFuelBins = (readings, errorCovariance) => {
       const [i, j] = [indexOf(bin), indexOf(best)];
       const margin =
         BAND_DEVIATIONS * Math.sqrt(Math.max(0, between(i, i) + between(j, j) - 2 * between(i, j)));
-      return bin.lPer100 - best.lPer100 <= Math.max(margin, NEGLIGIBLE * best.lPer100);
+      const { level, burnt, shownKmh } = readings[i];
+      const owedToBattery = toLPer100(level - burnt, shownKmh);
+      return bin.lPer100 - owedToBattery - best.lPer100 <= Math.max(margin, NEGLIGIBLE * best.lPer100);
     },
   };
 };

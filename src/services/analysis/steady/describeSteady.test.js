@@ -1,0 +1,75 @@
+import { legsOf, seriesOf } from "../../../../test/steadySeries.js";
+import { FORMATS } from "../../../utils/format.js";
+import { cruiseSaving, dragPair, openingPair, speedChoices } from "./compareSpeeds.js";
+import {
+  bestSpeed,
+  describeBest,
+  describeChart,
+  describeComparison,
+  steadySentence,
+} from "./describeSteady.js";
+import { measureSteady } from "./tripCurve.js";
+
+const { metric, us } = FORMATS;
+const curveOf = (legs) => measureSteady(seriesOf(legs), { fuelType: "petrol", massClass: "medium" }).curve;
+const motorway = curveOf([
+  ...legsOf({ 40: 5.4, 50: 4.6, 90: 5.2, 110: 6 }),
+  { kmh: 130, lPer100: 6.9, seconds: 1800 },
+]);
+
+test("two speeds are compared in fuel and in time", () => {
+  expect(describeComparison(motorway, 110, 130, metric)).toBe(
+    "110 instead of 130 km/h saves about 0.90 L and costs 8 min per 100 km.",
+  );
+  expect(describeComparison(motorway, 40, 50, metric)).toMatch(
+    /^40 instead of 50 km\/h uses about 0\.\d\d L more and costs 30 min/,
+  );
+  expect(describeComparison(motorway, 50, 55, metric)).toMatch("uses about the same fuel");
+});
+
+test("US units get round mph, gallons per 100 miles, and mpg from low to high", () => {
+  expect(bestSpeed(motorway, us)).toEqual({ figure: "30", unit: "mph" });
+  expect(describeComparison(motorway, ...openingPair(motorway, us), us)).toBe(
+    "70 instead of 80 mph saves about 0.31 gal and costs 11 min per 100 mi.",
+  );
+  const [, from, to] = describeChart(motorway, us).match(/80 mph: ([\d.]+) to (\d+\.\d)/);
+  expect(Number(from)).toBeLessThan(34.1);
+  expect(Number(to)).toBeGreaterThan(34.1);
+});
+
+test("a motorway trip is held against a motorway speed, not against the best one", () => {
+  expect(motorway.bestKmh).toBe(50);
+  // 65 km at 0.9 L/100 km less.
+  expect(steadySentence(motorway, metric)).toMatch(
+    /^Cruising at 110 instead of 130 km\/h would have saved about 0.5[89] L and taken 5 min longer.$/,
+  );
+});
+
+test("no lower speed is suggested in town, where it would use more, or where it was never driven", () => {
+  expect(cruiseSaving(curveOf(legsOf({ 35: 4, 45: 5, 55: 6 })))).toBeNull();
+  expect(cruiseSaving(curveOf(legsOf({ 65: 7, 75: 6, 85: 5 })))).toBeNull();
+  expect(cruiseSaving(curveOf(legsOf({ 110: 6, 120: 6.4 })))).toBeNull();
+  expect(steadySentence(null, metric)).toBeNull();
+});
+
+test("a trip with one steady speed is priced by the car's curve, if that covers it", () => {
+  const tripAt = (kmh) => curveOf([{ kmh, lPer100: 9, seconds: 3600 }]);
+  expect(cruiseSaving(tripAt(130), metric, motorway).savedL).toBeCloseTo(1.17, 1);
+  expect(cruiseSaving(tripAt(170), metric, motorway)).toBeNull();
+});
+
+test("a tie is named as a range, and the end of what was tried as such", () => {
+  const curve = curveOf(legsOf({ 55: 5, 65: 5.02, 95: 6 }));
+  expect(bestSpeed(curve, metric).figure).toBe("55–65");
+  expect(describeBest(curve, metric)).toMatch(
+    /too close to call.* slowest speed measured, so a lower one may do better/,
+  );
+});
+
+test("dragging moves the nearer speed, and the two never meet", () => {
+  const choices = speedChoices(motorway, metric);
+  expect(dragPair([110, 130], 78, choices)).toEqual([80, 130]);
+  expect(dragPair([80, 130], 111, choices)).toEqual([80, 110]);
+  expect(dragPair([80, 85], 500, choices)).toEqual([80, 130]);
+  expect(dragPair([80, 85], 82.4, choices)).toEqual([80, 85]);
+});
