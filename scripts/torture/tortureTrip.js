@@ -5,6 +5,8 @@ import { TRIP_FIGURES } from "../../src/services/storage/tripRepository.js";
 import { RIG_START_MS, createRecorderRig } from "../lib/recorderRig.js";
 import { createDice, createScenario, engineOf } from "./scenario.js";
 
+/** So much driving is well over both limits for discarding. */
+const SURELY_KEPT = { kmh: 20, seconds: 65 };
 const PROMPT = { delayMs: () => 0, trouble: async () => {} };
 
 /** Fixes come in bunches, minutes late, twice or out of order, while timers freeze and the driver opens the app. */
@@ -98,8 +100,8 @@ const inspect = async (rig, { rows }, { tripId, committed }) => {
 
   const stored = await storage.reports.get(tripId);
   if (!stored) {
-    const drivenM = [...committed].reduce((sum, t) => sum + (rows[t].wheelSpeedKmh ?? 0) / 3.6, 0);
-    if (drivenM > 300 && committed.size > 90) faults.push("a trip that was long enough was discarded");
+    const drivingS = [...committed].filter((t) => rows[t].gpsSpeedKmh >= SURELY_KEPT.kmh).length;
+    if (drivingS >= SURELY_KEPT.seconds) faults.push("a trip that was long enough was discarded");
     return { faults, report: null };
   }
 

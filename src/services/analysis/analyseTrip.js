@@ -13,7 +13,7 @@ import { buildRoute } from "./route.js";
 import { clamp, sumOver } from "./series.js";
 import { measureSteady } from "./steady/tripCurve.js";
 
-const SHORTEST_TRIP = { metres: 200, seconds: 60 };
+export const SHORTEST_TRIP = { metres: 200, seconds: 60 };
 /** A trip shorter than this is analysed too quickly to be felt, so pausing would only slow it down. */
 const PAUSE_FROM_S = 1800;
 

@@ -1,4 +1,5 @@
 import { max } from "d3-array";
+import { SHORTEST_TRIP } from "../analysis/analyseTrip.js";
 import { MAX_BRIDGE_S, STANDING_KMH } from "../analysis/motion.js";
 
 export const NEVER_MOVED_S = 45 * 60;
@@ -7,6 +8,8 @@ export const RESUME_WITHIN_S = 10 * 60;
 const IGNITION_OFF_S = 2 * 60;
 const TUNNEL = { fromKmh: 30, seconds: 30 * 60 };
 const STEPS_TO_LEAVE = 30;
+/** The live figures are rougher than those that decide whether a trip is kept. */
+const DISCARD_MARGIN = 1.25;
 
 /** The last second in which the car was travelling, or undefined if it has yet to move. */
 export const lastTravelT = ({ gps, engine }) => max([gps.travelT, engine.travelT]);
@@ -16,6 +19,13 @@ export const lastSpeed = ({ gps, engine }) =>
   engine.wheelT !== null && !(gps.last?.t > engine.wheelT + 2)
     ? { t: engine.wheelT, kmh: engine.wheelKmh }
     : { t: gps.last?.t ?? null, kmh: gps.speedKmh };
+
+export const distanceSoFarM = ({ gps, engine }) => Math.max(gps.distanceM, engine.distanceM);
+
+/** Discarding cannot be undone, so such a trip is given all the time in which another could reopen. */
+export const mightBeDiscarded = (session, margin = DISCARD_MARGIN) =>
+  distanceSoFarM(session) < SHORTEST_TRIP.metres * margin ||
+  lastTravelT(session) - session.firstTravelT < SHORTEST_TRIP.seconds * margin;
 
 const hasDriverLeft = ({ gps, steps }, travelT) =>
   gps.leftT > travelT || (steps.t > travelT && steps.count >= STEPS_TO_LEAVE);
@@ -37,7 +47,8 @@ const byMotion = (session) => {
   const parkedT = travelT + session.autoEndS;
   const ignitionT = isIgnitionOff(session) ? session.engine.answeredT + IGNITION_OFF_S : Infinity;
   const watchedT = hasDriverLeft(session, travelT) ? parkedT : parkedT + WATCH_S;
-  return { endT: Math.min(parkedT, ignitionT), closeT: Math.min(watchedT, ignitionT), endedBy: "parked" };
+  const closeT = Math.min(watchedT, ignitionT);
+  return { endT: mightBeDiscarded(session) ? closeT : Math.min(parkedT, closeT), closeT, endedBy: "parked" };
 };
 
 /**

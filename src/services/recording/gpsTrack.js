@@ -6,6 +6,8 @@ import { paceKmh, provenPaceKmh } from "./pace.js";
 
 /** Driving pace must hold from one fix to another this much later: drift comes in single spikes. */
 const HOLD_S = 2;
+/** A brisk walker's speed strays above driving pace. It counts if it is this much above the walk's, or lasts. */
+const OUTPACE = { kmh: 5, seconds: 4 };
 /** Positions are compared over legs of this length, across which jitter no longer looks like driving. */
 const LEG_S = 10;
 /** Where fixes are seconds apart or more, one proves driving if it is this fast and the position bears it out. */
@@ -27,6 +29,7 @@ export const createGpsTrack = () => ({
   drivenLegFrom: null,
   hasStood: false,
   walkFrom: null,
+  walkKmh: null,
   leftT: null,
 });
 
@@ -45,6 +48,11 @@ const speedAt = (track, fix) => {
   return track.travelT !== null && fix.t - track.travelT <= 2 * LEG_S ? byPosition : null;
 };
 
+const holdsPace = ({ fastSinceT, walkFrom, walkKmh }, fix) => {
+  const mayBeOnFoot = walkFrom && fix.gpsSpeedKmh < walkKmh + OUTPACE.kmh;
+  return fastSinceT !== null && fix.t - fastSinceT >= (mayBeOnFoot ? OUTPACE.seconds : HOLD_S);
+};
+
 const isLoneProof = (last, fix) =>
   fix.t - last.t >= LONE_FIX.afterS &&
   fix.gpsSpeedKmh >= LONE_FIX.kmh &&
@@ -59,6 +67,7 @@ const followWalk = (track, from, to, kmh) => {
   if (kmh < WALK.fromKmh) return void Object.assign(track, { hasStood: true, walkFrom: null });
   if (!track.hasStood) return;
   const start = (track.walkFrom ??= from);
+  track.walkKmh = kmh;
   if (to.t - start.t >= WALK.seconds && metresBetween(start, to) >= WALK.metres) track.leftT = to.t;
 };
 
@@ -106,7 +115,9 @@ export const followFix = (track, sample) => {
   if (last && t - last.t <= 2 * MAX_BRIDGE_S) {
     if (speedKmh >= WALK.fromKmh) track.unprovenM += (speedKmh / KMH_PER_MS) * (t - last.t);
     track.fastSinceT = isFast ? (track.fastSinceT ?? t) : null;
-    if ((isFast && t - track.fastSinceT >= HOLD_S) || isLoneProof(last, fix)) travelled(track, t);
+    if (holdsPace(track, fix) || isLoneProof(last, fix)) travelled(track, t);
+    // Real queues crawl for minutes on end, but touch driving pace on the way. The walk must begin again.
+    if (isFast && track.walkFrom) Object.assign(track, { walkFrom: fix, leftT: null });
     followLegs(track, fix);
   } else {
     Object.assign(track, {

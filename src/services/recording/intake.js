@@ -29,7 +29,9 @@ const undoLeap = (session, outbox, samples) => {
   let before = session.gps.last;
   for (const after of samples.filter(isUsablePosition)) {
     const carAnsweredMeanwhile = session.engine.answeredT > before?.t + MAX_BRIDGE_S;
-    const leapS = before && !carAnsweredMeanwhile ? leapBetween(before, after) : 0;
+    // A restart explains a silence better than a change of the clock does.
+    const wasRestarted = session.restartedAfterT !== null && before?.t <= session.restartedAfterT;
+    const leapS = before && !carAnsweredMeanwhile && !wasRestarted ? leapBetween(before, after) : 0;
     if (leapS) {
       moveOrigin(session.time, leapS, before.t);
       session.time.nowT -= leapS;

@@ -1,7 +1,6 @@
 import { instantFuelRateLh } from "../analysis/fuelRate.js";
 import { MAX_BRIDGE_S, STANDING_KMH } from "../analysis/motion.js";
-import { judgeEnd, lastSpeed } from "./endRule.js";
-import { distanceSoFarM } from "./session.js";
+import { distanceSoFarM, judgeEnd, lastSpeed } from "./endRule.js";
 
 /** Values that are asked for only now and then, and change slowly, stay good for longer. */
 const SLOW_VALUES = { fields: ["intakeC", "coolantC"], seconds: 120 };

@@ -57,6 +57,15 @@ test("a queue that creeps below driving pace for seven minutes loses nothing", a
   expect(await kmAfterSecondLeg(road)).toBeCloseTo(4.9, 1);
 });
 
+test("a queue that crawls without a break, and only touches driving pace, is not taken for a walk", async () => {
+  const road = await inJam();
+  for (let turn = 0; turn < 6; turn++) {
+    await road.keep(7, 30);
+    await road.keep(11, 1);
+  }
+  expect(await kmAfterSecondLeg(road)).toBeCloseTo(4.87, 1);
+});
+
 test("it reopens also when every fix meets a new runtime", async () => {
   const road = await inJam({ frozen: true });
   for (const kmh of [0, 0, 10, 25, 40, 50]) {
@@ -109,10 +118,17 @@ test("a trip that the driver stopped never reopens", async () => {
   expect(await kmAfterSecondLeg(road)).toBeCloseTo(2.25, 1);
 });
 
+test("a long standstill in the first 200 m does not discard the rest of the drive", async () => {
+  const road = await begin();
+  await road.keep(20, 20);
+  await road.keep(0, 480);
+  expect(await kmAfterSecondLeg(road)).toBeCloseTo(2.36, 1);
+});
+
 test("a discarded trip is not watched", async () => {
   const road = await begin();
   await road.keep(20, 10);
-  await road.keep(0, 305);
+  await road.keep(0, 905);
   expect([road.state(), road.isLocationOn, await road.notices()]).toEqual(["idle", false, ["discarded"]]);
 });
 

@@ -1,4 +1,4 @@
-import { RESUME_WITHIN_S, WATCH_S, judgeEnd, lastTravelT } from "./endRule.js";
+import { RESUME_WITHIN_S, WATCH_S, judgeEnd, lastTravelT, mightBeDiscarded } from "./endRule.js";
 import { createEngineTrack, followReading, forgetLink, noticeSilence } from "./engineTrack.js";
 import { createGpsTrack, followFix } from "./gpsTrack.js";
 import { createTripClock } from "./tripClock.js";
@@ -15,8 +15,8 @@ const LATE_FIXES_S = 30;
 const LONGEST_PAUSE_S = 10;
 /** Android can hold fixes back for minutes. */
 const BUNCHED_FIXES_S = 5 * 60;
-/** A trip below these might be discarded, which cannot be undone. */
-const SURELY_KEPT = { metres: 400, seconds: 120 };
+/** They are waited for until a trip is this many times too long to be discarded. */
+const UNHEARD_MARGIN = 2;
 
 export const createSession = ({ tripId, originMs, autoEndS }) => ({
   tripId,
@@ -33,6 +33,8 @@ export const createSession = ({ tripId, originMs, autoEndS }) => ({
   unevenT: 0,
   /** The runtime was started by the system for a fix, and may be dropped between fixes. */
   headless: false,
+  /** The last second before the latest restart. */
+  restartedAfterT: null,
   /** The last second before a kill that lasted too long to resume from, unless late fixes fill it. */
   killedAfterT: null,
   end: null,
@@ -41,8 +43,6 @@ export const createSession = ({ tripId, originMs, autoEndS }) => ({
 
 /** `held` are the samples after the end: they are stored only if the trip reopens. */
 export const createOutbox = () => ({ samples: [], held: [], faultCodes: [], notices: [], change: null });
-
-export const distanceSoFarM = ({ gps, engine }) => Math.max(gps.distanceM, engine.distanceM);
 
 export const inOrderOfTime = (a, b) => a.t - b.t || (a.fixOffsetS ?? 1) - (b.fixOffsetS ?? 1);
 
@@ -93,12 +93,8 @@ const takeFix = (session, outbox, sample) => {
 const areFixesFlowing = ({ fixArrivedT, time }) =>
   fixArrivedT !== null && time.nowT - fixArrivedT < FIXES_FLOW_S;
 
-const mightBeDiscarded = (session) =>
-  distanceSoFarM(session) < SURELY_KEPT.metres ||
-  lastTravelT(session) - session.firstTravelT < SURELY_KEPT.seconds;
-
 const endByClock = (session, outbox, plan, t) => {
-  const waitS = mightBeDiscarded(session) ? BUNCHED_FIXES_S : 0;
+  const waitS = mightBeDiscarded(session, UNHEARD_MARGIN) ? BUNCHED_FIXES_S : 0;
   if (plan.isOverdue || (t > plan.endT + waitS && !areFixesFlowing(session))) end(session, outbox, plan);
 };
 
@@ -167,6 +163,7 @@ export const takeRestart = (session, { headless }) => {
     session.killedAfterT = session.lastStoredT;
   }
   session.headless = headless;
+  session.restartedAfterT = session.lastStoredT;
   session.fixArrivedT = session.time.nowT;
   forgetLink(session.engine);
 };
