@@ -1,0 +1,57 @@
+import { spawnSync } from "node:child_process";
+import fs from "node:fs";
+import os from "node:os";
+import path from "node:path";
+import { simulateDrive } from "../src/services/simulation/simulateDrive.js";
+import { writeDriveCsv } from "../src/services/storage/driveCsv.js";
+
+const folder = fs.mkdtempSync(path.join(os.tmpdir(), "replay-"));
+afterAll(() => fs.rmSync(folder, { recursive: true }));
+
+const FILES = {
+  "drive.csv": writeDriveCsv(simulateDrive({ seed: 4, durationS: 300 })),
+  "empty.csv": "",
+  "broken.csv": "t_s,gps_speed_kmh\n0,10\n1,fast\n",
+  "milliseconds.csv": "t_s,gps_speed_kmh\n0,10\n600000,10\n",
+  "parked.csv": "t_s,gps_speed_kmh\n0,0\n1,0\n",
+};
+for (const [name, text] of Object.entries(FILES)) fs.writeFileSync(path.join(folder, name), text);
+
+const replay = (...args) =>
+  spawnSync(process.execPath, [path.resolve("scripts/replay.js"), ...args], {
+    cwd: folder,
+    encoding: "utf8",
+  });
+
+test("--json gives each kept trip with its file, and the vehicle's curve", () => {
+  const { trips, vehicle } = JSON.parse(
+    replay("--json", "--litres", "1,6", "parked.csv", "drive.csv").stdout,
+  );
+  expect(trips).toMatchObject([{ file: "drive.csv", mode: "adapter", endedBy: "stop", mixed: false }]);
+  expect(trips[0].sentences.length).toBeGreaterThan(1);
+  expect(Object.keys(vehicle)).toEqual(["bestSteadyKmh", "steadyBins"]);
+});
+
+test("the report for a person is in the units asked for", () => {
+  const { stdout } = replay("--units", "US", "drive.csv", "parked.csv");
+  expect(stdout).toMatch(/Consumption +[\d.]+ mpg[^]*parked\.csv: no trip/);
+  expect(stdout).not.toMatch(/km|NaN|undefined|null/);
+});
+
+test("--ai-payload prints one body and nothing else", () => {
+  const { stdout } = replay("--ai-payload", "--fuel", "hybrid", "drive.csv");
+  expect(JSON.stringify(JSON.parse(stdout))).toMatch(/"hybrid"/);
+});
+
+test.each([
+  [["missing.csv"], /^missing\.csv: There is no such file/],
+  [["empty.csv"], /^empty\.csv: Line 1: the file is empty/],
+  [["drive.csv", "broken.csv"], /^broken\.csv: Line 3: gps_speed_kmh "fast"/],
+  [["milliseconds.csv"], /^milliseconds\.csv: .* more than 48 hours/],
+  [["--fuel", "coal", "drive.csv"], /^--fuel coal: choose from petrol, diesel, hybrid/],
+  [["--litres", "1598", "drive.csv"], /^--litres 1598: Enter litres, not cc/],
+  [["--ai-payload", "parked.csv"], /^No trip was long enough/],
+  [[], /^Name at least one drive file/],
+])("%j fails with its cause", (args, message) => {
+  expect(replay(...args)).toMatchObject({ status: 1, stdout: "", stderr: expect.stringMatching(message) });
+});
