@@ -102,7 +102,7 @@ function* analyse({ samples, vehicle, faultCodes = [] }) {
   const engine = { ...trip.engine, rpm: believedRpm(trip.engine.rpm, vehicle) };
   const { fuelRateLh, fuel } = yield* measureFuel(engine, speedKmh, vehicle);
   yield;
-  const { nodes, heightM, gradePct } = yield* measureHeight(track.positions, from, alongM);
+  const { nodes, gradePct } = yield* measureHeight(track.positions, from, alongM);
   yield;
   const series = {
     speedKmh,
@@ -123,7 +123,6 @@ function* analyse({ samples, vehicle, faultCodes = [] }) {
   const harshBrakingCount = events.harsh.filter(({ braking }) => braking).length;
 
   return {
-    heightM,
     startT,
     figures: {
       ...totals,
@@ -154,9 +153,9 @@ export const analyseTrip = async (trip, options = {}) => {
   for (; !step.done; step = passes.next()) await pause?.();
   if (!step.value) return null;
 
-  const { heightM, ...result } = step.value;
+  const result = step.value;
   await pause?.();
-  const { sums, curve } = await measureSteady({ ...result.series, heightM }, trip.vehicle, { pause });
+  const { sums, curve } = measureSteady(result.series, trip.vehicle);
   return {
     ...result,
     figures: { ...result.figures, bestSteadyKmh: curve.bestKmh },

@@ -80,5 +80,5 @@ export function* measureHeight(positions, from, alongM) {
     const aheadM = heightAt(nodes, metres + GRADE_OVER_M / 2) ?? heightM[t];
     return clamp(((aheadM - behindM) / GRADE_OVER_M) * 100, -STEEPEST_PCT, STEEPEST_PCT);
   });
-  return { nodes, heightM, gradePct };
+  return { nodes, gradePct };
 }
