@@ -54,7 +54,7 @@ const heightAt = (nodes, metres) => {
 };
 
 /**
- * The road's smoothed height every `NODE_M` metres, and each second's height and grade.
+ * The road's smoothed height every `NODE_M` metres, and each second's grade.
  * `alongM` is how far the car had come at each second of the trip, which starts at second `from`.
  */
 export function* measureHeight(positions, from, alongM) {
