@@ -14,20 +14,14 @@ import { useFormat } from "../hooks/useFormat.js";
 import { checkLocation, recorder } from "../services/runtime/recorder.js";
 import { useRecordingStore } from "../stores/recordingStore.js";
 
-/** After this long the badge says "Phone only", though the adapter is still tried. */
-const MODE_SETTLES_S = 10;
 const CHECK_LOCATION_MS = 3000;
 
-const modeOf = ({ adapter, elapsedS }) => {
-  if (adapter === "live") return "adapter";
-  return adapter === "connecting" && elapsedS < MODE_SETTLES_S ? "connecting" : "phone";
-};
+const MODES = { live: "adapter", connecting: "connecting", lost: "phone", none: "phone" };
 
 const shown = (label, quantity, value) => ({ label, figure: quantity.number(value), unit: quantity.unit });
 
 export const DrivingScreen = () => {
-  const status = useRecordingStore();
-  const { state, elapsedS, distanceKm, speedKmh, fuelRateLh, hasFix, problem } = status;
+  const { state, elapsedS, distanceKm, speedKmh, fuelRateLh, hasFix, problem, adapter } = useRecordingStore();
   const format = useFormat();
   const stop = useAction(() => recorder.stop());
   usePreventRemove(true, () => {});
@@ -48,7 +42,7 @@ export const DrivingScreen = () => {
   return (
     <SafeAreaView style={styles.screen}>
       <View style={styles.column}>
-        <ModeBadge mode={modeOf(status)} />
+        <ModeBadge mode={MODES[adapter]} />
         {problem ? <Callout tone="danger" title={DRIVING_PROBLEMS[problem]} /> : null}
         {problem || hasFix ? null : <Callout tone="warning" icon="satellite-variant" title="No GPS signal" />}
         <ErrorCallout title="The trip could not be stopped" error={stop.error} />

@@ -24,6 +24,15 @@ test("it shows three figures in the driver's units, and nothing to touch but Sto
   expect(screen.queryByRole("tab")).toBeNull();
 });
 
+test("an adapter that does not answer delays nothing, and the badge settles within 10 s", async () => {
+  await newPhone({}, { adapterId: "out of reach" });
+  await renderApp();
+  await startTrip();
+  expect(screen.getByText("Connecting to adapter")).toBeOnTheScreen();
+  await phone.stand(9);
+  expect(screen.getByText("Phone only")).toBeOnTheScreen();
+});
+
 test("in a tunnel the time runs on and no old speed is shown", async () => {
   await setOff();
   await phone.drive(80, 60);

@@ -140,13 +140,6 @@ export const phone = (globalThis.fakePhone ??= {
 
   stand: (seconds, fields) => phone.drive(0, seconds, fields),
 
-  /** Plays a drive's rows, one a second. */
-  play: (rows) =>
-    happen(async () => {
-      phone.place = rows.find((row) => row.lat != null);
-      for (const row of rows) await passSecond(row);
-    }),
-
   /** Time with no reception. */
   wait: (seconds) => repeat(seconds, () => passSecond(null)),
 

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from "react-native";
 import { START_REFUSALS } from "../../constants/recordingMessages.js";
-import { SPACE, tintOf } from "../../constants/theme.js";
+import { MIN_TARGET, SPACE, tintOf } from "../../constants/theme.js";
 import { usePalette } from "../../hooks/usePalette.js";
 import { AppText } from "../AppText.js";
 import { Button } from "../Button.js";
@@ -18,7 +18,7 @@ const READY = {
   adapter: {
     message: "Switch on the ignition first. If the adapter does not answer, the phone records alone.",
   },
-  phone: { message: "Tap Start, then lock the phone. The trip ends by itself once you have parked." },
+  phone: { message: "Tap Start and drive as usual. The trip ends by itself once you have parked." },
 };
 
 export const StartCard = ({ mode, waiting, refused, onStart, onCancel }) => {
@@ -32,7 +32,16 @@ export const StartCard = ({ mode, waiting, refused, onStart, onCancel }) => {
 
   return (
     <Card shape="hero" style={styles.card}>
-      <ModeBadge mode={mode} />
+      {/* News takes the badge's place, where the smallest screen shows it and the button does not move. */}
+      <View style={styles.top}>
+        {title ? (
+          <AppText variant="section" tone={refusal && "warning"} center>
+            {title}
+          </AppText>
+        ) : (
+          <ModeBadge mode={mode} />
+        )}
+      </View>
       <View style={[styles.halo, { backgroundColor: tintOf(palette.accent) }]}>
         <Touchable
           aria-label="Start"
@@ -53,11 +62,6 @@ export const StartCard = ({ mode, waiting, refused, onStart, onCancel }) => {
         </Touchable>
       </View>
       <View style={styles.words}>
-        {title ? (
-          <AppText variant="section" tone={refusal && "warning"} center>
-            {title}
-          </AppText>
-        ) : null}
         <AppText tone="secondary" center>
           {message}
         </AppText>
@@ -78,5 +82,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: SPACE.tiny,
   },
+  top: { minHeight: MIN_TARGET, justifyContent: "center" },
   words: { gap: SPACE.tiny },
 });

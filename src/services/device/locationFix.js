@@ -1,4 +1,5 @@
-const KMH_PER_MS = 3.6;
+import { KMH_PER_MS } from "../analysis/motion.js";
+
 /** Android gives 0 for a speed that it does not know, as in the coarse fixes from Wi-Fi and masts. */
 const TRUSTED_ZERO_ACCURACY_M = 30;
 
