@@ -5,6 +5,7 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { describeTrip } from "../../services/analysis/describeTrip.js";
 import { AiReportCard } from "../aiReport/AiReportCard.js";
 import { AppText } from "../AppText.js";
+import { ErrorBoundary } from "../ErrorBoundary.js";
 import { TripDataActions } from "../privacy/TripDataActions.js";
 import { TripSteadyCard } from "../steady/TripSteadyCard.js";
 import { BreakdownCard } from "./BreakdownCard.js";
@@ -21,8 +22,7 @@ import { TripByline } from "./TripByline.js";
 import { TripTiles } from "./TripTiles.js";
 import { TrustNotes } from "./TrustNotes.js";
 
-/** A complete trip's report. `stored` is what `storage.reports.get` gives. */
-export const TripReport = ({ stored }) => {
+const Findings = ({ stored }) => {
   const { trip, report, route } = stored;
   const { headline, sentences, takeaways, notes, engineNotes } = describeTrip(stored, useFormat());
   return (
@@ -41,13 +41,22 @@ export const TripReport = ({ stored }) => {
       <EngineCard notes={engineNotes} />
       {route ? <RouteCard trip={trip} route={route} /> : null}
       <AiReportCard trip={trip} />
-      <View style={{ gap: SPACE.small }}>
-        <TripDataActions trip={trip} hasRoute={Boolean(route)} />
-        <DeleteTripButton trip={trip} />
-      </View>
-      <AppText variant="caption" center>
-        {DISCLAIMERS.estimates}
-      </AppText>
     </>
   );
 };
+
+/** `stored` is what `storage.reports.get` gives. A report that cannot be drawn can still be exported or deleted. */
+export const TripReport = ({ stored }) => (
+  <>
+    <ErrorBoundary>
+      <Findings stored={stored} />
+    </ErrorBoundary>
+    <View style={{ gap: SPACE.small }}>
+      <TripDataActions trip={stored.trip} hasRoute={Boolean(stored.route)} />
+      <DeleteTripButton trip={stored.trip} />
+    </View>
+    <AppText variant="caption" center>
+      {DISCLAIMERS.estimates}
+    </AppText>
+  </>
+);
