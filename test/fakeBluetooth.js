@@ -209,7 +209,7 @@ export const radio = (globalThis.fakeRadio ??= {
     Object.assign(radio, newState());
   },
 
-  /** Puts a simulated adapter in reach, and returns it for `unplug` and `plugIn`. */
+  /** Puts a simulated adapter in reach, and returns it for `unplug`. */
   addAdapter: ({
     id = FAKE_ADAPTER_ID,
     name = "OBDII",

@@ -152,7 +152,7 @@ describe("sources", () => {
     expect(run.having("rpm", 25)[0].rpm).toBe(0);
   });
 
-  test("diesel mass is divided by its density: 0.832 kg/h is 1 L/h", async () => {
+  test("diesel mass is divided by its density: 2.08 g/s is 9 L/h", async () => {
     const car = { ...constantCar({ fuelRateLh: 9 }), pids: ["9D"], fuelType: "diesel" };
     const run = await readUntil(5, { car, fuelType: "diesel" });
     expect(run.having("fuelRateLh")[0].fuelRateLh).toBeCloseTo(9, 2);

@@ -5,7 +5,7 @@ import { pollCar } from "./pollCar.js";
 import { createSharingProbe } from "./sharingProbe.js";
 import { findCar, listPids, resetAdapter } from "./startUp.js";
 
-export const SCAN_MS = 15_000;
+const SCAN_MS = 15_000;
 /** Longer than the transport's own timeout, which does not cover finding the device's services. */
 const CONNECT_TIMEOUT_MS = 20_000;
 const PETROL_FUEL_CODES = [1, 17];
