@@ -55,7 +55,9 @@ describe("the figures", () => {
     expect(amounts.fuel?.value ?? null).toBe(analysis.figures.fuelUsedL);
     expect(amounts.consumption?.value ?? null).toBe(analysis.figures.lPer100);
     expect(inControl[1].amounts.score.value).toBe(analysis.figures.drivingScore);
-    expect(causes.map((cause) => fuelOf([cause]))).toEqual(added.causes.map(({ fuelL }) => fuelL));
+    expect(causes.map((cause) => fuelOf([cause]))).toEqual(
+      added.causes.map(({ fuelL }) => fuelL).filter((fuelL) => fuelL > 0.005),
+    );
     expect(fuelOf([...inControl, ...notInControl])).toBeCloseTo(fuelOf(causes), 9);
     expect(fuelOf(causes)).toBeLessThan(added.totalL);
     expect(fuelOf(changes)).toBeLessThanOrEqual(fuelOf(inControl) + 1e-9);
@@ -101,6 +103,8 @@ describe("the figures", () => {
         expect((await post(body)).statusCode).toBe(200);
         for (const finding of findingsOf(body)) {
           expect(faultIn(finding.text, finding)).toBeNull();
+          if (finding.title !== "This trip")
+            expect(fillItem(finding, FORMATS.metric)).not.toMatch(/\b0\.00 L/);
           expect(finding.amounts.share?.value ?? 0).toBeLessThanOrEqual(1 + 1e-9);
         }
       }),

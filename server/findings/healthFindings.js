@@ -30,8 +30,12 @@ const warmUp = ({ totals, startCoolantC }) => ({
 const withoutSignals = ({ rpm, coolantC }, { fuelType }) => {
   if (![rpm, coolantC].some((values) => values.some((value) => value !== null))) {
     return {
-      ...finding("No engine data", "This trip has no engine readings, so there are no hints to give."),
-      caveat: "That says nothing about the car's condition. Hints need an adapter.",
+      ...finding(
+        "No engine data",
+        "This trip has no engine speed or coolant readings, so there are no hints to give.",
+      ),
+      caveat:
+        "That says nothing about the car's condition. Those readings come from an adapter, where the car gives them.",
     };
   }
   const text =

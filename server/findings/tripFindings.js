@@ -26,14 +26,15 @@ export const fuelUsed = ({ totals, added }, recent) => {
   );
 };
 
-export const drivingScore = ({ totals, deductions }, recent) =>
+export const drivingScore = ({ totals, deductions, breakdown }, recent) =>
   finding(
     "Driving Score",
     [
       "You scored {score}.",
       recent?.metric === "drivingScore" && "Your average over {earlierTrips} is {usualScore}.",
       totals.harshCount > 0 && "Hard acceleration or braking cost points: {harshEvents}.",
-      deductions.idle > 0 && "Standing still for {time} cost points.",
+      deductions.idle > 0 &&
+        `${breakdown.some(({ part }) => part === "idle") ? "Idling" : "Standing still"} for {time} cost points.`,
       deductions.uneven > 0 && "Uneven speed on faster roads cost points.",
     ],
     {
