@@ -102,6 +102,8 @@ const isWhole = ({ trip, report, series }) =>
     ? Boolean(report && series && ALWAYS_MEASURED.every((name) => trip[name] !== null))
     : !report;
 
+const agreeOnFuel = ({ trip, report }) => !report || (report.basis === "fuel") === (trip.fuelUsedL !== null);
+
 const seriesFit = ({ trip, series }) =>
   !series ||
   trip.state !== "complete" ||
@@ -123,4 +125,5 @@ export const tripSchema = z
     sampleLines: count,
   })
   .refine(isWhole, "its trip and its report do not go together")
+  .refine(agreeOnFuel, "its trip and its report disagree about fuel")
   .refine(seriesFit, "a series is not as long as its trip");

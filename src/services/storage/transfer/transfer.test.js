@@ -198,6 +198,11 @@ describe("a bad file changes nothing", () => {
       lastTrip(({ trip }) => (trip.vehicleId = "gone")),
       "line 5: its trip belongs to no vehicle",
     ],
+    [
+      "with fuel that its report lacks",
+      lastTrip(({ report }) => (report.basis = "time")),
+      "disagree about fuel",
+    ],
     ["without a report", lastTrip((record) => (record.report = null)), "do not go together"],
     [
       "with an unknown phase",
