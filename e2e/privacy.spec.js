@@ -1,0 +1,146 @@
+import fs from "node:fs";
+import { parkCar, startTrip, stopTrip } from "./drive.js";
+import { addVehicle, expect, expectAccessible, openApp, openTab, press, test } from "./fixtures.js";
+
+const CAR_NAME = "Grandma's Beetle";
+
+const onboard = async (page) => {
+  for (const name of ["Continue", "Continue", "Choose permissions"]) await press(page, name);
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+};
+
+const openPrivacy = async (page) => {
+  await openTab(page, "Settings");
+  await press(page, "Privacy");
+};
+
+const download = async (page, button) => {
+  const [file] = await Promise.all([page.waitForEvent("download"), press(page, button)]);
+  return fs.readFileSync(await file.path());
+};
+
+const importFile = async (page, buffer) => {
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), press(page, "Import an export")]);
+  await chooser.setFiles({ name: "trips.jsonl", mimeType: "application/octet-stream", buffer });
+};
+
+const reportShown = (page) =>
+  expect(page.getByRole("heading", { name: "In plain words" })).toBeVisible({ timeout: 90_000 });
+
+/** The words and charts of each trip's report, newest first. */
+const readReports = async (page, count) => {
+  await openTab(page, "Trips");
+  const rows = page.getByRole("button", { name: /(Beetle|\. Demo)\. / });
+  await expect(rows).toHaveCount(count);
+  const reports = [];
+  for (let i = 0; i < count; i++) {
+    await rows.nth(i).click();
+    await reportShown(page);
+    await expect(page.getByLabel("Loading")).toHaveCount(0);
+    reports.push(await page.locator("body").ariaSnapshot());
+    await press(page, "Back");
+  }
+  return reports;
+};
+
+/** Those of `texts` that the browser's own files or local storage hold. */
+const foundInBrowser = (page, texts) =>
+  page.evaluate(async (wanted) => {
+    const read = async (entry) => {
+      if (entry.kind === "file") return (await entry.getFile()).text();
+      return (await Promise.all((await Array.fromAsync(entry.values())).map(read))).join();
+    };
+    const stored = (await read(await navigator.storage.getDirectory())) + JSON.stringify(localStorage);
+    return wanted.filter((text) => stored.includes(text));
+  }, texts);
+
+// The page fixture fails any test in which a request goes to another origin.
+test("nothing is requested from another origin, from onboarding to export, wipe and import", async ({
+  page,
+}) => {
+  test.setTimeout(400_000);
+  page.setDefaultTimeout(30_000);
+  const sockets = [];
+  page.on("websocket", (socket) => sockets.push(socket.url()));
+  const car = await parkCar(page);
+  await page.goto("/");
+  await onboard(page);
+  await addVehicle(page, CAR_NAME);
+
+  await openTab(page, "Record");
+  await press(page, "Demo with adapter");
+  await reportShown(page);
+  await page.getByRole("button", { name: "Over all this car's trips" }).click();
+  await expect(page.getByText("How this is worked out")).toBeVisible();
+  await press(page, "Back");
+  await press(page, "Back");
+
+  await startTrip(page);
+  await car.drive(50, 70);
+  await stopTrip(page);
+  await reportShown(page);
+  await car.drive(0);
+  await press(page, "Back");
+  const reports = await readReports(page, 2);
+
+  await openPrivacy(page);
+  await expect(page.getByText("Nothing has been sent to our server.")).toBeVisible();
+  await page.getByRole("button", { name: "What would be sent for" }).first().click();
+  await press(page, "In full", "radio");
+  await press(page, "Back");
+  const exported = await download(page, "Export everything");
+  await press(page, "Back");
+
+  const secrets = [CAR_NAME, '"lat":[48.13'];
+  expect(await foundInBrowser(page, secrets)).toEqual(secrets);
+  await press(page, "Delete My Data");
+  await page.getByLabel("Type DELETE to confirm").fill("DELETE");
+  await press(page, "Delete everything");
+  await expect(page.getByText("See where your fuel goes")).toBeVisible();
+  expect(await foundInBrowser(page, secrets)).toEqual([]);
+
+  await page.reload();
+  await onboard(page);
+  await openPrivacy(page);
+  await expect(page.getByRole("group", { name: "Trips: 0" })).toBeVisible();
+  await importFile(page, exported.subarray(0, -100));
+  await expect(page.getByRole("alert")).toContainText("its end is missing");
+  await importFile(page, exported);
+  await expect(page.getByText("Added 2 trips and 1 vehicle.")).toBeVisible();
+  await importFile(page, exported);
+  await expect(page.getByText("2 trips were already here.")).toBeVisible();
+  await press(page, "Back");
+  expect(await readReports(page, 2)).toEqual(reports);
+  expect(sockets).toEqual([]);
+});
+
+for (const colorScheme of ["light", "dark"]) {
+  test(`a trip's CSV, Remove route, Privacy and the delete sheet work and are accessible, in ${colorScheme}`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
+    await openApp(page);
+    await press(page, "Demo with adapter");
+    await reportShown(page);
+
+    await press(page, "Export as CSV");
+    await expectAccessible(page);
+    expect(String(await download(page, "Export"))).toMatch(/^t_s,lat,lon,.*\n0,,,/);
+    expect(await foundInBrowser(page, ['"lat":'])).toHaveLength(1);
+    await press(page, "Remove route");
+    await press(page, "Remove");
+    await expect(page.getByRole("heading", { name: "Route", exact: true })).toHaveCount(0);
+    expect(await foundInBrowser(page, ['"lat":'])).toEqual([]);
+    await press(page, "Back");
+
+    await openPrivacy(page);
+    await expect(page.getByRole("group", { name: "Routes: 0" })).toBeVisible();
+    await importFile(page, Buffer.from("Shopping list"));
+    await expect(page.getByRole("alert")).toContainText("not an export from this app");
+    await expectAccessible(page);
+    await press(page, "Back");
+    await press(page, "Delete My Data");
+    await expect(page.getByRole("button", { name: "Delete everything" })).toBeDisabled();
+    await expectAccessible(page);
+  });
+}
