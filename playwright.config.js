@@ -1,8 +1,7 @@
 import { defineConfig } from "@playwright/test";
-import { CHROMIUM } from "./scripts/lib/chromium.js";
+import { CHROMIUM, PHONE_VIEWPORT, WEB_BUILD } from "./scripts/lib/chromium.js";
 
 const port = process.env.WEB_PORT ?? 8099;
-const folder = process.env.WEB_BUILD ?? "dist/web";
 
 export default defineConfig({
   testDir: "e2e",
@@ -14,8 +13,11 @@ export default defineConfig({
   reporter: "list",
   use: {
     baseURL: `http://127.0.0.1:${port}`,
-    viewport: { width: 390, height: 844 },
+    viewport: PHONE_VIEWPORT,
     launchOptions: CHROMIUM,
   },
-  webServer: { command: `sirv ${folder} --dev --quiet --host 127.0.0.1 --port ${port}`, port: Number(port) },
+  webServer: {
+    command: `sirv ${WEB_BUILD} --dev --quiet --host 127.0.0.1 --port ${port}`,
+    port: Number(port),
+  },
 });

@@ -11,3 +11,7 @@ export const CHROMIUM = {
   executablePath: process.env.CHROMIUM_PATH ?? onPath("chromium"),
   args: ["--disable-gpu", "--disable-quic"],
 };
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+export const WEB_BUILD = process.env.WEB_BUILD ?? "dist/web";

@@ -1,0 +1,58 @@
+// Walks through the web build and lays its screens side by side in screenshots/, one picture a theme.
+import { addVehicle, openApp, openTab, press } from "../e2e/fixtures.js";
+import { PHONE_VIEWPORT } from "./lib/chromium.js";
+import { withWebApp } from "./lib/webApp.js";
+
+const SETTLE_MS = 1500;
+const GAP = 20;
+
+const walk = async (page) => {
+  const shots = {};
+  const take = async (name) => {
+    await page.waitForTimeout(SETTLE_MS);
+    shots[name] = (await page.screenshot()).toString("base64");
+  };
+  const playDemo = async (kind) => {
+    await press(page, `Demo with ${kind}`);
+    await page.getByRole("heading", { name: "In plain words" }).waitFor();
+  };
+  const scrollTo = (name) =>
+    page.getByRole("heading", { name }).evaluate((heading) => {
+      heading.style.scrollMarginTop = "24px";
+      heading.scrollIntoView();
+    });
+
+  await openApp(page);
+  await addVehicle(page, "Blue Golf", "1.6");
+  await openTab(page, "Record");
+  await take("record");
+  await openTab(page, "Trips");
+  for (const kind of ["adapter", "phone only", "phone only"]) {
+    await playDemo(kind);
+    await press(page, "Back");
+  }
+  await playDemo("adapter");
+  await take("report");
+  await scrollTo("Where the fuel went");
+  await take("charts");
+  await page.getByRole("button", { name: "Over all this car's trips" }).click();
+  await take("steady");
+  await page.reload();
+  await take("trips");
+  return [shots.record, shots.report, shots.charts, shots.steady, shots.trips];
+};
+
+for (const colorScheme of ["dark", "light"]) {
+  await withWebApp({ colorScheme, deviceScaleFactor: 1.5 }, async (page) => {
+    const shots = await walk(page);
+    const { width, height } = PHONE_VIEWPORT;
+    const frame = `width: ${width}px; border-radius: 36px; outline: 3px solid #8E8E93`;
+    const sheet = await page.context().newPage();
+    await sheet.setViewportSize({ width: shots.length * (width + GAP) + GAP, height: height + 2 * GAP });
+    await sheet.setContent(`
+      <body style="display: flex; gap: ${GAP}px; margin: ${GAP}px">
+        ${shots.map((shot) => `<img style="${frame}" src="data:image/png;base64,${shot}">`).join("")}
+      </body>`);
+    await sheet.screenshot({ path: `screenshots/${colorScheme}.png`, omitBackground: true });
+  });
+}
