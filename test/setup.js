@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 import "./mocks/bluetooth.js";
 import "./mocks/files.js";
@@ -5,6 +6,13 @@ import "./mocks/location.js";
 import "./mocks/maps.js";
 import "./mocks/store.js";
 
+// React Native's own switch: an animation ends at once, so a sheet draws no frames after the step that opened it.
+Object.defineProperty(Platform, "isDisableAnimations", { value: true });
+
+// Metro takes the source, whose callbacks Babel makes worklets of. Jest would take the compiled copy, where it cannot.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/lib/module/mock"));
 jest.mock(
   "@react-native-async-storage/async-storage",
