@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
@@ -5,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FADE_MS } from "../constants/motion.js";
 import { MAX_PAGE_WIDTH, RADIUS, SPACE } from "../constants/theme.js";
 import { usePalette } from "../hooks/usePalette.js";
+import { useRecordingStore } from "../stores/recordingStore.js";
 import { AppText } from "./AppText.js";
 
 /**
@@ -15,9 +17,22 @@ export const SheetModal = ({ visible, title, onClose, onHidden, children }) => {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const timing = useReducedMotion() ? 1 : FADE_MS;
+  const scroller = useRef(null);
+  // A modal lies above every screen, so it must make way when a trip reopens by itself.
+  const driving = useRecordingStore(({ state }) => state === "recording");
+
+  useEffect(() => {
+    if (visible && driving) onClose?.();
+  }, [visible, driving, onClose]);
+
+  // A new title is a new step, to be read from the top.
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [title]);
+
   return (
     <Modal
-      isVisible={visible}
+      isVisible={visible && !driving}
       aria-label={title}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
@@ -32,6 +47,7 @@ export const SheetModal = ({ visible, title, onClose, onHidden, children }) => {
       <KeyboardAvoidingView behavior="padding" style={[styles.dock, { paddingTop: insets.top + SPACE.page }]}>
         <View style={[styles.sheet, { backgroundColor: palette.card }]}>
           <ScrollView
+            ref={scroller}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.hero }]}
           >

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { SYSTEMS } from "../../test/fakePhone/characters.js";
 import { phone } from "../../test/fakePhone/phone.js";
 import { everyTrip, newPhone, settle, startTrip, stopTrip } from "../../test/fakePhone/trip.js";
-import { press, renderApp } from "../../test/renderApp.js";
+import { openTab, press, renderApp } from "../../test/renderApp.js";
 import { setPreferences } from "../stores/preferenceStore.js";
 
 const setOff = async (settings, preferences) => {
@@ -111,6 +111,25 @@ describe.each(SYSTEMS)("on %s", (system) => {
     expect(trip.distanceKm).toBeCloseTo(2.5, 1);
     await press("Back");
     expect(await screen.findByRole("button", { name: "Start" })).toBeOnTheScreen();
+  });
+
+  test("a sheet left open makes way for a trip that reopens, and stays closed afterwards", async () => {
+    await setOff({ system }, { autoEndMin: 3 });
+    await phone.drive(50, 90);
+    await phone.stand(200);
+    await findReport();
+    await press("Back");
+    await openTab("Settings");
+    await press("Delete My Data");
+    const sheet = () => screen.queryByText("Delete all your data?", { includeHiddenElements: true });
+    expect(sheet()).toBeOnTheScreen();
+
+    await phone.drive(50, 90);
+    expect(await screen.findByRole("button", { name: "Stop" })).toBeOnTheScreen();
+    expect(sheet()).toBeNull();
+    await stopTrip();
+    await findReport();
+    expect(sheet()).toBeNull();
   });
 
   test("location switched off mid-trip is said, and recording carries on when it is back", async () => {
