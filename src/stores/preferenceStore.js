@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { announce } from "./noticeStore.js";
 
 export const AUTO_END_RANGE_MIN = { min: 3, max: 10 };
 
@@ -21,6 +22,10 @@ export const loadPreferences = async () => {
   if (!usePreferenceStore.persist.hasHydrated()) throw new Error("Your settings could not be read.");
 };
 
-export const setPreferences = (changes) => usePreferenceStore.setState(changes);
+/** A change that cannot be written still holds until the app is closed, and the next write carries it. */
+export const setPreferences = (changes) =>
+  usePreferenceStore
+    .setState(changes)
+    .catch(() => announce("Your settings could not be saved. Free some space and try again.", "danger"));
 
 export const resetPreferences = () => usePreferenceStore.setState(DEFAULTS, true);
