@@ -14,7 +14,7 @@ export const AppText = ({ variant = "body", tone, center, style, ...props }) => 
     <Text
       role={HEADINGS.includes(variant) ? "heading" : undefined}
       maxFontSizeMultiplier={MAX_GROWTH[variant]}
-      style={[TYPE[variant], { color, flexShrink: 1 }, center && { textAlign: "center" }, style]}
+      style={[TYPE[variant], { color, flexShrink: 1, minWidth: 0 }, center && { textAlign: "center" }, style]}
       {...props}
     />
   );

@@ -2,6 +2,7 @@ import { Picker } from "@react-native-picker/picker";
 import { StyleSheet, TextInput, View } from "react-native";
 import { RADIUS, SPACE, TYPE } from "../constants/theme.js";
 import { usePalette } from "../hooks/usePalette.js";
+import { useSpokenOnIos } from "../hooks/useSpokenOnIos.js";
 import { AppText } from "./AppText.js";
 
 const Field = ({ label, hint, error, children }) => (
@@ -18,6 +19,7 @@ const Field = ({ label, hint, error, children }) => (
 
 export const TextField = ({ label, hint, error, ...inputProps }) => {
   const palette = usePalette();
+  useSpokenOnIos(error && `${label}: ${error}`);
   const borderColor = error ? palette.danger : palette.line;
   return (
     <Field label={label} hint={hint} error={error}>

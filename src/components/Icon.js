@@ -1,6 +1,7 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { StyleSheet, View } from "react-native";
 import { MIN_TARGET, RADIUS, tintOf } from "../constants/theme.js";
+import { useIsCramped } from "../hooks/useIsCramped.js";
 import { usePalette } from "../hooks/usePalette.js";
 
 /** Decoration only: the text beside it, or its button's label, carries the meaning. */
@@ -18,6 +19,9 @@ export const IconBadge = ({ name, tone = "accentText", size = MIN_TARGET }) => {
     </View>
   );
 };
+
+/** The badge at the left of a row. It gives its room to the words when they need it. */
+export const RowBadge = (props) => (useIsCramped() ? null : <IconBadge {...props} />);
 
 const styles = StyleSheet.create({
   badge: { borderRadius: RADIUS.row, alignItems: "center", justifyContent: "center" },

@@ -2,12 +2,12 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "../constants/theme.js";
 import { AppText } from "./AppText.js";
 import { Card } from "./Card.js";
-import { Icon, IconBadge } from "./Icon.js";
+import { Icon, RowBadge } from "./Icon.js";
 
 /** An icon, a title and a detail at the left, and `children` at the right. */
 export const InfoRow = ({ icon, tone, title, detail, children }) => (
   <View style={styles.row}>
-    {icon ? <IconBadge name={icon} tone={tone} /> : null}
+    {icon ? <RowBadge name={icon} tone={tone} /> : null}
     <View style={styles.words}>
       <AppText variant="strong">{title}</AppText>
       {detail ? <AppText variant="secondary">{detail}</AppText> : null}

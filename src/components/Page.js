@@ -27,7 +27,12 @@ export const Page = ({ title, back, action, scroll = true, children }) => {
       <View style={styles.column}>
         <View style={[styles.header, back && styles.headerWithBack]}>
           {back ? <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} /> : null}
-          <AppText variant={back ? "section" : "title"} numberOfLines={2} style={styles.fill}>
+          <AppText
+            variant={back ? "section" : "title"}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+            style={styles.fill}
+          >
             {title}
           </AppText>
           {action}

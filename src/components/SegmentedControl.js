@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "../constants/theme.js";
+import { useIsCramped } from "../hooks/useIsCramped.js";
 import { usePalette } from "../hooks/usePalette.js";
 import { AppText } from "./AppText.js";
 import { Touchable } from "./Touchable.js";
@@ -7,8 +8,13 @@ import { Touchable } from "./Touchable.js";
 /** One of a few `options`, each `{ value, label }`. */
 export const SegmentedControl = ({ label, options, value, onChange }) => {
   const palette = usePalette();
+  const stacked = useIsCramped();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: palette.control }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, !stacked && styles.row, { backgroundColor: palette.control }]}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -17,7 +23,11 @@ export const SegmentedControl = ({ label, options, value, onChange }) => {
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && { backgroundColor: palette.accentFill }]}
+            style={[
+              styles.segment,
+              !stacked && styles.share,
+              chosen && { backgroundColor: palette.accentFill },
+            ]}
           >
             <AppText variant="strong" tone={chosen ? "onFill" : "text"} center>
               {option.label}
@@ -30,6 +40,8 @@ export const SegmentedControl = ({ label, options, value, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", padding: 2, borderRadius: RADIUS.control + 2 },
-  segment: { flex: 1, justifyContent: "center", padding: SPACE.small, borderRadius: RADIUS.control },
+  row: { flexDirection: "row" },
+  share: { flex: 1 },
+  track: { padding: 2, borderRadius: RADIUS.control + 2 },
+  segment: { justifyContent: "center", padding: SPACE.small, borderRadius: RADIUS.control },
 });

@@ -4,7 +4,7 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { SECTION_TITLES, fillItem } from "../../services/aiReport/reply.js";
 import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
-import { IconBadge } from "../Icon.js";
+import { RowBadge } from "../Icon.js";
 
 const BADGES = {
   addedFuel: { name: "gas-station" },
@@ -21,7 +21,7 @@ export const ReportSectionCard = ({ section, items }) => {
     // Focusable, so that a keyboard can scroll a page that holds only text.
     <Card tabIndex={0}>
       <View style={styles.heading}>
-        <IconBadge {...BADGES[section]} />
+        <RowBadge {...BADGES[section]} />
         <AppText variant="section">{SECTION_TITLES[section]}</AppText>
       </View>
       {items.map((item, index) => (

@@ -45,7 +45,7 @@ export const PairedAdapter = ({ vehicle, isDiesel, onSearch, onUnpaired }) => {
           Adapter paired
         </AppText>
         <AppText tone="secondary" center>
-          It connects by itself when you start a trip in {vehicle.name}.
+          When you start a trip in {vehicle.name}, it connects by itself.
         </AppText>
       </Card>
       <FuelTypeNotice vehicle={vehicle} isDiesel={isDiesel} />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { useStored } from "../../hooks/useStored.js";
 import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
@@ -20,6 +21,7 @@ const figuresOf = (summary, format) => ({
 
 export const DataSummaryCard = () => {
   const format = useFormat();
+  const width = useIsCramped() ? "100%" : "50%";
   return (
     <Card title="Stored on this phone">
       <Loaded from={useStored(loadSummary)}>
@@ -31,7 +33,7 @@ export const DataSummaryCard = () => {
                 accessible
                 role="group"
                 aria-label={`${label}: ${figure}`}
-                style={styles.cell}
+                style={[styles.cell, { width }]}
               >
                 <AppText variant="figure">{figure}</AppText>
                 <AppText variant="secondary">{label}</AppText>
@@ -46,5 +48,5 @@ export const DataSummaryCard = () => {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACE.medium },
-  cell: { width: "50%", paddingRight: SPACE.small },
+  cell: { paddingRight: SPACE.small },
 });

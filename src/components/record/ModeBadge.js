@@ -20,7 +20,7 @@ export const ModeBadge = ({ mode }) => {
   return (
     <View aria-live="polite" style={[styles.badge, { backgroundColor: tintOf(usePalette()[tone]) }]}>
       <Icon name={icon} size={18} tone={tone} />
-      <AppText variant="strong" tone={tone}>
+      <AppText variant="strong" maxFontSizeMultiplier={1.3} tone={tone}>
         {label}
       </AppText>
     </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { PART_LABELS } from "../../constants/phases.js";
 import { SPACE } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { usePalette } from "../../hooks/usePalette.js";
 import { AppText } from "../AppText.js";
 import { DonutChart } from "../charts/DonutChart.js";
@@ -13,6 +14,7 @@ import { ChartCard } from "./ChartCard.js";
 export const BreakdownCard = ({ report: { basis, breakdown }, takeaway }) => {
   const format = useFormat();
   const palette = usePalette();
+  const cramped = useIsCramped();
   const [field, inWords] = basis === "fuel" ? ["fuelL", format.fuel] : ["seconds", format.duration];
   const total = sum(breakdown, (entry) => entry[field]);
   const slices = sort(
@@ -42,9 +44,13 @@ export const BreakdownCard = ({ report: { basis, breakdown }, takeaway }) => {
       </DonutChart>
       <View>
         {slices.map(({ key, amount, label }) => (
-          <View key={key} accessible style={[styles.row, { borderTopColor: palette.line }]}>
+          <View
+            key={key}
+            accessible
+            style={[styles.row, cramped && styles.wrapped, { borderTopColor: palette.line }]}
+          >
             <PartSwatch part={key} />
-            <AppText style={styles.name}>{PART_LABELS[key]}</AppText>
+            <AppText style={cramped ? styles.nameOnOwnLine : styles.name}>{PART_LABELS[key]}</AppText>
             <AppText variant="secondary">{amount}</AppText>
             <AppText variant="strong" style={styles.share}>
               {label}
@@ -64,6 +70,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.small,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
+  wrapped: { flexWrap: "wrap", rowGap: 0 },
   name: { flex: 1 },
+  nameOnOwnLine: { width: "85%" },
   share: { minWidth: 44, textAlign: "right", fontVariant: ["tabular-nums"] },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
-import { IconBadge } from "../Icon.js";
+import { RowBadge } from "../Icon.js";
 import { Sentence } from "./Sentence.js";
 
 const SIGNAL_ICONS = {
@@ -18,7 +18,7 @@ export const EngineCard = ({ notes }) =>
     <Card title="Engine">
       {notes.map(({ kind, text, caveat }) => (
         <View key={text} style={styles.note}>
-          <IconBadge
+          <RowBadge
             name={SIGNAL_ICONS[kind] ?? "thermometer"}
             tone={SIGNAL_ICONS[kind] ? "warning" : "accentText"}
           />

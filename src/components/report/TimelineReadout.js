@@ -25,7 +25,7 @@ export const TimelineReadout = ({ timeline: { stepS, speedKmh, fuelRateLh, part 
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label="Moment of the trip"
       aria-valuemin={0}
       aria-valuemax={speedKmh.length - 1}
@@ -63,7 +63,13 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.small,
     borderRadius: RADIUS.row,
   },
-  line: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: SPACE.small },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACE.small,
+  },
   doing: { flexDirection: "row", alignItems: "center", flexShrink: 1, gap: 6 },
   digits: { fontVariant: ["tabular-nums"] },
 });

@@ -1,6 +1,8 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "../../constants/theme.js";
 import { usePalette } from "../../hooks/usePalette.js";
+import { useSpokenOnIos } from "../../hooks/useSpokenOnIos.js";
 import { AUTO_END_RANGE_MIN, setPreferences, usePreferenceStore } from "../../stores/preferenceStore.js";
 import { AppText } from "../AppText.js";
 import { IconButton } from "../Button.js";
@@ -8,7 +10,13 @@ import { Card } from "../Card.js";
 
 export const AutoEndCard = () => {
   const minutes = usePreferenceStore((preferences) => preferences.autoEndMin);
-  const step = (change) => () => setPreferences({ autoEndMin: minutes + change });
+  const [stepped, setStepped] = useState(false);
+  const delay = `${minutes} minutes`;
+  useSpokenOnIos(stepped && delay);
+  const step = (change) => () => {
+    setStepped(true);
+    setPreferences({ autoEndMin: minutes + change });
+  };
   return (
     <Card title="Auto-end delay">
       <View style={[styles.stepper, { backgroundColor: usePalette().control }]}>
@@ -19,7 +27,7 @@ export const AutoEndCard = () => {
           onPress={step(-1)}
         />
         <AppText variant="strong" aria-live="polite">
-          {minutes} minutes
+          {delay}
         </AppText>
         <IconButton
           icon="plus"

@@ -1,7 +1,8 @@
-import { useEffect, useState } from "react";
-import { AccessibilityInfo, Platform, View } from "react-native";
+import { useState } from "react";
+import { View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useSpokenOnIos } from "../../hooks/useSpokenOnIos.js";
 import {
   consumptionOf,
   dragPair,
@@ -23,11 +24,7 @@ export const CompareCard = ({ curve }) => {
   const [slower, faster] = pair.map((kmh) => choices.indexOf(kmh));
   const sentence = describeComparison(curve, ...pair, format);
 
-  // iOS has no live regions.
-  const spoken = chosen && sentence;
-  useEffect(() => {
-    if (spoken && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(spoken);
-  }, [spoken]);
+  useSpokenOnIos(chosen && sentence);
 
   const stepTo = (low, high) =>
     low >= 0 && low < high && high < choices.length

@@ -2,10 +2,11 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { compareTrip } from "../../services/analysis/compareTrip.js";
 import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
-import { IconBadge } from "../Icon.js";
+import { RowBadge } from "../Icon.js";
 import { DemoTag } from "./DemoTag.js";
 import { TrendBadge } from "./TrendBadge.js";
 import { UNFINISHED, leadFigureOf, trendInWords, whenOf } from "./tripWords.js";
@@ -14,6 +15,7 @@ const MODE_ICONS = { adapter: "gas-station", phone: "cellphone" };
 
 const TripRow = ({ trip, showVehicle, onOpen }) => {
   const format = useFormat();
+  const cramped = useIsCramped();
   const unfinished = UNFINISHED[trip.state];
   const lead = unfinished ? null : leadFigureOf(trip, format);
   const comparison = unfinished ? null : compareTrip(trip);
@@ -37,10 +39,10 @@ const TripRow = ({ trip, showVehicle, onOpen }) => {
       shape="row"
       aria-label={spoken.filter(Boolean).join(". ")}
       onPress={() => onOpen(trip)}
-      style={styles.row}
+      style={[styles.card, !cramped && styles.row]}
     >
-      <IconBadge name={unfinished?.icon ?? MODE_ICONS[trip.mode]} tone={unfinished?.tone} />
-      <View style={styles.words}>
+      <RowBadge name={unfinished?.icon ?? MODE_ICONS[trip.mode]} tone={unfinished?.tone} />
+      <View style={cramped ? undefined : styles.words}>
         <View style={styles.heading}>
           <AppText variant="strong" numberOfLines={2}>
             {trip.title}
@@ -53,7 +55,7 @@ const TripRow = ({ trip, showVehicle, onOpen }) => {
         </AppText>
       </View>
       {lead ? (
-        <View style={styles.figure}>
+        <View style={cramped ? styles.heading : styles.figure}>
           <AppText variant="figure">{lead.figure}</AppText>
           <AppText variant="caption">{lead.unit}</AppText>
           {comparison ? <TrendBadge comparison={comparison} /> : null}
@@ -66,7 +68,8 @@ const TripRow = ({ trip, showVehicle, onOpen }) => {
 export const TripCard = memo(TripRow);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingVertical: SPACE.medium },
+  card: { paddingVertical: SPACE.medium },
+  row: { flexDirection: "row", alignItems: "center" },
   words: { flex: 1, gap: 1 },
   heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
   figure: { alignItems: "flex-end", gap: 1, maxWidth: "35%" },
