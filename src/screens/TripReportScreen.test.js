@@ -20,6 +20,18 @@ const openReport = async (options) => {
   return trip;
 };
 
+/** Opens a report that `alter` changes on its way out of storage. */
+const openAltered = async (alter) => {
+  const { get } = storage.reports;
+  const reading = jest.spyOn(storage.reports, "get").mockImplementation(async (id) => {
+    const stored = await get(id);
+    alter(stored);
+    return stored;
+  });
+  await openReport();
+  reading.mockRestore();
+};
+
 beforeEach(() => freshInstall());
 
 test("an adapter trip leads with its consumption, and splits its fuel by phase", async () => {
@@ -47,6 +59,17 @@ test("a phone-only trip leads with its score, splits its time, and claims no fue
   for (const name of [/^Speed over/, /^Where the time went/, /^Height over/, /^The route/])
     expect(spoken(name)).toBeOnTheScreen();
   expect(screen.queryByText(/^Idling|^Fuel used|^Engine$/)).toBeNull();
+});
+
+test("the route's takeaway names only the kinds of pin that it has", async () => {
+  await openAltered(({ route }) => (route.pins = route.pins.filter(({ kind }) => kind === "stop")));
+  expect(screen.getByText(/^Pins mark \d+\sstops?\. Drawn/)).toBeOnTheScreen();
+});
+
+test("a few seconds of standing without the adapter leave the rest called idling", async () => {
+  await openAltered(({ report }) => report.breakdown.push({ part: "stopped", seconds: 5, fuelL: null }));
+  expect(screen.getAllByLabelText(/^Idling: /)).toHaveLength(2);
+  expect(screen.queryByText("Time stopped")).toBeNull();
 });
 
 test("the three deductions add up to the score", async () => {

@@ -8,7 +8,7 @@ import { Button } from "../Button.js";
 import { RouteChart } from "../charts/RouteChart.js";
 import { ConfirmModal } from "../ConfirmModal.js";
 import { ChartCard } from "./ChartCard.js";
-import { RouteLegend } from "./RouteLegend.js";
+import { PIN_KINDS, RouteLegend } from "./RouteLegend.js";
 
 const ShowOnMap = ({ tripId, provider }) => {
   const navigation = useNavigation();
@@ -34,16 +34,24 @@ const ShowOnMap = ({ tripId, provider }) => {
   );
 };
 
+/** A sentence to go before another, or nothing for a route without pins. */
+const pinsInWords = ({ pins }) => {
+  const events = Object.entries(PIN_KINDS).flatMap(([kind, { noun }]) => {
+    const count = sum(pins, (pin) => (pin.kind === kind ? pin.count : 0));
+    return count > 0 ? countOf(count, noun) : [];
+  });
+  return events.length > 0 ? `Pins mark ${events.join(" and ")}. ` : "";
+};
+
 export const RouteCard = ({ trip, route }) => {
   const format = useFormat();
   const provider = mapProvider();
-  const pinned = (kind) => sum(route.pins, (pin) => (pin.kind === kind ? pin.count : 0));
-  const events = `${countOf(pinned("stop"), "stop")} and ${countOf(pinned("harsh"), "harsh move")}`;
+  const pins = pinsInWords(route);
   return (
-    <ChartCard title="Route" takeaway={`Pins mark ${events}. Drawn on this phone, with no map service.`}>
+    <ChartCard title="Route" takeaway={`${pins}Drawn on this phone, with no map service.`}>
       <RouteChart
         route={route}
-        summary={`The route of ${format.distance(trip.distanceKm)}, coloured by phase, with ${events}.`}
+        summary={`The route of ${format.distance(trip.distanceKm)}, coloured by phase. ${pins}`.trim()}
       />
       <RouteLegend route={route} />
       {provider ? <ShowOnMap tripId={trip.id} provider={provider} /> : null}

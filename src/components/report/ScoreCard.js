@@ -21,7 +21,7 @@ const Deduction = ({ points, ...row }) => {
   );
 };
 
-export const ScoreCard = ({ trip, report, takeaway }) => {
+export const ScoreCard = ({ trip, report, knowsEngine, takeaway }) => {
   const { deductions } = report;
   const format = useFormat();
   return (
@@ -38,7 +38,7 @@ export const ScoreCard = ({ trip, report, takeaway }) => {
       />
       <Deduction
         icon="timer-sand"
-        title={idleLabelOf(trip, report)}
+        title={idleLabelOf(knowsEngine)}
         detail={`${format.duration(trip.idleS)} of ${format.duration(trip.durationS)}`}
         points={deductions.idle}
       />

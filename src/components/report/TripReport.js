@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { DISCLAIMERS } from "../../constants/disclaimers.js";
 import { SPACE } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useVehicleCurve } from "../../hooks/useVehicleCurve.js";
 import { describeTrip } from "../../services/analysis/describeTrip.js";
 import { AiReportCard } from "../aiReport/AiReportCard.js";
 import { AppText } from "../AppText.js";
@@ -24,19 +25,24 @@ import { TrustNotes } from "./TrustNotes.js";
 
 const Findings = ({ stored }) => {
   const { trip, report, route } = stored;
-  const { headline, sentences, takeaways, notes, engineNotes } = describeTrip(stored, useFormat());
+  const car = useVehicleCurve(trip.vehicleId);
+  const { headline, sentences, takeaways, notes, engineNotes, knowsEngine } = describeTrip(
+    stored,
+    useFormat(),
+    car.data?.curve,
+  );
   return (
     <>
       <TripByline trip={trip} />
       <HeroCard trip={trip} headline={headline} />
-      <TripTiles trip={trip} report={report} />
+      <TripTiles trip={trip} report={report} knowsEngine={knowsEngine} />
       <TrustNotes notes={notes} />
       <TimelineCard trip={trip} timeline={report.timeline} takeaway={takeaways.timeline} />
       <BreakdownCard report={report} takeaway={takeaways.breakdown} />
       <ElevationCard elevation={report.elevation} takeaway={takeaways.elevation} />
       <ComparisonCard trip={trip} takeaway={takeaways.comparison} />
       <StoryCard headline={headline} sentences={sentences} />
-      <ScoreCard trip={trip} report={report} takeaway={takeaways.score} />
+      <ScoreCard trip={trip} report={report} knowsEngine={knowsEngine} takeaway={takeaways.score} />
       <TripSteadyCard trip={trip} report={report} />
       <EngineCard notes={engineNotes} />
       {route ? <RouteCard trip={trip} route={route} /> : null}

@@ -16,7 +16,7 @@ const fuelTile = (trip, { fuel: { source } }, format) => {
   };
 };
 
-export const TripTiles = ({ trip, report }) => {
+export const TripTiles = ({ trip, report, knowsEngine }) => {
   const format = useFormat();
   const hillTile = report.elevation
     ? { icon: "image-filter-hdr", figure: format.height(trip.climbM), label: "Climbed" }
@@ -31,7 +31,7 @@ export const TripTiles = ({ trip, report }) => {
       icon: "timer-sand",
       tone: "warning",
       figure: format.duration(trip.idleS),
-      label: idleLabelOf(trip, report),
+      label: idleLabelOf(knowsEngine),
     },
   ];
   return <TileGrid tiles={tiles} />;

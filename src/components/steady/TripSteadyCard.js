@@ -33,12 +33,11 @@ const TripCurve = ({ trip, curve }) => {
   );
 };
 
-const AdapterTripCard = ({ trip, report: { steady, fuel } }) => {
+const AdapterTripCard = ({ trip, report: { steady, fuel, added } }) => {
   const format = useFormat();
   const car = useVehicleCurve(trip.vehicleId);
   const answered = steady?.bestKmh != null;
-  // A trip that is too thin for a curve of its own is priced by the car's.
-  const cost = steadySentence(steady, format, answered ? steady : (car.data?.curve ?? null));
+  const cost = added.modelled ? null : steadySentence(steady, format, car.data?.curve);
   return (
     <Card title={TITLE}>
       {fuel.missing ? <AppText variant="secondary">{NO_FUEL_REASONS[fuel.missing]}</AppText> : null}

@@ -58,9 +58,8 @@ export const modeLabelOf = ({ mode, mixed }) => {
   return mixed ? "Adapter for part of the way" : "Adapter";
 };
 
-/** Standing is called idling only where the engine is known to have run throughout it. */
-export const idleLabelOf = ({ mode }, { breakdown }) =>
-  mode === "phone" || breakdown.some(({ part }) => part === "stopped") ? "Time stopped" : "Idling";
+/** Standing is called idling only where the engine was read, as in the report's sentences. */
+export const idleLabelOf = (knowsEngine) => (knowsEngine ? "Idling" : "Time stopped");
 
 export const trendInWords = ({ trend, tripCount }) => {
   const verdict = { better: "Better than", worse: "Worse than", same: "About the same as" }[trend];
