@@ -1,5 +1,6 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { test as base, expect } from "@playwright/test";
+import { MIN_TARGET } from "../src/constants/theme.js";
 
 /** Every browser test also fails on a console error or warning, and on a request to another origin. */
 export const test = base.extend({
@@ -51,7 +52,23 @@ export const addVehicle = async (page, name = "Golf", displacement = "") => {
   await expect(page.getByRole("button", { name: `Edit ${name}` })).toBeVisible();
 };
 
+const CONTROLS = "button, input, select, [role=button], [role=tab], [role=radio], [role=slider]";
+
+/** The controls on screen that are too small for a thumb. Axe's own rule asks for only 24 points. */
+const smallTargets = (page) =>
+  page
+    .locator(CONTROLS)
+    .filter({ visible: true })
+    .evaluateAll(
+      (controls, least) =>
+        controls
+          .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < least)
+          .map((control) => control.outerHTML.slice(0, 200)),
+      MIN_TARGET,
+    );
+
 export const expectAccessible = async (page) => {
+  expect(await smallTargets(page)).toEqual([]);
   const { violations } = await new AxeBuilder({ page })
     .withTags(["wcag2a", "wcag2aa", "wcag21aa", "wcag22aa"])
     .analyze();
