@@ -157,6 +157,17 @@ test.each([
   expect(left).toEqual([]);
 });
 
+test("a route that is removed while its trip is analysed does not come back", async () => {
+  const road = await begin();
+  await road.leg();
+  const { storage } = road.runtime();
+  const { readFaultCodes } = storage.samples;
+  storage.samples.readFaultCodes = (tripId) =>
+    storage.privacy.removeRoute(tripId).then(() => readFaultCodes(tripId));
+  await road.call("stop");
+  expect(await storage.reports.get(road.tripId)).toMatchObject({ trip: { state: "complete" }, route: null });
+});
+
 test("an analysis that is overtaken by the car driving on is thrown away", async () => {
   const road = await begin();
   await road.keep(50, 1800);

@@ -46,10 +46,14 @@ const SELECT_COLUMNS = `
     ${SAMPLE_FIELDS.map((field) => `json_group_array(${field}) AS ${field}`)}
   FROM (SELECT * FROM samples WHERE ${IN_TRIP_RANGE} ORDER BY key LIMIT ${ROWS_PER_READ})`;
 
+/** A receiver can give the largest float for "no idea", which no export could carry as a whole number. */
+const toWhole = (value) =>
+  Math.max(Number.MIN_SAFE_INTEGER, Math.min(Number.MAX_SAFE_INTEGER, Math.round(value)));
+
 const encode = (sample) => [
   sample.t,
   ...SAMPLE_FIELDS.map((field) =>
-    sample[field] == null ? null : Math.round(sample[field] * SAMPLE_SCALES[field]),
+    sample[field] == null ? null : toWhole(sample[field] * SAMPLE_SCALES[field]),
   ),
 ];
 

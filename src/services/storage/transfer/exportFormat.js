@@ -69,6 +69,8 @@ const SOMETIMES_MEASURED = [
   "bestSteadyKmh",
 ];
 
+export const MEASURED = [...ALWAYS_MEASURED, ...SOMETIMES_MEASURED];
+
 export const tripRowSchema = z.object({
   id,
   vehicleId: id,
@@ -82,7 +84,7 @@ export const tripRowSchema = z.object({
   endedAt: time.nullable(),
   endedBy: text.nullable(),
   coldStart: flag.nullable(),
-  ...Object.fromEntries([...ALWAYS_MEASURED, ...SOMETIMES_MEASURED].map((name) => [name, figure])),
+  ...Object.fromEntries(MEASURED.map((name) => [name, figure])),
   durationS: count.max(LAST_SECOND + 1).nullable(),
 });
 

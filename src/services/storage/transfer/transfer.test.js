@@ -116,6 +116,35 @@ describe("export, wipe and import", () => {
     expect(await to.samples.read(tripId)).toEqual(await from.samples.read(tripId));
   });
 
+  it.each([
+    ["report", "UPDATE reports SET json = json_set(json, '$.timeline.stepS', 0) WHERE trip = 1"],
+    ["route", "UPDATE routes SET json = json_set(json, '$.lon[0]', 181) WHERE trip = 1"],
+    ["figure", "UPDATE trips SET lPer100 = 1e12 WHERE key = 1"],
+    ["curve", "INSERT INTO steadySums (trip, vehicleId, fromKmh) VALUES (1, 'car', 5)"],
+  ])("carry a trip with a faulty %s for Retry, and the other trips whole", async (_what, damage) => {
+    const [from, to] = [newStorage(), newStorage()];
+    await importData(from, asFile(small));
+    const [sound, faulty] = await from.trips.page();
+    await addAiReport(from, faulty.id);
+    await from.connection.run((db) => db.execAsync(damage));
+    await importData(to, asFile(await exportText(from)));
+    expect(await to.trips.page()).toMatchObject([
+      { id: sound.id, state: "complete" },
+      { id: faulty.id, state: "failed", title: faulty.title },
+    ]);
+    expect(await to.samples.read(faulty.id)).toEqual(await from.samples.read(faulty.id));
+    expect(await to.aiReports.get(faulty.id)).toMatchObject({ model: "scripted" });
+  });
+
+  it("carry a trip in which the receiver gave an absurd value", async () => {
+    const [from, to] = [newStorage(), newStorage()];
+    const alter = (rows) => rows.map((row) => (row.tS === 50 ? { ...row, accuracyM: 3.4e38 } : row));
+    const tripId = await addTrip(from, await addCar(from), 1, { alter });
+    await importData(to, asFile(await exportText(from)));
+    expect(await to.samples.read(tripId)).toEqual(await from.samples.read(tripId));
+    expect((await to.samples.read(tripId)).accuracyM[50]).toBeGreaterThan(1e6);
+  });
+
   it("work with nothing stored", async () => {
     const storage = newStorage();
     expect(await importData(storage, asFile(await exportText(storage)))).toEqual({

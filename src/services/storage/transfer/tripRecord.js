@@ -2,7 +2,7 @@ import { fromByteArray } from "base64-js";
 import { SERIES_NAMES } from "../seriesCodec.js";
 import { insertRow, pick } from "../sql.js";
 import { readTripSteadySums, writeSteadySums } from "../steadyRepository.js";
-import { tripRowSchema } from "./exportFormat.js";
+import { MEASURED, tripRowSchema, tripSchema } from "./exportFormat.js";
 import { countSampleLines } from "./sampleRows.js";
 
 const LIST_TABLES = {
@@ -15,8 +15,7 @@ const JSON_TABLES = { report: "reports", route: "routes" };
 const AI_REPORTS = `
   SELECT id, createdAt, model, sectionsJson FROM aiReports WHERE tripId = ? AND status = 'done' ORDER BY createdAt`;
 
-/** All that belongs to a row of `trips` but its samples, as plain JSON values. */
-export const readTripRecord = async (db, row) => {
+const readAsStored = async (db, row) => {
   const own = (columns, table) => db.getAllAsync(`SELECT ${columns} FROM ${table} WHERE trip = ?`, [row.key]);
   // The recorder's working state stays behind, so a trip caught in processing arrives with Retry on offer.
   const state = row.state === "complete" ? "complete" : "failed";
@@ -41,6 +40,26 @@ export const readTripRecord = async (db, row) => {
     })),
     sampleLines: await countSampleLines(db, row.key),
   };
+};
+
+const withoutAnalysis = (record) => ({
+  ...record,
+  trip: { ...record.trip, ...Object.fromEntries(MEASURED.map((name) => [name, null])), state: "failed" },
+  phaseTotals: [],
+  engineSignals: [],
+  series: null,
+  report: null,
+  route: null,
+  steadySums: null,
+});
+
+/**
+ * All that belongs to a row of `trips` but its samples, as plain JSON values. A result that an import would
+ * refuse, and the whole file with it, stays behind: Retry makes it again from the samples.
+ */
+export const readTripRecord = async (db, row) => {
+  const record = await readAsStored(db, row);
+  return tripSchema.safeParse(record).success ? record : withoutAnalysis(record);
 };
 
 /** Adds a checked record's trip, and gives its key. */
