@@ -1,4 +1,5 @@
-import { mean, median } from "d3-array";
+import { mean } from "d3-array";
+import { median } from "../../utils/median.js";
 import { DRIVING_KMH, isUsablePosition } from "../analysis/motion.js";
 import { paceKmh, provenPaceKmh } from "./pace.js";
 

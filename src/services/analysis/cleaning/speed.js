@@ -1,4 +1,5 @@
-import { least, median } from "d3-array";
+import { least } from "d3-array";
+import { median } from "../../../utils/median.js";
 import { MAX_BRIDGE_S } from "../motion.js";
 import { bridge, runsOf, unknowns } from "../series.js";
 import { dropSpikes } from "./spikes.js";

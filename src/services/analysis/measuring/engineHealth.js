@@ -1,4 +1,4 @@
-import { median } from "d3-array";
+import { median } from "../../../utils/median.js";
 import { DRIVING_KMH } from "../motion.js";
 import { runsOf } from "../series.js";
 
