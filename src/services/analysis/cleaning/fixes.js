@@ -10,6 +10,8 @@ const STRAY_ACCEL_MS2 = 3;
 const STRAIGHT_SHARE = 0.9;
 /** Positions that agree with each other for this long are believed, wherever they are. */
 const SELF_EVIDENT_FIXES = 30;
+/** Strays that were only just within reach can cling to the end of a good piece: at most this many. */
+const CLINGING_FIXES = 2;
 /** Many phones stop updating as the car comes to rest, and repeat their last slow fix until it moves again. */
 const AT_REST = { belowKmh: 15, afterS: 3 };
 const HEIGHT_RANGE_M = { min: -500, max: 6500 };
@@ -102,6 +104,25 @@ const cutAtJumps = (placed) => {
   return pieces;
 };
 
+const size = ({ from, to }) => to - from;
+const isSolid = (piece) => size(piece) > 2 * CLINGING_FIXES;
+
+/** Whether a car could get from one piece to the other, if need be once the strays between solid ones are cut off. */
+const join = (placed, ...pair) => {
+  const [earlier, later] = pair.sort((a, b) => a.from - b.from);
+  const paceMs = Math.max(later.paceMs, earlier.paceMs);
+  for (let cut = 0; cut <= (pair.every(isSolid) ? CLINGING_FIXES : 0); cut++) {
+    for (let back = 0; back <= cut; back++) {
+      const [a, b] = [placed[earlier.to - 1 - back], placed[later.from + cut - back]];
+      if (!canReach(a, b, metresBetween(a, b), paceMs)) continue;
+      earlier.to -= back;
+      later.from += cut - back;
+      return true;
+    }
+  }
+  return false;
+};
+
 /**
  * The fixes whose positions form a track that a car could drive. Trust spreads outwards from the longest
  * unbroken piece, so that a bad first fix cannot make the good ones look like strays.
@@ -110,20 +131,22 @@ export const believedPositions = (fixes) => {
   const placed = fixes.filter((fix) => fix.lat !== null);
   if (placed.length < 2) return placed;
   const pieces = cutAtJumps(placed);
-  const size = ({ from, to }) => to - from;
   const anchor = pieces.reduce((best, piece, i) => (size(piece) > size(pieces[best]) ? i : best), 0);
 
   for (const step of [1, -1]) {
-    let trusted = pieces[anchor];
+    let trusted = anchor;
+    let solid = anchor;
     for (let i = anchor + step; pieces[i]; i += step) {
-      const [earlier, later] = step > 0 ? [trusted, pieces[i]] : [pieces[i], trusted];
-      const [a, b] = [placed[earlier.to - 1], placed[later.from]];
-      if (
-        size(pieces[i]) >= SELF_EVIDENT_FIXES ||
-        canReach(a, b, metresBetween(a, b), Math.max(later.paceMs, earlier.paceMs))
-      )
-        trusted = pieces[i];
-      else pieces[i].stray = true;
+      const piece = pieces[i];
+      if (!join(placed, pieces[trusted], piece)) {
+        // A scrap that was let in must not shut out the track behind it.
+        if (trusted !== solid && isSolid(piece) && join(placed, pieces[solid], piece))
+          for (let scrap = solid + step; scrap !== i; scrap += step) pieces[scrap].stray = true;
+        else piece.stray = size(piece) < SELF_EVIDENT_FIXES;
+      }
+      if (piece.stray) continue;
+      trusted = i;
+      if (isSolid(piece)) solid = i;
     }
   }
   return pieces.flatMap(({ from, to, stray }) => (stray ? [] : placed.slice(from, to)));

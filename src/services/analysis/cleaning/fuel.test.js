@@ -146,3 +146,19 @@ test("the live figure takes the best source that the moment offers", () => {
   expect(instantFuelRateLh({ mafGs: 20, lambda: 0.25 }, DIESEL)).toBeNull();
   expect(instantFuelRateLh({}, DIESEL)).toBeNull();
 });
+
+test.each([
+  ["fuelRateLh", 4, 190],
+  ["mafGs", 12, 580],
+])("one garbled %s reading adds no fuel", async (field, usual, garbled) => {
+  const fuelWith = async (odd) =>
+    (
+      await analyse(
+        drive(
+          steady(60, 300),
+          withEngine(({ t }) => ({ rpm: 1800, [field]: t === 100 ? odd : usual })),
+        ),
+      )
+    ).figures.fuelUsedL;
+  expect(await fuelWith(garbled)).toBe(await fuelWith(usual));
+});

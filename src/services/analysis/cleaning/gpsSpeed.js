@@ -43,13 +43,19 @@ const judgeZeros = (fixes, { from, to }, track) => {
 };
 
 /** The phone's own speeds where it had them, and the track's where it had none for longer than can be bridged. */
-const speedReadings = (fixes, track) => {
+const speedReadings = (fixes, track, positionAt) => {
   const speeds = fixes.map((fix) => fix.speedKmh);
   const lost = new Uint8Array(fixes.length);
   for (const run of runsOf(fixes.length, (i) => speeds[i] === 0)) {
     const verdict = judgeZeros(fixes, run, track);
     if (verdict) speeds.fill(null, run.from, run.to);
     if (verdict === "gap") lost.fill(1, run.from, run.to);
+  }
+  // A receiver that has lost its place has lost its speed too.
+  const isStray = (i) => fixes[i].lat !== null && positionAt[fixes[i].second] !== fixes[i];
+  for (const { from, to } of runsOf(fixes.length, isStray)) {
+    const around = [fixes[from - 1], fixes[to]];
+    if (isNear(...around) && speeds[from - 1] !== null && speeds[to] !== null) speeds.fill(null, from, to);
   }
   const readings = fixes.slice();
   for (const { from, to } of runsOf(fixes.length, (i) => speeds[i] === null)) {
@@ -104,7 +110,7 @@ const settleDrift = (speedKmh, positionAt) => {
 export function* gpsSpeed({ fixes, positions, positionAt }, length) {
   const track = yield* trackSpeed(positions, length);
   yield;
-  const readings = speedReadings(fixes, track);
+  const readings = speedReadings(fixes, track, positionAt);
   yield;
   const believed = dropSpikes(readings);
   yield;

@@ -1,7 +1,8 @@
-import { median } from "d3-array";
+import { median } from "../../../utils/median.js";
 import { degreesEast, distanceM } from "../../../utils/geo.js";
 import { KMH_PER_MS, MAX_BRIDGE_S } from "../motion.js";
 import { clamp, movingMean, unknowns } from "../series.js";
+import { mendSteps } from "./straySteps.js";
 
 const SMOOTHING_S = { min: 1, max: 5, perMsOfJitter: 0.6 };
 const JITTER_SAMPLES = 400;
@@ -10,10 +11,9 @@ const JITTER_MARGIN = 1.2;
 /** Positions alone cannot tell anything slower from a receiver that wanders. */
 const SLOWEST_MS = 1.2;
 
-/** Velocity north and east in m/s for each second, from one position to the next. */
-const velocities = (positions, length) => {
-  const north = unknowns(length);
-  const east = unknowns(length);
+/** The steps from each position to the next, with their velocity north and east in m/s. */
+const stepsBetween = (positions) => {
+  const steps = [];
   for (let i = 1; i < positions.length; i++) {
     const a = positions[i - 1];
     const b = positions[i];
@@ -21,7 +21,17 @@ const velocities = (positions, length) => {
     const seconds = Math.max(0.5, b.timeS - a.timeS);
     const northMs = (Math.sign(b.lat - a.lat) * distanceM(a.lat, a.lon, b.lat, a.lon)) / seconds;
     const eastMs = (Math.sign(degreesEast(a.lon, b.lon)) * distanceM(a.lat, a.lon, a.lat, b.lon)) / seconds;
-    for (let t = a.second; t <= b.second; t++) {
+    steps.push({ from: a.second, to: b.second, northMs, eastMs });
+  }
+  return steps;
+};
+
+/** Velocity north and east in m/s for each second. */
+const velocities = (steps, length) => {
+  const north = unknowns(length);
+  const east = unknowns(length);
+  for (const { from, to, northMs, eastMs } of steps) {
+    for (let t = from; t <= to; t++) {
       north[t] = northMs;
       east[t] = eastMs;
     }
@@ -53,7 +63,9 @@ const leftOver = (half) => (JITTER_MARGIN * Math.sqrt(2 * (2 * half + 1))) / (2 
  * cancels instead of adding up, and the noisier the positions the more. What the jitter alone could explain is 0.
  */
 export function* trackSpeed(positions, length) {
-  const velocity = velocities(positions, length);
+  const steps = stepsBetween(positions);
+  yield;
+  const velocity = velocities(mendSteps(steps), length);
   yield;
   const jitterMs = jitters(velocity);
   const half = smoothingS(jitterMs, positions);
