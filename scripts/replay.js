@@ -4,7 +4,7 @@ import { playDrive } from "../src/services/simulation/playDrive.js";
 import { openScratchStorage } from "./lib/nodeStorage.js";
 import { readDriveFile } from "./replay/driveFile.js";
 import { USAGE, readOptions } from "./replay/options.js";
-import { steadyBinsOf, steadyText, tripJson, tripText } from "./replay/printReport.js";
+import { bestSpeedText, steadyBinsOf, steadyText, tripJson, tripText } from "./replay/printReport.js";
 
 /** Files carry no dates, so they are played on made-up ones, far enough apart to keep their order. */
 const FIRST_ORIGIN_MS = new Date(2024, 0, 1, 8).getTime();
@@ -37,18 +37,20 @@ const replay = async (storage, options) => {
   const curve = vehicleCurve(await storage.steady.readSums(vehicle.id), vehicle);
   if (options.json) {
     return JSON.stringify({
-      trips: drives.flatMap(({ file, reports }) => reports.map((stored) => tripJson(file, stored, format))),
+      trips: drives.flatMap(({ file, reports }) =>
+        reports.map((stored) => tripJson(file, stored, format, curve)),
+      ),
       vehicle: { bestSteadyKmh: curve.bestKmh, steadyBins: steadyBinsOf(curve) },
     });
   }
 
   const pages = drives.flatMap(({ file, reports }) =>
     reports.length
-      ? reports.map((stored) => tripText(file, stored, format))
+      ? reports.map((stored) => tripText(file, stored, format, curve))
       : `${file}: no trip. The car did not drive far or long enough for one.`,
   );
   if (pages.length > 1 && curve.bestKmh !== null) {
-    const title = `All trips together: the best steady speed is ${format.speed(curve.bestKmh)}`;
+    const title = `All trips together: the best steady speed is ${bestSpeedText(curve, format)}`;
     pages.push(steadyText(title, curve, format).join("\n").trimStart());
   }
   return pages.join("\n\n\n");

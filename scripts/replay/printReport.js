@@ -1,5 +1,6 @@
 import { PART_LABELS } from "../../src/constants/phases.js";
 import { describeTrip } from "../../src/services/analysis/describeTrip.js";
+import { describeStanding } from "../../src/services/analysis/steady/describeSteady.js";
 import { pick } from "../../src/services/storage/sql.js";
 import { TRIP_FIGURES } from "../../src/services/storage/tripRepository.js";
 
@@ -10,9 +11,9 @@ export const steadyBinsOf = (curve) =>
   (curve?.bins ?? []).map((bin) => pick(bin, ["fromKmh", "seconds", "lPer100"]));
 
 /** A stored report, as `--json` prints it. */
-export const tripJson = (file, stored, format) => {
+export const tripJson = (file, stored, format, carCurve) => {
   const { trip, phases, report } = stored;
-  const { headline, sentences } = describeTrip(stored, format);
+  const { headline, sentences } = describeTrip(stored, format, carCurve);
   return {
     file,
     ...pick(trip, ["id", "vehicleId", "title", "state", ...TRIP_FIGURES]),
@@ -25,11 +26,14 @@ export const tripJson = (file, stored, format) => {
   };
 };
 
+/** As the app shows it: round in the driver's unit, and a range where speeds tie. */
+export const bestSpeedText = (curve, format) => describeStanding({ curve }, format);
+
 const row = (label, text) => `  ${label.padEnd(LABEL_WIDTH)}${text}`;
 const bullet = (text) => `  - ${text}`;
 const section = (title, lines) => (lines.length ? ["", title, ...lines] : []);
 
-const figureRows = (trip, format) =>
+const figureRows = ({ trip, report: { steady } }, format) =>
   [
     ["Distance", trip.distanceKm, format.distance],
     ["Duration", trip.durationS, format.duration],
@@ -41,7 +45,7 @@ const figureRows = (trip, format) =>
     [trip.mode === "adapter" ? "Idling" : "Time stopped", trip.idleS, format.duration],
     ["Top speed", trip.maxSpeedKmh, format.speed],
     ["Climb", trip.climbM, format.height],
-    ["Best steady speed", trip.bestSteadyKmh, format.speed],
+    ["Best steady speed", trip.bestSteadyKmh, () => bestSpeedText(steady, format)],
   ].flatMap(([label, value, show]) => (value === null ? [] : row(label, show(value))));
 
 const breakdownRows = ({ basis, breakdown }, format) => {
@@ -74,15 +78,15 @@ export const steadyText = (title, curve, format) =>
   );
 
 /** A stored report, for a person to read. */
-export const tripText = (file, stored, format) => {
+export const tripText = (file, stored, format, carCurve) => {
   const { trip, report } = stored;
-  const { headline, sentences, takeaways, notes, engineNotes } = describeTrip(stored, format);
+  const { headline, sentences, takeaways, notes, engineNotes } = describeTrip(stored, format, carCurve);
   const mode = trip.mode === "adapter" ? "with an adapter" : "phone only";
   return [
     `${file} (${mode}, ${trip.endedBy === "stop" ? "stopped at the end of the file" : "ended by itself"})`,
     headline,
     "",
-    ...figureRows(trip, format),
+    ...figureRows(stored, format),
     ...section("What happened", sentences.map(bullet)),
     ...section(`Where the ${report.basis} went`, breakdownRows(report, format)),
     ...section("The charts", Object.values(takeaways).filter(Boolean).map(bullet)),

@@ -60,9 +60,10 @@ const ceiling = ({ report: { fuel }, format }) =>
 
 /**
  * A stored report in plain words. The headline names what mattered most; the sentences explain it,
- * go on to the lesser causes, and end with the one change that would save most.
+ * go on to the lesser causes, and end with the one change that would save most. With the vehicle's
+ * `carCurve`, easing off is priced as the steady-speed card prices it.
  */
-export const describeTrip = (stored, format) => {
+export const describeTrip = (stored, format, carCurve) => {
   const context = createContext(stored, format);
   const { causes, totalL } = stored.report.added;
   const notable = causes
@@ -80,10 +81,11 @@ export const describeTrip = (stored, format) => {
       ...notable.map((cause) => describeCause(cause, context)),
       battery(context),
       ceiling(context),
-      describeBestChange(context),
+      describeBestChange({ ...context, carCurve }),
     ].filter(Boolean),
     takeaways: describeCharts(context),
     notes: describeLimits(context),
     engineNotes: describeEngine(context),
+    knowsEngine: context.knowsEngine,
   };
 };

@@ -1,6 +1,9 @@
-import { PETROL_CAR, analyse, change, drive, hop, steady, withEngine } from "../../../test/drives.js";
+import { NO_FIX, PETROL_CAR, analyse, change, drive, hop, steady, withEngine } from "../../../test/drives.js";
+import { legsOf, seriesOf } from "../../../test/steadySeries.js";
 import { FORMATS } from "../../utils/format.js";
 import { describeTrip } from "./describeTrip.js";
+import { steadySentence } from "./steady/describeSteady.js";
+import { measureSteady } from "./steady/tripCurve.js";
 
 const wordsOf = async (samples, { vehicle, baseline = [], units = "metric", faultCodes } = {}) => {
   const { figures, report, signals } = await analyse(samples, vehicle, faultCodes);
@@ -118,6 +121,32 @@ test("a gap and a lost adapter each say how much was covered", async () => {
     { kind: "gaps", text: expect.stringMatching(/80% was recorded.*battery/) },
     { kind: "mixed", text: expect.stringMatching(/60% of the distance/) },
   ]);
+});
+
+test("easing off has one price in a report, also when the car's curve sets it", async () => {
+  const carCurve = measureSteady(seriesOf(legsOf({ 90: 5, 110: 6, 130: 7.5 })), PETROL_CAR).curve;
+  const { figures, report, signals } = await analyse(drive(MOTORWAY, engine()));
+  const stored = { trip: { ...PETROL_CAR, ...figures, baseline: [] }, report, signals };
+  const advice = describeTrip(stored, FORMATS.metric, carCurve).sentences.at(-1);
+  const [, speeds, litres] = steadySentence(report.steady, FORMATS.metric, carCurve).match(
+    /at (.*) would.* about (.* L)/,
+  );
+  expect(advice).toContain(`Holding ${speeds} would save about ${litres}`);
+});
+
+test("a climb inside a gap is told apart from the climb that was recorded", async () => {
+  const hill = ({ t }, metres) =>
+    t > 150 && t < 300 ? null : { altM: 100 + Math.max(0, 80 - Math.abs(metres - 5500) / 40) };
+  const { takeaways } = await wordsOf(drive(hop(60, 600), hill));
+  expect(takeaways.elevation).toMatch(
+    /rose by at least 7\d m.* The 1\d m climbed counts only the recorded part/,
+  );
+});
+
+test("an adapter lost with no GPS to stand in does not claim the whole distance", async () => {
+  const edit = (sample) => (sample.t > 200 && sample.t < 220 ? null : { ...engine()(sample), ...NO_FIX });
+  const { notes } = await wordsOf(drive(steady(60, 600), edit));
+  expect(notes.at(-1)).toEqual({ kind: "mixed", text: expect.stringMatching(/fuel is not counted/) });
 });
 
 test("every engine note has a caveat", async () => {

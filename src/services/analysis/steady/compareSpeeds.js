@@ -5,8 +5,8 @@ import { SECONDS_PER_HOUR } from "../motion.js";
 
 /** Speeds are named in fives of the driver's unit. */
 const SPEED_STEP = 5;
-/** The speed that a driver cruised at is the fastest with this share of the distance at or above it. */
-const FAST_SHARE = 0.15;
+/** A trip's fast road is the speed with `share` of the distance at or above it, and those close below. */
+const FAST_ROAD = { share: 0.15, withinKmh: 25 };
 /** A realistic lower speed keeps up with the same road. Below the last row there is no room to ease off. */
 const EASE_OFF = [
   { fromKmh: 110, byKmh: 20 },
@@ -40,10 +40,18 @@ export const speedChoices = (curve, format) => {
 
 const distanceKm = (bin) => (bin.kmh * bin.seconds) / SECONDS_PER_HOUR;
 
+/** The fastest speed with `share` of the bins' distance at or above it. */
+const speedAtShare = (bins, share) => {
+  const enoughKm = share * sum(bins, distanceKm);
+  return bins.filter((_, i) => sum(bins.slice(i), distanceKm) >= enoughKm).pop().kmh;
+};
+
+/** The middle speed on the fast road, so that neither the town nor a spell of overtaking names it. */
 const cruisingKmh = (curve) => {
   const bins = fuelBins(curve);
-  const enoughKm = FAST_SHARE * sum(bins, distanceKm);
-  return bins.filter((_, i) => sum(bins.slice(i), distanceKm) >= enoughKm).pop().kmh;
+  const slowestKmh = speedAtShare(bins, FAST_ROAD.share) - FAST_ROAD.withinKmh;
+  const onFastRoad = bins.filter(({ kmh }) => kmh > slowestKmh);
+  return speedAtShare(onFastRoad, 0.5);
 };
 
 /** The round speed that `curve` mostly cruised at, and a realistic lower one, or null where there is none. */
@@ -80,9 +88,10 @@ export const compareSpeeds = (curve, slowerKmh, fasterKmh, km) => {
 
 /**
  * What easing off would have saved on a trip: `{ fromKmh, toKmh, savedL, addedS }`, or null when it would not,
- * or when the speeds were never measured. `prices` is the curve to read them from, where the trip's own is too thin.
+ * or when the speeds were never measured. A trip too thin for a curve of its own is priced by `carCurve`.
  */
-export const cruiseSaving = (curve, format = FORMATS.metric, prices = curve) => {
+export const cruiseSaving = (curve, format = FORMATS.metric, carCurve = null) => {
+  const prices = curve?.bestKmh === null ? carCurve : curve;
   if (prices?.bestKmh == null || !fuelBins(curve).length) return null;
   const { fromKmh, toKmh } = easeOff(curve, format);
   const choices = speedChoices(prices, format);

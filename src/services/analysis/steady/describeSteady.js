@@ -105,9 +105,9 @@ export const describeComparison = (curve, slowerKmh, fasterKmh, format) => {
   return `${speeds} ${fuel} and costs ${format.duration(addedS)} per ${COMPARED_DISTANCE} ${format.distance.unit}.`;
 };
 
-/** What a trip's cruising cost against a realistic lower speed, or null. `prices` is as for `cruiseSaving`. */
-export const steadySentence = (curve, format, prices = curve) => {
-  const saving = curve && cruiseSaving(curve, format, prices);
+/** What a trip's cruising cost against a realistic lower speed, or null. `carCurve` is as for `cruiseSaving`. */
+export const steadySentence = (curve, format, carCurve) => {
+  const saving = curve && cruiseSaving(curve, format, carCurve);
   if (!saving) return null;
   const { fromKmh, toKmh, savedL, addedS } = saving;
   return `Cruising at ${format.speed.number(toKmh)} instead of ${format.speed(fromKmh)} would have saved about ${format.fuel(savedL)} and taken ${format.duration(addedS)} longer.`;

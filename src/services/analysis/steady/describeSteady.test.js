@@ -45,6 +45,15 @@ test("a motorway trip is held against a motorway speed, not against the best one
   );
 });
 
+test("a spell of overtaking does not name the cruising speed", () => {
+  const curve = curveOf([
+    ...legsOf({ 55: 4.6, 95: 5.2 }),
+    { kmh: 115, lPer100: 6, seconds: 900 },
+    { kmh: 125, lPer100: 6.6, seconds: 300 },
+  ]);
+  expect(cruiseSaving(curve)).toMatchObject({ fromKmh: 115, toKmh: 95 });
+});
+
 test("no lower speed is suggested in town, where it would use more, or where it was never driven", () => {
   expect(cruiseSaving(curveOf(legsOf({ 35: 4, 45: 5, 55: 6 })))).toBeNull();
   expect(cruiseSaving(curveOf(legsOf({ 65: 7, 75: 6, 85: 5 })))).toBeNull();

@@ -29,8 +29,8 @@ const ADVICE = {
 };
 
 /** The car's own measured curve knows better than the model what easing off would save. */
-const candidates = ({ report: { added, steady }, format }) => {
-  const measured = !added.modelled && cruiseSaving(steady, format);
+const candidates = ({ report: { added, steady }, carCurve, format }) => {
+  const measured = !added.modelled && cruiseSaving(steady, format, carCurve);
   if (!measured) return added.changes;
   return [...added.changes.filter(({ kind }) => kind !== "slower"), { ...measured, kind: "slower" }];
 };

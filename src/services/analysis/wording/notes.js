@@ -28,6 +28,11 @@ const coverage = ({ trip, report, format }) => {
       }
     );
   if (!trip.mixed && trip.fuelShare >= WHOLE_FUEL_SHARE) return null;
+  if (format.percent(trip.fuelShare) === format.percent(1))
+    return {
+      kind: "mixed",
+      text: "The adapter was lost for part of the way, and that part's fuel is not counted.",
+    };
   const cause = trip.mixed
     ? "The adapter was lost on the way"
     : "The car gave no fuel data for part of the way";

@@ -1,4 +1,4 @@
-import { greatest, maxIndex, sum } from "d3-array";
+import { greatest, max, maxIndex, sum } from "d3-array";
 import { PART_LABELS } from "../../../constants/phases.js";
 import { countOf } from "../../../utils/format.js";
 import { compareTrip } from "../compareTrip.js";
@@ -51,17 +51,29 @@ const breakdown = ({ trip, report, standingS, theMeasuredFuel, format }) => {
     : `${cruising}, and stood still for ${timeShare(standingS)}.`;
 };
 
+/** The greatest height gained from any point to a later one. */
+const tallestRiseM = (heightsM) => {
+  let lowM = Infinity;
+  return max(heightsM, (heightM) => heightM - (lowM = Math.min(lowM, heightM)));
+};
+
 const elevation = ({ trip, report, format }) => {
   if (!report.elevation) return "No height was recorded on this trip, so hills are left out.";
-  const endM = report.elevation.heightM.filter((height) => height !== null).pop();
-  if (Math.max(trip.climbM, Math.abs(endM)) < LEVEL_M) return "The road was close to level all the way.";
+  const heightsM = report.elevation.heightM.filter((height) => height !== null);
+  const endM = heightsM[heightsM.length - 1];
+  const riseM = tallestRiseM(heightsM);
+  const isPartial = trip.gapS > 0 || heightsM.length < report.elevation.heightM.length;
+  if (isPartial && riseM - trip.climbM >= LEVEL_M)
+    return `The road rose by at least ${format.height(riseM)}, partly where nothing was recorded. The ${format.height(trip.climbM ?? 0)} climbed counts only the recorded part.`;
+  if (Math.max(trip.climbM, Math.abs(endM)) < LEVEL_M)
+    return `The road was close to level ${isPartial ? "wherever it was recorded" : "all the way"}.`;
   const ending =
     Math.abs(endM) < LEVEL_M
       ? "at about the height where it began"
       : `${format.height(Math.abs(endM))} ${endM > 0 ? "higher" : "lower"} than it began`;
   return trip.climbM < Math.max(LEVEL_M, endM)
     ? `The road ended ${ending}.`
-    : `The road climbed ${format.height(trip.climbM)} in all, and ended ${ending}.`;
+    : `The road climbed ${format.height(trip.climbM)} ${isPartial ? "where it was recorded" : "in all"}, and ended ${ending}.`;
 };
 
 const comparison = ({ trip, format }) => {
