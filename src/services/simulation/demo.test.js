@@ -62,3 +62,10 @@ test("tidying and removing the demo leave the driver's own trips alone", async (
   expect(await storage.trips.unfinished()).toEqual([own]);
   expect((await storage.vehicles.list()).map(({ name }) => name)).toEqual(["Golf"]);
 });
+
+test("a wipe ends a demo quietly, and it stores nothing more", async () => {
+  let wiped;
+  const onProgress = (share) => share > 0.2 && (wiped ??= storage.connection.destroy());
+  expect(await playDemo({ storage, nowMs: NOW_MS, phone: true, onProgress })).toBeNull();
+  expect([await storage.vehicles.list(), await storage.trips.page()]).toEqual([[], []]);
+});
