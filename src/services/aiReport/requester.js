@@ -12,6 +12,10 @@ export const createRequester = ({ storage, ledger, getServer, requireOnline, fet
   const check = async (trip) => {
     await requireOnline();
     if (!getServer().url) throw new Error("This build of the app has no AI Report server.");
+    // A trip gets one report, which would cover only its first part if it then reopened.
+    if (await storage.recording.isOpen(trip.id)) {
+      throw new Error("This trip carries on if you drive on. Ask for its AI Report in a few minutes.");
+    }
     if (trip.durationS > MAX_PAYLOAD_S) {
       throw new Error(`An AI Report covers trips of up to ${MAX_PAYLOAD_HOURS} hours.`);
     }

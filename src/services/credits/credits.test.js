@@ -73,7 +73,7 @@ const launch = (phone) => {
   });
   const shop = createShop({ billing, ledger, requireOnline });
   const requester = createRequester({
-    storage: { aiReports },
+    storage: { aiReports, recording: { isOpen: async (tripId) => tripId === phone.watchedId } },
     ledger,
     requireOnline,
     newId,
@@ -114,6 +114,12 @@ test("the receipt brings the balance back when the ledger is gone, and a failed 
   expect(phone.ledger).toBeNull();
   await app.ledger.load();
   expect(app.balance()).toBe(15);
+});
+
+test("a trip that can still reopen takes no credit and sends nothing", async () => {
+  const phone = { ...createPhone(), watchedId: "a" };
+  await expect(launch(phone).requester.request({ id: "a" })).rejects.toThrow("carries on");
+  expect([phone.sent, phone.ledger]).toEqual([0, null]);
 });
 
 test("a double tap sends once and takes one credit", async () => {
