@@ -27,7 +27,8 @@ export const createConnection = (driver) => {
     try {
       await opened.execAsync(PRAGMAS);
       await migrate(opened);
-      await rebuildIfOwed(opened);
+      // Android can start a new runtime for any fix, and a trip must not wait for the whole history.
+      if (!(await opened.getFirstAsync("SELECT 1 FROM recording"))) await rebuildIfOwed(opened);
       return opened;
     } catch (error) {
       await opened.closeAsync();

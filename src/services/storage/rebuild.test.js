@@ -102,6 +102,7 @@ it("deletes when the disk has no room for a rebuild, and rebuilds at the next la
   const deleted = trips.slice(0, TRIPS / 2);
   for (const { id } of deleted) await storage.trips.remove(id);
 
+  await storage.connection.run((db) => db.execAsync("DELETE FROM recording"));
   isFull = false;
   for (let launch = 0; launch < 2; launch++) {
     await storage.connection.close();
@@ -110,4 +111,23 @@ it("deletes when the disk has no room for a rebuild, and rebuilds at the next la
   expect(rebuilds).toBe(1);
   expect(foundOnDisk(deleted.flatMap(({ place }) => tracesOfPlace(place)))).toEqual([]);
   await storage.connection.close();
+});
+
+it("leaves a discarded trip's rebuild to the first launch with no trip under way", async () => {
+  await plant(4);
+  const { connection, recording } = scratch.storage;
+  const isOwed = async () =>
+    (await connection.run((db) => db.getFirstAsync("PRAGMA application_id"))).application_id;
+  const { tripId, json } = await connection.run((db) =>
+    db.getFirstAsync("SELECT id AS tripId, json FROM recording JOIN trips ON key = trip"),
+  );
+  const discarded = trips.find(({ id }) => id !== tripId);
+  await recording.discard({ tripId: discarded.id, isCurrent: () => true });
+  await connection.close();
+  expect([await isOwed(), await recording.load()]).toEqual([1, JSON.parse(json)]);
+
+  await connection.run((db) => db.execAsync("DELETE FROM recording"));
+  await connection.close();
+  expect(await isOwed()).toBe(0);
+  expect(foundOnDisk(tracesOfPlace(discarded.place))).toEqual([]);
 });

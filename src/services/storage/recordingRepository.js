@@ -1,3 +1,4 @@
+import { oweRebuild } from "./rebuild.js";
 import { writeAnalysis } from "./reportRepository.js";
 import { upsertSamples } from "./sampleRepository.js";
 import { TRIP_KEY, updateRow } from "./sql.js";
@@ -88,9 +89,11 @@ export const createRecordingRepository = (connection) => ({
       }
     }),
 
+  /** The next trip may be under way, so the rebuild is left to the next launch or deletion. */
   discard: ({ tripId, notice, isCurrent }) =>
-    connection.erase(async (db) => {
+    connection.overwrite(async (db) => {
       if (isCurrent() && (await db.runAsync("DELETE FROM trips WHERE id = ?", [tripId])).changes) {
+        await oweRebuild(db);
         await addNotice(db, notice, null);
       }
     }),
