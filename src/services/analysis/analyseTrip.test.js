@@ -77,7 +77,11 @@ const expectSound = async (samples, vehicle) => {
   expect(measureSeries(series, vehicle).added).toEqual(report.added);
 
   for (const format of Object.values(FORMATS)) {
-    const words = describeTrip({ trip: { ...vehicle, ...figures, baseline: [] }, report, signals }, format);
+    const { knowsEngine, ...words } = describeTrip(
+      { trip: { ...vehicle, ...figures, baseline: [] }, report, signals },
+      format,
+    );
+    expect(typeof knowsEngine).toBe("boolean");
     expect(words.sentences.length).toBeGreaterThanOrEqual(2);
     expect(JSON.stringify(words)).not.toMatch(/NaN|undefined|null|Infinity|false|– /);
   }
