@@ -42,6 +42,10 @@ test("the form explains a size typed in cc, and asks before discarding it", asyn
   await expect(page.getByText("Enter litres, not cc: 1598 cc is 1.6 litres.")).toBeVisible();
   await expectAccessible(page);
   await press(page, "Back");
+  await page.getByRole("button", { name: "Keep editing" }).hover();
+  await page.mouse.click(200, 100);
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await press(page, "Back");
   await press(page, "Discard");
   await expect(page.getByRole("heading", { name: "Add your car" })).toBeVisible();
 });

@@ -34,10 +34,16 @@ export const SheetModal = ({ visible, title, onClose, onHidden, children }) => {
     <Modal
       isVisible={visible && !driving}
       aria-label={title}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
-      backdropColor={palette.backdrop}
+      // The library's own backdrop reads element.ref, which React 19 logs as an error in a browser.
+      customBackdrop={
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose?.()}
+          style={[styles.backdrop, { backgroundColor: palette.backdrop }]}
+        />
+      }
       backdropOpacity={0.55}
       animationInTiming={timing}
       animationOutTiming={timing}
@@ -62,6 +68,7 @@ export const SheetModal = ({ visible, title, onClose, onHidden, children }) => {
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1 },
   dock: { flex: 1, justifyContent: "flex-end", alignItems: "center", pointerEvents: "box-none" },
   sheet: {
     flexShrink: 1,
