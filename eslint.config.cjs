@@ -28,7 +28,14 @@ const appLayers = {
     "^(react|expo|@react-|@expo|zustand|node:)|/(device|runtime|stores|hooks|components|screens|navigation)/",
   message: "This folder runs unchanged on the phone, in the browser and in Node: hand it what it needs.",
 };
-const forbidImports = (...patterns) => ({ "no-restricted-imports": ["error", { patterns }] });
+const brokenOnHermes = {
+  name: "d3-array",
+  importNames: ["median", "quantile"],
+  message: "Hermes can make these return undefined. Use utils/median.js.",
+};
+const forbidImports = (...patterns) => ({
+  "no-restricted-imports": ["error", { patterns, paths: [brokenOnHermes] }],
+});
 const NETWORK_GLOBALS = ["fetch", "XMLHttpRequest", "WebSocket", "EventSource"];
 const BROWSER_GLOBALS = ["window", "document", "navigator", "localStorage", "Buffer", "Intl"];
 const forbidGlobals = (names) => ({ "no-restricted-globals": ["error", ...names] });

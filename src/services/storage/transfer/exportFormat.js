@@ -1,4 +1,3 @@
-import { toByteArray } from "base64-js";
 import CRC32 from "crc-32";
 import { z } from "zod";
 import { PHASES } from "../../../constants/phases.js";
@@ -88,11 +87,7 @@ export const tripRowSchema = z.object({
   durationS: count.max(LAST_SECOND + 1).nullable(),
 });
 
-const blob = z
-  .string()
-  .regex(/^[A-Za-z\d+/]*={0,2}$/)
-  .refine((base64) => base64.length % 4 === 0)
-  .transform((base64) => toByteArray(base64));
+const blob = z.hex().min(1);
 
 const distinct = (schema, field) =>
   z
@@ -110,7 +105,7 @@ const seriesFit = ({ trip, series }) =>
   !series ||
   trip.state !== "complete" ||
   SERIES_NAMES.every(
-    (name) => !series[name] || series[name].length === trip.durationS * bytesPerSecond(name),
+    (name) => !series[name] || series[name].length / 2 === trip.durationS * bytesPerSecond(name),
   );
 
 export const tripSchema = z

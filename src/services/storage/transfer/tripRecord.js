@@ -1,4 +1,3 @@
-import { fromByteArray } from "base64-js";
 import { SERIES_NAMES } from "../seriesCodec.js";
 import { insertRow, pick } from "../sql.js";
 import { readTripSteadySums, writeSteadySums } from "../steadyRepository.js";
@@ -11,6 +10,10 @@ const LIST_TABLES = {
   engineSignals: "kind, t, value",
 };
 const JSON_TABLES = { report: "reports", route: "routes" };
+
+// SQLite turns the series into text and back. In a browser, each blob that it hands over copies its whole memory.
+const SERIES_AS_HEX = SERIES_NAMES.map((name) => `nullif(hex(${name}), '') AS ${name}`);
+const INSERT_SERIES = `INSERT INTO series (trip, ${SERIES_NAMES}) VALUES (?, ${SERIES_NAMES.map(() => "unhex(?)")})`;
 
 const AI_REPORTS = `
   SELECT id, createdAt, model, sectionsJson FROM aiReports WHERE tripId = ? AND status = 'done' ORDER BY createdAt`;
@@ -25,14 +28,12 @@ const readAsStored = async (db, row) => {
   for (const [name, table] of Object.entries(JSON_TABLES)) {
     record[name] = JSON.parse((await own("json", table))[0]?.json ?? null);
   }
-  const [blobs] = await own(SERIES_NAMES, "series");
+  const [series = null] = await own(SERIES_AS_HEX, "series");
   const aiReports = await db.getAllAsync(AI_REPORTS, [row.id]);
   return {
     ...record,
     report: state === "complete" ? record.report : null,
-    series: blobs
-      ? Object.fromEntries(SERIES_NAMES.map((name) => [name, blobs[name] && fromByteArray(blobs[name])]))
-      : null,
+    series,
     steadySums: await readTripSteadySums(db, row.key),
     aiReports: aiReports.map(({ sectionsJson, ...rest }) => ({
       ...rest,
@@ -70,7 +71,8 @@ export const insertTripRecord = async (db, record) => {
   for (const [name, table] of Object.entries(JSON_TABLES)) {
     if (record[name]) await insert(table, { json: JSON.stringify(record[name]) });
   }
-  if (record.series) await insert("series", record.series);
+  if (record.series)
+    await db.runAsync(INSERT_SERIES, [key, ...SERIES_NAMES.map((name) => record.series[name])]);
   await writeSteadySums(db, key, record.steadySums);
   return key;
 };
