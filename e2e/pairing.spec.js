@@ -54,4 +54,5 @@ test("a trip is recorded with the adapter, and goes on as mixed when it is lost"
   await stopTrip(page);
 
   await expect(page.getByText(/adapter was lost/i)).toBeVisible();
+  await expect(page.getByText(/· Demo car ·/)).toBeVisible();
 });

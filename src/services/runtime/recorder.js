@@ -3,7 +3,8 @@ import { systemClock } from "../device/clock.js";
 import { readLocationBlock } from "../device/locationAccess.js";
 import { watchSteps } from "../device/steps.js";
 import { createRecorder } from "../recording/recorder.js";
-import { openAdapterSession } from "./adapter.js";
+import { demoVehicle } from "../simulation/demo.js";
+import { adaptersAreSimulated, openAdapterSession } from "./adapter.js";
 import { forgetLocation, holdLocation, releaseLocation } from "./locationUse.js";
 import { createStarter } from "./startAttempt.js";
 import { storage } from "./storage.js";
@@ -31,7 +32,14 @@ export const recorder = createRecorder({
   pause: yieldToScreen,
 });
 
-export const starter = createStarter(recorder);
+/** A simulated adapter's fuel is made up, so its trip is a demo and stays out of the chosen vehicle's figures. */
+const startAsDemo = async (options) => {
+  const { adapterId } = options.vehicle;
+  const vehicle = adapterId ? { ...(await demoVehicle(storage)), adapterId } : options.vehicle;
+  return recorder.start({ ...options, vehicle });
+};
+
+export const starter = createStarter(adaptersAreSimulated ? { ...recorder, start: startAsDemo } : recorder);
 
 /** Finds out whether fixes have stopped because location was taken away, and not for poor reception. */
 export const checkLocation = async () => {
