@@ -28,4 +28,8 @@ export const setPreferences = (changes) =>
     .setState(changes)
     .catch(() => announce("Your settings could not be saved. Free some space and try again.", "danger"));
 
-export const resetPreferences = () => usePreferenceStore.setState(DEFAULTS, true);
+/** Back to the defaults, with nothing stored. */
+export const resetPreferences = async () => {
+  await usePreferenceStore.setState(DEFAULTS, true);
+  await AsyncStorage.removeItem(usePreferenceStore.persist.getOptions().name);
+};

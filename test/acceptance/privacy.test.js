@@ -225,3 +225,19 @@ describe.each(SYSTEMS)("on %s", (system) => {
     expect(said).not.toMatch(new RegExp(`48\\.1\\d\\d|11\\.5\\d\\d|${FAKE_ADAPTER_ID}|Beetle`));
   });
 });
+
+test("a wipe that fails holds the app until it is finished, so no later trip falls to it", async () => {
+  await newPhone({ system: "ios" }, { name: CAR_NAME });
+  await renderApp();
+  jest.spyOn(storage.connection, "destroy").mockRejectedValueOnce(new Error("The file is busy."));
+  await openTab("Settings");
+  await press("Delete My Data");
+  await type("Type DELETE to confirm", "DELETE");
+  await press("Delete everything");
+  expect(await screen.findByText("The file is busy.")).toBeOnTheScreen();
+
+  await press("Finish deleting");
+  await screen.findByText(ONBOARDING);
+  expect(await storage.vehicles.list()).toEqual([]);
+  expect(await AsyncStorage.getItem("wipeUnfinished")).toBeNull();
+});

@@ -5,6 +5,7 @@ import { Button } from "../Button.js";
 import { Callout, ErrorCallout } from "../Callout.js";
 import { ConfirmModal } from "../ConfirmModal.js";
 import { TextField } from "../Field.js";
+import { SheetModal } from "../SheetModal.js";
 
 const WORD = "DELETE";
 
@@ -21,7 +22,11 @@ export const DeleteDataButton = () => {
   return (
     <>
       <Button title="Delete My Data" icon="trash-can-outline" kind="caution" busy={wipe.busy} onPress={ask} />
-      <ErrorCallout title="Not all was deleted. The rest goes when the app next opens." error={wipe.error} />
+      {/* The next launch would finish the wipe, so nothing new may be recorded until it is done. */}
+      <SheetModal visible={Boolean(wipe.error)} title="Not all was deleted" onHidden={wipe.run}>
+        <ErrorCallout error={wipe.error} />
+        <Button title="Finish deleting" kind="destructive" onPress={wipe.clearError} />
+      </SheetModal>
       <ConfirmModal
         visible={asking}
         title="Delete all your data?"

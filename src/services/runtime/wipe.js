@@ -24,9 +24,10 @@ const wipe = async () => {
   await storage.connection.destroy();
   emptyCache();
   await resetCreditsAfterWipe();
-  await resetPreferences();
   await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => !KEPT_KEYS.includes(key)));
   await AsyncStorage.removeItem(WIPE_KEY);
+  // Last, since it opens onboarding: from then on, what the driver stores is theirs to keep.
+  await resetPreferences();
 };
 
 export const deleteMyData = async () => {
