@@ -1,7 +1,6 @@
 import { compareTrip } from "../analysis/compareTrip.js";
+import { roundTo } from "../analysis/series.js";
 import { SENT_SERIES } from "./payloadSchema.js";
-
-const roundTo = (value, scale) => (value == null ? null : Math.round(value * scale) / scale);
 
 const sentValues = (values, { min, max, scale }) =>
   values.map((value) => (value == null ? null : roundTo(Math.min(max, Math.max(min, value)), scale)));

@@ -10,7 +10,7 @@ import { measureInPasses } from "./measureSeries.js";
 import { electricalSignals } from "./measuring/engineHealth.js";
 import { KMH_PER_MS } from "./motion.js";
 import { buildRoute } from "./route.js";
-import { clamp, sumOver } from "./series.js";
+import { clamp, sumOver, roundTo } from "./series.js";
 import { measureSteady } from "./steady/tripCurve.js";
 
 export const SHORTEST_TRIP = { metres: 200, seconds: 60 };
@@ -18,8 +18,7 @@ export const SHORTEST_TRIP = { metres: 200, seconds: 60 };
 const PAUSE_FROM_S = 1800;
 
 /** Rounds as the stored series does, so that figures worked out from it later come out the same. */
-const rounded = (values, scale) =>
-  values.map((value) => (value === null ? null : Math.round(value * scale) / scale));
+const rounded = (values, scale) => values.map((value) => roundTo(value, scale));
 
 /** Rounds to hundredths, passing each remainder on, so that a steady rate does not lose the same amount every second. */
 const roundedRates = (ratesLh) => {

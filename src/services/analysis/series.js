@@ -4,7 +4,7 @@ export const unknowns = (length) => new Array(length).fill(null);
 
 export const clamp = (value, low, high) => (value < low ? low : value > high ? high : value);
 
-export const roundTo = (value, scale) => (value === null ? null : Math.round(value * scale) / scale);
+export const roundTo = (value, scale) => (value == null ? null : Math.round(value * scale) / scale);
 
 /** The stretches `{ from, to }` in which `test(index)` holds. `to` is the first index after each. */
 export const runsOf = (length, test) => {
