@@ -1,7 +1,7 @@
 // Small drives built by hand, for testing the analysis against known answers.
 import { randomLcg, randomNormal } from "d3-random";
 import { analyseTrip } from "../src/services/analysis/analyseTrip.js";
-import { toColumns } from "../src/services/simulation/driveSamples.js";
+import { toColumns } from "../src/services/shapes/channels.js";
 import { movedBy } from "../src/utils/geo.js";
 
 export const PETROL_CAR = { fuelType: "petrol", massClass: "medium", displacementL: null };

@@ -1,6 +1,7 @@
 import { buildPayload } from "../src/services/aiReport/payload.js";
 import { analyseTrip } from "../src/services/analysis/analyseTrip.js";
-import { samplesFromDrive, toColumns } from "../src/services/simulation/driveSamples.js";
+import { toColumns } from "../src/services/shapes/channels.js";
+import { samplesFromDrive } from "../src/services/simulation/driveSamples.js";
 import { simulateDrive } from "../src/services/simulation/simulateDrive.js";
 
 /** A simulated drive's analysis, and the payload that the app would send for it. `alter` changes its rows. */

@@ -4,7 +4,7 @@ import { mean, range } from "d3-array";
 import { randomLcg, randomNormal, randomUniform } from "d3-random";
 import { analyseTrip } from "../../src/services/analysis/analyseTrip.js";
 import { vehicleCurve } from "../../src/services/analysis/steady/vehicleCurve.js";
-import { toColumns } from "../../src/services/simulation/driveSamples.js";
+import { toColumns } from "../../src/services/shapes/channels.js";
 import { movedBy } from "../../src/utils/geo.js";
 import { openScratchStorage } from "./nodeStorage.js";
 

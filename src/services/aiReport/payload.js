@@ -1,3 +1,4 @@
+import { FUEL_TYPES } from "../../constants/vehicles.js";
 import { compareTrip } from "../analysis/compareTrip.js";
 import { roundTo } from "../analysis/series.js";
 import { SENT_SERIES } from "./payloadSchema.js";
@@ -14,7 +15,7 @@ const recentAverageOf = (trip) => {
 
 /** All that an AI Report sends. Each field is copied by name, so nothing added to a trip can leave by accident. */
 export const buildPayload = ({ trip, phases, series }) => ({
-  vehicle: { fuelType: trip.fuelType, massClass: trip.massClass },
+  vehicle: { fuelType: FUEL_TYPES[trip.fuelType].family, massClass: trip.massClass },
   phases: phases.map(({ phase, seconds, fuelL }) => ({ phase, seconds, fuelL: roundTo(fuelL, 10_000) })),
   recentAverage: recentAverageOf(trip),
   perSecond: Object.fromEntries(

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { PHASES } from "../../constants/phases.js";
-import { FUEL_TYPES, MASS_CLASSES } from "../../constants/vehicles.js";
+import { FUEL_FAMILIES, MASS_CLASSES } from "../../constants/vehicles.js";
 
 export const MAX_PAYLOAD_HOURS = 16;
 export const MAX_PAYLOAD_S = MAX_PAYLOAD_HOURS * 3600;
@@ -41,7 +41,7 @@ const phaseTotal = z.strictObject({
 /** The whole body of `POST /ai-report`. It has no free text, so no name, position or time can be put in it. */
 export const payloadSchema = z.strictObject({
   vehicle: z.strictObject({
-    fuelType: z.enum(Object.keys(FUEL_TYPES)),
+    fuelType: z.enum(FUEL_FAMILIES),
     massClass: z.enum(Object.keys(MASS_CLASSES)),
   }),
   phases: z.array(z.unknown()).max(PHASES.length).pipe(z.array(phaseTotal)),

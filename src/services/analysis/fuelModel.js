@@ -1,3 +1,5 @@
+import { FUEL_TYPES, litresPerFamilyLitre } from "../../constants/vehicles.js";
+
 export const GRAVITY_MS2 = 9.81;
 /** Wheels and shafts have to be spun up as well. */
 export const ROTATING_MASS = 1.03;
@@ -24,13 +26,13 @@ const ENGINES = {
 export const createFuelModel = ({ fuelType, massClass, displacementL }) => {
   const { massKg, rollingN, dragN, typicalL } = BODIES[massClass];
   const litres = displacementL ?? typicalL;
-  const {
-    baseLh,
-    litresPerKwh,
-    regainedPerKwh = 0,
-    roadLoad = 1,
-    idleLh = IDLE_LH_PER_LITRE * litres,
-  } = ENGINES[fuelType](litres);
+  const fuel = FUEL_TYPES[fuelType];
+  const { regainedPerKwh = 0, roadLoad = 1, ...engine } = ENGINES[fuel.family](litres);
+  const [baseLh, litresPerKwh, idleLh] = [
+    engine.baseLh,
+    engine.litresPerKwh,
+    engine.idleLh ?? IDLE_LH_PER_LITRE * litres,
+  ].map((amount) => amount * litresPerFamilyLitre(fuel));
 
   return {
     massKg,

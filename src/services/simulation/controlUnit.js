@@ -31,7 +31,7 @@ const ENCODERS = {
   "9D": ["fuelRateLh", (rateLh, unit) => [...fuelMass(rateLh, unit), ...fuelMass(rateLh, unit)]],
 };
 const ONLY_WHEN_NAMED = ["34", "66", "67", "9D"];
-const FUEL_CODES = { petrol: 1, diesel: 4, hybrid: 17 };
+const FUEL_CODES = { petrol: 1, diesel: 4, hybrid: 17, e85: 3, lpg: 5 };
 
 /** The answers to 00, 20 and so on. The last bit of each says that another list follows. */
 const listBytes = (pids) => {

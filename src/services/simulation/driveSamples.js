@@ -12,9 +12,3 @@ export const samplesFromDrive = (rows, { phone = false } = {}) =>
     const withEngine = t % SLOW_EVERY_S === 0 ? SAMPLE_FIELDS : FAST_FIELDS;
     return { t, ...(row.lat != null && { fixOffsetS: 0 }), ...pick(row, phone ? FIX_FIELDS : withEngine) };
   });
-
-/** Sample rows in the shape that `storage.samples.read` gives. */
-export const toColumns = (samples) =>
-  Object.fromEntries(
-    ["t", ...SAMPLE_FIELDS].map((field) => [field, samples.map((sample) => sample[field] ?? null)]),
-  );

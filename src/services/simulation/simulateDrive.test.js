@@ -1,7 +1,8 @@
 import { max, mean, pairs, sum } from "d3-array";
 import * as fc from "fast-check";
 import { distanceM } from "../../utils/geo.js";
-import { samplesFromDrive, toColumns } from "./driveSamples.js";
+import { toColumns } from "../shapes/channels.js";
+import { samplesFromDrive } from "./driveSamples.js";
 import { simulateDrive } from "./simulateDrive.js";
 
 const kmOf = (rows) => sum(rows, (row) => row.wheelSpeedKmh) / 3600;

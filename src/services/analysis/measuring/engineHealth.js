@@ -1,3 +1,4 @@
+import { FUEL_TYPES } from "../../../constants/vehicles.js";
 import { median } from "../../../utils/median.js";
 import { DRIVING_KMH } from "../motion.js";
 import { runsOf } from "../series.js";
@@ -42,7 +43,7 @@ const slowWarmUp = ({ speedKmh, coolantC }, fuelType) => {
   let drivenS = 0;
   for (let t = 0; t < coolantC.length && !(coolantC[t] >= WARM_C); t++) {
     if (coolantC[t] === null || !(speedKmh[t] >= DRIVING_KMH)) continue;
-    if (++drivenS >= SLOW_WARM_UP_S[fuelType])
+    if (++drivenS >= SLOW_WARM_UP_S[FUEL_TYPES[fuelType].family])
       return { kind: "coolant_slow", t, value: coolantC[t].toFixed(0) };
   }
   return null;
