@@ -1,4 +1,6 @@
 const APP_ID = "com.example.fuelanalyzer";
+/** Both stores refuse an upload whose number is not higher than the last one's. */
+const BUILD_NUMBER = 2;
 const ICON_BACKGROUND = "#0A1A33";
 
 const LOCATION_REASON =
@@ -22,12 +24,13 @@ const SYSTEM_API_REASONS = {
 export default {
   name: "Fuel Consumption Analyzer",
   slug: "fuel-consumption-analyzer",
-  version: "1.0.0",
+  version: "1.1.0",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./src/assets/icon.png",
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -41,6 +44,7 @@ export default {
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: { foregroundImage: "./src/assets/adaptive-icon.png", backgroundColor: ICON_BACKGROUND },
     allowBackup: false,
     // Fixes arrive through jobs that persist over a reboot. Without RECEIVE_BOOT_COMPLETED the first one crashes the app.
@@ -61,6 +65,8 @@ export default {
     "./plugins/withNoBackups.cjs",
     "./plugins/withNoClearText.cjs",
     "./plugins/withOnlyWhatIsUsed.cjs",
+    "./plugins/withScenes.cjs",
+    "./plugins/withUploadKey.cjs",
     [
       "expo-location",
       {

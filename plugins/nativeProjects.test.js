@@ -2,7 +2,9 @@ import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import path from "node:path";
 import { AndroidConfig, IOSConfig, XML } from "expo/config-plugins.js";
+import { parseNative, syntaxErrorsIn } from "../test/nativeSyntax.js";
 import { excludeDatabaseFromBackup } from "./withNoBackups.cjs";
+import { addSceneDelegate } from "./withScenes.cjs";
 
 const plist = require("@expo/plist").default;
 
@@ -117,6 +119,12 @@ describe("the Android project", () => {
     });
   });
 
+  it("signs a release with the upload key, and makes no bundle for the store without one", () => {
+    const gradle = read("android/app/build.gradle");
+    expect(gradle.match(/signingConfigs\.\w+/g).pop()).toBe("signingConfigs.upload");
+    expect(gradle).toMatch(/else if [^\n]*bundleRelease[^\n]*\n\s*throw /);
+  });
+
   it("carries a maps key only when the environment gives one", () => {
     expect(application["meta-data"].map(({ $ }) => $)).toContainEqual({
       "android:name": "com.google.android.geo.API_KEY",
@@ -203,6 +211,57 @@ describe("the iOS project", () => {
     });
     expect(declaration.NSPrivacyAccessedAPITypes).toHaveLength(4);
   });
+});
+
+describe("the iOS scene", () => {
+  const appDelegate = () => parseNative("AppDelegate.swift", readIos("AppDelegate.swift"));
+  const declaration = (root, kind, regex) => root.find({ rule: { kind, regex } });
+  const sceneDelegate = () => declaration(appDelegate(), "class_declaration", "^class SceneDelegate");
+  const callsIn = (node) =>
+    node.findAll({ rule: { kind: "call_expression" } }).map((call) => call.child(0).text());
+
+  it("is generated as Swift that parses", () => {
+    expect(syntaxErrorsIn(appDelegate())).toEqual([]);
+    const cutOff = readIos("AppDelegate.swift").trimEnd().slice(0, -1);
+    expect(syntaxErrorsIn(parseNative("AppDelegate.swift", cutOff))).not.toEqual([]);
+  });
+
+  it("is declared once, with a delegate that exists", () => {
+    const { UIApplicationSupportsMultipleScenes, UISceneConfigurations } =
+      infoPlist.UIApplicationSceneManifest;
+    expect(UIApplicationSupportsMultipleScenes).toBe(false);
+    const [{ UISceneDelegateClassName }] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    expect(UISceneDelegateClassName).toBe(`$(PRODUCT_MODULE_NAME).${sceneDelegate().field("name").text()}`);
+    expect(addSceneDelegate(readIos("AppDelegate.swift"))).toBe(readIos("AppDelegate.swift"));
+  });
+
+  it("leaves starting React Native to the launch, which a relaunch in the background also runs", () => {
+    const launch = declaration(appDelegate(), "function_declaration", "didFinishLaunchingWithOptions");
+    expect(callsIn(launch)).toContain("factory.startReactNative");
+    expect(callsIn(sceneDelegate())).toEqual(["window?.makeKeyAndVisible", "self.scene"]);
+    expect(() => addSceneDelegate("class AppDelegate {}")).toThrow("resume in the background");
+  });
+
+  it("overrides and calls only what Expo's scene delegate leaves open", () => {
+    const file = path.join(ROOT, "node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift");
+    const library = fs.readFileSync(file, "utf8").replace(/\s+/g, " ");
+    const [signature] = sceneDelegate()
+      .text()
+      .replace(/\s+/g, " ")
+      .match(/func scene\(.*?\)/);
+    expect(library).toContain(`open ${signature}`);
+    expect(library).toContain("open func scene(_ scene: UIScene, openURLContexts ");
+    expect(library).toContain("open var window: UIWindow?");
+  });
+});
+
+it("gives both stores the package's version and one build number", () => {
+  const gradle = read("android/app/build.gradle");
+  const { version } = require("../package.json");
+  expect(infoPlist.CFBundleShortVersionString).toBe(version);
+  expect(gradle).toContain(`versionName "${version}"`);
+  expect(Number(infoPlist.CFBundleVersion)).toBeGreaterThan(1);
+  expect(gradle).toContain(`versionCode ${infoPlist.CFBundleVersion}\n`);
 });
 
 it("has no tracking, advertising, update or hosted-service package installed", () => {
