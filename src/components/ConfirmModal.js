@@ -6,7 +6,10 @@ import { Button } from "./Button.js";
 import { ErrorCallout } from "./Callout.js";
 import { SheetModal } from "./SheetModal.js";
 
-/** Asks before `onConfirm`. It closes when that succeeds, and stays open to show why when it fails. */
+/**
+ * Asks before `onConfirm`. It closes when that succeeds, and stays open to show why when it fails.
+ * `onCancel` is told of the cancel button, and not of a tap beside the sheet.
+ */
 export const ConfirmModal = ({
   message,
   confirmTitle,
@@ -14,6 +17,7 @@ export const ConfirmModal = ({
   destructive,
   disabled,
   onConfirm,
+  onCancel,
   onClose,
   children,
   ...sheet
@@ -22,12 +26,16 @@ export const ConfirmModal = ({
     await onConfirm();
     onClose();
   });
-  const cancel = () => {
+  const dismiss = () => {
     confirm.clearError();
     onClose();
   };
+  const cancel = () => {
+    onCancel?.();
+    dismiss();
+  };
   return (
-    <SheetModal onClose={confirm.busy ? undefined : cancel} {...sheet}>
+    <SheetModal onClose={confirm.busy ? undefined : dismiss} {...sheet}>
       {message ? <AppText>{message}</AppText> : null}
       {children}
       <ErrorCallout error={confirm.error} />

@@ -145,6 +145,15 @@ test("renaming refuses an empty or overlong name, and shows the new one in the l
   await screen.findByRole("button", { name: /^Nan's house\./ });
 });
 
+test("a cancelled Rename drops what was typed", async () => {
+  await openReport({ durationS: 240 });
+  await press("Rename");
+  await type("Trip name", "Second thoughts");
+  await press("Cancel");
+  await press("Rename");
+  expect(screen.getByLabelText("Trip name")).toHaveDisplayValue("Commute");
+});
+
 test("deleting asks first, then returns to the list", async () => {
   const trip = await openReport({ durationS: 240 });
   await press("Delete trip");

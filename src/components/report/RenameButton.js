@@ -10,7 +10,7 @@ const faultOf = (title) => {
   return [...title].length > MAX_TITLE_LENGTH ? `Use at most ${MAX_TITLE_LENGTH} characters.` : undefined;
 };
 
-/** What was typed outlives a dismissed sheet, so a stray tap loses nothing. */
+/** Cancel drops what was typed. A sheet that is only dismissed keeps it, so a stray tap loses nothing. */
 export const RenameButton = ({ trip }) => {
   const [open, setOpen] = useState(false);
   const [typed, setTyped] = useState(null);
@@ -25,6 +25,7 @@ export const RenameButton = ({ trip }) => {
         confirmTitle="Save"
         disabled={Boolean(fault)}
         onConfirm={() => storage.trips.rename(trip.id, title)}
+        onCancel={() => setTyped(null)}
         onClose={() => setOpen(false)}
       >
         <TextField

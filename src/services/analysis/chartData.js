@@ -1,3 +1,4 @@
+import { maxIndex } from "d3-array";
 import { NODE_M } from "./cleaning/height.js";
 import { bridge, meanOver, roundTo } from "./series.js";
 
@@ -20,15 +21,29 @@ const inSteps = (length, step, summarise) =>
     summarise(i * step, Math.min(length, (i + 1) * step)),
   );
 
+/**
+ * Each step is the mean of its seconds, except that the step which holds the trip's peak shows that peak.
+ * So the chart reaches the top speed and the highest fuel rate that the report quotes.
+ */
 export const buildTimeline = ({ speedKmh, fuelRateLh }, part, hasFuel) => {
   const stepS = Math.ceil(part.length / TIMELINE_POINTS);
-  const means = (values, scale) =>
-    inSteps(part.length, stepS, (from, to) => roundTo(meanOver(values, from, to), scale));
+  const trace = (values, scale) => {
+    const steps = inSteps(part.length, stepS, (from, to) => roundTo(meanOver(values, from, to), scale));
+    const peakT = maxIndex(values);
+    if (peakT < 0) return { steps, peakT };
+    const peak = values[peakT];
+    const peakStep = Math.floor(peakT / stepS);
+    // Rounding could lift a mean above the peak.
+    return { steps: steps.map((mean, step) => (step === peakStep || mean > peak ? peak : mean)), peakT };
+  };
+  const fuel = hasFuel ? trace(fuelRateLh, 10) : null;
   return {
     stepS,
-    speedKmh: means(speedKmh, 1),
-    fuelRateLh: hasFuel ? means(fuelRateLh, 10) : null,
-    part: inSteps(part.length, stepS, (from, to) => commonest(part, from, to)),
+    speedKmh: trace(speedKmh, 1).steps,
+    fuelRateLh: fuel?.steps ?? null,
+    part: inSteps(part.length, stepS, (from, to) =>
+      fuel?.peakT >= from && fuel.peakT < to ? part[fuel.peakT] : commonest(part, from, to),
+    ),
   };
 };
 

@@ -48,7 +48,10 @@ const pickPoints = (positions, from, alongM) => {
   });
 };
 
-/** The line to draw, with `part[i]` for the stretch from point i on, and the pins. Null without positions. */
+/**
+ * The line to draw and its pins, or null without positions. Point i was passed `t[i]` seconds into the trip,
+ * and `part[i]` is how the road from there on was driven.
+ */
 export const buildRoute = ({ positions, positionAt }, from, alongM, { perSecond: { part }, events }) => {
   const inTrip = positions.filter(({ second }) => second >= from && second < from + part.length);
   const points = inTrip.length < 2 ? [] : pickPoints(inTrip, from, alongM);
@@ -71,6 +74,7 @@ export const buildRoute = ({ positions, positionAt }, from, alongM, { perSecond:
   return {
     lat,
     lon,
+    t: points.map(({ second }) => second - from),
     part: points.map((point, i) => drivenPart(point.second - from, (points[i + 1] ?? point).second - from)),
     pins: [
       ...mergePins("stop", located(events.stops), spacingM),
