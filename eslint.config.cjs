@@ -9,6 +9,7 @@ const network = { group: ["axios"], message: `Only ${NETWORK_MODULE} may use the
 const nativeModules = {
   group: [
     "expo-location",
+    "expo-localization",
     "expo-task-manager",
     "expo-sensors",
     "expo-sqlite",

@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import { CHROMIUM, PHONE_VIEWPORT, WEB_BUILD } from "./scripts/lib/chromium.js";
+import { CHROMIUM, LOCALE, PHONE_VIEWPORT, WEB_BUILD } from "./scripts/lib/chromium.js";
 
 const port = process.env.WEB_PORT ?? 8099;
 
@@ -14,6 +14,7 @@ export default defineConfig({
   use: {
     baseURL: `http://127.0.0.1:${port}`,
     viewport: PHONE_VIEWPORT,
+    locale: LOCALE,
     launchOptions: CHROMIUM,
   },
   webServer: {

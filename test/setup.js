@@ -4,6 +4,7 @@ import "./mocks/bluetooth.js";
 import "./mocks/files.js";
 import "./mocks/location.js";
 import "./mocks/maps.js";
+import "./mocks/region.js";
 import "./mocks/store.js";
 
 // React Native's own switch: an animation ends at once, so a sheet draws no frames after the step that opened it.

@@ -14,4 +14,7 @@ export const CHROMIUM = {
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
+/** The app starts from the region: this one gives metric units and euros. */
+export const LOCALE = "en-IE";
+
 export const WEB_BUILD = process.env.WEB_BUILD ?? "dist/web";

@@ -5,7 +5,7 @@ import os from "node:os";
 import path from "node:path";
 import { chromium } from "@playwright/test";
 import sirv from "sirv";
-import { CHROMIUM, PHONE_VIEWPORT, WEB_BUILD } from "./chromium.js";
+import { CHROMIUM, LOCALE, PHONE_VIEWPORT, WEB_BUILD } from "./chromium.js";
 
 /** Serves the web build on loopback and runs `visit(page)` in a new browser profile, with real files behind it. */
 export const withWebApp = async (options, visit) => {
@@ -16,6 +16,7 @@ export const withWebApp = async (options, visit) => {
   const context = await chromium.launchPersistentContext(profile, {
     ...CHROMIUM,
     viewport: PHONE_VIEWPORT,
+    locale: LOCALE,
     baseURL,
     ...options,
   });

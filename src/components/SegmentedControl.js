@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   share: { flex: 1 },
   track: { padding: 2, borderRadius: RADIUS.control + 2 },
-  segment: { justifyContent: "center", padding: SPACE.small, borderRadius: RADIUS.control },
+  segment: { justifyContent: "center", paddingVertical: SPACE.small, borderRadius: RADIUS.control },
 });

@@ -7,6 +7,7 @@ import { DataSummaryCard } from "../components/privacy/DataSummaryCard.js";
 import { DeleteDataButton } from "../components/privacy/DeleteDataButton.js";
 import { BackgroundStatusCard } from "../components/record/BackgroundStatusCard.js";
 import { AutoEndCard } from "../components/settings/AutoEndCard.js";
+import { CurrencyField } from "../components/settings/CurrencyField.js";
 import { UnitsControl } from "../components/settings/UnitsControl.js";
 import { DISCLAIMERS } from "../constants/disclaimers.js";
 
@@ -15,6 +16,7 @@ export const SettingsScreen = ({ navigation }) => (
     <BackgroundStatusCard />
     <Card title="Units">
       <UnitsControl />
+      <CurrencyField />
     </Card>
     <AutoEndCard />
     <CreditsRow />

@@ -1,14 +1,17 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { readRegion } from "../services/device/region.js";
+import { habitsOf } from "../utils/regions.js";
 import { announce } from "./noticeStore.js";
 
 export const AUTO_END_RANGE_MIN = { min: 3, max: 10 };
 
-const DEFAULTS = { units: "metric", autoEndMin: 5, onboarded: false, lastVehicleId: null };
+/** What is stored wins, so settings saved without a currency keep their units and take the region's currency. */
+const defaults = () => ({ ...habitsOf(readRegion()), autoEndMin: 5, onboarded: false, lastVehicleId: null });
 
 export const usePreferenceStore = create(
-  persist(() => DEFAULTS, {
+  persist(defaults, {
     name: "preferences",
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
@@ -30,6 +33,6 @@ export const setPreferences = (changes) =>
 
 /** Back to the defaults, with nothing stored. */
 export const resetPreferences = async () => {
-  await usePreferenceStore.setState(DEFAULTS, true);
+  await usePreferenceStore.setState(defaults(), true);
   await AsyncStorage.removeItem(usePreferenceStore.persist.getOptions().name);
 };

@@ -1,12 +1,12 @@
+import { DEFAULT_CURRENCY, currencyOf } from "./regions.js";
 import { UNIT_SYSTEMS } from "./units.js";
 
 const UNKNOWN = "–";
 
-const createQuantity = ({ unit, convert, digits }) => {
+const createQuantity = ({ unit, convert, digits, most }) => {
   const number = (metric) => {
     const value = metric == null ? NaN : convert(metric);
-    // A trip on the battery alone has no finite mpg.
-    if (value === Infinity) return "∞";
+    if (value >= most) return `${most}+`;
     if (!Number.isFinite(value)) return UNKNOWN;
     return value.toFixed(digits(Math.abs(value))).replace(/^-(?=[0.]+$)/, "");
   };
@@ -34,18 +34,52 @@ const percent = (share) => `${Math.round(share * 100)}%`;
 
 export const countOf = (count, noun, plural = `${noun}s`) => `${count} ${count === 1 ? noun : plural}`;
 
-const createFormat = (units) => ({
-  units,
-  duration,
-  elapsed,
-  percent,
-  ...Object.fromEntries(
-    Object.entries(UNIT_SYSTEMS[units]).map(([name, spec]) => [name, createQuantity(spec)]),
-  ),
-});
+const grouped = (digits) => digits.replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ","));
+
+const createMoney = (currency) => {
+  const lead =
+    currency.symbol.length > 1 && !currency.symbol.endsWith("$") ? `${currency.symbol} ` : currency.symbol;
+  const withDecimals = (decimalsFor) => (amount) => {
+    if (!Number.isFinite(amount)) return UNKNOWN;
+    const digits = Math.abs(amount).toFixed(decimalsFor(Math.abs(amount)));
+    return `${amount < 0 && Number(digits) > 0 ? "-" : ""}${lead}${grouped(digits)}`;
+  };
+  const wholeFrom = (least) => withDecimals((amount) => (amount < least ? currency.decimals : 0));
+  return Object.assign(wholeFrom(100), {
+    currency,
+    round: wholeFrom(1),
+    exact: withDecimals(() => currency.decimals),
+  });
+};
 
 /**
  * Turns metric values into the driver's units. Each quantity is a function with three extras:
  * `speed(100)` is "62 mph", `speed.number(100)` "62", `speed.convert(100)` 62.137 and `speed.unit` "mph".
+ *
+ * Money is labelled, never converted. `money` drops the cents from 100 up ("€0.84", "€1,250"), `money.round`
+ * from 1 up ("€38"), and `money.exact` never. `price` takes the price of a litre: "€1.80/L", "$3.46/gal".
  */
-export const FORMATS = { metric: createFormat("metric"), us: createFormat("us") };
+export const createFormat = (units, currencyCode = DEFAULT_CURRENCY) => {
+  const quantities = Object.fromEntries(
+    Object.entries(UNIT_SYSTEMS[units]).map(([name, spec]) => [name, createQuantity(spec)]),
+  );
+  const { distance, fuel } = quantities;
+  const money = createMoney(currencyOf(currencyCode));
+  return {
+    units,
+    duration,
+    elapsed,
+    percent,
+    count: countOf,
+    rpm: (value) => `${Math.round(value)} rpm`,
+    money,
+    price: (perL) => `${money.exact(perL / fuel.convert(1))}/${fuel.unit}`,
+    odometer: (km) => `${grouped(distance.convert(km).toFixed(0))} ${distance.unit}`,
+    ...quantities,
+  };
+};
+
+/** A format for each unit system, in the default currency. */
+export const FORMATS = Object.fromEntries(
+  Object.keys(UNIT_SYSTEMS).map((units) => [units, createFormat(units)]),
+);

@@ -1,11 +1,14 @@
 import { useFormat } from "../../hooks/useFormat.js";
 import { setPreferences } from "../../stores/preferenceStore.js";
+import { UNIT_WORDS } from "../../utils/units.js";
 import { AppText } from "../AppText.js";
 import { SegmentedControl } from "../SegmentedControl.js";
 
 const OPTIONS = [
   { value: "metric", label: "Metric" },
   { value: "us", label: "US" },
+  { value: "uk", label: "UK" },
+  { value: "kmPerL", label: "km/L" },
 ];
 
 export const UnitsControl = () => {
@@ -19,7 +22,8 @@ export const UnitsControl = () => {
         onChange={(chosen) => setPreferences({ units: chosen })}
       />
       <AppText variant="secondary">
-        Distance in {distance.unit}, fuel in {fuel.unit}, consumption in {consumption.unit}.
+        Distance in {UNIT_WORDS[distance.unit].name}, fuel in {UNIT_WORDS[fuel.unit].name}, consumption in{" "}
+        {units === "uk" ? "imperial mpg" : consumption.unit}.
       </AppText>
     </>
   );

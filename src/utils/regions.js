@@ -1,0 +1,28 @@
+import { countries } from "countries-list";
+import { currencies } from "countries-list/currencies";
+
+export const DEFAULT_CURRENCY = "EUR";
+
+/** Where drivers do not think in L/100 km, by ISO 3166 code. */
+const UNIT_REGIONS = {
+  us: ["US", "AS", "GU", "MP", "PR", "VI"],
+  uk: ["GB", "GG", "IM", "JE"],
+  kmPerL: ["BD", "BR", "CL", "DK", "ID", "IN", "JP", "KR", "LK", "MX", "NP", "PH", "PK", "TH", "TW"],
+};
+
+/** The `units` and `currency` that a driver in `region` most likely wants. The region may be unknown. */
+export const habitsOf = (region) => ({
+  units: Object.keys(UNIT_REGIONS).find((units) => UNIT_REGIONS[units].includes(region)) ?? "metric",
+  currency: countries[region]?.currency[0] ?? DEFAULT_CURRENCY,
+});
+
+/** `{ code, name, symbol, symbolNative, decimals }` for an ISO 4217 code. One that is no longer listed shows as its code. */
+export const currencyOf = (code) => ({
+  code,
+  ...(currencies[code] ?? { name: code, symbol: code, symbolNative: code, decimals: 2 }),
+});
+
+/** The currencies that fuel is sold in, by code. The standard also lists funds and metals. */
+export const CURRENCY_CODES = [
+  ...new Set(Object.values(countries).flatMap(({ currency }) => currency.slice(0, 1))),
+].sort();
