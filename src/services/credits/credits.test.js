@@ -116,6 +116,18 @@ test("the receipt brings the balance back when the ledger is gone, and a failed 
   expect(app.balance()).toBe(15);
 });
 
+test.each(['[{"id":"a","del', "", "{}", "[]", '[{"id":"a","delta":"5"}]'])(
+  "a ledger that reads %j is made again from the receipt",
+  async (damaged) => {
+    const phone = createPhone();
+    await launch(phone).shop.buy(PACKS[1].id);
+    phone.ledger = damaged;
+    const app = launch(phone);
+    await app.ledger.load();
+    expect(app.balance()).toBe(15);
+  },
+);
+
 test("a trip that can still reopen takes no credit and sends nothing", async () => {
   const phone = { ...createPhone(), watchedId: "a" };
   await expect(launch(phone).requester.request({ id: "a" })).rejects.toThrow("carries on");

@@ -1,7 +1,11 @@
 import pLimit from "p-limit";
+import { z } from "zod";
+import { parseJson } from "../../utils/json.js";
 import { FREE_CREDITS } from "./packs.js";
 
 export const LEDGER_KEY = "creditLedger";
+
+const rowsSchema = z.array(z.looseObject({ id: z.string(), delta: z.int() })).min(1);
 
 const balanceOf = (rows) => rows.reduce((sum, row) => sum + row.delta, 0);
 const tokensOf = (rows) => rows.flatMap((row) => row.earlierTokens ?? row.purchaseToken ?? []);
@@ -18,7 +22,7 @@ const receiptOf = (rows) => ({
  * The credit ledger: rows of `{ id, delta, reason, purchaseToken?, at }` under one key, so each change is one
  * write, and behind one queue. A use stays `open` until it is settled, which is how a kill is noticed.
  *
- * The billing receipt mirrors it, and opens a new ledger when this one is gone.
+ * The billing receipt mirrors it, and opens a new ledger when this one is gone or damaged.
  */
 export const createLedger = ({ keyValues, billing, newId, now, onBalance }) => {
   const queue = pLimit(1);
@@ -39,7 +43,7 @@ export const createLedger = ({ keyValues, billing, newId, now, onBalance }) => {
   /** `edit(rows)` gives the new rows, or nothing to leave them. Resolves to whether they changed. */
   const change = (edit) =>
     queue(async () => {
-      const stored = JSON.parse(await keyValues.getItem(LEDGER_KEY));
+      const stored = rowsSchema.safeParse(parseJson(await keyValues.getItem(LEDGER_KEY))).data;
       const before = stored ?? (await openingRows());
       const rows = edit(before) ?? before;
       if (rows !== stored) await keyValues.setItem(LEDGER_KEY, JSON.stringify(rows));

@@ -1,6 +1,8 @@
+import { parseJson } from "../../utils/json.js";
+
 const KEY = "creditReceipt";
 
 export const receipt = {
-  readReceipt: async () => JSON.parse(localStorage.getItem(KEY)),
+  readReceipt: async () => parseJson(localStorage.getItem(KEY)),
   saveReceipt: async (value) => localStorage.setItem(KEY, JSON.stringify(value)),
 };
