@@ -2,7 +2,12 @@
 import "./src/services/runtime/locationTask.js";
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
-import { App } from "./src/App.js";
+
+// Android may start a runtime just to store a fix. The screens and the demo load only when there is something to show.
+const Root = () => {
+  const { App } = require("./src/App.js");
+  return <App />;
+};
 
 preventAutoHideAsync();
-registerRootComponent(App);
+registerRootComponent(Root);

@@ -5,7 +5,7 @@ import { useEffect, useState } from "react";
 import { startCredits } from "../services/runtime/credits.js";
 import { resumeRecording } from "../services/runtime/recorder.js";
 import { finishInterruptedWipe } from "../services/runtime/wipe.js";
-import { tidyDemo } from "../stores/demoStore.js";
+import { tidyDemo } from "../services/runtime/demo.js";
 import { loadPreferences } from "../stores/preferenceStore.js";
 
 const launch = async () => {

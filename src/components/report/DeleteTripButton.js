@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { storage } from "../../services/runtime/storage.js";
-import { tidyDemo } from "../../stores/demoStore.js";
+import { tidyDemo } from "../../services/runtime/demo.js";
 import { announce } from "../../stores/noticeStore.js";
 import { Button } from "../Button.js";
 import { ConfirmModal } from "../ConfirmModal.js";

@@ -1,4 +1,5 @@
-import { onReturnToScreen, yieldToScreen } from "../device/appState.js";
+import { useRecordingStore } from "../../stores/recordingStore.js";
+import { isOnScreen, onReturnToScreen, yieldToScreen } from "../device/appState.js";
 import { systemClock } from "../device/clock.js";
 import { readLocationBlock } from "../device/locationAccess.js";
 import { watchSteps } from "../device/steps.js";
@@ -64,4 +65,9 @@ export const stopEverythingForWipe = async () => {
   await forgetLocation();
 };
 
+/** The status rests while the phone is locked, so that nothing is drawn for nobody. */
+const showStatus = () => isOnScreen() && useRecordingStore.setState(recorder.getStatus());
+
+recorder.subscribe(showStatus);
 onReturnToScreen(resumeRecording);
+onReturnToScreen(showStatus);
