@@ -41,6 +41,30 @@ const NETWORK_GLOBALS = ["fetch", "XMLHttpRequest", "WebSocket", "EventSource"];
 const BROWSER_GLOBALS = ["window", "document", "navigator", "localStorage", "Buffer", "Intl"];
 const forbidGlobals = (names) => ({ "no-restricted-globals": ["error", ...names] });
 
+const NOT_ON_HERMES = "The phone's JavaScript engine lacks this.";
+const ITERATOR = "CallExpression[callee.property.name=/^(keys|values|entries)$/][arguments.length=0]";
+const ITERATOR_HELPER = "/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/";
+const hermesRules = {
+  "no-restricted-properties": [
+    "error",
+    ...[
+      { property: "toSorted" },
+      { object: "Object", property: "groupBy" },
+      { object: "Map", property: "groupBy" },
+      { object: "Array", property: "fromAsync" },
+      { object: "Iterator" },
+      ...["fromBase64", "fromHex"].map((property) => ({ object: "Uint8Array", property })),
+    ].map((lacking) => ({ ...lacking, message: NOT_ON_HERMES })),
+  ],
+  "no-restricted-syntax": [
+    "error",
+    ...[ITERATOR, "CallExpression[callee.property.name='matchAll']"].map((iterator) => ({
+      selector: `MemberExpression[property.name=${ITERATOR_HELPER}] > ${iterator}.object`,
+      message: `${NOT_ON_HERMES} Spread the iterator into an array first.`,
+    })),
+  ],
+};
+
 module.exports = defineConfig([
   { ignores: ["dist/", ".expo/", "ios/", "android/", "test-results/"] },
   expoConfig,
@@ -58,6 +82,7 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       "no-console": "error",
+      ...hermesRules,
       ...forbidImports(network, nativeModules),
       ...forbidGlobals([...NETWORK_GLOBALS, ...BROWSER_GLOBALS]),
     },
