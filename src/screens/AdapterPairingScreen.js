@@ -43,7 +43,7 @@ export const AdapterPairingScreen = ({ route, navigation }) => {
           <Callout
             tone="warning"
             title="Simulated adapters"
-            message="Their fuel figures are made up, and go into this vehicle's trips. Use a vehicle kept for trying things out."
+            message="Their fuel figures are made up, so trips with them go to the demo car and stay out of this vehicle's figures."
           />
         ) : null}
         <Loaded from={stored}>{(vehicle) => vehicle && content(vehicle)}</Loaded>

@@ -10,6 +10,21 @@ const MAX_ACCURACY_M = 100;
 export const KMH_PER_MS = 3.6;
 export const SECONDS_PER_HOUR = 3600;
 
+/** From this speed on, a car that loses GPS is in a tunnel, and not on its way into a garage. */
+export const ROAD_KMH = 30;
+/** Nobody keeps this up on foot, measured in a straight line. */
+const FASTEST_WALK_KMH = 7;
+/** Shorter gaps can be a fix's error or, beside a crawl, the walk out of a garage. */
+const SHORTEST_DRIVEN_GAP_M = { besideRoad: 100, besideCrawl: 300 };
+
+/** Whether the `metres` between two fixes were driven, however long the car also stood in the `seconds` between. */
+export const wasDrivenAcross = ({ metres, seconds, beforeKmh, afterKmh }) => {
+  const besideKmh = Math.max(beforeKmh ?? 0, afterKmh ?? 0);
+  return besideKmh >= ROAD_KMH || (metres / seconds) * KMH_PER_MS >= FASTEST_WALK_KMH
+    ? metres >= SHORTEST_DRIVEN_GAP_M.besideRoad
+    : besideKmh >= DRIVING_KMH && metres >= SHORTEST_DRIVEN_GAP_M.besideCrawl;
+};
+
 /** True, false, or null when the car did not say. The rpm decides, since a stopped engine's air sensor reads above 0. */
 export const isEngineRunning = ({ rpm, fuelRateLh, mafGs }) => {
   const sign = rpm ?? fuelRateLh ?? mafGs;

@@ -12,7 +12,7 @@ const QUICK_RETRIES = 2;
  * starts again after any failure. A failure itself triggers the next attempt, so it needs no timer.
  * The status is "connecting" for at most 10 s, and then "live" or "lost". A stopped session can be started again.
  */
-export const createAdapterSession = ({ link, clock, vehicle, onReading, onStatus }) => {
+export const createAdapterSession = ({ link, clock, vehicle, onReading, onStatus, onFailure }) => {
   const deadlines = createDeadlines(clock);
   // A list that was cut short by a hiccup must not hide what the car is known to have.
   const knownPids = new Set(vehicle.supportedPids);
@@ -51,6 +51,7 @@ export const createAdapterSession = ({ link, clock, vehicle, onReading, onStatus
         await link.stream([...knownPids], { fuelType: vehicle.fuelType, onReading: deliver });
       } catch (error) {
         if (run !== own) return;
+        onFailure?.(error);
         isConnected = CAR_SIDE.includes(error.kind);
         if (!isConnected) link.disconnect();
         deadlines.wake();

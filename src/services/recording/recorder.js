@@ -88,7 +88,13 @@ export const createRecorder = ({ storage, clock, location, openAdapter, pause, p
     const originMs = Math.floor(clock.now() / 1000) * 1000;
     await location.start();
     const trip = await storage.trips.begin({ vehicle, originMs, title: defaultTripTitle(originMs) });
-    const session = createSession({ tripId: trip.id, originMs, autoEndS: autoEndMin * 60 });
+    const session = createSession({
+      tripId: trip.id,
+      originMs,
+      autoEndS: autoEndMin * 60,
+      adapterId: vehicle.adapterId,
+      isPlayed: Boolean(playback),
+    });
     await storage.recording.open(trip, session).catch(async (error) => {
       await storage.trips.remove(trip.id);
       throw error;

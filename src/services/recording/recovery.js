@@ -21,7 +21,8 @@ export const restoreTrip = async ({ storage, clock }, { headless }) => {
   const session = await storage.recording.load();
   const trip = session && (await storage.trips.get(session.tripId));
   if (!trip) return null;
-  const vehicle = await storage.vehicles.get(trip.vehicleId);
+  const owner = await storage.vehicles.get(trip.vehicleId);
+  const vehicle = { ...owner, adapterId: session.adapterId ?? owner.adapterId };
   readClock(session.time, clock.now());
   takeRestart(session, { headless });
   return { trip, vehicle, session };

@@ -18,8 +18,11 @@ const BUNCHED_FIXES_S = 5 * 60;
 /** They are waited for until a trip is this many times too long to be discarded. */
 const UNHEARD_MARGIN = 2;
 
-export const createSession = ({ tripId, originMs, autoEndS }) => ({
+export const createSession = ({ tripId, originMs, autoEndS, adapterId, isPlayed }) => ({
   tripId,
+  adapterId,
+  /** The drive comes from a file, so no later runtime can carry it on. */
+  isPlayed,
   autoEndS,
   time: createTripClock(originMs),
   gps: createGpsTrack(),

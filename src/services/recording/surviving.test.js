@@ -21,6 +21,18 @@ describe("a killed app", () => {
     expect((await road.samples()).rpm).toEqual(Array(240).fill(1500));
   });
 
+  test("resumes a trip with a simulated adapter too, which the tidying of demos leaves alone", async () => {
+    const road = await open({ vehicle: { demo: true } });
+    const { tripId } = await road.start({ vehicle: { ...road.vehicle, adapterId: "simulated" } });
+    await twoMinutes(road);
+    await road.kill();
+    await road.storage.demo.tidy();
+    await road.call("wake");
+    await twoMinutes(road);
+    await road.call("stop");
+    expect(await road.trips()).toMatchObject([{ id: tripId, demo: true, durationS: 240, mixed: false }]);
+  });
+
   test("resumes it also when it died at a red light, and the car has driven on", async () => {
     const road = await killedAfter((own) => own.leg(), 9, 50, { adapter: true });
     await road.call("wake");

@@ -33,17 +33,17 @@ const hasPositions = (db, tripKey) =>
     tripKey,
   ]);
 
-const SESSIONS_OF_KIND = "recording WHERE (SELECT demo FROM trips WHERE key = trip) = ?";
+const SESSIONS_OF_KIND = "recording WHERE coalesce(json ->> 'isPlayed', 0) = ?";
 
 export const createRecordingRepository = (connection) => ({
-  /** There is one session for real trips, and one for the demo. */
+  /** There is one session for the trip being driven, and one for a drive being played. */
   open: (trip, session) =>
     connection.transaction(async (db) => {
-      await db.runAsync(`DELETE FROM ${SESSIONS_OF_KIND}`, [trip.demo]);
+      await db.runAsync(`DELETE FROM ${SESSIONS_OF_KIND}`, [session.isPlayed]);
       await db.runAsync("INSERT INTO recording VALUES (?, ?)", [trip.key, JSON.stringify(session)]);
     }),
 
-  /** The session of the real trip that is being recorded or watched, or null. */
+  /** The session of the driven trip that is being recorded or watched, or null. */
   load: async () => {
     const row = await connection.run((db) =>
       db.getFirstAsync(`SELECT json FROM ${SESSIONS_OF_KIND}`, [false]),
