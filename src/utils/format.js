@@ -1,7 +1,11 @@
+import { format as formatDate } from "date-fns/format";
 import { DEFAULT_CURRENCY, currencyOf } from "./regions.js";
 import { UNIT_SYSTEMS } from "./units.js";
 
 const UNKNOWN = "–";
+
+const DATES = { day: "d MMM", date: "d MMM yyyy", time: "HH:mm" };
+const US_DATES = { day: "MMM d", date: "MMM d, yyyy", time: "h:mm a" };
 
 const createQuantity = ({ unit, convert, digits, most }) => {
   const number = (metric) => {
@@ -65,8 +69,12 @@ export const createFormat = (units, currencyCode = DEFAULT_CURRENCY) => {
   );
   const { distance, fuel } = quantities;
   const money = createMoney(currencyOf(currencyCode));
+  const dates = units === "us" ? US_DATES : DATES;
   return {
     units,
+    ...Object.fromEntries(
+      Object.entries(dates).map(([name, pattern]) => [name, (ms) => formatDate(ms, pattern)]),
+    ),
     duration,
     elapsed,
     percent,

@@ -6,35 +6,29 @@ import {
   MAX_NAME_LENGTH,
   TANK_RANGE_L,
 } from "../constants/vehicles.js";
+import { textOf, typedNumber, typedQuantity } from "./typedNumber.js";
+import { UNIT_WORDS } from "./units.js";
 
 const CC_PER_LITRE = 1000;
-const TYPED_VOLUME = /^(\d+[.,]?\d*|[.,]\d+)\s*(l|lit(?:re|er)s?|gal(?:lons?)?|cc)?$/i;
-
-/** An optional volume as people type it: "1.6", "1,6" or "1.6 L". `problemWith` names what is wrong with a number. */
-const typedVolume = (example, problemWith) =>
-  z
-    .string()
-    .trim()
-    .transform((text, context) => {
-      if (text === "") return null;
-      const [, digits, unit] = TYPED_VOLUME.exec(text) ?? [];
-      const value = Number(digits?.replace(",", "."));
-      const message = digits
-        ? problemWith(value, unit?.toLowerCase())
-        : `Enter a number, such as ${example}.`;
-      if (message) context.addIssue({ code: "custom", message });
-      return value;
-    });
+const CC_WORDS = ["cc", "ccm", "cm³"];
 
 const within = (value, { min, max }) => value >= min && value <= max;
 
 /** Typed text to litres, or to null when it is empty. */
-export const displacementField = typedVolume("1.6", (value) => {
-  if (within(value, DISPLACEMENT_RANGE_L)) return null;
-  const litres = value / CC_PER_LITRE;
-  if (within(litres, DISPLACEMENT_RANGE_L))
-    return `Enter litres, not cc: ${value} cc is ${litres.toFixed(1)} litres.`;
-  return `Enter a size from ${DISPLACEMENT_RANGE_L.min} to ${DISPLACEMENT_RANGE_L.max.toFixed(1)} litres.`;
+export const displacementField = typedNumber({
+  example: 1.6,
+  hasThirdDecimal: true,
+  words: [...UNIT_WORDS.L.typed, ...CC_WORDS],
+  otherWord: "Enter the engine size in litres, such as 1.6.",
+  problemWith: (value, word) => {
+    const litres = value / CC_PER_LITRE;
+    if (within(litres, DISPLACEMENT_RANGE_L))
+      return `Enter litres, not cc: ${value} cc is ${litres.toFixed(1)} litres.`;
+    if (CC_WORDS.includes(word)) return "Enter litres, not cc.";
+    return within(value, DISPLACEMENT_RANGE_L)
+      ? null
+      : `Enter a size from ${DISPLACEMENT_RANGE_L.min} to ${DISPLACEMENT_RANGE_L.max.toFixed(1)} litres.`;
+  },
 });
 
 const tankField = ({ fuel }) => {
@@ -42,11 +36,13 @@ const tankField = ({ fuel }) => {
     min: Math.floor(fuel.convert(TANK_RANGE_L.min)),
     max: Math.ceil(fuel.convert(TANK_RANGE_L.max)),
   };
-  return typedVolume(Math.round(fuel.convert(50)), (value, unit) => {
-    if (unit && !unit.startsWith(fuel.unit.toLowerCase()))
-      return `Enter the size in ${fuel.unit}, or change the units in Settings.`;
-    return within(value, range) ? null : `Enter a size from ${range.min} to ${range.max} ${fuel.unit}.`;
-  }).transform((shown) => shown && shown / fuel.convert(1));
+  return typedQuantity(fuel, {
+    noun: "size",
+    example: 50,
+    hasThirdDecimal: true,
+    problemWith: (_litres, shown) =>
+      within(shown, range) ? null : `Enter a size from ${range.min} to ${range.max} ${fuel.unit}.`,
+  });
 };
 
 /** The form's rules. It takes the typed text, with the tank in the driver's units, and gives a vehicle's fields. */
@@ -68,5 +64,5 @@ export const vehicleFormValues = (vehicle, format) => ({
   fuelType: vehicle?.fuelType ?? "petrol",
   massClass: vehicle?.massClass ?? "medium",
   displacementL: String(vehicle?.displacementL ?? ""),
-  tankL: vehicle?.tankL ? String(Number(format.fuel.convert(vehicle.tankL).toFixed(2))) : "",
+  tankL: textOf(vehicle?.tankL && format.fuel.convert(vehicle.tankL), 2),
 });

@@ -22,6 +22,9 @@ test.each([
   [{ displacementL: "9.0" }, "Enter a size from 0.6 to 8.0 litres."],
   [{ displacementL: "0" }, "Enter a size from 0.6 to 8.0 litres."],
   [{ displacementL: "1e0" }, "Enter a number, such as 1.6."],
+  [{ displacementL: "1.6 gal" }, "Enter the engine size in litres, such as 1.6."],
+  [{ displacementL: "1.6 cc" }, "Enter litres, not cc."],
+  [{ tankL: "50 cc" }, "Enter the size in L, or change the units in Settings."],
   [{ tankL: "0" }, "Enter a size from 5 to 300 L."],
   [{ tankL: "12 gal" }, "Enter the size in L, or change the units in Settings."],
   [{ name: "   " }, "Give the vehicle a name."],
@@ -38,4 +41,8 @@ test("stores a tank typed in gallons as litres, and shows it back as typed", () 
   const { data } = submit({ tankL: "13,2" }, FORMATS.us);
   expect(data.tankL).toBeCloseTo(49.97, 2);
   expect(vehicleFormValues(data, FORMATS.us).tankL).toBe("13.2");
+});
+
+test("accepts both ends of the tank's range in gallons", () => {
+  expect(["1", "80"].map((tankL) => submit({ tankL }, FORMATS.us).success)).toEqual([true, true]);
 });
