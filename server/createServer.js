@@ -1,30 +1,17 @@
-import { createHmac, randomBytes } from "node:crypto";
 import cors from "@fastify/cors";
 import rateLimit from "@fastify/rate-limit";
 import Fastify from "fastify";
-import { payloadSchema } from "../src/services/aiReport/payloadSchema.js";
+import { holdsTrip, payloadSchema } from "../src/services/aiReport/payloadSchema.js";
 import { SECTION_TITLES, replySchema } from "../src/services/aiReport/reply.js";
+import { createDailyShares } from "./dailyShares.js";
 import { findingsOf } from "./findings/findingsOf.js";
+import { refusal } from "./refusal.js";
 
 /** The longest payload that the schema allows is 1.7 MB. */
 export const MAX_BODY_BYTES = 2_000_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
-const DAY_MS = 86_400_000;
 /** Phones send no origin. The browser build is for trying the app on one's own machine. */
 const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
-
-const refusal = (statusCode, message) => Object.assign(new Error(message), { statusCode, isRefusal: true });
-
-/** The function that it returns counts one report, or throws once the UTC day's share is spent. */
-const createDailyCap = (reportsPerDay, now) => {
-  let day;
-  let used;
-  return () => {
-    const today = Math.floor(now() / DAY_MS);
-    if (today !== day) [day, used] = [today, 0];
-    if (++used > reportsPerDay) throw refusal(503, "The daily limit of reports has been reached.");
-  };
-};
 
 const toSections = (findings) =>
   Object.fromEntries(
@@ -34,17 +21,28 @@ const toSections = (findings) =>
     ]),
   );
 
+const readPayload = (body) => {
+  const { data, error } = payloadSchema.safeParse(body);
+  if (error) {
+    const [{ path, message }] = error.issues;
+    throw refusal(400, `${path.join(".") || "body"}: ${message.slice(0, 200)}`);
+  }
+  if (!holdsTrip(data.perSecond)) throw refusal(400, "perSecond.speedKmh: too little driving to be a trip");
+  return data;
+};
+
 /**
  * `writer` is `{ model, word(findings, signal) }`, and `word` gives one text a finding.
  * `onFailure` hears only the kind of a failure, never anything of the request.
+ * The result is a Fastify server with a `stop()`, which finishes the reports under way and waits for nothing else.
  */
 export const createServer = async ({
   writer,
   reportsPerMinute,
-  reportsPerDay,
   proxyHops,
   onFailure,
   now = Date.now,
+  ...dailyLimits
 }) => {
   const server = Fastify({
     logger: false,
@@ -52,40 +50,55 @@ export const createServer = async ({
     requestTimeout: UPLOAD_TIMEOUT_MS,
     trustProxy: (_address, hop) => hop < proxyHops,
   });
-  const countReport = createDailyCap(reportsPerDay, now);
-  const secret = randomBytes(32);
+  const shares = createDailyShares({ ...dailyLimits, now });
+  const underWay = new Set();
+  let stopping = false;
 
-  await server.register(cors, { origin: LOCAL_ORIGIN, methods: ["POST"] });
+  await server.register(cors, { origin: LOCAL_ORIGIN, methods: ["POST"], exposedHeaders: ["retry-after"] });
   await server.register(rateLimit, {
     max: reportsPerMinute,
     timeWindow: "1 minute",
-    // Clients are told apart by a keyed hash, so that not even memory keeps an address.
-    keyGenerator: ({ ip }) => createHmac("sha256", secret).update(rateLimit.normalizeIP(ip)).digest("base64"),
+    keyGenerator: ({ ip }) => shares.slotOf(ip),
   });
 
   server.setErrorHandler((error, _request, reply) => {
+    if (error.retryAfterS) reply.header("retry-after", error.retryAfterS);
     if (error.isRefusal || error.statusCode < 500)
       return reply.code(error.statusCode).send({ error: error.message });
-    onFailure([error.constructor.name, error.status].filter(Boolean).join(" "));
+    onFailure([error.constructor.name, error.status ?? error.reason].filter(Boolean).join(" "));
     return reply.code(500).send({ error: "The report could not be written." });
   });
 
   server.post("/ai-report", async (request, reply) => {
-    const payload = payloadSchema.safeParse(request.body);
-    if (!payload.success) {
-      const [{ path, message }] = payload.error.issues;
-      throw refusal(400, `${path.join(".") || "body"}: ${message.slice(0, 200)}`);
-    }
-    const findings = findingsOf(payload.data);
-    countReport();
+    if (stopping) throw refusal(503, "The server is stopping.");
+    const findings = findingsOf(readPayload(request.body));
+    const giveBack = shares.take(request.ip);
 
     // A client that has gone has had its credit back, so the model need not go on.
     const clientGone = new AbortController();
-    reply.raw.on("close", () => clientGone.abort());
-    const texts = await writer.word(findings, clientGone.signal);
-    const sections = toSections(findings.map((finding, index) => ({ ...finding, text: texts[index] })));
-    return replySchema.parse({ sections, model: writer.model });
+    const closed = new Promise((resolve) => reply.raw.once("close", resolve));
+    underWay.add(closed);
+    closed.then(() => {
+      underWay.delete(closed);
+      clientGone.abort();
+    });
+
+    try {
+      const texts = await writer.word(findings, clientGone.signal);
+      const sections = toSections(findings.map((finding, index) => ({ ...finding, text: texts[index] })));
+      return replySchema.parse({ sections, model: writer.model });
+    } catch (error) {
+      // Hanging up stays counted, or it would buy calls to the model without end.
+      if (!clientGone.signal.aborted) giveBack();
+      throw error;
+    }
   });
 
-  return server;
+  // Fastify's own close() waits for every upload, and Node stops timing those out once it is closing.
+  return server.decorate("stop", async () => {
+    stopping = true;
+    server.server.close();
+    await Promise.all(underWay);
+    server.server.closeAllConnections();
+  });
 };

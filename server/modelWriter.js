@@ -8,19 +8,36 @@ import { faultIn } from "./wordingRules.js";
 /** Every call, retry and correction shares this, which leaves the upload its part of the app's 90 s. */
 export const MODEL_DEADLINE_MS = 70_000;
 const MAX_ANSWERS = 2;
-const MAX_TOKENS = 4000;
+/** The model's thinking counts towards this, and cannot be switched off. The words take under 3,000. */
+const MAX_TOKENS = 16_000;
 
 const INSTRUCTIONS = `You word a fuel report for the driver of a car. Code has computed every finding from the trip.
 For each finding, rewrite its draft as a few short, friendly sentences in plain English that explain why it costs or saves fuel.
 - Keep the draft's meaning, and any word that marks a figure as an estimate. Add no fact about this trip and no diagnosis.
 - Use every placeholder of the draft, such as {fuel}, and no other. The app replaces each with a figure and its unit, in the driver's own units; "example" shows how that reads.
-- Write no number of your own, in digits or in words (not even "one", "half" or "twice"), and no unit of fuel, distance, speed, time or temperature.
+- Write no number of your own, in digits or in words (not even "half" or "twice"), and no unit of fuel, distance, speed, time or temperature.
 - Never advise anything unsafe or unlawful, such as coasting in neutral or not stopping.
 - Plain text only, under 500 characters a finding.`;
 
 const FORMAT = zodOutputFormat(z.object({ wordings: z.array(z.object({ id: z.int(), text: z.string() })) }));
 
 class RejectedWordingError extends Error {}
+
+/** `reason` is the model's stop reason, or what was wrong with a reply that ended normally. */
+class NoAnswerError extends Error {
+  constructor(reason) {
+    super(reason);
+    this.reason = reason;
+  }
+}
+
+// The stop reason comes first: a cut-off or a refusal may hold text, which need not fit the format.
+const readAnswer = ({ stop_reason: stopReason, content }) => {
+  if (stopReason !== "end_turn") throw new NoAnswerError(stopReason);
+  const block = content.find(({ type }) => type === "text");
+  if (!block) throw new NoAnswerError("no_text");
+  return FORMAT.parse(block.text);
+};
 
 // Only the findings go to the model. The per-second values stay on this server.
 const briefOf = (findings) =>
@@ -32,7 +49,7 @@ const briefOf = (findings) =>
     example: fillItem(finding, FORMATS.metric),
   }));
 
-export const createModelWriter = ({ apiKey, baseURL, model, deadlineMs = MODEL_DEADLINE_MS }) => {
+export const createModelWriter = ({ apiKey, baseURL, model, effort, deadlineMs = MODEL_DEADLINE_MS }) => {
   const client = new Anthropic({
     apiKey,
     baseURL,
@@ -48,11 +65,10 @@ export const createModelWriter = ({ apiKey, baseURL, model, deadlineMs = MODEL_D
     const messages = [{ role: "user", content: JSON.stringify(briefOf(findings)) }];
 
     for (let answers = 0; answers < MAX_ANSWERS; answers++) {
-      const { parsed_output: answer } = await client.messages.parse(
-        { model, max_tokens: MAX_TOKENS, system: INSTRUCTIONS, messages, output_config: { format: FORMAT } },
-        { signal },
+      const request = { model, max_tokens: MAX_TOKENS, system: INSTRUCTIONS, messages };
+      const answer = readAnswer(
+        await client.messages.create({ ...request, output_config: { format: FORMAT, effort } }, { signal }),
       );
-      if (!answer) break;
       const texts = findings.map(
         (_finding, id) => answer.wordings.find((wording) => wording.id === id)?.text,
       );

@@ -21,6 +21,7 @@ const word = (answers, { deadlineMs, signal = new AbortController().signal } = {
     apiKey: MADE_UP_KEY,
     baseURL: model.url,
     model: "scripted",
+    effort: "low",
     deadlineMs,
   });
   return writer.word(findings, signal);
@@ -34,8 +35,10 @@ test("the model is asked for structured output, and is given the findings and no
   expect([url, headers.authorization]).toEqual(["/v1/messages", `Bearer ${MADE_UP_KEY}`]);
   expect(JSON.parse(body)).toMatchObject({
     model: "scripted",
-    output_config: { format: { type: "json_schema" } },
+    max_tokens: 16_000,
+    output_config: { format: { type: "json_schema" }, effort: "low" },
   });
+  expect(JSON.parse(body)).not.toHaveProperty("thinking");
   expect(body).not.toMatch(/\d,\d|speedKmh/);
   expect(body.length).toBeLessThan(10_000);
 });
@@ -43,6 +46,9 @@ test("the model is asked for structured output, and is given the findings and no
 test.each([
   ["a number of its own", (draft) => `${draft} Save 15 more.`],
   ["a number in words", (draft) => `${draft} That is Twenty more.`],
+  ["a count of one", (draft) => `${draft} You made one stop.`],
+  ["a time of its own", (draft) => `${draft} It takes a minute.`],
+  ["a unit of time after a figure", (draft) => draft.replace("{fuel}", "{fuel} minutes")],
   ["a fraction", (draft) => `${draft} Nearly ½ of it.`],
   ["a multiple", (draft) => `${draft} That is twice the usual.`],
   ["a unit of its own", (draft) => draft.replace("{fuel}", "{fuel} litres")],
@@ -58,9 +64,33 @@ test.each([
   expect(JSON.parse(model.requests[1].body).messages[2].content).toMatch(/^Finding 0: /);
 });
 
+test("ordinary uses of one, second and hour are no figures", async () => {
+  const aside = "This one is worth a second look, as rush hour is one of the things that no one controls.";
+  expect((await word([rewording((draft) => `${draft} ${aside}`)]))[0]).toContain(aside);
+});
+
+const THINKING = { type: "thinking", thinking: "", signature: "made-up" };
+
+test("an answer is found after the model's thinking", async () => {
+  const afterThinking = (request) => modelMessage([THINKING, ...good(request).json.content]);
+  expect(await word([afterThinking])).toEqual(goodTexts());
+});
+
 test.each([
-  ["a refusal", () => modelMessage([], "refusal")],
-  ["cut-off JSON", () => modelMessage([{ type: "text", text: '{"wordings":[' }], "max_tokens")],
+  ["a refusal", [{ type: "text", text: "I cannot help with that." }], "refusal", "refusal"],
+  ["an empty refusal", [], "refusal", "refusal"],
+  ["a cut-off", [THINKING, { type: "text", text: '{"wordings":[' }], "max_tokens", "max_tokens"],
+  ["thinking that uses every token", [THINKING], "max_tokens", "max_tokens"],
+  ["thinking and nothing else", [THINKING], "end_turn", "no_text"],
+])(
+  "%s gives no report, is named as that, and is not paid for twice",
+  async (_name, content, stop, reason) => {
+    await expect(word([() => modelMessage(content, stop)])).rejects.toMatchObject({ reason });
+    expect(model.requests).toHaveLength(1);
+  },
+);
+
+test.each([
   ["no findings", () => modelMessage([{ type: "text", text: '{"wordings":[]}' }])],
   ["a refused key", () => ({ status: 401 })],
 ])("%s gives no report", async (_name, answer) => {

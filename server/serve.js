@@ -9,7 +9,7 @@ export const serve = async (createWriter) => {
     const onFailure = (kind) => console.error(`A report failed: ${kind}`);
     const server = await createServer({ writer, onFailure, ...limits });
     const address = await server.listen({ host, port });
-    for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => server.close());
+    for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => server.stop());
     console.log(`AI Report server (${writer.model}) listening on ${address}`);
   } catch (error) {
     console.error(`The server did not start.\n${error.message}`);

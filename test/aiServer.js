@@ -6,20 +6,23 @@ import { text } from "node:stream/consumers";
 export const MADE_UP_KEY = "made-up-key";
 
 /** Runs one of the server's entry files on a free loopback port. It sees `env` and nothing of this machine's. */
-export const startServerProcess = (entry, env = {}) =>
+export const startServerProcess = (entry, env = {}, { cwd } = {}) =>
   new Promise((resolve, reject) => {
-    const child = spawn(process.execPath, [`server/${entry}`], { env: { PORT: "0", ...env } });
+    const command = ["--import", "./server/ownPackages.js", `server/${entry}`];
+    const child = spawn(process.execPath, command, { cwd, env: { PORT: "0", ...env } });
     const closed = once(child, "close");
     let output = "";
-    const stop = async () => {
-      child.kill("SIGKILL");
-      await closed;
+    /** Resolves to the exit code, or null when the signal itself ended the process. */
+    const signal = async (name) => {
+      child.kill(name);
+      return (await closed)[0];
     };
+    const stop = () => signal("SIGKILL");
     for (const stream of [child.stdout, child.stderr]) {
       stream.on("data", (chunk) => {
         output += chunk;
         const [, url] = output.match(/listening on (\S+)\n/) ?? [];
-        if (url) resolve({ url, stop, getOutput: () => output });
+        if (url) resolve({ url, stop, signal, getOutput: () => output });
       });
     }
     closed.then(([code]) => reject(new Error(`Exit ${code}: ${output}`)), reject);

@@ -30,7 +30,7 @@ const CHANGES = {
   },
 };
 
-const listOf = new Intl.ListFormat("en-GB");
+const listOf = (names) => names.join(", ").replace(/, (?!.*, )/, " and ");
 const shareWords = ({ modelled }) => (modelled ? "{share} of the estimated total" : "{share} of the fuel");
 const amountOf = (fuelL, { totalL }) => ({ fuel: fuelL, share: fuelL / totalL });
 
@@ -54,7 +54,7 @@ export const shareInControl = ({ added }, controllable) => {
     const subject = controllable ? "Nothing that you did" : "Nothing outside your control";
     return finding(title, `${subject} added a noticeable amount of fuel.`);
   }
-  const names = listOf.format(chosen.map(({ kind }) => CAUSES[kind].title.toLowerCase()));
+  const names = listOf(chosen.map(({ kind }) => CAUSES[kind].title.toLowerCase()));
   return finding(
     title,
     `An estimated {fuel}, or ${shareWords(added)}, went on ${names}.`,

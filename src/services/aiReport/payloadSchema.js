@@ -1,6 +1,9 @@
+import { sum } from "d3-array";
 import { z } from "zod";
 import { PHASES } from "../../constants/phases.js";
 import { FUEL_FAMILIES, MASS_CLASSES } from "../../constants/vehicles.js";
+import { SHORTEST_TRIP } from "../analysis/analyseTrip.js";
+import { KMH_PER_MS } from "../analysis/motion.js";
 
 export const MAX_PAYLOAD_HOURS = 16;
 export const MAX_PAYLOAD_S = MAX_PAYLOAD_HOURS * 3600;
@@ -31,6 +34,11 @@ const seriesSchema = ({ min, max, scale }) =>
       ),
     `expected 1 to ${MAX_PAYLOAD_S} values, each null or from ${min} to ${max} in steps of ${1 / scale}`,
   );
+
+/** Whether enough driving was recorded to report on. A gap has no speeds, so it does not count here. */
+export const holdsTrip = ({ speedKmh }) =>
+  speedKmh.filter((kmh) => kmh !== null).length >= SHORTEST_TRIP.seconds &&
+  sum(speedKmh) / KMH_PER_MS >= SHORTEST_TRIP.metres;
 
 const phaseTotal = z.strictObject({
   phase: z.enum(PHASES),

@@ -55,6 +55,21 @@ test.each([
   [503, /Try again later/],
 ])("status %d is explained", (status, words) => expect(ask({ status })).rejects.toThrow(words));
 
+test("a limit says when to come back", async () => {
+  const answer = { status: 429, headers: { "retry-after": "7500" } };
+  await expect(ask(answer)).rejects.toThrow("Try again in 2 h 5 min.");
+});
+
+test("a request that the server took counts as sent, answered or not", async () => {
+  await expect(ask({ status: 500 })).rejects.toMatchObject({ unsent: false });
+  standIn.requests = [];
+  const client = new AbortController();
+  const asking = ask(null, { signal: client.signal });
+  while (!standIn.requests.length) await new Promise(setImmediate);
+  client.abort();
+  await expect(asking).rejects.toMatchObject({ unsent: false });
+});
+
 test("a silent server is given up at the timeout, or when the request is cancelled", async () => {
   await expect(ask(null, { timeoutMs: 50 })).rejects.toThrow("took too long");
   await expect(ask(null, { signal: AbortSignal.timeout(50) })).rejects.toThrow("was stopped");

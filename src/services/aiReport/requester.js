@@ -1,4 +1,4 @@
-import { MAX_PAYLOAD_HOURS, MAX_PAYLOAD_S } from "./payloadSchema.js";
+import { MAX_PAYLOAD_HOURS, MAX_PAYLOAD_S, holdsTrip } from "./payloadSchema.js";
 import { loadPayload } from "./payload.js";
 
 /**
@@ -21,23 +21,26 @@ export const createRequester = ({ storage, ledger, getServer, requireOnline, fet
     }
   };
 
-  const refund = async (id) => {
+  const refund = async (id, { unsent } = {}) => {
     // A full disk must not hold up the refund. A row that stays pending is never shown as a report.
-    await storage.aiReports.markRefunded(id).catch(() => {});
+    await storage.aiReports.markRefunded(id, { unsent }).catch(() => {});
     return ledger.settle(id, { delivered: false });
   };
 
   const run = async (trip, id, signal) => {
     if (await storage.aiReports.get(trip.id)) return;
     await check(trip);
-    const body = JSON.stringify(await loadPayload(storage, trip.id));
+    const payload = await loadPayload(storage, trip.id);
+    if (!holdsTrip(payload.perSecond))
+      throw new Error("Too little of this trip was recorded for an AI Report.");
+    const body = JSON.stringify(payload);
     if (signal.aborted) return;
     await ledger.take(id);
     try {
       await storage.aiReports.begin({ id, tripId: trip.id, bytes: body.length });
       await storage.aiReports.complete(id, await fetchReport({ server: getServer(), body, signal }));
     } catch (error) {
-      await refund(id);
+      await refund(id, error);
       throw Object.assign(error, { refunded: true });
     }
     // The report is safe. If this write fails, the next launch closes the use.

@@ -5,7 +5,9 @@ import { PACKS } from "./packs.js";
 import { createSandboxBilling } from "./sandboxBilling.js";
 import { createShop } from "./shop.js";
 
-jest.mock("../aiReport/payload.js", () => ({ loadPayload: async () => ({}) }));
+jest.mock("../aiReport/payload.js", () => ({
+  loadPayload: async () => ({ perSecond: { speedKmh: Array(60).fill(50) } }),
+}));
 
 const NEVER = new Promise(() => {});
 const settled = () => new Promise(setImmediate);

@@ -17,9 +17,11 @@ export const createAiReportRepository = (connection, { now }) => ({
       await updateRow(db, "aiRequests", id, { status: "done" });
     }),
 
-  markRefunded: (id) =>
+  /** The record says `unsent` of a request that found no connection. */
+  markRefunded: (id, { unsent } = {}) =>
     connection.change(async (db) => {
-      for (const table of ["aiReports", "aiRequests"]) await updateRow(db, table, id, { status: "refunded" });
+      await updateRow(db, "aiReports", id, { status: "refunded" });
+      await updateRow(db, "aiRequests", id, { status: unsent ? "unsent" : "refunded" });
     }),
 
   wasDelivered: async (id) => {
@@ -32,6 +34,13 @@ export const createAiReportRepository = (connection, { now }) => ({
     const sql = "SELECT * FROM aiReports WHERE tripId = ? AND status = 'done' ORDER BY createdAt DESC";
     const row = await connection.run((db) => db.getFirstAsync(sql, [tripId]));
     return row && { sections: JSON.parse(row.sectionsJson), model: row.model };
+  },
+
+  /** How many reports came in an import, and so have no line in the record. */
+  countImported: async () => {
+    const sql = `SELECT count(*) AS count FROM aiReports
+      WHERE status = 'done' AND id NOT IN (SELECT id FROM aiRequests)`;
+    return (await connection.run((db) => db.getFirstAsync(sql))).count;
   },
 
   /** Newest first. */
