@@ -1,11 +1,11 @@
+import { CHANNELS, isInRange } from "../shapes/channels.js";
+
 /** Below this the car is standing. */
 export const STANDING_KMH = 2;
 /** Faster than anyone walks or a parked phone drifts. */
 export const DRIVING_KMH = 10;
 /** The longest run of missing seconds that is filled in from the readings around it. */
 export const MAX_BRIDGE_S = 10;
-/** A fix that is vaguer than this came from a mast or a Wi-Fi list, not from satellites. */
-const MAX_ACCURACY_M = 100;
 
 export const KMH_PER_MS = 3.6;
 export const SECONDS_PER_HOUR = 3600;
@@ -31,10 +31,14 @@ export const isEngineRunning = ({ rpm, fuelRateLh, mafGs }) => {
   return sign == null ? null : sign > 0;
 };
 
-export const isAccurate = (accuracyM) => accuracyM == null || (accuracyM >= 0 && accuracyM <= MAX_ACCURACY_M);
+export const isAccurate = (accuracyM) => accuracyM == null || isInRange(CHANNELS.accuracyM, accuracyM);
 
 /** Receivers give 0, 0 for "no position". */
 export const isOnEarth = (lat, lon) =>
-  lat != null && lon != null && Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
+  lat != null &&
+  lon != null &&
+  Math.abs(lat) <= CHANNELS.lat.max &&
+  Math.abs(lon) <= CHANNELS.lon.max &&
+  (lat !== 0 || lon !== 0);
 
 export const isUsablePosition = ({ lat, lon, accuracyM }) => isOnEarth(lat, lon) && isAccurate(accuracyM);

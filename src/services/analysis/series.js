@@ -1,10 +1,30 @@
+import { CHANNELS } from "../shapes/channels.js";
+
 /** Tools for arrays that hold one value a step, and null where it is unknown. */
 
 export const unknowns = (length) => new Array(length).fill(null);
 
+export const hasReadings = (values) => {
+  for (let i = 0; i < values.length; i++) if (values[i] !== null) return true;
+  return false;
+};
+
 export const clamp = (value, low, high) => (value < low ? low : value > high ? high : value);
 
 export const roundTo = (value, scale) => (value == null ? null : Math.round(value * scale) / scale);
+
+/** A channel's measurements as one value a second, from the first sample to the last. */
+export const perSecond = (samples, name) => {
+  const { min, max } = CHANNELS[name];
+  const { t, [name]: column } = samples;
+  const firstT = t[0];
+  const values = unknowns(t[t.length - 1] - firstT + 1);
+  for (let i = 0; i < t.length; i++) {
+    const value = column[i];
+    if (value !== null && value >= min && value <= max) values[t[i] - firstT] = value;
+  }
+  return values;
+};
 
 /** The stretches `{ from, to }` in which `test(index)` holds. `to` is the first index after each. */
 export const runsOf = (length, test) => {

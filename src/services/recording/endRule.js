@@ -1,5 +1,5 @@
 import { max } from "d3-array";
-import { SHORTEST_TRIP } from "../analysis/analyseTrip.js";
+import { SHORTEST_TRIP } from "../analysis/cleaning/cleanRecording.js";
 import { MAX_BRIDGE_S, STANDING_KMH } from "../analysis/motion.js";
 
 export const NEVER_MOVED_S = 45 * 60;

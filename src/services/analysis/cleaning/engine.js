@@ -1,62 +1,95 @@
+import { channelsOf } from "../../shapes/channels.js";
 import { DRIVING_KMH, MAX_BRIDGE_S } from "../motion.js";
-import { bridge, runsOf, unknowns } from "../series.js";
+import { bridge, hasReadings, perSecond, runsOf, unknowns } from "../series.js";
+import { dropSpikes } from "./spikes.js";
 
 /** Temperatures and voltage are read in rotation, so their readings lie further apart. */
 const SLOW_HOLE_S = 60;
+/** Wheel readings further apart than this miss what the driver did, so GPS fills in between them. */
+const WHEEL_HOLE_S = 2;
 const isEither = (test) => (a, b) => test(a) !== test(b);
 const always = () => true;
 
-/**
- * What each reading can truly be, and how long a hole in it is bridged. A switch is never bridged by a slope.
- * A lone reading that stands `leap` above both of its neighbours, a large engine's full throttle, is garbled.
- */
-const READINGS = {
-  rpm: { min: 0, max: 10_000, holeS: MAX_BRIDGE_S, isSwitch: isEither((rpm) => rpm === 0) },
-  fuelRateLh: { min: 0, max: 200, holeS: MAX_BRIDGE_S, leap: 60 },
-  mafGs: { min: 0, max: 600, holeS: MAX_BRIDGE_S, leap: 200 },
-  mapKpa: { min: 1, max: 400, holeS: MAX_BRIDGE_S },
-  lambda: { min: 0.01, max: 100, holeS: MAX_BRIDGE_S, isSwitch: always },
-  fuelStatus: { min: 0, max: 255, holeS: MAX_BRIDGE_S, isSwitch: always },
-  engineLoadPct: { min: 0, max: 100, holeS: MAX_BRIDGE_S, isSwitch: always },
-  intakeC: { min: -39, max: 150, holeS: SLOW_HOLE_S },
-  coolantC: { min: -39, max: 150, holeS: SLOW_HOLE_S, isSwitch: always },
-  voltageV: { min: 6, max: 18, holeS: SLOW_HOLE_S },
-};
-
-/** The adapter measures the voltage itself, so a voltage is no sign that the car answers. */
-const ANSWERS = ["wheelSpeedKmh", ...Object.keys(READINGS).filter((field) => field !== "voltageV")];
-const LOST_WHILE_DRIVING_S = 5;
-
-const dropLeaps = (values, leap) => {
-  const known = [];
-  for (let t = 0; t < values.length; t++) if (values[t] !== null) known.push(t);
-  for (let k = 1; k < known.length - 1; k++)
-    if (
-      values[known[k]] > leap &&
-      values[known[k]] - Math.max(values[known[k - 1]], values[known[k + 1]]) > leap
-    )
-      values[known[k]] = null;
-};
-
-/** Each engine reading as one value a second, and in `answered` the seconds in which the car said anything. */
-export function* readEngine(samples, length) {
-  const { t } = samples;
-  const answered = new Uint8Array(length);
-  for (const column of ANSWERS.map((field) => samples[field]))
-    for (let i = 0; i < t.length; i++) if (column[i] !== null) answered[t[i] - t[0]] = 1;
-
-  const engine = { answered };
-  for (const [field, { min, max, holeS, isSwitch, leap }] of Object.entries(READINGS)) {
-    yield;
-    const column = samples[field];
-    const values = unknowns(length);
-    for (let i = 0; i < t.length; i++)
-      if (column[i] !== null && column[i] >= min && column[i] <= max) values[t[i] - t[0]] = column[i];
-    if (leap) dropLeaps(values, leap);
-    engine[field] = bridge(values, holeS, isSwitch);
+/** A lone reading that stands `leap` above both of its neighbours, a large engine's full throttle, is garbled. */
+const dropLeaps = (leap) => (values) => {
+  let before = null;
+  let suspect = null;
+  for (let t = 0; t < values.length; t++) {
+    if (values[t] === null) continue;
+    if (suspect !== null && values[suspect] - values[t] > leap) values[suspect] = null;
+    suspect = before !== null && values[t] - before > leap ? t : null;
+    before = values[t];
   }
+};
+
+const dropWheelSpikes = (values) => {
+  const readings = [];
+  for (let t = 0; t < values.length; t++)
+    if (values[t] !== null) readings.push({ timeS: t, speedKmh: values[t] });
+  values.fill(null);
+  for (const { timeS, speedKmh } of dropSpikes(readings)) values[timeS] = speedKmh;
+};
+
+/** How each channel's holes are bridged, where not by a slope over `MAX_BRIDGE_S`, and what is dropped first. */
+const CARE = {
+  wheelSpeedKmh: { holeS: WHEEL_HOLE_S, drop: dropWheelSpikes },
+  rpm: { isSwitch: isEither((rpm) => rpm === 0) },
+  fuelRateLh: { drop: dropLeaps(60) },
+  mafGs: { drop: dropLeaps(200) },
+  lambda: { isSwitch: always },
+  fuelStatus: { isSwitch: always },
+  engineLoadPct: { isSwitch: always },
+  intakeC: { holeS: SLOW_HOLE_S },
+  coolantC: { holeS: SLOW_HOLE_S, isSwitch: always },
+  voltageV: { holeS: SLOW_HOLE_S },
+};
+
+const LOST_WHILE_DRIVING_S = 5;
+/** A stopped engine's sensors read less than this. */
+const STOPPED_ENGINE = { mafGs: 2, fuelRateLh: 0.5 };
+const DEAD_RPM_S = 30;
+
+/** An engine that never turns, or that stands while it goes on breathing, is a dead rpm reading. */
+const dropDeadRpm = ({ rpm, mafGs, fuelRateLh }, { fuelType }) => {
+  if (fuelType !== "hybrid" && !rpm.some((value) => value > 0)) rpm.fill(null);
+  const [flow, stopped] = hasReadings(mafGs)
+    ? [mafGs, STOPPED_ENGINE.mafGs]
+    : [fuelRateLh, STOPPED_ENGINE.fuelRateLh];
+  for (const { from, to } of runsOf(rpm.length, (t) => rpm[t] === 0)) {
+    // Some cars go on giving the last flow that they measured, so only one that changes counts.
+    let flowingS = 0;
+    for (let t = from + 1; t < to; t++) if (flow[t] > stopped && flow[t] !== flow[t - 1]) flowingS++;
+    if (flowingS >= Math.max(DEAD_RPM_S, (to - from) / 4)) rpm.fill(null, from, to);
+  }
+};
+
+/** Each engine channel as one value a second, and in `answered` the seconds in which the car said anything. */
+export const readEngine = async (samples, vehicle, pause) => {
+  const { t } = samples;
+  const length = t[t.length - 1] - t[0] + 1;
+  const engine = { answered: new Uint8Array(length) };
+  const answers = [];
+  for (const name of channelsOf("engine")) {
+    if (!hasReadings(samples[name])) {
+      engine[name] = unknowns(length);
+      continue;
+    }
+    const { holeS = MAX_BRIDGE_S, isSwitch, drop } = CARE[name] ?? {};
+    const values = perSecond(samples, name);
+    drop?.(values);
+    engine[name] = bridge(values, holeS, isSwitch);
+    // The adapter measures the voltage itself, so a voltage is no sign that the car answers.
+    if (name !== "voltageV") answers.push(samples[name]);
+    await pause?.();
+  }
+  for (let i = 0; i < t.length; i++) {
+    let k = 0;
+    while (k < answers.length && answers[k][i] === null) k++;
+    if (k < answers.length) engine.answered[t[i] - t[0]] = 1;
+  }
+  dropDeadRpm(engine, vehicle);
   return engine;
-}
+};
 
 /** Whether the car, having answered, fell silent while it was being driven. */
 export const lostWhileMoving = (answered, speedKmh) =>

@@ -1,8 +1,9 @@
 import { min } from "d3-array";
 import { distanceM } from "../../../utils/geo.js";
+import { CHANNELS, isInRange } from "../../shapes/channels.js";
 import { KMH_PER_MS, STANDING_KMH, isAccurate, isOnEarth } from "../motion.js";
 
-export const MAX_SPEED_KMH = 300;
+export const MAX_SPEED_KMH = CHANNELS.gpsSpeedKmh.max;
 const MAX_SPEED_MS = MAX_SPEED_KMH / KMH_PER_MS;
 /** How far a good position may lie from the truth when its own accuracy claims less. */
 const POSITION_NOISE_M = 30;
@@ -14,7 +15,6 @@ const SELF_EVIDENT_FIXES = 30;
 const CLINGING_FIXES = 2;
 /** Many phones stop updating as the car comes to rest, and repeat their last slow fix until it moves again. */
 const AT_REST = { belowKmh: 15, afterS: 3 };
-const HEIGHT_RANGE_M = { min: -500, max: 6500 };
 
 export const metresBetween = (a, b) => distanceM(a.lat, a.lon, b.lat, b.lon);
 const paceBetween = (a, b) => metresBetween(a, b) / (b.timeS - a.timeS);
@@ -41,17 +41,17 @@ export const readFixes = ({ t, fixOffsetS, lat, lon, altM, gpsSpeedKmh, accuracy
   for (let i = 0; i < t.length; i++) {
     const placed = isOnEarth(lat[i], lon[i]);
     const speed = gpsSpeedKmh[i];
-    const timed = speed !== null && speed >= 0 && speed <= MAX_SPEED_KMH;
+    const timed = isInRange(CHANNELS.gpsSpeedKmh, speed);
     if (!(placed || timed) || !isAccurate(accuracyM[i])) continue;
     const height = altM[i];
     const second = t[i] - t[0];
     const fix = {
       second,
-      timeS: Math.abs(fixOffsetS[i]) <= 0.5 ? second + fixOffsetS[i] : second,
+      timeS: Math.abs(fixOffsetS[i]) <= CHANNELS.fixOffsetS.max ? second + fixOffsetS[i] : second,
       lat: placed ? lat[i] : null,
       lon: placed ? lon[i] : null,
       // Android reports an unknown height as exactly 0.
-      altM: height && height > HEIGHT_RANGE_M.min && height < HEIGHT_RANGE_M.max ? height : null,
+      altM: height && isInRange(CHANNELS.altM, height) ? height : null,
       speedKmh: timed ? speed : null,
       noiseM: accuracyM[i] > POSITION_NOISE_M ? accuracyM[i] : POSITION_NOISE_M,
     };

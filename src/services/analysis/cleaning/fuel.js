@@ -45,10 +45,8 @@ const ceilingL = ({ mafGs, rpm }) => {
   return roundTo(airToFuelLh(airG, "diesel") / SECONDS_PER_HOUR, 1000);
 };
 
-const SECONDS_PER_PASS = 7200;
-
 /** L/h for each second and the report's account of where it came from. Whether fuel is known is decided here, once. */
-export function* measureFuel(engine, speedKmh, vehicle) {
+export const measureFuel = (engine, { speedKmh }, vehicle) => {
   const { length } = speedKmh;
   const sources = FUEL_SOURCES.filter(({ field }) => isAlive(engine[field], engine.rpm, vehicle));
   const lambda = isLambdaPlausible(engine, vehicle) ? engine.lambda : unknowns(length);
@@ -57,7 +55,6 @@ export function* measureFuel(engine, speedKmh, vehicle) {
   const secondsBySource = sources.map(() => 0);
 
   for (let t = 0; t < length && sources.length; t++) {
-    if (t % SECONDS_PER_PASS === 0) yield;
     const values = {
       wheelSpeedKmh: speedKmh[t],
       rpm: rpm[t],
@@ -78,12 +75,21 @@ export function* measureFuel(engine, speedKmh, vehicle) {
 
   if (sumOver(secondsBySource) >= SHORTEST_FUEL_S) {
     const source = sources[secondsBySource.indexOf(Math.max(...secondsBySource))].name;
-    return { fuelRateLh: bridge(rates, MAX_BRIDGE_S), fuel: { source, missing: null, ceilingL: null } };
+    return {
+      fuelRateLh: bridge(rates, MAX_BRIDGE_S),
+      fuel: { source, missing: null, rejected: [], ceilingL: null, ethanolPct: null },
+    };
   }
   const names = sources.map(({ name }) => name);
   const missing = engine.answered.includes(1) ? whyMissing(names, engine, vehicle) : "phone";
   return {
     fuelRateLh: unknowns(length),
-    fuel: { source: null, missing, ceilingL: missing === "needsLambda" ? ceilingL(engine) : null },
+    fuel: {
+      source: null,
+      missing,
+      rejected: [],
+      ethanolPct: null,
+      ceilingL: missing === "needsLambda" ? ceilingL(engine) : null,
+    },
   };
-}
+};

@@ -1,8 +1,7 @@
+import { CHANNELS } from "../../shapes/channels.js";
 import { DRIVING_KMH, KMH_PER_MS, MAX_BRIDGE_S, STANDING_KMH } from "../motion.js";
 import { runsOf, sumOver, unknowns } from "../series.js";
-import { MAX_SPEED_KMH, metresBetween } from "./fixes.js";
-import { dropSpikes } from "./spikes.js";
-import { trackSpeed } from "./trackSpeed.js";
+import { metresBetween } from "./fixes.js";
 
 /**
  * Zeros are false where the track moves this fast for `share` of them, or, since a long run of false zeros
@@ -43,7 +42,7 @@ const judgeZeros = (fixes, { from, to }, track) => {
 };
 
 /** The phone's own speeds where it had them, and the track's where it had none for longer than can be bridged. */
-const speedReadings = (fixes, track, positionAt) => {
+export const speedReadings = (fixes, track, positionAt) => {
   const speeds = fixes.map((fix) => fix.speedKmh);
   const lost = new Uint8Array(fixes.length);
   for (const run of runsOf(fixes.length, (i) => speeds[i] === 0)) {
@@ -64,7 +63,7 @@ const speedReadings = (fixes, track, positionAt) => {
       const { second } = fixes[i];
       const speedKmh = isBridged || lost[i] ? null : track[second];
       readings[i] =
-        speedKmh === null || speedKmh > MAX_SPEED_KMH ? null : { second, timeS: second, speedKmh };
+        speedKmh === null || speedKmh > CHANNELS.trackKmh.max ? null : { second, timeS: second, speedKmh };
     }
   }
   return readings.filter(Boolean);
@@ -107,14 +106,5 @@ const settleDrift = (speedKmh, positionAt) => {
 };
 
 /** The phone's speed for each second, null where it has none. */
-export function* gpsSpeed({ fixes, positions, positionAt }, length) {
-  const track = yield* trackSpeed(positions, length);
-  yield;
-  const readings = speedReadings(fixes, track, positionAt);
-  yield;
-  const believed = dropSpikes(readings);
-  yield;
-  const speedKmh = resample(believed, length);
-  yield;
-  return settleDrift(speedKmh, positionAt);
-}
+export const resampleSpeed = (readings, positionAt) =>
+  settleDrift(resample(readings, positionAt.length), positionAt);

@@ -9,15 +9,14 @@ const STEEPEST_PCT = 30;
 /** A receiver that changes its mind about the height leaps by more than this, beyond any road's slope. */
 const LEAP_M = 12;
 
-const averageIntoNodes = (positions, from, alongM) => {
+const averageIntoNodes = (riseM, alongM) => {
   const count = Math.round(alongM[alongM.length - 1] / NODE_M) + 1;
   const sums = new Float64Array(count);
   const weights = new Float64Array(count);
-  for (let i = 0; i < positions.length; i++) {
-    const t = positions[i].second - from;
-    if (t < 0 || t >= alongM.length || positions[i].altM === null) continue;
+  for (let t = 0; t < alongM.length; t++) {
+    if (riseM[t] === null) continue;
     const node = Math.round(alongM[t] / NODE_M);
-    sums[node] += positions[i].altM;
+    sums[node] += riseM[t];
     weights[node]++;
   }
   const nodes = unknowns(count);
@@ -55,15 +54,11 @@ const heightAt = (nodes, metres) => {
 
 /**
  * The road's smoothed height every `NODE_M` metres, and each second's grade.
- * `alongM` is how far the car had come at each second of the trip, which starts at second `from`.
+ * `riseM` is each second's height, and `alongM` how far the car had come by then.
  */
-export function* measureHeight(positions, from, alongM) {
-  const raw = bridge(removeLeaps(averageIntoNodes(positions, from, alongM)), MAX_HOLE_NODES);
-  yield;
-  const once = movingMean(raw, SMOOTHING_NODES);
-  yield;
-  const nodes = movingMean(once, SMOOTHING_NODES);
-  yield;
+export const measureHeight = (riseM, alongM) => {
+  const raw = bridge(removeLeaps(averageIntoNodes(riseM, alongM)), MAX_HOLE_NODES);
+  const nodes = movingMean(movingMean(raw, SMOOTHING_NODES), SMOOTHING_NODES);
   // The smoothing narrows towards an edge, where one fix would then decide, so the road counts as level there.
   for (let i = 0; i < nodes.length; i++) {
     if (nodes[i] === null) continue;
@@ -73,7 +68,6 @@ export function* measureHeight(positions, from, alongM) {
     nodes.fill(nodes[first + edge], first, first + edge).fill(nodes[i - 1 - edge], i - edge, i);
   }
   const heightM = alongM.map((metres) => heightAt(nodes, metres));
-  yield;
   const gradePct = alongM.map((metres, t) => {
     if (heightM[t] === null) return null;
     const behindM = heightAt(nodes, metres - GRADE_OVER_M / 2) ?? heightM[t];
@@ -81,4 +75,4 @@ export function* measureHeight(positions, from, alongM) {
     return clamp(((aheadM - behindM) / GRADE_OVER_M) * 100, -STEEPEST_PCT, STEEPEST_PCT);
   });
   return { nodes, gradePct };
-}
+};

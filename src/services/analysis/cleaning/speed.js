@@ -1,13 +1,8 @@
 import { least } from "d3-array";
 import { median } from "../../../utils/median.js";
 import { MAX_BRIDGE_S } from "../motion.js";
-import { bridge, runsOf, unknowns } from "../series.js";
-import { dropSpikes } from "./spikes.js";
+import { bridge, hasReadings, runsOf } from "../series.js";
 
-/** 255 is the top of the scale, and what a control unit sends when it has no speed. */
-const MAX_WHEEL_KMH = 254;
-/** Wheel readings further apart than this miss what the driver did, so GPS fills in between them. */
-const MAX_WHEEL_HOLE_S = 2;
 const CALIBRATION = { minKmh: 25, minSeconds: 30, minRatio: 0.8, maxRatio: 1.25 };
 /** The two sources are compared on at most this many seconds, spread over the trip. */
 const COMPARED_SECONDS = 1500;
@@ -16,19 +11,6 @@ const GPS_LAGS_S = [0, 1, 2, 3, -1, -2];
 const STUCK = { gpsKmh: 25, seconds: 8 };
 /** The step between the two sources at a switch fades at this rate, far below a harsh event. */
 const FADE_KMH_PER_S = 1;
-
-const wheelSpeed = ({ t, wheelSpeedKmh }, length) => {
-  const readings = [];
-  for (let i = 0; i < t.length; i++) {
-    const speedKmh = wheelSpeedKmh[i];
-    if (speedKmh !== null && speedKmh >= 0 && speedKmh <= MAX_WHEEL_KMH)
-      readings.push({ timeS: t[i] - t[0], speedKmh });
-  }
-  if (!readings.length) return null;
-  const speedKmh = unknowns(length);
-  for (const reading of dropSpikes(readings)) speedKmh[reading.timeS] = reading.speedKmh;
-  return speedKmh;
-};
 
 /** GPS speed moved in time to where it best matches the wheels. Phones filter it, which delays it. */
 const inStepWith = (wheel, gps) => {
@@ -79,13 +61,11 @@ const fillFromGps = (wheel, gps, { from, to }) => {
  * One speed a second, null in a gap. GPS is the ruler; the wheels, scaled to it, give the second-by-second
  * shape, since they neither lag behind the fuel nor drift at a standstill.
  */
-export function* mergeSpeeds(samples, phoneKmh) {
-  const wheel = wheelSpeed(samples, phoneKmh.length);
+export const mergeSpeeds = (wheelKmh, phoneKmh) => {
   const fromWheels = new Uint8Array(phoneKmh.length);
   const phoneOnly = { speedKmh: phoneKmh, fromWheels };
-  if (!wheel) return phoneOnly;
-  yield;
-  bridge(wheel, MAX_WHEEL_HOLE_S);
+  if (!hasReadings(wheelKmh)) return phoneOnly;
+  const wheel = wheelKmh.slice();
   const gps = inStepWith(wheel, phoneKmh);
   const ratio = wheelRatio(wheel, gps);
   if (ratio < CALIBRATION.minRatio || ratio > CALIBRATION.maxRatio) return phoneOnly;
@@ -94,7 +74,6 @@ export function* mergeSpeeds(samples, phoneKmh) {
     const contradictedS = gps.slice(from, to).filter((kmh) => kmh >= STUCK.gpsKmh).length;
     if (contradictedS >= STUCK.seconds) wheel.fill(null, from, to);
   }
-  yield;
   for (let t = 0; t < wheel.length; t++) {
     if (wheel[t] === null) continue;
     wheel[t] *= ratio;
@@ -102,4 +81,4 @@ export function* mergeSpeeds(samples, phoneKmh) {
   }
   for (const hole of runsOf(wheel.length, (t) => wheel[t] === null)) fillFromGps(wheel, gps, hole);
   return { speedKmh: bridge(wheel, MAX_BRIDGE_S), fromWheels };
-}
+};

@@ -27,7 +27,8 @@ const stepsBetween = (positions) => {
 };
 
 /** Velocity north and east in m/s for each second. */
-const velocities = (steps, length) => {
+export const trackVelocity = (positions, length) => {
+  const steps = mendSteps(stepsBetween(positions));
   const north = unknowns(length);
   const east = unknowns(length);
   for (const { from, to, northMs, eastMs } of steps) {
@@ -62,19 +63,13 @@ const leftOver = (half) => (JITTER_MARGIN * Math.sqrt(2 * (2 * half + 1))) / (2 
  * Speed in km/h from positions alone. Velocity is smoothed before its size is taken, so that jitter
  * cancels instead of adding up, and the noisier the positions the more. What the jitter alone could explain is 0.
  */
-export function* trackSpeed(positions, length) {
-  const steps = stepsBetween(positions);
-  yield;
-  const velocity = velocities(mendSteps(steps), length);
-  yield;
+export const trackSpeed = (velocity, positions) => {
+  const { length } = velocity.north;
   const jitterMs = jitters(velocity);
   const half = smoothingS(jitterMs, positions);
   const nearbyJitterMs = movingMean(jitterMs, JITTER_WINDOW_S);
-  yield;
   const north = movingMean(movingMean(velocity.north, half), half);
-  yield;
   const east = movingMean(movingMean(velocity.east, half), half);
-  yield;
   const noiseShare = leftOver(half);
   const speedKmh = north.map((ms, t) => {
     if (ms === null) return null;
@@ -91,4 +86,4 @@ export function* trackSpeed(positions, length) {
     speedKmh.fill(speedKmh[from + edge], from, from + edge).fill(speedKmh[t - 1 - edge], t - edge, t);
   }
   return speedKmh;
-}
+};

@@ -1,33 +1,38 @@
-import { DRIVING_KMH, KMH_PER_MS, MAX_BRIDGE_S, STANDING_KMH, isEngineRunning } from "../motion.js";
+import { DRIVING_KMH, KMH_PER_MS, STANDING_KMH, isEngineRunning, wasDrivenAcross } from "../motion.js";
 import { runsOf, sumOver } from "../series.js";
-import { MAX_SPEED_KMH, metresBetween } from "./fixes.js";
+import { innerHoles } from "./track.js";
 
 /** Driving pace must last this long and this far before it counts as the car moving. */
 const DRIVING_FOR = { seconds: 5, metres: 40 };
 /** Getting out of a parking space or into one. Anything slow for longer may be the driver on foot. */
 const MANOEUVRE_S = 30;
-const SHORTEST_TRAVELLED_GAP_M = 100;
 
-/** The straight line across a gap, less what the seconds around it have already counted. */
-const metresAcross = ({ from, to }, speedKmh, positionAt) => {
-  const before = positionAt[from - 1];
-  const lastTry = Math.min(to + MAX_BRIDGE_S, speedKmh.length - 1);
-  let t = to;
-  while (t < lastTry && positionAt[t]?.second < to) t++;
-  const after = positionAt[t];
-  if (!before || before.second >= from || from - before.second > MAX_BRIDGE_S + 1 || after.second < to)
-    return 0;
-  const countedM =
-    (sumOver(speedKmh, before.second, from) + sumOver(speedKmh, to, after.second)) / KMH_PER_MS;
-  const metres = metresBetween(before, after) - countedM;
-  return metres > 0 && (metres / (to - from)) * KMH_PER_MS <= MAX_SPEED_KMH ? metres : 0;
+/**
+ * The runs without a speed that have one on both sides, each with its length in `metres`: its share of the
+ * straight line across the phone's hole, less what the wheels counted inside that hole.
+ */
+export const findGaps = (speedKmh, holes) => {
+  const perSecondM = new Float64Array(speedKmh.length);
+  for (const { from, to, metres } of holes) {
+    const unseenS = speedKmh.slice(from, to).filter((kmh) => kmh === null).length;
+    const unseenM = metres - sumOver(speedKmh, from, to) / KMH_PER_MS;
+    if (unseenS && unseenM > 0) perSecondM.fill(unseenM / unseenS, from, to);
+  }
+  return innerHoles(speedKmh).map((gap) => ({ ...gap, metres: sumOver(perSecondM, gap.from, gap.to) }));
 };
 
-/** The runs without a speed that have one on both sides, each with its length in `metres`. */
-export const findGaps = (speedKmh, positionAt) =>
-  runsOf(speedKmh.length, (t) => speedKmh[t] === null)
-    .filter(({ from, to }) => from > 0 && to < speedKmh.length)
-    .map((gap) => ({ ...gap, metres: metresAcross(gap, speedKmh, positionAt) }));
+/** Metres from the trip's start at each second. A gap's straight line is spread over its seconds. */
+export const distanceAlong = (speedKmh, gaps) => {
+  const alongM = speedKmh.map((kmh) => kmh / KMH_PER_MS);
+  for (const { from, to, metres } of gaps) alongM.fill(metres / (to - from), from, to);
+  let totalM = 0;
+  for (let t = 0; t < alongM.length; t++) {
+    const stepM = alongM[t];
+    alongM[t] = totalM + stepM / 2;
+    totalM += stepM;
+  }
+  return alongM;
+};
 
 const travelSpan = ({ speedKmh, fromWheels, gaps }) => {
   const { length } = speedKmh;
@@ -38,9 +43,13 @@ const travelSpan = ({ speedKmh, fromWheels, gaps }) => {
     ),
     ...runsOf(length, (t) => fromWheels[t] && speedKmh[t] >= STANDING_KMH),
     ...gaps
-      .filter(
-        ({ from, to, metres }) =>
-          metres >= Math.max(SHORTEST_TRAVELLED_GAP_M, ((to - from) * DRIVING_KMH) / KMH_PER_MS),
+      .filter(({ from, to, metres }) =>
+        wasDrivenAcross({
+          metres,
+          seconds: to - from,
+          beforeKmh: speedKmh[from - 1],
+          afterKmh: speedKmh[to],
+        }),
       )
       .map(({ from, to }) => ({ from: from - 1, to: to + 1 })),
   ];

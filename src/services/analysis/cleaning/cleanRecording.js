@@ -1,0 +1,104 @@
+import { KMH_PER_MS } from "../motion.js";
+import { roundTo, sumOver } from "../series.js";
+import { findCarried } from "./carried.js";
+import { lostWhileMoving, readEngine } from "./engine.js";
+import { measureFuel } from "./fuel.js";
+import { measureHeight } from "./height.js";
+import { mergeSpeeds } from "./speed.js";
+import { followTrack, readTrack } from "./track.js";
+import { distanceAlong, findGaps, findTrip } from "./trim.js";
+
+export const SHORTEST_TRIP = { metres: 200, seconds: 60 };
+
+/** Rounds as the AI payload does, so that figures worked out from it come out the same. */
+const rounded = (values, scale) => values.map((value) => roundTo(value, scale));
+
+/** Rounds to hundredths, passing each remainder on, so that a steady rate does not lose the same amount every second. */
+const roundedRates = (ratesLh) => {
+  let owedLh = 0;
+  return ratesLh.map((lh) => {
+    if (!lh) return lh;
+    const storedLh = Math.max(0, Math.round((lh + owedLh) * 100) / 100);
+    owedLh += lh - storedLh;
+    return storedLh;
+  });
+};
+
+const totalKm = (stretches) => sumOver(stretches.map(({ metres }) => metres)) / 1000;
+const totalS = (stretches) => sumOver(stretches.map(({ from, to }) => to - from));
+const inside = (span, stretches) =>
+  stretches
+    .filter(({ from, to }) => from > span.from && to < span.to)
+    .map((stretch) => ({ ...stretch, from: stretch.from - span.from, to: stretch.to - span.from }));
+
+/** A carried stretch becomes a gap that has no length. */
+const leaveOut = (carried, track, engine) => {
+  for (const { from, to } of carried) {
+    for (const values of [track.speedKmh, track.riseM, engine.wheelSpeedKmh]) values.fill(null, from, to);
+    for (const hole of track.holes)
+      hole.metres *=
+        1 - Math.max(0, Math.min(to, hole.to) - Math.max(from, hole.from)) / (hole.to - hole.from);
+  }
+};
+
+/** Whether the trip's first or last driving was unseen: a gap, with no distance to speak of beyond it. */
+const describeGaps = (gaps, speedKmh) => {
+  const travelled = gaps.filter(({ metres }) => metres > 0);
+  const isShort = (from, to) => sumOver(speedKmh, from, to) / KMH_PER_MS < SHORTEST_TRIP.metres;
+  return {
+    km: totalKm(gaps),
+    atStart: travelled.length > 0 && isShort(0, travelled[0].from),
+    atEnd: travelled.length > 0 && isShort(travelled[travelled.length - 1].to, speedKmh.length),
+  };
+};
+
+/**
+ * From raw samples to one believed value a second, cut to the trip itself. `pause` is awaited between steps.
+ * @returns {Promise<import("../../shapes/cleanTrip.js").CleanTrip | null>} Null when the trip is too short to keep.
+ */
+export const cleanRecording = async ({ samples, vehicle }, pause) => {
+  if (!samples.t.length) return null;
+  const { channels, ...positions } = await followTrack(samples, pause);
+  await pause?.();
+  const wholeEngine = await readEngine(samples, vehicle, pause);
+  await pause?.();
+  const track = readTrack({ t: samples.t, ...channels });
+  const carried = findCarried(track, wholeEngine, vehicle);
+  leaveOut(carried, track, wholeEngine);
+  await pause?.();
+  const motion = mergeSpeeds(wholeEngine.wheelSpeedKmh, track.speedKmh);
+  await pause?.();
+  const allGaps = findGaps(motion.speedKmh, track.holes);
+  const span = findTrip({ ...motion, gaps: allGaps }, wholeEngine);
+  if (!span || span.to - span.from < SHORTEST_TRIP.seconds) return null;
+
+  const cut = (values) => values.slice(span.from, span.to);
+  const speedKmh = rounded(cut(motion.speedKmh), 10);
+  const gaps = inside(span, allGaps);
+  const alongM = distanceAlong(speedKmh, gaps);
+  if (alongM[alongM.length - 1] < SHORTEST_TRIP.metres) return null;
+  await pause?.();
+  const height = measureHeight(cut(track.riseM), alongM);
+  await pause?.();
+  const engine = Object.fromEntries(Object.entries(wholeEngine).map(([name, all]) => [name, cut(all)]));
+  const gradePct = rounded(height.gradePct, 10);
+  const { fuelRateLh, fuel } = await measureFuel(engine, { speedKmh, gradePct }, vehicle, pause);
+  await pause?.();
+
+  const rpm = rounded(engine.rpm, 1);
+  return {
+    startT: samples.t[0] + span.from,
+    series: { speedKmh, gradePct, fuelRateLh: roundedRates(fuelRateLh), rpm, coolantC: engine.coolantC },
+    engine,
+    alongM,
+    heightNodes: height.nodes,
+    track: { ...positions, from: span.from },
+    mode: engine.answered.includes(1) ? "adapter" : "phone",
+    mixed: lostWhileMoving(engine.answered, speedKmh),
+    fuel,
+    gaps: describeGaps(gaps, speedKmh),
+    carried: carried.length
+      ? { km: totalKm(carried), seconds: totalS(carried), gapS: totalS(inside(span, carried)) }
+      : null,
+  };
+};

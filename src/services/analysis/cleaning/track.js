@@ -1,0 +1,108 @@
+import { CHANNELS } from "../../shapes/channels.js";
+import { KMH_PER_MS, MAX_BRIDGE_S } from "../motion.js";
+import { bridge, hasReadings, perSecond, roundTo, runsOf, sumOver, unknowns } from "../series.js";
+import { believedPositions, metresBetween, positionsBySecond, readFixes } from "./fixes.js";
+import { resampleSpeed, speedReadings } from "./gpsSpeed.js";
+import { dropSpikes } from "./spikes.js";
+import { trackSpeed, trackVelocity } from "./trackSpeed.js";
+
+// All that the figures need from the positions is three channels. The rest of the analysis reads only those,
+// so a recording that has them in place of its positions gives the same figures.
+
+const NO_POSITIONS = { positions: [], positionAt: [] };
+
+/** A lone position with no speed, before or after all the speeds, still says where the car began or ended. */
+const anchorEnds = (speedKmh, positions) => {
+  for (const position of [positions[0], positions[positions.length - 1]]) {
+    if (!position) continue;
+    const { second } = position;
+    const around = speedKmh.slice(Math.max(0, second - MAX_BRIDGE_S - 1), second + MAX_BRIDGE_S + 2);
+    if (around.every((kmh) => kmh === null)) speedKmh[second] = 0;
+  }
+  return speedKmh;
+};
+
+/** The straight line across a hole, less what the seconds around it have already counted. */
+const metresAcross = ({ from, to }, speedKmh, positionAt) => {
+  const before = positionAt[from - 1];
+  const lastTry = Math.min(to + MAX_BRIDGE_S, speedKmh.length - 1);
+  let t = to;
+  while (t < lastTry && positionAt[t]?.second < to) t++;
+  const after = positionAt[t];
+  if (!before || before.second >= from || from - before.second > MAX_BRIDGE_S + 1 || after.second < to)
+    return 0;
+  const countedM =
+    (sumOver(speedKmh, before.second, from) + sumOver(speedKmh, to, after.second)) / KMH_PER_MS;
+  const metres = metresBetween(before, after) - countedM;
+  return metres > 0 && (metres / (to - from)) * KMH_PER_MS <= CHANNELS.trackKmh.max ? metres : 0;
+};
+
+/** The runs without a speed that have one on both sides. */
+export const innerHoles = (speedKmh) =>
+  runsOf(speedKmh.length, (t) => speedKmh[t] === null).filter(
+    ({ from, to }) => from > 0 && to < speedKmh.length,
+  );
+
+const acrossHoles = (speedKmh, positionAt) => {
+  const acrossM = unknowns(speedKmh.length);
+  for (const hole of innerHoles(speedKmh)) acrossM[hole.to] = metresAcross(hole, speedKmh, positionAt);
+  return acrossM;
+};
+
+/** The height of a stray position is as wrong as its place. */
+const rises = (fixes, positionAt) => {
+  const riseM = unknowns(positionAt.length);
+  let firstM = null;
+  for (let i = 0; i < fixes.length; i++) {
+    const { second, lat, altM } = fixes[i];
+    if (altM === null || (lat !== null && positionAt[second] !== fixes[i])) continue;
+    firstM ??= altM;
+    riseM[second] = altM - firstM;
+  }
+  return riseM;
+};
+
+/** Values of one a second, the first at `startT`, as a channel would store them in the rows `t`. */
+export const asChannel = (name, values, t, startT = t[0]) => {
+  const { scale } = CHANNELS[name];
+  const column = unknowns(t.length);
+  for (let i = 0; i < t.length; i++) {
+    const value = values[t[i] - startT];
+    if (value != null) column[i] = roundTo(value, scale) || 0;
+  }
+  return column;
+};
+
+/** The `channels` of the track, and the believed positions behind them, if the samples still have any. */
+export const followTrack = async (samples, pause) => {
+  const { t, trackKmh, acrossM, riseM } = samples;
+  if (!t.length || hasReadings(trackKmh)) return { ...NO_POSITIONS, channels: { trackKmh, acrossM, riseM } };
+
+  const length = t[t.length - 1] - t[0] + 1;
+  const fixes = readFixes(samples);
+  await pause?.();
+  const positions = believedPositions(fixes);
+  const positionAt = positionsBySecond(positions, length);
+  await pause?.();
+  const velocity = trackVelocity(positions, length);
+  await pause?.();
+  const fromPositionsKmh = trackSpeed(velocity, positions);
+  await pause?.();
+  const readings = dropSpikes(speedReadings(fixes, fromPositionsKmh, positionAt));
+  await pause?.();
+  const speedKmh = anchorEnds(resampleSpeed(readings, positionAt), positions);
+  const channels = {
+    trackKmh: asChannel("trackKmh", speedKmh, t),
+    acrossM: asChannel("acrossM", acrossHoles(speedKmh, positionAt), t),
+    riseM: asChannel("riseM", rises(fixes, positionAt), t),
+  };
+  return { positions, positionAt, channels };
+};
+
+/** The track's channels as one value a second. Each hole in the speed has the `metres` across it. */
+export const readTrack = (samples) => {
+  const speedKmh = bridge(perSecond(samples, "trackKmh"), MAX_BRIDGE_S);
+  const acrossM = perSecond(samples, "acrossM");
+  const holes = innerHoles(speedKmh).map((hole) => ({ ...hole, metres: acrossM[hole.to] ?? 0 }));
+  return { speedKmh, holes, riseM: perSecond(samples, "riseM") };
+};

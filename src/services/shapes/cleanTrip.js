@@ -1,0 +1,37 @@
+/**
+ * @typedef {object} Series One believed value a second, null where it is unknown.
+ * @property {(number | null)[]} speedKmh Null in a gap.
+ * @property {(number | null)[]} gradePct
+ * @property {(number | null)[]} fuelRateLh
+ * @property {(number | null)[]} rpm
+ * @property {(number | null)[]} coolantC
+ *
+ * @typedef {"engine" | "airflow" | "pressure"} FuelSource
+ *
+ * @typedef {object} FuelAccount Where a trip's litres came from, or why it has none.
+ * @property {FuelSource | null} source
+ * @property {null | "phone" | "adapterLost" | "rejected" | "needsLambda" | "needsDisplacement" | "noSource"} missing
+ *   `adapterLost`: the car answered too briefly to tell. `rejected`: it has a source, and none was believed.
+ * @property {{ source: FuelSource, why: "stuck" | "tooLow" | "tooHigh" | "atOdds" }[]} rejected Best first.
+ *   `stuck`: it does not follow the car's work. `tooLow`, `tooHigh`: for that work. `atOdds`: with the next source.
+ * @property {number | null} ceilingL With `needsLambda`, what the air would have burnt at the exact mix.
+ * @property {number | null} ethanolPct The share that the car reported, where it set the blend.
+ *
+ * @typedef {object} CleanTrip A recording, cleaned and cut to the trip itself.
+ * @property {number} startT The recording's second at which the series begin.
+ * @property {Series} series
+ * @property {Record<string, (number | null)[]>} engine Each engine channel, second by second as the series.
+ * @property {number[]} alongM How far the car had come at each second.
+ * @property {(number | null)[]} heightNodes The road's relative height at even steps along it.
+ * @property {{ positions: object[], positionAt: object[], from: number }} track The believed positions, for the
+ *   route. They count seconds from the first sample, which is `from` seconds before the series.
+ * @property {"adapter" | "phone"} mode
+ * @property {boolean} mixed The adapter was lost while the car was moving.
+ * @property {FuelAccount} fuel
+ * @property {{ km: number, atStart: boolean, atEnd: boolean }} gaps The distance across gaps, and whether the
+ *   trip begins or ends with one.
+ * @property {{ km: number, seconds: number, gapS: number } | null} carried What was left out as a ferry or a tow.
+ *   `gapS` of its seconds lie inside the trip, where they count as a gap with no length.
+ */
+
+export {};
