@@ -4,7 +4,7 @@ import { CHANNELS } from "../shapes/channels.js";
 
 export const unknowns = (length) => new Array(length).fill(null);
 
-export const hasReadings = (values) => {
+export const hasReadings = (values = []) => {
   for (let i = 0; i < values.length; i++) if (values[i] !== null) return true;
   return false;
 };
