@@ -11,4 +11,8 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, isOurs ? name.replace(/\.js$/, "") : name, platform);
 };
 
+// These settings are written into the code as it is transformed, and Metro's cache does not know of them.
+const publicSettings = Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_"));
+config.cacheVersion = JSON.stringify([config.cacheVersion, publicSettings.sort()]);
+
 module.exports = config;

@@ -1,5 +1,5 @@
 import { LOCAL_SERVER_PORT } from "../src/services/aiReport/localServer.js";
-import { startServerProcess } from "../test/aiServer.js";
+import { startServerProcess, startStandIn } from "../test/aiServer.js";
 import { expect, expectAccessible, openApp, openTab, press, test } from "./fixtures.js";
 
 const LOCAL_SERVER = `http://127.0.0.1:${LOCAL_SERVER_PORT}`;
@@ -42,6 +42,7 @@ for (const [colorScheme, demo] of [
     await press(page, "Get AI Report");
     await see(page, "You're offline");
     await context.setOffline(false);
+    await expect(page.getByText("You're offline")).toBeHidden();
     expect(requests).toEqual([]);
 
     await press(page, "Get AI Report");
@@ -54,7 +55,7 @@ for (const [colorScheme, demo] of [
     await page.reload();
     await openTab(page, "Settings");
     await press(page, "AI Report credits: 4 credits left");
-    await page.getByRole("button", { name: "Buy 10 AI Reports" }).click();
+    await page.getByRole("button", { name: "Buy 10 AI Reports" }).dblclick({ delay: 60 });
     await expect(page.getByRole("group", { name: "14 credits left" })).toBeVisible();
     await expectAccessible(page);
   });
@@ -73,4 +74,31 @@ test("a reload in mid-request returns the credit", async ({ page }) => {
   await see(page, "An AI Report was interrupted. Your credit was returned.");
   await openTab(page, "Settings");
   await see(page, "5 credits left");
+});
+
+test.describe(() => {
+  test.use({ expectedConsole: /Failed to load resource/ });
+
+  test("Privacy counts a request that the server took, and not a refused connection", async ({ page }) => {
+    const standIn = await startStandIn(() => null);
+    await page.route(`${LOCAL_SERVER}/**`, (route) => route.continue({ url: `${standIn.url}/ai-report` }));
+    await openApp(page);
+    await press(page, "Demo with phone only");
+    await press(page, "Get AI Report");
+    await press(page, "Send and use 1 credit");
+    await expect.poll(() => standIn.requests.length).toBe(1);
+    await standIn.stop();
+    await press(page, "Try again");
+    await press(page, "Send and use 1 credit");
+    await see(page, "The AI Report server could not be reached.");
+
+    await page.reload();
+    await openTab(page, "Settings");
+    await press(page, "Privacy");
+    await see(page, /^1 AI Report request, /);
+    await see(page, "Not sent, no connection, credit returned");
+    await press(page, "Privacy policy");
+    await see(page, "Keeping and deleting");
+    await expectAccessible(page);
+  });
 });

@@ -84,7 +84,7 @@ test("nothing is requested from another origin, from onboarding to export, wipe 
   const reports = await readReports(page, 2);
 
   await openPrivacy(page);
-  await expect(page.getByText("Nothing has been sent to our server.")).toBeVisible();
+  await expect(page.getByText("No trip has gone to our server")).toBeVisible();
   await page.getByRole("button", { name: "What would be sent for" }).first().click();
   await press(page, "In full", "radio");
   await press(page, "Back");

@@ -202,12 +202,19 @@ describe("the iOS project", () => {
     );
   });
 
-  it("declares no tracking and no collected data in its privacy manifest", () => {
+  it("declares no tracking, and an AI Report's figures as its only collected data, in its privacy manifest", () => {
     const declaration = plist.parse(readIos("PrivacyInfo.xcprivacy"));
     expect(declaration).toMatchObject({
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
-      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyCollectedDataTypes: [
+        {
+          NSPrivacyCollectedDataType: "NSPrivacyCollectedDataTypeOtherDataTypes",
+          NSPrivacyCollectedDataTypeLinked: false,
+          NSPrivacyCollectedDataTypeTracking: false,
+          NSPrivacyCollectedDataTypePurposes: ["NSPrivacyCollectedDataTypePurposeAppFunctionality"],
+        },
+      ],
     });
     expect(declaration.NSPrivacyAccessedAPITypes).toHaveLength(4);
   });

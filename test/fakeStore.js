@@ -1,5 +1,5 @@
 // The native sides of expo-iap, expo-secure-store and netinfo, so that the libraries' own JavaScript runs in tests.
-import { Platform } from "react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 
 const PRICES = { ai_reports_5: "1,99 €", ai_reports_10: "2,99 €" };
 
@@ -7,7 +7,7 @@ const untouched = () => ({
   online: true,
   keychain: new Map(),
   unfinished: [],
-  /** How the next purchase ends: "purchased", "pending", or one of the store's error codes. */
+  /** How the next purchase ends: "purchased", "pending", "empty", "killed" or one of the store's error codes. */
   outcome: "purchased",
   quantity: 1,
 });
@@ -17,7 +17,11 @@ export const fakeStore = (globalThis.fakeStore ??= untouched());
 export const resetFakeStore = () => Object.assign(fakeStore, untouched());
 
 const listeners = new Set();
-const storeError = (code) => Object.assign(new Error(`The store said ${code}.`), { code });
+// Both native modules put the error's fields into its message (ExpoIapHelper.swift and ExpoIapHelper.kt).
+const storeError = (code) => {
+  const envelope = JSON.stringify({ code, message: `The store said ${code}.`, platform: Platform.OS });
+  return Object.assign(new Error(`OPENIAP_ERROR_JSON:${envelope}`), { code });
+};
 const isIos = () => Platform.OS === "ios";
 let sold = 0;
 let signatures = 0;
@@ -58,15 +62,20 @@ export const nativeIap = {
   fetchProducts: async (request, skus) =>
     (skus ?? request.skus).map((id) => ({ id, platform: Platform.OS, displayPrice: PRICES[id] })),
   requestPurchase: async ({ request, skus }) => {
-    if (!["purchased", "pending"].includes(fakeStore.outcome)) throw storeError(fakeStore.outcome);
-    const purchase = sell(skus?.[0] ?? request.apple.sku, fakeStore.outcome);
-    // StoreKit has no transaction to show until a pending purchase clears.
-    if (isIos() && fakeStore.outcome === "pending") throw storeError("deferred-payment");
+    const { outcome } = fakeStore;
+    if (outcome === "empty") return isIos() ? null : [];
+    if (!["purchased", "pending", "killed"].includes(outcome)) throw storeError(outcome);
+    const purchase = sell(skus?.[0] ?? request.apple.sku, outcome === "pending" ? "pending" : "purchased");
+    // The payment went through, and the app that asked never hears of it.
+    if (outcome === "killed") return new Promise(() => {});
+    if (isIos() && outcome === "pending") throw storeError("deferred-payment");
     announcePurchase(purchase);
     return isIos() ? asAnnounced(purchase) : [purchase];
   },
   getAvailableItems: async () => (isIos() ? [] : [...fakeStore.unfinished]),
-  getPendingTransactionsIOS: async () => fakeStore.unfinished.map(asAnnounced),
+  // StoreKit has no transaction to show until a pending purchase clears.
+  getPendingTransactionsIOS: async () =>
+    fakeStore.unfinished.filter(({ purchaseState }) => purchaseState === "purchased").map(asAnnounced),
   finishTransaction: async ({ id }) => finishWhere((purchase) => purchase.id === id),
   consumePurchaseAndroid: async (token) => finishWhere((purchase) => purchase.purchaseToken === token),
 };
@@ -77,10 +86,18 @@ export const nativeKeychain = {
   setValueWithKeyAsync: async (value, key) => void fakeStore.keychain.set(key, value),
 };
 
+const connection = () => ({ type: fakeStore.online ? "wifi" : "none", isConnected: fakeStore.online });
+
+/** Changes the connection, and tells the app as the system would. */
+export const setOnline = (online) => {
+  fakeStore.online = online;
+  DeviceEventEmitter.emit("netInfo.networkStatusDidChange", connection());
+};
+
 // As on iOS, which gives no answer about the internet and so sets the library's probe off.
 export const nativeNetInfo = {
   configure: () => {},
   addListener: () => {},
   removeListeners: () => {},
-  getCurrentState: async () => ({ type: fakeStore.online ? "wifi" : "none", isConnected: fakeStore.online }),
+  getCurrentState: async () => connection(),
 };

@@ -2,7 +2,7 @@ import { useCallback } from "react";
 import { useCreditStore } from "../stores/creditStore.js";
 import { useStored } from "./useStored.js";
 
-/** `stored` loads `{ trip, report }`, either of which may be null. `running` and `error` are of the latest request. */
+/** `stored` loads `{ trip, report }`, either of which may be null. The rest is the latest request's state. */
 export const useAiReport = (tripId) => {
   const stored = useStored(
     useCallback(

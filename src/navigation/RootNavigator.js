@@ -3,6 +3,7 @@ import { AdapterPairingScreen } from "../screens/AdapterPairingScreen.js";
 import { AiPayloadScreen } from "../screens/AiPayloadScreen.js";
 import { AiReportScreen } from "../screens/AiReportScreen.js";
 import { DrivingScreen } from "../screens/DrivingScreen.js";
+import { PrivacyPolicyScreen } from "../screens/PrivacyPolicyScreen.js";
 import { PrivacyScreen } from "../screens/PrivacyScreen.js";
 import { RouteMapScreen } from "../screens/RouteMapScreen.js";
 import { SteadySpeedScreen } from "../screens/SteadySpeedScreen.js";
@@ -31,6 +32,7 @@ export const RootNavigator = () => {
       <Stack.Screen name="AiPayload" component={AiPayloadScreen} />
       <Stack.Screen name="Store" component={StoreScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="PrivacyPolicy" component={PrivacyPolicyScreen} />
       {underWay ? <Stack.Screen name="Driving" component={DrivingScreen} options={DRIVING_OPTIONS} /> : null}
     </Stack.Navigator>
   );

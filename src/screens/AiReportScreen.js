@@ -1,3 +1,5 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 import { ActivityIndicator } from "react-native";
 import { ReportBody } from "../components/aiReport/ReportBody.js";
 import { RequestReportButton } from "../components/aiReport/RequestReportButton.js";
@@ -6,9 +8,12 @@ import { EmptyState, Loaded, LoadingState } from "../components/StateView.js";
 import { useAiReport } from "../hooks/useAiReport.js";
 import { usePalette } from "../hooks/usePalette.js";
 import { REQUEST_TIMEOUT_MS } from "../services/aiReport/reportClient.js";
+import { watchAiReport } from "../services/runtime/aiReports.js";
 
 export const AiReportScreen = ({ route }) => {
-  const { stored, running, error } = useAiReport(route.params.tripId);
+  const { tripId } = route.params;
+  const { stored, running, arrived, error } = useAiReport(tripId);
+  useFocusEffect(useCallback(() => watchAiReport(tripId), [tripId]));
   const palette = usePalette();
 
   const draw = ({ trip, report }) => {
@@ -25,8 +30,8 @@ export const AiReportScreen = ({ route }) => {
       );
     }
     if (!trip) return <EmptyState icon="delete-outline" title="This trip was deleted" />;
-    // With no failure, the report is stored and about to be read.
-    return error ? <RequestReportButton trip={trip} title="Try again" failure={error} /> : <LoadingState />;
+    // A report that has arrived is about to be read from storage.
+    return arrived ? <LoadingState /> : <RequestReportButton trip={trip} title="Try again" failure={error} />;
   };
 
   return (

@@ -1,6 +1,7 @@
 import { Page } from "../components/Page.js";
 import { DataSummaryCard } from "../components/privacy/DataSummaryCard.js";
 import { PayloadPickerCard } from "../components/privacy/PayloadPickerCard.js";
+import { PolicyRow } from "../components/privacy/PolicyRow.js";
 import { PromiseCard } from "../components/privacy/PromiseCard.js";
 import { SentCard } from "../components/privacy/SentCard.js";
 import { TransferCard } from "../components/privacy/TransferCard.js";
@@ -14,5 +15,6 @@ export const PrivacyScreen = () => (
     <WhatCanLeaveCard />
     <SentCard />
     <PayloadPickerCard />
+    <PolicyRow />
   </Page>
 );

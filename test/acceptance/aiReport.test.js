@@ -6,10 +6,12 @@ import { MAX_PAYLOAD_S } from "../../src/services/aiReport/payloadSchema.js";
 import { storage } from "../../src/services/runtime/storage.js";
 import { deleteMyData } from "../../src/services/runtime/wipe.js";
 import { useCreditStore } from "../../src/stores/creditStore.js";
+import { useNoticeStore } from "../../src/stores/noticeStore.js";
 import { setPreferences } from "../../src/stores/preferenceStore.js";
 import { FORMATS } from "../../src/utils/format.js";
 import { MADE_UP_KEY, rewording, startServerProcess, startStandIn } from "../aiServer.js";
-import { fakeStore } from "../fakeStore.js";
+import { addAiReport } from "../exportFiles.js";
+import { fakeStore, setOnline } from "../fakeStore.js";
 import { addVehicle, freshInstall, openTab, press, renderApp } from "../renderApp.js";
 import { storeTrip } from "../storeTrip.js";
 
@@ -28,6 +30,7 @@ afterAll(() => Promise.all([model, server, standIn].map(({ stop }) => stop())));
 
 beforeEach(async () => {
   await freshInstall();
+  useNoticeStore.setState({ notice: null });
   process.env.EXPO_PUBLIC_AI_SERVER_URL = standIn.url;
   standIn.requests = [];
   standIn.answer = passOn;
@@ -56,6 +59,7 @@ test("acceptance check 8: with 5 credits a report renders, the balance is 4, and
   await see("5 credits left");
   await press("Get AI Report");
   await see("Sends a summary without location, VIN or times. Uses 1 credit.");
+  await see(/passes the trip's figures to Anthropic's language model/);
   await press("Send and use 1 credit");
 
   await see(new RegExp(`^Scripted: The trip used ${FORMATS.metric.fuel(trip.fuelUsedL)}\\.`));
@@ -68,6 +72,7 @@ test("acceptance check 8: with 5 credits a report renders, the balance is 4, and
   ])
     expect(screen.getByRole("heading", { name })).toBeOnTheScreen();
   await see(/worded by scripted-model/);
+  expect(useNoticeStore.getState().notice).toBeNull();
   await see(/AI Reports may be wrong, and health hints are not a mechanic's diagnosis/);
   await press("Back");
   await press("Back");
@@ -107,6 +112,52 @@ test("acceptance check 11: offline, Get AI Report says so and takes no credit, a
   await press(new RegExp(`^${trip.title}\\.`));
   expect(await screen.findByRole("heading", { name: "In plain words" })).toBeOnTheScreen();
   expect([standIn.requests, await sentStatuses()]).toEqual([[], []]);
+});
+
+test("the offline notice goes when the connection returns, whether it came before the sheet or after", async () => {
+  const reconnect = async () => {
+    await see("You're offline");
+    await act(async () => setOnline(true));
+    expect(screen.queryByText("You're offline")).toBeNull();
+  };
+  fakeStore.online = false;
+  await openTrip();
+  await press("Get AI Report");
+  await reconnect();
+  await press("Get AI Report");
+  await screen.findByRole("button", { name: "Send and use 1 credit" });
+  fakeStore.online = false;
+  await press("Send and use 1 credit");
+  await screen.findByRole("button", { name: "Try again" });
+  await reconnect();
+  await screen.findByRole("button", { name: "Try again" });
+});
+
+test.each([
+  ["arrives", (request) => passOn(request), "is ready."],
+  ["fails", () => ({ status: 500 }), "failed. It cost no credit."],
+])("a report that %s after its screen was left is announced", async (_name, answer, news) => {
+  let release;
+  const left = new Promise((resolve) => (release = resolve));
+  standIn.answer = (request) => left.then(() => answer(request));
+  await openTrip();
+  await requestReport();
+  await see("Writing your report");
+  await press("Back");
+  release();
+  await see(`The AI Report for ${trip.title} ${news}`);
+});
+
+test("Privacy owns up to the trips behind imported reports, names the vendor, and opens the policy", async () => {
+  await addAiReport(storage, trip.id);
+  await storage.connection.run((db) => db.runAsync("DELETE FROM aiRequests"));
+  await renderApp();
+  await openTab("Settings");
+  await press("Privacy");
+  await see("1 AI Report came with an import. Its trip was sent earlier, from this phone or another.");
+  await see(/passes figures computed from them to Anthropic/);
+  await press("Privacy policy");
+  await see(/^Our server passes the computed figures to Anthropic/);
 });
 
 test("a stored report is read offline in the driver's units, and only the record of sending outlives its trip", async () => {

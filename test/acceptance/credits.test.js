@@ -1,6 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { receipt } from "../../src/services/device/receipt.js";
-import { fakeStore } from "../fakeStore.js";
+import { fakeStore, setOnline } from "../fakeStore.js";
 import { addVehicle, freshInstall, openTab, press, renderApp } from "../renderApp.js";
 import { storeTrip } from "../storeTrip.js";
 
@@ -52,4 +52,29 @@ test("offline, the Store says so and sells nothing until it is tried again onlin
   await press(/^Buy 5 AI Reports/);
   await see("You're offline");
   await seeBalance("5 credits left");
+});
+
+test("the Store's offline notice gives way to the packs when the connection returns", async () => {
+  fakeStore.online = false;
+  await renderApp();
+  await openTab("Settings");
+  await press(/^AI Report credits/);
+  await see("You're offline");
+  await act(async () => setOnline(true));
+  await screen.findByRole("button", { name: /^Buy 5 AI Reports/ });
+  expect(screen.queryByText("You're offline")).toBeNull();
+});
+
+test("a double tap on Buy buys once, and a later tap buys again", async () => {
+  await renderApp();
+  await openTab("Settings");
+  await press(/^AI Report credits/);
+  const now = jest.spyOn(Date, "now");
+  for (const atMs of [1e12, 1e12 + 300, 1e12 + 5000]) {
+    now.mockReturnValue(atMs);
+    await press(/^Buy 5 AI Reports/);
+    await act(() => new Promise(setImmediate));
+  }
+  now.mockRestore();
+  await seeBalance("15 credits left");
 });

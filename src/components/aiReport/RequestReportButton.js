@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
+import { MODEL_VENDOR } from "../../constants/modelVendor.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useBalance } from "../../hooks/useBalance.js";
+import { useOnReconnect } from "../../hooks/useOnReconnect.js";
 import { requestAiReport } from "../../services/runtime/aiReports.js";
 import { requester } from "../../services/runtime/credits.js";
 import { AppText } from "../AppText.js";
@@ -31,6 +33,7 @@ export const RequestReportButton = ({ trip, title, failure }) => {
     await requester.check(trip);
     setAsking(true);
   });
+  useOnReconnect(() => ask.error?.offline && ask.clearError());
   const choose = (screen) => {
     chosen.current = screen;
     setAsking(false);
@@ -63,6 +66,10 @@ export const RequestReportButton = ({ trip, title, failure }) => {
         onHidden={follow}
         onClose={() => setAsking(false)}
       >
+        <AppText>
+          It goes to our server, which passes the trip&apos;s figures to {MODEL_VENDOR}&apos;s language model
+          to be worded.
+        </AppText>
         {limit ? <Callout {...limit} /> : null}
         <Button title="See exactly what is sent" kind="secondary" onPress={() => choose("AiPayload")} />
       </ConfirmModal>

@@ -16,31 +16,47 @@ const OUTCOMES = {
   pending: { icon: "progress-clock", words: "waiting for the report" },
   done: { icon: "check", tone: "good", words: "report received" },
   refunded: { icon: "undo", tone: "warning", words: "failed, credit returned" },
+  unsent: { icon: "wifi-off", tone: "secondary", words: "no connection, credit returned" },
 };
 
-const loadSent = (storage) => storage.aiReports.listSent();
+const loadRecord = async ({ aiReports }) => ({
+  requests: await aiReports.listSent(),
+  imported: await aiReports.countImported(),
+});
 
-const SentList = ({ sent }) => {
+const hasLeft = ({ status }) => status !== "unsent";
+
+// The record starts afresh at Delete My Data, so it cannot speak for the time before.
+const totalOf = (sent) =>
+  sent.length
+    ? `${countOf(sent.length, "AI Report request")}, ${sizeOf(sum(sent, ({ bytes }) => bytes))} in all.`
+    : "No trip has gone to our server since the app was installed or its data was deleted.";
+
+const SentList = ({ requests, imported }) => {
   const format = useFormat();
   const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? sent : sent.slice(0, FIRST_ROWS);
+  const shown = showsAll ? requests : requests.slice(0, FIRST_ROWS);
   return (
     <>
-      <AppText>
-        {countOf(sent.length, "AI Report request")}, {sizeOf(sum(sent, ({ bytes }) => bytes))} in all.
-      </AppText>
-      {shown.map(({ id, sentAt, bytes, status }) => {
-        const { words, ...badge } = OUTCOMES[status];
+      <AppText>{totalOf(requests.filter(hasLeft))}</AppText>
+      {imported ? (
+        <AppText>
+          {countOf(imported, "AI Report")} came with an import.{" "}
+          {imported === 1 ? "Its trip was" : "Their trips were"} sent earlier, from this phone or another.
+        </AppText>
+      ) : null}
+      {shown.map((request) => {
+        const { words, ...badge } = OUTCOMES[request.status];
         return (
           <InfoRow
-            key={id}
+            key={request.id}
             {...badge}
-            title={whenOf({ startedAt: sentAt }, format)}
-            detail={`${sizeOf(bytes)}, ${words}`}
+            title={whenOf({ startedAt: request.sentAt }, format)}
+            detail={`${hasLeft(request) ? sizeOf(request.bytes) : "Not sent"}, ${words}`}
           />
         );
       })}
-      {shown.length < sent.length ? (
+      {shown.length < requests.length ? (
         <Button title="Show every request" kind="plain" onPress={() => setShowsAll(true)} />
       ) : null}
     </>
@@ -49,10 +65,6 @@ const SentList = ({ sent }) => {
 
 export const SentCard = () => (
   <Card title="Sent so far">
-    <Loaded from={useStored(loadSent)}>
-      {(sent) =>
-        sent.length ? <SentList sent={sent} /> : <AppText>Nothing has been sent to our server.</AppText>
-      }
-    </Loaded>
+    <Loaded from={useStored(loadRecord)}>{(record) => <SentList {...record} />}</Loaded>
   </Card>
 );

@@ -1,3 +1,4 @@
+import { MODEL_VENDOR } from "../../constants/modelVendor.js";
 import { mapProvider } from "../../services/device/map.js";
 import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
@@ -10,7 +11,7 @@ export const WhatCanLeaveCard = () => {
       <InfoRow
         icon="creation"
         title="When you ask for an AI Report"
-        detail="One trip's speed, slope and engine readings go to our server, which keeps nothing. Never a location, VIN, date or name."
+        detail={`One trip's speed, slope and engine readings go to our server, which keeps nothing. It passes figures computed from them to ${MODEL_VENDOR}, whose model words the report. Never a location, VIN, date, name or price.`}
       />
       {provider ? (
         <InfoRow
@@ -19,7 +20,11 @@ export const WhatCanLeaveCard = () => {
           detail={`${provider} sees the area that you look at.`}
         />
       ) : null}
-      <InfoRow icon="export-variant" title="When you export" detail="The file goes only where you send it." />
+      <InfoRow
+        icon="export-variant"
+        title="When you export, or share the log"
+        detail="The file goes only where you send it."
+      />
       <InfoRow
         icon="cart-outline"
         title="When the app or its Store opens"

@@ -28,23 +28,25 @@ export const createRequester = ({ storage, ledger, getServer, requireOnline, fet
   };
 
   const run = async (trip, id, signal) => {
-    if (await storage.aiReports.get(trip.id)) return;
+    if (await storage.aiReports.get(trip.id)) return true;
     await check(trip);
     const payload = await loadPayload(storage, trip.id);
     if (!holdsTrip(payload.perSecond))
       throw new Error("Too little of this trip was recorded for an AI Report.");
     const body = JSON.stringify(payload);
-    if (signal.aborted) return;
+    if (signal.aborted) return false;
     await ledger.take(id);
     try {
       await storage.aiReports.begin({ id, tripId: trip.id, bytes: body.length });
       await storage.aiReports.complete(id, await fetchReport({ server: getServer(), body, signal }));
     } catch (error) {
       await refund(id, error);
+      if (signal.aborted) return false;
       throw Object.assign(error, { refunded: true });
     }
     // The report is safe. If this write fails, the next launch closes the use.
     await ledger.settle(id, { delivered: true }).catch(() => {});
+    return true;
   };
 
   /** Settles the uses that an earlier run of the app left open. Resolves to how many it refunded. */
@@ -63,7 +65,7 @@ export const createRequester = ({ storage, ledger, getServer, requireOnline, fet
     check,
     settleInterrupted,
 
-    /** A second call for the same trip joins the first. */
+    /** Resolves to true once the report is stored, or false if cancelled. A second call for the trip joins the first. */
     request: (trip) => {
       if (!running.has(trip.id)) {
         const id = newId();

@@ -6,7 +6,7 @@ import { PACKS } from "./packs.js";
  *
  * - `getPacks()` gives `[{ id, credits, price }]`, with the price as the store words it.
  * - `buy(packId)` gives a purchase, `{ state: "purchased" | "pending", token, packId, quantity }`,
- *   or `{ state: "pending" | "cancelled" | "unfinished" }`.
+ *   or `{ state: "pending" | "cancelled" | "unfinished" | "unconfirmed" }`.
  * - `restore()` gives the purchases that are not finished yet, and `finish(purchase)` finishes one.
  * - `onPurchase(listener)` reports purchases as they arrive, perhaps repeatedly.
  * - `readReceipt()` and `saveReceipt(receipt)` keep `{ unspent, grantGiven, purchaseTokens }` on the device.

@@ -59,9 +59,9 @@ export const billing = {
   buy: async (packId) => {
     const request = { apple: { sku: packId }, google: { skus: [packId] } };
     try {
-      // iOS answers with a purchase and Android with a list. With neither, the listener reports it later.
+      // iOS answers with a purchase and Android with a list. With neither, the listener reports any that comes.
       const [purchase] = [await askStore(() => requestPurchase({ request, type: "in-app" }))].flat();
-      return purchase ? toPurchase(purchase) : { state: "pending" };
+      return purchase ? toPurchase(purchase) : { state: "unconfirmed" };
     } catch (error) {
       if (!STATE_OF_ERROR[error.code]) throw error;
       return { state: STATE_OF_ERROR[error.code] };

@@ -73,6 +73,7 @@ describe.each(["ios", "android"])("the store on %s", (system) => {
 
   test.each([
     ["user-cancelled", "cancelled"],
+    ["empty", "unconfirmed"],
     ["network-error", "You're offline"],
     ["item-unavailable", "The store could not do that (item-unavailable). Try again later."],
   ])("changes nothing on %s", async (outcome, answer) => {
@@ -89,6 +90,25 @@ describe.each(["ios", "android"])("the store on %s", (system) => {
     fakeStore.outcome = "already-owned";
     await shop.buy("ai_reports_5");
     expect([await balance(), fakeStore.unfinished]).toEqual([20, []]);
+  });
+
+  test("credits a purchase once when the app was killed while it was being paid", async () => {
+    fakeStore.outcome = "killed";
+    shop.buy("ai_reports_10");
+    expect([await balance(), fakeStore.unfinished.length]).toEqual([5, 1]);
+    // At the next launch the store both announces it and lists it.
+    announcePurchase(fakeStore.unfinished[0]);
+    await startCredits();
+    expect([await balance(), fakeStore.unfinished]).toEqual([15, []]);
+  });
+
+  test("credits a pending purchase that cleared while the app was closed, and never one that lapsed", async () => {
+    fakeStore.outcome = "pending";
+    await shop.buy("ai_reports_5");
+    await shop.buy("ai_reports_10");
+    fakeStore.unfinished = [{ ...fakeStore.unfinished[0], purchaseState: "purchased" }];
+    await startCredits();
+    expect([await balance(), fakeStore.unfinished]).toEqual([10, []]);
   });
 
   test("does not hold up the launch when it never answers", async () => {

@@ -11,6 +11,15 @@ export const requireOnline = async () => {
   if ((await NetInfo.refresh()).isConnected === false) throw offlineError();
 };
 
+/** Calls `listener` when a phone that was offline is so no longer. Returns the way to stop. */
+export const onReconnect = (listener) => {
+  let wasOffline = false;
+  return NetInfo.addEventListener(({ isConnected }) => {
+    if (wasOffline && isConnected) listener();
+    wasOffline = isConnected === false;
+  });
+};
+
 /** The browser build is for trying the app, so it looks for the local server unless told otherwise. */
 export const getAiServer = () => {
   const inBrowser = Platform.OS === "web";

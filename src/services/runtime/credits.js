@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
-import { resetRequestStates, setBalance } from "../../stores/creditStore.js";
+import { forgetOfflineRequests, resetRequestStates, setBalance } from "../../stores/creditStore.js";
 import { announce } from "../../stores/noticeStore.js";
 import { fetchReport } from "../aiReport/reportClient.js";
 import { createRequester } from "../aiReport/requester.js";
@@ -8,7 +8,7 @@ import { createLedger } from "../credits/ledger.js";
 import { createShop } from "../credits/shop.js";
 import { onReturnToScreen } from "../device/appState.js";
 import { billing } from "../device/billing.js";
-import { getAiServer, requireOnline } from "../device/network.js";
+import { getAiServer, onReconnect, requireOnline } from "../device/network.js";
 import { storage } from "./storage.js";
 
 const ledger = createLedger({
@@ -47,6 +47,7 @@ export const startCredits = async () => {
     listening = true;
     billing.onPurchase((purchase) => shop.deliver(purchase).catch(tryAgainLater)).catch(tryAgainLater);
     onReturnToScreen(catchUp);
+    onReconnect(forgetOfflineRequests);
   }
   await catchUp();
 };

@@ -1,0 +1,42 @@
+import { MODEL_VENDOR } from "./modelVendor.js";
+
+/** The app shows this, and `npm run policy` writes it to PRIVACY.md for the stores. */
+export const PRIVACY_POLICY = {
+  title: "Privacy policy",
+  summary:
+    "Fuel Consumption Analyzer keeps your trips and routes on your phone. It has no account, advertising, tracking, analytics or crash reporting. We, its developer, receive something only when you ask for an AI Report.",
+  sections: {
+    "What the app keeps on your phone": [
+      "Trips that you record or import: their times, and position, height, speed and any engine readings for each second, with their fault codes and reports. Files that you import are read on the phone and are not uploaded.",
+      "Your vehicles, the identifier of a paired adapter, and any fill-ups and fuel prices that you enter. A fill-up holds its date, amount, odometer reading and cost, and no place.",
+      "Your settings, your AI Report credits, the time of your last export, and the time and size of each AI Report request.",
+      "A short log for finding faults: the app's states, permissions, restarts and errors, and an adapter's start-up dialogue. It holds no position, name or adapter identifier, and new entries push out old ones.",
+      "All of this is in the app's private storage, and is kept out of cloud and computer backups.",
+    ],
+    "What the app asks to use": [
+      "Location, to record a trip. From the moment that you start one, it is used in the background too, when the app is closed or not in use. It stays on for a while after a trip has ended by itself, in case you drive on. On the Record screen it tells whether you are parked.",
+      "Bluetooth, to read the engine through an adapter. Motion, to count steps as a sign that you have left the car. Notifications on Android, to show that a trip is being recorded. You can withdraw each permission in your phone's settings.",
+    ],
+    "When you ask for an AI Report": [
+      "Each time, the app asks you first. It then sends one trip's speed, slope, fuel rate, engine speed and coolant temperature for each second, its totals for each driving phase, the car's fuel type and size class, and an average of up to five earlier trips. You can read all of it before it goes.",
+      "It never sends a location, date, clock time, VIN, name, fault code, fill-up or price. A record of speed and slope can still hint at a route, so it is not anonymous.",
+      "Our server computes the trip's figures, answers, and keeps nothing of the trip. It sees your IP address, as any server does, and neither stores nor logs it. To share out each day's reports, it counts requests in memory, in counters that each stand for many addresses and start afresh every day.",
+      `Our server passes the computed figures to ${MODEL_VENDOR}, whose language model words the report. ${MODEL_VENDOR} gets neither the readings for each second nor your IP address. It handles the figures under its own terms for business customers, may keep them for a time, and may process them outside your country.`,
+    ],
+    "What else can leave your phone": [
+      "When you open a route on the map, Apple or Google sees the area that you look at and your IP address. Google's map also collects details of the device and an identifier. The route drawn in a report needs no map.",
+      "Your phone's app store is asked for prices and unfinished purchases, and handles any payment. It learns nothing of your trips, and we never see your payment details.",
+      "An export, a trip's file or the log goes only where you send it. You choose whether an export includes routes. It has no password.",
+      "Nothing is sold, or used for advertising.",
+    ],
+    "Keeping and deleting": [
+      "A trip stays until you delete it. You can keep routes always, for 30 days or not at all, and remove one or all of them at any time. An expired route is erased when the app next runs. The trip keeps its speeds and its heights relative to the start.",
+      "Delete My Data, in Settings, erases every trip, route, report, vehicle, fill-up, price and setting, the log and the record of requests. Files that you exported stay where you put them.",
+      "It keeps the number of your unspent credits, the identifiers of your purchases, and the fact that the free credits were given, with no dates and no trips. On an iPhone this record can outlast removing the app.",
+      "We hold nothing about you, so there is nothing for us to hand over, correct or delete.",
+    ],
+    "Questions and changes": [
+      "Write to the developer at the contact address on the app's page in the App Store or on Google Play. A change to this policy comes with an update of the app.",
+    ],
+  },
+};
