@@ -2,7 +2,7 @@ import { sum } from "d3-array";
 import { z } from "zod";
 import { PHASES } from "../../constants/phases.js";
 import { FUEL_FAMILIES, MASS_CLASSES } from "../../constants/vehicles.js";
-import { SHORTEST_TRIP } from "../analysis/analyseTrip.js";
+import { SHORTEST_TRIP } from "../analysis/cleaning/cleanRecording.js";
 import { KMH_PER_MS } from "../analysis/motion.js";
 
 export const MAX_PAYLOAD_HOURS = 16;
