@@ -15,13 +15,14 @@
  */
 
 /**
- * @typedef {object} TripSums Under 1 KB of JSON, from which any car gives the trip's litres and causes.
+ * @typedef {object} TripSums About 1 KB of JSON, from which any car gives the trip's litres and causes.
  * @property {number} km
  * @property {{ source: string, fuelL: number, km: number, lPer100: number | null } | null} measured
  * @property {Terms} driven The whole drive.
  * @property {Terms | null} unmeasured The part of it that has no fuel rate.
  * @property {Object<string, Terms>} causes What each cause added to steady driving.
  * @property {Terms} eased What easing off on the fast stretches would take away.
+ * @property {{ kmh: number, addedS: number }} easing The mean speed that this leaves, and the time it takes.
  * @property {Object<string, Measure>} measures By cause.
  */
 
@@ -33,7 +34,8 @@
  * - stops: `count`, and the `seconds` stood at them.
  * - crawling: `seconds` moving below `CRAWL_KMH`, in spells too long to be a mere stop.
  * - hills: `climbM`, and `riseM` from start to end, which is negative downhill. Null without heights.
- * - cold: `startC` and the `seconds` before the engine was warm. Null where the coolant is unknown.
+ * - cold: `startC` and the `seconds` before the engine was warm. Null where the coolant is unknown:
+ *   the cause is then what this car's starts usually cost.
  * - pace: the `kmh` that the roads allowed, apart from stops, crawling and high speed.
  */
 

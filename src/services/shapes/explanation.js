@@ -47,6 +47,8 @@
  * rest add up to the difference.
  * @property {"measured" | "estimated"} basis
  * @property {number} tripCount
+ * @property {{ id: string, startedAt: number, drivingScore: number, km: number, lPer100: number,
+ *   driverLPer100: number }[]} earlier Those trips, newest first.
  * @property {number} skippedCount Trips passed over, since their fuel was not known in the same way.
  * @property {number} usualLPer100
  * @property {number} lPer100

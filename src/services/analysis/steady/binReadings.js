@@ -1,7 +1,7 @@
 import { min, sum } from "d3-array";
 import { clamp } from "../series.js";
 import { fitExtraCosts } from "./extraCosts.js";
-import { dot, times } from "./matrix.js";
+import { dot, times } from "../../../utils/matrix.js";
 import { referenceLPer100 } from "./referenceCar.js";
 import { BIN_KMH, EXTRAS, MIN_BIN_S } from "./steadyRules.js";
 

@@ -1,6 +1,6 @@
 import { sum } from "d3-array";
 import { createFuelModel } from "../fuelModel.js";
-import { invert, times } from "./matrix.js";
+import { invert, times } from "../../../utils/matrix.js";
 import { EXTRAS, PRODUCT_NAMES } from "./steadyRules.js";
 
 /** How far a car's weight and efficiency stray from its class, and how far slope strays from acceleration. */

@@ -1,5 +1,5 @@
 import { max, sum } from "d3-array";
-import { dot, solve, times } from "./matrix.js";
+import { dot, solve, times } from "../../../utils/matrix.js";
 import { referenceShares } from "./referenceCar.js";
 
 // What is assumed of a car before its own driving is seen, as shares of its mean level.

@@ -1,0 +1,103 @@
+import { mean, sum } from "d3-array";
+import { median } from "../../utils/median.js";
+import { litresOf } from "../car/estimate.js";
+import { litresFor, splitLitres } from "./accountFor.js";
+import { CAUSE_OWNERS } from "./measuring/causeRules.js";
+
+const BASELINE_TRIPS = 5;
+/** Smaller differences, as shares of the usual consumption, are the ordinary scatter of traffic and weather. */
+const DEAD_BAND = { trip: 0.03, part: 0.015 };
+/** So many trips in a row must each be this far above what the driving explains, against so many before them. */
+const LASTING_REST = { trips: 3, share: 0.06, against: 3 };
+/** These are levels. Every other measure is an amount, which grows with the distance. */
+const LEVELS = ["kmh", "startC"];
+const OWNERS = { ...CAUSE_OWNERS, pace: "road" };
+
+const trendOf = (difference, band) => (Math.abs(difference) <= band ? "same" : difference < 0 ? "better" : "worse");
+
+/** A trip's consumption and its parts, in L/100 km. */
+const partsOf = (trip, car, { totalL, lPer100 }) => {
+  const { byKind, steadyL, driverL } = splitLitres(trip.sums, car, totalL);
+  const { km, measures } = trip.sums;
+  return { trip, km, measures, lPer100, litres: { ...byKind, pace: steadyL }, driverLPer100: (100 * driverL) / km };
+};
+
+/** The earlier trips' measure of one cause. A warm-up happens once a trip, so its seconds are not scaled. */
+const usualMeasure = (kind, baseline, km) => {
+  const measure = {};
+  for (const name in baseline[0].measures[kind]) {
+    let [total, weights] = [0, 0];
+    for (const other of baseline) {
+      const value = other.measures[kind][name];
+      if (value === null) continue;
+      const isLevel = kind === "cold" || LEVELS.includes(name);
+      const weight = kind === "speed" && isLevel ? other.measures.speed.seconds : other.km;
+      total += weight * (isLevel ? value : (value * km) / other.km);
+      weights += weight;
+    }
+    measure[name] = weights ? total / weights : null;
+  }
+  return measure;
+};
+
+/** `trips` are measured ones, newest first. A battery makes a hybrid's trips scatter too far to tell. */
+const findLastingRest = (trips, car) => {
+  if (car.family === "hybrid") return null;
+  const ratios = trips.map(({ trip, fuel }) => fuel.totalL / litresOf(car, trip.sums.driven));
+  for (let count = ratios.length - LASTING_REST.against; count >= LASTING_REST.trips; count--) {
+    const [latest, before] = [ratios.slice(0, count), median(ratios.slice(count))];
+    if (Math.min(...latest) >= (1 + LASTING_REST.share) * before)
+      return { tripCount: count, share: mean(latest) / before - 1 };
+  }
+  return null;
+};
+
+/**
+ * The trip against up to five of the `earlier` ones whose fuel is known in the same way, weighted by distance.
+ * @returns {import("../shapes/explanation.js").Usual | null}
+ */
+export const compareWithUsual = (trip, earlier, car, fuel) => {
+  if (fuel.basis === "partial" || fuel.lPer100 === null) return null;
+  const alike = [];
+  let skippedCount = 0;
+  for (const other of earlier) {
+    const its = other.sums && litresFor(other.sums, car);
+    if (its?.basis === fuel.basis && its.lPer100 !== null) alike.push({ trip: other, fuel: its });
+    else if (its && its.basis !== fuel.basis && alike.length < BASELINE_TRIPS) skippedCount++;
+  }
+  if (!alike.length) return null;
+
+  const own = partsOf(trip, car, fuel);
+  const baseline = alike.slice(0, BASELINE_TRIPS).map((other) => partsOf(other.trip, car, other.fuel));
+  const usualKm = sum(baseline, ({ km }) => km);
+  const usualOf = (name) => sum(baseline, (other) => other[name] * other.km) / usualKm;
+  const [usualLPer100, usualDriver] = [usualOf("lPer100"), usualOf("driverLPer100")];
+  const differenceLPer100 = own.lPer100 - usualLPer100;
+  const partBand = DEAD_BAND.part * usualLPer100;
+  const causes = Object.keys(OWNERS).map((kind) => {
+    const lPer100 = 100 * (own.litres[kind] / own.km - sum(baseline, ({ litres }) => litres[kind]) / usualKm);
+    return {
+      kind,
+      owner: OWNERS[kind],
+      lPer100,
+      trend: trendOf(lPer100, partBand),
+      measure: own.measures[kind],
+      usualMeasure: usualMeasure(kind, baseline, own.km),
+    };
+  });
+  return {
+    basis: fuel.basis,
+    tripCount: baseline.length,
+    earlier: baseline.map(({ trip: { id, startedAt, drivingScore }, km, lPer100, driverLPer100 }) => ({ id, startedAt, drivingScore, km, lPer100, driverLPer100 })),
+    skippedCount,
+    usualLPer100,
+    lPer100: own.lPer100,
+    differenceLPer100,
+    differenceShare: usualLPer100 && differenceLPer100 / usualLPer100,
+    trend: trendOf(differenceLPer100, DEAD_BAND.trip * usualLPer100),
+    causes: causes.sort((a, b) => Math.abs(b.lPer100) - Math.abs(a.lPer100)),
+    restLPer100: differenceLPer100 - sum(causes, ({ lPer100 }) => lPer100),
+    driver: { lPer100: own.driverLPer100, usualLPer100: usualDriver, trend: trendOf(own.driverLPer100 - usualDriver, partBand) },
+    lastingRest: fuel.basis === "measured" ? findLastingRest([{ trip, fuel }, ...alike], car) : null,
+  };
+};

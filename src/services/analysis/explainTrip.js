@@ -1,0 +1,72 @@
+import { dot } from "../../utils/matrix.js";
+import { SMALLEST_L, accountFor, costOf } from "./accountFor.js";
+import { compareWithUsual } from "./compareWithUsual.js";
+import { MAX_STRETCHES } from "./measuring/stretches.js";
+import { clamp } from "./series.js";
+
+/** Enough to find five that compare, and to see a rest that lasts. */
+export const EARLIER_TRIPS = 12;
+/** Bends, junctions and other drivers force some of the changes of speed. */
+const AVOIDABLE_UNEVEN_SHARE = 0.5;
+/** A stretch that cost less of the trip's fuel than this is not worth a mark. */
+const NOTABLE_STRETCH_SHARE = 0.005;
+
+/** For each of the driver's causes, the change that cuts it, and by what `part`. */
+const CHANGES = {
+  uneven: () => ({ kind: "smooth", part: AVOIDABLE_UNEVEN_SHARE }),
+  speed: ({ causes, eased, easing, measures }, { coefficients }) => ({
+    kind: "slower",
+    part: clamp(dot(coefficients, eased) / dot(coefficients, causes.speed), 0, 1),
+    fromKmh: measures.speed.kmh,
+    toKmh: easing.kmh,
+    addedS: easing.addedS,
+  }),
+  waiting: ({ measures }) => ({ kind: "switchOff", part: 1, seconds: measures.waiting.seconds }),
+};
+
+const findChanges = (sums, car, { fuel, added }) =>
+  added.causes
+    .filter(({ owner }) => owner === "driver")
+    .map((cause) => {
+      const { part, ...change } = CHANGES[cause.kind](sums, car);
+      const savedL = part * cause.fuelL;
+      const yearlyL = (savedL * car.kmPerYear) / sums.km;
+      return {
+        ...change,
+        cause: cause.kind,
+        savedL,
+        share: part * cause.share,
+        cost: costOf(savedL, fuel),
+        yearly: car.kmPerYear === null ? null : { savedL: yearlyL, cost: costOf(yearlyL, fuel) },
+      };
+    })
+    .filter(({ savedL }) => savedL >= SMALLEST_L)
+    .sort((a, b) => b.savedL - a.savedL);
+
+const pickStretches = (candidates, { fuel, added }) => {
+  const picked = [];
+  const priced = candidates.map((stretch) => {
+    const fuelL = stretch.share * (added.causes.find(({ kind }) => kind === stretch.kind)?.fuelL ?? 0);
+    return { ...stretch, fuelL, cost: costOf(fuelL, fuel) };
+  });
+  for (const stretch of priced.sort((a, b) => b.fuelL - a.fuelL)) {
+    const isApart = picked.every(({ fromS, toS }) => stretch.toS <= fromS || stretch.fromS >= toS);
+    if (isApart && stretch.fuelL >= Math.max(SMALLEST_L, NOTABLE_STRETCH_SHARE * fuel.totalL)) picked.push(stretch);
+  }
+  return picked.slice(0, MAX_STRETCHES);
+};
+
+/**
+ * Why a trip took the fuel that it did, by the car as it is known now. The trip and the `earlier` ones, which are
+ * of its vehicle and mode and newest first, each have `startedAt` and `sums`. `stretches` are its report's.
+ * @returns {import("../shapes/explanation.js").Explanation}
+ */
+export const explainTrip = ({ trip, earlier = [], car, stretches = [] }) => {
+  const account = accountFor(trip, car);
+  return {
+    ...account,
+    usual: compareWithUsual(trip, earlier, car, account.fuel),
+    changes: findChanges(trip.sums, car, account),
+    stretches: pickStretches(stretches, account),
+  };
+};

@@ -1,0 +1,106 @@
+import { addTo, scaled } from "../../../utils/matrix.js";
+import { TERM, noTerms } from "../../car/terms.js";
+import { KMH_PER_MS, SECONDS_PER_HOUR } from "../motion.js";
+import { movingMean, roundTo } from "../series.js";
+import { markCrawling, sumEven, sumLevel, sumSteady, sumWaiting } from "./causeTerms.js";
+import { sumDriven, teach } from "./drivenTerms.js";
+import { WARM_C } from "./engineHealth.js";
+import { accelerations } from "./phases.js";
+import { smoothDrive } from "./smoothDrive.js";
+import { countSlowdowns, findStretches } from "./stretches.js";
+
+/** A phone's height lags and wanders, so the model sees the slope over this many seconds on each side. */
+const GRADE_HALF_S = 10;
+const STORED_SCALE = 1e6;
+
+const minus = (terms, ...others) => others.reduce((left, other) => addTo(left, other, -1), [...terms]);
+const only = (terms, names) => names.reduce((kept, name) => Object.assign(kept, { [TERM[name]]: terms[TERM[name]] }), noTerms());
+const stored = (terms) => terms.map((seconds) => roundTo(seconds / SECONDS_PER_HOUR, STORED_SCALE) + 0);
+const meanKmh = (distance, seconds) => (seconds ? roundTo(distance / seconds, 10) : null);
+
+const totalRiseM = ({ speedKmh, gradePct }) => {
+  let riseM = 0;
+  for (let t = 0; t < speedKmh.length; t++) riseM += (speedKmh[t] * gradePct[t]) / (100 * KMH_PER_MS);
+  return riseM;
+};
+
+/** A gap's distance is taken to be driven like the rest of the trip, unless its fuel was measured. */
+const gapTerms = ({ speedKmh, fuelRateLh }, moving, { distanceKm, gapKm }) => {
+  let [gapS, unfuelledS] = [0, 0];
+  for (let t = 0; gapKm && t < speedKmh.length; t++) {
+    if (speedKmh[t] !== null) continue;
+    gapS++;
+    if (fuelRateLh[t] === null) unfuelledS++;
+  }
+  const whole = scaled(moving, distanceKm > gapKm ? gapKm / (distanceKm - gapKm) : 0);
+  return { whole, unmeasured: scaled(whole, gapS && unfuelledS / gapS) };
+};
+
+/**
+ * Takes the drive apart one cause at a time: warm the engine, even out the speed, level the road, end the long
+ * waits, let the crawls flow, take out the stops, and hold the speed to `FAST_KMH`. Each cause is the difference
+ * between two steps, so no fuel is counted twice. `trip` holds what was measured of it so far.
+ */
+export const sumTrip = async (series, trip, pause) => {
+  const { speedKmh } = series;
+  // Noise in the speed would read as ceaseless speeding up and braking.
+  const kmh = movingMean(speedKmh, 1);
+  const gradePct = movingMean(series.gradePct, GRADE_HALF_S);
+  const accelMs2 = accelerations(kmh);
+  await pause();
+  const trueCoolantFromT = trip.warmUp.firstT ?? 0;
+  const driven = sumDriven(series, { kmh, accelMs2, gradePct }, trueCoolantFromT);
+  await pause();
+  const lessons = teach(series, driven, { source: trip.source, trueCoolantFromT });
+  await pause();
+  const even = { kmh: smoothDrive(speedKmh, kmh) };
+  even.accelMs2 = accelerations(even.kmh);
+  await pause();
+  const evened = sumEven(speedKmh, even, gradePct);
+  await pause();
+  const crawling = markCrawling(speedKmh);
+  const level = sumLevel(speedKmh, even, crawling);
+  await pause();
+  const { held, speed, eased, uncrawled, flow, fast, crawl } = sumSteady(speedKmh, even.kmh, crawling);
+  const waits = sumWaiting(series, trip.standstills);
+  await pause();
+
+  const all = addTo([...driven.measured], driven.unmeasured);
+  const cold = only(all, ["cold", "starting"]);
+  const standing = only(all, ["idling", "standing", "ends"]);
+  const moving = minus(all, cold, standing);
+  const gap = gapTerms(series, moving, trip);
+  const unmeasured = addTo(gap.unmeasured, driven.unmeasured);
+  const causes = {
+    uneven: minus(moving, evened.terms),
+    speed,
+    waiting: waits.terms,
+    stops: minus(addTo(standing, level.flowing), waits.terms, held),
+    crawling: minus(level.crawling, uncrawled),
+    hills: minus(evened.terms, level.flowing, level.crawling),
+    cold,
+  };
+  const { startC, warmupS } = trip.warmUp;
+  const sums = {
+    km: trip.distanceKm,
+    measured: trip.fuelUsedL === null ? null : { source: trip.source, fuelL: trip.fuelUsedL, km: trip.fuelShare * trip.distanceKm, lPer100: trip.lPer100 },
+    driven: stored(addTo(all, gap.whole)),
+    unmeasured: unmeasured.some(Boolean) ? stored(unmeasured) : null,
+    causes: Object.fromEntries(Object.entries(causes).map(([kind, terms]) => [kind, stored(terms)])),
+    eased: stored(eased),
+    easing: { kmh: meanKmh(fast.distance, fast.easedS), addedS: Math.round(fast.easedS - fast.seconds) },
+    measures: {
+      uneven: { slowdowns: countSlowdowns(kmh) },
+      speed: { seconds: Math.round(fast.seconds), kmh: meanKmh(fast.distance, fast.seconds) },
+      waiting: { seconds: waits.seconds },
+      stops: { count: trip.stopCount, seconds: waits.stoodS },
+      crawling: { seconds: crawl.seconds },
+      hills: { climbM: roundTo(trip.climbM, 10), riseM: trip.climbM === null ? null : roundTo(totalRiseM(series), 10) + 0 },
+      cold: { startC, seconds: startC === null ? null : (warmupS ?? (startC < WARM_C ? speedKmh.length : 0)) },
+      pace: { kmh: meanKmh(flow.distance, flow.seconds) },
+    },
+  };
+  await pause();
+  const stretches = findStretches({ speedKmh, evenKmh: even.kmh, drivenKw: driven.powerKw, evenKw: evened.powerKw, waiting: waits.waiting });
+  return { sums, lessons, stretches };
+};

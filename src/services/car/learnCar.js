@@ -1,0 +1,86 @@
+import { sum } from "d3-array";
+import { millisecondsInDay, millisecondsInYear } from "date-fns/constants";
+import { addTo, scaled } from "../../utils/matrix.js";
+import { classCar } from "./classCar.js";
+import { RANGE_DEVIATIONS, spreadOf } from "./estimate.js";
+import { fitCar, scaleFit } from "./fitCar.js";
+import { readLessons } from "./lessons.js";
+import { pricesOf, readPump } from "./pump.js";
+import { addMoving, noTerms, steadyTerms } from "./terms.js";
+
+/** Less measured driving than this leaves the car as good as unknown. */
+const LEAST_MEASURED_KM = 2;
+const WELL_KNOWN = { trips: 5, tanks: 3, townH: 0.25, fastH: 0.1 };
+/** The trips of this long tell how far the car goes in a year, until the odometer does. */
+export const RECENT_MS = 56 * millisecondsInDay;
+const LEAST_SPAN = { odometerMs: 28 * millisecondsInDay, tripsMs: 4 * millisecondsInDay };
+const WEEK_MS = 7 * millisecondsInDay;
+
+/** The trip on which the margin is stated: 10 km, half in town with its pulling away, and half at 90 km/h. */
+const TYPICAL_KM = 10;
+const TYPICAL_TERMS = (() => {
+  const town = noTerms();
+  for (const accelMs2 of [0.6, 0, 0, -0.6]) addMoving(town, 35, accelMs2, 0);
+  return addTo(scaled(town, TYPICAL_KM / 2 / 35 / 4), steadyTerms(90), TYPICAL_KM / 2 / 90);
+})();
+
+const nextLesson = (tally, tankCount) => {
+  if (!tally.trips && !tankCount) return "adapterOrFillUps";
+  if (tally.trips && tally.trips < WELL_KNOWN.trips) return "moreTrips";
+  if (tally.trips && tally.fast < WELL_KNOWN.fastH) return "fastRoads";
+  if (tally.trips && tally.town < WELL_KNOWN.townH) return "town";
+  if (!tankCount) return "fillUps";
+  return tankCount < WELL_KNOWN.tanks ? "moreFillUps" : null;
+};
+
+const howKnown = (fit, tally, tanks) => {
+  const tankCount = tanks.filter(({ unused }) => !unused).length;
+  const isTaught = tally.km >= LEAST_MEASURED_KM || tankCount > 0;
+  const isKnown = tally.trips >= WELL_KNOWN.trips || tankCount >= WELL_KNOWN.tanks;
+  return {
+    level: isKnown ? "known" : isTaught ? "learning" : "class",
+    tripCount: tally.trips,
+    measuredKm: tally.trips ? tally.km : 0,
+    tankCount,
+    margin: Math.sinh(RANGE_DEVIATIONS * spreadOf(fit, TYPICAL_TERMS, TYPICAL_KM)),
+    next: nextLesson(tally, tankCount),
+  };
+};
+
+/** Only tanks whose odometer can be believed count, and trips are spread over a week at least, for its weekend. */
+const yearlyKm = (tanks, trips) => {
+  const sound = tanks.filter(({ unused }) => !unused);
+  const odometerMs = sum(sound, ({ fromMs, toMs }) => toMs - fromMs);
+  if (odometerMs >= LEAST_SPAN.odometerMs) return (sum(sound, ({ km }) => km) * millisecondsInYear) / odometerMs;
+  const lastMs = trips[trips.length - 1]?.startedAt;
+  const recent = trips.filter(({ startedAt, sums }) => sums && startedAt > lastMs - RECENT_MS);
+  const spanMs = lastMs - recent[0]?.startedAt;
+  if (!(spanMs >= LEAST_SPAN.tripsMs) || recent.length < 2) return null;
+  const drivenMs = Math.max(WEEK_MS, (spanMs * recent.length) / (recent.length - 1));
+  return (sum(recent, ({ sums }) => sums.km) * millisecondsInYear) / drivenMs;
+};
+
+/**
+ * The class's model, taught by the vehicle's `lessons` and put right by the pump. `fillUps` and `recent` trips
+ * are oldest first. The trips reach back to `pumpFromMs(fillUps)`, and `RECENT_MS` from the latest.
+ * @returns {import("../shapes/car.js").Car}
+ */
+export const learnCar = ({ vehicle, lessons = {}, fillUps = [], recent = [] }) => {
+  const typical = classCar(vehicle);
+  const taught = readLessons(lessons);
+  const uncorrected = fitCar(typical, taught);
+  const { tanks, corrections, scaling } = readPump(fillUps, recent, uncorrected.coefficients);
+  let fit = uncorrected;
+  if (scaling) fit = scaleFit(uncorrected, scaling);
+  else if (Object.keys(corrections).length) fit = fitCar(typical, readLessons(lessons, corrections));
+  return {
+    ...fit,
+    family: typical.family,
+    uncorrected: uncorrected.coefficients,
+    corrections,
+    tanks,
+    prices: pricesOf(fillUps, vehicle),
+    kmPerYear: yearlyKm(tanks, recent),
+    known: howKnown(fit, taught.tally, tanks),
+  };
+};
