@@ -71,7 +71,7 @@ export const createServer = async ({
 
   server.post("/ai-report", async (request, reply) => {
     if (stopping) throw refusal(503, "The server is stopping.");
-    const findings = findingsOf(readPayload(request.body));
+    const findings = await findingsOf(readPayload(request.body));
     const giveBack = shares.take(request.ip);
 
     // A client that has gone has had its credit back, so the model need not go on.

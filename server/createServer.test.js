@@ -104,7 +104,7 @@ describe("the figures", () => {
         const body = withSeries(Object.fromEntries(Object.keys(SENT_SERIES).map(column)));
         fc.pre(holdsTrip(body.perSecond));
         expect((await post(body)).statusCode).toBe(200);
-        for (const finding of findingsOf(body)) {
+        for (const finding of await findingsOf(body)) {
           expect(faultIn(finding.text, finding)).toBeNull();
           if (finding.title !== "This trip")
             expect(fillItem(finding, FORMATS.metric)).not.toMatch(/\b0\.00 L/);

@@ -10,7 +10,7 @@ for (const name of Object.keys(process.env)) if (name.startsWith("ANTHROPIC_")) 
 let model, findings;
 beforeAll(async () => {
   model = await startStandIn();
-  findings = findingsOf((await simulatePayload({ durationS: 900 })).payload);
+  findings = await findingsOf((await simulatePayload({ durationS: 900 })).payload);
 });
 afterAll(() => model.stop());
 

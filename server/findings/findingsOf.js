@@ -19,8 +19,8 @@ const withoutTrifles = ({ added, ...measured }) => ({
  * Every item of a report, in order, as `{ section, title, text, amounts, caveat? }`. The figures come from the
  * Trip Report's own code, and `text` is a plain draft with a placeholder for each.
  */
-export const findingsOf = (payload) => {
-  const measured = withoutTrifles(measureSeries(payload.perSecond, payload.vehicle));
+export const findingsOf = async (payload) => {
+  const measured = withoutTrifles(await measureSeries(payload.perSecond, payload.vehicle));
   const sections = {
     addedFuel: [fuelUsed(measured, payload.recentAverage), ...causes(measured)],
     inControl: [shareInControl(measured, true), drivingScore(measured, payload.recentAverage)],

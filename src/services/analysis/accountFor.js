@@ -41,7 +41,10 @@ export const splitLitres = (sums, car, totalL) => {
     byKind[kind] = fuelL >= SMALLEST_L || (kind === "hills" && fuelL <= -SMALLEST_L) ? fuelL : 0;
     if (byKind[kind] > 0) addedL += fuelL;
   }
-  const scale = Math.min(modelledL ? explainedL / modelledL : 0, addedL ? Math.min(totalL, explainedL) / addedL : 1);
+  const scale = Math.min(
+    modelledL ? explainedL / modelledL : 0,
+    addedL ? Math.min(totalL, explainedL) / addedL : 1,
+  );
   let [steadyL, driverL] = [explainedL, 0];
   for (const kind of KINDS) {
     steadyL -= byKind[kind] *= scale;

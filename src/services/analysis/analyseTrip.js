@@ -1,6 +1,6 @@
 import { buildElevation, buildTimeline } from "./chartData.js";
 import { cleanRecording } from "./cleaning/cleanRecording.js";
-import { measureInPasses } from "./measureSeries.js";
+import { measureSeries } from "./measureSeries.js";
 import { electricalSignals } from "./measuring/engineHealth.js";
 import { buildRoute } from "./route.js";
 import { clamp, sumOver } from "./series.js";
@@ -15,60 +15,46 @@ const electricShare = ({ speedKmh, rpm }, { fuelType }) =>
     ? sumOver(speedKmh.filter((_, t) => rpm[t] === 0)) / Math.max(1, sumOver(speedKmh))
     : null;
 
-function* analyse(trip, { vehicle, faultCodes = [] }) {
-  const { startT, series, engine, track, alongM, fuel, gaps, carried } = trip;
-  const { speedKmh } = series;
-  const measured = yield* measureInPasses(series, vehicle, gaps.km);
-  const { basis, totals, breakdown, deductions, added, events, startCoolantC, perSecond } = measured;
-  yield;
+/**
+ * Turns a trip's samples into everything that its report shows, or null when the trip is too short to keep.
+ * `options.pause` is awaited between passes, so that a long trip does not freeze the screen.
+ * @returns {Promise<import("../shapes/analysis.js").Analysis | null>}
+ */
+export const analyseTrip = async ({ samples, vehicle, faultCodes = [] }, options = {}) => {
+  const isLong = samples.t[samples.t.length - 1] - samples.t[0] >= PAUSE_FROM_S;
+  const pause = (isLong && options.pause) || (() => {});
+  const trip = await cleanRecording({ samples, vehicle }, pause);
+  if (!trip) return null;
+
+  const { startT, engine, track, alongM, fuel, gaps, carried } = trip;
+  const measured = await measureSeries(trip.series, vehicle, { gapKm: gaps.km, source: fuel.source, pause });
+  const { basis, totals, breakdown, deductions, added, stretches, events, startCoolantC, perSecond } =
+    measured;
+  const series = { ...trip.series, accelMs2: perSecond.accelMs2, phase: perSecond.phase };
+  await pause();
   const route = buildRoute(track, track.from, alongM, measured);
-  yield;
+  await pause();
   const timeline = buildTimeline(series, perSecond.part, basis === "fuel");
-  yield;
-  const codes = faultCodes.map(({ t, code }) => ({ code, t: clamp(t - startT, 0, speedKmh.length - 1) }));
-  const harshBrakingCount = events.harsh.filter(({ braking }) => braking).length;
+  await pause();
+  const steady = measureSteady(series, vehicle);
+  const codes = faultCodes.map(({ t, code }) => ({ code, t: clamp(t - startT, 0, totals.durationS - 1) }));
 
   return {
     startT,
-    figures: {
-      ...totals,
-      mode: trip.mode,
-      mixed: trip.mixed,
-    },
+    figures: { ...totals, mode: trip.mode, mixed: trip.mixed, bestSteadyKmh: steady.curve.bestKmh },
+    sums: measured.sums,
+    lessons: measured.lessons,
+    steadySums: steady.sums,
     phases: measured.phases,
     signals: [...electricalSignals(engine, codes), ...measured.signals],
     report: {
-      ...{ basis, breakdown, deductions, added, fuel, startCoolantC, harshBrakingCount, timeline },
+      ...{ basis, breakdown, deductions, added, stretches, fuel, startCoolantC, timeline, gaps, carried },
+      harshBrakingCount: events.harsh.filter(({ braking }) => braking).length,
       electricShare: electricShare(series, vehicle),
       elevation: buildElevation(trip.heightNodes),
-      gaps,
-      carried,
+      steady: steady.curve,
     },
     route,
-    series: { ...series, accelMs2: perSecond.accelMs2, phase: perSecond.phase },
-  };
-}
-
-/**
- * Turns a trip's samples into everything that its report shows, or null when the trip is too short to keep.
- * `pause` is awaited between passes, so that a long trip does not freeze the screen.
- */
-export const analyseTrip = async (trip, options = {}) => {
-  const { t } = trip.samples;
-  const pause = t[t.length - 1] - t[0] >= PAUSE_FROM_S ? options.pause : undefined;
-  const clean = await cleanRecording(trip, pause);
-  if (!clean) return null;
-  const passes = analyse(clean, trip);
-  let step = passes.next();
-  for (; !step.done; step = passes.next()) await pause?.();
-
-  const result = step.value;
-  await pause?.();
-  const { sums, curve } = measureSteady(result.series, trip.vehicle);
-  return {
-    ...result,
-    figures: { ...result.figures, bestSteadyKmh: curve.bestKmh },
-    report: { ...result.report, steady: curve },
-    steadySums: sums,
+    series,
   };
 };

@@ -75,7 +75,7 @@ const expectSound = async (samples, vehicle) => {
   const addedL = sum(report.added.causes, ({ fuelL }) => fuelL);
   expect(addedL).toBeLessThanOrEqual(report.added.totalL + 1e-9);
   expect(sum(report.added.changes, ({ savedL }) => savedL)).toBeLessThanOrEqual(addedL + 1e-9);
-  expect(measureSeries(series, vehicle).added).toEqual(report.added);
+  expect((await measureSeries(series, vehicle)).added).toEqual(report.added);
 
   for (const format of Object.values(FORMATS)) {
     const { knowsEngine, ...words } = describeTrip(

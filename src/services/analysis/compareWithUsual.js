@@ -13,13 +13,21 @@ const LASTING_REST = { trips: 3, share: 0.06, against: 3 };
 const LEVELS = ["kmh", "startC"];
 const OWNERS = { ...CAUSE_OWNERS, pace: "road" };
 
-const trendOf = (difference, band) => (Math.abs(difference) <= band ? "same" : difference < 0 ? "better" : "worse");
+const trendOf = (difference, band) =>
+  Math.abs(difference) <= band ? "same" : difference < 0 ? "better" : "worse";
 
 /** A trip's consumption and its parts, in L/100 km. */
 const partsOf = (trip, car, { totalL, lPer100 }) => {
   const { byKind, steadyL, driverL } = splitLitres(trip.sums, car, totalL);
   const { km, measures } = trip.sums;
-  return { trip, km, measures, lPer100, litres: { ...byKind, pace: steadyL }, driverLPer100: (100 * driverL) / km };
+  return {
+    trip,
+    km,
+    measures,
+    lPer100,
+    litres: { ...byKind, pace: steadyL },
+    driverLPer100: (100 * driverL) / km,
+  };
 };
 
 /** The earlier trips' measure of one cause. A warm-up happens once a trip, so its seconds are not scaled. */
@@ -88,7 +96,14 @@ export const compareWithUsual = (trip, earlier, car, fuel) => {
   return {
     basis: fuel.basis,
     tripCount: baseline.length,
-    earlier: baseline.map(({ trip: { id, startedAt, drivingScore }, km, lPer100, driverLPer100 }) => ({ id, startedAt, drivingScore, km, lPer100, driverLPer100 })),
+    earlier: baseline.map(({ trip: { id, startedAt, drivingScore }, km, lPer100, driverLPer100 }) => ({
+      id,
+      startedAt,
+      drivingScore,
+      km,
+      lPer100,
+      driverLPer100,
+    })),
     skippedCount,
     usualLPer100,
     lPer100: own.lPer100,
@@ -97,7 +112,11 @@ export const compareWithUsual = (trip, earlier, car, fuel) => {
     trend: trendOf(differenceLPer100, DEAD_BAND.trip * usualLPer100),
     causes: causes.sort((a, b) => Math.abs(b.lPer100) - Math.abs(a.lPer100)),
     restLPer100: differenceLPer100 - sum(causes, ({ lPer100 }) => lPer100),
-    driver: { lPer100: own.driverLPer100, usualLPer100: usualDriver, trend: trendOf(own.driverLPer100 - usualDriver, partBand) },
+    driver: {
+      lPer100: own.driverLPer100,
+      usualLPer100: usualDriver,
+      trend: trendOf(own.driverLPer100 - usualDriver, partBand),
+    },
     lastingRest: fuel.basis === "measured" ? findLastingRest([{ trip, fuel }, ...alike], car) : null,
   };
 };

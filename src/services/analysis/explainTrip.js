@@ -51,7 +51,8 @@ const pickStretches = (candidates, { fuel, added }) => {
   });
   for (const stretch of priced.sort((a, b) => b.fuelL - a.fuelL)) {
     const isApart = picked.every(({ fromS, toS }) => stretch.toS <= fromS || stretch.fromS >= toS);
-    if (isApart && stretch.fuelL >= Math.max(SMALLEST_L, NOTABLE_STRETCH_SHARE * fuel.totalL)) picked.push(stretch);
+    if (isApart && stretch.fuelL >= Math.max(SMALLEST_L, NOTABLE_STRETCH_SHARE * fuel.totalL))
+      picked.push(stretch);
   }
   return picked.slice(0, MAX_STRETCHES);
 };

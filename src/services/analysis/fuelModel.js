@@ -1,8 +1,6 @@
 import { FUEL_TYPES, litresPerFamilyLitre } from "../../constants/vehicles.js";
 
-export const GRAVITY_MS2 = 9.81;
-/** Wheels and shafts have to be spun up as well. */
-export const ROTATING_MASS = 1.03;
+import { GRAVITY_MS2, ROTATING_MASS } from "../../constants/physics.js";
 
 /** Medians of the US EPA's 2022 test car list, load included. Road load is rollingN + dragN × (m/s)². */
 const BODIES = {

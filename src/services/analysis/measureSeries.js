@@ -1,12 +1,15 @@
+import { classCar } from "../car/classCar.js";
+import { litresOf } from "../car/estimate.js";
+import { SHORTEST_CONSUMPTION_KM } from "./accountFor.js";
 import { explainFuel } from "./measuring/addedFuel.js";
 import { totalClimbM } from "./measuring/climb.js";
 import { engineSignals, measureWarmUp } from "./measuring/engineHealth.js";
 import { accelerations, classify, findStandstills, findStops, totalByPart } from "./measuring/phases.js";
 import { findHarshEvents, scoreDriving, unevenPoints } from "./measuring/score.js";
+import { sumTrip } from "./measuring/sumTrip.js";
 import { SECONDS_PER_HOUR } from "./motion.js";
 import { finish } from "./series.js";
 
-const SHORTEST_CONSUMPTION_KM = 1;
 /** Fuel measured over less of the distance than this cannot explain the trip, so the model does. */
 const EXPLAINING_SHARE = 0.5;
 
@@ -39,18 +42,31 @@ const measureDistance = ({ speedKmh, fuelRateLh }, gapKm) => {
   };
 };
 
-/** `measureSeries`, yielding between its passes. `gapKm` is the distance across gaps, which the series cannot show. */
-export function* measureInPasses(series, vehicle, gapKm = 0) {
+/** The spec's style cost: what uneven speed adds for a typical car of the mass class. */
+const styleCostOf = (sums, { fuelType, massClass }) =>
+  litresOf(classCar({ fuelType, massClass }), sums.causes.uneven);
+
+/**
+ * Everything that follows from speed, grade, fuel rate, rpm and coolant: five arrays of one value a second,
+ * null where unknown. The Trip Report and the AI Report both rest on it. The series cannot show `gapKm`, the
+ * distance across gaps, or the fuel's `source`. `pause` is awaited between passes.
+ */
+export const measureSeries = async (
+  series,
+  vehicle,
+  { gapKm = 0, source = "engine", pause = () => {} } = {},
+) => {
   const { speedKmh, gradePct, coolantC } = series;
   const { explainsTrip, ...distance } = measureDistance(series, gapKm);
   const hasFuel = distance.fuelUsedL !== null;
   const accelMs2 = accelerations(speedKmh);
   const standstills = findStandstills(speedKmh);
-  const { part, phase } = yield* classify(series, accelMs2, standstills);
-  yield;
+  await pause();
+  const { part, phase } = classify(series, accelMs2, standstills);
+  await pause();
   const { breakdown, phases } = totalByPart(part, series, hasFuel);
   const events = { stops: findStops(speedKmh, standstills), harsh: findHarshEvents(speedKmh, accelMs2) };
-  yield;
+  await pause();
   const totalOf = (name) => breakdown.find((total) => total.part === name) ?? { seconds: 0, fuelL: 0 };
   const gap = totalOf("gap");
   const idleS = totalOf("idle").seconds + totalOf("stopped").seconds;
@@ -59,13 +75,25 @@ export function* measureInPasses(series, vehicle, gapKm = 0) {
     idleShare: idleS && idleS / (speedKmh.length - gap.seconds),
     uneven: unevenPoints(speedKmh),
   });
-  yield;
+  await pause();
   const warmUp = measureWarmUp(coolantC);
   const signals = engineSignals(series, part, vehicle);
   const climbM = totalClimbM(speedKmh, gradePct);
-  yield;
+  await pause();
   const measuredL = explainsTrip ? distance.fuelUsedL : null;
-  const added = yield* explainFuel(series, { part, standstills, warmUp, measuredL }, vehicle);
+  const added = finish(
+    explainFuel(
+      series,
+      { part, standstills, warmUp, measuredL },
+      { ...vehicle, fuelType: classCar(vehicle).family },
+    ),
+  );
+  const stopCount = events.stops.length;
+  const { sums, lessons, stretches } = await sumTrip(
+    series,
+    { ...distance, gapKm, source, standstills, warmUp, climbM, stopCount },
+    pause,
+  );
 
   return {
     basis: hasFuel ? "fuel" : "time",
@@ -75,9 +103,9 @@ export function* measureInPasses(series, vehicle, gapKm = 0) {
       gapS: gap.seconds,
       gapFuelL: gap.fuelL ?? 0,
       drivingScore,
-      styleCostL: added.causes.find(({ kind }) => kind === "uneven")?.fuelL ?? 0,
+      styleCostL: styleCostOf(sums, vehicle),
       idleS,
-      stopCount: events.stops.length,
+      stopCount,
       harshCount: events.harsh.length,
       climbM,
       coldStart: warmUp.coldStart,
@@ -88,14 +116,11 @@ export function* measureInPasses(series, vehicle, gapKm = 0) {
     phases,
     breakdown,
     added,
+    sums,
+    lessons,
+    stretches,
     signals,
     events,
     perSecond: { accelMs2, phase, part },
   };
-}
-
-/**
- * Everything that follows from speed, grade, fuel rate, rpm and coolant: five arrays of one value a second,
- * null where unknown. The Trip Report and the AI Report both rest on it, so their figures agree.
- */
-export const measureSeries = (series, vehicle) => finish(measureInPasses(series, vehicle));
+};

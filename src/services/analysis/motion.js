@@ -1,3 +1,4 @@
+import { KMH_PER_MS, SECONDS_PER_HOUR } from "../../constants/physics.js";
 import { CHANNELS, isInRange } from "../shapes/channels.js";
 
 /** Below this the car is standing. */
@@ -7,8 +8,7 @@ export const DRIVING_KMH = 10;
 /** The longest run of missing seconds that is filled in from the readings around it. */
 export const MAX_BRIDGE_S = 10;
 
-export const KMH_PER_MS = 3.6;
-export const SECONDS_PER_HOUR = 3600;
+export { KMH_PER_MS, SECONDS_PER_HOUR };
 
 /** From this speed on, a car that loses GPS is in a tunnel, and not on its way into a garage. */
 export const ROAD_KMH = 30;

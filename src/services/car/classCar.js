@@ -27,7 +27,13 @@ export const classCar = ({ fuelType, massClass, displacementL }) => {
   const fuel = FUEL_TYPES[fuelType];
   const body = BODIES[massClass];
   const litres = displacementL ?? body.typicalL;
-  const { baseLh, litresPerKwh, regainedPerKwh = 0, roadLoad = 1, runningShare = 1 } = ENGINES[fuel.family](litres);
+  const {
+    baseLh,
+    litresPerKwh,
+    regainedPerKwh = 0,
+    roadLoad = 1,
+    runningShare = 1,
+  } = ENGINES[fuel.family](litres);
   const perKwh = (part) => (litresPerKwh * body[part]) / REFERENCE_BODY[part];
   const own = litresPerFamilyLitre(fuel);
   const rates = {

@@ -13,7 +13,16 @@ const SHARED_SPREADS = [
  * How far each coefficient strays besides, as a share of itself. Slope is held close, since physics fixes it and
  * the noise in a phone's heights would drag it down. Rolling also takes up the engine's friction in top gear.
  */
-const OWN_SPREADS = { idling: 0.2, rolling: 0.4, drag: 0.2, speeding: 0.2, slope: 0.08, braking: 0.2, cold: 0.5, starting: 1 };
+const OWN_SPREADS = {
+  idling: 0.2,
+  rolling: 0.4,
+  drag: 0.2,
+  speeding: 0.2,
+  slope: 0.08,
+  braking: 0.2,
+  cold: 0.5,
+  starting: 1,
+};
 /** These stray by a share of the idling rate instead, which follows the engine's size. */
 const ENGINE_SPREADS = { pulling: 0.4, coasting: 0.6, standing: 0.2, ends: 45 / SECONDS_PER_HOUR };
 const STRAIN_SPREAD = 0.03;
@@ -25,7 +34,8 @@ const BORROWED = { trips: 4, hours: 30 / SECONDS_PER_HOUR };
 
 const classCovariance = ({ coefficients, litresPerKwh }) => {
   const own = TERM_NAMES.map(
-    (name, i) => (OWN_SPREADS[name] ?? 0) * coefficients[i] + (ENGINE_SPREADS[name] ?? 0) * coefficients[TERM.idling],
+    (name, i) =>
+      (OWN_SPREADS[name] ?? 0) * coefficients[i] + (ENGINE_SPREADS[name] ?? 0) * coefficients[TERM.idling],
   );
   own[TERM.strain] = STRAIN_SPREAD * litresPerKwh * STRAIN_KW;
   const shared = SHARED_SPREADS.map(({ names, spread }) =>
@@ -86,6 +96,8 @@ export const scaleFit = (fit, { terms, litres, factor, spread }) => {
   return {
     ...fit,
     coefficients: scaled(fit.coefficients, factor),
-    covariance: fit.covariance.map((row, i) => scaled(addTo([...row], gain, -gain[i] / variance), factor ** 2)),
+    covariance: fit.covariance.map((row, i) =>
+      scaled(addTo([...row], gain, -gain[i] / variance), factor ** 2),
+    ),
   };
 };

@@ -1,5 +1,5 @@
 import { sum } from "d3-array";
-import { millisecondsInDay, millisecondsInYear } from "date-fns/constants";
+import { daysInYear, millisecondsInDay } from "date-fns/constants";
 import { addTo, scaled } from "../../utils/matrix.js";
 import { classCar } from "./classCar.js";
 import { RANGE_DEVIATIONS, spreadOf } from "./estimate.js";
@@ -15,6 +15,7 @@ const WELL_KNOWN = { trips: 5, tanks: 3, townH: 0.25, fastH: 0.1 };
 export const RECENT_MS = 56 * millisecondsInDay;
 const LEAST_SPAN = { odometerMs: 28 * millisecondsInDay, tripsMs: 4 * millisecondsInDay };
 const WEEK_MS = 7 * millisecondsInDay;
+const YEAR_MS = daysInYear * millisecondsInDay;
 
 /** The trip on which the margin is stated: 10 km, half in town with its pulling away, and half at 90 km/h. */
 const TYPICAL_KM = 10;
@@ -51,13 +52,13 @@ const howKnown = (fit, tally, tanks) => {
 const yearlyKm = (tanks, trips) => {
   const sound = tanks.filter(({ unused }) => !unused);
   const odometerMs = sum(sound, ({ fromMs, toMs }) => toMs - fromMs);
-  if (odometerMs >= LEAST_SPAN.odometerMs) return (sum(sound, ({ km }) => km) * millisecondsInYear) / odometerMs;
+  if (odometerMs >= LEAST_SPAN.odometerMs) return (sum(sound, ({ km }) => km) * YEAR_MS) / odometerMs;
   const lastMs = trips[trips.length - 1]?.startedAt;
   const recent = trips.filter(({ startedAt, sums }) => sums && startedAt > lastMs - RECENT_MS);
   const spanMs = lastMs - recent[0]?.startedAt;
   if (!(spanMs >= LEAST_SPAN.tripsMs) || recent.length < 2) return null;
   const drivenMs = Math.max(WEEK_MS, (spanMs * recent.length) / (recent.length - 1));
-  return (sum(recent, ({ sums }) => sums.km) * millisecondsInYear) / drivenMs;
+  return (sum(recent, ({ sums }) => sums.km) * YEAR_MS) / drivenMs;
 };
 
 /**

@@ -18,7 +18,8 @@ const judgedFillUps = (fillUps) => {
 export const pumpFromMs = (fillUps) => judgedFillUps(fillUps)[0]?.atMs ?? null;
 
 /** factor = Σ pump litres / Σ (pump litres / ratio), so each tank counts by its size. */
-const factorOf = (tanks) => sum(tanks, ({ litres }) => litres) / sum(tanks, ({ litres, ratio }) => litres / ratio);
+const factorOf = (tanks) =>
+  sum(tanks, ({ litres }) => litres) / sum(tanks, ({ litres, ratio }) => litres / ratio);
 
 /** The latest tanks, the `corrections` that they agree on, and in `scaling` what they say of the model. */
 export const readPump = (fillUps, trips, uncorrected) => {

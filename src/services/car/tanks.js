@@ -23,7 +23,8 @@ const startedBefore = bisector((trip) => trip.startedAt).left;
 
 const sumRecorded = (trips, uncorrected) => {
   const recorded = { km: 0, terms: noTerms(), litresBySource: {} };
-  const add = (source, litres) => (recorded.litresBySource[source] = (recorded.litresBySource[source] ?? 0) + litres);
+  const add = (source, litres) =>
+    (recorded.litresBySource[source] = (recorded.litresBySource[source] ?? 0) + litres);
   for (const { sums } of trips) {
     if (!sums) continue;
     recorded.km += sums.km;
@@ -59,7 +60,9 @@ const measureTank = ([first, ...rest], trips, uncorrected) => {
     pumpLPer100: km > 0 ? (100 * litres) / km : null,
     appLPer100: recordedKm ? (100 * appL) / recordedKm : null,
     recordedShare,
-    sources: Object.keys(litresBySource).filter((name) => appL && litresBySource[name] >= SOURCE_SHARE * appL),
+    sources: Object.keys(litresBySource).filter(
+      (name) => appL && litresBySource[name] >= SOURCE_SHARE * appL,
+    ),
     ratio: appL && km > 0 ? (litres * Math.min(1, recordedShare)) / appL : null,
     estimatedTerms: terms,
   };

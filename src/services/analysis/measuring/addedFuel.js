@@ -1,12 +1,12 @@
 import { createFuelModel } from "../fuelModel.js";
 import { KMH_PER_MS, SECONDS_PER_HOUR, STANDING_KMH } from "../motion.js";
 import { clamp, movingMean } from "../series.js";
+import { FAST_KMH } from "./causeRules.js";
 import { WARM_C } from "./engineHealth.js";
 import { accelerations } from "./phases.js";
 import { smoothDrive } from "./smoothDrive.js";
 
-/** Fuel use climbs steeply above this, and easing off by `EASE_OFF_KMH` is something a driver will do. */
-export const FAST_KMH = 100;
+export { FAST_KMH };
 const EASE_OFF_KMH = 10;
 /** No light stays red for longer, so the rest of a standstill is a wait in which the engine could be off. */
 const LONGEST_LIGHT_S = 120;

@@ -2,7 +2,15 @@ import { addTo } from "../../../utils/matrix.js";
 import { TERM, addMoving, noTerms, steadyTerms } from "../../car/terms.js";
 import { STANDING_KMH } from "../motion.js";
 import { runsOf } from "../series.js";
-import { CRAWL_KMH, FAST_KMH, LONGEST_LIGHT_S, SETTLING_S, SHORTEST_CRAWL_S, TOWN_KMH, easedKmh } from "./causeRules.js";
+import {
+  CRAWL_KMH,
+  FAST_KMH,
+  LONGEST_LIGHT_S,
+  SETTLING_S,
+  SHORTEST_CRAWL_S,
+  TOWN_KMH,
+  easedKmh,
+} from "./causeRules.js";
 import { standingTerm } from "./drivenTerms.js";
 
 /** The road's own pace is the highest evened speed in a step of this length and the steps on both sides. */
@@ -11,7 +19,10 @@ const PACE_STEP_S = 10;
 /** 1 for each moving second of a crawl. Standing in the queue does not end one. */
 export const markCrawling = (speedKmh) => {
   const crawling = new Uint8Array(speedKmh.length);
-  for (const { from, to } of runsOf(speedKmh.length, (t) => speedKmh[t] !== null && speedKmh[t] < CRAWL_KMH)) {
+  for (const { from, to } of runsOf(
+    speedKmh.length,
+    (t) => speedKmh[t] !== null && speedKmh[t] < CRAWL_KMH,
+  )) {
     let movingS = 0;
     for (let t = from; t < to; t++) movingS += crawling[t] = speedKmh[t] >= STANDING_KMH ? 1 : 0;
     if (movingS < SHORTEST_CRAWL_S) crawling.fill(0, from, to);
@@ -24,7 +35,8 @@ export const sumEven = (speedKmh, even, gradePct) => {
   const terms = noTerms();
   const powerKw = new Float64Array(speedKmh.length);
   for (let t = 0; t < speedKmh.length; t++)
-    if (speedKmh[t] >= STANDING_KMH) powerKw[t] = addMoving(terms, even.kmh[t], even.accelMs2[t], gradePct[t] ?? 0);
+    if (speedKmh[t] >= STANDING_KMH)
+      powerKw[t] = addMoving(terms, even.kmh[t], even.accelMs2[t], gradePct[t] ?? 0);
   return { terms, powerKw };
 };
 

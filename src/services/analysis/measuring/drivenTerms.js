@@ -34,7 +34,8 @@ export const sumDriven = (series, { kmh, accelMs2, gradePct }, trueCoolantFromT)
     if (kmh[t] === null) continue;
     let terms = unmeasured;
     if (fuelRateLh[t] !== null) {
-      if (block === null || t >= block.endT) blocks.push((block = { endT: t + BLOCK_S, terms: noTerms(), sumLh: 0 }));
+      if (block === null || t >= block.endT)
+        blocks.push((block = { endT: t + BLOCK_S, terms: noTerms(), sumLh: 0 }));
       block.sumLh += fuelRateLh[t];
       terms = block.terms;
     }
@@ -48,8 +49,7 @@ export const sumDriven = (series, { kmh, accelMs2, gradePct }, trueCoolantFromT)
     } else if (rpm[t] !== 0) terms[TERM.cold] += coldness(coolantC[t]);
   }
   for (const t of [0, kmh.length - 1])
-    if (standingTerm(series, t) === TERM.standing)
-      unmeasured[TERM.ends] += SECONDS_PER_HOUR / 2;
+    if (standingTerm(series, t) === TERM.standing) unmeasured[TERM.ends] += SECONDS_PER_HOUR / 2;
   const measured = blocks.reduce((total, { terms }) => addTo(total, terms), noTerms());
   return { blocks, measured, unmeasured, powerKw };
 };
@@ -57,7 +57,16 @@ export const sumDriven = (series, { kmh, accelMs2, gradePct }, trueCoolantFromT)
 /** What the seconds with a fuel rate teach of the car. */
 export const teach = (series, { blocks, measured }, { source, trueCoolantFromT }) => {
   const { speedKmh, fuelRateLh, coolantC } = series;
-  const tally = { km: 0, town: 0, fast: 0, stood: 0, ran: 0, endsRan: 0, fresh: 0, cold: measured[TERM.cold] };
+  const tally = {
+    km: 0,
+    town: 0,
+    fast: 0,
+    stood: 0,
+    ran: 0,
+    endsRan: 0,
+    fresh: 0,
+    cold: measured[TERM.cold],
+  };
   let ranHere = 0;
   for (let t = 0; t < speedKmh.length; t++) {
     const kmh = speedKmh[t];
@@ -79,6 +88,9 @@ export const teach = (series, { blocks, measured }, { source, trueCoolantFromT }
   tally.endsRan += Math.min(ranHere, USUAL_END_S);
   for (const name in tally) tally[name] /= SECONDS_PER_HOUR;
   if (tally.km < LEAST_TAUGHT_KM) return {};
-  const inHours = ({ terms, sumLh }) => ({ terms: scaled(terms, 1 / SECONDS_PER_HOUR), fuelL: sumLh / SECONDS_PER_HOUR });
+  const inHours = ({ terms, sumLh }) => ({
+    terms: scaled(terms, 1 / SECONDS_PER_HOUR),
+    fuelL: sumLh / SECONDS_PER_HOUR,
+  });
   return lessonsFrom(blocks.map(inHours), tally, source);
 };

@@ -83,16 +83,13 @@ const standingPart = (rpm, fuelRateLh) => {
   return running === null ? "stopped" : running ? "idle" : "engineOff";
 };
 
-const SECONDS_PER_PASS = 10_000;
-
 /** Each second's part, as the driver sees it, and its phase. */
-export function* classify({ speedKmh, gradePct, fuelRateLh, rpm }, accelMs2, standstills) {
+export const classify = ({ speedKmh, gradePct, fuelRateLh, rpm }, accelMs2, standstills) => {
   const part = unknowns(speedKmh.length);
   markPullAways(part, speedKmh);
   for (const { from, to } of standstills)
     for (let t = from; t < to; t++) part[t] = standingPart(rpm[t], fuelRateLh[t]);
   for (let t = 0; t < part.length; t++) {
-    if (t % SECONDS_PER_PASS === 0) yield;
     if (part[t] !== null) continue;
     if (speedKmh[t] === null) part[t] = "gap";
     else if (gradePct[t] > CLIMB_GRADE_PCT && speedKmh[t] >= STANDING_KMH) part[t] = "climb";
@@ -102,7 +99,7 @@ export function* classify({ speedKmh, gradePct, fuelRateLh, rpm }, accelMs2, sta
         accelMs2[t] > 0 || (accelMs2[t] === 0 && part[t - 1] === "speedingUp") ? "speedingUp" : "slowingDown";
   }
   return { part, phase: part.map((name) => PHASE_OF_PART[name]) };
-}
+};
 
 /** Seconds and fuel by part, for the parts that occurred, and by phase, for all five. `fuelledKm` is the distance that a part's fuel covered. */
 export const totalByPart = (part, { speedKmh, fuelRateLh }, hasFuel) => {

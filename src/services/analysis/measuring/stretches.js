@@ -37,7 +37,8 @@ const heaviestRun = (steps, bar) => {
 /** `weights` holds each second's part in the cause. A stretch is where they run above `standsOut` times their mean. */
 const stretchesOf = (kind, weights, standsOut, kmh) => {
   const steps = [];
-  for (let t = 0; t < weights.length; t += STEP_S) steps.push(sumOver(weights, t, Math.min(weights.length, t + STEP_S)));
+  for (let t = 0; t < weights.length; t += STEP_S)
+    steps.push(sumOver(weights, t, Math.min(weights.length, t + STEP_S)));
   const total = sumOver(steps);
   const stretches = [];
   while (stretches.length < MAX_STRETCHES) {
@@ -71,7 +72,8 @@ export const findStretches = ({ speedKmh, evenKmh, drivenKw, evenKw, waiting }) 
   const thrownKw = new Float64Array(speedKmh.length);
   const extraDrag = new Float64Array(speedKmh.length);
   for (let t = 0; t < speedKmh.length; t++) {
-    if (drivenKw[t] < 0 && drivenKw[t] < evenKw[t]) thrownKw[t] = (evenKw[t] < 0 ? evenKw[t] : 0) - drivenKw[t];
+    if (drivenKw[t] < 0 && drivenKw[t] < evenKw[t])
+      thrownKw[t] = (evenKw[t] < 0 ? evenKw[t] : 0) - drivenKw[t];
     if (evenKmh[t] > FAST_KMH) extraDrag[t] = evenKmh[t] * (evenKmh[t] ** 2 - FAST_KMH ** 2);
   }
   return [

@@ -14,7 +14,8 @@ const GRADE_HALF_S = 10;
 const STORED_SCALE = 1e6;
 
 const minus = (terms, ...others) => others.reduce((left, other) => addTo(left, other, -1), [...terms]);
-const only = (terms, names) => names.reduce((kept, name) => Object.assign(kept, { [TERM[name]]: terms[TERM[name]] }), noTerms());
+const only = (terms, names) =>
+  names.reduce((kept, name) => Object.assign(kept, { [TERM[name]]: terms[TERM[name]] }), noTerms());
 const stored = (terms) => terms.map((seconds) => roundTo(seconds / SECONDS_PER_HOUR, STORED_SCALE) + 0);
 const meanKmh = (distance, seconds) => (seconds ? roundTo(distance / seconds, 10) : null);
 
@@ -83,7 +84,15 @@ export const sumTrip = async (series, trip, pause) => {
   const { startC, warmupS } = trip.warmUp;
   const sums = {
     km: trip.distanceKm,
-    measured: trip.fuelUsedL === null ? null : { source: trip.source, fuelL: trip.fuelUsedL, km: trip.fuelShare * trip.distanceKm, lPer100: trip.lPer100 },
+    measured:
+      trip.fuelUsedL === null
+        ? null
+        : {
+            source: trip.source,
+            fuelL: trip.fuelUsedL,
+            km: trip.fuelShare * trip.distanceKm,
+            lPer100: trip.lPer100,
+          },
     driven: stored(addTo(all, gap.whole)),
     unmeasured: unmeasured.some(Boolean) ? stored(unmeasured) : null,
     causes: Object.fromEntries(Object.entries(causes).map(([kind, terms]) => [kind, stored(terms)])),
@@ -95,12 +104,24 @@ export const sumTrip = async (series, trip, pause) => {
       waiting: { seconds: waits.seconds },
       stops: { count: trip.stopCount, seconds: waits.stoodS },
       crawling: { seconds: crawl.seconds },
-      hills: { climbM: roundTo(trip.climbM, 10), riseM: trip.climbM === null ? null : roundTo(totalRiseM(series), 10) + 0 },
-      cold: { startC, seconds: startC === null ? null : (warmupS ?? (startC < WARM_C ? speedKmh.length : 0)) },
+      hills: {
+        climbM: roundTo(trip.climbM, 10),
+        riseM: trip.climbM === null ? null : roundTo(totalRiseM(series), 10) + 0,
+      },
+      cold: {
+        startC,
+        seconds: startC === null ? null : (warmupS ?? (startC < WARM_C ? speedKmh.length : 0)),
+      },
       pace: { kmh: meanKmh(flow.distance, flow.seconds) },
     },
   };
   await pause();
-  const stretches = findStretches({ speedKmh, evenKmh: even.kmh, drivenKw: driven.powerKw, evenKw: evened.powerKw, waiting: waits.waiting });
+  const stretches = findStretches({
+    speedKmh,
+    evenKmh: even.kmh,
+    drivenKw: driven.powerKw,
+    evenKw: evened.powerKw,
+    waiting: waits.waiting,
+  });
   return { sums, lessons, stretches };
 };

@@ -1,5 +1,5 @@
 import { sum } from "d3-array";
-import { createFuelModel } from "../fuelModel.js";
+import { classCar } from "../../car/classCar.js";
 import { invert, times } from "../../../utils/matrix.js";
 import { EXTRAS, PRODUCT_NAMES } from "./steadyRules.js";
 
@@ -17,7 +17,7 @@ const COLD_SPREAD = 0.5;
  * `levelOf` takes the extras out of anything that holds them and `fuel`.
  */
 export const fitExtraCosts = (binSums, vehicle, noise = 1) => {
-  const { massKg, litresPerKwh } = createFuelModel(vehicle);
+  const { massKg, litresPerKwh } = classCar(vehicle);
   const powerCost = (massKg * litresPerKwh) / 1000;
   // A thirstier car has a larger engine, which loses more when cold.
   const coldCostLh = (COLD_LH * sum(binSums, (bin) => bin.fuel)) / sum(binSums, (bin) => bin.weight);

@@ -1,4 +1,5 @@
-import { GRAVITY_MS2, ROTATING_MASS } from "../fuelModel.js";
+import { GRAVITY_MS2, ROTATING_MASS } from "../../../constants/physics.js";
+import { FULLY_WARM_C, coldness } from "../../car/terms.js";
 import { KMH_PER_MS, SECONDS_PER_HOUR } from "../motion.js";
 import { referenceRateLh } from "./referenceCar.js";
 import { BIN_KMH, SLOWEST_KMH, TOP_KMH } from "./steadyRules.js";
@@ -12,7 +13,6 @@ const MAX_LAG_S = 3;
 const FUEL_CUT_LH = 0.1;
 /** A colder engine is left out. From here to warm, its extra fuel is corrected for. */
 const COLDEST_C = 30;
-const FULLY_WARM_C = 80;
 /** Cold oil costs fuel at every turn, so the correction is scaled from this engine speed. */
 const CRUISING_RPM = 1500;
 
@@ -82,9 +82,8 @@ export const cutBlocks = ({ speedKmh, gradePct, fuelRateLh, rpm, coolantC, phase
     block.fuel += rateLh / referenceLh;
     block.accel += (power[t - lagS] ?? 0) / referenceLh;
     block.slope += (GRAVITY_MS2 * (gradePct[t - lagS] ?? 0) * kmh) / (100 * KMH_PER_MS * referenceLh);
-    if (celsius >= FULLY_WARM_C) continue;
     const turning = (rpm[t] ?? CRUISING_RPM) / CRUISING_RPM;
-    block.cold += (turning * (FULLY_WARM_C - celsius)) / (100 * referenceLh);
+    block.cold += (turning * coldness(celsius)) / referenceLh;
   }
   return { blocks, electricS };
 };

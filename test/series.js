@@ -1,0 +1,50 @@
+// Trips measured straight from their five series, for testing the figures without the cleaning.
+import { explainTrip } from "../src/services/analysis/explainTrip.js";
+import { measureSeries } from "../src/services/analysis/measureSeries.js";
+import { learnCar } from "../src/services/car/learnCar.js";
+import { PETROL_CAR, change } from "./drives.js";
+
+export const repeat = (count, speeds) => Array(count).fill(speeds).flat();
+
+export const SURGING = [
+  ...change(0, 50, 15),
+  ...repeat(10, [...change(50, 90, 10), ...change(90, 50, 10)]),
+  ...change(50, 0, 15),
+];
+
+/** Each other series is a constant, or a function of the second and its speed. */
+export const measure = (speedKmh, others = {}, vehicle = {}, options = {}) => {
+  const fill = (value = null) =>
+    speedKmh.map((kmh, t) => (typeof value === "function" ? value(t, kmh) : value));
+  const names = ["gradePct", "fuelRateLh", "rpm", "coolantC"];
+  const series = Object.fromEntries(names.map((name) => [name, fill(others[name])]));
+  return measureSeries({ speedKmh, ...series }, { ...PETROL_CAR, ...vehicle }, options);
+};
+
+export const totalLessons = (trips) => {
+  const totals = {};
+  for (const [name, values] of trips.flatMap(({ lessons }) => Object.entries(lessons)))
+    totals[name] = values.map((value, i) => value + (totals[name]?.[i] ?? 0));
+  return totals;
+};
+
+export const DAY_MS = 86_400_000;
+
+/** Measured trips as a vehicle's history, a day apart from day 1, with the car that they and the fill-ups teach. */
+export const historyOf = (measured, { vehicle = {}, fillUps } = {}) => {
+  const trips = measured.map((trip, i) => ({ ...trip, id: `trip ${i}`, startedAt: (i + 1) * DAY_MS }));
+  const car = learnCar({
+    vehicle: { ...PETROL_CAR, ...vehicle },
+    lessons: totalLessons(trips),
+    fillUps,
+    recent: trips,
+  });
+  const explanations = trips.map((trip, i) =>
+    explainTrip({ trip, car, earlier: trips.slice(0, i).reverse(), stretches: trip.stretches }),
+  );
+  return { car, trips, explanations, last: explanations.at(-1) };
+};
+
+/** The explanation of a vehicle's only trip. */
+export const explain = async (speedKmh, others, vehicle) =>
+  historyOf([await measure(speedKmh, others, vehicle)], { vehicle }).last;
