@@ -5,7 +5,7 @@ import { addVehicle, expect, expectAccessible, openApp, openTab, press, test } f
 const CAR_NAME = "Grandma's Beetle";
 
 const onboard = async (page) => {
-  for (const name of ["Continue", "Continue", "Choose permissions"]) await press(page, name);
+  for (let step = 0; step < 3; step++) await press(page, "Continue");
   await expect(page.getByRole("dialog")).toHaveCount(0);
 };
 

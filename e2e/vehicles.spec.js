@@ -11,7 +11,7 @@ const swipeLeft = async (page, name) => {
 test("onboarding leads to adding a car, and the choice of units survives a reload", async ({ page }) => {
   await page.goto("/");
   await expect(page.getByText("See where your fuel goes")).toBeVisible();
-  await press(page, "Continue");
+  await page.getByRole("button", { name: "Continue" }).dblclick();
   await press(page, "US", "radio");
   await expectAccessible(page);
   await press(page, "Continue");
@@ -58,4 +58,15 @@ test("the auto-end delay stays between 3 and 10 minutes", async ({ page }) => {
   await expect(page.getByText("3 minutes", { exact: true })).toBeVisible();
   await expect(page.getByRole("button", { name: "Shorter delay" })).toBeDisabled();
   await expectAccessible(page);
+});
+
+test.describe("in Britain", () => {
+  test.use({ locale: "en-GB" });
+
+  test("the app starts with UK units and pounds", async ({ page }) => {
+    await openApp(page);
+    await openTab(page, "Settings");
+    await expect(page.getByRole("radio", { name: "UK" })).toBeChecked();
+    await expect(page.getByLabel("Currency")).toHaveValue("GBP");
+  });
 });

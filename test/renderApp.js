@@ -23,6 +23,10 @@ export const renderApp = async () => {
 export const press = async (name, role = "button") =>
   fireEventAsync.press(await screen.findByRole(role, { name }));
 
+/** Onboarding holds a new step's buttons back for a moment. */
+export const pressWhenReady = async (name) =>
+  fireEventAsync.press(await screen.findByRole("button", { name, disabled: false }));
+
 export const openTab = (name) => press(name, "tab");
 
 export const type = async (label, text) =>

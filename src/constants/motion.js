@@ -2,3 +2,4 @@
 export const SPRING = { damping: 20, stiffness: 150, mass: 1 };
 export const FADE_MS = 250;
 export const NOTICE_MS = 4000;
+export const DOUBLE_TAP_MS = 500;

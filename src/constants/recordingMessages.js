@@ -2,7 +2,6 @@
 export const LOCATION_BLOCKS = {
   unasked: {
     title: "Location is not allowed yet",
-    message: "A trip is recorded from your phone's GPS. The route stays on this phone.",
   },
   denied: {
     title: "Location is not allowed",

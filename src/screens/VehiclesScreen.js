@@ -3,7 +3,7 @@ import { AppText } from "../components/AppText.js";
 import { Button, IconButton } from "../components/Button.js";
 import { Page } from "../components/Page.js";
 import { EmptyState, Loaded } from "../components/StateView.js";
-import { RemoveVehicleModal } from "../components/vehicles/RemoveVehicleModal.js";
+import { RemoveVehicleModal, canRemove } from "../components/vehicles/RemoveVehicleModal.js";
 import { SwipeToRemove } from "../components/vehicles/SwipeToRemove.js";
 import { VehicleCard } from "../components/vehicles/VehicleCard.js";
 import { useVehicles } from "../hooks/useVehicles.js";
@@ -14,26 +14,28 @@ const DELETE = { label: "Delete", icon: "trash-can-outline", fill: "dangerFill" 
 const VehicleList = ({ vehicles, onSwipe }) => {
   const inUse = vehicles.filter((vehicle) => !vehicle.archived);
   const archived = vehicles.filter((vehicle) => vehicle.archived);
+  const cardOf = (vehicle) =>
+    canRemove(vehicle) ? (
+      <SwipeToRemove
+        key={vehicle.id}
+        {...(vehicle.hasTrips ? ARCHIVE : DELETE)}
+        onSwipe={() => onSwipe(vehicle)}
+      >
+        {(guard) => <VehicleCard vehicle={vehicle} guard={guard} />}
+      </SwipeToRemove>
+    ) : (
+      <VehicleCard key={vehicle.id} vehicle={vehicle} />
+    );
   return (
     <>
-      {inUse.map((vehicle) => (
-        <SwipeToRemove
-          key={vehicle.id}
-          {...(vehicle.hasTrips ? ARCHIVE : DELETE)}
-          onSwipe={() => onSwipe(vehicle)}
-        >
-          {(guard) => <VehicleCard vehicle={vehicle} guard={guard} />}
-        </SwipeToRemove>
-      ))}
+      {inUse.map(cardOf)}
       {inUse.length > 0 && (
         <AppText variant="caption" center>
           Swipe a vehicle to the left to delete or archive it.
         </AppText>
       )}
       {archived.length > 0 && <AppText variant="section">Archived</AppText>}
-      {archived.map((vehicle) => (
-        <VehicleCard key={vehicle.id} vehicle={vehicle} />
-      ))}
+      {archived.map(cardOf)}
     </>
   );
 };

@@ -17,7 +17,7 @@ import { SYSTEMS } from "../fakePhone/characters.js";
 import { phone } from "../fakePhone/phone.js";
 import { newPhone, startTrip, stopTrip } from "../fakePhone/trip.js";
 import { fakeStore } from "../fakeStore.js";
-import { openTab, press, renderApp, type } from "../renderApp.js";
+import { openTab, press, pressWhenReady, renderApp, type } from "../renderApp.js";
 import { storeTrip } from "../storeTrip.js";
 import { tracesOfPlace } from "../traces.js";
 
@@ -40,7 +40,7 @@ const deleteEverything = async () => {
 };
 
 const onboard = async () => {
-  for (const name of ["Continue", "Continue", "Choose permissions"]) await press(name);
+  for (let step = 0; step < 3; step++) await pressWhenReady(/continue$/i);
   await gone("Two permissions");
 };
 

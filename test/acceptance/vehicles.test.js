@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 import { storage } from "../../src/services/runtime/storage.js";
+import { setPreferences } from "../../src/stores/preferenceStore.js";
 import { addVehicle, freshInstall, openTab, press, renderApp, type } from "../renderApp.js";
 
 const ENGINE_SIZE = "Engine size in litres (optional)";
@@ -46,15 +47,54 @@ test("going back with changes asks first", async () => {
   expect(await screen.findByDisplayValue("Golf")).toBeOnTheScreen();
 });
 
-test("a vehicle with trips is archived, not deleted, and can come back", async () => {
+test("a vehicle with trips is archived, not deleted, with its unsaved edits, and can come back", async () => {
   const vehicle = await addVehicle();
   const trip = await storage.trips.begin({ vehicle, originMs: 0, title: "Drive" });
   await storage.trips.setState(trip.id, { state: "failed" });
   await openVehicles();
   await press("Edit Golf");
+  await type("Name", "");
+  await press("Archive vehicle");
+  expect(await screen.findByText("Give the vehicle a name.")).toBeOnTheScreen();
+  await type("Name", "Old Golf");
   await press("Archive vehicle");
   await press("Archive");
   await press("Unarchive");
   expect(await screen.findByRole("button", { name: "Pair adapter" })).toBeOnTheScreen();
-  expect(await storage.vehicles.list()).toMatchObject([{ archived: false, hasTrips: true }]);
+  expect(await storage.vehicles.list()).toMatchObject([
+    { name: "Old Golf", archived: false, hasTrips: true },
+  ]);
+});
+
+test("an archived vehicle with no trips can be deleted", async () => {
+  await addVehicle({ archived: true });
+  await openVehicles();
+  await press("Edit Golf");
+  await press("Delete vehicle");
+  await press("Delete");
+  expect(await screen.findByText("Add your car")).toBeOnTheScreen();
+  expect(await storage.vehicles.list()).toEqual([]);
+});
+
+test.each([
+  ["nothing", null, {}],
+  ["the name", "Polo", { name: "Polo" }],
+])("saving in gallons after changing %s leaves a 50 L tank at 50 L", async (_what, name, changes) => {
+  await addVehicle({ tankL: 50 });
+  await setPreferences({ units: "us" });
+  await openVehicles();
+  await press("Edit Golf");
+  if (name) await type("Name", name);
+  await press("Save");
+  expect(await screen.findByRole("button", { name: `Edit ${name ?? "Golf"}` })).toBeOnTheScreen();
+  expect(await storage.vehicles.list()).toMatchObject([{ tankL: 50, ...changes }]);
+});
+
+test("a car can run on LPG", async () => {
+  await openVehicles();
+  await press("Add vehicle");
+  await type("Name", "Duster");
+  await fireEventAsync(screen.getByLabelText("Fuel type"), "valueChange", "lpg");
+  await press("Save");
+  expect(await screen.findByText(/^LPG · Medium/)).toBeOnTheScreen();
 });

@@ -1,12 +1,10 @@
 import { BACKGROUND_LIMITS, LOCATION_BLOCKS } from "../../constants/recordingMessages.js";
-import { useAction } from "../../hooks/useAction.js";
 import { usePhoneStatus } from "../../hooks/usePhoneStatus.js";
-import { askForLocation } from "../../services/device/locationAccess.js";
 import { AppText } from "../AppText.js";
-import { Button } from "../Button.js";
 import { Callout, ErrorCallout } from "../Callout.js";
 import { Card } from "../Card.js";
 import { InfoRow } from "../InfoRow.js";
+import { AskForLocation } from "../settings/AskForLocation.js";
 import { SettingsButton } from "./SettingsButton.js";
 
 const VERDICTS = {
@@ -25,7 +23,6 @@ const verdictOf = ({ block, limits }) => {
 export const BackgroundStatusCard = () => {
   const status = usePhoneStatus();
   const { block, limits = [], error, refresh } = status;
-  const ask = useAction(() => askForLocation().finally(refresh));
   const verdict = verdictOf(status);
   const causes = block ? [LOCATION_BLOCKS[block]] : limits.map((limit) => BACKGROUND_LIMITS[limit]);
   return (
@@ -40,9 +37,9 @@ export const BackgroundStatusCard = () => {
           phone while you drive, and leave the app open in the background.
         </AppText>
       ) : null}
-      <ErrorCallout error={error ?? ask.error} />
+      <ErrorCallout error={error} />
       {block === "unasked" ? (
-        <Button title="Allow location" busy={ask.busy} onPress={ask.run} />
+        <AskForLocation onAnswered={refresh} />
       ) : (
         causes.length > 0 && <SettingsButton kind="secondary" page={causes[0].page} />
       )}

@@ -36,8 +36,16 @@ test.each([
   expect(screen.queryByRole("button", { name: "Open settings" })).toBeNull();
 });
 
-test("location that was never asked for can be allowed from the card", async () => {
-  await openSettings({ permission: "unasked" });
-  await press("Allow location");
-  expect(await screen.findByText(READY)).toBeOnTheScreen();
-});
+test.each([
+  ["ios", /also with the screen locked/, "Continue"],
+  ["android", /in the background, when the app is closed or not in use/, "Agree and continue"],
+])(
+  "on %s, location that was never asked for is explained, then asked for",
+  async (system, reason, button) => {
+    await openSettings({ system, permission: "unasked" });
+    expect(await screen.findByText(reason)).toBeOnTheScreen();
+    expect(phone.questions).toEqual([]);
+    await press(button);
+    expect(await screen.findByText(READY)).toBeOnTheScreen();
+  },
+);

@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 import { DISCLAIMERS } from "../../constants/disclaimers.js";
+import { DOUBLE_TAP_MS } from "../../constants/motion.js";
+import { PERMISSION_WORDS } from "../../constants/permissionWords.js";
 import { SPACE } from "../../constants/theme.js";
 import { useAction } from "../../hooks/useAction.js";
 import { askForLocation } from "../../services/device/locationAccess.js";
@@ -14,7 +16,9 @@ import { InfoRow } from "../InfoRow.js";
 import { SheetModal } from "../SheetModal.js";
 import { UnitsControl } from "./UnitsControl.js";
 
-const STEPS = [
+const FIRST_STEP = { index: 0, isNew: false };
+
+const stepsFor = (locationReason) => [
   {
     title: "See where your fuel goes",
     rows: [
@@ -51,8 +55,7 @@ const STEPS = [
       {
         icon: "map-marker-outline",
         title: "Location",
-        detail:
-          "Choose “Always”, so that recording carries on with the screen locked. It is used only for trips that you start.",
+        detail: locationReason,
       },
       {
         icon: "walk",
@@ -66,37 +69,57 @@ const STEPS = [
 export const OnboardingModal = () => {
   const navigation = useNavigation();
   const onboarded = usePreferenceStore((preferences) => preferences.onboarded);
-  const [index, setIndex] = useState(0);
-  const { title, rows, extra } = STEPS[index];
+  const { reason, proceed, mayDecline } = PERMISSION_WORDS[Platform.OS];
+  const steps = stepsFor(reason);
+  const [{ index, isNew }, setStep] = useState(FIRST_STEP);
+  const { title, rows, extra } = steps[index];
+  const asksNow = index === steps.length - 1;
+
+  // The next step's buttons come up under the same finger, so they wait until a double tap is over.
+  const stepBy = (change) => () => setStep({ index: index + change, isNew: true });
+  useEffect(() => {
+    if (!isNew) return;
+    const timer = setTimeout(() => setStep({ index, isNew: false }), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [index, isNew]);
 
   const finish = () => {
     navigation.navigate("Tabs", { screen: "Vehicles" });
     setPreferences({ onboarded: true });
   };
-  const allow = useAction(async () => {
+  const ask = useAction(async () => {
     await askForLocation();
     await askForMotion();
     finish();
   });
+  // A question that failed to show must not lock the driver out.
+  const mayLeave = !asksNow || mayDecline || Boolean(ask.error);
+  const waits = isNew || ask.busy;
 
   return (
-    <SheetModal visible={!onboarded} title={title} onHidden={() => setIndex(0)}>
+    <SheetModal visible={!onboarded} title={title} onHidden={() => setStep(FIRST_STEP)}>
       {rows.map((row) => (
         <InfoRow key={row.title} {...row} />
       ))}
       {extra}
-      <ErrorCallout error={allow.error} />
+      <ErrorCallout error={ask.error} />
       <View style={styles.actions}>
-        {index < STEPS.length - 1 ? (
-          <Button title="Continue" onPress={() => setIndex(index + 1)} />
-        ) : (
-          <>
-            <Button title="Choose permissions" busy={allow.busy} onPress={allow.run} />
-            <Button title="Not now" kind="plain" onPress={finish} />
-          </>
-        )}
+        <Button
+          title={asksNow ? proceed : "Continue"}
+          busy={ask.busy}
+          disabled={isNew}
+          onPress={asksNow ? ask.run : stepBy(1)}
+        />
+        {index > 0 && mayLeave ? (
+          <View style={styles.others}>
+            <Button title="Back" kind="plain" disabled={waits} style={styles.other} onPress={stepBy(-1)} />
+            {asksNow ? (
+              <Button title="Not now" kind="plain" disabled={waits} style={styles.other} onPress={finish} />
+            ) : null}
+          </View>
+        ) : null}
         <AppText variant="caption" center>
-          Step {index + 1} of {STEPS.length}
+          Step {index + 1} of {steps.length}
         </AppText>
       </View>
     </SheetModal>
@@ -105,4 +128,6 @@ export const OnboardingModal = () => {
 
 const styles = StyleSheet.create({
   actions: { gap: SPACE.small, marginTop: SPACE.small },
+  others: { flexDirection: "row", flexWrap: "wrap" },
+  other: { flexGrow: 1 },
 });

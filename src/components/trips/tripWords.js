@@ -33,7 +33,7 @@ export const UNFINISHED = {
 
 /** "Today, 08:15", "Tue 5 Jan, 08:15". */
 export const whenOf = ({ startedAt }, { units }) => {
-  const { day, dayOfYear, time } = DATE_PATTERNS[units];
+  const { day, dayOfYear, time } = DATE_PATTERNS[units] ?? DATE_PATTERNS.metric;
   const recent = (isToday(startedAt) && "'Today'") || (isYesterday(startedAt) && "'Yesterday'");
   return datePattern(startedAt, `${recent || (isThisYear(startedAt) ? day : dayOfYear)}, ${time}`);
 };

@@ -2,10 +2,15 @@ import { storage } from "../../services/runtime/storage.js";
 import { announce } from "../../stores/noticeStore.js";
 import { ConfirmModal } from "../ConfirmModal.js";
 
-/** Deletes a vehicle that has no trips, and offers to archive one that has. */
-export const RemoveVehicleModal = ({ vehicle: { id, name, hasTrips }, onRemoved, ...sheet }) => {
+/** Only a vehicle that has trips and is archived already has nowhere further to go. */
+export const canRemove = ({ archived, hasTrips }) => !(archived && hasTrips);
+
+/** Deletes a vehicle that has no trips, and offers to archive one that has, together with the form's `edits`. */
+export const RemoveVehicleModal = ({ vehicle: { id, name, hasTrips }, edits, onRemoved, ...sheet }) => {
   const remove = async () => {
-    await (hasTrips ? storage.vehicles.update(id, { archived: true }) : storage.vehicles.remove(id));
+    await (hasTrips
+      ? storage.vehicles.update(id, { ...edits, archived: true })
+      : storage.vehicles.remove(id));
     announce(hasTrips ? "Vehicle archived" : "Vehicle deleted");
     onRemoved?.();
   };

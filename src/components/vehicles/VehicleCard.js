@@ -43,7 +43,12 @@ export const VehicleCard = ({ vehicle, guard = (onPress) => onPress }) => {
       <BestSpeedRow vehicle={vehicle} guard={guard} />
       <ErrorCallout error={unarchive.error} />
       {vehicle.archived ? (
-        <Button title="Unarchive" icon="archive-arrow-up-outline" kind="secondary" onPress={unarchive.run} />
+        <Button
+          title="Unarchive"
+          icon="archive-arrow-up-outline"
+          kind="secondary"
+          onPress={guard(unarchive.run)}
+        />
       ) : (
         <Button
           title={vehicle.adapterId ? "Manage adapter" : "Pair adapter"}

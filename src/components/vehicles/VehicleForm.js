@@ -1,17 +1,16 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useEffect, useState } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { useState } from "react";
 import { FUEL_TYPES, MASS_CLASSES } from "../../constants/vehicles.js";
 import { useAction } from "../../hooks/useAction.js";
+import { useDraft } from "../../hooks/useDraft.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { storage } from "../../services/runtime/storage.js";
+import { UNIT_WORDS } from "../../utils/units.js";
 import { vehicleFormSchema, vehicleFormValues } from "../../utils/vehicleForm.js";
 import { Button } from "../Button.js";
 import { ErrorCallout } from "../Callout.js";
-import { ConfirmModal } from "../ConfirmModal.js";
-import { PickerField, TextField } from "../Field.js";
-import { RemoveVehicleModal } from "./RemoveVehicleModal.js";
+import { ChosenField, DiscardModal, TypedField } from "../DraftFields.js";
+import { PickerField } from "../Field.js";
+import { RemoveVehicleModal, canRemove } from "./RemoveVehicleModal.js";
 
 const FUEL_OPTIONS = Object.entries(FUEL_TYPES).map(([value, { label }]) => ({ value, label }));
 const MASS_OPTIONS = Object.entries(MASS_CLASSES).map(([value, { label, example }]) => ({
@@ -19,71 +18,40 @@ const MASS_OPTIONS = Object.entries(MASS_CLASSES).map(([value, { label, example 
   label: `${label} (${example})`,
 }));
 
-const TypedField = ({ control, name, ...props }) => (
-  <Controller
-    control={control}
-    name={name}
-    render={({ field: { ref, value, onChange, onBlur }, fieldState }) => (
-      <TextField
-        ref={ref}
-        value={value}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        error={fieldState.error?.message}
-        {...props}
-      />
-    )}
-  />
-);
-
-const ChosenField = ({ control, name, ...props }) => (
-  <Controller
-    control={control}
-    name={name}
-    render={({ field }) => <PickerField value={field.value} onChange={field.onChange} {...props} />}
-  />
-);
-
 /** Adds a vehicle, or edits `vehicle`, and then goes back. */
 export const VehicleForm = ({ vehicle: stored }) => {
   // The form outlives the vehicle while its deletion sheet closes.
   const [vehicle] = useState(stored);
-  const navigation = useNavigation();
   const format = useFormat();
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: vehicleFormValues(vehicle, format),
-    resolver: zodResolver(vehicleFormSchema(format)),
-  });
-  const [question, setQuestion] = useState(null);
-  const [settled, setSettled] = useState(false);
-  const [leaving, setLeaving] = useState(false);
+  const draft = useDraft(vehicleFormValues(vehicle, format), vehicleFormSchema(format));
+  const [edits, setEdits] = useState({});
 
-  usePreventRemove(formState.isDirty && !settled, () => setQuestion("discard"));
-  useEffect(() => {
-    if (leaving) navigation.goBack();
-  }, [leaving, navigation]);
-
-  const save = useAction(
-    handleSubmit(async (fields) => {
-      await (vehicle ? storage.vehicles.update(vehicle.id, fields) : storage.vehicles.add(fields));
-      setSettled(true);
-      setLeaving(true);
+  const save = useAction(() =>
+    draft.submit(async (fields, changes) => {
+      if (!vehicle) await storage.vehicles.add(fields);
+      else if (draft.isDirty) await storage.vehicles.update(vehicle.id, changes);
+      draft.finish();
     }),
   );
-  // A sheet must be gone before its screen is.
-  const sheet = (name) => ({
-    visible: question === name,
-    onClose: () => setQuestion(null),
-    onHidden: () => setLeaving(settled),
-  });
+  const archive = () =>
+    draft.submit((_fields, changes) => {
+      setEdits(changes);
+      draft.ask("remove");
+    });
 
   return (
     <>
-      <TypedField control={control} name="name" label="Name" placeholder="Blue Golf" autoCapitalize="words" />
-      <ChosenField control={control} name="fuelType" label="Fuel type" options={FUEL_OPTIONS} />
-      <ChosenField control={control} name="massClass" label="Mass class" options={MASS_OPTIONS} />
+      <TypedField draft={draft} name="name" label="Name" placeholder="Blue Golf" autoCapitalize="words" />
+      <ChosenField draft={draft} as={PickerField} name="fuelType" label="Fuel type" options={FUEL_OPTIONS} />
+      <ChosenField
+        draft={draft}
+        as={PickerField}
+        name="massClass"
+        label="Mass class"
+        options={MASS_OPTIONS}
+      />
       <TypedField
-        control={control}
+        draft={draft}
         name="displacementL"
         label="Engine size in litres (optional)"
         hint="Sharpens the estimates. Some cars need it for fuel figures."
@@ -91,31 +59,30 @@ export const VehicleForm = ({ vehicle: stored }) => {
         inputMode="decimal"
       />
       <TypedField
-        control={control}
+        draft={draft}
         name="tankL"
-        label={`Tank size in ${format.units === "us" ? "gallons" : "litres"} (optional)`}
+        label={`Tank size in ${UNIT_WORDS[format.fuel.unit].name} (optional)`}
+        hint="Catches a mistyped fill-up."
         inputMode="decimal"
       />
       <ErrorCallout title="The vehicle was not saved" error={save.error} />
-      <Button title="Save" busy={save.busy} disabled={settled} onPress={() => save.run()} />
-      {vehicle && !vehicle.archived ? (
+      <Button title="Save" busy={save.busy} disabled={draft.finished} onPress={save.run} />
+      {vehicle && canRemove(vehicle) ? (
         <>
           <Button
             title={vehicle.hasTrips ? "Archive vehicle" : "Delete vehicle"}
             kind="caution"
-            onPress={() => setQuestion("remove")}
+            onPress={vehicle.hasTrips ? archive : () => draft.ask("remove")}
           />
-          <RemoveVehicleModal {...sheet("remove")} vehicle={vehicle} onRemoved={() => setSettled(true)} />
+          <RemoveVehicleModal
+            {...draft.sheet("remove")}
+            vehicle={vehicle}
+            edits={edits}
+            onRemoved={draft.finish}
+          />
         </>
       ) : null}
-      <ConfirmModal
-        {...sheet("discard")}
-        title="Discard your changes?"
-        confirmTitle="Discard"
-        cancelTitle="Keep editing"
-        destructive
-        onConfirm={() => setSettled(true)}
-      />
+      <DiscardModal draft={draft} />
     </>
   );
 };

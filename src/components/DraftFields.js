@@ -1,0 +1,39 @@
+import { useController } from "react-hook-form";
+import { ConfirmModal } from "./ConfirmModal.js";
+import { TextField } from "./Field.js";
+
+// The parts of a form whose state is a `useDraft`.
+
+export const TypedField = ({ draft, name, ...props }) => {
+  const { field, fieldState } = useController({ control: draft.control, name });
+  const { ref, value, onChange, onBlur } = field;
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+};
+
+/** `as` is a field that takes `value`, `onChange` and `error`. */
+export const ChosenField = ({ draft, name, as: Chooser, ...props }) => {
+  const { field, fieldState } = useController({ control: draft.control, name });
+  return (
+    <Chooser value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...props} />
+  );
+};
+
+export const DiscardModal = ({ draft }) => (
+  <ConfirmModal
+    {...draft.sheet("discard")}
+    title="Discard your changes?"
+    confirmTitle="Discard"
+    cancelTitle="Keep editing"
+    destructive
+    onConfirm={draft.finish}
+  />
+);
