@@ -1,0 +1,29 @@
+import { sort, sum } from "d3-array";
+
+/** Less than this would be written as nothing. */
+const LEAST = { fuelL: 0.005, share: 0.005, cost: 0.005 };
+
+export const wholePercent = (share) => Math.round(share * 100) / 100;
+
+/** Rounds shares to whole percents that add up to their rounded sum, by the largest remainders. */
+export const wholePercents = (shares) => {
+  const points = shares.map((share) => Math.floor(share * 100));
+  const missing = Math.round(sum(shares) * 100) - sum(points);
+  const byRemainder = sort(shares.keys(), (i) => points[i] - shares[i] * 100);
+  for (const i of byRemainder.slice(0, missing)) points[i]++;
+  return points.map((point) => point / 100);
+};
+
+export const isNoticeable = (fuelL, { totalL }) =>
+  Math.abs(fuelL) > Math.max(LEAST.fuelL, LEAST.share * totalL);
+
+const costOf = (fuelL, { pricePerL }) =>
+  Math.abs(fuelL * pricePerL) > LEAST.cost ? fuelL * pricePerL : null;
+
+/** @returns {import("../../shapes/findings.js").Amount} */
+export const amountOf = (fuelL, { explanation: { fuel }, report }) => ({
+  fuelL: fuel.showsLitres ? fuelL : null,
+  share: fuelL / fuel.totalL,
+  cost: fuel.showsLitres ? costOf(fuelL, fuel) : null,
+  estimated: fuel.basis !== "measured" || report.fuel?.source === "pressure",
+});

@@ -1,0 +1,36 @@
+import { isNoticeable } from "./amounts.js";
+import { knowsEngine } from "./tripFacts.js";
+
+const NOTABLE_ELECTRIC_SHARE = 0.05;
+
+export const scoreOf = ({ trip, report, explanation }) => ({
+  kind: "score",
+  topic: "score",
+  score: trip.drivingScore,
+  deductions: report.deductions,
+  harshCount: trip.harshCount,
+  idleS: trip.idleS,
+  knowsEngine: knowsEngine(report),
+  styleCostL: explanation.added.styleCostL,
+});
+
+/** A trip whose tile shows estimated litres in place of the style cost has that under its score. */
+export const styleCostOf = ({ explanation: { fuel, added } }) =>
+  fuel.basis === "estimated" && fuel.showsLitres && isNoticeable(added.styleCostL, fuel)
+    ? [{ kind: "styleCost", topic: "score", fuelL: added.styleCostL }]
+    : [];
+
+/** The signals first, since they may need acting on, then how the engine warmed up. */
+export const engineFindings = ({ trip: { coldStart, warmupS }, report, signals }) => [
+  ...signals.map(({ kind, value }) => ({ kind: "signal", topic: "engine", signal: kind, value })),
+  ...(coldStart === null
+    ? []
+    : [{ kind: "warmUp", topic: "engine", coldStart, warmupS, startC: report.startCoolantC }]),
+];
+
+/** What else the engine told of the fuel. */
+export const asidesOf = ({ report: { electricShare, fuel } }) =>
+  [
+    electricShare >= NOTABLE_ELECTRIC_SHARE && { kind: "battery", topic: "aside", share: electricShare },
+    fuel?.ceilingL > 0 && { kind: "ceiling", topic: "aside", fuelL: fuel.ceilingL },
+  ].filter(Boolean);

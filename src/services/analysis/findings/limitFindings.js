@@ -1,0 +1,58 @@
+import { measuredShareOf } from "./addedFindings.js";
+import { wholePercent } from "./amounts.js";
+import { drivenTimeOf } from "./tripFacts.js";
+
+/** A shorter gap, unless it cuts off one of the trip's ends, does not change how the figures should be read. */
+const NOTABLE_GAP_S = 30;
+
+/** A `warning` is about this trip. A `footnote` holds for every trip that is recorded in the same way. */
+const limit = (kind, weight, figures) => ({ kind, topic: "limit", weight, ...figures });
+
+const ending = ({ trip }) => trip.endedBy === "interrupted" && limit("cutShort", "warning");
+
+const gaps = (stored) => {
+  const { gapS } = drivenTimeOf(stored);
+  const { km, atStart, atEnd } = stored.report.gaps;
+  return (
+    (gapS >= NOTABLE_GAP_S || atStart || atEnd) && limit("gaps", "warning", { gapS, km, atStart, atEnd })
+  );
+};
+
+const carried = ({ report }) => report.carried && limit("carried", "warning", report.carried);
+
+const coverage = ({ trip, explanation: { fuel } }) =>
+  fuel.measuredL !== null &&
+  (trip.mixed || fuel.basis === "partial") &&
+  limit("coverage", "warning", {
+    mixed: trip.mixed,
+    measuredShare: measuredShareOf(trip),
+    wholeTripL: fuel.basis === "partial" && fuel.showsLitres ? fuel.totalL : null,
+  });
+
+const rejected = ({ report: { fuel } }) =>
+  fuel.rejected.length > 0 && limit("rejected", "warning", { ...fuel.rejected[0], usedInstead: fuel.source });
+
+const estimate = ({ report: { fuel }, explanation }) =>
+  fuel.missing &&
+  limit("noFuel", fuel.missing === "adapterLost" ? "warning" : "footnote", {
+    why: fuel.missing,
+    rangeL: explanation.fuel.showsLitres ? explanation.fuel.rangeL : null,
+  });
+
+const pressure = ({ report: { fuel } }) => fuel.source === "pressure" && limit("fromPressure", "footnote");
+
+const blend = ({ report: { fuel } }) =>
+  fuel.ethanolPct > 0 && limit("blend", "footnote", { share: fuel.ethanolPct / 100 });
+
+const correction = ({ explanation: { fuel } }) =>
+  fuel.correction !== null &&
+  limit("corrected", "correction", {
+    share: wholePercent(fuel.correction - 1),
+    estimated: fuel.measuredL === null,
+  });
+
+/** How far to trust the figures. */
+export const limitFindings = (stored) =>
+  [ending, gaps, carried, coverage, rejected, estimate, pressure, blend, correction]
+    .map((find) => find(stored))
+    .filter(Boolean);

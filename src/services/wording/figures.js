@@ -1,0 +1,63 @@
+import { greatest, sum } from "d3-array";
+import { paragraph } from "./amounts.js";
+
+const usedInWords = ({ fuelL, measuredShare, estimated }, format) => {
+  if (fuelL === null) return "No fuel was measured on this trip.";
+  const fuel = estimated ? `an estimated ${format.fuel(fuelL)}` : format.fuel(fuelL);
+  return measuredShare === null || measuredShare === 1
+    ? `The trip used ${fuel}.`
+    : `The ${format.percent(measuredShare)} of the way that has fuel readings used ${fuel}.`;
+};
+
+export const wordFuelTotal = (finding, format) => {
+  const { lPer100, wholeTripL, cost, estimated } = finding;
+  return {
+    title: "This trip",
+    text: paragraph(
+      usedInWords(finding, format),
+      lPer100 > 0 &&
+        (estimated
+          ? `That is about ${format.consumption(lPer100)}.`
+          : `That is ${format.consumption(lPer100)}.`),
+      wholeTripL !== null && `The whole trip took an estimated ${format.fuel(wholeTripL)}.`,
+      cost !== null && `It cost about ${format.money(cost)}.`,
+    ),
+  };
+};
+
+const LOST_TO = {
+  harsh: ({ harshCount }, points, format) =>
+    `You lost ${points} to ${format.count(harshCount, "harsh move")}.`,
+  idle: ({ idleS, knowsEngine }, points, format) =>
+    knowsEngine
+      ? `You lost ${points} to ${format.duration(idleS)} of idling.`
+      : `You lost ${points} to ${format.duration(idleS)} of standing still.`,
+  uneven: (finding, points) => `You lost ${points} to uneven speed on the faster roads.`,
+};
+
+/** The score is no measure of fuel, so a perfect one is never worded as praise for the trip. */
+export const wordScore = (finding, format) => {
+  const { deductions } = finding;
+  const most = greatest(Object.keys(LOST_TO), (kind) => deductions[kind]);
+  return {
+    title: "Driving Score",
+    text: sum(Object.values(deductions))
+      ? LOST_TO[most](finding, format.count(deductions[most], "point"), format)
+      : "No points were lost. The score does not count high speed, hills or traffic.",
+  };
+};
+
+export const wordStyleCost = ({ fuelL }, format) => ({
+  title: "Style cost",
+  text: `Style cost: an estimated ${format.fuel(fuelL)} more than an even pace from stop to stop.`,
+});
+
+export const wordBattery = ({ share }, format) => ({
+  title: "On the battery",
+  text: `The car covered ${format.percent(share)} of the distance with its engine off, on the battery or rolling.`,
+});
+
+export const wordCeiling = ({ fuelL }, format) => ({
+  title: "An upper limit",
+  text: `The air that the engine took in could have burnt ${format.fuel(fuelL)} at most. A diesel always has air to spare, so the real amount was well below that.`,
+});

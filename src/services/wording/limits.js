@@ -1,0 +1,103 @@
+import { paragraph } from "./amounts.js";
+
+const whereMissing = ({ atStart, atEnd }) => {
+  if (atStart && atEnd) return "The start and the end of this trip were not recorded.";
+  if (atStart) return "The start of this trip was not recorded.";
+  return atEnd ? "The end of this trip was not recorded." : null;
+};
+
+const coveredInWords = ({ mixed, measuredShare }, format) => {
+  if (measuredShare === 1)
+    return "The adapter was lost for part of the way, and that part's fuel is not counted.";
+  const share = format.percent(measuredShare);
+  return mixed
+    ? `The adapter was lost on the way, so the measured fuel covers ${share} of the distance.`
+    : `The car gave no fuel data for part of the way, so the measured fuel covers ${share} of the distance.`;
+};
+
+const READINGS = { engine: "fuel rate", airflow: "air flow", pressure: "intake pressure" };
+
+const DISBELIEVED = {
+  stuck: (reading) => `The car's ${reading} reading did not follow the driving, so it was not used.`,
+  tooLow: (reading) => `The car's ${reading} reading was too low for this driving, so it was not used.`,
+  tooHigh: (reading) => `The car's ${reading} reading was too high for this driving, so it was not used.`,
+  atOdds: (reading) => `The car's ${reading} reading was at odds with its other sensors, so it was not used.`,
+};
+
+const WHY_NO_FUEL = {
+  phone: "The phone cannot measure fuel, so amounts are estimates.",
+  adapterLost: "The adapter was lost before it could measure any fuel, so amounts are estimates.",
+  rejected: "None of the car's fuel readings could be believed, so amounts are estimates.",
+  noSource: "This car gave the adapter no fuel data, so amounts are estimates.",
+  needsLambda:
+    "This diesel reports the air that it takes in but not how much of it is burnt, so amounts are estimates.",
+  needsDisplacement:
+    "This car's fuel can be worked out only from its engine size, which you can add under Vehicles. Until then, amounts are estimates.",
+};
+
+const estimateInWords = ({ why, rangeL }, format) => {
+  if (rangeL)
+    return `This trip most likely took between ${format.fuel(rangeL[0])} and ${format.fuel(rangeL[1])}.`;
+  return why === "phone"
+    ? "Its fuel and cost appear once fill-ups or an adapter have taught the app this car."
+    : "Its fuel and cost appear once fill-ups have taught the app this car.";
+};
+
+const correctedInWords = ({ share, estimated }, format) => {
+  const size = format.percent(Math.abs(share));
+  if (share === 0) return "Checked against your fill-ups, which agree with these figures.";
+  if (estimated)
+    return share > 0
+      ? `Corrected by your fill-ups, to ${size} more fuel than the app would have estimated.`
+      : `Corrected by your fill-ups, to ${size} less fuel than the app would have estimated.`;
+  return share > 0
+    ? `Corrected by your fill-ups, to ${size} more fuel than the car reported.`
+    : `Corrected by your fill-ups, to ${size} less fuel than the car reported.`;
+};
+
+export const LIMITS = {
+  cutShort: () => ({
+    title: "This trip was cut short",
+    text: "Recording broke off before the car was seen to park. The figures cover the drive up to that point.",
+  }),
+  gaps: (finding, format) => ({
+    title: `${format.duration(finding.gapS)} not recorded`,
+    text: paragraph(
+      whereMissing(finding),
+      `The distance counts ${format.distance(finding.km)} for what is missing, and the phases and the score leave it out.`,
+      "If it was not a tunnel or a garage, the phone's battery saving may have paused recording.",
+    ),
+  }),
+  carried: ({ km, seconds }, format) => ({
+    title: "A ferry or a tow is left out",
+    text: `The car moved ${format.distance(km)} in ${format.duration(seconds)} with its engine off. That is not counted as driving.`,
+  }),
+  coverage: (finding, format) => ({
+    title: "Fuel for part of the way",
+    text: paragraph(
+      coveredInWords(finding, format),
+      finding.wholeTripL !== null && `The whole trip took about ${format.fuel(finding.wholeTripL)}.`,
+    ),
+  }),
+  rejected: ({ source, why, usedInstead }) => ({
+    title: "A sensor was not believed",
+    text: paragraph(
+      DISBELIEVED[why](READINGS[source]),
+      usedInstead && `The fuel comes from its ${READINGS[usedInstead]} instead.`,
+      "If this keeps happening, check the vehicle's fuel type and size, then the sensor.",
+    ),
+  }),
+  noFuel: (finding, format) => ({
+    title: "Fuel was not measured",
+    text: paragraph(WHY_NO_FUEL[finding.why], estimateInWords(finding, format)),
+  }),
+  fromPressure: () => ({
+    title: "Fuel is estimated",
+    text: "The fuel is estimated from the engine's size, speed and air pressure. That is good for comparing trips, but may differ from the pump.",
+  }),
+  blend: ({ share }, format) => ({
+    title: "Ethanol blend",
+    text: `The car reported ${format.percent(share)} ethanol in its fuel, and the figures are for that blend.`,
+  }),
+  corrected: (finding, format) => ({ title: "True to the pump", text: correctedInWords(finding, format) }),
+};

@@ -1,0 +1,74 @@
+import { sum } from "d3-array";
+import { CAUSE_LABELS, LESSONS, OWNER_LABELS, wordCause } from "./causes.js";
+import { differenceInWords } from "./differences.js";
+
+const signed = (value, write) =>
+  value === 0 ? write(0) : `${value > 0 ? "+" : "−"}${write(Math.abs(value))}`;
+
+/** The driver's steps, then the road's, then what nothing explains. The driver's group is shown even when empty. */
+const groupsOf = (steps, { sizeOf, write, sentenceOf }) =>
+  ["driver", "road", null]
+    .map((owner) => {
+      const owned = steps.filter((step) => step.owner === owner);
+      return {
+        owner,
+        label: OWNER_LABELS[owner] ?? null,
+        figure: signed(sum(owned, sizeOf), write),
+        rows: owned.map((step) => ({
+          cause: step.cause,
+          label: CAUSE_LABELS[step.cause],
+          size: sizeOf(step),
+          figure: signed(sizeOf(step), write),
+          text: sentenceOf(step),
+          lesson: LESSONS[step.cause],
+        })),
+      };
+    })
+    .filter(({ owner, rows }) => owner === "driver" || rows.length > 0);
+
+const ESTIMATED = "Estimated from your speed and the hills.";
+
+/** The chart from the usual figure to this trip's. Its steps are percents, which add up in every unit system. */
+export const wordStepsFromUsual = ({ trend, share, estimated, tripCount, consumption, steps }, format) => {
+  const percentsOf = (step) => Math.round(step.share * 100);
+  const write = (percents) => format.percent(percents / 100);
+  const figureOf = (lPer100) =>
+    estimated ? `about ${format.consumption(lPer100)}` : format.consumption(lPer100);
+  return {
+    title: trend === "same" ? "Against your usual trip" : "Why this trip differed",
+    text: estimated ? ESTIMATED : "",
+    caveat: "Usual is the average of those earlier trips, scaled to this trip's distance.",
+    chart: {
+      from: {
+        label: `Usual, over ${format.count(tripCount, "trip")}`,
+        figure: consumption ? figureOf(consumption.usualLPer100) : format.percent(1),
+      },
+      to: {
+        label: "This trip",
+        figure: consumption ? figureOf(consumption.lPer100) : format.percent(1 + share),
+      },
+      groups: groupsOf(steps, {
+        sizeOf: percentsOf,
+        write,
+        sentenceOf: (step) => differenceInWords(step, format),
+      }),
+    },
+  };
+};
+
+/** The same chart from steady driving: in litres, or in percents of the trip's fuel while litres are held back. */
+export const wordStepsFromSteady = ({ from, to, steps }, format) => {
+  const [sizeOf, write] =
+    to.fuelL === null
+      ? [({ share }) => Math.round(share * 100), (percents) => format.percent(percents / 100)]
+      : [({ fuelL }) => fuelL, format.fuel];
+  return {
+    title: "What added fuel",
+    text: to.estimated ? ESTIMATED : "",
+    chart: {
+      from: { label: "Steady driving", figure: write(sizeOf(from)) },
+      to: { label: "This trip", figure: write(sizeOf(to)) },
+      groups: groupsOf(steps, { sizeOf, write, sentenceOf: (step) => wordCause(step, format).text }),
+    },
+  };
+};
