@@ -1,6 +1,7 @@
 import { loadPayload } from "../src/services/aiReport/payload.js";
 import { vehicleCurve } from "../src/services/analysis/steady/vehicleCurve.js";
 import { playDrive } from "../src/services/simulation/playDrive.js";
+import { loadReport } from "../src/services/trips/loadReport.js";
 import { openScratchStorage } from "./lib/nodeStorage.js";
 import { readDriveFile } from "./replay/driveFile.js";
 import { USAGE, readOptions } from "./replay/options.js";
@@ -18,7 +19,7 @@ const playFiles = async (storage, vehicle, { files, phone }) => {
     const tripIds = await playDrive({ storage, rows, vehicle, originMs, phone }).catch((error) => {
       throw new Error(`${file}: The drive could not be played. ${error.stack}`);
     });
-    for (const tripId of tripIds) reports.push(await storage.reports.get(tripId));
+    for (const tripId of tripIds) reports.push(await loadReport(storage, tripId));
   }
   return drives;
 };

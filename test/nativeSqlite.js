@@ -8,7 +8,7 @@ class NativeDatabase {
     this.file = file;
   }
   async initAsync() {
-    this.db = new Database(this.file);
+    this.db = new Database(this.file).unsafeMode();
   }
   async execAsync(sql) {
     this.db.exec(sql);

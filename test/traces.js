@@ -1,4 +1,6 @@
-import { SAMPLE_SCALES } from "../src/services/storage/sampleRepository.js";
+import fs from "node:fs";
+import path from "node:path";
+import { CHANNELS } from "../src/services/shapes/channels.js";
 
 /** As SQLite stores a whole number of millions: big-endian, in three bytes if it fits and else in four. */
 const asStored = (whole) => {
@@ -10,6 +12,16 @@ const asStored = (whole) => {
 /** How a position would show in a file: as a sample's two integers, and as the start of either in text. */
 export const tracesOfPlace = (place) =>
   ["lat", "lon"].flatMap((axis) => [
-    asStored(Math.round(place[axis] * SAMPLE_SCALES[axis])),
+    asStored(Math.round(place[axis] * CHANNELS[axis].scale)),
     place[axis].toFixed(6).slice(0, -2),
   ]);
+
+/** Pieces from all along a packed part. Those that repeat themselves could be any trip's, and are left out. */
+export const tracesOfPacked = (text) =>
+  (text.match(/[A-Za-z0-9+/]{48}/g) ?? []).filter((piece, i) => i % 4 === 0 && new Set(piece).size > 20);
+
+/** Those of `traces` that are in any file of a folder. */
+export const foundIn = (folder, traces) => {
+  const bytes = Buffer.concat(fs.readdirSync(folder).map((name) => fs.readFileSync(path.join(folder, name))));
+  return traces.filter((trace) => bytes.includes(trace));
+};

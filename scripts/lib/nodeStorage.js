@@ -12,6 +12,8 @@ const bindable = (value) => (typeof value === "boolean" ? Number(value) : (value
 export const createNodeDriver = (file) => ({
   open: async () => {
     const db = new Database(file);
+    // As in expo-sqlite, the schema can be written to, which a repair needs.
+    db.unsafeMode();
     const statements = new Map();
     const call =
       (method) =>

@@ -2,7 +2,7 @@ import { PART_LABELS } from "../../src/constants/phases.js";
 import { describeTrip } from "../../src/services/analysis/describeTrip.js";
 import { describeStanding } from "../../src/services/analysis/steady/describeSteady.js";
 import { pick } from "../../src/services/storage/sql.js";
-import { TRIP_FIGURES } from "../../src/services/storage/tripRepository.js";
+import { TRIP_FIGURES } from "../../src/services/storage/tripRows.js";
 
 const LABEL_WIDTH = 22;
 const BAR_WIDTH = 30;

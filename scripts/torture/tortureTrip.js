@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { fixFromRow } from "../../src/services/simulation/playDrive.js";
 import { pick } from "../../src/services/storage/sql.js";
-import { TRIP_FIGURES } from "../../src/services/storage/tripRepository.js";
+import { TRIP_FIGURES } from "../../src/services/storage/tripRows.js";
 import { RIG_START_MS, createRecorderRig } from "../lib/recorderRig.js";
 import { createDice, createScenario, engineOf } from "./scenario.js";
 

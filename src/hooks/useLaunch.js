@@ -4,6 +4,7 @@ import { hide } from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { startCredits } from "../services/runtime/credits.js";
 import { resumeRecording } from "../services/runtime/recorder.js";
+import { keepReportsCurrent } from "../services/runtime/refresh.js";
 import { finishInterruptedWipe } from "../services/runtime/wipe.js";
 import { tidyDemo } from "../services/runtime/demo.js";
 import { loadPreferences } from "../stores/preferenceStore.js";
@@ -17,6 +18,7 @@ const launch = async () => {
     startCredits(),
     tidyDemo(),
   ]);
+  keepReportsCurrent();
 };
 
 /** What must be in place before the first screen. It answers as `useStored` does. */

@@ -19,7 +19,7 @@ import { newPhone, startTrip, stopTrip } from "../fakePhone/trip.js";
 import { fakeStore } from "../fakeStore.js";
 import { openTab, press, pressWhenReady, renderApp, type } from "../renderApp.js";
 import { storeTrip } from "../storeTrip.js";
-import { tracesOfPlace } from "../traces.js";
+import { tracesOfPacked } from "../traces.js";
 
 const CAR_NAME = "Grandma's Beetle";
 const ONBOARDING = "See where your fuel goes";
@@ -56,13 +56,14 @@ const nextShared = async (action) => {
   return fakeFiles.shared[0];
 };
 
-/** The first sample's position in its stored form, and the start of the drawn route as text. */
+/** Pieces of the positions in their stored form, and the start of the drawn route as text. */
 const tracesOfStart = async (tripId) => {
-  const [{ lat, lon }, { route }] = await Promise.all([
-    storage.samples.read(tripId),
+  const [{ positions }, { route }] = await Promise.all([
+    storage.samples.readPacked(tripId),
     storage.reports.get(tripId),
   ]);
-  const stored = tracesOfPlace({ lat: lat.find(Boolean), lon: lon.find(Boolean) }).filter(Buffer.isBuffer);
+  const stored = foundOnPhone(tracesOfPacked(positions));
+  expect(stored).not.toEqual([]);
   return [...stored, `[${route.lat[0]},`, `[${route.lon[0]},`];
 };
 

@@ -51,7 +51,7 @@ const Findings = ({ stored }) => {
   );
 };
 
-/** `stored` is what `storage.reports.get` gives. A report that cannot be drawn can still be exported or deleted. */
+/** `stored` is what `loadReport` gives. A report that cannot be drawn can still be exported or deleted. */
 export const TripReport = ({ stored }) => (
   <>
     <ErrorBoundary>

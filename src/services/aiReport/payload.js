@@ -1,6 +1,8 @@
 import { FUEL_TYPES } from "../../constants/vehicles.js";
 import { compareTrip } from "../analysis/compareTrip.js";
 import { roundTo } from "../analysis/series.js";
+import { loadReport } from "../trips/loadReport.js";
+import { analyseStored } from "../trips/reanalyse.js";
 import { SENT_SERIES } from "./payloadSchema.js";
 
 const sentValues = (values, { min, max, scale }) =>
@@ -24,10 +26,8 @@ export const buildPayload = ({ trip, phases, series }) => ({
 });
 
 export const loadPayload = async (storage, tripId) => {
-  const [stored, series] = await Promise.all([
-    storage.reports.get(tripId),
-    storage.reports.readSeries(tripId),
-  ]);
-  if (!stored || !series) throw new Error("This trip has no Trip Report to send.");
-  return buildPayload({ ...stored, series });
+  const stored = await loadReport(storage, tripId);
+  const analysis = stored?.report && (await analyseStored(storage, stored.trip));
+  if (!analysis) throw new Error("This trip has no Trip Report to send.");
+  return buildPayload({ ...stored, series: analysis.series });
 };

@@ -2,10 +2,9 @@ import { sum } from "d3-array";
 import * as fc from "fast-check";
 import { PETROL_CAR, analyse, drive, hop, steady, withEngine } from "../../../test/drives.js";
 import { FORMATS } from "../../utils/format.js";
-import { toColumns } from "../shapes/channels.js";
+import { toColumns , RECORDED_CHANNELS } from "../shapes/channels.js";
 import { samplesFromDrive } from "../simulation/driveSamples.js";
 import { simulateDrive } from "../simulation/simulateDrive.js";
-import { SAMPLE_FIELDS } from "../storage/sampleRepository.js";
 import { analyseTrip } from "./analyseTrip.js";
 import { describeTrip } from "./describeTrip.js";
 import { measureSeries } from "./measureSeries.js";
@@ -21,7 +20,7 @@ const values = fc.oneof(
 );
 /** Over some seconds, one field is stuck at a value, or whole samples are missing. */
 const faults = fc.record({
-  field: fc.constantFrom("t", ...SAMPLE_FIELDS),
+  field: fc.constantFrom("t", ...RECORDED_CHANNELS),
   from: fc.nat(500),
   seconds: fc.constantFrom(1, 2, 5, 12, 90, 1000),
   value: values,
@@ -42,7 +41,7 @@ const arbitrarySamples = fc
   .array(
     fc.record({
       stepS: fc.constantFrom(1, 1, 1, 3, 9, 40),
-      ...Object.fromEntries(SAMPLE_FIELDS.map((field) => [field, values])),
+      ...Object.fromEntries(RECORDED_CHANNELS.map((field) => [field, values])),
     }),
     { maxLength: 120, size: "max" },
   )

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { roadsForTests } from "../../../scripts/lib/recorderRoad.js";
 import { pick } from "../storage/sql.js";
-import { TRIP_FIGURES } from "../storage/tripRepository.js";
+import { TRIP_FIGURES } from "../storage/tripRows.js";
 
 const { begin } = roadsForTests(afterEach);
 const HELD = { hold: true };

@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import { analyseTrip } from "../analysis/analyseTrip.js";
+import { analyseStored } from "../trips/reanalyse.js";
 import { NEVER_MOVED_S } from "./endRule.js";
 
 /**
@@ -15,18 +15,21 @@ export const createProcessor = ({ storage, pause, playback, onChange }) => {
   const analyse = async (tripId, isCurrent) => {
     const trip = isCurrent() && (await storage.trips.get(tripId));
     if (trip?.state !== "processing") return;
-    const toT = trip.endedAt === null ? undefined : Math.round((trip.endedAt - trip.originMs) / 1000);
-    const samples = await storage.samples.read(tripId, { toT });
-    const faultCodes = await storage.samples.readFaultCodes(tripId);
-    const analysis = await analyseTrip({ samples, vehicle: trip, faultCodes }, { pause });
+    const analysis = await analyseStored(storage, trip, pause);
 
-    const outcome = (notice) => ({ tripId, isCurrent, analysis, notice: noticeOf(notice) });
+    const outcome = (notice) => ({
+      tripId,
+      isCurrent,
+      analysis,
+      revision: trip.revision,
+      notice: noticeOf(notice),
+    });
     if (!isCurrent()) return;
     if (analysis)
       await storage.recording.complete(outcome(trip.endedBy === "interrupted" ? "interrupted" : "complete"));
     else
       await storage.recording.discard(
-        outcome(trip.endedBy === "parked" && toT === NEVER_MOVED_S ? "neverMoved" : "discarded"),
+        outcome(trip.endedBy === "parked" && trip.endT === NEVER_MOVED_S ? "neverMoved" : "discarded"),
       );
   };
 

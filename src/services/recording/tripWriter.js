@@ -3,10 +3,10 @@ import { isStorageFull } from "../../utils/errors.js";
 const RETRY_AFTER_S = 10;
 const SAMPLES_PER_WRITE = 600;
 
-const tripChangesFor = (change, { end }, originMs) => {
+const tripChangesFor = (change, { end }) => {
   if (!change) return null;
-  if (!end) return { state: "recording", endedBy: null, endedAt: null };
-  return { state: "processing", endedBy: end.by, endedAt: originMs + end.t * 1000 };
+  if (!end) return { state: "recording", endedBy: null, endT: null };
+  return { state: "processing", endedBy: end.by, endT: end.t };
 };
 
 /** Empties the outbox into storage. What cannot be written stays in it, and is tried again until it can. */
@@ -21,7 +21,7 @@ export const createTripWriter = ({ storage, trip, session, outbox }) => {
     }
     for (const { t, codes } of outbox.faultCodes) await storage.samples.addFaultCodes(trip.id, t, codes);
     const { samples, notices, change } = outbox;
-    const tripChanges = tripChangesFor(change, session, trip.originMs);
+    const tripChanges = tripChangesFor(change, session);
     const exists = await storage.recording.commit({ session, samples, notices, tripChanges });
     Object.assign(outbox, { samples: [], notices: [], faultCodes: [], change: null });
     return exists ? "saved" : "gone";

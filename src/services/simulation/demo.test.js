@@ -1,4 +1,5 @@
 import { openScratchStorage } from "../../../scripts/lib/nodeStorage.js";
+import { loadReport } from "../trips/loadReport.js";
 import { playDemo } from "./demo.js";
 
 const NOW_MS = Date.UTC(2026, 4, 4, 9);
@@ -8,7 +9,7 @@ beforeEach(() => ({ storage, dispose } = openScratchStorage()));
 afterEach(() => dispose());
 
 const play = async (options) =>
-  storage.reports.get(await playDemo({ storage, nowMs: NOW_MS, phone: false, ...options }));
+  loadReport(storage, await playDemo({ storage, nowMs: NOW_MS, phone: false, ...options }));
 
 const addOwnTrip = async () => {
   const vehicle = await storage.vehicles.add({ name: "Golf", fuelType: "petrol", massClass: "medium" });

@@ -1,4 +1,4 @@
-import { SAMPLE_FIELDS } from "../storage/sampleRepository.js";
+import { RECORDED_CHANNELS } from "../shapes/channels.js";
 import { pick } from "../storage/sql.js";
 
 const FIX_FIELDS = ["lat", "lon", "altM", "gpsSpeedKmh", "accuracyM"];
@@ -9,6 +9,6 @@ const SLOW_EVERY_S = 5;
 export const samplesFromDrive = (rows, { phone = false } = {}) =>
   rows.map((row) => {
     const t = Math.round(row.tS);
-    const withEngine = t % SLOW_EVERY_S === 0 ? SAMPLE_FIELDS : FAST_FIELDS;
+    const withEngine = t % SLOW_EVERY_S === 0 ? RECORDED_CHANNELS : FAST_FIELDS;
     return { t, ...(row.lat != null && { fixOffsetS: 0 }), ...pick(row, phone ? FIX_FIELDS : withEngine) };
   });

@@ -1,11 +1,13 @@
-import { insertRow, updateRow } from "./sql.js";
+import { parseJson } from "../../utils/json.js";
+import { TRIP_KEY, insertRow, updateRow } from "./sql.js";
 
 /** A report and its line in the record of what was sent share one id, and go from pending to done or refunded. */
 export const createAiReportRepository = (connection, { now }) => ({
   /** Called before anything is sent, so the record cannot miss a request. */
   begin: ({ id, tripId, bytes }) =>
     connection.change(async (db) => {
-      await insertRow(db, "aiReports", { id, tripId, createdAt: now(), status: "pending" });
+      const sql = `INSERT INTO aiReports (id, trip, createdAt, status) VALUES (?, ${TRIP_KEY}, ?, 'pending')`;
+      await db.runAsync(sql, [id, tripId, now()]);
       await insertRow(db, "aiRequests", { id, sentAt: now(), bytes, status: "pending" });
     }),
 
@@ -31,9 +33,11 @@ export const createAiReportRepository = (connection, { now }) => ({
 
   /** The trip's finished report as `{ sections, model }`, or null. */
   get: async (tripId) => {
-    const sql = "SELECT * FROM aiReports WHERE tripId = ? AND status = 'done' ORDER BY createdAt DESC";
+    const sql = `SELECT sectionsJson, model FROM aiReports
+      WHERE trip = ${TRIP_KEY} AND status = 'done' ORDER BY createdAt DESC`;
     const row = await connection.run((db) => db.getFirstAsync(sql, [tripId]));
-    return row && { sections: JSON.parse(row.sectionsJson), model: row.model };
+    const sections = parseJson(row?.sectionsJson);
+    return sections && { sections, model: row.model };
   },
 
   /** How many reports came in an import, and so have no line in the record. */

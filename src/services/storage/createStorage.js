@@ -17,7 +17,7 @@ export const createStorage = ({ driver, newId, now = Date.now }) => {
     vehicles: createVehicleRepository(connection, tools),
     trips: createTripRepository(connection, tools),
     samples: createSampleRepository(connection),
-    reports: createReportRepository(connection),
+    reports: createReportRepository(connection, tools),
     recording: createRecordingRepository(connection, tools),
     steady: createSteadyRepository(connection),
     aiReports: createAiReportRepository(connection, tools),

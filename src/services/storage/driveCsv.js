@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import { findDecimalMark, readNumber } from "./csvNumbers.js";
-import { LAST_SECOND } from "./sampleRepository.js";
+import { LAST_SECOND } from "./sampleRows.js";
 
 /** Twelve hours at ten rows a second fit. */
 export const MAX_DRIVE_CSV_MB = 50;

@@ -2,19 +2,24 @@ import { TRIPS } from "./migrations/001-trips.js";
 import { RECORDING } from "./migrations/002-recording.js";
 import { STEADY_SPEED } from "./migrations/003-steady-speed.js";
 import { AI_REPORTS } from "./migrations/004-ai-reports.js";
+import { PACKED_RECORDINGS } from "./migrations/005-packed-recordings.js";
+import { dropOldTablesIfDone } from "./migrations/version4.js";
 import { inTransaction } from "./sql.js";
 
 /** A released migration is never edited: a change of format is a new one at the end. */
-const MIGRATIONS = [TRIPS, RECORDING, STEADY_SPEED, AI_REPORTS];
+const MIGRATIONS = [TRIPS, RECORDING, STEADY_SPEED, AI_REPORTS, PACKED_RECORDINGS];
 
 export const DATABASE_VERSION = MIGRATIONS.length;
 
+/** Needs foreign keys off, since a table that is replaced would take the rows that refer to it along. */
 export const migrate = async (db) => {
   const { user_version: version } = await db.getFirstAsync("PRAGMA user_version");
   if (version > DATABASE_VERSION) {
     throw new Error("Your trips were saved by a newer version of this app. Update the app to open them.");
   }
-  for (let next = version; next < DATABASE_VERSION; next++) {
-    await inTransaction(db, () => db.execAsync(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`));
-  }
+  if (version === DATABASE_VERSION) return;
+  await inTransaction(db, async () => {
+    await db.execAsync(`${MIGRATIONS.slice(version).join(";")}; PRAGMA user_version = ${DATABASE_VERSION}`);
+    await dropOldTablesIfDone(db);
+  });
 };

@@ -11,6 +11,12 @@ export const inTransaction = async (db, job) => {
   }
 };
 
+/**
+ * A column that pushes all those after it out of the table's shared pages, which hold at most 4,061 bytes of a row,
+ * and onto pages of the row's own. See `erasing.js` for why. `SELECT *` would fetch it.
+ */
+export const PAD = "pad BLOB NOT NULL DEFAULT (zeroblob(4061))";
+
 // Table and column names come from this folder's code. Values are always bound.
 
 export const insertRow = (db, table, row) => {
@@ -19,10 +25,10 @@ export const insertRow = (db, table, row) => {
   return db.runAsync(`INSERT INTO ${table} (${columns}) VALUES (${marks})`, Object.values(row));
 };
 
-export const updateRow = (db, table, id, changes) => {
-  const assignments = Object.keys(changes).map((column) => `${column} = ?`);
-  return db.runAsync(`UPDATE ${table} SET ${assignments} WHERE id = ?`, [...Object.values(changes), id]);
-};
+export const assignmentsOf = (changes) => Object.keys(changes).map((column) => `${column} = ?`);
+
+export const updateRow = (db, table, id, changes) =>
+  db.runAsync(`UPDATE ${table} SET ${assignmentsOf(changes)} WHERE id = ?`, [...Object.values(changes), id]);
 
 /** The named fields that `source` defines. */
 export const pick = (source, fields) =>
@@ -30,5 +36,16 @@ export const pick = (source, fields) =>
     fields.filter((field) => source[field] !== undefined).map((field) => [field, source[field]]),
   );
 
-/** A trip's integer key from its id, for use inside a statement. */
-export const TRIP_KEY = "(SELECT key FROM trips WHERE id = ?)";
+export const hasTable = async (db, name) =>
+  Boolean(await db.getFirstAsync("SELECT 1 FROM sqlite_schema WHERE name = ?", [name]));
+
+/** A trip's integer key from its id, for use inside a statement. Only the start of an id is indexed. */
+export const TRIP_KEY = `(
+  SELECT found.key FROM (SELECT ? AS wanted) CROSS JOIN trips AS found
+  WHERE substr(found.id, 1, 8) = substr(wanted, 1, 8) AND found.id = wanted)`;
+
+export const updateTrip = (db, id, changes) =>
+  db.runAsync(`UPDATE trips SET ${assignmentsOf(changes)} WHERE key = ${TRIP_KEY}`, [
+    ...Object.values(changes),
+    id,
+  ]);

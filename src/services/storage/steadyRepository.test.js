@@ -1,9 +1,9 @@
 import { openScratchStorage } from "../../../scripts/lib/nodeStorage.js";
+import { madeAnalysis } from "../../../test/madeAnalysis.js";
 import { legsOf, seriesOf } from "../../../test/steadySeries.js";
 import { steadySumsSchema } from "../analysis/steady/sumsSchema.js";
 import { measureSteady } from "../analysis/steady/tripCurve.js";
 import { vehicleCurve } from "../analysis/steady/vehicleCurve.js";
-import { readTripSteadySums, writeSteadySums } from "./steadyRepository.js";
 
 let storage, dispose, car;
 beforeEach(async () => {
@@ -16,7 +16,7 @@ const HILLY = { gradePct: (t) => Math.sin(t / 7) };
 const sumsOf = (figures, vehicle, rest) => measureSteady(seriesOf(legsOf(figures, rest)), vehicle).sums;
 const addTrip = async (figures, vehicle = car, rest) => {
   const trip = await storage.trips.begin({ vehicle, originMs: 0, title: "Drive" });
-  await storage.connection.run((db) => writeSteadySums(db, trip.key, sumsOf(figures, vehicle, rest)));
+  await storage.reports.save(trip.id, madeAnalysis({ steadySums: sumsOf(figures, vehicle, rest) }));
   return trip;
 };
 const pooledCurve = async () => vehicleCurve(await storage.steady.readSums(car.id), car);
@@ -58,8 +58,8 @@ test("trips that disagree widen the band, and more that agree narrow it", async 
 });
 
 test("a trip's sums are read back as they were written, and damaged ones are refused", async () => {
-  const { key } = await addTrip({ 55: 5.2, 75: 5 }, car, HILLY);
-  const sums = await storage.connection.run((db) => readTripSteadySums(db, key));
+  await addTrip({ 55: 5.2, 75: 5 }, car, HILLY);
+  const sums = await storage.steady.readSums(car.id);
   expect(sums).toEqual(sumsOf({ 55: 5.2, 75: 5 }, car, HILLY));
   for (const damaged of [
     [sums[0], sums[0]],

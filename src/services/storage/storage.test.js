@@ -1,5 +1,7 @@
 import * as fc from "fast-check";
 import { openNodeStorage, openScratchStorage } from "../../../scripts/lib/nodeStorage.js";
+import { madeAnalysis } from "../../../test/madeAnalysis.js";
+import { RECORDED_CHANNELS } from "../shapes/channels.js";
 import { DATABASE_VERSION } from "./migrate.js";
 
 let storage, file, dispose, vehicle;
@@ -16,26 +18,9 @@ afterEach(() => dispose());
 const begin = (originMs = 0, car = vehicle) =>
   storage.trips.begin({ vehicle: car, originMs, title: "Drive" });
 
-const SERIES = {
-  speedKmh: [0, 51.3, null],
-  accelMs2: [0, -3.2, null],
-  gradePct: [null, -14.5, null],
-  fuelRateLh: [0.85, 12.34, null],
-  rpm: [null, null, null],
-  coolantC: [-12, 90, null],
-  phase: ["idle", "decel", null],
-};
-
 const addTrip = async (originMs, figures, car) => {
   const { id } = await begin(originMs, car);
-  await storage.reports.save(id, {
-    startT: 0,
-    figures: { mode: "adapter", distanceKm: 10, durationS: 3, drivingScore: 90, fuelShare: 1, ...figures },
-    series: SERIES,
-    phases: [{ phase: "idle", seconds: 1, fuelL: 0.1 }],
-    signals: [],
-    report: { kept: true },
-  });
+  await storage.reports.save(id, madeAnalysis({ figures }));
   return id;
 };
 
@@ -78,7 +63,26 @@ describe("samples", () => {
     await storage.samples.add(second.id, [{ t: 1, rpm: 1 }]);
     expect((await storage.samples.read(first.id)).t).toEqual(seconds);
     expect((await storage.samples.read(second.id)).t).toEqual([1]);
-    expect(await storage.samples.lastT(first.id)).toBe(7199);
+  });
+
+  test("read the same once packed, in every channel, and never change after that", async () => {
+    const id = await addTrip(0);
+    const rowAt = (t) => ({
+      ...Object.fromEntries(RECORDED_CHANNELS.map((name) => [name, t])),
+      t,
+      fixOffsetS: 0,
+    });
+    await storage.samples.add(id, [1, 2, 5].map(rowAt));
+    const readBoth = async () => [
+      await storage.samples.read(id),
+      await storage.samples.read(id, { fromT: 2, toT: 4 }),
+    ];
+    const live = await readBoth();
+    expect(live).toMatchObject([{ t: [1, 2, 5], ethanolPct: [1, 2, 5] }, { lat: [2] }]);
+    await storage.samples.pack(id);
+    await storage.samples.add(id, [rowAt(6)]);
+    expect(await readBoth()).toEqual(live);
+    expect(await storage.connection.run((db) => db.getAllAsync("SELECT * FROM samples"))).toEqual([]);
   });
 
   test("go with their trip, and a late one recreates nothing", async () => {
@@ -93,8 +97,7 @@ describe("samples", () => {
 describe("trips", () => {
   test("keep their analysis, and their own copy of the vehicle", async () => {
     const id = await addTrip(1000, { lPer100: 6 });
-    await storage.vehicles.update(vehicle.id, { fuelType: "diesel" });
-    expect(await storage.reports.readSeries(id)).toEqual(SERIES);
+    await storage.vehicles.update(vehicle.id, { fuelType: "diesel" }, { correctTrips: false });
     expect(await storage.reports.get(id)).toMatchObject({
       trip: { state: "complete", fuelType: "petrol", endedAt: 4000, vehicleName: vehicle.name },
       report: { kept: true },
@@ -102,7 +105,7 @@ describe("trips", () => {
     });
   });
 
-  test("are compared with the five before them that measured fuel throughout", async () => {
+  test("know those before them of their vehicle and mode, newest first", async () => {
     const other = await storage.vehicles.add({ name: "Van", fuelType: "diesel", massClass: "large" });
     for (let n = 1; n <= 6; n++) await addTrip(n, { lPer100: n });
     await addTrip(7, { lPer100: 70, fuelShare: 0.5 });
@@ -110,7 +113,8 @@ describe("trips", () => {
     await addTrip(9, { lPer100: 90 }, other);
     const id = await addTrip(10, { lPer100: 10 });
     await addTrip(11, { lPer100: 11 });
-    expect((await storage.trips.get(id)).baseline.map((trip) => trip.lPer100)).toEqual([6, 5, 4, 3, 2]);
+    const [earlier] = await storage.trips.earlier([await storage.trips.get(id)], 5);
+    expect(earlier.map((trip) => trip.lPer100)).toEqual([70, 6, 5, 4, 3]);
   });
 
   test("are paged newest first, with none skipped when times tie", async () => {
@@ -118,6 +122,15 @@ describe("trips", () => {
     const first = await storage.trips.page({ limit: 1 });
     const rest = await storage.trips.page({ after: first[0] });
     expect([...first, ...rest].map(({ id }) => id)).toEqual(ids.reverse());
+  });
+
+  test("are listed between two times, oldest first", async () => {
+    const ids = [await addTrip(3), await addTrip(2), await addTrip(1), await addTrip(4)];
+    await begin(2);
+    expect(await storage.trips.between({ vehicleId: vehicle.id, fromMs: 2, toMs: 4 })).toMatchObject([
+      { id: ids[1], sums: { km: 10 } },
+      { id: ids[0], distanceKm: 10 },
+    ]);
   });
 
   test("protect their vehicle from deletion", async () => {

@@ -1,92 +1,126 @@
-import { insertRow, pick, updateRow } from "./sql.js";
+import { parseJson } from "../../utils/json.js";
+import { TRIP_KEY, insertRow, pick, updateTrip } from "./sql.js";
+import { eraseTrips, findSamples, writePacked } from "./storedSamples.js";
+import {
+  CAR_DETAILS,
+  CURRENT_SUMS,
+  TRIP_FACTS,
+  TRIP_FIGURES,
+  readTrip,
+  readTrips,
+  reviseTrips,
+} from "./tripRows.js";
 
-const BASELINE_TRIPS = 5;
 const PAGE_SIZE = 30;
+const THE_TRIP = `key = ${TRIP_KEY}`;
 
-/** The fields that the analysis fills in. */
-export const TRIP_FIGURES = [
-  "mode",
-  "mixed",
-  "distanceKm",
-  "durationS",
-  "fuelUsedL",
-  "lPer100",
-  "fuelShare",
-  "drivingScore",
-  "styleCostL",
-  "idleS",
-  "stopCount",
-  "harshCount",
-  "maxSpeedKmh",
-  "climbM",
-  "gapS",
-  "gapFuelL",
-  "coldStart",
-  "warmupS",
-  "bestSteadyKmh",
-];
+const BRIEF = `SELECT key, id, startedAt, mode, distanceKm, durationS, lPer100, fuelShare, drivingScore, ${CURRENT_SUMS}`;
+const withSums = (row) => Object.assign(row, { sums: parseJson(row.sums) });
 
-const baselineOf = (condition) => `(
-  SELECT json_group_array(json_object('distanceKm', distanceKm, 'lPer100', lPer100, 'drivingScore', drivingScore))
-  FROM (
-    SELECT * FROM trips AS earlier
-    WHERE earlier.vehicleId = trips.vehicleId AND earlier.startedAt < trips.startedAt
-      AND earlier.state = 'complete' AND ${condition}
-    ORDER BY earlier.startedAt DESC LIMIT ${BASELINE_TRIPS}
-  ))`;
+const EARLIER_KEYS = `
+  SELECT (
+    SELECT json_group_array(key) FROM (
+      SELECT key FROM trips
+      WHERE vehicleId = later.value ->> 0 AND mode = later.value ->> 1 AND startedAt < later.value ->> 2
+        AND state = 'complete' AND NOT failedVersion
+      ORDER BY startedAt DESC LIMIT ?
+    )) AS keys
+  FROM json_each(?) AS later ORDER BY later.key`;
 
-// Consumption is held only against trips that measured fuel over at least 90% of their distance.
-const SELECT = `
-  SELECT trips.*, (SELECT name FROM vehicles WHERE id = trips.vehicleId) AS vehicleName,
-    iif(trips.lPer100 IS NULL,
-      ${baselineOf("earlier.mode = trips.mode")},
-      ${baselineOf("earlier.lPer100 IS NOT NULL AND earlier.fuelShare >= 0.9")}) AS baseline
-  FROM trips`;
+const readEarlier = async (db, trips, count) => {
+  const wanted = JSON.stringify(trips.map(({ vehicleId, mode, startedAt }) => [vehicleId, mode, startedAt]));
+  const lists = (await db.getAllAsync(EARLIER_KEYS, [count, wanted])).map(({ keys }) => JSON.parse(keys));
+  // Neighbours in a list share most of their earlier trips, so each is read once.
+  const rows = await db.getAllAsync(`${BRIEF} FROM trips WHERE key IN (SELECT value FROM json_each(?))`, [
+    JSON.stringify(lists.flat()),
+  ]);
+  const byKey = new Map(rows.map((row) => [row.key, withSums(row)]));
+  return lists.map((keys) => keys.map((key) => byKey.get(key)));
+};
 
-const fromRow = (row) =>
-  row && {
-    ...row,
-    demo: Boolean(row.demo),
-    mixed: Boolean(row.mixed),
-    coldStart: row.coldStart === null ? null : Boolean(row.coldStart),
-    baseline: JSON.parse(row.baseline),
+/** The row of a new trip, with its own copy of what the analysis needs of the vehicle. */
+export const newTripRow = (
+  id,
+  { vehicle, originMs, utcOffsetMin = -new Date(originMs).getTimezoneOffset(), ...facts },
+) => ({
+  ...pick(facts, TRIP_FACTS),
+  ...pick(vehicle, [...CAR_DETAILS, "demo"]),
+  ...{ id, vehicleId: vehicle.id, originMs, utcOffsetMin, startedAt: originMs },
+});
+
+/** For use inside a transaction. See `put`. */
+export const putTrip = async (db, { trip, faultCodes, packed }) => {
+  const row = {
+    ...pick(trip, [...TRIP_FACTS, ...TRIP_FIGURES, "startedAt", "endedAt"]),
+    faultCodes: JSON.stringify(faultCodes),
   };
+  const before = await findSamples(db, trip.id);
+  if (before) {
+    await reviseTrips(db, row, "key = ?", [before.key]);
+    await db.runAsync("DELETE FROM reports WHERE trip = ?", [before.key]);
+  }
+  const key = before?.key ?? (await insertRow(db, "trips", row)).lastInsertRowId;
+  await writePacked(db, key, packed, { isErased: Boolean(before) });
+  return key;
+};
 
-export const readTrip = async (db, id) => fromRow(await db.getFirstAsync(`${SELECT} WHERE id = ?`, [id]));
-
-/** A trip comes with its `vehicleName` and its `baseline`: the earlier trips that it is compared with, newest first. */
 export const createTripRepository = (connection, { newId }) => ({
-  /** `originMs` is the time of second 0. The trip keeps its own copy of what the analysis needs of the vehicle. */
-  begin: ({ vehicle, originMs, title }) =>
+  /** Takes `{ vehicle, originMs, title }`, and gives the trip that is now recording. */
+  begin: (facts) =>
     connection.change(async (db) => {
       const id = newId();
-      const copied = pick(vehicle, ["fuelType", "massClass", "displacementL", "demo"]);
-      const row = { id, vehicleId: vehicle.id, title, state: "recording", originMs, startedAt: originMs };
-      await insertRow(db, "trips", { ...row, ...copied });
+      await insertRow(db, "trips", { ...newTripRow(id, facts), state: "recording" });
       return readTrip(db, id);
     }),
+
+  /**
+   * Stores a finished trip, unannounced, from `{ trip, faultCodes, packed }`. It is listed by the figures in `trip`
+   * until its report is made. A trip with the same id gets the new recording, and keeps the fields left out.
+   */
+  put: (whole) => connection.transaction((db) => putTrip(db, whole)),
 
   get: (id) => connection.run((db) => readTrip(db, id)),
 
   /** Newest first, without the trip being recorded. `after` is the last trip of the page before. */
   page: ({ vehicleId, after, limit = PAGE_SIZE } = {}) =>
-    connection.run(async (db) => {
-      const rows = await db.getAllAsync(
-        `${SELECT} WHERE state != 'recording' ${vehicleId ? "AND vehicleId = ?" : ""}
+    connection.run((db) =>
+      readTrips(
+        db,
+        `WHERE state != 'recording' ${vehicleId ? "AND vehicleId = ?" : ""}
          ${after ? "AND (startedAt, key) < (?, ?)" : ""} ORDER BY startedAt DESC, key DESC LIMIT ?`,
         [...(vehicleId ? [vehicleId] : []), ...(after ? [after.startedAt, after.key] : []), limit],
-      );
-      return rows.map(fromRow);
-    }),
+      ),
+    ),
+
+  /** For each trip, up to `count` complete ones before it of its vehicle and mode, in brief and newest first. */
+  earlier: (trips, count) => connection.run((db) => readEarlier(db, trips, count)),
+
+  /** A vehicle's complete trips that started from `fromMs` up to `toMs`, in brief and oldest first. */
+  between: async ({ vehicleId, fromMs = -Number.MAX_SAFE_INTEGER, toMs = Number.MAX_SAFE_INTEGER }) => {
+    const sql = `${BRIEF} FROM trips
+      WHERE vehicleId = ? AND startedAt >= ? AND startedAt < ? AND state = 'complete' ORDER BY startedAt`;
+    return (await connection.run((db) => db.getAllAsync(sql, [vehicleId, fromMs, toMs]))).map(withSums);
+  },
 
   /** Trips that are recording, processing or failed. */
-  unfinished: () =>
-    connection.run(async (db) => (await db.getAllAsync(`${SELECT} WHERE state != 'complete'`)).map(fromRow)),
+  unfinished: () => connection.run((db) => readTrips(db, "WHERE state != 'complete'")),
 
   setState: (id, changes) =>
-    connection.change((db) => updateRow(db, "trips", id, pick(changes, ["state", "endedBy", "endedAt"]))),
+    connection.change((db) => updateTrip(db, id, pick(changes, ["state", "endedBy", "endT"]))),
 
-  rename: (id, title) => connection.overwrite((db) => updateRow(db, "trips", id, { title })),
+  rename: (id, title) => connection.overwrite((db) => updateTrip(db, id, { title })),
 
-  remove: (id) => connection.erase((db) => db.runAsync("DELETE FROM trips WHERE id = ?", [id])),
+  /** Gives the trip to another of the driver's vehicles, with that one's details. */
+  move: (id, vehicleId) =>
+    connection.change(async (db) => {
+      const details = await db.getFirstAsync(
+        `SELECT ${CAR_DETAILS} FROM vehicles WHERE id = ? AND NOT demo`,
+        [vehicleId],
+      );
+      if (!details) throw new Error("That vehicle is no longer here. Choose another.");
+      const { changes } = await reviseTrips(db, { vehicleId, ...details }, `${THE_TRIP} AND NOT demo`, [id]);
+      if (!changes) throw new Error("Only a trip that you drove can be moved.");
+    }),
+
+  remove: (id) => connection.overwrite((db) => eraseTrips(db, THE_TRIP, [id])),
 });

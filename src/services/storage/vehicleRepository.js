@@ -1,28 +1,45 @@
+import { requireIntact } from "./repair/damage.js";
 import { insertRow, pick, updateRow } from "./sql.js";
+import { CAR_DETAILS, reviseTrips } from "./tripRows.js";
 
-const EDITABLE = ["name", "fuelType", "massClass", "displacementL", "tankL", "adapterId", "archived"];
+const EDITABLE = ["name", ...CAR_DETAILS, "tankL", "adapterId", "saidFuelType", "archived"];
 
 const SELECT = `
-  SELECT *, EXISTS (SELECT 1 FROM trips WHERE vehicleId = vehicles.id) AS hasTrips FROM vehicles`;
+  SELECT id, ${EDITABLE}, supportedPids, demo, createdAt,
+    EXISTS (SELECT 1 FROM trips WHERE vehicleId = vehicles.id) AS hasTrips
+  FROM vehicles`;
 
-const fromRow = (row) =>
-  row && {
+const fromRow = (row) => {
+  if (!row) return null;
+  requireIntact(row.fuelType);
+  return {
     ...row,
     supportedPids: JSON.parse(row.supportedPids),
     archived: Boolean(row.archived),
     demo: Boolean(row.demo),
     hasTrips: Boolean(row.hasTrips),
   };
+};
 
 const toRow = (vehicle) => ({
   ...pick(vehicle, EDITABLE),
   ...(vehicle.supportedPids && { supportedPids: JSON.stringify(vehicle.supportedPids) }),
 });
 
+/** The names of the details that `changes` would alter, of those that the analysis of a trip rests on. */
+export const changedDetails = (vehicle, changes) =>
+  CAR_DETAILS.filter((name) => changes[name] !== undefined && changes[name] !== vehicle?.[name]);
+
 const readVehicle = async (db, id) => fromRow(await db.getFirstAsync(`${SELECT} WHERE id = ?`, [id]));
 
 export const insertVehicle = (db, vehicle) =>
   insertRow(db, "vehicles", { ...toRow(vehicle), ...pick(vehicle, ["id", "demo", "createdAt"]) });
+
+/** Only the details that change are passed on, so a trip keeps any other that was once left uncorrected. */
+const correctTripsOf = async (db, id, changes) => {
+  const changed = changedDetails(await readVehicle(db, id), changes);
+  if (changed.length) await reviseTrips(db, pick(changes, changed), "vehicleId = ?", [id]);
+};
 
 export const createVehicleRepository = (connection, { newId, now }) => ({
   /** Every vehicle, oldest first, archived and demo ones included. */
@@ -38,8 +55,13 @@ export const createVehicleRepository = (connection, { newId, now }) => ({
       return readVehicle(db, id);
     }),
 
-  update: (id, changes) => connection.overwrite((db) => updateRow(db, "vehicles", id, toRow(changes))),
+  /** A changed fuel, mass or engine size also corrects the vehicle's trips, unless `correctTrips` is false. */
+  update: (id, changes, { correctTrips = true } = {}) =>
+    connection.overwrite(async (db) => {
+      if (correctTrips) await correctTripsOf(db, id, changes);
+      await updateRow(db, "vehicles", id, toRow(changes));
+    }),
 
   /** Fails while the vehicle has trips. */
-  remove: (id) => connection.erase((db) => db.runAsync("DELETE FROM vehicles WHERE id = ?", [id])),
+  remove: (id) => connection.overwrite((db) => db.runAsync("DELETE FROM vehicles WHERE id = ?", [id])),
 });

@@ -23,7 +23,9 @@ const OTHERS = ["t", ...CHANNEL_NAMES.filter((name) => !POSITIONS.includes(name)
 const MAX_COUNT = 2 ** 20;
 const PART = /^(-?\d{1,10}) ((\d{1,7}) (-1|\d{1,7})[\w ,.+/=]*)$/;
 
-const damaged = () => new Error("This trip's recording is damaged.");
+const DAMAGED = "This trip's recording is damaged.";
+const damaged = () => new Error(DAMAGED);
+export const isDamagedRecording = (error) => error.message === DAMAGED;
 
 const packChannel = (name, values) => {
   const scale = CHANNELS[name]?.scale ?? 1;

@@ -4,7 +4,7 @@ import { PHASES } from "../../../constants/phases.js";
 import { FUEL_TYPES, MASS_CLASSES } from "../../../constants/vehicles.js";
 import { sectionsSchema } from "../../aiReport/reply.js";
 import { steadySumsSchema } from "../../analysis/steady/sumsSchema.js";
-import { LAST_SECOND } from "../sampleRepository.js";
+import { LAST_SECOND } from "../sampleRows.js";
 import { SERIES_NAMES, bytesPerSecond } from "../seriesCodec.js";
 import { figure, reportSchema, routeSchema, signalSchema } from "./reportSchema.js";
 import { SAMPLE_COLUMNS } from "./sampleRows.js";

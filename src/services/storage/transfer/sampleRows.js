@@ -1,4 +1,7 @@
-import { LAST_SECOND, SAMPLE_FIELDS } from "../sampleRepository.js";
+import { OLD_SCALES } from "../migrations/version4.js";
+import { LAST_SECOND } from "../sampleRows.js";
+
+const SAMPLE_FIELDS = Object.keys(OLD_SCALES);
 
 // Samples are nearly all of an export, so SQLite itself turns them into JSON and back.
 

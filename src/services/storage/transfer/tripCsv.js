@@ -1,5 +1,5 @@
 import { writeDriveCsv } from "../driveCsv.js";
-import { SAMPLE_FIELDS } from "../sampleRepository.js";
+import { RECORDED_CHANNELS } from "../../shapes/channels.js";
 
 const toDecimetre = (metres) => Math.round(metres * 10) / 10;
 
@@ -9,7 +9,7 @@ export const tripToCsv = async (storage, tripId, { withPositions }) => {
   const startM = samples.altM.find((altM) => altM !== null);
   const rows = samples.t.map((t, i) => {
     const row = { tS: t };
-    for (const field of SAMPLE_FIELDS) row[field] = samples[field][i];
+    for (const field of RECORDED_CHANNELS) row[field] = samples[field][i];
     if (withPositions) return row;
     return { ...row, lat: null, lon: null, altM: row.altM === null ? null : toDecimetre(row.altM - startM) };
   });

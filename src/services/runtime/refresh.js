@@ -1,0 +1,51 @@
+import { useRefreshStore } from "../../stores/refreshStore.js";
+import { isOnScreen, onReturnToScreen, yieldToScreen } from "../device/appState.js";
+import { refreshReports } from "../trips/refresh.js";
+import { recorder } from "./recorder.js";
+import { storage } from "./storage.js";
+
+let isStarted = false;
+let isRunning = false;
+/** Something may have gone stale since the last run began. */
+let isDue = true;
+
+const setProgress = (progress) => useRefreshStore.setState({ progress });
+
+/** Off screen the system allows little work, and may end an app that takes more while it watches a trip. */
+const shouldStop = () => {
+  const isInTheWay = !isOnScreen() || ["recording", "processing"].includes(recorder.getStatus().state);
+  isDue ||= isInTheWay;
+  return isInTheWay;
+};
+
+const runIfDue = async () => {
+  if (isRunning) return;
+  isRunning = true;
+  try {
+    while (isDue && !shouldStop()) {
+      isDue = false;
+      await refreshReports(storage, { pause: yieldToScreen, onProgress: setProgress, shouldStop });
+    }
+  } catch {
+    // A full disk, most likely. The last known figures stay listed, and the next change or launch tries again.
+  } finally {
+    isRunning = false;
+    if (useRefreshStore.getState().progress) setProgress(null);
+  }
+};
+
+const noteChange = () => {
+  isDue = true;
+  runIfDue();
+};
+
+/** From now on, stale reports are made again in the background, whenever no trip is being recorded. */
+export const keepReportsCurrent = () => {
+  if (!isStarted) {
+    isStarted = true;
+    storage.connection.subscribe(noteChange);
+    onReturnToScreen(noteChange);
+    recorder.subscribe(runIfDue);
+  }
+  noteChange();
+};

@@ -1,0 +1,31 @@
+/**
+ * @typedef {object} Trip A stored trip. It also has the figures of its last analysis, which are null before the first.
+ * @property {string} id
+ * @property {string} vehicleId
+ * @property {string} vehicleName
+ * @property {string} fuelType With `massClass` and `displacementL`, its own copy of the vehicle's details.
+ * @property {string} title
+ * @property {"recording" | "processing" | "complete" | "failed"} state
+ * @property {boolean} demo
+ * @property {boolean} imported It came from another app's file.
+ * @property {boolean} hasRoute Its positions are stored.
+ * @property {number} originMs The time of the recording's second 0.
+ * @property {number | null} utcOffsetMin East of UTC, where it was driven.
+ * @property {number | null} endT The second at which the recording ended. Null means with its last sample.
+ * @property {"stop" | "parked" | "interrupted" | null} endedBy
+ * @property {number} startedAt With `endedAt`, the trip as the analysis trimmed it.
+ * @property {import("./analysis.js").TripSums | null} sums Null while its report waits to be made again.
+ * @property {boolean} cannotRemake Its recording is damaged, or today's analysis finds no trip in it.
+ * @property {number} revision Counts the changes to what its analysis rests on.
+ */
+
+/**
+ * @typedef {object} LoadedReport All that a Trip Report shows.
+ * @property {Trip} trip
+ * @property {object | null} report Null until the trip is complete, and if it cannot be made again.
+ * @property {object | null} route
+ * @property {import("./car.js").Car} [car]
+ * @property {import("./explanation.js").Explanation} [explanation]
+ */
+
+export {};

@@ -1,0 +1,40 @@
+import { unlessDamaged } from "./damage.js";
+
+const MOST_ROWS_AT_ONCE = 4096;
+const LAST_ROWID = 2 ** 50;
+
+const rowsFrom = (table) =>
+  `SELECT rowid AS place, * FROM main.${table} NOT INDEXED WHERE rowid >= ? ORDER BY rowid LIMIT ?`;
+
+/** The first rowid past the damage at `damaged`, found by doubling strides and then halving them. */
+const skipDamage = async (db, table, damaged) => {
+  const canRead = async (rowid) => Boolean(await unlessDamaged(db.getAllAsync(rowsFrom(table), [rowid, 1])));
+  let [bad, good] = [damaged, damaged + 1];
+  while (good < LAST_ROWID && !(await canRead(good))) [bad, good] = [good, 2 * good - damaged];
+  if (good >= LAST_ROWID) return LAST_ROWID;
+  while (good - bad > 1) {
+    const middle = Math.floor((bad + good) / 2);
+    if (await canRead(middle)) good = middle;
+    else bad = middle;
+  }
+  return good;
+};
+
+/** Fills `temp.readable` with the rows of a table that can still be read. */
+export const copyReadableRows = async (db, { name, sql }) => {
+  await db.execAsync(`
+    DROP TABLE IF EXISTS temp.readable;
+    CREATE TEMP TABLE readable AS SELECT 0 AS place, * FROM main.${name} LIMIT 0`);
+  // Only version 4 has such tables. There is no way to step over a page in one.
+  if (sql.includes("WITHOUT ROWID")) return;
+
+  for (let [from, count] = [0, MOST_ROWS_AT_ONCE]; from < LAST_ROWID;) {
+    const copied = await unlessDamaged(db.runAsync(`INSERT INTO readable ${rowsFrom(name)}`, [from, count]));
+    if (copied?.changes < count) return;
+    if (copied) {
+      from = (await db.getFirstAsync("SELECT place FROM readable ORDER BY rowid DESC LIMIT 1")).place + 1;
+      count = Math.min(MOST_ROWS_AT_ONCE, count * 2);
+    } else if (count > 1) count /= 2;
+    else from = await skipDamage(db, name, from);
+  }
+};
