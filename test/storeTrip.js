@@ -2,7 +2,6 @@ import { analyseTrip } from "../src/services/analysis/analyseTrip.js";
 import { storage } from "../src/services/runtime/storage.js";
 import { samplesFromDrive } from "../src/services/simulation/driveSamples.js";
 import { simulateDrive } from "../src/services/simulation/simulateDrive.js";
-import { loadReport } from "../src/services/trips/loadReport.js";
 
 const FIRST_DAY_MS = new Date(2024, 2, 4, 8, 15).getTime();
 const DAY_MS = 86_400_000;
@@ -17,5 +16,5 @@ export const storeTrip = async (
   const samples = await storage.samples.read(id);
   await storage.reports.save(id, await analyseTrip({ samples, vehicle, faultCodes: [] }));
   await storage.samples.pack(id);
-  return (await loadReport(storage, id)).trip;
+  return storage.trips.get(id);
 };

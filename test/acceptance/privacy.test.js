@@ -150,7 +150,7 @@ describe.each(SYSTEMS)("on %s", (system) => {
     await press("Remove");
     await screen.findByText("Route removed");
     expect(foundOnPhone(traces)).toEqual([]);
-    expect(await storage.trips.get(trip.id)).toEqual(trip);
+    expect(await storage.trips.get(trip.id)).toEqual({ ...trip, hasRoute: false });
     await gone("Route");
     expect(screen.getByText("In plain words")).toBeOnTheScreen();
   });

@@ -43,7 +43,7 @@ export const writeAnalysis = async (db, tripId, analysis, revision) => {
     ...figuresOf(trip, analysis),
     hasRoute,
     state: "complete",
-    sums: JSON.stringify(analysis.sums ?? {}),
+    sums: JSON.stringify(analysis.sums),
     analysisVersion: trip.revision === (revision ?? trip.revision) ? ANALYSIS_VERSION : 0,
     failedVersion: 0,
   });

@@ -1,6 +1,7 @@
-export const EARLIER_TRIPS = 12;
+import { WHOLE_FUEL_SHARE } from "../analysis/accountFor.js";
+import { explainTrip } from "../analysis/explainTrip.js";
+
 const BASELINE_TRIPS = 5;
-const WHOLE_FUEL_SHARE = 0.9;
 
 /** Consumption is held only against trips that measured fuel over nearly all of their distance. */
 const baselineOf = (trip, earlier) =>
@@ -11,7 +12,7 @@ const baselineOf = (trip, earlier) =>
     .slice(0, BASELINE_TRIPS);
 
 /** Sets a trip against the `earlier` ones of its vehicle and mode. A list's rows have no `report`. */
-export const explain = ({ trip, earlier }) => ({
+export const explain = ({ trip, report, earlier, car }) => ({
   trip: { ...trip, baseline: baselineOf(trip, earlier) },
-  explanation: null,
+  explanation: explainTrip({ trip, earlier, car, stretches: report?.stretches }),
 });

@@ -1,3 +1,6 @@
+import { RECENT_MS, learnCar } from "../car/learnCar.js";
+import { pumpFromMs } from "../car/pump.js";
+
 /** For each storage, the promise of each vehicle's car. */
 const caches = new WeakMap();
 
@@ -9,9 +12,13 @@ const cacheOf = (storage) => {
   return cache.cars;
 };
 
-const readCar = async (storage, vehicleId) => {
+const readCar = async (storage, vehicleId, fillUps = []) => {
   const vehicle = await storage.vehicles.get(vehicleId);
-  return vehicle && { vehicle, lessons: await storage.reports.readLessons(vehicleId) };
+  if (!vehicle) return null;
+  const [latest] = await storage.trips.page({ vehicleId, limit: 1 });
+  const fromMs = Math.min((latest?.startedAt ?? 0) - RECENT_MS, pumpFromMs(fillUps) ?? Infinity);
+  const recent = await storage.trips.between({ vehicleId, fromMs });
+  return learnCar({ vehicle, lessons: await storage.reports.readLessons(vehicleId), fillUps, recent });
 };
 
 /**

@@ -1,5 +1,6 @@
+import { EARLIER_TRIPS } from "../analysis/explainTrip.js";
 import { figuresOf } from "../storage/reportRepository.js";
-import { EARLIER_TRIPS, explain } from "./explain.js";
+import { explain } from "./explain.js";
 import { loadCar } from "./loadCar.js";
 import { analyseAgain, remakeReport } from "./reanalyse.js";
 
@@ -9,7 +10,7 @@ const readEarlier = async (storage, trip) => (await storage.trips.earlier([trip]
 const remakeInMemory = async (storage, stored) => {
   const analysis = await analyseAgain(storage, stored.trip);
   if (!analysis) return stored;
-  const { report, route, phases, signals, sums = {} } = analysis;
+  const { report, route, phases, signals, sums } = analysis;
   return {
     trip: { ...stored.trip, ...figuresOf(stored.trip, analysis), sums },
     report,
