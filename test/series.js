@@ -40,7 +40,12 @@ export const historyOf = (measured, { vehicle = {}, fillUps } = {}) => {
     recent: trips,
   });
   const explanations = trips.map((trip, i) =>
-    explainTrip({ trip, car, earlier: trips.slice(0, i).reverse(), stretches: trip.stretches }),
+    explainTrip({
+      trip,
+      car,
+      earlier: trips.slice(0, i).reverse(),
+      stretches: (trip.report ?? trip).stretches,
+    }),
   );
   return { car, trips, explanations, last: explanations.at(-1) };
 };

@@ -27,13 +27,19 @@ export const litresFor = ({ km, measured, unmeasured }, car) => {
   return { basis, totalL, measuredL, estimatedL, lPer100, correction };
 };
 
+/** The distance that `fuel.totalL` was burnt over, and what the model gives for that same driving. */
+export const coveredKm = (sums, { basis }) => (basis === "measured" ? sums.measured.km : sums.km);
+export const modelledFor = ({ driven, unmeasured }, car, { basis }) =>
+  Math.max(0, litresOf(car, driven) - (basis === "measured" && unmeasured ? litresOf(car, unmeasured) : 0));
+
 /**
  * Litres by cause, and the `steadyL` and `restL` beside them. Only a descent saves fuel, and what adds fuel never
- * comes to more than was burnt. `scale` is what that took from the model's figures.
+ * comes to more than was burnt.
  */
-export const splitLitres = (sums, car, totalL) => {
-  const modelledL = litresOf(car, sums.driven);
-  const explainedL = Math.min(modelledL, MOST_OVERSTATED * totalL);
+export const splitLitres = (sums, car, fuel) => {
+  const { totalL } = fuel;
+  const wholeL = litresOf(car, sums.driven);
+  const explainedL = Math.min(modelledFor(sums, car, fuel), MOST_OVERSTATED * totalL);
   const byKind = {};
   let addedL = 0;
   for (const kind of KINDS) {
@@ -42,7 +48,7 @@ export const splitLitres = (sums, car, totalL) => {
     if (byKind[kind] > 0) addedL += fuelL;
   }
   const scale = Math.min(
-    modelledL ? explainedL / modelledL : 0,
+    wholeL ? explainedL / wholeL : 0,
     addedL ? Math.min(totalL, explainedL) / addedL : 1,
   );
   let [steadyL, driverL] = [explainedL, 0];
@@ -50,7 +56,7 @@ export const splitLitres = (sums, car, totalL) => {
     steadyL -= byKind[kind] *= scale;
     if (CAUSE_OWNERS[kind] === "driver") driverL += byKind[kind];
   }
-  return { byKind, steadyL, driverL, restL: totalL - explainedL, scale };
+  return { byKind, steadyL, driverL, restL: totalL - explainedL };
 };
 
 const rangeFor = ({ km, measured, unmeasured }, car, { basis, measuredL }) => {
@@ -70,7 +76,7 @@ export const accountFor = ({ startedAt, sums }, car) => {
   fuel.pricePerL = priceAt(car, startedAt);
   fuel.cost = costOf(fuel.totalL, fuel);
 
-  const { byKind, steadyL, driverL, restL } = splitLitres(sums, car, fuel.totalL);
+  const { byKind, steadyL, driverL, restL } = splitLitres(sums, car, fuel);
   const shareOf = (fuelL) => fuel.totalL && fuelL / fuel.totalL;
   const causes = KINDS.filter((kind) => byKind[kind]).map((kind) => ({
     kind,
@@ -86,7 +92,11 @@ export const accountFor = ({ startedAt, sums }, car) => {
       steadyL,
       causes: causes.sort((a, b) => b.fuelL - a.fuelL),
       restL,
-      driver: { fuelL: driverL, share: shareOf(driverL), lPer100: sums.km && (100 * driverL) / sums.km },
+      driver: {
+        fuelL: driverL,
+        share: shareOf(driverL),
+        lPer100: driverL && (100 * driverL) / coveredKm(sums, fuel),
+      },
       styleCostL: byKind.uneven,
     },
   };

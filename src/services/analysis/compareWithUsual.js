@@ -1,7 +1,6 @@
 import { mean, sum } from "d3-array";
 import { median } from "../../utils/median.js";
-import { litresOf } from "../car/estimate.js";
-import { litresFor, splitLitres } from "./accountFor.js";
+import { coveredKm, litresFor, modelledFor, splitLitres } from "./accountFor.js";
 import { CAUSE_OWNERS } from "./measuring/causeRules.js";
 
 const BASELINE_TRIPS = 5;
@@ -17,14 +16,14 @@ const trendOf = (difference, band) =>
   Math.abs(difference) <= band ? "same" : difference < 0 ? "better" : "worse";
 
 /** A trip's consumption and its parts, in L/100 km. */
-const partsOf = (trip, car, { totalL, lPer100 }) => {
-  const { byKind, steadyL, driverL } = splitLitres(trip.sums, car, totalL);
-  const { km, measures } = trip.sums;
+const partsOf = (trip, car, fuel) => {
+  const { byKind, steadyL, driverL } = splitLitres(trip.sums, car, fuel);
+  const km = coveredKm(trip.sums, fuel);
   return {
     trip,
     km,
-    measures,
-    lPer100,
+    measures: trip.sums.measures,
+    lPer100: fuel.lPer100,
     litres: { ...byKind, pace: steadyL },
     driverLPer100: (100 * driverL) / km,
   };
@@ -51,7 +50,7 @@ const usualMeasure = (kind, baseline, km) => {
 /** `trips` are measured ones, newest first. A battery makes a hybrid's trips scatter too far to tell. */
 const findLastingRest = (trips, car) => {
   if (car.family === "hybrid") return null;
-  const ratios = trips.map(({ trip, fuel }) => fuel.totalL / litresOf(car, trip.sums.driven));
+  const ratios = trips.map(({ trip, fuel }) => fuel.totalL / modelledFor(trip.sums, car, fuel));
   for (let count = ratios.length - LASTING_REST.against; count >= LASTING_REST.trips; count--) {
     const [latest, before] = [ratios.slice(0, count), median(ratios.slice(count))];
     if (Math.min(...latest) >= (1 + LASTING_REST.share) * before)

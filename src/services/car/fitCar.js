@@ -15,6 +15,8 @@ const SHARED_SPREADS = [
  */
 const OWN_SPREADS = {
   idling: 0.2,
+  pulling: 0.25,
+  coasting: 0.35,
   rolling: 0.4,
   drag: 0.2,
   speeding: 0.2,
@@ -24,7 +26,7 @@ const OWN_SPREADS = {
   starting: 1,
 };
 /** These stray by a share of the idling rate instead, which follows the engine's size. */
-const ENGINE_SPREADS = { pulling: 0.4, coasting: 0.6, standing: 0.2, ends: 45 / SECONDS_PER_HOUR };
+const ENGINE_SPREADS = { standing: 0.2, ends: 45 / SECONDS_PER_HOUR };
 const STRAIN_SPREAD = 0.03;
 
 /** A hybrid's engine runs to a plan of its own, so its minutes say less. */

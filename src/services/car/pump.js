@@ -1,7 +1,7 @@
 import { bisector, sum } from "d3-array";
 import { addTo } from "../../utils/matrix.js";
 import { litresOf } from "./estimate.js";
-import { ESTIMATE, cutTanks, markDisagreeing, tanksBySource } from "./tanks.js";
+import { ESTIMATE, cutTanks, judgeTanks, tanksBySource } from "./tanks.js";
 import { noTerms } from "./terms.js";
 
 /** Enough to outvote a mistake, and few enough to follow a sensor that drifts. */
@@ -29,7 +29,7 @@ export const readPump = (fillUps, trips, uncorrected) => {
   const estimated = new Map(bySource).get(ESTIMATE);
   const terms = estimated?.reduce((total, tank) => addTo(total, tank.estimatedTerms), noTerms());
   return {
-    tanks: markDisagreeing(tanks, (tank) => bySource.some(([, own]) => own.includes(tank))),
+    tanks: judgeTanks(tanks, (tank) => bySource.some(([, own]) => own.includes(tank))),
     corrections,
     scaling: estimated && {
       terms,

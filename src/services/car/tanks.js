@@ -18,6 +18,9 @@ const MODEL_RATIO = { min: 0.68, max: 1.9 };
 const isModel = (source) => source === ESTIMATE || source === "pressure";
 /** Tanks agree when their ratios are within this factor. */
 const AGREEMENT = 1.15;
+/** So many tanks that agree are believed even beyond the limits above: the vehicle's details may be wrong. */
+const CONVINCING_TANKS = 3;
+const FORGOTTEN_FACTOR = 1.5;
 
 const startedBefore = bisector((trip) => trip.startedAt).left;
 
@@ -71,17 +74,33 @@ const measureTank = ([first, ...rest], trips, uncorrected) => {
 
 const agree = (a, b) => Math.max(a.ratio / b.ratio, b.ratio / a.ratio) <= AGREEMENT;
 
-/** The largest group that agrees. Between groups of one size, the one that asks for the least correction. */
-const consensus = (tanks) => {
+/** A forgotten fill-up leaves a tank that is far longer than a sound one, and seems to have burnt far less. */
+const seemsToLackFillUp = (tank, tanks) =>
+  tanks.some(
+    (other) => tank.km >= FORGOTTEN_FACTOR * other.km && other.ratio >= FORGOTTEN_FACTOR * tank.ratio,
+  );
+
+/** The largest group that agrees. Among equals, the one that lacks no fill-up and asks for the least correction. */
+const largestGroup = (tanks) => {
   const around = (tank) => tanks.filter((other) => agree(tank, other));
-  return around(greatest(tanks, (tank) => around(tank).length - Math.abs(Math.log(tank.ratio))));
+  const doubt = (tank) => Number(seemsToLackFillUp(tank, tanks)) + Math.tanh(Math.abs(Math.log(tank.ratio)));
+  return tanks.length ? around(greatest(tanks, (tank) => around(tank).length - doubt(tank) / 2)) : [];
 };
 
-/** The tanks of each source that agree with each other. */
+const consensus = (tanks) => {
+  const plausible = largestGroup(tanks.filter(({ unused }) => !unused));
+  const any = largestGroup(tanks);
+  return plausible.length < 2 && any.length >= CONVINCING_TANKS ? any : plausible;
+};
+
+const canBeCompared = ({ unused, ratio }) => !unused || (unused === "implausible" && ratio !== null);
+
+/** `[source, tanks]` for each source that has tanks to go by. */
 export const tanksBySource = (tanks) => {
-  const usable = tanks.filter((tank) => !tank.unused);
-  const sources = [...new Set(usable.flatMap((tank) => tank.sources))];
-  return sources.map((source) => [source, consensus(usable.filter((tank) => tank.sources.includes(source)))]);
+  const usable = tanks.filter(canBeCompared);
+  return [...new Set(usable.flatMap((tank) => tank.sources))]
+    .map((source) => [source, consensus(usable.filter((tank) => tank.sources.includes(source)))])
+    .filter(([, own]) => own.length);
 };
 
 /** Each tank on its own. Fill-ups and trips are oldest first, and `uncorrected` prices what was not measured. */
@@ -90,8 +109,11 @@ export const cutTanks = (fillUps, trips, uncorrected) => {
   return fulls.slice(1).map((last, n) => measureTank(fillUps.slice(fulls[n], last + 1), trips, uncorrected));
 };
 
-export const markDisagreeing = (tanks, agrees) =>
-  tanks.map((tank) => (tank.unused || agrees(tank) ? tank : { ...tank, unused: "disagrees" }));
+/** The last word on each tank, by whether it `agrees` with those that the corrections rest on. */
+export const judgeTanks = (tanks, agrees) =>
+  tanks.map((tank) =>
+    canBeCompared(tank) ? { ...tank, unused: agrees(tank) ? null : (tank.unused ?? "disagrees") } : tank,
+  );
 
 /**
  * Any run of a vehicle's tanks, for a list. `trips` must cover them. Those too old to be among the car's own
@@ -99,6 +121,8 @@ export const markDisagreeing = (tanks, agrees) =>
  * @returns {import("../shapes/car.js").Tank[]}
  */
 export const measureTanks = ({ fillUps, trips, car }) =>
-  markDisagreeing(cutTanks(fillUps, trips, car.uncorrected), (tank) =>
-    tank.sources.some((source) => agree(tank, { ratio: car.corrections[source] ?? tank.ratio })),
+  judgeTanks(cutTanks(fillUps, trips, car.uncorrected), (tank) =>
+    tank.sources.some((source) =>
+      source in car.corrections ? agree(tank, { ratio: car.corrections[source] }) : !tank.unused,
+    ),
   ).map((tank) => car.tanks.find(({ fillUpId }) => fillUpId === tank.fillUpId) ?? tank);

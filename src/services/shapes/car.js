@@ -36,6 +36,7 @@
  * @property {number} recordedShare Of `km`.
  * @property {string[]} sources The fuel sources, or "estimate", behind a good part of the app's figure.
  * @property {number | null} ratio The pump's fuel over the app's.
+ * @property {number[]} estimatedTerms Of its driving that had no measured fuel.
  * @property {"tooShort" | "tooLittleRecorded" | "odometer" | "implausible" | "disagrees" | null} unused
  * Why it corrects nothing. "odometer": more was recorded than the odometer shows. "implausible": too far from the
  * app's figure for any sensor. "disagrees": too far from the other tanks. The last two suggest a missing or

@@ -5,6 +5,10 @@ import { FAST_KMH } from "./causeRules.js";
 
 export const MAX_STRETCHES = 3;
 const STEP_S = 10;
+/** A lull of more steps than this ends a stretch. */
+const LULL_STEPS = 4;
+/** A step belongs to a stretch from this many times the trip's mean. Some uneven speed is everywhere. */
+const STANDS_OUT = { uneven: 1.5, speed: 0.5, waiting: 0.5 };
 /** Speed must fall by this much and be regained, for the dip to count as a slowdown. */
 const SLOWDOWN_KMH = 8;
 
@@ -26,23 +30,24 @@ export const countSlowdowns = (kmh, from = 0, to = kmh.length) => {
 /** The run of steps whose weights most exceed `bar`, by Kadane's algorithm. */
 const heaviestRun = (steps, bar) => {
   let best = null;
-  for (let i = 0, from = 0, excess = 0; i < steps.length; i++) {
-    if (!(excess > 0)) [from, excess] = [i, 0];
+  for (let i = 0, from = 0, excess = 0, lull = 0; i < steps.length; i++) {
+    if (!(excess > 0) || lull > LULL_STEPS) [from, excess] = [i, 0];
     excess += steps[i] - bar;
+    lull = steps[i] > bar ? 0 : lull + 1;
     if (excess > (best?.excess ?? 0)) best = { from, to: i + 1, excess };
   }
   return best;
 };
 
-/** `weights` holds each second's part in the cause. A stretch is where they run above `standsOut` times their mean. */
-const stretchesOf = (kind, weights, standsOut, kmh) => {
+/** `weights` holds each second's part in the cause. */
+const stretchesOf = (kind, weights, kmh) => {
   const steps = [];
   for (let t = 0; t < weights.length; t += STEP_S)
     steps.push(sumOver(weights, t, Math.min(weights.length, t + STEP_S)));
   const total = sumOver(steps);
   const stretches = [];
   while (stretches.length < MAX_STRETCHES) {
-    const run = heaviestRun(steps, (standsOut * total) / steps.length);
+    const run = heaviestRun(steps, (STANDS_OUT[kind] * total) / steps.length);
     if (!run) break;
     let [fromS, toS] = [run.from * STEP_S, Math.min(weights.length, run.to * STEP_S)];
     while (!weights[fromS]) fromS++;
@@ -77,8 +82,8 @@ export const findStretches = ({ speedKmh, evenKmh, drivenKw, evenKw, waiting }) 
     if (evenKmh[t] > FAST_KMH) extraDrag[t] = evenKmh[t] * (evenKmh[t] ** 2 - FAST_KMH ** 2);
   }
   return [
-    ...stretchesOf("uneven", thrownKw, 1.25, speedKmh),
-    ...stretchesOf("speed", extraDrag, 0.5, speedKmh),
-    ...stretchesOf("waiting", waiting, 0.9, speedKmh),
+    ...stretchesOf("uneven", thrownKw, speedKmh),
+    ...stretchesOf("speed", extraDrag, speedKmh),
+    ...stretchesOf("waiting", waiting, speedKmh),
   ];
 };
