@@ -1,0 +1,82 @@
+import { readNumber } from "../../src/services/storage/csvNumbers.js";
+import { lineError, readCsvTable } from "../../src/services/storage/csvTable.js";
+import { fillUpFormSchema } from "../../src/utils/fillUpForm.js";
+import { FORMATS } from "../../src/utils/format.js";
+
+export const MAX_FILL_UPS = 2000;
+/** The column behind each of the form's fields. Only the cost may be left out. */
+const COLUMNS = {
+  afterDrive: "after_drive",
+  litres: "litres",
+  odometerKm: "odometer_km",
+  full: "full",
+  cost: "cost",
+};
+const ANSWERS = new Map([
+  ...["yes", "y", "true", "1"].map((word) => [word, true]),
+  ...["no", "n", "false", "0"].map((word) => [word, false]),
+]);
+
+const readHeader = (names, line) => {
+  const columns = Object.entries(COLUMNS).map(([field, name]) => ({
+    field,
+    name,
+    index: names.indexOf(name),
+  }));
+  const stranger = names.find((name) => name.startsWith(COLUMNS.cost));
+  const missing = columns.find(({ field, index }) => index < 0 && (field !== "cost" || stranger));
+  if (missing) throw lineError(line, `the header needs a column named ${missing.name}`);
+  return columns.filter(({ index }) => index >= 0);
+};
+
+/** The file's own decimal mark settles what "70.125" is. What is no plain number, such as "€70", is the form's to read. */
+const asTyped = (cell, decimalMark) => {
+  try {
+    return readNumber(cell, decimalMark)?.toFixed(4) ?? "";
+  } catch {
+    return cell;
+  }
+};
+
+const readRow = ({ cells, line }, { columns, decimalMark }, driveCount) => {
+  const text = { cost: "" };
+  for (const { field, index } of columns) text[field] = (cells[index] ?? "").trim();
+  const [afterDrive, litres, odometerKm, cost] = [
+    text.afterDrive,
+    text.litres,
+    text.odometerKm,
+    text.cost,
+  ].map((cell) => asTyped(cell, decimalMark));
+  const drives = afterDrive === "" ? NaN : Number(afterDrive);
+  if (!(Number.isInteger(drives) && drives >= 0 && drives <= driveCount))
+    throw lineError(
+      line,
+      `after_drive must be a whole number from 0 to ${driveCount}, the number of drive files`,
+    );
+  const full = ANSWERS.get(text.full.toLowerCase());
+  if (full === undefined) throw lineError(line, "full must be yes or no");
+  return { line, afterDrive: drives, typed: { litres, odometerKm, cost, full } };
+};
+
+/**
+ * The fill-ups in a CSV text, oldest first, each checked by the app's form. `startsMs[n]` is when the drive after
+ * `n` others starts, and has one entry more than there are drives.
+ */
+export const readFillUps = (text, vehicle, startsMs) => {
+  const table = readCsvTable(text, COLUMNS.afterDrive, readHeader);
+  if (table.body.length > MAX_FILL_UPS) throw new Error(`The file holds more than ${MAX_FILL_UPS} fill-ups.`);
+  const rows = table.body.map((row) => readRow(row, table, startsMs.length - 1));
+  const fillUps = [];
+  const form = fillUpFormSchema({ format: FORMATS.metric, vehicle, others: fillUps, now: () => Infinity });
+  for (const { line, afterDrive, typed } of rows.sort((a, b) => a.afterDrive - b.afterDrive)) {
+    // Each is entered just before its drive, and after those above it in the file.
+    const { data, error } = form.safeParse({
+      ...typed,
+      atMs: startsMs[afterDrive] - MAX_FILL_UPS + fillUps.length,
+    });
+    if (error)
+      throw new Error(`Line ${line}, ${COLUMNS[error.issues[0].path[0]]}: ${error.issues[0].message}`);
+    fillUps.push(data);
+  }
+  return fillUps;
+};
