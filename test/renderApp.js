@@ -15,9 +15,10 @@ export const freshInstall = async (preferences = { onboarded: true }) => {
   await setPreferences(preferences);
 };
 
-export const renderApp = async () => {
+/** `until` names the button to wait for, where the app does not open on its tabs. */
+export const renderApp = async ({ until } = {}) => {
   await renderAsync(<App />);
-  await screen.findByRole("tab", { name: "Trips" });
+  await screen.findByRole(until ? "button" : "tab", { name: until ?? "Trips" });
 };
 
 export const press = async (name, role = "button") =>

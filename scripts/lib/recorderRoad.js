@@ -12,7 +12,8 @@ const RAMP_S = 12;
 export const createRoad = async (options) => {
   const rig = await createRecorderRig(options);
   const held = [];
-  let [metres, lastKmh] = [0, 0];
+  let [corner, metres, lastKmh] = [null, 0, 0];
+  const place = () => (corner ? movedBy(corner, 0, metres) : movedBy(HOME, metres, 0));
 
   const second = async (kmh, { fix = (own) => own, hold, engine = {} } = {}) => {
     metres += (lastKmh + kmh) / 7.2;
@@ -21,12 +22,13 @@ export const createRoad = async (options) => {
     const atMs = rig.systemMs();
     if (engine)
       rig.adapter()?.onReading({ atMs, wheelSpeedKmh: Math.round(kmh), rpm: 1500, fuelRateLh: 3, ...engine });
-    if (fix && rig.isLocationOn)
-      held.push(fix({ atMs, ...movedBy(HOME, metres, 0), altM: 300, speedKmh: kmh, accuracyM: 5 }));
+    if (fix && rig.isLocationOn) held.push(fix({ atMs, ...place(), altM: 300, speedKmh: kmh, accuracyM: 5 }));
     await (held.length && !hold ? road.deliver() : rig.settle());
   };
 
   const road = Object.assign(rig, {
+    /** From here on the way leads due east. */
+    turn: () => ([corner, metres] = [place(), 0]),
     takeHeld: () => held.splice(0),
     deliver: (fixes = road.takeHeld()) => rig.call("addFixes", fixes),
     keep: async (kmh, seconds, shape) => {

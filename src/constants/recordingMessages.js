@@ -1,3 +1,5 @@
+import { SHORTEST_TRIP } from "../services/analysis/cleaning/cleanRecording.js";
+
 /** Why nothing can be recorded. `page` is the page of the system's settings that puts it right. */
 export const LOCATION_BLOCKS = {
   unasked: {
@@ -42,8 +44,25 @@ export const BACKGROUND_LIMITS = {
 };
 
 export const START_REFUSALS = {
-  moving: { title: "Start while parked", message: "The car is moving. Tap Start once it stands still." },
+  moving: { title: "Start while parked", message: "The car was moving. Tap Start once it stands still." },
   waiting: { title: "No GPS signal", message: "Try again where the phone can see the sky." },
+};
+
+/** Why a paired adapter cannot be used, by the kind of `obdError`. */
+export const ADAPTER_BLOCKS = {
+  off: { title: "Bluetooth is off", message: "Switch it on to use the adapter, or the phone records alone." },
+  denied: {
+    title: "Bluetooth is not allowed",
+    message: "Allow it in settings to use the adapter, or the phone records alone.",
+  },
+  unsupported: {
+    title: "No Bluetooth LE",
+    message: "This device cannot reach the adapter, so it records alone.",
+  },
+  browser: {
+    title: "No Bluetooth in a browser",
+    message: "A browser cannot reach the adapter, so it records alone.",
+  },
 };
 
 /** The recorder's `problem`, in the few words that a driver can take in at a glance. */
@@ -56,16 +75,22 @@ export const DRIVING_PROBLEMS = {
   storageError: "Not saving: storage failed",
 };
 
-/** What the recorder left for the next time that the app is opened. */
+/** What the recorder left for the next time that the app is opened. Each `message` takes a format. */
 export const TRIP_NOTICES = {
   complete: { opensReport: true },
   failed: { opensReport: true },
   interrupted: {
     opensReport: true,
-    message: "Recording was interrupted. The trip is saved up to that point.",
+    message: () => "Recording was interrupted. The trip is saved up to that point.",
   },
-  discarded: { message: "Trip discarded: it was under 200 m or under a minute." },
-  neverMoved: { message: "Trip discarded: the car never moved." },
-  locationLost: { message: "Location was turned off during the trip." },
-  storageFull: { message: "Storage filled up during the trip." },
+  discarded: {
+    message: (format) =>
+      `Trip discarded: it was under ${format.height(SHORTEST_TRIP.metres)} or under a minute.`,
+  },
+  neverMoved: { message: () => "Trip discarded: the car never moved." },
+  locationLost: { message: () => "Location was turned off during the trip." },
+  storageFull: { message: () => "Storage filled up during the trip." },
+  bluetoothOff: { message: () => "Recorded with the phone alone: Bluetooth was off." },
+  bluetoothDenied: { message: () => "Recorded with the phone alone: the app may not use Bluetooth." },
+  adapterSilent: { message: () => "Recorded with the phone alone: the adapter did not answer." },
 };

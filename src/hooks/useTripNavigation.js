@@ -5,11 +5,12 @@ import { recorder } from "../services/runtime/recorder.js";
 import { storage } from "../services/runtime/storage.js";
 import { announce } from "../stores/noticeStore.js";
 import { isUnderWay, useRecordingStore } from "../stores/recordingStore.js";
+import { useFormat } from "./useFormat.js";
 
-const deliverNotices = async (navigation) => {
+const deliverNotices = async (navigation, format) => {
   if (!isOnScreen() || isUnderWay(recorder.getStatus())) return;
   const notices = await storage.recording.takeNotices();
-  const messages = new Set(notices.map(({ kind }) => TRIP_NOTICES[kind].message).filter(Boolean));
+  const messages = new Set(notices.map(({ kind }) => TRIP_NOTICES[kind].message?.(format)).filter(Boolean));
   if (messages.size > 0) announce([...messages].join(" "));
   const finished = notices.filter(({ kind, tripId }) => tripId && TRIP_NOTICES[kind].opensReport).pop();
   if (finished) navigation.navigate("TripReport", { tripId: finished.tripId });
@@ -18,6 +19,7 @@ const deliverNotices = async (navigation) => {
 /** Covers the app with the Driving screen during a trip, and afterwards shows what has been waiting for the driver. */
 export const useTripNavigation = (navigation) => {
   const recording = useRecordingStore(({ state }) => state === "recording");
+  const format = useFormat();
   const underWay = useRecordingStore(isUnderWay);
 
   useEffect(() => {
@@ -27,9 +29,9 @@ export const useTripNavigation = (navigation) => {
   useEffect(() => {
     if (underWay) return;
     // Notices that cannot be taken now stay in storage for the next time.
-    const deliver = () => deliverNotices(navigation).catch(() => {});
+    const deliver = () => deliverNotices(navigation, format).catch(() => {});
     deliver();
     const stops = [storage.connection.subscribe(deliver), onReturnToScreen(deliver)];
     return () => stops.forEach((stop) => stop());
-  }, [underWay, navigation]);
+  }, [underWay, navigation, format]);
 };

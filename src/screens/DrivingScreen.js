@@ -2,12 +2,13 @@ import { usePreventRemove } from "@react-navigation/native";
 import { useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { AppText } from "../components/AppText.js";
 import { Callout, ErrorCallout } from "../components/Callout.js";
 import { LiveFigure } from "../components/record/LiveFigure.js";
 import { ModeBadge } from "../components/record/ModeBadge.js";
 import { StopButton } from "../components/record/StopButton.js";
 import { LoadingState } from "../components/StateView.js";
-import { DRIVING_PROBLEMS } from "../constants/recordingMessages.js";
+import { ADAPTER_BLOCKS, DRIVING_PROBLEMS } from "../constants/recordingMessages.js";
 import { MAX_PAGE_WIDTH, SPACE } from "../constants/theme.js";
 import { useAction } from "../hooks/useAction.js";
 import { useFormat } from "../hooks/useFormat.js";
@@ -21,7 +22,8 @@ const MODES = { live: "adapter", connecting: "connecting", lost: "phone", none: 
 const shown = (label, quantity, value) => ({ label, figure: quantity.number(value), unit: quantity.unit });
 
 export const DrivingScreen = () => {
-  const { state, elapsedS, distanceKm, speedKmh, fuelRateLh, hasFix, problem, adapter } = useRecordingStore();
+  const { state, elapsedS, distanceKm, speedKmh, fuelRateLh, hasFix, problem, adapter, adapterFailure } =
+    useRecordingStore();
   const format = useFormat();
   const stop = useAction(() => recorder.stop());
   usePreventRemove(true, () => {});
@@ -43,6 +45,11 @@ export const DrivingScreen = () => {
     <SafeAreaView style={styles.screen}>
       <View style={styles.column}>
         <ModeBadge mode={MODES[adapter]} />
+        {adapter === "lost" ? (
+          <AppText tone="secondary" maxFontSizeMultiplier={1.3} center>
+            {ADAPTER_BLOCKS[adapterFailure]?.title ?? "The adapter is not answering"}
+          </AppText>
+        ) : null}
         {problem ? <Callout tone="danger" title={DRIVING_PROBLEMS[problem]} /> : null}
         {problem || hasFix ? null : <Callout tone="warning" icon="satellite-variant" title="No GPS signal" />}
         <ErrorCallout title="The trip could not be stopped" error={stop.error} />

@@ -57,12 +57,12 @@ test("a tap on Stop does nothing, and holding it opens the report and switches l
 });
 
 test("a screen reader stops with its usual double tap, and a short trip is discarded with a notice", async () => {
-  await setOff();
+  await setOff({}, { units: "us" });
   fireEvent(screen.getByRole("button", { name: "Stop" }), "accessibilityAction", {
     nativeEvent: { actionName: "activate" },
   });
   await settle();
-  expect(await screen.findByText(/^Trip discarded/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Trip discarded: it was under 656 ft/)).toBeOnTheScreen();
   expect(await everyTrip()).toEqual([]);
 });
 

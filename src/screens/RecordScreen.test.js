@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
+import { FAKE_ADAPTER_ID, radio } from "../../test/fakeBluetooth.js";
 import { SYSTEMS } from "../../test/fakePhone/characters.js";
 import { phone } from "../../test/fakePhone/phone.js";
-import { everyTrip, newPhone, startTrip, tapStart } from "../../test/fakePhone/trip.js";
+import { everyTrip, newPhone, startTrip, stopTrip, tapStart } from "../../test/fakePhone/trip.js";
 import { addVehicle, openTab, press, renderApp } from "../../test/renderApp.js";
 import { storage } from "../services/runtime/storage.js";
 
@@ -75,6 +76,38 @@ test("a first speed that is only drift does not refuse a parked driver", async (
   expect(await everyTrip()).toHaveLength(1);
 });
 
+test("the refusal for a moving car goes by itself", async () => {
+  await openRecord();
+  await phone.drive(40, 10);
+  await press("Start");
+  await phone.drive(40, 6);
+  await screen.findByText("Start while parked");
+  await phone.stand(20);
+  expect(screen.queryByText(/car was moving/)).toBeNull();
+  expect(screen.getByText(/^Tap Start and drive/)).toBeOnTheScreen();
+});
+
+test("with Bluetooth off the badge says phone only, and why, before, during and after the trip", async () => {
+  await openRecord({}, { adapterId: FAKE_ADAPTER_ID });
+  expect(await screen.findByText("Adapter")).toBeOnTheScreen();
+  await act(async () => radio.setState("PoweredOff"));
+  expect(await screen.findByText("Bluetooth is off")).toBeOnTheScreen();
+  expect(screen.queryByText("Adapter")).toBeNull();
+
+  await startTrip();
+  await phone.drive(50, 90);
+  expect(screen.getByText("Bluetooth is off")).toBeOnTheScreen();
+  await stopTrip();
+  expect(await screen.findByText("Recorded with the phone alone: Bluetooth was off.")).toBeOnTheScreen();
+});
+
+test("a phone whose clock is 7 s ahead of the fixes still starts", async () => {
+  await openRecord({ receiverBehindS: 7 });
+  await press("Start");
+  await phone.stand(8);
+  expect(await everyTrip()).toHaveLength(1);
+});
+
 describe.each(SYSTEMS)("on %s", (system) => {
   test("Start waits for GPS, and then begins by itself, also if the phone has been locked", async () => {
     await openRecord({ system });
@@ -131,6 +164,7 @@ describe.each(SYSTEMS)("on %s", (system) => {
     await press("Start");
     await phone.stand(8);
     expect(await screen.findByText(cause)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Tap Start/)).toBeNull();
     await expectNothingStarted();
 
     await press("Open settings");

@@ -11,6 +11,11 @@ export const distanceM = (fromLat, fromLon, toLat, toLon) => {
   return Math.sqrt(north * north + east * east) * METRES_PER_DEGREE;
 };
 
+/** The compass direction from one place `{ lat, lon }` to another, from -180 to 180. */
+export const bearingDeg = (from, to) =>
+  Math.atan2(degreesEast(from.lon, to.lon) * Math.cos(from.lat * RADIANS_PER_DEGREE), to.lat - from.lat) /
+  RADIANS_PER_DEGREE;
+
 /** The position that lies so many metres north and east of another. */
 export const movedBy = ({ lat, lon }, northM, eastM) => ({
   lat: lat + northM / METRES_PER_DEGREE,

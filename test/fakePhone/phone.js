@@ -15,6 +15,7 @@ const SETTINGS = {
   motion: "granted",
   batteryOptimised: false,
   batterySaver: false,
+  receiverBehindS: 0,
 };
 const HOME = { lat: 48.137154, lon: 11.576124 };
 const GENTLE_KMH_PER_S = 5;
@@ -39,10 +40,14 @@ const newState = ({ system = "ios", ...settings } = {}) => ({
   stepTimes: [],
   place: HOME,
   speedKmh: 0,
+  headingDeg: 0,
+  isIgnitionOn: true,
 });
 
 const character = () => CHARACTERS[phone.system];
 const isLocked = () => phone.appState !== "active";
+
+const receiverNowMs = () => phone.clock.now() - phone.settings.receiverBehindS * 1000;
 
 const emit = (name, payload) =>
   [...phone.listeners].forEach(({ event, listener }) => event === name && listener(payload));
@@ -82,16 +87,21 @@ const passSecond = async (row, batchS = isLocked() ? character().lockedBatchS : 
     if (row?.lat != null) {
       const between = (axis) => from[axis] + ((row[axis] - from[axis]) * part) / fixesPerSecond;
       phone.place = { lat: between("lat"), lon: between("lon") };
-      if (canLocate())
-        phone.heldLocations.push(toLocation(character(), { ...row, ...phone.place }, phone.clock.now()));
+      if (canLocate() && row.heard !== false)
+        phone.heldLocations.push(toLocation(character(), { ...row, ...phone.place }, receiverNowMs()));
     }
     if (phone.heldLocations.length >= batchS * fixesPerSecond || row?.lat == null) deliverHeld();
     await nextTurn();
   }
 };
 
+const ahead = (metres, radians = (phone.headingDeg * Math.PI) / 180) =>
+  movedBy(phone.place, metres * Math.cos(radians), metres * Math.sin(radians));
+
+const ENGINE = { wheelSpeedKmh: (kmh) => kmh, rpm: (kmh) => 800 + kmh * 17, mafGs: (kmh) => 3 + kmh * 0.15 };
+
 const nextRow = (fields) => ({
-  ...movedBy(phone.place, phone.speedKmh / 3.6, 0),
+  ...ahead(phone.speedKmh / 3.6),
   altM: 520,
   gpsSpeedKmh: phone.speedKmh,
   ...fields,
@@ -131,7 +141,7 @@ export const phone = (globalThis.fakePhone ??= {
       Version: { value: character().version, configurable: true },
     }),
 
-  /** Changes speed gently to `speedKmh` and holds it. `batchS` delays delivery; other fields go into each row. */
+  /** Changes speed gently to `speedKmh` and holds it. `batchS` delays delivery, `heard: false` is no reception, and other fields go into each row. */
   drive: (speedKmh, seconds, { batchS, ...fields } = {}) =>
     repeat(seconds, () => {
       phone.speedKmh += Math.max(-GENTLE_KMH_PER_S, Math.min(GENTLE_KMH_PER_S, speedKmh - phone.speedKmh));
@@ -139,6 +149,15 @@ export const phone = (globalThis.fakePhone ??= {
     }),
 
   stand: (seconds, fields) => phone.drive(0, seconds, fields),
+
+  turn: (degrees) => (phone.headingDeg += degrees),
+
+  /** The car that the phone rides in, for an adapter. It answers while `isIgnitionOn`. */
+  car: {
+    peaks: Object.fromEntries(Object.entries(ENGINE).map(([field, at]) => [field, at(130)])),
+    read: (field) => (phone.isIgnitionOn ? (ENGINE[field]?.(phone.speedKmh) ?? null) : null),
+    isOn: () => phone.isIgnitionOn,
+  },
 
   /** Time with no reception. */
   wait: (seconds) => repeat(seconds, () => passSecond(null)),

@@ -14,6 +14,7 @@ const DISC = 176;
 const HALO = 14;
 
 const WAITING = { title: "Waiting for GPS", message: "Stay parked. Recording begins by itself." };
+const BLOCKED = { message: "A trip cannot start until the app can use your location." };
 const READY = {
   adapter: {
     message: "Switch on the ignition first. If the adapter does not answer, the phone records alone.",
@@ -21,10 +22,10 @@ const READY = {
   phone: { message: "Tap Start and drive as usual. The trip ends by itself once you have parked." },
 };
 
-export const StartCard = ({ mode, waiting, refused, onStart, onCancel }) => {
+export const StartCard = ({ mode, isBlocked, waiting, refused, onStart, onCancel }) => {
   const palette = usePalette();
   const refusal = START_REFUSALS[refused];
-  const { title, message } = waiting ? WAITING : (refusal ?? READY[mode]);
+  const { title, message } = waiting ? WAITING : isBlocked ? BLOCKED : (refusal ?? READY[mode]);
 
   useEffect(() => {
     if (title) AccessibilityInfo.announceForAccessibility(title);

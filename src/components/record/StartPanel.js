@@ -1,5 +1,5 @@
 import { DISCLAIMERS } from "../../constants/disclaimers.js";
-import { BACKGROUND_LIMITS, LOCATION_BLOCKS } from "../../constants/recordingMessages.js";
+import { ADAPTER_BLOCKS, BACKGROUND_LIMITS, LOCATION_BLOCKS } from "../../constants/recordingMessages.js";
 import { useTripStart } from "../../hooks/useTripStart.js";
 import { useRecordingStore } from "../../stores/recordingStore.js";
 import { Callout, ErrorCallout } from "../Callout.js";
@@ -11,7 +11,7 @@ import { VehicleChooser } from "./VehicleChooser.js";
 const isWorthAWarning = (limit) => limit !== "batteryOptimised";
 
 export const StartPanel = ({ vehicles }) => {
-  const { vehicle, chooseVehicle, start, cancel, waiting, error, refused, block, limits } =
+  const { vehicle, chooseVehicle, start, cancel, waiting, error, refused, block, adapterBlock, limits } =
     useTripStart(vehicles);
   const mayReopen = useRecordingStore((status) => status.state === "watching" && status.mayReopen);
   const isUnsaved = useRecordingStore((status) => status.state === "processing" && Boolean(status.problem));
@@ -32,12 +32,18 @@ export const StartPanel = ({ vehicles }) => {
       <ErrorCallout title="The trip could not start" error={error} />
       <VehicleChooser vehicles={vehicles} chosen={vehicle} onChoose={chooseVehicle} disabled={waiting} />
       <StartCard
-        mode={vehicle.adapterId ? "adapter" : "phone"}
+        mode={vehicle.adapterId && !adapterBlock ? "adapter" : "phone"}
+        isBlocked={Boolean(block)}
         waiting={waiting}
         refused={refused}
         onStart={start}
         onCancel={cancel}
       />
+      {adapterBlock ? (
+        <Callout tone="warning" icon="bluetooth-off" {...ADAPTER_BLOCKS[adapterBlock]}>
+          {adapterBlock === "denied" ? <SettingsButton /> : null}
+        </Callout>
+      ) : null}
       {limits.filter(isWorthAWarning).map((limit) => (
         <Callout key={limit} tone="warning" {...BACKGROUND_LIMITS[limit]}>
           {limit === "whileUsing" ? <SettingsButton /> : null}

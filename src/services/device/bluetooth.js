@@ -1,7 +1,7 @@
 import { fromByteArray, toByteArray } from "base64-js";
 import { BleErrorCode, ScanMode } from "react-native-ble-plx";
 import { obdError } from "../obd/obdError.js";
-import { askForBluetooth, bleManager, requireBluetooth } from "./bluetoothAccess.js";
+import { askForBluetooth, bleManager, requireBluetooth, watchBluetooth } from "./bluetoothAccess.js";
 import { looksLikeAdapter, pickChannels } from "./bluetoothChannels.js";
 
 /** Kept by the system, so it runs out even while JavaScript's timers are frozen. */
@@ -100,5 +100,11 @@ const connect = (id) => {
   return { ready: open().catch((error) => Promise.reject(explain(error, "unreachable"))), close };
 };
 
-/** The transport that `createObdLink` describes, and `prepare()`, which must succeed before a scan. */
-export const bluetooth = { prepare: askForBluetooth, scan, connect, isSimulated: false };
+/** The transport that `createObdLink` describes, with `prepare()`, which must succeed before a scan, and `watch`. */
+export const bluetooth = {
+  prepare: askForBluetooth,
+  watch: watchBluetooth,
+  scan,
+  connect,
+  isSimulated: false,
+};

@@ -3,8 +3,13 @@ import { createSimulatedGarage } from "../simulation/simulatedGarage.js";
 import { systemClock } from "./clock.js";
 
 const refuse = () => Promise.reject(obdError("browser"));
+const always = (block) => (onBlock) => {
+  onBlock(block);
+  return () => {};
+};
 const NO_BLUETOOTH = {
   prepare: refuse,
+  watch: always("browser"),
   connect: () => ({ ready: refuse(), close: () => {} }),
   isSimulated: false,
 };
@@ -14,6 +19,7 @@ export const bluetooth = new URLSearchParams(window.location.search).has("simula
   ? {
       ...createSimulatedGarage({ ...systemClock, schedule: systemClock.setTimer }),
       prepare: async () => {},
+      watch: always(null),
       isSimulated: true,
     }
   : NO_BLUETOOTH;

@@ -1,6 +1,7 @@
 import { PermissionsAndroid, Platform } from "react-native";
 import { BleManager, State } from "react-native-ble-plx";
 import { obdError } from "../obd/obdError.js";
+import { onReturnToScreen } from "./appState.js";
 
 const ANDROID_12 = 31;
 const CONNECT = "android.permission.BLUETOOTH_CONNECT";
@@ -51,4 +52,19 @@ export const askForBluetooth = async () => {
     if (LOCATION.some(isRefused)) throw obdError("locationDenied");
   }
   await requireBluetooth();
+};
+
+/** Tells `onBlock` what stands in the way of connecting, or null, now and at each change. Returns how to stop. */
+export const watchBluetooth = (onBlock) => {
+  const check = () =>
+    requireBluetooth().then(
+      () => onBlock(null),
+      (error) => onBlock(error.kind ?? null),
+    );
+  const subscription = bleManager().onStateChange(check, true);
+  const stopReturns = onReturnToScreen(check);
+  return () => {
+    subscription.remove();
+    stopReturns();
+  };
 };

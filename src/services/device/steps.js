@@ -1,5 +1,6 @@
 import { Pedometer } from "expo-sensors";
 import { Platform } from "react-native";
+import { isOnScreen } from "./appState.js";
 import { systemClock } from "./clock.js";
 
 const POLL_MS = 10_000;
@@ -11,34 +12,49 @@ export const askForMotion = async () => {
   if (await Pedometer.isAvailableAsync()) await Pedometer.requestPermissionsAsync();
 };
 
+/** Android keeps no history, and counts only while the app is on screen. */
+const openLiveCount = () => {
+  let total = { steps: 0 };
+  const subscription = Pedometer.watchStepCount((counted) => (total = counted));
+  return { read: async () => isOnScreen() && total, close: () => subscription.remove() };
+};
+
 /** The live count stops when an iPhone is locked, but the history can be read for as long as the app runs. */
-const pollTotal = (onTotal) => {
+const openHistory = () => {
   const since = new Date(systemClock.now());
-  let cancel;
-  const poll = () => {
-    cancel = systemClock.setTimer(poll, POLL_MS);
-    // A failed read is made up for by the next, which covers the same time.
-    Pedometer.getStepCountAsync(since, new Date(Math.max(since, systemClock.now()))).then(onTotal, () => {});
-  };
-  poll();
-  return { remove: () => cancel() };
+  return { read: () => Pedometer.getStepCountAsync(since, new Date(Math.max(since, systemClock.now()))) };
 };
 
 const followTotal = async (onTotal) => {
   // Reading steps without the permission would put the system's question in front of a driver.
   if (!(await Pedometer.isAvailableAsync()) || !(await Pedometer.getPermissionsAsync()).granted) return null;
-  // Android keeps no history, and counts only while the app is on screen.
-  return Platform.OS === "ios" ? pollTotal(onTotal) : Pedometer.watchStepCount(onTotal);
+  const counter = Platform.OS === "ios" ? openHistory() : openLiveCount();
+  let cancel;
+  const poll = () => {
+    cancel = systemClock.setTimer(poll, POLL_MS);
+    // A failed read is made up for by the next, which covers the same time.
+    counter.read().then(
+      (total) => total && onTotal(total),
+      () => {},
+    );
+  };
+  poll();
+  return () => {
+    cancel();
+    counter.close?.();
+  };
 };
 
-/** Calls `onSteps({ atMs, count })` with steps just taken, where the phone gives them. Returns how to stop. */
+/**
+ * Calls `onSteps({ atMs, count })` every few seconds while the phone is counting steps, also when there were
+ * none. Returns how to stop.
+ */
 export const watchSteps = (onSteps) => {
   let last = null;
   const following = followTotal(({ steps }) => {
     const atMs = systemClock.now();
-    if (last && steps > last.steps && atMs - last.atMs <= MAX_SILENCE_MS)
-      onSteps({ atMs, count: steps - last.steps });
+    if (last && atMs - last.atMs <= MAX_SILENCE_MS) onSteps({ atMs, count: Math.max(0, steps - last.steps) });
     last = { atMs, steps };
   }).catch(() => null);
-  return async () => (await following)?.remove();
+  return async () => (await following)?.();
 };

@@ -23,11 +23,13 @@ test("a locked iPhone gives each step once", async () => {
 
 test("Android gives steps on screen, and those from a locked stretch do not pass for new ones", async () => {
   const count = await countSteps({ system: "android" }, async () => {
-    await phone.walk(11);
+    await phone.walk(10);
+    await phone.wait(10);
     await phone.lock();
     await phone.walk(100);
     await phone.unlock();
     await phone.walk(1);
+    await phone.wait(25);
   });
   expect(count).toBe(20);
 });
@@ -40,6 +42,15 @@ describe.each(SYSTEMS)("on %s", (system) => {
       expect(phone.questions).toEqual([]);
     },
   );
+
+  test("a counter that counts none says so", async () => {
+    phone.reset({ system });
+    const counts = [];
+    const stop = watchSteps(({ count }) => counts.push(count));
+    await phone.wait(35);
+    await stop();
+    expect(counts).toEqual([0, 0, 0]);
+  });
 
   test("nothing is heard after stopping", async () => {
     expect(await countSteps({ system }, (stop) => stop().then(() => phone.walk(30)))).toBe(0);

@@ -1,12 +1,12 @@
 import { noticeDisconnection } from "./engineTrack.js";
 import { takeIn } from "./intake.js";
 import { createLatestValues, liveFigures } from "./liveStatus.js";
-import { createOutbox, takeSteps, takeStop, takeTime } from "./session.js";
-import { LEAP_S, placeStamp, readClock } from "./tripClock.js";
+import { createOutbox, takeLostSight, takeSteps, takeStop, takeTime } from "./session.js";
+import { placeStamp, readClock } from "./tripClock.js";
 import { createTripWriter } from "./tripWriter.js";
 
-/** After the clock leaps, readings wait this long for a fix to show whether that time really passed. */
-const LEAP_DOUBT_S = 3;
+/** The notice for a trip in which the paired adapter never answered, by the kind of its last failure. */
+const NO_ADAPTER_NOTICES = { off: "bluetoothOff", denied: "bluetoothDenied" };
 
 /** What the next runtime must know although no sample comes with it. */
 const findingsOf = ({ engine, end }) => `${engine.lost} ${end?.passedT}`;
@@ -25,10 +25,10 @@ export const createActiveTrip = (
   const readings = [];
   let adapter = null;
   let adapterStatus = "none";
+  let adapterFailure = null;
   let locationProblem = null;
   let cancelTimer = null;
   let steppedAtMs = clock.now();
-  let leapT = -Infinity;
   let isSessionSaved = false;
   let isReleased = false;
 
@@ -74,19 +74,24 @@ export const createActiveTrip = (
   };
 
   const advance = async ({ fixes = [], steps, stop }) => {
-    const { time } = session;
-    const beforeT = time.nowT;
+    const { time, engine } = session;
     steppedAtMs = clock.now();
-    readClock(time, steppedAtMs);
-    if (time.nowT - beforeT >= LEAP_S) leapT = time.nowT;
-    const isInDoubt = !fixes.length && !stop && time.nowT >= leapT && time.nowT < leapT + LEAP_DOUBT_S;
-
+    readClock(time, steppedAtMs, (2 * tickMs) / 1000);
     if (fixes.length) locationProblem = null;
     if (steps) takeSteps(session, placeStamp(time, steps.atMs, time.nowT) ?? time.nowT, steps.count);
-    await takeIn(storage, session, outbox, { fixes, readings: isInDoubt ? [] : takeReadings() });
-    if (adapterStatus === "lost") noticeDisconnection(session.engine, time.nowT);
+
+    // While a leap of the clock is in doubt, readings cannot be placed, and the end cannot be judged without them.
+    const isInDoubt = () => Boolean(time.leap) && readings.length > 0 && !stop;
+    await takeIn(storage, session, outbox, {
+      fixes,
+      takeReadings: () => (isInDoubt() ? [] : takeReadings()),
+    });
+    if (isInDoubt()) return;
+    if (adapterStatus === "lost") noticeDisconnection(engine, time.nowT);
     takeTime(session, outbox);
     if (stop) takeStop(session, outbox);
+    if (outbox.change === "ended" && adapter && !engine.hasAnswered && !session.isPlayed)
+      outbox.notices.push(NO_ADAPTER_NOTICES[adapterFailure] ?? "adapterSilent");
   };
 
   return {
@@ -98,13 +103,20 @@ export const createActiveTrip = (
       cancelTimer = clock.setTimer(tick, tickMs);
       if (!vehicle.adapterId) return;
       adapterStatus = "connecting";
-      adapter = openAdapter({ vehicle, onReading, onStatus });
+      adapter = openAdapter({
+        vehicle,
+        onReading,
+        onStatus,
+        onFailure: ({ kind }) => (adapterFailure = kind),
+      });
       adapter.start();
     },
 
     reportLocationProblem: (kind) => {
-      if (kind && kind !== "error" && kind !== locationProblem && !session.end)
+      if (kind && kind !== "error" && kind !== locationProblem && !session.end) {
         outbox.notices.push("locationLost");
+        takeLostSight(session);
+      }
       locationProblem = kind;
     },
 
@@ -117,7 +129,7 @@ export const createActiveTrip = (
 
       const { change, samples, notices, faultCodes } = outbox;
       const hasRows = samples.length + notices.length + faultCodes.length > 0;
-      const isWorthSaving = hasRows || change || session.closed || event.steps || event.insist;
+      const isWorthSaving = hasRows || change || session.closed || event.steps?.count || event.insist;
       if (findingsOf(session) !== before) isSessionSaved = false;
       if (!isWorthSaving && isSessionSaved) return false;
 
@@ -133,6 +145,7 @@ export const createActiveTrip = (
       state: session.closed ? "processing" : session.end ? "watching" : "recording",
       tripId: trip.id,
       adapter: adapterStatus,
+      adapterFailure,
       problem: writer.getProblem() ?? locationProblem,
     }),
   };

@@ -165,15 +165,39 @@ describe("a change of the system clock", () => {
     expect(await figuresAfterStop(road)).toEqual(await promptFigures(drive));
   });
 
-  test.each([-3600, 3600])(
-    "by %i s that the receiver's stamps do not follow leaves the trip whole",
-    async (changeS) => {
-      const road = await begin();
-      const fix = (own) => ({ ...own, atMs: own.atMs - road.clockChangeMs });
-      await drive(road, () => (road.clockChangeMs = changeS * 1000), { fix });
-      expect(await figuresAfterStop(road)).toEqual(await promptFigures(drive));
-    },
-  );
+  describe.each([
+    [false, false],
+    [false, true],
+    [true, true],
+  ])("(adapter: %s, timers frozen: %s)", (adapter, frozen) => {
+    const stampedBy = (offsetMs) => ({ fix: (own) => ({ ...own, atMs: own.atMs - offsetMs() }) });
+
+    test.each([-3600, -7, 7, 40, 120, 3600])(
+      "by %i s that the receiver's stamps do not follow leaves the trip whole",
+      async (changeS) => {
+        const road = await begin({ adapter, frozen });
+        const shape = stampedBy(() => road.clockChangeMs);
+        await drive(road, () => (road.clockChangeMs = changeS * 1000), shape);
+        expect(road.status()).toMatchObject({ elapsedS: 224, hasFix: true });
+        expect(await figuresAfterStop(road)).toEqual(await promptFigures(drive, { adapter }));
+      },
+    );
+
+    test.each([
+      [120, "from the start", 120],
+      [7, "from the start", 7],
+      [120, "from mid-trip", 0],
+    ])("or a receiver whose stamps are %i s behind %s, keeps the distance", async (behindS, _, atFirstS) => {
+      const road = await begin({ adapter, frozen });
+      let offsetS = atFirstS;
+      const shape = stampedBy(() => offsetS * 1000);
+      await road.keep(0, 10, shape);
+      await drive(road, () => (offsetS = behindS), shape);
+      const [found, prompt] = [await figuresAfterStop(road), await promptFigures(drive, { adapter })];
+      expect(found).toMatchObject({ gapS: 0, harshCount: 0, maxSpeedKmh: 50 });
+      expect(found.distanceKm).toBeCloseTo(prompt.distanceKm, 1);
+    });
+  });
 
   test("backwards while parked does not put off the end", async () => {
     const road = await begin();

@@ -1,12 +1,14 @@
 import { max } from "d3-array";
 import { SHORTEST_TRIP } from "../analysis/cleaning/cleanRecording.js";
-import { MAX_BRIDGE_S, STANDING_KMH } from "../analysis/motion.js";
+import { MAX_BRIDGE_S, ROAD_KMH, STANDING_KMH } from "../analysis/motion.js";
 
 export const NEVER_MOVED_S = 45 * 60;
 export const WATCH_S = 10 * 60;
 export const RESUME_WITHIN_S = 10 * 60;
 const IGNITION_OFF_S = 2 * 60;
-const TUNNEL = { fromKmh: 30, seconds: 30 * 60 };
+const TUNNEL_S = 30 * 60;
+/** A queue that creeps on keeps the watch going, for up to this much longer. */
+const LONGEST_CREEP_S = 60 * 60;
 const STEPS_TO_LEAVE = 30;
 /** The live figures are rougher than those that decide whether a trip is kept. */
 const DISCARD_MARGIN = 1.25;
@@ -27,35 +29,48 @@ export const mightBeDiscarded = (session, margin = DISCARD_MARGIN) =>
   distanceSoFarM(session) < SHORTEST_TRIP.metres * margin ||
   lastTravelT(session) - session.firstTravelT < SHORTEST_TRIP.seconds * margin;
 
-const hasDriverLeft = ({ gps, steps }, travelT) =>
-  gps.leftT > travelT || (steps.t > travelT && steps.count >= STEPS_TO_LEAVE);
+const hasDriverLeft = (session) => {
+  const { gps, steps } = session;
+  const travelT = lastTravelT(session);
+  return gps.leftT > travelT || (steps.t > travelT && steps.count >= STEPS_TO_LEAVE);
+};
 
 const isIgnitionOff = ({ gps, engine }) =>
   engine.lost && engine.wheelKmh <= STANDING_KMH && gps.travelT <= engine.answeredT;
 
-const final = (endT, endedBy) => ({ endT, closeT: endT, endedBy });
+/** A trip was `endedBy` parking or Stop only if it was followed up to there. Otherwise it was cut short. */
+export const truthOf = (session, endedBy) =>
+  session.unseen && !hasDriverLeft(session) ? "interrupted" : endedBy;
+
+const final = (endT, endedBy) => ({ endT, fixesUntilT: endT, closeT: endT, endedBy });
+
+/** Once the driver has left, the phone may be on a bus. Only the car's own wheels can then show it driving on. */
+const watchAfter = (session, endT) => {
+  if (hasDriverLeft(session))
+    return { fixesUntilT: endT, closeT: session.engine.wheelT === null ? endT : endT + WATCH_S };
+  const closeT = Math.min(max([endT, session.gps.creptT]), endT + LONGEST_CREEP_S) + WATCH_S;
+  return { fixesUntilT: closeT, closeT };
+};
 
 const byMotion = (session) => {
   const travelT = lastTravelT(session);
   if (travelT === undefined) return final(NEVER_MOVED_S, "parked");
 
   const speed = lastSpeed(session);
-  if (speed.kmh >= TUNNEL.fromKmh && speed.t - travelT <= MAX_BRIDGE_S) {
-    return final(speed.t + TUNNEL.seconds, "interrupted");
-  }
+  if (speed.kmh >= ROAD_KMH && speed.t - travelT <= MAX_BRIDGE_S)
+    return final(speed.t + TUNNEL_S, "interrupted");
 
-  const parkedT = travelT + session.autoEndS;
   const ignitionT = isIgnitionOff(session) ? session.engine.answeredT + IGNITION_OFF_S : Infinity;
-  const watchedT = hasDriverLeft(session, travelT) ? parkedT : parkedT + WATCH_S;
-  const closeT = Math.min(watchedT, ignitionT);
-  return { endT: mightBeDiscarded(session) ? closeT : Math.min(parkedT, closeT), closeT, endedBy: "parked" };
+  const parkedT = Math.min(travelT + session.autoEndS, ignitionT);
+  const watch = watchAfter(session, parkedT);
+  return { ...watch, endT: mightBeDiscarded(session) ? watch.closeT : parkedT, endedBy: "parked" };
 };
 
 /**
- * What happens if nothing more is heard, in trip time: the trip ends at `endT`, and can be reopened by
- * driving on until `closeT`. It depends on what was measured, never on when that arrived.
+ * What happens if nothing more is heard, in trip time: the trip ends at `endT`. Driving on reopens it until
+ * `closeT`, and fixes can show that until `fixesUntilT`. It depends on what was measured, never on when that arrived.
  */
 export const judgeEnd = (session) =>
   session.killedAfterT === null
     ? byMotion(session)
-    : { ...final(session.killedAfterT + RESUME_WITHIN_S - 1, "interrupted"), isOverdue: true };
+    : { ...final(session.killedAfterT + RESUME_WITHIN_S - 1, "parked"), isOverdue: true };

@@ -49,6 +49,7 @@ describe("the countdown", () => {
   test.each([5, 7])("is not restarted by walking away at %i km/h", async (kmh) => {
     const road = await afterLeg();
     await road.keep(0, 20);
+    road.turn();
     expectAbout(await secondsUntilEnd(road, kmh), 280);
     expect([road.state(), road.isLocationOn]).toEqual(["idle", false]);
   });
@@ -135,10 +136,13 @@ describe("with no fixes", () => {
 });
 
 describe("with an adapter", () => {
-  test("switching off ends the trip after two minutes, for good", async () => {
+  test("switching off ends the trip after two minutes, and it is watched for ten more", async () => {
     const road = await afterLeg({ adapter: true });
     expectAbout(await secondsUntilEnd(road, 0, OFF), 120);
     expect(await road.trip()).toMatchObject({ state: "complete", mixed: false });
+    await road.keep(0, 590, OFF);
+    expect([road.state(), road.isLocationOn]).toEqual(["watching", true]);
+    await road.keep(0, 15, OFF);
     expect([road.state(), road.isLocationOn, road.adapter()]).toEqual(["idle", false, null]);
   });
 
@@ -146,6 +150,17 @@ describe("with an adapter", () => {
     const road = await afterLeg({ adapter: true });
     const engine = { wheelSpeedKmh: undefined, rpm: undefined, fuelRateLh: undefined, voltageV: 12.4 };
     expectAbout(await secondsUntilEnd(road, 0, { engine }), 120);
+  });
+
+  test.each([
+    ["off", "bluetoothOff"],
+    ["unreachable", "adapterSilent"],
+  ])("one that never answers, as it is %s, leaves a notice that says so", async (kind, notice) => {
+    const road = await begin({ adapter: true });
+    road.adapter().onFailure({ kind });
+    await road.leg(OFF);
+    await road.call("stop");
+    expect(await road.notices()).toEqual([notice, "complete"]);
   });
 
   test("0 rpm is an answer, so a stop-start or hybrid engine gets the whole delay", async () => {

@@ -10,6 +10,7 @@ const NOTICED_WITHIN_S = 60;
 const NOT_FROM_THE_CAR = ["t", "voltageV"];
 
 export const createEngineTrack = () => ({
+  hasAnswered: false,
   answeredT: null,
   lost: false,
   wheelT: null,
@@ -24,7 +25,7 @@ export const followReading = (track, sample) => {
   const isAnswer = Object.keys(sample).some(
     (field) => sample[field] != null && !NOT_FROM_THE_CAR.includes(field),
   );
-  if (isAnswer) Object.assign(track, { answeredT: t, lost: false });
+  if (isAnswer) Object.assign(track, { hasAnswered: true, answeredT: t, lost: false });
   if (wheelSpeedKmh == null) return;
   if (track.wheelT !== null && t - track.wheelT <= MAX_BRIDGE_S) {
     track.distanceM += (wheelSpeedKmh / KMH_PER_MS) * (t - track.wheelT);

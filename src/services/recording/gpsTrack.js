@@ -1,6 +1,13 @@
 import { MAX_SPEED_KMH, metresBetween } from "../analysis/cleaning/fixes.js";
-import { DRIVING_KMH, KMH_PER_MS, MAX_BRIDGE_S, isUsablePosition } from "../analysis/motion.js";
-import { paceKmh, provenPaceKmh } from "./pace.js";
+import {
+  DRIVING_KMH,
+  KMH_PER_MS,
+  MAX_BRIDGE_S,
+  isUsablePosition,
+  wasDrivenAcross,
+} from "../analysis/motion.js";
+import { paceKmh, provenMetres, provenPaceKmh } from "./pace.js";
+import { CREEP_KMH, SLOW_MOTION, followSlowMotion } from "./slowMotion.js";
 
 // What the fixes so far say about the car, in a few numbers that do not grow with the trip.
 
@@ -12,10 +19,8 @@ const OUTPACE = { kmh: 5, seconds: 4 };
 const LEG_S = 10;
 /** Where fixes are seconds apart or more, one proves driving if it is this fast and the position bears it out. */
 const LONE_FIX = { afterS: 3, kmh: 20, metres: 15 };
-/** After this much silence, the distance covered proves driving by itself. */
+/** After this much silence, the distance covered can prove driving by itself. */
 const LONG_SILENCE_S = 60;
-/** Someone who stood, then kept up a walk for this long and far, has left the car. A queue moves in fits. */
-const WALK = { fromKmh: 2.5, seconds: 90, metres: 80 };
 
 export const createGpsTrack = () => ({
   last: null,
@@ -27,10 +32,7 @@ export const createGpsTrack = () => ({
   fastSinceT: null,
   leg: null,
   drivenLegFrom: null,
-  hasStood: false,
-  walkFrom: null,
-  walkKmh: null,
-  leftT: null,
+  ...SLOW_MOTION,
 });
 
 const travelled = (track, t) => {
@@ -59,17 +61,14 @@ const isLoneProof = (last, fix) =>
   metresBetween(last, fix) >= LONE_FIX.metres &&
   paceKmh(last, fix) !== null;
 
-const droveAcrossSilence = (last, fix) =>
-  fix.t - last.t >= LONG_SILENCE_S && provenPaceKmh(last, fix) >= DRIVING_KMH;
-
-const followWalk = (track, from, to, kmh) => {
-  if (track.travelT >= from.t) return;
-  if (kmh < WALK.fromKmh) return void Object.assign(track, { hasStood: true, walkFrom: null });
-  if (!track.hasStood) return;
-  const start = (track.walkFrom ??= from);
-  track.walkKmh = kmh;
-  if (to.t - start.t >= WALK.seconds && metresBetween(start, to) >= WALK.metres) track.leftT = to.t;
-};
+const droveAcrossSilence = ({ last, speedKmh }, fix) =>
+  fix.t - last.t >= LONG_SILENCE_S &&
+  wasDrivenAcross({
+    metres: provenMetres(last, fix),
+    seconds: fix.t - last.t,
+    beforeKmh: speedKmh,
+    afterKmh: fix.gpsSpeedKmh,
+  });
 
 /** With no speeds, driving shows as two legs in a row that lead somewhere. A stray fix leads out and back. */
 const closeLeg = (track, to) => {
@@ -81,7 +80,12 @@ const closeLeg = (track, to) => {
     travelled(track, to.t);
   }
   track.drivenLegFrom = driven ? from : null;
-  followWalk(track, from, to, speedSum ? speedSum / track.leg.fixCount : (provenPaceKmh(from, to) ?? 0));
+  followSlowMotion(
+    track,
+    from,
+    to,
+    speedSum ? speedSum / track.leg.fixCount : (provenPaceKmh(from, to) ?? 0),
+  );
 };
 
 const startLeg = (track, from) => {
@@ -113,7 +117,7 @@ export const followFix = (track, sample) => {
 
   const speedKmh = speedAt(track, fix);
   if (last && t - last.t <= 2 * MAX_BRIDGE_S) {
-    if (speedKmh >= WALK.fromKmh) track.unprovenM += (speedKmh / KMH_PER_MS) * (t - last.t);
+    if (speedKmh >= CREEP_KMH) track.unprovenM += (speedKmh / KMH_PER_MS) * (t - last.t);
     track.fastSinceT = isFast ? (track.fastSinceT ?? t) : null;
     if (holdsPace(track, fix) || isLoneProof(last, fix)) travelled(track, t);
     // Real queues crawl for minutes on end, but touch driving pace on the way. The walk must begin again.
@@ -128,7 +132,7 @@ export const followFix = (track, sample) => {
     });
     if (last && paceKmh(last, fix) !== null) {
       track.unprovenM += metresBetween(last, fix);
-      if (isLoneProof(last, fix) || droveAcrossSilence(last, fix)) travelled(track, t);
+      if (isLoneProof(last, fix) || droveAcrossSilence(track, fix)) travelled(track, t);
     }
     startLeg(track, fix);
   }

@@ -3,7 +3,7 @@ import { MAX_BRIDGE_S, isUsablePosition } from "../analysis/motion.js";
 import { judgeEnd, lastTravelT } from "./endRule.js";
 import { EVIDENCE_S, reviewTravel } from "./gpsTrack.js";
 import { inOrderOfTime, takeSample } from "./session.js";
-import { followReceiver, leapBetween, moveOrigin, placeStamp } from "./tripClock.js";
+import { followReceiver, leapBetween, placeFix, placeStamp, takeBack } from "./tripClock.js";
 
 // Turns what arrived, in any order and at any rate, into samples in order of time.
 
@@ -33,8 +33,8 @@ const undoLeap = (session, outbox, samples) => {
     const wasRestarted = session.restartedAfterT !== null && before?.t <= session.restartedAfterT;
     const leapS = before && !carAnsweredMeanwhile && !wasRestarted ? leapBetween(before, after) : 0;
     if (leapS) {
-      moveOrigin(session.time, leapS, before.t);
-      session.time.nowT -= leapS;
+      takeBack(session.time, leapS, before.t);
+      if (session.time.receiverOriginMs !== null) session.time.receiverOriginMs += leapS * 1000;
       const leaptT = after.t;
       for (const sample of [...samples, ...outbox.held])
         if (sample.t >= leaptT - MAX_BRIDGE_S) sample.t -= leapS;
@@ -47,11 +47,10 @@ const undoLeap = (session, outbox, samples) => {
 const placeFixes = (session, outbox, fixes) => {
   const stamped = fixes.filter((fix) => Number.isFinite(fix.atMs));
   if (!stamped.length) return [];
-  const nearT = session.newestFixT ?? 0;
-  followReceiver(session.time, stamped, nearT);
+  followReceiver(session.time, stamped, session.newestFixT);
   const samples = [];
   for (const fix of stamped) {
-    const exactT = placeStamp(session.time, fix.atMs, nearT);
+    const exactT = placeFix(session.time, fix.atMs, session.newestFixT);
     // Android hands over the last known position, however old, when it has no new one.
     if (exactT !== null && exactT >= -0.5) samples.push(fixSample(fix, exactT));
   }
@@ -93,19 +92,20 @@ const reviewStragglers = async (storage, session, outbox, samples) => {
     session.tripId,
     extent(stragglers, ({ t }) => t),
   ).catch(() => []);
-  const { closeT } = judgeEnd(session);
+  const { fixesUntilT } = judgeEnd(session);
   const known = [...stored, ...outbox.samples, ...outbox.held, ...stragglers];
   reviewTravel(
     session.gps,
-    known.filter(({ t }) => t <= closeT),
+    known.filter(({ t }) => t <= fixesUntilT),
   );
   const offsets = new Map(stored.map(({ t, fixOffsetS }) => [t, fixOffsetS ?? NaN]));
   return samples.filter(({ t, fixOffsetS }) => !(Math.abs(offsets.get(t) - fixOffsetS) < 0.01));
 };
 
-export const takeIn = async (storage, session, outbox, { fixes, readings }) => {
+/** `takeReadings` is called once the fixes have had their say on what time it is. */
+export const takeIn = async (storage, session, outbox, { fixes, takeReadings }) => {
   const fixSamples = await reviewStragglers(storage, session, outbox, placeFixes(session, outbox, fixes));
-  for (const sample of [...fixSamples, ...placeReadings(session, readings)].sort(inOrderOfTime)) {
+  for (const sample of [...fixSamples, ...placeReadings(session, takeReadings())].sort(inOrderOfTime)) {
     takeSample(session, outbox, sample);
   }
 };

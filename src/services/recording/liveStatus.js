@@ -13,6 +13,7 @@ export const IDLE_STATUS = {
   speedKmh: null,
   fuelRateLh: null,
   adapter: "none",
+  adapterFailure: null,
   hasFix: false,
   mayReopen: false,
   problem: null,

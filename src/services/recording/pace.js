@@ -10,9 +10,13 @@ export const paceKmh = (from, to) => {
   return kmh <= MAX_SPEED_KMH ? kmh : null;
 };
 
-/** As `paceKmh`, less what the two fixes' inaccuracy could explain. */
-export const provenPaceKmh = (from, to) => {
-  const kmh = paceKmh(from, to);
-  const doubtM = (from.accuracyM ?? USUAL_ACCURACY_M) + (to.accuracyM ?? USUAL_ACCURACY_M);
-  return kmh && Math.max(0, kmh - (doubtM / (to.t - from.t)) * KMH_PER_MS);
-};
+/** The distance between two fixes, less what their inaccuracy could explain. */
+export const provenMetres = (from, to) =>
+  Math.max(
+    0,
+    metresBetween(from, to) - (from.accuracyM ?? USUAL_ACCURACY_M) - (to.accuracyM ?? USUAL_ACCURACY_M),
+  );
+
+/** As `paceKmh`, by the proven distance. */
+export const provenPaceKmh = (from, to) =>
+  paceKmh(from, to) && (provenMetres(from, to) / (to.t - from.t)) * KMH_PER_MS;

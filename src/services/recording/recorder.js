@@ -71,15 +71,14 @@ export const createRecorder = ({ storage, clock, location, openAdapter, pause, p
   // Never at the cost of the trip in hand: on a full disk, this can wait for the next wake-up.
   const tidyUp = () => isAbandoned || finishLeftovers(tools, active?.session.tripId).catch(() => {});
 
-  const handle = (job, { headless = false } = {}) =>
+  const handle = (job) =>
     queue(async () => {
       if (!isRestored) {
-        const state = await restoreTrip(tools, { headless });
+        const state = await restoreTrip(tools);
         if (state) adopt(state);
         isRestored = true;
         await tidyUp();
       }
-      if (active && !headless) active.session.headless = false;
       return job();
     });
 
@@ -131,20 +130,17 @@ export const createRecorder = ({ storage, clock, location, openAdapter, pause, p
     /** Resolves once the fixes are committed, or kept for later because storage is full. */
     addFixes: (batch) => {
       for (const fix of batch) fixes.push(fix);
-      return handle(step, { headless: true });
+      return handle(step);
     },
 
-    /** `count` is the number of steps since the last call. */
-    addSteps: (steps) => handle(() => step({ steps }), { headless: true }),
+    /** `count` is the number of steps since the last call. A count of 0 says that the counter is at work. */
+    addSteps: (steps) => handle(() => step({ steps })),
 
     reportLocationProblem: (kind) =>
-      handle(
-        () => {
-          active?.reportLocationProblem(kind);
-          return step();
-        },
-        { headless: true },
-      ),
+      handle(() => {
+        active?.reportLocationProblem(kind);
+        return step();
+      }),
 
     /** At launch, and on every return to the screen. */
     wake: () =>

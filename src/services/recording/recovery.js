@@ -17,13 +17,13 @@ export const finishLeftovers = async ({ storage, processor }, activeTripId) => {
  * The trip that the last runtime was recording or watching, as `{ trip, vehicle, session }`, or null.
  * It reads no samples, so it costs the same at hour 10 as at minute 1.
  */
-export const restoreTrip = async ({ storage, clock }, { headless }) => {
+export const restoreTrip = async ({ storage, clock }) => {
   const session = await storage.recording.load();
   const trip = session && (await storage.trips.get(session.tripId));
   if (!trip) return null;
   const owner = await storage.vehicles.get(trip.vehicleId);
   const vehicle = { ...owner, adapterId: session.adapterId ?? owner.adapterId };
   readClock(session.time, clock.now());
-  takeRestart(session, { headless });
+  takeRestart(session);
   return { trip, vehicle, session };
 };

@@ -87,6 +87,7 @@ test("the watch ends on time also when every fix meets a new runtime", async () 
 
 test("a bus that the driver walks to is no part of the trip", async () => {
   const road = await inJam();
+  road.turn();
   await road.keep(5, 150);
   expect(road.isLocationOn).toBe(false);
   expect(await kmAfterSecondLeg(road)).toBeCloseTo(2.25, 1);
@@ -104,10 +105,77 @@ test("steps after parking mean that the driver has left, and steps from bumps in
   expect([road.state(), road.isLocationOn]).toEqual(["idle", false]);
 });
 
-test("switching off ends the watch", async () => {
-  const road = await inJam({ adapter: true });
-  await road.keep(0, 125, { engine: false });
-  expect([road.state(), road.isLocationOn]).toEqual(["idle", false]);
+describe("a stop with the adapter silent", () => {
+  const OFF = { engine: false };
+  const stopFor = async (seconds, drive = (road) => road.leg()) => {
+    const road = await begin({ adapter: true });
+    await drive(road);
+    await road.keep(0, seconds, OFF);
+    return road;
+  };
+  const walkToTheTill = (road) => road.call("addSteps", { atMs: road.systemMs(), count: 60 });
+
+  test.each([
+    [130, "answers again", {}],
+    [130, "stays silent", OFF],
+    [700, "answers again", {}],
+    [700, "stays silent", OFF],
+  ])("of %i s loses nothing, when the adapter then %s", async (seconds, _, shape) => {
+    const road = await stopFor(seconds);
+    expect(await road.trip()).toMatchObject({ state: "complete", endedBy: "parked" });
+    expect(await kmAfterSecondLeg(road, shape)).toBeCloseTo(4.5, 1);
+  });
+
+  test("in which the driver walks about is reopened by the wheels", async () => {
+    const road = await stopFor(60);
+    await walkToTheTill(road);
+    await road.keep(0, 400, OFF);
+    expect(await kmAfterSecondLeg(road)).toBeCloseTo(4.5, 1);
+  });
+
+  test("that the driver leaves by bus is not reopened", async () => {
+    const road = await stopFor(200);
+    await walkToTheTill(road);
+    expect(await kmAfterSecondLeg(road, OFF)).toBeCloseTo(2.25, 1);
+  });
+
+  test.each([
+    ["the wheels keep the trip", {}, 1],
+    ["a bus does not", OFF, 0],
+  ])("after the first 100 m, %s", async (_, shape, trips) => {
+    const road = await stopFor(60, (own) => own.keep(20, 18).then(() => own.keep(0, 3)));
+    await walkToTheTill(road);
+    await road.keep(0, 200, OFF);
+    await road.leg(shape);
+    await road.keep(0, 320, OFF);
+    expect(await road.trips()).toHaveLength(trips);
+  });
+});
+
+describe("a jam that never pauses or touches driving pace", () => {
+  const crawl = async (minutes, { turns, counted }) => {
+    const road = await begin();
+    await road.leg();
+    await road.keep(0, 30);
+    if (turns) road.turn();
+    for (let seconds = 0; seconds < minutes * 60; seconds += 10) {
+      await road.keep(6, 10);
+      if (counted) await road.call("addSteps", { atMs: road.systemMs(), count: 0 });
+    }
+    return road;
+  };
+
+  test.each([
+    ["along the road, with no step counter", 7, {}],
+    ["along the road, for longer than the watch", 25, {}],
+    ["round a corner, while the phone counts no steps", 25, { turns: true, counted: true }],
+  ])("is no walk %s", async (_, minutes, options) => {
+    expect(await kmAfterSecondLeg(await crawl(minutes, options))).toBeCloseTo(4.5 + minutes / 10, 1);
+  });
+
+  test("keeps location on for an hour longer at most", async () => {
+    expect((await crawl(76, {})).isLocationOn).toBe(false);
+  });
 });
 
 test("a trip that the driver stopped never reopens", async () => {

@@ -1,6 +1,8 @@
-import { RESUME_WITHIN_S, WATCH_S, judgeEnd, lastTravelT, mightBeDiscarded } from "./endRule.js";
+import { MAX_BRIDGE_S } from "../analysis/motion.js";
+import { RESUME_WITHIN_S, WATCH_S, judgeEnd, lastTravelT, mightBeDiscarded, truthOf } from "./endRule.js";
 import { createEngineTrack, followReading, forgetLink, noticeSilence } from "./engineTrack.js";
 import { createGpsTrack, followFix } from "./gpsTrack.js";
+import { provenMetres } from "./pace.js";
 import { createTripClock } from "./tripClock.js";
 
 // The state machine. A session is plain JSON of a fixed size, stored with every sample, so that a new
@@ -17,6 +19,8 @@ const LONGEST_PAUSE_S = 10;
 const BUNCHED_FIXES_S = 5 * 60;
 /** They are waited for until a trip is this many times too long to be discarded. */
 const UNHEARD_MARGIN = 2;
+/** A phone that turns up this near to where it was lost shows that the car stayed there. */
+const SAME_PLACE_M = 100;
 
 export const createSession = ({ tripId, originMs, autoEndS, adapterId, isPlayed }) => ({
   tripId,
@@ -34,8 +38,8 @@ export const createSession = ({ tripId, originMs, autoEndS, adapterId, isPlayed 
   fixArrivedT: null,
   /** When a fix last came late, or after a pause. */
   unevenT: 0,
-  /** The runtime was started by the system for a fix, and may be dropped between fixes. */
-  headless: false,
+  /** `{ t, fix }`: where the app lost sight of the car, by a kill or with location withdrawn, until it is found again. */
+  unseen: null,
   /** The last second before the latest restart. */
   restartedAfterT: null,
   /** The last second before a kill that lasted too long to resume from, unless late fixes fill it. */
@@ -54,9 +58,13 @@ const store = (session, outbox, sample) => {
   session.lastStoredT = Math.max(session.lastStoredT, sample.t);
 };
 
-const end = (session, outbox, { endT, endedBy }) => {
+const end = (session, outbox, { endT, fixesUntilT = endT, endedBy }) => {
   if (session.end) return;
-  session.end = { t: endT, by: endedBy, noticedT: session.time.nowT };
+  session.end = {
+    t: Math.min(endT, fixesUntilT),
+    by: truthOf(session, endedBy),
+    noticedT: session.time.nowT,
+  };
   outbox.change = "ended";
 };
 
@@ -69,10 +77,16 @@ const reopen = (session, outbox) => {
 const keep = (session, outbox, sample) =>
   sample.t > session.end?.t ? outbox.held.push(sample) : store(session, outbox, sample);
 
+const isFoundAgain = (session, { t, fix }) => {
+  const { last } = session.gps;
+  return lastTravelT(session) > t || (fix && last.t > t && provenMetres(fix, last) < SAME_PLACE_M);
+};
+
 /** The trip goes on after all if what was just heard moved its end, or came late and belongs before it. */
 const reconsider = (session, outbox, t) => {
   session.firstTravelT ??= lastTravelT(session) ?? null;
   if (t > session.killedAfterT) session.killedAfterT = null;
+  if (session.unseen && isFoundAgain(session, session.unseen)) session.unseen = null;
   const plan = judgeEnd(session);
   if (session.end && t <= plan.endT) reopen(session, outbox);
   return plan;
@@ -84,7 +98,7 @@ const takeFix = (session, outbox, sample) => {
     session.unevenT = session.time.nowT;
   session.newestFixT = Math.max(session.newestFixT, t);
   let plan = judgeEnd(session);
-  if (t <= plan.closeT) {
+  if (t <= plan.fixesUntilT) {
     followFix(session.gps, sample);
     noticeSilence(session.engine, t);
     plan = reconsider(session, outbox, t);
@@ -118,14 +132,17 @@ export const takeSample = (session, outbox, sample) =>
 export const takeSteps = (session, t, count) => {
   const { steps } = session;
   steps.count = (steps.t > lastTravelT(session) ? steps.count : 0) + count;
-  steps.t = t;
+  steps.t = session.gps.countedT = t;
 };
 
 const stopWatchingT = (session, plan) => {
   const lateT = session.end.noticedT + LATE_FIXES_S;
   if (plan.isOverdue) return lateT;
   const fixesWereComing = session.newestFixT > session.end.t;
-  return Math.max(lateT, plan.endT + WATCH_S + (fixesWereComing ? BUNCHED_FIXES_S : 0));
+  return Math.max(
+    lateT,
+    Math.max(plan.endT + WATCH_S, plan.closeT) + (fixesWereComing ? BUNCHED_FIXES_S : 0),
+  );
 };
 
 /** Fixes that were held back are let go in any order, so older ones may still follow the one that passed. */
@@ -156,16 +173,16 @@ export const takeStop = (session, outbox) => {
   session.closed = true;
 };
 
-/**
- * A new runtime has taken the session over. Android drops a headless runtime whenever fixes pause, so
- * from one of those to the next a silence is a tunnel or a garage. Any other restart was a kill.
- */
-export const takeRestart = (session, { headless }) => {
-  const wasKilled = !(headless && session.headless);
-  if (wasKilled && !session.end && session.time.nowT - session.lastStoredT >= RESUME_WITHIN_S) {
-    session.killedAfterT = session.lastStoredT;
-  }
-  session.headless = headless;
+/** The app could not follow the car since its last sample, so silence does not mean that it has parked. */
+export const takeLostSight = (session) => {
+  if (!session.end) session.unseen ??= { t: session.lastStoredT, fix: session.gps.last };
+};
+
+/** A new runtime has taken the session over, after a kill. */
+export const takeRestart = (session) => {
+  const downS = session.time.nowT - session.lastStoredT;
+  if (downS > MAX_BRIDGE_S) takeLostSight(session);
+  if (downS >= RESUME_WITHIN_S && !session.end) session.killedAfterT = session.lastStoredT;
   session.restartedAfterT = session.lastStoredT;
   session.fixArrivedT = session.time.nowT;
   forgetLink(session.engine);

@@ -1,10 +1,10 @@
-import { mean } from "d3-array";
+import { max, mean, rollups } from "d3-array";
 import { median } from "../../utils/median.js";
 import { DRIVING_KMH, isUsablePosition } from "../analysis/motion.js";
 import { paceKmh, provenPaceKmh } from "./pace.js";
+import { PROMPT_S, followLag, isSteady } from "./steadyLag.js";
 
 const PARKED_BELOW_KMH = 3;
-const FRESH_S = 5;
 const LOOK_BACK_S = 12;
 const DRIFT_FIXES = 5;
 /** How long the position must be seen to stay put: beside a speed of 0, a drifting speed, or none. */
@@ -19,14 +19,29 @@ const isDrift = (track, seenS) => {
   return seenS >= STILL_FOR_S.drifting && paceKmh(track[0], track[track.length - 1]) < mean(speeds) / 2;
 };
 
-/** Whether a trip may start: 'parked', 'moving', or 'waiting' while the fixes prove neither. */
-export const judgeStart = (recentFixes, nowMs) => {
+/** How far the phone's clock is ahead of the receiver's, where the deliveries show it. */
+const receiverLagMs = (fixes) => {
+  const deliveries = rollups(
+    fixes,
+    (together) => max(together, ({ atMs }) => atMs),
+    ({ arrivedMs }) => arrivedMs,
+  );
+  const run = deliveries.reduce((soFar, [arrivedMs, stampMs]) => followLag(soFar, stampMs, arrivedMs), null);
+  return isSteady(run) ? run.lagMs : 0;
+};
+
+/**
+ * Whether a trip may start: 'parked', 'moving', or 'waiting' while the fixes prove neither. They are in order
+ * of arrival, each with its `arrivedMs`.
+ */
+export const judgeStart = (recentFixes, phoneNowMs) => {
+  const nowMs = phoneNowMs - receiverLagMs(recentFixes);
   const fixes = recentFixes
     .map((fix) => ({ ...fix, t: (fix.atMs - nowMs) / 1000 }))
-    .filter((fix) => fix.t >= -LOOK_BACK_S && fix.t <= FRESH_S && isUsablePosition(fix))
+    .filter((fix) => fix.t >= -LOOK_BACK_S && fix.t <= PROMPT_S && isUsablePosition(fix))
     .sort((a, b) => a.t - b.t);
   const newest = fixes.pop();
-  if (!newest || newest.t < -FRESH_S) return "waiting";
+  if (!newest || newest.t < -PROMPT_S) return "waiting";
 
   const track = [...fixes.filter((fix) => paceKmh(fix, newest) !== null), newest];
   const seenS = newest.t - track[0].t;

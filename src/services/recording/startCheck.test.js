@@ -61,3 +61,18 @@ test("a car at road speed is never taken for parked, whichever speeds go missing
   });
   fc.assert(property, { seed: 1 });
 });
+
+test.each([-120, -7, 7, 120])(
+  "with the phone's clock %i s ahead, fixes that keep coming decide",
+  (aheadS) => {
+    const arriving = (recent) => recent.map((fix) => ({ ...fix, arrivedMs: fix.atMs + aheadS * 1000 }));
+    const judge = (recent) => judgeStart(arriving(recent), NOW_MS + aheadS * 1000);
+    expect(judge(fixes(Array(5).fill(0)))).toBe("parked");
+    expect(judge(fixes(Array(5).fill(40), { trueKmh: 40 }))).toBe("moving");
+  },
+);
+
+test("old fixes that arrive together prove nothing", () => {
+  const arrivedMs = NOW_MS + 120_000;
+  expect(judgeStart(fixes(Array(10).fill(0), { arrivedMs }), arrivedMs)).toBe("waiting");
+});

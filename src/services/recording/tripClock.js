@@ -1,6 +1,7 @@
-import { least } from "d3-array";
+import { extent, least } from "d3-array";
 import { metresBetween } from "../analysis/cleaning/fixes.js";
-import { KMH_PER_MS, MAX_BRIDGE_S } from "../analysis/motion.js";
+import { KMH_PER_MS, MAX_BRIDGE_S, ROAD_KMH } from "../analysis/motion.js";
+import { PROMPT_S, followLag, isSteady } from "./steadyLag.js";
 
 // Trip time is seconds since Start. It runs on when the system clock is changed under it.
 
@@ -8,55 +9,93 @@ import { KMH_PER_MS, MAX_BRIDGE_S } from "../analysis/motion.js";
 const SLACK_S = 3;
 /** What is taken to have passed between two wake-ups when the clock cannot say. */
 const WAKE_UP_S = 1;
-/** A smaller step forwards is left as a gap. */
-export const LEAP_S = 60;
-/** No car is this fast at one spot both before and after parking there. */
-const UNDER_WAY_KMH = 30;
+/** A smaller step forwards, which the fixes' stamps follow, is left as a gap. */
+const LEAP_S = 60;
+/** After the clock leaps, the fixes have this long to show whether that time really passed. */
+const LEAP_DOUBT_S = 20;
 
 export const createTripClock = (originMs) => ({
   originMs,
   nowT: 0,
   /** The origin before the last change, for fixes that were stamped before it and arrive after it. */
   earlier: null,
-  /** The origin of the receiver's own stamps, while they run ahead of the system clock. */
+  /** The origin of the receiver's own stamps, while they differ from the system clock. */
   receiverOriginMs: null,
+  /** `{ fromT, toT }`: a step forwards between two wake-ups, while it is in doubt. */
+  leap: null,
+  /** The run of deliveries since fixes were last prompt. */
+  lag: null,
 });
 
 /** From `atT` on, the system clock reads `changeS` more than it would have. */
-export const moveOrigin = (time, changeS, atT) => {
+export const takeBack = (time, changeS, atT) => {
   time.earlier = { originMs: time.originMs, untilT: atT + SLACK_S };
   time.originMs += changeS * 1000;
+  time.nowT -= changeS;
 };
 
 const secondsSince = (originMs, atMs) => (atMs - originMs) / 1000;
+const isPast = (time, t) => t <= time.nowT + SLACK_S;
+const lengthOf = (leap) => (leap ? leap.toT - leap.fromT : 0);
 
-/** Sets `nowT`. A clock that went back is plain to see, and is made up for at once. */
-export const readClock = (time, nowMs) => {
-  const stepS = secondsSince(time.originMs, nowMs) - time.nowT;
-  if (stepS < -SLACK_S) moveOrigin(time, stepS - WAKE_UP_S, time.nowT);
-  time.nowT = secondsSince(time.originMs, nowMs);
+/**
+ * Sets `nowT`. A clock that went back is plain to see, and is made up for at once. One that went forward by
+ * more than the `usualStepS` between wake-ups is in doubt.
+ */
+export const readClock = (time, nowMs, usualStepS = Infinity) => {
+  const step = { fromT: time.nowT, toT: secondsSince(time.originMs, nowMs) };
+  time.nowT = step.toT;
+  if (lengthOf(step) < -SLACK_S) takeBack(time, lengthOf(step) - WAKE_UP_S, step.fromT);
+  if (time.nowT - time.leap?.toT > LEAP_DOUBT_S) time.leap = null;
+  if (lengthOf(step) > Math.max(usualStepS + SLACK_S, lengthOf(time.leap))) time.leap = step;
 };
 
-/** The trip time of a stamp: of those that it could mean, the nearest to `nearT`. Null if it lies in the future. */
+/** The trip time of a system stamp: of those that it could mean, the nearest to `nearT`. Null if it lies in the future. */
 export const placeStamp = (time, atMs, nearT) => {
-  const { originMs, earlier, receiverOriginMs, nowT } = time;
+  const { originMs, earlier } = time;
   const meanings = [secondsSince(originMs, atMs)];
   if (earlier && secondsSince(earlier.originMs, atMs) <= earlier.untilT) {
     meanings.push(secondsSince(earlier.originMs, atMs));
   }
-  if (receiverOriginMs !== null) meanings.push(secondsSince(receiverOriginMs, atMs));
-  const past = meanings.filter((t) => t <= nowT + SLACK_S);
+  const past = meanings.filter((t) => isPast(time, t));
   return least(past, (t) => Math.abs(t - nearT)) ?? null;
 };
 
-/** Fixes that are all stamped in the future come from a receiver whose clock is not the phone's. */
-export const followReceiver = (time, fixes, nearT) => {
-  const newestMs = fixes.reduce((newest, fix) => Math.max(newest, fix.atMs), -Infinity);
-  if (fixes.every((fix) => placeStamp(time, fix.atMs, nearT) === null)) {
-    time.receiverOriginMs = newestMs - time.nowT * 1000;
-  } else if (placeStamp(time, newestMs, nearT) === secondsSince(time.originMs, newestMs)) {
-    time.receiverOriginMs = null;
+/** As `placeStamp`, for the stamp of a fix. */
+export const placeFix = (time, atMs, nearT) => {
+  if (time.receiverOriginMs === null) return placeStamp(time, atMs, nearT);
+  const t = secondsSince(time.receiverOriginMs, atMs);
+  return isPast(time, t) ? t : null;
+};
+
+/**
+ * Fixes that are steadily late. If the clock leapt just before, that time never passed. If their stamps broke
+ * step instead, or were late from the first, the receiver's clock is behind.
+ */
+const explainLag = (time, lagS) => {
+  const receiverOriginMs = time.receiverOriginMs ?? time.originMs;
+  if (lengthOf(time.leap) > lagS - PROMPT_S) {
+    takeBack(time, lagS, time.leap.fromT);
+    Object.assign(time, { receiverOriginMs, leap: null, lag: null });
+  } else if (!time.lag.followsOn) {
+    Object.assign(time, { receiverOriginMs: receiverOriginMs - lagS * 1000, lag: null });
   }
+};
+
+/** Finds out from a delivery whether the receiver's clock is the phone's. `lastFixT` is the newest fix before it. */
+export const followReceiver = (time, fixes, lastFixT) => {
+  const [oldestMs, newestMs] = extent(fixes, ({ atMs }) => atMs);
+  const lagOf = (t) => (t === null ? Infinity : Math.abs(time.nowT - t));
+  if (lagOf(placeStamp(time, newestMs, time.nowT)) < lagOf(placeFix(time, newestMs, time.nowT)))
+    time.receiverOriginMs = null;
+  if (placeFix(time, oldestMs, lastFixT) === null) time.receiverOriginMs = newestMs - time.nowT * 1000;
+
+  const [oldestT, newestT] = [oldestMs, newestMs].map((atMs) => placeFix(time, atMs, lastFixT) ?? time.nowT);
+  if (lagOf(newestT) <= PROMPT_S) return void Object.assign(time, { leap: null, lag: null });
+  const followsOn =
+    time.lag?.followsOn ?? (lastFixT !== null && newestT > lastFixT && oldestT <= lastFixT + MAX_BRIDGE_S);
+  time.lag = { ...followLag(time.lag, newestMs, time.nowT * 1000), followsOn };
+  if (isSteady(time.lag)) explainLag(time, Math.round(lagOf(newestT)));
 };
 
 /**
@@ -65,7 +104,7 @@ export const followReceiver = (time, fixes, nearT) => {
  */
 export const leapBetween = (before, after) => {
   if (after.t - before.t < LEAP_S) return 0;
-  if (!(before.gpsSpeedKmh >= UNDER_WAY_KMH && after.gpsSpeedKmh >= UNDER_WAY_KMH)) return 0;
+  if (!(before.gpsSpeedKmh >= ROAD_KMH && after.gpsSpeedKmh >= ROAD_KMH)) return 0;
   const drivenS = (metresBetween(before, after) * 2 * KMH_PER_MS) / (before.gpsSpeedKmh + after.gpsSpeedKmh);
   return drivenS > 0 && drivenS <= MAX_BRIDGE_S ? after.t - before.t - Math.max(1, Math.round(drivenS)) : 0;
 };

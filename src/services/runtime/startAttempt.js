@@ -64,7 +64,8 @@ export const createStarter = (recorder) => {
 
     addFixes: async (fixes) => {
       if (!attempt?.deadlineMs) return;
-      attempt.fixes = [...attempt.fixes, ...fixes].slice(-KEPT_FIXES);
+      const arrivedMs = systemClock.now();
+      attempt.fixes = [...attempt.fixes, ...fixes.map((fix) => ({ ...fix, arrivedMs }))].slice(-KEPT_FIXES);
       await judge(attempt).catch(attempt.reject);
     },
   };

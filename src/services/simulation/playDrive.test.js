@@ -43,7 +43,8 @@ test("rows every five seconds, in any order and phone-only, give the distance", 
 });
 
 test.each([
-  ["with the ignition off is two trips", [0, 200, false], ["parked", "stop"]],
+  ["of three minutes with the ignition off is one trip", [0, 200, false], ["stop"]],
+  ["of a quarter of an hour with the ignition off is two", [0, 900, false], ["parked", "stop"]],
   ["of half an hour is two trips", [0, 1800], ["parked", "stop"]],
   ["of eight minutes in traffic is one", [0, 480], ["stop"]],
 ])("a drive with a stop %s", async (_, stop, endings) => {

@@ -1,0 +1,53 @@
+import { bearingDeg, degreesEast } from "../../utils/geo.js";
+import { metresBetween } from "../analysis/cleaning/fixes.js";
+import { paceKmh } from "./pace.js";
+
+// Movement below driving pace is the car in a queue, or the driver on foot. Steps tell which. Where the phone
+// is not counting them, as on a locked Android, a walk shows as leaving the line of the road and never pausing.
+
+/** Anything slower is standing, as a drifting receiver sees it. */
+export const CREEP_KMH = 2.5;
+const WALK = { seconds: 90, metres: 80 };
+/** The course is taken over this distance. A right angle turns it by at least 45°, wherever the corner falls. */
+const COURSE = { metres: 80, turnDeg: 40 };
+/** A step counter that is at work reports well within this time, also when it counts none. */
+const COUNTER_S = 30;
+
+/** These are kept in the GPS track. */
+export const SLOW_MOTION = {
+  hasStood: false,
+  walkFrom: null,
+  walkKmh: null,
+  course: null,
+  turnedT: null,
+  /** When the step counter last reported. */
+  countedT: null,
+  /** When the car last crept on, and when the driver was last seen walking. */
+  creptT: null,
+  leftT: null,
+};
+
+const followCourse = (track, from, to) => {
+  const course = (track.course ??= { from, deg: null });
+  if (metresBetween(course.from, to) < COURSE.metres) return;
+  const deg = bearingDeg(course.from, to);
+  if (Math.abs(degreesEast(course.deg ?? deg, deg)) > COURSE.turnDeg) track.turnedT = to.t;
+  track.course = { from: to, deg };
+};
+
+/** Takes in the leg between two fixes, covered at a mean speed of `kmh`. */
+export const followSlowMotion = (track, from, to, kmh) => {
+  if (kmh >= CREEP_KMH) followCourse(track, from, to);
+  if (track.travelT >= from.t) return;
+  if (kmh < CREEP_KMH) return void Object.assign(track, { hasStood: true, walkFrom: null });
+  if (track.hasStood) Object.assign(track, { walkFrom: track.walkFrom ?? from, walkKmh: kmh });
+
+  const { walkFrom, turnedT, travelT, countedT } = track;
+  const isCounted = countedT !== null && to.t - countedT <= COUNTER_S;
+  const mayBeOnFoot = turnedT > travelT && !isCounted;
+  if (!mayBeOnFoot) {
+    if (paceKmh(from, to) >= CREEP_KMH) track.creptT = to.t;
+  } else if (walkFrom && to.t - walkFrom.t >= WALK.seconds && metresBetween(walkFrom, to) >= WALK.metres) {
+    track.leftT = to.t;
+  }
+};
