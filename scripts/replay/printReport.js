@@ -1,28 +1,54 @@
 import { PART_LABELS } from "../../src/constants/phases.js";
-import { describeTrip } from "../../src/services/analysis/describeTrip.js";
 import { describeStanding } from "../../src/services/analysis/steady/describeSteady.js";
 import { pick } from "../../src/services/storage/sql.js";
 import { TRIP_FIGURES } from "../../src/services/storage/tripRows.js";
+import { paragraph } from "../../src/services/wording/amounts.js";
+import { storyOf } from "../../src/services/wording/storyOf.js";
 
-const LABEL_WIDTH = 22;
+const LABEL_WIDTH = 24;
 const BAR_WIDTH = 30;
+const ENDINGS = { stop: "stopped", parked: "ended by itself", interrupted: "cut short" };
 
 export const steadyBinsOf = (curve) =>
   (curve?.bins ?? []).map((bin) => pick(bin, ["fromKmh", "seconds", "lPer100"]));
 
-/** A stored report, as `--json` prints it. */
-export const tripJson = (file, stored, format, carCurve) => {
-  const { trip, phases, report } = stored;
-  const { headline, sentences } = describeTrip(stored, format, carCurve);
+const textsOf = (findings) => findings.map(({ text }) => text);
+
+const usualJson = (usual) =>
+  usual && {
+    ...pick(usual, ["differenceLPer100", "restLPer100"]),
+    causes: usual.causes.map((cause) => pick(cause, ["kind", "lPer100"])),
+  };
+
+/** A loaded report, as `--json` prints it. Its litres are true to the pump. */
+export const tripJson = (file, stored, format) => {
+  const { trip, phases, report, route, explanation } = stored;
+  const { fuel, added } = explanation;
+  const story = storyOf(stored, format);
+  const corrected = (fuelL) => fuelL && fuelL * (fuel.correction ?? 1);
+  const isEstimated = fuel.basis === "estimated";
   return {
     file,
     ...pick(trip, ["id", "vehicleId", "title", "state", ...TRIP_FIGURES]),
     startedAt: new Date(trip.startedAt),
     endedAt: new Date(trip.endedAt),
     endedBy: trip.endedBy === "stop" ? "stop" : "parked",
-    phases,
+    fuelUsedL: fuel.measuredL,
+    lPer100: isEstimated ? null : fuel.lPer100,
+    gapFuelL: corrected(trip.gapFuelL),
+    styleCostL: added.styleCostL,
+    estimatedFuelL: isEstimated ? fuel.totalL : null,
+    estimateRangeL: isEstimated ? fuel.rangeL : null,
+    cost: fuel.cost,
+    phases: phases.map((phase) => ({ ...phase, fuelL: corrected(phase.fuelL) })),
     steadyBins: steadyBinsOf(report.steady),
-    sentences: [headline, ...sentences],
+    usual: usualJson(explanation.usual),
+    stretches: explanation.stretches.map((stretch) => pick(stretch, ["fromS", "toS", "kind", "fuelL"])),
+    hasRoute: Boolean(route),
+    sentences: [
+      story.answer[0].title,
+      ...textsOf([...story.answer, ...story.cause, ...story.aside, ...story.nextStep, ...story.hint]),
+    ],
   };
 };
 
@@ -33,38 +59,48 @@ const row = (label, text) => `  ${label.padEnd(LABEL_WIDTH)}${text}`;
 const bullet = (text) => `  - ${text}`;
 const section = (title, lines) => (lines.length ? ["", title, ...lines] : []);
 
-const figureRows = ({ trip, report: { steady } }, format) =>
-  [
+const figureRows = ({ trip, report: { steady } }, { total: [total], score: [score] }, format) => {
+  const about = (write) => (value) => (total.estimated ? `about ${write(value)}` : write(value));
+  return [
     ["Distance", trip.distanceKm, format.distance],
     ["Duration", trip.durationS, format.duration],
-    ["Fuel used", trip.fuelUsedL, format.fuel],
-    ["Consumption", trip.lPer100, format.consumption],
-    ["Driving Score", trip.drivingScore, (score) => `${score} of 100`],
-    ["Style cost", trip.styleCostL, (litres) => `${format.fuel(litres)} (estimate)`],
+    [
+      total.measuredShare > 0 && total.measuredShare < 1 ? "Fuel, where measured" : "Fuel used",
+      total.fuelL,
+      about(format.fuel),
+    ],
+    ["Consumption", total.lPer100, about(format.consumption)],
+    ["Cost", total.cost, format.money],
+    ["Driving Score", score.score, (points) => `${points} of 100`],
+    ["Style cost", score.styleCostL, (litres) => `${format.fuel(litres)} (estimate)`],
     ["Stops", trip.stopCount, String],
-    [trip.mode === "adapter" ? "Idling" : "Time stopped", trip.idleS, format.duration],
+    [score.knowsEngine ? "Idling" : "Time stopped", trip.idleS, format.duration],
     ["Top speed", trip.maxSpeedKmh, format.speed],
     ["Climb", trip.climbM, format.height],
     ["Best steady speed", trip.bestSteadyKmh, () => bestSpeedText(steady, format)],
   ].flatMap(([label, value, show]) => (value === null ? [] : row(label, show(value))));
-
-const breakdownRows = ({ basis, breakdown }, format) => {
-  const amountOf = (part) => (basis === "fuel" ? (part.fuelL ?? 0) : part.seconds);
-  const total = breakdown.reduce((sum, part) => sum + amountOf(part), 0);
-  return breakdown.map((part) => {
-    const share = amountOf(part) / total || 0;
-    const amounts = [
-      format.percent(share),
-      format.duration(part.seconds),
-      basis === "fuel" ? format.fuel(part.fuelL) : "",
-    ];
-    const bar = "█".repeat(Math.round(share * BAR_WIDTH));
-    return row(
-      PART_LABELS[part.part],
-      `${amounts.map((amount) => amount.padEnd(11)).join("")}${bar}`,
-    ).trimEnd();
-  });
 };
+
+const stepRows = ({ from, to, groups }) =>
+  [
+    from,
+    ...groups.flatMap((group) =>
+      group.label
+        ? [group, ...group.rows.map((step) => ({ ...step, label: `  ${step.label}` }))]
+        : group.rows,
+    ),
+    to,
+  ].map(({ label, figure }) => row(label, figure));
+
+const sliceRows = ({ basis, slices }, format) =>
+  slices.map(({ part, size, share }) => {
+    const amounts = [format.percent(share), basis === "fuel" ? format.fuel(size) : format.duration(size)];
+    const bar = "█".repeat(Math.round(share * BAR_WIDTH));
+    return row(PART_LABELS[part], `${amounts.map((amount) => amount.padEnd(11)).join("")}${bar}`).trimEnd();
+  });
+
+const bullets = (...findings) => findings.map(({ text, caveat }) => bullet(paragraph(text, caveat)));
+const ownSections = (findings) => findings.flatMap((finding) => section(finding.title, bullets(finding)));
 
 export const steadyText = (title, curve, format) =>
   section(
@@ -77,27 +113,29 @@ export const steadyText = (title, curve, format) =>
     ),
   );
 
-/** A stored report, for a person to read. */
-export const tripText = (file, stored, format, carCurve) => {
+/** A loaded report, for a person to read. It tells the screen's story in the screen's order. */
+export const tripText = (file, stored, format) => {
   const { trip, report } = stored;
-  const { headline, sentences, takeaways, notes, engineNotes } = describeTrip(stored, format, carCurve);
+  const story = storyOf(stored, format);
+  const [[answer], [phases]] = [story.answer, story.phases];
   const mode = trip.mode === "adapter" ? "with an adapter" : "phone only";
   return [
-    `${file} (${mode}, ${trip.endedBy === "stop" ? "stopped at the end of the file" : "ended by itself"})`,
-    headline,
+    `${file} (${mode}, ${ENDINGS[trip.endedBy] ?? ENDINGS.stop})`,
+    answer.title,
+    answer.text,
     "",
-    ...figureRows(stored, format),
-    ...section("What happened", sentences.map(bullet)),
-    ...section(`Where the ${report.basis} went`, breakdownRows(report, format)),
-    ...section("The charts", Object.values(takeaways).filter(Boolean).map(bullet)),
+    ...figureRows(stored, story, format),
+    ...story.steps.flatMap(({ title, chart }) => section(title, stepRows(chart))),
+    ...ownSections([...story.nextStep, ...story.hint]),
+    ...section("Where your driving cost most", bullets(...story.stretch)),
+    ...section(phases.title, sliceRows(phases, format)),
+    ...section("The charts", bullets(...story.timeline, phases, ...story.hills, ...story.comparison)),
+    ...section("In plain words", bullets(...story.cause, ...story.aside, ...story.score)),
     ...steadyText("Steady speeds", report.steady, format),
-    ...section(
-      "Engine",
-      engineNotes.map(({ text, caveat }) => bullet([text, caveat].filter(Boolean).join(" "))),
-    ),
+    ...section("Engine", bullets(...story.engine)),
     ...section(
       "About these figures",
-      notes.map(({ text }) => bullet(text)),
+      story.limit.map(({ title, text }) => bullet(`${title}. ${text}`)),
     ),
   ].join("\n");
 };

@@ -2,21 +2,21 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "../constants/theme.js";
 import { AppText } from "./AppText.js";
 import { Card } from "./Card.js";
-import { IconBadge } from "./Icon.js";
+import { RowBadge } from "./Icon.js";
+
+const BADGE_SIZE = 32;
 
 /** Two columns of `tiles`, each `{ icon, tone, figure, label }`. */
 export const TileGrid = ({ tiles }) => (
   <View style={styles.grid}>
     {tiles.map(({ icon, tone, figure, label }) => (
       <Card key={label} accessible role="group" aria-label={`${label}: ${figure}`} style={styles.tile}>
-        <IconBadge name={icon} tone={tone} />
-        <View>
-          <AppText variant="figure" center>
+        <RowBadge name={icon} tone={tone} size={BADGE_SIZE} />
+        <View style={styles.words}>
+          <AppText variant="section" role={undefined} maxFontSizeMultiplier={1.6} style={styles.figure}>
             {figure}
           </AppText>
-          <AppText variant="secondary" center>
-            {label}
-          </AppText>
+          <AppText variant="caption">{label}</AppText>
         </View>
       </Card>
     ))}
@@ -24,12 +24,15 @@ export const TileGrid = ({ tiles }) => (
 );
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.page },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.small },
   tile: {
     flexGrow: 1,
     flexBasis: "40%",
+    flexDirection: "row",
     alignItems: "center",
     gap: SPACE.small,
-    paddingHorizontal: SPACE.small,
+    padding: SPACE.small + 2,
   },
+  words: { flex: 1 },
+  figure: { fontWeight: "700", fontVariant: ["tabular-nums"] },
 });

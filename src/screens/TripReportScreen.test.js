@@ -5,6 +5,7 @@ import { addVehicle, freshInstall, press, renderApp, type } from "../../test/ren
 import { storeTrip } from "../../test/storeTrip.js";
 import { DISCLAIMERS } from "../constants/disclaimers.js";
 import { storage } from "../services/runtime/storage.js";
+import { LESSONS } from "../services/wording/causes.js";
 
 const spoken = (name) => screen.getByLabelText(name);
 const without =
@@ -59,6 +60,52 @@ test("a phone-only trip leads with its score, splits its time, and claims no fue
   for (const name of [/^Speed over/, /^Where the time went/, /^Height over/, /^The route/])
     expect(spoken(name)).toBeOnTheScreen();
   expect(screen.queryByText(/^Idling|^Fuel used|^Engine$/)).toBeNull();
+});
+
+test("a later trip says why it differed, and explains each cause behind a tap", async () => {
+  const vehicle = await addVehicle();
+  const uphill = (rows) => rows.map((row) => ({ ...row, altM: row.altM + row.tS / 3 }));
+  await storeTrip(vehicle, { phone: true, durationS: 600 });
+  await storeTrip(vehicle, { day: 1, title: "Commute", phone: true, durationS: 600, alter: uphill });
+  await renderApp();
+  await press(/^Commute\./);
+  await screen.findByText(/^An estimated \d+% more fuel than usual, mostly from the hills\.$/);
+  expect(spoken("Usual, over 1 trip: 100%")).toBeOnTheScreen();
+  expect(spoken(/^Hills: \+\d+%$/)).toBeOnTheScreen();
+  expect(screen.queryByText(LESSONS.hills)).toBeNull();
+  await press("What each one means");
+  await screen.findByText(LESSONS.hills);
+});
+
+test("the next step leads to its moment, which the timeline also offers", async () => {
+  const waiting = (rows) => [
+    ...Array.from({ length: 600 }, (_, tS) => ({ ...rows[0], tS })),
+    ...rows.map((row) => ({ ...row, tS: row.tS + 600 })),
+  ];
+  await openReport({ alter: waiting });
+  expect(screen.getByRole("heading", { name: "Switch off while you wait" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^Stretch A: Long waits, [\d.]+ L$/ })).toBeOnTheScreen();
+  await press("See that moment");
+  await screen.findByRole("heading", { name: "A · Long waits" });
+  expect(
+    screen.getByText(/^Between minutes 0 and 10 you waited .* That added about [\d.]+\sL\.$/),
+  ).toBeOnTheScreen();
+  expect(spoken("Where this stretch lies on the route.")).toBeOnTheScreen();
+});
+
+test("once an adapter has taught the car, a phone-only trip has its litres, as an estimate", async () => {
+  const vehicle = await addVehicle();
+  await storeTrip(vehicle, { durationS: 900 });
+  await storeTrip(vehicle, { day: 1, title: "Commute", phone: true, durationS: 600 });
+  await renderApp();
+  await press(/^Commute\./);
+  await screen.findByLabelText(/^Fuel \(estimate\): about [\d.]+ L$/);
+  expect(spoken(/^Driving Score \d+ out of 100$/)).toBeOnTheScreen();
+});
+
+test("a trip that was cut short says so", async () => {
+  await openAltered(({ trip }) => (trip.endedBy = "interrupted"));
+  expect(screen.getByText("This trip was cut short")).toBeOnTheScreen();
 });
 
 test("the route's takeaway names only the kinds of pin that it has", async () => {

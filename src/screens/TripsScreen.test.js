@@ -38,12 +38,29 @@ test("trips are listed newest first, each with its figures and its trend in word
   await renderApp();
 
   const figures = `${frugal.distanceKm.toFixed(1)} km. 4 min. ${frugal.lPer100.toFixed(1)} L/100 km`;
-  await row(`Day 1. 5 Mar 2024, 08:15. ${figures}. Better than the previous trip`);
+  await row(`Day 1. 5 Mar 2024, 08:15. ${figures}. Less fuel than usual`);
   await row(new RegExp(`^Day 2\\..* Driving Score ${unplugged.drivingScore}$`));
   expect(listed()).toEqual(["Day 2", "Day 1", "Day 0"]);
 
   await act(() => setPreferences({ units: "us" }));
-  await row(/^Day 1\. Mar 5, 2024, 8:15 AM\. [\d.]+ mi\. 4 min\. [\d.]+ mpg\. Better than/);
+  await row(/^Day 1\. Mar 5, 2024, 8:15 AM\. [\d.]+ mi\. 4 min\. [\d.]+ mpg\. Less fuel than usual$/);
+});
+
+test("a phone-only trip keeps its score, with a verdict on its fuel, and a partial trip gets none", async () => {
+  const vehicle = await addVehicle();
+  const uphill = (rows) => rows.map((each) => ({ ...each, altM: each.altM + each.tS / 2 }));
+  const lostEarly = (rows) =>
+    rows.map((each) =>
+      each.tS < 300 ? each : { ...each, fuelRateLh: undefined, mafGs: undefined, mapKpa: undefined },
+    );
+  await storeTrip(vehicle, { day: 0, phone: true });
+  await storeTrip(vehicle, { day: 1, phone: true, alter: uphill });
+  await storeTrip(vehicle, { day: 2, durationS: 600 });
+  await storeTrip(vehicle, { day: 3, durationS: 600, alter: lostEarly });
+  await renderApp();
+  await row(/^Day 1\..* Driving Score \d+\. More fuel than usual$/);
+  await row(/^Day 3\..* L\/100 km for part of the way$/);
+  expect(screen.getByText("Partial")).toBeOnTheScreen();
 });
 
 test("the filter shows one vehicle's trips, and lets go when its last trip is deleted", async () => {

@@ -2,6 +2,7 @@ import { scaleLinear } from "d3-scale";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { G, Line } from "react-native-svg";
+import { MIN_TARGET } from "../../constants/theme.js";
 import { usePalette } from "../../hooks/usePalette.js";
 import { ChartText } from "./ChartText.js";
 import { useChartWidth } from "./useChartWidth.js";
@@ -14,10 +15,11 @@ const DRAG_START = 6;
 
 /**
  * Axes, grid and touch for a chart. `x` and `y` are `{ domain, label, ticks? }` in the units shown, and
- * `children({ x, y })` draws with the two scales. `onScrub` gets the x under a finger, and `summary` is spoken.
+ * `children({ x, y })` draws with the two scales. `summary` is spoken. `onScrub` gets the x under a finger.
+ * `onTap` gets a tap first, with how far a thumb reaches along x, and returns true to keep it from scrubbing.
  * An `x` without a label draws no axis, for a chart that shares the one below it.
  */
-export const ChartFrame = ({ summary, height = 200, x: xAxis, y: yAxis, onScrub, children }) => {
+export const ChartFrame = ({ summary, height = 200, x: xAxis, y: yAxis, onScrub, onTap, children }) => {
   const palette = usePalette();
   const { width, onLayout } = useChartWidth();
   const [left, right] = [MARGIN.left, width - MARGIN.right];
@@ -28,6 +30,8 @@ export const ChartFrame = ({ summary, height = 200, x: xAxis, y: yAxis, onScrub,
   const xTicks = xAxis.label ? (xAxis.ticks ?? x.ticks((right - left) / WIDTH_PER_TICK)) : [];
 
   const scrub = (event) => onScrub(x.invert(event.x));
+  const reach = x.invert(left + MIN_TARGET / 2) - x.invert(left);
+  const tap = (event) => onTap?.(x.invert(event.x), reach) || scrub(event);
   // Only a sideways drag scrubs, so the page still scrolls under a finger on the chart.
   const touch = Gesture.Race(
     Gesture.Pan()
@@ -35,7 +39,7 @@ export const ChartFrame = ({ summary, height = 200, x: xAxis, y: yAxis, onScrub,
       .runOnJS(true)
       .activeOffsetX([-DRAG_START, DRAG_START])
       .onUpdate(scrub),
-    Gesture.Tap().maxDistance(DRAG_START).enabled(Boolean(onScrub)).runOnJS(true).onStart(scrub),
+    Gesture.Tap().maxDistance(DRAG_START).enabled(Boolean(onScrub)).runOnJS(true).onStart(tap),
   );
 
   return (

@@ -8,20 +8,19 @@ const BAR_SHARE = 0.8;
 const MAX_BAR_WIDTH = 72;
 /** Even the lowest bar holds its figure. */
 const MIN_BAR_HEIGHT = 22;
+const HEIGHT = 150;
 
-const nameOf = (tripsAgo) => ["This", "Last"][tripsAgo] ?? `${tripsAgo} ago`;
-
-/** A bar a trip, and their `average` as a dashed line. `values` are metric, this trip's first. */
-export const ComparisonChart = ({ values, average, quantity, summary }) => {
+/** A bar a trip, and their `average` as a dashed line. `bars` are `{ name, value }` in metric, this trip's first. */
+export const ComparisonChart = ({ bars, average, quantity, summary }) => {
   const palette = usePalette();
-  // A trip on the battery alone has no finite mpg; its bar reaches the top.
-  const top = max(values.map(quantity.convert).filter(Number.isFinite)) || 1;
-  const shown = (value) => Math.min(top, quantity.convert(value));
+  const shown = quantity.convert;
+  const top = max(bars, ({ value }) => shown(value)) || 1;
   return (
     <ChartFrame
       summary={summary}
+      height={HEIGHT}
       x={{
-        domain: [values.length - 0.5, -0.5],
+        domain: [bars.length - 0.5, -0.5],
         ticks: [],
         label: "Dashed line: the earlier average",
       }}
@@ -32,7 +31,7 @@ export const ComparisonChart = ({ values, average, quantity, summary }) => {
         const [left, right] = x.range();
         return (
           <>
-            {values.map((value, tripsAgo) => {
+            {bars.map(({ name, value }, tripsAgo) => {
               const height = Math.max(MIN_BAR_HEIGHT, y(0) - y(shown(value)));
               const label = { x: x(tripsAgo), textAnchor: "middle" };
               return (
@@ -54,7 +53,7 @@ export const ComparisonChart = ({ values, average, quantity, summary }) => {
                     {quantity.number(value)}
                   </ChartText>
                   <ChartText {...label} y={y(0) + 17}>
-                    {nameOf(tripsAgo)}
+                    {name}
                   </ChartText>
                 </G>
               );

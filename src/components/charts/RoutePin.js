@@ -5,10 +5,11 @@ import { ChartText } from "./ChartText.js";
 export const PIN_RADIUS = 10;
 export const END_RADIUS = 20;
 
-/** Each kind has its own shape: a disc for stops, a diamond for harsh moves, a tag for the route's ends. */
+/** Each kind has its own shape: a disc for stops, a diamond for harsh moves, a square for a stretch, a tag for an end. */
 const LOOKS = {
   stop: { fill: "text", ink: "card", corner: PIN_RADIUS, turn: 0 },
   harsh: { fill: "dangerFill", ink: "onFill", corner: 3, turn: 45 },
+  stretch: { fill: "warning", ink: "card", corner: 5, turn: 0 },
   end: { fill: "card", ink: "text", edge: "text", corner: 6, turn: 0 },
 };
 

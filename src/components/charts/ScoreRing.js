@@ -5,8 +5,8 @@ import Svg, { Path } from "react-native-svg";
 import { FADE_MS } from "../../constants/motion.js";
 import { usePalette } from "../../hooks/usePalette.js";
 
-const SIZE = 216;
-const STROKE = 14;
+const SIZE = 176;
+const STROKE = 12;
 const RADIUS = (SIZE - STROKE) / 2;
 /** The ring is open at the foot, where its caption says what it measures. */
 const OPENING_RAD = Math.PI / 2;

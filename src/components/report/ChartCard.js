@@ -9,7 +9,7 @@ export const ChartCard = ({ title, takeaway, children }) => (
   <Card>
     <View style={{ gap: SPACE.tiny }}>
       <AppText variant="section">{title}</AppText>
-      <Sentence variant="secondary" text={takeaway} />
+      {takeaway ? <Sentence variant="secondary" text={takeaway} /> : null}
     </View>
     {children}
   </Card>

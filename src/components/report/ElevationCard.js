@@ -17,7 +17,7 @@ const Profile = ({ elevation: { stepKm, heightM } }) => {
   return (
     <ChartFrame
       summary={`Height over ${distance(lengthKm)}, from ${height(-lowM)} below the start to ${height(highM)} above it.`}
-      height={180}
+      height={132}
       x={{ domain: [0, distance.convert(lengthKm)], label: `Distance, ${distance.unit}` }}
       y={{
         domain: [lowM - spareM, highM + spareM].map(height.convert),
@@ -36,8 +36,8 @@ const Profile = ({ elevation: { stepKm, heightM } }) => {
   );
 };
 
-export const ElevationCard = ({ elevation, takeaway }) => (
-  <ChartCard title="Hills" takeaway={takeaway}>
+export const ElevationCard = ({ finding: { title, text }, elevation }) => (
+  <ChartCard title={title} takeaway={text}>
     {elevation ? <Profile elevation={elevation} /> : null}
   </ChartCard>
 );

@@ -12,19 +12,16 @@ const SIGNAL_ICONS = {
   low_voltage: "car-battery",
 };
 
-/** The cold start and warm-up, and any signal from the engine, each with its caveat. */
-export const EngineCard = ({ notes }) =>
-  notes.length === 0 ? null : (
-    <Card title="Engine">
-      {notes.map(({ kind, text, caveat }) => (
-        <View key={text} style={styles.note}>
-          <RowBadge
-            name={SIGNAL_ICONS[kind] ?? "thermometer"}
-            tone={SIGNAL_ICONS[kind] ? "warning" : "accentText"}
-          />
+/** Any signal from the engine, and the cold start and warm-up, each with its caveat. */
+export const EngineCard = ({ findings }) =>
+  findings.length === 0 ? null : (
+    <Card title="Engine" style={styles.card}>
+      {findings.map(({ signal, title, text, caveat }) => (
+        <View key={title} style={styles.note}>
+          {signal ? <RowBadge name={SIGNAL_ICONS[signal]} tone="warning" /> : null}
           <View style={styles.words}>
-            <Sentence text={text} />
-            {caveat ? <AppText variant="secondary">{caveat}</AppText> : null}
+            <Sentence variant="secondary" tone="text" text={`${title}. ${text}`} />
+            <AppText variant="caption">{caveat}</AppText>
           </View>
         </View>
       ))}
@@ -32,6 +29,7 @@ export const EngineCard = ({ notes }) =>
   );
 
 const styles = StyleSheet.create({
+  card: { gap: SPACE.small },
   note: { flexDirection: "row", gap: SPACE.medium },
-  words: { flex: 1, gap: SPACE.tiny, justifyContent: "center" },
+  words: { flex: 1, gap: SPACE.tiny },
 });

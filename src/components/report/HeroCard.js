@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { AppText } from "../AppText.js";
@@ -7,9 +7,9 @@ import { ScoreRing } from "../charts/ScoreRing.js";
 import { leadFigureOf } from "../trips/tripWords.js";
 import { Sentence } from "./Sentence.js";
 
-/** The ring is always the Driving Score. The figure inside is the consumption, where the trip has one. */
-export const HeroCard = ({ trip, headline }) => {
-  const lead = leadFigureOf(trip, useFormat());
+/** The ring is always the Driving Score. The figure inside is the consumption, where that was measured. */
+export const HeroCard = ({ trip, explanation, answer }) => {
+  const lead = leadFigureOf(trip, explanation, useFormat());
   const score = `Driving Score ${trip.drivingScore} out of 100`;
   return (
     <Card shape="hero" style={styles.hero}>
@@ -17,22 +17,39 @@ export const HeroCard = ({ trip, headline }) => {
         share={trip.drivingScore / 100}
         summary={lead.isScore ? score : `${lead.spoken}. ${score}`}
         caption={
-          <AppText variant="strong" tone="accentText" center maxFontSizeMultiplier={1.3}>
+          <AppText
+            variant="secondary"
+            tone="accentText"
+            center
+            maxFontSizeMultiplier={1.1}
+            style={styles.caption}
+          >
             {lead.isScore ? "Driving Score" : `Score ${trip.drivingScore}`}
           </AppText>
         }
       >
-        <AppText variant="hero">{lead.figure}</AppText>
-        <AppText tone="secondary" maxFontSizeMultiplier={1.3}>
+        <AppText variant="hero" maxFontSizeMultiplier={1.1}>
+          {lead.figure}
+        </AppText>
+        <AppText variant="secondary" maxFontSizeMultiplier={1.3}>
           {lead.isScore ? "out of 100" : lead.unit}
         </AppText>
+        {lead.isPartial ? (
+          <AppText variant="caption" tone="warning" maxFontSizeMultiplier={1.1}>
+            part of the way
+          </AppText>
+        ) : null}
       </ScoreRing>
-      <Sentence center text={headline} style={styles.headline} />
+      <View style={styles.answer}>
+        <Sentence variant="strong" center text={answer.title} />
+        <Sentence variant="secondary" center text={answer.text} />
+      </View>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  hero: { padding: SPACE.hero, gap: SPACE.page },
-  headline: { fontWeight: "500" },
+  hero: { paddingHorizontal: SPACE.hero },
+  caption: { fontWeight: "600" },
+  answer: { gap: SPACE.tiny },
 });

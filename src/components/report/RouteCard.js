@@ -43,7 +43,7 @@ const pinsInWords = ({ pins }) => {
   return events.length > 0 ? `Pins mark ${events.join(" and ")}. ` : "";
 };
 
-export const RouteCard = ({ trip, route }) => {
+export const RouteCard = ({ trip, route, stretches, onStretch }) => {
   const format = useFormat();
   const provider = mapProvider();
   const pins = pinsInWords(route);
@@ -51,9 +51,11 @@ export const RouteCard = ({ trip, route }) => {
     <ChartCard title="Route" takeaway={`${pins}Drawn on this phone, with no map service.`}>
       <RouteChart
         route={route}
+        stretches={stretches}
+        onStretch={onStretch}
         summary={`The route of ${format.distance(trip.distanceKm)}, coloured by phase. ${pins}`.trim()}
       />
-      <RouteLegend route={route} />
+      <RouteLegend route={route} hasStretches={stretches.length > 0} />
       {provider ? <ShowOnMap tripId={trip.id} provider={provider} /> : null}
     </ChartCard>
   );

@@ -6,7 +6,7 @@ export const PIN_KINDS = {
   harsh: { label: "Harsh moves", noun: "harsh move", icon: "rhombus", tone: "dangerFill" },
 };
 
-export const RouteLegend = ({ route }) => (
+export const RouteLegend = ({ route, hasStretches }) => (
   <PartLegend parts={route.part.slice(0, -1)}>
     {Object.entries(PIN_KINDS)
       .filter(([kind]) => route.pins.some((pin) => pin.kind === kind))
@@ -15,5 +15,10 @@ export const RouteLegend = ({ route }) => (
           <Icon name={icon} tone={tone} size={14} />
         </LegendItem>
       ))}
+    {hasStretches ? (
+      <LegendItem label="Costliest stretches: tap one">
+        <Icon name="square-rounded" tone="warning" size={14} />
+      </LegendItem>
+    ) : null}
   </PartLegend>
 );

@@ -8,7 +8,14 @@ import { modeLabelOf, whenOf } from "../trips/tripWords.js";
 export const TripByline = ({ trip }) => (
   <View style={styles.byline}>
     <AppText variant="secondary" style={styles.words}>
-      {[whenOf(trip, useFormat()), trip.vehicleName, modeLabelOf(trip)].join(" · ")}
+      {[
+        whenOf(trip, useFormat()),
+        trip.vehicleName,
+        modeLabelOf(trip),
+        trip.endedBy === "interrupted" && "Cut short",
+      ]
+        .filter(Boolean)
+        .join(" · ")}
     </AppText>
     {trip.demo ? <DemoTag /> : null}
   </View>

@@ -1,23 +1,19 @@
 import { StyleSheet, View } from "react-native";
-import { useFormat } from "../../hooks/useFormat.js";
 import { AppText } from "../AppText.js";
 import { Icon } from "../Icon.js";
-import { quantityOf } from "./tripWords.js";
 
-const TRENDS = {
-  better: { word: "Better", tone: "good" },
-  worse: { word: "Worse", tone: "warning" },
-  same: { word: "Same", tone: "secondary" },
+/** The arrow follows the fuel, whatever the figure beside it: a consumption in any unit, or a score. */
+export const TRENDS = {
+  better: { word: "Less fuel", spoken: "Less fuel than usual", tone: "good", icon: "arrow-bottom-right" },
+  worse: { word: "More fuel", spoken: "More fuel than usual", tone: "warning", icon: "arrow-top-right" },
+  same: { word: "Usual fuel", spoken: "About the usual fuel", tone: "secondary", icon: "arrow-right" },
 };
 
-/** The arrow follows the figure as shown, so less fuel points down in L/100 km and up in mpg. */
-export const TrendBadge = ({ comparison: { metric, value, average, trend } }) => {
-  const { convert } = quantityOf(metric, useFormat());
-  const { word, tone } = TRENDS[trend];
-  const slope = convert(value) > convert(average) ? "arrow-top-right" : "arrow-bottom-right";
+export const TrendBadge = ({ trend }) => {
+  const { word, tone, icon } = TRENDS[trend];
   return (
     <View style={styles.badge}>
-      <Icon name={trend === "same" ? "arrow-right" : slope} size={16} tone={tone} />
+      <Icon name={icon} size={16} tone={tone} />
       <AppText variant="caption" tone={tone} style={styles.word}>
         {word}
       </AppText>

@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useIsCramped } from "../../hooks/useIsCramped.js";
-import { compareTrip } from "../../services/analysis/compareTrip.js";
+import { verdictOf } from "../../services/analysis/findings/usualFindings.js";
 import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
 import { RowBadge } from "../Icon.js";
 import { DemoTag } from "./DemoTag.js";
-import { TrendBadge } from "./TrendBadge.js";
-import { UNFINISHED, leadFigureOf, trendInWords, whenOf } from "./tripWords.js";
+import { TRENDS, TrendBadge } from "./TrendBadge.js";
+import { UNFINISHED, leadFigureOf, whenOf } from "./tripWords.js";
 
 const MODE_ICONS = { adapter: "gas-station", phone: "cellphone" };
 
@@ -17,8 +17,8 @@ const TripRow = ({ trip, showVehicle, onOpen }) => {
   const format = useFormat();
   const cramped = useIsCramped();
   const unfinished = UNFINISHED[trip.state];
-  const lead = unfinished ? null : leadFigureOf(trip, format);
-  const comparison = unfinished ? null : compareTrip(trip);
+  const lead = unfinished ? null : leadFigureOf(trip, trip.explanation, format);
+  const trend = lead && trip.explanation && verdictOf(trip, trip.explanation)?.trend;
   const when = whenOf(trip, format);
   const vehicle = showVehicle ? trip.vehicleName : null;
   const detail = unfinished
@@ -31,7 +31,7 @@ const TripRow = ({ trip, showVehicle, onOpen }) => {
     vehicle,
     ...detail,
     lead?.spoken,
-    comparison && trendInWords(comparison),
+    trend && TRENDS[trend].spoken,
   ];
 
   return (
@@ -56,9 +56,16 @@ const TripRow = ({ trip, showVehicle, onOpen }) => {
       </View>
       {lead ? (
         <View style={cramped ? styles.heading : styles.figure}>
-          <AppText variant="figure">{lead.figure}</AppText>
+          <AppText variant="figure" tone={lead.isPartial ? "secondary" : undefined}>
+            {lead.figure}
+          </AppText>
           <AppText variant="caption">{lead.unit}</AppText>
-          {comparison ? <TrendBadge comparison={comparison} /> : null}
+          {trend ? <TrendBadge trend={trend} /> : null}
+          {lead.isPartial ? (
+            <AppText variant="caption" tone="warning">
+              Partial
+            </AppText>
+          ) : null}
         </View>
       ) : null}
     </Card>

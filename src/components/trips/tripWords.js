@@ -1,10 +1,5 @@
 import { format as datePattern, isThisYear, isToday, isYesterday } from "date-fns";
 
-const DATE_PATTERNS = {
-  metric: { day: "EEE d MMM", dayOfYear: "d MMM yyyy", time: "HH:mm" },
-  us: { day: "EEE, MMM d", dayOfYear: "MMM d, yyyy", time: "h:mm a" },
-};
-
 /** Shaped like the quantities of `FORMATS`, so that charts treat a score and a consumption alike. */
 const SCORE = Object.assign((score) => `Driving Score ${Math.round(score)}`, {
   unit: "Driving Score",
@@ -31,25 +26,32 @@ export const UNFINISHED = {
   },
 };
 
-/** "Today, 08:15", "Tue 5 Jan, 08:15". */
-export const whenOf = ({ startedAt }, { units }) => {
-  const { day, dayOfYear, time } = DATE_PATTERNS[units] ?? DATE_PATTERNS.metric;
-  const recent = (isToday(startedAt) && "'Today'") || (isYesterday(startedAt) && "'Yesterday'");
-  return datePattern(startedAt, `${recent || (isThisYear(startedAt) ? day : dayOfYear)}, ${time}`);
+const dayOf = (ms, format) => {
+  if (isToday(ms)) return "Today";
+  if (isYesterday(ms)) return "Yesterday";
+  return isThisYear(ms) ? `${datePattern(ms, "EEE")} ${format.day(ms)}` : format.date(ms);
 };
+
+/** "Today, 08:15", "Tue 5 Jan, 08:15". */
+export const whenOf = ({ startedAt }, format) => `${dayOf(startedAt, format)}, ${format.time(startedAt)}`;
 
 export const quantityOf = (metric, format) => (metric === "lPer100" ? format.consumption : SCORE);
 
-/** The one figure that stands for a trip: its consumption, or else its score. */
-export const leadFigureOf = (trip, format) => {
+/**
+ * The one figure that stands for a trip: its measured consumption, or else its score. A trip whose report is being
+ * made again has no `explanation`, and shows its last known figure.
+ */
+export const leadFigureOf = (trip, explanation, format) => {
   const isScore = trip.lPer100 === null;
-  const metric = isScore ? "drivingScore" : "lPer100";
-  const quantity = quantityOf(metric, format);
+  const isPartial = !isScore && explanation?.fuel.basis === "partial";
+  const quantity = quantityOf(isScore ? "drivingScore" : "lPer100", format);
+  const value = isScore ? trip.drivingScore : (explanation?.fuel.lPer100 ?? trip.lPer100);
   return {
     isScore,
-    figure: quantity.number(trip[metric]),
+    isPartial,
+    figure: quantity.number(value),
     unit: isScore ? "score" : quantity.unit,
-    spoken: quantity(trip[metric]),
+    spoken: isPartial ? `${quantity(value)} for part of the way` : quantity(value),
   };
 };
 
@@ -60,8 +62,3 @@ export const modeLabelOf = ({ mode, mixed }) => {
 
 /** Standing is called idling only where the engine was read, as in the report's sentences. */
 export const idleLabelOf = (knowsEngine) => (knowsEngine ? "Idling" : "Time stopped");
-
-export const trendInWords = ({ trend, tripCount }) => {
-  const verdict = { better: "Better than", worse: "Worse than", same: "About the same as" }[trend];
-  return `${verdict} the previous ${tripCount === 1 ? "trip" : `${tripCount} trips`}`;
-};

@@ -2,12 +2,13 @@ import { sum } from "d3-array";
 import * as fc from "fast-check";
 import { PETROL_CAR, analyse, drive, expectWithin, hop, steady, withEngine } from "../../../test/drives.js";
 import { historyOf } from "../../../test/series.js";
+import { reportOfLast } from "../../../test/stories.js";
 import { FORMATS } from "../../utils/format.js";
-import { toColumns , RECORDED_CHANNELS } from "../shapes/channels.js";
+import { toColumns, RECORDED_CHANNELS } from "../shapes/channels.js";
 import { samplesFromDrive } from "../simulation/driveSamples.js";
 import { simulateDrive } from "../simulation/simulateDrive.js";
 import { analyseTrip } from "./analyseTrip.js";
-import { describeTrip } from "./describeTrip.js";
+import { storyOf } from "../wording/storyOf.js";
 import { measureSeries } from "./measureSeries.js";
 
 const vehicles = fc.record({
@@ -86,7 +87,7 @@ const expectCoherent = ({ fuel, added, usual, changes, stretches }) => {
 const expectSound = async (samples, vehicle) => {
   const result = await analyse(samples, vehicle);
   if (!result) return;
-  const { figures, phases, report, series, signals } = result;
+  const { figures, phases, report, series } = result;
   expect(unusableValues(result)).toEqual([]);
   for (const values of Object.values(series)) expect(values).toHaveLength(figures.durationS);
 
@@ -99,13 +100,12 @@ const expectSound = async (samples, vehicle) => {
   expectCoherent(historyOf([result, result], { vehicle: { ...vehicle, pricePerL: 2 } }).last);
 
   for (const format of Object.values(FORMATS)) {
-    const { knowsEngine, ...words } = describeTrip(
-      { trip: { ...vehicle, ...figures, baseline: [] }, report, signals },
-      format,
+    const story = storyOf(reportOfLast([result], { vehicle }), format);
+    const words = Object.values(story).flatMap((findings) =>
+      findings.map(({ title, text }) => `${title} ${text}`),
     );
-    expect(typeof knowsEngine).toBe("boolean");
-    expect(words.sentences.length).toBeGreaterThanOrEqual(2);
-    expect(JSON.stringify(words)).not.toMatch(/NaN|undefined|null|Infinity|false|– /);
+    expect(story.answer).toHaveLength(1);
+    expect(words.join(" ")).not.toMatch(/NaN|undefined|null|Infinity|false|– /);
   }
 };
 

@@ -3,7 +3,8 @@ import { phone } from "../../../test/fakePhone/phone.js";
 import { newPhone, startTrip, stopTrip } from "../../../test/fakePhone/trip.js";
 import { renderApp } from "../../../test/renderApp.js";
 import { FORMATS } from "../../utils/format.js";
-import { describeTrip } from "../analysis/describeTrip.js";
+import { engineFindings } from "../analysis/findings/engineFindings.js";
+import { wordFinding } from "../wording/wordFinding.js";
 import { constantCar } from "../simulation/carFromDrive.js";
 import { storage } from "./storage.js";
 
@@ -42,7 +43,9 @@ test.each([
     await phone.drive(60, 1200);
   });
   expect(stored.signals.map(({ kind }) => kind).sort()).toEqual(kinds);
-  const { engineNotes } = describeTrip(stored, FORMATS.metric);
-  expect(engineNotes.filter(({ kind, caveat }) => kinds.includes(kind) && caveat)).toHaveLength(kinds.length);
+  const engineNotes = engineFindings(stored)
+    .filter(({ signal }) => kinds.includes(signal))
+    .map((finding) => wordFinding(finding, FORMATS.metric));
+  expect(engineNotes.filter(({ caveat }) => caveat)).toHaveLength(kinds.length);
   expect(engineNotes.map(({ text }) => text).join()).toContain("P0420");
 });

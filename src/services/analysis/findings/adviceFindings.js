@@ -34,6 +34,8 @@ export const stretchesOf = (causes, stored) =>
       topic: "stretch",
       cause: kind,
       number: index + 1,
+      // A stretch's speeds are rounded, which could lift one above the trip's top speed.
+      topKmh: Math.min(stretch.topKmh, stored.trip.maxSpeedKmh),
       knowsEngine: causes[0].knowsEngine,
       ...amountOf(fuelL, stored),
     }));

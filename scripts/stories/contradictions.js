@@ -1,0 +1,172 @@
+// Reads a Trip Report as its driver would, from its words, and names each place where it disagrees with itself.
+import { max, sum } from "d3-array";
+import { PART_LABELS } from "../../src/constants/phases.js";
+import { verdictOf } from "../../src/services/analysis/findings/usualFindings.js";
+import { FAST_KMH } from "../../src/services/analysis/measuring/causeRules.js";
+import { storyOf } from "../../src/services/wording/storyOf.js";
+import { FORMATS } from "../../src/utils/format.js";
+
+const FIGURE =
+  /[€$£-]?\d[\d,.]*\+?(?: (?:L\/100 km|km\/L|mpg|km\/h|mph|L\/h|gal\/h|km|mi|L|gal|m|ft|°[CF])\b)?/g;
+const DRIVER_TOPICS = ["cause", "owner", "change", "stretch", "nextStep"];
+const LONG_DESCENT_M = 200;
+
+const said = ({ title, text }) => `${title} ${text}`;
+const allOf = (story, topics = Object.keys(story)) => topics.flatMap((topic) => story[topic]);
+const rowsOf = ({ steps }) => steps.flatMap(({ chart }) => chart.groups.flatMap(({ rows }) => rows));
+const numberIn = (text) => Number(text.replace("−", "-").match(/-?\d[\d.]*/)[0]);
+
+/** The first amount of fuel in a sentence, as its litres, gallons or percent. */
+const amountIn = (text) => Number(text.match(/(?:added|save) (?:about|an estimated) ([\d.]+)/)?.[1]);
+
+/** Each rule gives the texts that break it. */
+const RULES = {
+  "a figure is broken": ({ story }) =>
+    [...allOf(story).map(said), ...rowsOf(story).map(({ figure, text }) => `${figure} ${text}`)].filter(
+      (text) => /NaN|undefined|null|false|Infinity|∞|–|\d{4}%/.test(text),
+    ),
+
+  "something is said to cost or save nothing": ({ story }) =>
+    [
+      ...allOf(story, ["answer", ...DRIVER_TOPICS]).map(said),
+      ...rowsOf(story).map(({ figure }) => figure),
+    ].filter((text) => /(?<![\d.,])0(\.0+)? ?(L\b|gal|%|s\b)|€0(\.00)?(?![\d.])/.test(text)),
+
+  "a cause has the name of a phase": ({ story }) =>
+    [...rowsOf(story).map(({ label }) => label), ...story.cause.map(({ title }) => title)].filter((label) =>
+      Object.values(PART_LABELS).includes(label),
+    ),
+
+  "a saving or a stretch exceeds its cause, or has none": ({ story }) =>
+    [...story.change, ...story.stretch]
+      .filter(({ cause, text }) => {
+        const whole = story.cause.find((each) => each.cause === cause);
+        return !whole || !(amountIn(text) <= amountIn(whole.text));
+      })
+      .map(said),
+
+  "advice follows word that the driving added nothing": ({ story }) =>
+    story.change.length && story.owner[0].causes.length === 0 ? story.change.map(said) : [],
+
+  "the next step is not the first of the ranked changes": ({ story }) =>
+    story.nextStep
+      .filter(({ text }) => story.change.length && !text.includes(story.change[0].text))
+      .map(said),
+
+  "a slower speed is no slower": ({ story, format }) =>
+    story.change
+      .filter(
+        ({ change, fromKmh, toKmh }) => change === "slower" && format.speed(fromKmh) === format.speed(toKmh),
+      )
+      .map(said),
+
+  "the next step and the answer disagree about the driver": ({ story }) =>
+    /own driving was as usual/.test(story.answer[0].text)
+      ? story.nextStep.filter((step) => /than usual/.test(said(step))).map(said)
+      : [],
+
+  "a count or a wait is not the tile's": ({ story, stored: { trip } }) =>
+    story.cause
+      .filter(
+        ({ cause, measure }) =>
+          (cause === "stops" && measure.count !== trip.stopCount) ||
+          (cause === "waiting" && measure.seconds > trip.idleS),
+      )
+      .map(said),
+
+  "a long descent passes for an ordinary trip": ({ story }) =>
+    story.hills[0].endM < -LONG_DESCENT_M && /^(Nothing added|Hills added)/.test(story.answer[0].title)
+      ? [said(story.answer[0])]
+      : [],
+
+  "too little to say is followed by a cause or a verdict": ({ story }) =>
+    /too little to say|no causes to name/.test(story.answer[0].text)
+      ? allOf(story, ["steps", ...DRIVER_TOPICS]).map(said)
+      : [],
+
+  "a peak is not the chart's, or not the trip's": ({ story, stored: { trip }, format }) => {
+    const [{ text, timeline, peak }] = story.timeline;
+    const quoted = [max(timeline.speedKmh), trip.maxSpeedKmh].map(format.speed);
+    if (peak) quoted.push(format.fuelRate(max(timeline.fuelRateLh)));
+    return quoted.filter((figure) => !text.includes(figure)).map((figure) => `${figure} against "${text}"`);
+  },
+
+  "a speed is quoted that was never reached": ({ story, stored: { trip }, format }) =>
+    [...story.stretch, ...story.change]
+      .filter(
+        ({ topKmh, fromKmh }) =>
+          Number(format.speed.number(topKmh ?? fromKmh ?? 0)) > format.speed.number(trip.maxSpeedKmh),
+      )
+      .map(said),
+
+  "a limit is not the one that was measured": ({ story, format }) =>
+    [...allOf(story).map(said), ...rowsOf(story).map(({ text }) => text)].filter((text) =>
+      text.replaceAll(`above ${format.speed(FAST_KMH)}`, "").match(/above \d+ (km\/h|mph)/),
+    ),
+
+  "the steps do not add up to the answer": ({ story }) => {
+    if (story.steps[0]?.kind !== "stepsFromUsual") return [];
+    const [, size, way] = story.answer[0].title.match(/(\d+)% (more|less) fuel/) ?? [];
+    const total = sum(rowsOf(story), ({ figure }) => numberIn(figure));
+    return size && total !== (way === "more" ? 1 : -1) * size
+      ? [`${total}% against "${story.answer[0].title}"`]
+      : [];
+  },
+
+  "the list, the answer and the comparison give different verdicts": ({ story, stored }) => {
+    const listed = verdictOf(stored.trip, stored.explanation)?.trend;
+    const { title } = story.answer[0];
+    const { metric, value, average } = story.comparison[0];
+    const told = /more fuel than usual|times your usual/.test(title)
+      ? "worse"
+      : /less fuel than usual/.test(title)
+        ? "better"
+        : null;
+    const isAtOdds = told
+      ? told !== listed || (metric === "lPer100" && value > average !== (told === "worse"))
+      : /your usual fuel/.test(title) && listed !== "same";
+    return isAtOdds ? [`${listed} against "${title}"`] : [];
+  },
+
+  "a partly measured trip gets a verdict, or passes for whole": ({ story, stored: { trip, explanation } }) =>
+    explanation.fuel.basis === "partial" &&
+    (verdictOf(trip, explanation) ||
+      !story.comparison[0].whyNot ||
+      (story.phases[0].basis === "fuel" && story.phases[0].isWhole))
+      ? [said(story.answer[0])]
+      : [],
+
+  "the donut's total is not the tile's": ({
+    story: {
+      phases: [phases],
+      total: [total],
+    },
+  }) =>
+    phases.basis === "fuel" && Math.abs(phases.total - total.fuelL) > 1e-4
+      ? [`${phases.total} against ${total.fuelL}`]
+      : [],
+
+  "estimated litres are shown for a car that is not known": ({ story, stored: { explanation } }) =>
+    explanation.fuel.showsLitres
+      ? []
+      : allOf(story, ["answer", ...DRIVER_TOPICS])
+          .map(said)
+          .filter((text) => /\d (L|gal)\b|€/.test(text)),
+};
+
+const claimsOf = (story) => allOf(story).map((finding) => said(finding).replace(FIGURE, "#"));
+
+/** Every contradiction in a loaded report, in any unit system, as a line of text. */
+export const contradictionsIn = (stored, tell = storyOf) => {
+  const metricClaims = claimsOf(tell(stored, FORMATS.metric));
+  return Object.values(FORMATS).flatMap((format) => {
+    const story = tell(stored, format);
+    const broken = Object.entries(RULES).flatMap(([rule, find]) =>
+      find({ story, stored, format }).map((text) => `${rule}: ${text}`),
+    );
+    const changed = claimsOf(story)
+      .filter((claim, index) => claim !== metricClaims[index])
+      .map((claim) => `the units change a claim: ${claim}`);
+    return [...broken, ...changed].map((line) => `${format.units}: ${line}`);
+  });
+};

@@ -1,0 +1,129 @@
+import { randomInt, randomUniform } from "d3-random";
+import { toColumns } from "../../src/services/shapes/channels.js";
+import { samplesFromDrive } from "../../src/services/simulation/driveSamples.js";
+import { randomFrom, simulateDrive } from "../../src/services/simulation/simulateDrive.js";
+import { takeIn } from "../../src/services/trips/takeIn.js";
+import { storyOf } from "../../src/services/wording/storyOf.js";
+import { openScratchStorage } from "../lib/nodeStorage.js";
+import { contradictionsIn } from "./contradictions.js";
+import { loadReportsOf } from "./loadReports.js";
+
+const TRIPS_OF_A_CAR = 16;
+
+const within = (rows, from, to) => (row) => row.tS > from * rows.length && row.tS < to * rows.length;
+const withoutEngine = ({ tS, lat, lon, altM, gpsSpeedKmh, accuracyM }) => ({
+  tS,
+  lat,
+  lon,
+  altM,
+  gpsSpeedKmh,
+  accuracyM,
+});
+
+/** What can befall a drive, each by a `size` between 0 and 1. */
+const TWISTS = [
+  (rows) => rows,
+  (rows) => rows,
+  (rows, size) => rows.filter((row) => !within(rows, 0.1, 0.1 + 0.8 * size)(row)),
+  (rows, size) => rows.map((row) => (within(rows, size, 1)(row) ? withoutEngine(row) : row)),
+  (rows, size) => rows.map((row) => ({ ...row, fuelRateLh: row.fuelRateLh * (0.7 + 0.8 * size) })),
+  (rows, size) => rows.map((row) => ({ ...row, altM: row.altM - row.tS * size })),
+  (rows, size) => {
+    const waitS = Math.round(600 * size);
+    const waiting = Array.from({ length: waitS }, (_, tS) => ({ ...rows[0], tS }));
+    return [...waiting, ...rows.map((row) => ({ ...row, tS: row.tS + waitS }))];
+  },
+];
+
+const seededDrives = (seed, fuelType) => {
+  const random = randomFrom(seed);
+  const [upTo, between] = [(count) => randomInt.source(random)(count)(), randomUniform.source(random)];
+  return Array.from({ length: TRIPS_OF_A_CAR }, (_, day) => {
+    const rows = simulateDrive({
+      seed: 100 * seed + day,
+      fuelType,
+      durationS: 120 + upTo(1200),
+      startCoolantC: between(-5, 90)(),
+      haste: random(),
+      swellPct: upTo(3),
+    });
+    const twisted = TWISTS[upTo(TWISTS.length)](rows, random());
+    // Even seeds never have an adapter, so their car is never known.
+    const phone = seed % 2 === 0 || random() < 0.3;
+    return { name: `Seed ${seed}, day ${day}`, samples: samplesFromDrive(twisted, { phone }) };
+  });
+};
+
+let scratch;
+beforeAll(() => (scratch = openScratchStorage()));
+afterAll(() => scratch.dispose());
+
+const store = async ({ name, samples }, trip) => {
+  const tripId = await takeIn(scratch.storage, { samples: toColumns(samples), title: name, ...trip });
+  return tripId ? [tripId] : [];
+};
+
+const reportsOf = (seed, fuelType) =>
+  loadReportsOf(
+    scratch.storage,
+    { fuelType, massClass: "medium", displacementL: null, pricePerL: seed % 3 ? 1.8 : null },
+    seededDrives(seed, fuelType),
+    store,
+  );
+
+test.each([
+  [1, "petrol"],
+  [2, "petrol"],
+  [3, "diesel"],
+  [4, "hybrid"],
+  [5, "hybrid"],
+  [7, "petrol"],
+])("no report contradicts itself in any unit system: seed %i, %s", async (seed, fuelType) => {
+  const reports = await reportsOf(seed, fuelType);
+  expect(reports.length).toBeGreaterThan(TRIPS_OF_A_CAR / 2);
+  const found = reports.flatMap((stored) =>
+    contradictionsIn(stored).map((line) => `${stored.drive.name}, ${line}`),
+  );
+  expect(found).toEqual([]);
+});
+
+describe("the search finds a contradiction that is put in", () => {
+  let stored;
+  beforeAll(async () => {
+    const drives = [0, 0, 1].map((haste, seed) => ({
+      name: "Drive",
+      samples: samplesFromDrive(simulateDrive({ seed, haste, durationS: 1500 })),
+    }));
+    stored = (
+      await loadReportsOf(scratch.storage, { fuelType: "petrol", massClass: "medium" }, drives, store)
+    ).pop();
+  });
+  const reword = (topic, from, to) => (story) =>
+    (story[topic][0] = { ...story[topic][0], text: story[topic][0].text.replace(from, to) });
+
+  test.each([
+    ["exceeds its cause", reword("change", /save about \d/, "save about 9")],
+    ["cost or save nothing", reword("nextStep", /about [\d.]+/, "about 0.00")],
+    ["a peak is not the chart's", (story) => story.timeline[0].timeline.speedKmh.fill(50)],
+    ["followed by a cause", reword("answer", /.*/, "That is too little to say.")],
+    ["do not add up", (story) => (story.steps[0].chart.groups[0].rows[0].figure = "+77%")],
+    ["the name of a phase", (story) => (story.cause[0].title = "Climbing")],
+  ])("%s", (rule, spoil) => {
+    const tell = (...given) => {
+      const story = structuredClone(storyOf(...given));
+      spoil(story);
+      return story;
+    };
+    expect(contradictionsIn(stored, tell)).toContainEqual(expect.stringContaining(rule));
+  });
+
+  test("the units change a claim", () => {
+    const tell = (report, format) => ({
+      ...storyOf(report, format),
+      ...(format.units === "us" && { stretch: [] }),
+    });
+    expect(contradictionsIn(stored, tell)).toContainEqual(
+      expect.stringContaining("us: the units change a claim"),
+    );
+  });
+});
