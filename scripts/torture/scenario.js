@@ -1,3 +1,4 @@
+import { sum } from "d3-array";
 import { randomLcg, randomNormal } from "d3-random";
 import { simulateDrive } from "../../src/services/simulation/simulateDrive.js";
 import { movedBy } from "../../src/utils/geo.js";
@@ -27,14 +28,15 @@ const editSpan = (rows, from, seconds, edit) =>
   rows.map((row, t) => (t >= from && t < from + seconds ? edit(row) : row));
 
 /**
- * One row a second: a simulated drive, perhaps with a standstill long enough to end the trip for a while,
- * a tunnel and adapter drops, and then parking in the open or in a garage.
+ * One row a second: a simulated drive, perhaps with a standstill long enough to end the trip for a while
+ * (with the engine running or off), a tunnel and adapter drops, and then parking in the open or in a garage.
  */
 export const createScenario = (seed) => {
   const dice = createDice(seed);
   const { chance, between } = dice;
   const [adapter, autoEndMin] = [chance(0.5), between(3, 5)];
   let rows = simulateDrive({ seed, durationS: between(240, 420) });
+  const drivenKm = sum(rows, (row) => row.wheelSpeedKmh) / 3600;
   const standing = (row, seconds, engine) =>
     Array.from({ length: seconds }, () => ({ ...engine, ...driftingAt(row, dice) }));
 
@@ -48,11 +50,13 @@ export const createScenario = (seed) => {
   const stopT = rows.findIndex(
     (row, t) => t > 90 && t < rows.length - 60 && row.wheelSpeedKmh === 0 && row.lat,
   );
-  if (stopT > 0 && chance(0.6))
-    rows.splice(stopT, 0, ...standing(rows[stopT], between(30, 600), engineOf(rows[stopT])));
+  if (stopT > 0 && chance(0.6)) {
+    const [seconds, isSwitchedOff] = [between(30, 600), chance(0.4)];
+    rows.splice(stopT, 0, ...standing(rows[stopT], seconds, isSwitchedOff ? {} : engineOf(rows[stopT])));
+  }
 
   const place = rows.filter((row) => row.lat).pop();
   const parked = standing(place, autoEndMin * 60 + 30, {});
   rows = [...rows, ...(chance(0.25) ? parked.map(withoutFix) : parked)];
-  return { adapter, autoEndMin, rows: rows.map((row, tS) => ({ ...row, tS })) };
+  return { adapter, autoEndMin, drivenKm, rows: rows.map((row, tS) => ({ ...row, tS })) };
 };

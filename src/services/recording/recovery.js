@@ -1,4 +1,4 @@
-import { takeRestart } from "./session.js";
+import { isSession, takeRestart } from "./session.js";
 import { readClock } from "./tripClock.js";
 
 /** Sends every real trip that nothing is working on, apart from those that wait for Retry, to be analysed. */
@@ -18,7 +18,7 @@ export const finishLeftovers = async ({ storage, processor }, activeTripId) => {
  * It reads no samples, so it costs the same at hour 10 as at minute 1.
  */
 export const restoreTrip = async ({ storage, clock }) => {
-  const session = await storage.recording.load();
+  const session = await storage.recording.load(isSession);
   const trip = session && (await storage.trips.get(session.tripId));
   if (!trip) return null;
   const owner = await storage.vehicles.get(trip.vehicleId);

@@ -48,6 +48,11 @@ export const createSession = ({ tripId, originMs, autoEndS, adapterId, isPlayed 
   closed: false,
 });
 
+/** Whether something that was read back is whole enough to carry on from. */
+export const isSession = ({ time, gps, engine, steps, autoEndS, lastStoredT }) =>
+  Boolean(gps && engine && steps) &&
+  [time?.originMs, time?.nowT, autoEndS, lastStoredT].every(Number.isFinite);
+
 /** `held` are the samples after the end: they are stored only if the trip reopens. */
 export const createOutbox = () => ({ samples: [], held: [], faultCodes: [], notices: [], change: null });
 
