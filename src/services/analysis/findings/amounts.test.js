@@ -1,5 +1,5 @@
 import { sum } from "d3-array";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { wholePercents } from "./amounts.js";
 
 test("shares are rounded so that they still add up", () =>
