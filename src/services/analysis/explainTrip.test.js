@@ -67,6 +67,11 @@ describe("what added fuel", () => {
     expect(slower.savedL).toBeLessThan(causesOf(explanation).speed / 2);
   });
 
+  test("the speed that is priced is one that was really driven", async () => {
+    expectWithin((await explain(hop(120, 200))).changes[0].fromKmh, 118, 120);
+    expect(causesOf(await explain(hop(100, 200))).speed).toBeUndefined();
+  });
+
   test("a climb costs the work of lifting the car, and a gentle way down gives it back", async () => {
     const hillsL = async (gradePct) => causesOf(await explain(steady(72, 500), { gradePct })).hills;
     // 1,701 kg lifted by 100 m is 0.46 kWh.

@@ -62,7 +62,7 @@ function* sumMoving({ speedKmh, gradePct, fuelRateLh, coolantC }, model, modelle
   const drivenKmh = movingMean(speedKmh, 1);
   const drivenMs2 = accelerations(drivenKmh);
   yield;
-  const evenKmh = smoothDrive(drivenKmh);
+  const evenKmh = smoothDrive(drivenKmh).kmh;
   yield;
   const evenMs2 = accelerations(evenKmh);
   const { levelKw, slopeKw, movingLh, brakedLh } = model;

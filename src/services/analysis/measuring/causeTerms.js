@@ -13,7 +13,7 @@ import {
 } from "./causeRules.js";
 import { standingTerm } from "./drivenTerms.js";
 
-/** The road's own pace is the highest evened speed in a step of this length and the steps on both sides. */
+/** The road's own pace is the highest held speed in a step of this length and the steps on both sides. */
 const PACE_STEP_S = 10;
 
 /** 1 for each moving second of a crawl. Standing in the queue does not end one. */
@@ -52,11 +52,11 @@ export const sumLevel = (speedKmh, even, crawling) => {
 /** The terms for covering some distance at a steady speed. Distances here are in km/h times seconds. */
 const covering = (distance, kmh, terms = noTerms()) => addTo(terms, steadyTerms(kmh), distance / kmh);
 
-const distanceByPace = (speedKmh, evenKmh, crawling) => {
+const distanceByPace = (speedKmh, { kmh: evenKmh, heldKmh }, crawling) => {
   const tops = [];
   for (let t = 0; t < speedKmh.length; t++) {
     const step = Math.floor(t / PACE_STEP_S);
-    if (!(tops[step] >= evenKmh[t])) tops[step] = evenKmh[t] ?? 0;
+    if (!(tops[step] >= heldKmh[t])) tops[step] = heldKmh[t] ?? 0;
   }
   const paces = tops.map((top, step) =>
     Math.round(Math.min(FAST_KMH, Math.max(CRAWL_KMH, top, tops[step - 1] ?? 0, tops[step + 1] ?? 0))),
@@ -71,7 +71,7 @@ const distanceByPace = (speedKmh, evenKmh, crawling) => {
       crawl.seconds++;
       continue;
     }
-    const pace = kmh > FAST_KMH ? Math.round(kmh) : paces[Math.floor(t / PACE_STEP_S)];
+    const pace = heldKmh[t] > FAST_KMH ? Math.round(heldKmh[t]) : paces[Math.floor(t / PACE_STEP_S)];
     byPace.set(pace, (byPace.get(pace) ?? 0) + kmh);
   }
   return { byPace, crawl };
@@ -81,8 +81,8 @@ const distanceByPace = (speedKmh, evenKmh, crawling) => {
  * The same distance held steadily at the road's own pace. `speed` is what the part above `FAST_KMH` adds to that,
  * and `eased` what easing off takes away.
  */
-export const sumSteady = (speedKmh, evenKmh, crawling) => {
-  const { byPace, crawl } = distanceByPace(speedKmh, evenKmh, crawling);
+export const sumSteady = (speedKmh, even, crawling) => {
+  const { byPace, crawl } = distanceByPace(speedKmh, even, crawling);
   const [held, speed, eased] = [noTerms(), noTerms(), noTerms()];
   const flow = { distance: 0, seconds: 0 };
   const fast = { distance: 0, seconds: 0, easedS: 0 };

@@ -73,13 +73,13 @@ const stretchesOf = (kind, weights, kmh) => {
  * evened drive throws away, since the fuel itself is burnt a little earlier or later.
  * @returns {import("../../shapes/analysis.js").CandidateStretch[]}
  */
-export const findStretches = ({ speedKmh, evenKmh, drivenKw, evenKw, waiting }) => {
+export const findStretches = ({ speedKmh, heldKmh, drivenKw, evenKw, waiting }) => {
   const thrownKw = new Float64Array(speedKmh.length);
   const extraDrag = new Float64Array(speedKmh.length);
   for (let t = 0; t < speedKmh.length; t++) {
     if (drivenKw[t] < 0 && drivenKw[t] < evenKw[t])
       thrownKw[t] = (evenKw[t] < 0 ? evenKw[t] : 0) - drivenKw[t];
-    if (evenKmh[t] > FAST_KMH) extraDrag[t] = evenKmh[t] * (evenKmh[t] ** 2 - FAST_KMH ** 2);
+    if (heldKmh[t] > FAST_KMH) extraDrag[t] = heldKmh[t] * (heldKmh[t] ** 2 - FAST_KMH ** 2);
   }
   return [
     ...stretchesOf("uneven", thrownKw, speedKmh),

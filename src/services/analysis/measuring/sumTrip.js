@@ -54,15 +54,15 @@ export const sumTrip = async (series, trip, pause) => {
   await pause();
   const lessons = teach(series, driven, { source: trip.source, trueCoolantFromT });
   await pause();
-  const even = { kmh: smoothDrive(speedKmh, kmh) };
+  const crawling = markCrawling(speedKmh);
+  const even = smoothDrive(speedKmh, kmh, crawling);
   even.accelMs2 = accelerations(even.kmh);
   await pause();
   const evened = sumEven(speedKmh, even, gradePct);
   await pause();
-  const crawling = markCrawling(speedKmh);
   const level = sumLevel(speedKmh, even, crawling);
   await pause();
-  const { held, speed, eased, uncrawled, flow, fast, crawl } = sumSteady(speedKmh, even.kmh, crawling);
+  const { held, speed, eased, uncrawled, flow, fast, crawl } = sumSteady(speedKmh, even, crawling);
   const waits = sumWaiting(series, trip.standstills);
   await pause();
 
@@ -99,7 +99,7 @@ export const sumTrip = async (series, trip, pause) => {
     eased: stored(eased),
     easing: { kmh: meanKmh(fast.distance, fast.easedS), addedS: Math.round(fast.easedS - fast.seconds) },
     measures: {
-      uneven: { slowdowns: countSlowdowns(kmh) },
+      uneven: { slowdowns: countSlowdowns(kmh.map((now, t) => (crawling[t] ? null : now))) },
       speed: { seconds: Math.round(fast.seconds), kmh: meanKmh(fast.distance, fast.seconds) },
       waiting: { seconds: waits.seconds },
       stops: { count: trip.stopCount, seconds: waits.stoodS },
@@ -118,7 +118,7 @@ export const sumTrip = async (series, trip, pause) => {
   await pause();
   const stretches = findStretches({
     speedKmh,
-    evenKmh: even.kmh,
+    heldKmh: even.heldKmh,
     drivenKw: driven.powerKw,
     evenKw: evened.powerKw,
     waiting: waits.waiting,
