@@ -20,6 +20,7 @@ for (const colorScheme of ["light", "dark"]) {
     ]) {
       await playDemo(page, kind);
       await expect(page.getByRole("img", { name: `Where the ${basis} went` })).toBeVisible();
+      await press(page, "Route drawing");
       await expect(page.getByRole("button", { name: "Show on map" })).toHaveCount(0);
       await expectAccessible(page);
       await press(page, "Back");

@@ -12,7 +12,7 @@ const ENDINGS = { stop: "stopped", parked: "ended by itself", interrupted: "cut 
 export const steadyBinsOf = (curve) =>
   (curve?.bins ?? []).map((bin) => pick(bin, ["fromKmh", "seconds", "lPer100"]));
 
-const textsOf = (findings) => findings.map(({ text }) => text);
+const textsOf = (findings) => findings.map(({ lead, text }) => paragraph(lead, text));
 
 const usualJson = (usual) =>
   usual && {
@@ -99,7 +99,8 @@ const sliceRows = ({ basis, slices }, format) =>
     return row(PART_LABELS[part], `${amounts.map((amount) => amount.padEnd(11)).join("")}${bar}`).trimEnd();
   });
 
-const bullets = (...findings) => findings.map(({ text, caveat }) => bullet(paragraph(text, caveat)));
+const bullets = (...findings) =>
+  findings.map(({ lead, text, caveat }) => bullet(paragraph(lead, text, caveat)));
 const ownSections = (findings) => findings.flatMap((finding) => section(finding.title, bullets(finding)));
 
 export const steadyText = (title, curve, format) =>

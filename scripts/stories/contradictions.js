@@ -11,7 +11,7 @@ const FIGURE =
 const DRIVER_TOPICS = ["cause", "owner", "change", "stretch", "nextStep"];
 const LONG_DESCENT_M = 200;
 
-const said = ({ title, text }) => `${title} ${text}`;
+const said = ({ title, lead, text }) => [title, lead, text].filter(Boolean).join(" ");
 const allOf = (story, topics = Object.keys(story)) => topics.flatMap((topic) => story[topic]);
 const rowsOf = ({ steps }) => steps.flatMap(({ chart }) => chart.groups.flatMap(({ rows }) => rows));
 const numberIn = (text) => Number(text.replace("−", "-").match(/-?\d[\d.]*/)[0]);

@@ -37,6 +37,7 @@ beforeEach(() => freshInstall());
 
 test("an adapter trip leads with its consumption, and splits its fuel by phase", async () => {
   const trip = await openReport();
+  await press("Route drawing");
   expect(
     spoken(`${trip.lPer100.toFixed(1)} L/100 km. Driving Score ${trip.drivingScore} out of 100`),
   ).toBeOnTheScreen();
@@ -55,6 +56,7 @@ test("an adapter trip leads with its consumption, and splits its fuel by phase",
 
 test("a phone-only trip leads with its score, splits its time, and claims no fuel or idling", async () => {
   const trip = await openReport({ phone: true });
+  await press("Route drawing");
   expect(spoken(`Driving Score ${trip.drivingScore} out of 100`)).toBeOnTheScreen();
   expect(spoken(/^Style cost \(estimate\): [\d.]+ L$/)).toBeOnTheScreen();
   for (const name of [/^Speed over/, /^Where the time went/, /^Height over/, /^The route/])
@@ -108,9 +110,10 @@ test("a trip that was cut short says so", async () => {
   expect(screen.getByText("This trip was cut short")).toBeOnTheScreen();
 });
 
-test("the route's takeaway names only the kinds of pin that it has", async () => {
+test("the route's summary names only the kinds of pin that it has", async () => {
   await openAltered(({ route }) => (route.pins = route.pins.filter(({ kind }) => kind === "stop")));
-  expect(screen.getByText(/^Pins mark \d+\sstops?\. Drawn/)).toBeOnTheScreen();
+  await press("Route drawing");
+  expect(spoken(/\. Pins mark \d+ stops?\.$/)).toBeOnTheScreen();
 });
 
 test("a few seconds of standing without the adapter leave the rest called idling", async () => {
@@ -146,7 +149,7 @@ test("a screen reader steps through the timeline and stops at its start", async 
 
 test("a trip with no positions or heights has no route and no profile, and the rest stands", async () => {
   await openReport({ alter: without("lat", "lon", "altM", "gpsSpeedKmh", "accuracyM") });
-  expect(screen.queryByRole("img", { name: /^The route|^Height over/ })).toBeNull();
+  expect(screen.queryByLabelText(/^Route drawing|^Height over/)).toBeNull();
   expect(spoken(/^Top speed: \d+ km\/h$/)).toBeOnTheScreen();
 });
 
@@ -160,6 +163,7 @@ test("the note about gaps leads to the battery setting", async () => {
 test("the map opens only after its notice is accepted", async () => {
   phone.reset({ system: "ios" });
   await openReport();
+  await press("Route drawing");
   await press("Show on map");
   await screen.findByText("Apple provides the map, and will see the area that you look at.");
   expect(screen.queryByTestId("map")).toBeNull();
@@ -171,6 +175,7 @@ test("the map opens only after its notice is accepted", async () => {
 test("Android without a key offers no map", async () => {
   phone.reset({ system: "android" });
   await openReport();
+  await press("Route drawing");
   expect(screen.queryByRole("button", { name: "Show on map" })).toBeNull();
 });
 

@@ -8,7 +8,7 @@ const BAR_SHARE = 0.8;
 const MAX_BAR_WIDTH = 72;
 /** Even the lowest bar holds its figure. */
 const MIN_BAR_HEIGHT = 22;
-const HEIGHT = 150;
+const HEIGHT = 140;
 
 /** A bar a trip, and their `average` as a dashed line. `bars` are `{ name, value }` in metric, this trip's first. */
 export const ComparisonChart = ({ bars, average, quantity, summary }) => {

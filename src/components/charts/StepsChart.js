@@ -8,7 +8,7 @@ import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { usePalette } from "../../hooks/usePalette.js";
 import { AppText } from "../AppText.js";
 
-const ROW_HEIGHT = 26;
+const ROW_HEIGHT = 24;
 const BAR_HEIGHT = 14;
 /** The track's ends, in percents of its width, keep its bars clear of the words. */
 const TRACK = [6, 94];
@@ -63,12 +63,14 @@ const End = ({ label, figure }) => (
  * A waterfall that runs down the page, from one figure to another. A bar to the right is more fuel, and each starts
  * where the one above ended. The dashed line is the level that it set out from.
  */
-export const StepsChart = ({ chart: { from, to, groups } }) => {
+export const StepsChart = ({ chart: { from, to, groups, leastSpan } }) => {
   const palette = usePalette();
   const fills = { warning: palette.fuel, good: palette.good, secondary: palette.parts.gap };
   const stacked = stack(groups);
   const levels = [0, ...stacked.flatMap(({ rows }) => rows.map((row) => row.to))];
-  const x = scaleLinear(extent(levels), TRACK);
+  const [low, high] = extent(levels);
+  const spare = Math.max(0, leastSpan - (high - low)) / 2;
+  const x = scaleLinear([low - spare, high + spare], TRACK);
   const at = (level) => `${x(level)}%`;
   const rule = (level, y1, y2, look) => (
     <Line x1={at(level)} x2={at(level)} y1={y1} y2={y2} stroke={palette.secondary} {...look} />
@@ -117,7 +119,7 @@ export const StepsChart = ({ chart: { from, to, groups } }) => {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", minHeight: ROW_HEIGHT, paddingHorizontal: SPACE.small },
   label: { flexGrow: 1, flexBasis: 0 },
-  track: { width: "33%", alignSelf: "stretch" },
+  track: { width: "30%", alignSelf: "stretch" },
   figure: { minWidth: "21%", flexShrink: 0, textAlign: "right", fontVariant: ["tabular-nums"] },
   strong: { fontWeight: "600" },
   inGroup: { paddingLeft: SPACE.small },

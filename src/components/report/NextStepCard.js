@@ -6,13 +6,16 @@ import { Icon } from "../Icon.js";
 import { MoreLink } from "./MoreLink.js";
 import { Sentence } from "./Sentence.js";
 
-export const NextStepCard = ({ nextStep: { kind, title, text, stretch }, onStretch }) => (
+export const NextStepCard = ({ nextStep: { kind, title, lead, text, stretch }, onStretch }) => (
   <Card>
     <View style={styles.words}>
       <View style={styles.heading}>
         <Icon name={kind === "nextStep" ? "lightbulb-on-outline" : "check-circle-outline"} tone="good" />
-        <AppText variant="section">{title}</AppText>
+        <AppText variant="strong" role="heading">
+          {title}
+        </AppText>
       </View>
+      {lead ? <Sentence variant="secondary" text={lead} /> : null}
       <Sentence variant="secondary" tone="text" text={text} />
     </View>
     {stretch ? <MoreLink title="See that moment" onPress={() => onStretch(stretch)} /> : null}

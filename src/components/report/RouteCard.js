@@ -7,7 +7,7 @@ import { countOf } from "../../utils/format.js";
 import { Button } from "../Button.js";
 import { RouteChart } from "../charts/RouteChart.js";
 import { ConfirmModal } from "../ConfirmModal.js";
-import { ChartCard } from "./ChartCard.js";
+import { FoldCard } from "./FoldCard.js";
 import { PIN_KINDS, RouteLegend } from "./RouteLegend.js";
 
 const ShowOnMap = ({ tripId, provider }) => {
@@ -34,13 +34,13 @@ const ShowOnMap = ({ tripId, provider }) => {
   );
 };
 
-/** A sentence to go before another, or nothing for a route without pins. */
+/** A sentence, or nothing for a route without pins. */
 const pinsInWords = ({ pins }) => {
   const events = Object.entries(PIN_KINDS).flatMap(([kind, { noun }]) => {
     const count = sum(pins, (pin) => (pin.kind === kind ? pin.count : 0));
     return count > 0 ? countOf(count, noun) : [];
   });
-  return events.length > 0 ? `Pins mark ${events.join(" and ")}. ` : "";
+  return events.length > 0 ? `Pins mark ${events.join(" and ")}.` : "";
 };
 
 export const RouteCard = ({ trip, route, stretches, onStretch }) => {
@@ -48,7 +48,7 @@ export const RouteCard = ({ trip, route, stretches, onStretch }) => {
   const provider = mapProvider();
   const pins = pinsInWords(route);
   return (
-    <ChartCard title="Route" takeaway={`${pins}Drawn on this phone, with no map service.`}>
+    <FoldCard title="Route" label="Route drawing" takeaway="Drawn on this phone, with no map service.">
       <RouteChart
         route={route}
         stretches={stretches}
@@ -57,6 +57,6 @@ export const RouteCard = ({ trip, route, stretches, onStretch }) => {
       />
       <RouteLegend route={route} hasStretches={stretches.length > 0} />
       {provider ? <ShowOnMap tripId={trip.id} provider={provider} /> : null}
-    </ChartCard>
+    </FoldCard>
   );
 };

@@ -36,5 +36,11 @@ export const ScoreCard = ({ finding: { title, text, score, deductions, knowsEngi
 
 const styles = StyleSheet.create({
   deductions: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.small },
-  deduction: { flexGrow: 1, alignItems: "center", padding: SPACE.tiny, borderRadius: RADIUS.control },
+  deduction: {
+    flexGrow: 1,
+    flexBasis: 84,
+    alignItems: "center",
+    padding: SPACE.tiny,
+    borderRadius: RADIUS.control,
+  },
 });

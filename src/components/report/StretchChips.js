@@ -23,7 +23,7 @@ export const StretchChips = ({ stretches, onStretch }) => {
               {letterOf(stretch)}
             </AppText>
             <AppText variant="secondary" tone="text">
-              {stretch.figure}
+              {stretches.length === 1 ? `${stretch.title} · ${stretch.figure}` : stretch.figure}
             </AppText>
           </Touchable>
         ))}

@@ -30,6 +30,7 @@
 /**
  * @typedef {object} Words What `wordFinding` makes of a finding.
  * @property {string} [title]
+ * @property {string} [lead] Sentences that go before the text.
  * @property {string} text Whole sentences.
  * @property {string} [caveat]
  */

@@ -73,12 +73,11 @@ export const wordNextStep = (finding, format) => {
   const { title, text } = wordChange(finding, format);
   return {
     title: progress?.trend === "better" ? CHANGES[change].better : title,
-    text: paragraph(
+    lead: paragraph(
       progress && PROGRESS[progress.trend](format.percent(Math.abs(progress.share))),
       stretch && whatHappened(stretch, format),
-      text,
-      yearly && yearInWords(yearly, format),
     ),
+    text: paragraph(text, yearly && yearInWords(yearly, format)),
   };
 };
 

@@ -26,6 +26,8 @@ const groupsOf = (steps, { sizeOf, write, sentenceOf }) =>
     })
     .filter(({ owner, rows }) => owner === "driver" || rows.length > 0);
 
+/** A chart spans at least this share of the fuel, so that a small step looks small. */
+const LEAST_SPAN_SHARE = 0.1;
 const ESTIMATED = "Estimated from your speed and the hills.";
 
 /** The chart from the usual figure to this trip's. Its steps are percents, which add up in every unit system. */
@@ -47,6 +49,7 @@ export const wordStepsFromUsual = ({ trend, share, estimated, tripCount, consump
         label: "This trip",
         figure: consumption ? figureOf(consumption.lPer100) : format.percent(1 + share),
       },
+      leastSpan: 100 * LEAST_SPAN_SHARE,
       groups: groupsOf(steps, {
         sizeOf: percentsOf,
         write,
@@ -68,6 +71,7 @@ export const wordStepsFromSteady = ({ from, to, steps }, format) => {
     chart: {
       from: { label: "Steady driving", figure: write(sizeOf(from)) },
       to: { label: "This trip", figure: write(sizeOf(to)) },
+      leastSpan: sizeOf(to) * LEAST_SPAN_SHARE,
       groups: groupsOf(steps, { sizeOf, write, sentenceOf: (step) => wordCause(step, format).text }),
     },
   };

@@ -2,7 +2,8 @@ import { NO_FIX, change, drive, hop, steady, withEngine } from "../../../test/dr
 import { DAY_MS, SURGING, repeat } from "../../../test/series.js";
 import { storyOfLast } from "../../../test/stories.js";
 
-const said = (findings) => findings.map(({ title, text }) => `${title} ${text}`).join(" ");
+const said = (findings) =>
+  findings.flatMap(({ title, lead, text }) => [title, lead, text].filter(Boolean)).join(" ");
 const kindsOf = (findings) => findings.map(({ kind }) => kind);
 const rowsOf = ({ steps }) => steps[0].chart.groups.flatMap(({ rows }) => rows);
 
