@@ -60,6 +60,27 @@ test("a report is scrubbed, renamed, found again after a reload, and deleted", a
   await expect(page.getByText(EMPTY)).toBeVisible();
 });
 
+test("the answer and the next step come early, and a stretch opens from the timeline and the route", async ({
+  page,
+}) => {
+  await openApp(page);
+  await playDemo(page, "adapter");
+  const moment = page.getByRole("button", { name: "See that moment" });
+  expect((await moment.boundingBox()).y).toBeLessThan(1.5 * page.viewportSize().height);
+
+  const sheet = page.getByRole("heading", { name: /^A · / });
+  await press(page, "Route drawing");
+  for (const chart of ["Speed over", "The route of"]) {
+    const mark = page.getByRole("img", { name: chart }).getByText("A", { exact: true });
+    await mark.click({ force: true });
+    await expect(sheet).toBeVisible();
+    await expect(page.getByText(/^Between minutes .* That added about/)).toBeVisible();
+    await expectAccessible(page);
+    await press(page, "Close");
+    await expect(sheet).toBeHidden();
+  }
+});
+
 test("a demo cut off by a reload leaves nothing, and the next one fits a small phone", async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp(page, { units: "us" });
