@@ -88,7 +88,8 @@ test("nothing is requested from another origin, from onboarding to export, wipe 
   await page.getByRole("button", { name: "What would be sent for" }).first().click();
   await press(page, "In full", "radio");
   await press(page, "Back");
-  const exported = await download(page, "Export everything");
+  await press(page, "Export everything");
+  const exported = await download(page, "With routes");
   await press(page, "Back");
 
   const secrets = [CAR_NAME, '"lat":[48.13'];

@@ -5,10 +5,11 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ErrorBoundary } from "./components/ErrorBoundary.js";
 import { NoticePill } from "./components/NoticePill.js";
 import { OnboardingModal } from "./components/settings/OnboardingModal.js";
-import { Loaded } from "./components/StateView.js";
+import { LoadingState } from "./components/StateView.js";
 import { useLaunch } from "./hooks/useLaunch.js";
 import { usePalette } from "./hooks/usePalette.js";
 import { RootNavigator } from "./navigation/RootNavigator.js";
+import { CannotOpenScreen } from "./screens/CannotOpenScreen.js";
 
 const DOCUMENT_TITLE = { formatter: () => "Fuel Consumption Analyzer" };
 
@@ -22,14 +23,16 @@ export const App = () => {
       <SafeAreaProvider>
         <StatusBar style="auto" />
         <ErrorBoundary>
-          <Loaded from={launch}>
-            {() => (
-              <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
-                <RootNavigator />
-                <OnboardingModal />
-              </NavigationContainer>
-            )}
-          </Loaded>
+          {launch.isReady ? (
+            <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+              <RootNavigator />
+              <OnboardingModal />
+            </NavigationContainer>
+          ) : launch.error ? (
+            <CannotOpenScreen error={launch.error} retry={launch.retry} />
+          ) : (
+            <LoadingState />
+          )}
         </ErrorBoundary>
         <NoticePill />
       </SafeAreaProvider>

@@ -16,9 +16,17 @@ export const tracesOfPlace = (place) =>
     place[axis].toFixed(6).slice(0, -2),
   ]);
 
-/** Pieces from all along a packed part. Those that repeat themselves could be any trip's, and are left out. */
-export const tracesOfPacked = (text) =>
-  (text.match(/[A-Za-z0-9+/]{48}/g) ?? []).filter((piece, i) => i % 4 === 0 && new Set(piece).size > 20);
+/**
+ * How a packed part would show in a file: where latitude and longitude begin, and pieces from all along it. Those that
+ * repeat themselves could be any trip's, and are left out. So are the steps of height, which a trip keeps.
+ */
+export const tracesOfPacked = (text) => {
+  const pieces = text.replace(/ altM,\S+/, "").match(/[A-Za-z0-9+/]{48}/g) ?? [];
+  return [
+    ...(text.match(/ (lat|lon),\S{48}/g) ?? []),
+    ...pieces.filter((piece, i) => i % 4 === 0 && new Set(piece).size > 20),
+  ];
+};
 
 /** Those of `traces` that are in any file of a folder. */
 export const foundIn = (folder, traces) => {

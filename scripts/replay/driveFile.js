@@ -1,9 +1,9 @@
 import fs from "node:fs";
 import { extent } from "d3-array";
 import { MAX_DRIVE_CSV_MB, readDriveCsv } from "../../src/services/storage/driveCsv.js";
+import { problemWith } from "./problemWith.js";
 
 const MAX_DRIVE_H = 48;
-const FILE_PROBLEMS = { ENOENT: "There is no such file.", EACCES: "The file may not be read." };
 
 const readRows = (file) => {
   const stats = fs.statSync(file);
@@ -26,6 +26,6 @@ export const readDriveFile = (file) => {
   try {
     return readRows(file);
   } catch (error) {
-    throw new Error(`${file}: ${FILE_PROBLEMS[error.code] ?? error.message}`);
+    throw problemWith(file, error);
   }
 };

@@ -11,12 +11,15 @@ const CHOICES = {
 const choiceUsage = (name) => `[--${name} ${CHOICES[name].join("|")}]`;
 
 export const USAGE = `Usage: npm run -s replay -- [--json] ${choiceUsage("fuel")} ${choiceUsage("mass")}
-         [--litres 1.6] [--phone] ${choiceUsage("units")} [--ai-payload] FILE...`;
+         [--litres 1.6] [--phone] ${choiceUsage("units")} [--ai-payload] [--export OUT] FILE...
+       npm run -s replay -- [--json] ${choiceUsage("units")} [--ai-payload] [--export OUT] --open FILE`;
 
 const OPTIONS = {
   json: { type: "boolean" },
   phone: { type: "boolean" },
   "ai-payload": { type: "boolean" },
+  open: { type: "string" },
+  export: { type: "string" },
   help: { type: "boolean", short: "h" },
   fuel: { type: "string", default: "petrol" },
   mass: { type: "string", default: "medium" },
@@ -35,10 +38,13 @@ export const readOptions = (args) => {
   };
   const litres = displacementField.safeParse(values.litres);
   if (!litres.success) throw new Error(`--litres ${values.litres}: ${litres.error.issues[0].message}`);
-  if (!files.length) throw new Error(`Name at least one drive file.\n${USAGE}`);
+  if (values.open && files.length) throw new Error("--open takes one file, and no drive files beside it.");
+  if (!values.open && !files.length) throw new Error(`Name at least one drive file.\n${USAGE}`);
 
   return {
     files,
+    open: values.open,
+    exportTo: values.export,
     vehicle: {
       name: "Replay",
       fuelType: choice("fuel"),

@@ -9,19 +9,21 @@ import { finishInterruptedWipe } from "../services/runtime/wipe.js";
 import { tidyDemo } from "../services/runtime/demo.js";
 import { loadPreferences } from "../stores/preferenceStore.js";
 
+/** The driver's way out depends on which part failed. */
+const asPart = (part, work) => work.catch((error) => Promise.reject(Object.assign(error, { part })));
+
 const launch = async () => {
   await finishInterruptedWipe();
   await Promise.all([
-    loadPreferences(),
+    asPart("settings", loadPreferences()),
+    asPart("trips", Promise.all([resumeRecording(), tidyDemo()])),
     loadAsync(MaterialCommunityIcons.font),
-    resumeRecording(),
     startCredits(),
-    tidyDemo(),
   ]);
   keepReportsCurrent();
 };
 
-/** What must be in place before the first screen. It answers as `useStored` does. */
+/** What must be in place before the first screen. It gives `{ isReady, error, retry }`. */
 export const useLaunch = () => {
   const [outcome, setOutcome] = useState({});
   const [attempt, setAttempt] = useState(0);
@@ -29,7 +31,7 @@ export const useLaunch = () => {
   useEffect(() => {
     launch()
       .then(
-        () => setOutcome({ data: true }),
+        () => setOutcome({ isReady: true }),
         (error) => setOutcome({ error }),
       )
       .finally(hide);

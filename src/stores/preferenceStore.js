@@ -8,7 +8,13 @@ import { announce } from "./noticeStore.js";
 export const AUTO_END_RANGE_MIN = { min: 3, max: 10 };
 
 /** What is stored wins, so settings saved without a currency keep their units and take the region's currency. */
-const defaults = () => ({ ...habitsOf(readRegion()), autoEndMin: 5, onboarded: false, lastVehicleId: null });
+const defaults = () => ({
+  ...habitsOf(readRegion()),
+  autoEndMin: 5,
+  onboarded: false,
+  lastVehicleId: null,
+  lastExportAt: null,
+});
 
 export const usePreferenceStore = create(
   persist(defaults, {

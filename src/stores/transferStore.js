@@ -1,9 +1,14 @@
 import { create } from "zustand";
 
 /**
- * The export or import that is running, `{ task, share }`, or how the last one ended, `{ task, added | error }`.
+ * The export or import that is running, `{ task, share }`, or how the last one ended: `{ task }` with what was
+ * `saved` or `added`, and `stopped` or an `error` if it did not finish.
  * It lives here because the work goes on when its screen is left.
  */
 export const useTransferStore = create(() => ({}));
 
 export const setTransfer = (state) => useTransferStore.setState(state, true);
+
+export const forgetTransferOutcome = () => {
+  if (useTransferStore.getState().share === undefined) setTransfer({});
+};

@@ -198,7 +198,8 @@ describe.each(SYSTEMS)("on %s", (system) => {
     await press(/^What would be sent/);
     await press("In full", "radio");
     await press("Back");
-    fakeFiles.nextPick = (await nextShared(() => press("Export everything"))).text;
+    await press("Export everything");
+    fakeFiles.nextPick = (await nextShared(() => press("With routes"))).text;
     await screen.findByRole("button", { name: "Export everything" });
     expect(copiesOnPhone()).toHaveLength(system === "android" ? 1 : 0);
     await phone.wait(600);
@@ -211,7 +212,8 @@ describe.each(SYSTEMS)("on %s", (system) => {
     await openPrivacy();
     await press("Import an export");
     await screen.findByText("Added 1 trip and 1 vehicle.");
-    expect(await storage.reports.get(tripId)).toEqual(before);
+    const remade = { ...before, trip: { ...before.trip, revision: 0 } };
+    await waitFor(async () => expect(await storage.reports.get(tripId)).toEqual(remade));
     expect(copiesOnPhone()).toEqual([]);
     expect(recorder.getStatus().state).toBe("idle");
 

@@ -1,4 +1,5 @@
-import { format as formatTime } from "date-fns";
+import { format as formatTime } from "date-fns/format";
+import { setPreferences } from "../../stores/preferenceStore.js";
 import { setTransfer } from "../../stores/transferStore.js";
 import { yieldToScreen } from "../device/appState.js";
 import { readChosenFile, removeSharedCopies, shareFile } from "../device/files.js";
@@ -12,13 +13,14 @@ const STOPPED = new Error("Stopped.");
 let running = null;
 
 // An export left in the cache for another app to read must not outlive a trip that is deleted meanwhile.
-storage.connection.subscribe(removeSharedCopies);
+storage.connection.subscribe(({ isErasure }) => isErasure && removeSharedCopies());
 
-/** One at a time. `work(onProgress)` gives what was added, if anything. */
+/** One at a time. `work(onProgress)` gives its outcome, and tells `onProgress(share, added)` what it has added so far. */
 const runTransfer = (task, work) => {
   if (running) return;
   const job = { stopped: false };
-  const onProgress = async (share) => {
+  const onProgress = async (share, added) => {
+    job.added = added;
     if (job.stopped) throw STOPPED;
     setTransfer({ task, share });
     await yieldToScreen();
@@ -26,29 +28,35 @@ const runTransfer = (task, work) => {
   running = job;
   setTransfer({ task, share: 0 });
   job.done = work(onProgress)
-    .then(
-      (added) => setTransfer({ task, added }),
-      (error) => setTransfer(error === STOPPED ? {} : { task, error }),
-    )
-    .finally(() => (running = null));
+    .catch((error) => ({ added: job.added, ...(error === STOPPED ? { stopped: true } : { error }) }))
+    .then((outcome) => {
+      running = null;
+      setTransfer({ task, ...outcome });
+    });
 };
 
-export const exportEverything = () =>
-  runTransfer("export", (onProgress) => {
+export const exportEverything = ({ withRoutes }) =>
+  runTransfer("export", async (onProgress) => {
     const name = `fuel-trips-${formatTime(Date.now(), "yyyy-MM-dd")}.jsonl`;
-    return shareFile({ name, mimeType: "application/octet-stream" }, (write) =>
-      exportData(storage, { write, onProgress }),
-    );
+    let saved;
+    await shareFile({ name, mimeType: "application/octet-stream" }, async (write) => {
+      saved = await exportData(storage, { write, withRoutes, onProgress });
+    });
+    await setPreferences({ lastExportAt: Date.now() });
+    // A database that is full or will not open takes nothing from the file that was made.
+    await storage.privacy.markExported(saved.tripIds).catch(() => {});
+    return { saved: { trips: saved.tripIds.length, losses: saved.losses } };
   });
 
 export const importFromFile = () =>
-  runTransfer("import", (onProgress) => readChosenFile((file) => importData(storage, file, { onProgress })));
+  runTransfer("import", async (onProgress) => ({
+    added: await readChosenFile((file) => importData(storage, file, { onProgress })),
+  }));
 
 /** Resolves once nothing more will be read or written. */
 export const stopTransfer = async () => {
   if (running) running.stopped = true;
   await running?.done;
-  setTransfer({});
 };
 
 /** The file is named by its date, since a title can hold anything. */

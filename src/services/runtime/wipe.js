@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { resetPreferences } from "../../stores/preferenceStore.js";
+import { forgetTransferOutcome } from "../../stores/transferStore.js";
 import { LEDGER_KEY } from "../credits/ledger.js";
 import { emptyCache, removeLeftoverCopies } from "../device/files.js";
 import { releaseAdapter } from "./adapter.js";
@@ -13,8 +14,8 @@ import { stopTransfer } from "./transfer.js";
 const WIPE_KEY = "wipeUnfinished";
 const KEPT_KEYS = [WIPE_KEY, LEDGER_KEY];
 
-/** Each step can be repeated, so a wipe that was cut off simply runs again. */
-const wipe = async () => {
+/** Erases the database, whatever state it is in. Credits and settings stay. */
+export const startAfresh = async () => {
   // Whatever will not stop has nothing left to write to, and must not keep the data alive.
   for (const stop of [stopEverythingForWipe, releaseAdapter, cancelAiRequests, stopTransfer]) {
     await Promise.resolve()
@@ -22,6 +23,12 @@ const wipe = async () => {
       .catch(() => {});
   }
   await storage.connection.destroy();
+  forgetTransferOutcome();
+};
+
+/** Each step can be repeated, so a wipe that was cut off simply runs again. */
+const wipe = async () => {
+  await startAfresh();
   emptyCache();
   await resetCreditsAfterWipe();
   await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => !KEPT_KEYS.includes(key)));

@@ -8,6 +8,7 @@
  * @property {"recording" | "processing" | "complete" | "failed"} state
  * @property {boolean} demo
  * @property {boolean} imported It came from another app's file.
+ * @property {boolean} damaged Some of it was lost to damage in the database's file.
  * @property {boolean} hasRoute Its positions are stored.
  * @property {number} originMs The time of the recording's second 0.
  * @property {number | null} utcOffsetMin East of UTC, where it was driven.

@@ -3,6 +3,7 @@ import { OWED, emptyLog, payOwed } from "./erasing.js";
 import { migrate } from "./migrate.js";
 import { isDamage } from "./repair/damage.js";
 import { repair } from "./repair/repair.js";
+import { readWithoutWriting } from "./repair/withoutWriting.js";
 import { inTransaction } from "./sql.js";
 
 // auto_vacuum hands a deleted trip's space back, and secure_delete zeroes what it held.
@@ -66,11 +67,13 @@ export const createConnection = (driver) => {
     await closing?.closeAsync();
   };
 
-  const announce = (result) => {
+  const announcer = (news) => (result) => {
     changeCount++;
-    listeners.forEach((listener) => listener());
+    listeners.forEach((listener) => listener(news));
     return result;
   };
+  const announce = announcer({ isErasure: false });
+  const announceErasure = announcer({ isErasure: true });
 
   const run = (job) => queue(async () => pastDamage((database ??= await open()), job));
   const transaction = (job) => run((db) => inTransaction(db, job));
@@ -91,15 +94,17 @@ export const createConnection = (driver) => {
         await emptyLog(db);
         await payOwed(db, OWED.file);
         return result;
-      }).then(announce),
+      }).then(announceErasure),
     /** How many changes have been announced, so that what was read before the last can be dropped. */
     countChanges: () => changeCount,
     subscribe: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    /** For a file that will not open: lends `work` a connection that can only `run` reads. Other jobs wait. */
+    withoutWriting: (work) => queue(() => close().then(() => readWithoutWriting(driver, work))),
     close: () => queue(close),
     /** Removes the files once queued work is done. The next job finds an empty database. */
-    destroy: () => queue(() => close().then(driver.remove)).then(announce),
+    destroy: () => queue(() => close().then(driver.remove)).then(announceErasure),
   };
 };

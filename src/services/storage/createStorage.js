@@ -9,19 +9,25 @@ import { createSteadyRepository } from "./steadyRepository.js";
 import { createTripRepository } from "./tripRepository.js";
 import { createVehicleRepository } from "./vehicleRepository.js";
 
+const repositoriesOn = (connection, tools) => ({
+  connection,
+  vehicles: createVehicleRepository(connection, tools),
+  trips: createTripRepository(connection, tools),
+  samples: createSampleRepository(connection),
+  reports: createReportRepository(connection, tools),
+  recording: createRecordingRepository(connection, tools),
+  steady: createSteadyRepository(connection),
+  aiReports: createAiReportRepository(connection, tools),
+  demo: createDemoRepository(connection),
+  privacy: createPrivacyRepository(connection, tools),
+});
+
 export const createStorage = ({ driver, newId, now = Date.now }) => {
   const connection = createConnection(driver);
   const tools = { newId, now };
   return {
-    connection,
-    vehicles: createVehicleRepository(connection, tools),
-    trips: createTripRepository(connection, tools),
-    samples: createSampleRepository(connection),
-    reports: createReportRepository(connection, tools),
-    recording: createRecordingRepository(connection, tools),
-    steady: createSteadyRepository(connection),
-    aiReports: createAiReportRepository(connection, tools),
-    demo: createDemoRepository(connection),
-    privacy: createPrivacyRepository(connection, tools),
+    ...repositoriesOn(connection, tools),
+    /** For a file that will not open: lends `work` a storage that can only be read. */
+    withoutWriting: (work) => connection.withoutWriting((reading) => work(repositoriesOn(reading, tools))),
   };
 };

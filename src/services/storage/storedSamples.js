@@ -9,7 +9,7 @@ import { TRIP_KEY } from "./sql.js";
 // version 4 left them. The functions here take what `findSamples` gives.
 
 /** What damage to the file leaves of a recording whose row is lost. Unpacking it throws. */
-const LOST = { channels: "", positions: null };
+export const LOST = { channels: "", positions: null };
 
 export const findSamples = (db, tripId) =>
   db.getFirstAsync(`SELECT key, storedAs FROM trips WHERE key = ${TRIP_KEY}`, [tripId]);

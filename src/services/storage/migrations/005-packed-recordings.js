@@ -40,6 +40,7 @@ export const PACKED_RECORDINGS = `
     displacementL REAL,
     demo INTEGER NOT NULL DEFAULT 0,
     imported INTEGER NOT NULL DEFAULT 0,
+    damaged INTEGER NOT NULL DEFAULT 0,
     inExport INTEGER NOT NULL DEFAULT 0,
     originMs INTEGER NOT NULL,
     utcOffsetMin INTEGER,

@@ -1,50 +1,75 @@
+import { packedWithoutPositions } from "../packing/packedWithoutPositions.js";
 import { pick } from "../sql.js";
-import { FORMAT_NAME, FORMAT_VERSION, addToChecksum, vehicleSchema } from "./exportFormat.js";
-import { SAMPLE_COLUMNS, forEachSampleLine } from "./sampleRows.js";
+import { CAR_DETAILS } from "../tripRows.js";
+import { FORMAT_NAME, FORMAT_VERSION, addToChecksum } from "./exportFormat.js";
+import { ROW_KINDS } from "./rowKinds.js";
 import { readTripRecord } from "./tripRecord.js";
 
-const FINISHED = "state != 'recording'";
+/** @typedef {{ tripIds: string[], losses: import("./losses.js").Loss[] }} Saved */
 
-const listContents = async (db) => ({
-  vehicles: await db.getAllAsync("SELECT * FROM vehicles ORDER BY createdAt, rowid"),
-  trips: await db.getAllAsync(`SELECT id FROM trips WHERE ${FINISHED} ORDER BY key`),
+/** From an index, so that a damaged row is still known by its date. */
+const TRIP_KEYS = "SELECT key, startedAt FROM trips INDEXED BY tripsByTime ORDER BY startedAt";
+
+/** A trip outlives its vehicle's row, since it has its own copy of the details. */
+const standInFor = (trip) => ({
+  ...{ id: trip.vehicleId, name: "Recovered vehicle", createdAt: trip.originMs },
+  ...pick(trip, [...CAR_DETAILS, "demo"]),
+  ...{ tankL: null, adapterId: null, supportedPids: [], archived: false },
 });
 
-/**
- * Gives `write` every vehicle and trip, one line of JSON at a time, so that memory does not grow with the
- * history. `onProgress(share)` is awaited between trips, and stops the export by throwing.
- */
-export const exportData = async (storage, { write, onProgress }) => {
+const writeEverything = async (storage, { write, withRoutes = true, onProgress }) => {
+  const saved = { tripIds: [], losses: [] };
+  const vehicleIds = new Set();
   let checksum = 0;
-  const writeLine = (line) => {
+  const writeLine = (content) => {
+    const line = JSON.stringify(content);
     checksum = addToChecksum(checksum, line);
     write(`${line}\n`);
+    if (content.vehicle) vehicleIds.add(content.vehicle.id);
   };
-  const writeRecord = (record) => writeLine(JSON.stringify(record));
 
-  const { vehicles, trips } = await storage.connection.run(listContents);
-  writeRecord({
-    format: FORMAT_NAME,
-    version: FORMAT_VERSION,
-    vehicles: vehicles.length,
-    sampleColumns: SAMPLE_COLUMNS,
-  });
-  for (const row of vehicles) {
-    writeRecord({
-      ...pick(row, Object.keys(vehicleSchema.shape)),
-      supportedPids: JSON.parse(row.supportedPids),
-    });
+  const keys = await storage.connection.run((db) => db.getAllAsync(TRIP_KEYS));
+  writeLine({ format: FORMAT_NAME, version: FORMAT_VERSION });
+
+  for (const [kind, { label, schema, list }] of Object.entries(ROW_KINDS)) {
+    for (const stored of await list(storage).catch(() => [null])) {
+      const row = schema.safeParse(stored).data;
+      if (row && (kind === "vehicle" || vehicleIds.has(row.vehicleId))) writeLine({ [kind]: row });
+      else saved.losses.push({ title: label, lost: "all" });
+    }
   }
 
-  for (const [index, { id }] of trips.entries()) {
-    await storage.connection.run(async (db) => {
-      // It may have been deleted or reopened since it was listed.
-      const row = await db.getFirstAsync(`SELECT * FROM trips WHERE id = ? AND ${FINISHED}`, [id]);
-      if (!row) return;
-      writeRecord(await readTripRecord(db, row));
-      await forEachSampleLine(db, row.key, writeLine);
-    });
-    await onProgress?.((index + 1) / trips.length);
+  const readTrip = async (key) => {
+    const read = await readTripRecord(storage, key);
+    if (read?.record.packed && !withRoutes)
+      read.record.packed = await packedWithoutPositions(read.record.packed);
+    return read;
+  };
+  for (const [index, { key, startedAt }] of keys.entries()) {
+    const { record, lost } = (await readTrip(key).catch(() => ({ lost: "all" }))) ?? {};
+    if (lost) saved.losses.push({ title: record?.trip.title ?? "A trip", startedAt, lost });
+    if (record) {
+      if (!vehicleIds.has(record.trip.vehicleId)) writeLine({ vehicle: standInFor(record.trip) });
+      writeLine(record);
+      saved.tripIds.push(record.trip.id);
+    }
+    await onProgress?.((index + 1) / keys.length);
   }
-  writeRecord({ checksum });
+  writeLine({ checksum });
+  return saved;
 };
+
+/**
+ * Gives `write` all that can be read, one line of JSON at a time, so that memory does not grow with the history.
+ * It takes `{ write, withRoutes, onProgress }`. `onProgress(share)` is awaited between trips, and stops the export by
+ * throwing.
+ *
+ * @returns {Promise<Saved>}
+ */
+export const exportData = (storage, options) =>
+  storage.connection
+    .run(() => {})
+    .then(
+      () => writeEverything(storage, options),
+      () => storage.withoutWriting((unopened) => writeEverything(unopened, options)),
+    );

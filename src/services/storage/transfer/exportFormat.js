@@ -1,27 +1,28 @@
 import CRC32 from "crc-32";
 import { z } from "zod";
-import { PHASES } from "../../../constants/phases.js";
 import { FUEL_TYPES, MASS_CLASSES } from "../../../constants/vehicles.js";
 import { sectionsSchema } from "../../aiReport/reply.js";
-import { steadySumsSchema } from "../../analysis/steady/sumsSchema.js";
 import { LAST_SECOND } from "../sampleRows.js";
-import { SERIES_NAMES, bytesPerSecond } from "../seriesCodec.js";
-import { figure, reportSchema, routeSchema, signalSchema } from "./reportSchema.js";
-import { SAMPLE_COLUMNS } from "./sampleRows.js";
+
+// The export writes only what these schemas pass, and the import takes nothing else.
 
 export const FORMAT_NAME = "fuel-consumption-analyzer";
 /** Raised whenever an older app could not read the file. Every earlier version must stay importable. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const addToChecksum = (checksum, line) => CRC32.str(line, checksum);
 
 const LAST_DATE_MS = Date.UTC(9999, 0);
+const DAY_MIN = 24 * 60;
 
 const id = z.string().min(1).max(100);
 const text = z.string().max(1000);
-const flag = z.literal([0, 1]);
+const flag = z.literal([false, true, 0, 1]).transform(Boolean);
 const time = z.number().min(-LAST_DATE_MS).max(LAST_DATE_MS);
-const count = z.int().min(0);
+const amount = z.number().min(-1e9).max(1e9);
+const figure = amount.nullable();
+/** For a field that an earlier version lacks. */
+const orNull = (schema) => schema.nullable().default(null);
 
 const car = {
   fuelType: z.enum(Object.keys(FUEL_TYPES)),
@@ -30,12 +31,6 @@ const car = {
   demo: flag,
 };
 
-export const headerSchema = z.object({
-  version: z.literal(FORMAT_VERSION),
-  vehicles: count,
-  sampleColumns: z.tuple(SAMPLE_COLUMNS.map((name) => z.literal(name))),
-});
-
 export const vehicleSchema = z.object({
   id,
   name: text,
@@ -43,84 +38,68 @@ export const vehicleSchema = z.object({
   tankL: figure,
   adapterId: text.nullable(),
   supportedPids: z.array(text),
+  saidFuelType: orNull(text),
   archived: flag,
   createdAt: time,
 });
 
-const ALWAYS_MEASURED = [
-  "distanceKm",
-  "durationS",
-  "drivingScore",
-  "idleS",
-  "stopCount",
-  "harshCount",
-  "maxSpeedKmh",
-];
-const SOMETIMES_MEASURED = [
-  "fuelUsedL",
-  "lPer100",
-  "fuelShare",
-  "styleCostL",
-  "climbM",
-  "gapS",
-  "gapFuelL",
-  "warmupS",
-  "bestSteadyKmh",
-];
-
-export const MEASURED = [...ALWAYS_MEASURED, ...SOMETIMES_MEASURED];
-
-export const tripRowSchema = z.object({
+export const tripFactsSchema = z.object({
   id,
   vehicleId: id,
   ...car,
   title: text,
-  state: z.enum(["complete", "failed"]),
-  mode: z.enum(["adapter", "phone"]),
-  mixed: flag,
+  imported: flag.default(false),
+  damaged: flag.default(false),
   originMs: time,
-  startedAt: time,
-  endedAt: time.nullable(),
+  utcOffsetMin: orNull(z.number().min(-DAY_MIN).max(DAY_MIN)),
+  endT: orNull(amount),
   endedBy: text.nullable(),
-  coldStart: flag.nullable(),
-  ...Object.fromEntries(MEASURED.map((name) => [name, figure])),
-  durationS: count.max(LAST_SECOND + 1).nullable(),
 });
 
-const blob = z.hex().min(1);
+/** What lists a trip until its report has been made again. */
+export const lastFiguresSchema = z.object({
+  startedAt: time,
+  endedAt: time,
+  mode: z.enum(["adapter", "phone"]),
+  mixed: flag,
+  coldStart: flag.nullable(),
+  durationS: z
+    .int()
+    .min(0)
+    .max(LAST_SECOND + 1),
+  distanceKm: amount,
+  drivingScore: amount,
+  idleS: amount,
+  stopCount: amount,
+  harshCount: amount,
+  maxSpeedKmh: amount,
+  fuelUsedL: figure,
+  lPer100: figure,
+  fuelShare: figure,
+  styleCostL: figure,
+  climbM: figure,
+  gapS: figure,
+  gapFuelL: figure,
+  warmupS: figure,
+  bestSteadyKmh: figure,
+});
 
-const distinct = (schema, field) =>
-  z
-    .array(schema)
-    .refine((rows) => new Set(rows.map((row) => row[field])).size === rows.length, `a ${field} repeats`);
+export const faultCodesSchema = z.array(z.object({ t: amount, code: text }));
 
-const isWhole = ({ trip, report, series }) =>
-  trip.state === "complete"
-    ? Boolean(report && series && ALWAYS_MEASURED.every((name) => trip[name] !== null))
-    : !report;
+export const aiReportSchema = z.object({ id, createdAt: time, model: text, sections: sectionsSchema });
 
-const agreeOnFuel = ({ trip, report }) => !report || (report.basis === "fuel") === (trip.fuelUsedL !== null);
-
-const seriesFit = ({ trip, series }) =>
-  !series ||
-  trip.state !== "complete" ||
-  SERIES_NAMES.every(
-    (name) => !series[name] || series[name].length / 2 === trip.durationS * bytesPerSecond(name),
-  );
-
-export const tripSchema = z
-  .object({
-    trip: tripRowSchema,
-    faultCodes: distinct(z.object({ code: text, t: z.number() }), "code"),
-    phaseTotals: distinct(z.object({ phase: z.enum(PHASES), seconds: count, fuelL: figure }), "phase"),
-    engineSignals: distinct(signalSchema, "kind"),
-    series: z.object(Object.fromEntries(SERIES_NAMES.map((name) => [name, blob.nullable()]))).nullable(),
-    report: reportSchema.nullable(),
-    route: routeSchema.nullable(),
-    steadySums: steadySumsSchema,
-    aiReports: z.array(z.object({ id, createdAt: time, model: text, sections: sectionsSchema })),
-    sampleLines: count,
-  })
-  .refine(isWhole, "its trip and its report do not go together")
-  .refine(agreeOnFuel, "its trip and its report disagree about fuel")
-  .refine(seriesFit, "a series is not as long as its trip");
+/**
+ * @typedef {object} TripRecord A trip's line.
+ * @property {object} trip
+ * @property {object | null} figures Null if it had no report yet.
+ * @property {{ t: number, code: string }[]} faultCodes
+ * @property {object[]} aiReports
+ * @property {import("../packing/packSamples.js").PackedSamples | null} packed Null if the recording was lost.
+ */
+export const tripRecordSchema = z.object({
+  trip: tripFactsSchema,
+  figures: lastFiguresSchema.nullable(),
+  faultCodes: faultCodesSchema,
+  aiReports: z.array(aiReportSchema),
+  packed: z.object({ channels: z.string(), positions: z.string().nullable() }).nullable(),
+});

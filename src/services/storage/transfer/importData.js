@@ -1,57 +1,57 @@
-import { insertVehicle } from "../vehicleRepository.js";
-import { checkExport } from "./checkExport.js";
-import { tripSchema, vehicleSchema } from "./exportFormat.js";
-import { createLineReader } from "./lineReader.js";
-import { insertSampleLine } from "./sampleRows.js";
-import { insertTripRecord, mergeAiReports } from "./tripRecord.js";
+import { mergeTrip } from "./mergeTrip.js";
+import { readExport } from "./readExport.js";
+import { ROW_KINDS } from "./rowKinds.js";
 
-const CHECKING_SHARE = 0.5;
+const CHECKING_SHARE = 0.4;
 
-const isStored = (db, table, id) => db.getFirstAsync(`SELECT 1 FROM ${table} WHERE id = ?`, [id]);
+/** @typedef {{ vehicles: number, trips: number, replaced: number, alreadyHere: number }} Added */
 
-const mergeVehicle = async (db, vehicle) => {
-  if (await isStored(db, "vehicles", vehicle.id)) return 0;
-  await insertVehicle(db, vehicle);
-  return vehicle.demo ? 0 : 1;
-};
-
-const mergeTrip = async (db, record, lines) => {
-  const isNew = !(await isStored(db, "trips", record.trip.id));
-  const key = isNew && (await insertTripRecord(db, record));
-  for (let left = record.sampleLines; left > 0; left--) {
-    const line = await lines.next();
-    if (isNew) await insertSampleLine(db, key, line);
-  }
-  await mergeAiReports(db, record);
-  return isNew;
+/** Gives the id that the row has here, and whether it is new. There is only ever one demo car. */
+const mergeRow = async (db, { table, insert }, row) => {
+  const here =
+    (row.demo && (await db.getFirstAsync("SELECT id FROM vehicles WHERE demo"))) ||
+    (await db.getFirstAsync(`SELECT id FROM ${table} WHERE id = ?`, [row.id]));
+  if (!here) await insert(db, row);
+  return { id: here?.id ?? row.id, isNew: !here };
 };
 
 /**
- * Adds the vehicles and trips of an export that are not here yet, and leaves the rest as they are.
- * The file is checked to its end first, so a bad one changes nothing. Each trip is then one transaction:
- * an import that is cut off leaves whole trips, and running it again finishes it.
- * `onProgress(share)` is awaited between trips, and stops the import by throwing.
+ * Adds what an export holds and this phone lacks. No report is taken from it: each is made again.
+ *
+ * The file is checked to its end first, so a bad one changes nothing. Each trip is then one transaction: an import
+ * that is cut off leaves whole trips, and running it again finishes it. `onProgress(share, added)` is awaited between
+ * trips, and stops the import by throwing. `added` is undefined until something can have been stored.
+ *
+ * @returns {Promise<Added>}
  */
 export const importData = async (storage, file, { onProgress } = {}) => {
-  await checkExport(file, (share) => onProgress?.(share * CHECKING_SHARE));
-  const { connection } = storage;
-  const lines = createLineReader(file);
-  const nextRecord = async () => JSON.parse(await lines.next());
-  const added = { vehicles: 0, trips: 0, alreadyHere: 0 };
+  await readExport(file, { onTrip: (_, share) => onProgress?.(share * CHECKING_SHARE) });
 
+  const { connection } = storage;
+  const added = { vehicles: 0, trips: 0, replaced: 0, alreadyHere: 0 };
+  const vehicleIds = new Map();
+  const underItsVehicle = (row) => ({ ...row, vehicleId: vehicleIds.get(row.vehicleId) });
   try {
-    for (let left = (await nextRecord()).vehicles; left > 0; left--) {
-      const vehicle = vehicleSchema.parse(await nextRecord());
-      added.vehicles += await connection.transaction((db) => mergeVehicle(db, vehicle));
-    }
-    for (let record = await nextRecord(); record.checksum === undefined; record = await nextRecord()) {
-      const isNew = await connection.transaction((db) => mergeTrip(db, tripSchema.parse(record), lines));
-      added[isNew ? "trips" : "alreadyHere"]++;
-      await onProgress?.(CHECKING_SHARE + lines.shareRead() * (1 - CHECKING_SHARE));
-    }
+    await readExport(file, {
+      onRow: async (kind, row) => {
+        const { id, isNew } = await connection.transaction((db) =>
+          mergeRow(db, ROW_KINDS[kind], underItsVehicle(row)),
+        );
+        if (kind !== "vehicle") return;
+        vehicleIds.set(row.id, id);
+        if (isNew && !row.demo) added.vehicles++;
+      },
+      onTrip: async (recordOf, share) => {
+        const { trip, ...rest } = recordOf();
+        added[
+          await connection.transaction((db) => mergeTrip(db, { ...rest, trip: underItsVehicle(trip) }))
+        ]++;
+        await onProgress?.(CHECKING_SHARE + share * (1 - CHECKING_SHARE), { ...added });
+      },
+    });
     return added;
   } finally {
-    // Screens reload once, not once a trip.
-    await connection.change(() => {});
+    // Screens reload once, not once a trip. Nothing of a replaced recording stays in the log.
+    await connection.overwrite(() => {});
   }
 };

@@ -1,17 +1,20 @@
-import { writeDriveCsv } from "../driveCsv.js";
+import { withoutPositions } from "../../analysis/withoutPositions.js";
 import { RECORDED_CHANNELS } from "../../shapes/channels.js";
+import { writeDriveCsv } from "../driveCsv.js";
 
-const toDecimetre = (metres) => Math.round(metres * 10) / 10;
-
-/** A trip's samples as a drive file. Without positions, heights count from the start, which keeps the hills. */
+/**
+ * A trip's samples as a drive file. Without positions, its track stands in: heights count from the start, and a speed
+ * that only the positions gave is kept.
+ */
 export const tripToCsv = async (storage, tripId, { withPositions }) => {
-  const samples = await storage.samples.read(tripId);
-  const startM = samples.altM.find((altM) => altM !== null);
+  const stored = await storage.samples.read(tripId);
+  const samples = withPositions ? stored : await withoutPositions(stored);
   const rows = samples.t.map((t, i) => {
     const row = { tS: t };
-    for (const field of RECORDED_CHANNELS) row[field] = samples[field][i];
-    if (withPositions) return row;
-    return { ...row, lat: null, lon: null, altM: row.altM === null ? null : toDecimetre(row.altM - startM) };
+    for (const name of RECORDED_CHANNELS) row[name] = samples[name][i];
+    row.altM ??= samples.riseM[i];
+    row.gpsSpeedKmh ??= samples.trackKmh[i];
+    return row;
   });
   return writeDriveCsv(rows);
 };

@@ -1,0 +1,36 @@
+import { useEffect } from "react";
+import { useFormat } from "../../hooks/useFormat.js";
+import { stopTransfer } from "../../services/runtime/transfer.js";
+import { forgetTransferOutcome, useTransferStore } from "../../stores/transferStore.js";
+import { AppText } from "../AppText.js";
+import { Button } from "../Button.js";
+import { Callout } from "../Callout.js";
+import { ProgressBar } from "../ProgressBar.js";
+import { outcomeOf } from "./transferWords.js";
+
+const DOING = { export: "Exporting", import: "Importing" };
+
+/** The export or import that is running, or else how the last one ended and `children`, which start the next. */
+export const TransferStatus = ({ children }) => {
+  const transfer = useTransferStore();
+  const format = useFormat();
+  useEffect(() => forgetTransferOutcome, []);
+
+  const { task, share } = transfer;
+  if (share !== undefined) {
+    return (
+      <>
+        <AppText variant="strong">{`${DOING[task]}… ${Math.floor(share * 100)}%`}</AppText>
+        <ProgressBar share={share} label={DOING[task]} />
+        <Button title="Stop" kind="plain" onPress={stopTransfer} />
+      </>
+    );
+  }
+  const outcome = outcomeOf(transfer, format);
+  return (
+    <>
+      {outcome ? <Callout {...outcome} /> : null}
+      {children}
+    </>
+  );
+};

@@ -1,0 +1,46 @@
+import { lossInWords } from "../../services/storage/transfer/losses.js";
+import { explainError } from "../../utils/errors.js";
+import { countOf } from "../../utils/format.js";
+
+const MAX_NAMED_TRIPS = 5;
+
+const sentences = (...each) => each.filter(Boolean).join(" ");
+
+const addedInWords = ({ trips, vehicles, replaced, alreadyHere }) =>
+  sentences(
+    `Added ${countOf(trips, "trip")} and ${countOf(vehicles, "vehicle")}.`,
+    replaced && `${countOf(replaced, "trip was", "trips were")} replaced by a longer copy.`,
+    alreadyHere && `${countOf(alreadyHere, "trip was", "trips were")} already here.`,
+  );
+
+const importOutcome = ({ added, stopped, error }) => {
+  if (!stopped && !error)
+    return added && { tone: "good", title: "Import finished", message: addedInWords(added) };
+  const soFar = added ? addedInWords(added) : "Nothing was added.";
+  const carryOn = (added || stopped) && "Import the same file again to finish.";
+  return stopped
+    ? { tone: "accentText", title: "Import stopped", message: sentences(soFar, carryOn) }
+    : {
+        tone: "danger",
+        title: "The import did not go through",
+        message: sentences(explainError(error), soFar, carryOn),
+      };
+};
+
+const exportOutcome = ({ saved, error }, format) => {
+  if (error) return { tone: "danger", title: "Nothing was exported", message: explainError(error) };
+  if (!saved) return null;
+  const holds = `The file holds ${countOf(saved.trips, "trip")}.`;
+  if (saved.losses.length === 0) return { tone: "good", title: "Export made", message: holds };
+  const unnamed = saved.losses.length - MAX_NAMED_TRIPS;
+  const named = saved.losses.slice(0, MAX_NAMED_TRIPS).map((loss) => lossInWords(loss, format));
+  return {
+    tone: "warning",
+    title: "Not everything could be read",
+    message: [holds, ...named, ...(unnamed > 0 ? [`And ${unnamed} more.`] : [])].join("\n"),
+  };
+};
+
+/** How an export or import ended, as a `Callout`'s `{ tone, title, message }`, or nothing. */
+export const outcomeOf = (transfer, format) =>
+  (transfer.task === "import" ? importOutcome : exportOutcome)(transfer, format);

@@ -1,0 +1,57 @@
+import { z } from "zod";
+import { inspectPacked } from "../packing/packSamples.js";
+import { openCheckedLines } from "./checkedLines.js";
+import { FORMAT_VERSION, tripRecordSchema } from "./exportFormat.js";
+import { ROW_KINDS } from "./rowKinds.js";
+import { readVersion1 } from "./version1.js";
+
+const readVersion2 = async (lines, _header, { onRow, onTrip }) => {
+  for (let line = await lines.next(); line; line = await lines.next()) {
+    const kind = Object.keys(ROW_KINDS).find((name) => line[name]);
+    if (kind) {
+      await onRow(kind, lines.checked(ROW_KINDS[kind].schema, line[kind]));
+      continue;
+    }
+    const record = lines.checked(tripRecordSchema, line);
+    try {
+      if (record.packed) inspectPacked(record.packed);
+    } catch {
+      throw lines.damaged("its samples are not valid");
+    }
+    await onTrip(record.trip, () => record);
+  }
+};
+
+const READERS = { 1: readVersion1, 2: readVersion2 };
+const headerSchema = z.looseObject({ version: z.int().min(1) });
+
+/**
+ * Reads an export of any version to its end, and throws, in a driver's words, at the first thing that could not be
+ * stored. It awaits `onRow(kind, row)` for each of `ROW_KINDS`, and `onTrip(recordOf, shareRead)` for each trip.
+ * `recordOf()` gives its `TripRecord`, which takes time for version 1.
+ */
+export const readExport = async (file, { onRow, onTrip }) => {
+  const lines = await openCheckedLines(file);
+  const header = lines.checked(headerSchema, await lines.next());
+  if (header.version > FORMAT_VERSION) {
+    throw new Error(
+      "This export was made by a newer version of the app. Update the app, then import it again.",
+    );
+  }
+
+  const vehicleIds = new Set();
+  const requireVehicle = (what, { vehicleId }) => {
+    if (!vehicleIds.has(vehicleId)) throw lines.damaged(`${what} belongs to no vehicle`);
+  };
+  await READERS[header.version](lines, header, {
+    onRow: (kind, row) => {
+      if (kind === "vehicle") vehicleIds.add(row.id);
+      else requireVehicle("it", row);
+      return onRow?.(kind, row);
+    },
+    onTrip: (trip, recordOf) => {
+      requireVehicle("its trip", trip);
+      return onTrip(recordOf, lines.shareRead());
+    },
+  });
+};
