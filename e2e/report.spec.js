@@ -74,7 +74,7 @@ test("the answer and the next step come early, and a stretch opens from the time
     const mark = page.getByRole("img", { name: chart }).getByText("A", { exact: true });
     await mark.click({ force: true });
     await expect(sheet).toBeVisible();
-    await expect(page.getByText(/^Between minutes .* That added about/)).toBeVisible();
+    await expect(page.getByText(/^From minute .* That added about/)).toBeVisible();
     await expectAccessible(page);
     await press(page, "Close");
     await expect(sheet).toBeHidden();

@@ -90,7 +90,7 @@ test("the next step leads to its moment, which the timeline also offers", async 
   await press("See that moment");
   await screen.findByRole("heading", { name: "A · Long waits" });
   expect(
-    screen.getByText(/^Between minutes 0 and 10 you waited .* That added about [\d.]+\sL\.$/),
+    screen.getByText(/^From minute 0 to 10, you waited .* That added about [\d.]+\sL\.$/),
   ).toBeOnTheScreen();
   expect(spoken("Where this stretch lies on the route.")).toBeOnTheScreen();
 });

@@ -1,21 +1,24 @@
 import { amountInWords, paragraph } from "./amounts.js";
 import { CAUSE_LABELS } from "./causes.js";
 
-/** `better` is the title for a driver who lost less to the cause than usual. */
+/** `worse` and `better` are the titles for a driver who lost more to the cause than usual, or less. */
 const CHANGES = {
   smooth: {
     title: "Lift off earlier",
+    worse: "Less smooth than usual: lift off earlier",
     better: "Smoother than usual: keep it up",
     text: ({ amount }) => `Leaving a longer gap and lifting off early would save ${amount}.`,
   },
   slower: {
     title: "Ease off on fast roads",
+    worse: "More high speed than usual: ease off",
     better: "Less high speed than usual: keep it up",
     text: ({ amount, fromKmh, toKmh, addedS }, format) =>
       `Averaging ${format.speed(toKmh)} instead of ${format.speed(fromKmh)} on the fast stretches would save ${amount}, and take ${format.duration(addedS)} longer.`,
   },
   switchOff: {
     title: "Switch off while you wait",
+    worse: "More waiting than usual: switch off",
     better: "Less waiting than usual: keep it up",
     text: ({ amount, knowsEngine }) =>
       knowsEngine
@@ -32,14 +35,14 @@ export const wordChange = (finding, format) => {
 const HAPPENED = {
   uneven: ({ from, to, lowKmh, topKmh, slowdowns }, { count, speed }) =>
     slowdowns > 2
-      ? `Between minutes ${from} and ${to} you sped up and slowed again ${count(slowdowns, "time")}.`
-      : `Between minutes ${from} and ${to} your speed rose and fell, from ${speed.number(lowKmh)} to ${speed(topKmh)}.`,
+      ? `From minute ${from} to ${to}, you sped up and slowed again ${count(slowdowns, "time")}.`
+      : `From minute ${from} to ${to}, your speed swung between ${speed.number(lowKmh)} and ${speed(topKmh)}.`,
   speed: ({ from, to, topKmh }, { speed }) =>
-    `Between minutes ${from} and ${to} you drove at up to ${speed(topKmh)}.`,
+    `From minute ${from} to ${to}, you drove at up to ${speed(topKmh)}.`,
   waiting: ({ from, to, knowsEngine }) =>
     knowsEngine
-      ? `Between minutes ${from} and ${to} you waited with the engine running.`
-      : `Between minutes ${from} and ${to} you stood and waited.`,
+      ? `From minute ${from} to ${to}, you waited with the engine running.`
+      : `From minute ${from} to ${to}, you stood and waited.`,
 };
 
 const SECONDS_PER_MINUTE = 60;
@@ -59,8 +62,8 @@ export const wordStretch = (stretch, format) => ({
 
 const PROGRESS = {
   better: (size) => `That took ${size} off your usual fuel, and there is more to gain.`,
-  same: () => "This costs you about as much on most trips.",
-  worse: (size) => `This was worse than usual, and put ${size} on your usual fuel.`,
+  same: () => "You were no better or worse at this than on your other trips.",
+  worse: (size) => `That put ${size} on your usual fuel.`,
 };
 
 const yearInWords = ({ savedL, cost }, format) =>
@@ -72,10 +75,10 @@ export const wordNextStep = (finding, format) => {
   const { change, stretch, progress, yearly } = finding;
   const { title, text } = wordChange(finding, format);
   return {
-    title: progress?.trend === "better" ? CHANGES[change].better : title,
+    title: CHANGES[change][progress?.trend] ?? title,
     lead: paragraph(
       progress && PROGRESS[progress.trend](format.percent(Math.abs(progress.share))),
-      stretch && whatHappened(stretch, format),
+      stretch ? whatHappened(stretch, format) : "It was not down to any one moment.",
     ),
     text: paragraph(text, yearly && yearInWords(yearly, format)),
   };

@@ -49,11 +49,11 @@ const ADDED = {
   hills: ({ amount, share, fuelL }) => {
     if (share > 0) return `Hills added ${amount}, beyond what the descents gave back.`;
     // A saving can be larger than the fuel that was left, so it is never quoted as a share of it.
-    return fuelL === null ? "Going downhill saved fuel." : `Going downhill saved ${amount}.`;
+    return fuelL === null ? "On balance, the slopes saved fuel." : `On balance, the slopes saved ${amount}.`;
   },
   cold: ({ amount, measure }) =>
     measure.startC === null
-      ? `Warming up the engine added ${amount}, if it started as cold as it usually does.`
+      ? `Warming up probably added ${amount}, though the engine's first temperature was not read.`
       : `Warming up the engine added ${amount}.`,
   rest: ({ amount, share }) =>
     share > 0

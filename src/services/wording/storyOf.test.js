@@ -33,9 +33,19 @@ const afterFive = (usual, last, options) => storyOfLast([...Array(5).fill(usual)
 
 describe("a first trip leads with what added most, and has one next step or none", () => {
   test.each([
-    ["surging", SURGING, /^Surging and braking added the most fuel/, /^Lift off earlier Between minutes/],
+    [
+      "surging",
+      SURGING,
+      /^Surging and braking added the most fuel/,
+      /^Lift off earlier It was not down to any one moment/,
+    ],
     ["speed", MOTORWAY, /^High speed added/, /Averaging 120 km\/h instead of 130 km\/h/],
-    ["a wait", [...steady(0, 900), ...hop(50, 200)], /^Long waits added/, /^Switch off while you wait/],
+    [
+      "a wait",
+      [...steady(0, 900), ...hop(50, 200)],
+      /^Long waits added/,
+      /^Switch off while you wait From minute 0 to 15, /,
+    ],
     ["red lights", LIGHTS, /^Slowing and stopping added.* 7 stops/, /^(Nothing to change|Lift off earlier)/],
     ["nothing", hop(70, 900), /^Nothing added much fuel/, /^Nothing to change/],
   ])("%s", async (_, speeds, answer, nextStep) => {
@@ -78,7 +88,7 @@ describe("a later trip says why it differed", () => {
     expect(said(better.nextStep)).toMatch(/^Smoother than usual/);
     expect(said(same.answer)).toMatch(/^About your usual fuel\..* Your own driving was as usual\.$/);
     expect(said(same.nextStep)).not.toMatch(/than usual/);
-    expect(said(worse.nextStep)).toMatch(/worse than usual/);
+    expect(said(worse.nextStep)).toMatch(/^Less smooth than usual.* That put \d+% on your usual fuel/);
   });
 
   test("what the driving does not explain is shown as that, and earns a hint only when it lasts", async () => {
