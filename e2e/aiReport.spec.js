@@ -89,7 +89,9 @@ test.describe(() => {
     await expect.poll(() => standIn.requests.length).toBe(1);
     await standIn.stop();
     await press(page, "Try again");
+    const refused = page.waitForEvent("requestfailed");
     await press(page, "Send and use 1 credit");
+    await refused;
     await see(page, "The AI Report server could not be reached.");
 
     await page.reload();

@@ -2,9 +2,9 @@ import cors from "@fastify/cors";
 import rateLimit from "@fastify/rate-limit";
 import Fastify from "fastify";
 import { holdsTrip, payloadSchema } from "../src/services/aiReport/payloadSchema.js";
-import { SECTION_TITLES, replySchema } from "../src/services/aiReport/reply.js";
+import { mapSections, replySchema } from "../src/services/aiReport/reply.js";
 import { createDailyShares } from "./dailyShares.js";
-import { findingsOf } from "./findings/findingsOf.js";
+import { draftsOf } from "./draftsOf.js";
 import { refusal } from "./refusal.js";
 
 /** The longest payload that the schema allows is 1.7 MB. */
@@ -13,13 +13,12 @@ const UPLOAD_TIMEOUT_MS = 60_000;
 /** Phones send no origin. The browser build is for trying the app on one's own machine. */
 const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
-const toSections = (findings) =>
-  Object.fromEntries(
-    Object.keys(SECTION_TITLES).map((name) => [
-      name,
-      findings.filter(({ section }) => section === name).map(({ section, ...item }) => item),
-    ]),
-  );
+/** Only the items with a draft go to the writer. */
+const wordSections = async (drafts, writer, signal) => {
+  const items = Object.values(drafts).flat().filter(({ draft }) => draft);
+  const texts = await writer.word(items, signal);
+  return mapSections(drafts, (item) => ({ ...item, text: texts[items.indexOf(item)] ?? item.text }));
+};
 
 const readPayload = (body) => {
   const { data, error } = payloadSchema.safeParse(body);
@@ -32,7 +31,7 @@ const readPayload = (body) => {
 };
 
 /**
- * `writer` is `{ model, word(findings, signal) }`, and `word` gives one text a finding.
+ * `writer` is `{ model, word(items, signal) }`, and `word` gives one text an item.
  * `onFailure` hears only the kind of a failure, never anything of the request.
  * The result is a Fastify server with a `stop()`, which finishes the reports under way and waits for nothing else.
  */
@@ -71,7 +70,7 @@ export const createServer = async ({
 
   server.post("/ai-report", async (request, reply) => {
     if (stopping) throw refusal(503, "The server is stopping.");
-    const findings = await findingsOf(readPayload(request.body));
+    const drafts = await draftsOf(readPayload(request.body));
     const giveBack = shares.take(request.ip);
 
     // A client that has gone has had its credit back, so the model need not go on.
@@ -84,8 +83,7 @@ export const createServer = async ({
     });
 
     try {
-      const texts = await writer.word(findings, clientGone.signal);
-      const sections = toSections(findings.map((finding, index) => ({ ...finding, text: texts[index] })));
+      const sections = await wordSections(drafts, writer, clientGone.signal);
       return replySchema.parse({ sections, model: writer.model });
     } catch (error) {
       // Hanging up stays counted, or it would buy calls to the model without end.

@@ -1,7 +1,7 @@
 import Anthropic from "@anthropic-ai/sdk";
 import { zodOutputFormat } from "@anthropic-ai/sdk/helpers/zod";
 import { z } from "zod";
-import { SECTION_TITLES, fillItem } from "../src/services/aiReport/reply.js";
+import { fillItem } from "../src/services/aiReport/reply.js";
 import { FORMATS } from "../src/utils/format.js";
 import { faultIn } from "./wordingRules.js";
 
@@ -13,8 +13,9 @@ const MAX_TOKENS = 16_000;
 
 const INSTRUCTIONS = `You word a fuel report for the driver of a car. Code has computed every finding from the trip.
 For each finding, rewrite its draft as a few short, friendly sentences in plain English that explain why it costs or saves fuel.
-- Keep the draft's meaning, and any word that marks a figure as an estimate. Add no fact about this trip and no diagnosis.
-- Use every placeholder of the draft, such as {fuel}, and no other. The app replaces each with a figure and its unit, in the driver's own units; "example" shows how that reads.
+- Keep the draft's meaning, any condition ("if the engine ran") and any word that marks a figure as an estimate. Add no fact about this trip and no diagnosis.
+- The app works the figures out again each time the report is read, and may order the findings differently. So never call a figure large or small, and never rank a finding or refer to another.
+- Use every placeholder of the draft, such as {fuel}, and no other. The app replaces each with a figure and its unit, in the driver's own units; "example" shows how that reads. {amount} brings its own "about" or "an estimated".
 - Write no number of your own, in digits or in words (not even "half" or "twice"), and no unit of fuel, distance, speed, time or temperature.
 - Never advise anything unsafe or unlawful, such as coasting in neutral or not stopping.
 - Plain text only, under 500 characters a finding.`;
@@ -43,7 +44,6 @@ const readAnswer = ({ stop_reason: stopReason, content }) => {
 const briefOf = (findings) =>
   findings.map((finding, id) => ({
     id,
-    section: SECTION_TITLES[finding.section],
     title: finding.title,
     draft: finding.text,
     example: fillItem(finding, FORMATS.metric),

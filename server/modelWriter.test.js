@@ -1,7 +1,7 @@
 import { REQUEST_TIMEOUT_MS } from "../src/services/aiReport/reportClient.js";
 import { MADE_UP_KEY, modelMessage, rewording, startStandIn } from "../test/aiServer.js";
 import { simulatePayload } from "../test/simulatedPayload.js";
-import { findingsOf } from "./findings/findingsOf.js";
+import { draftsOf } from "./draftsOf.js";
 import { MODEL_DEADLINE_MS, createModelWriter } from "./modelWriter.js";
 
 // The SDK reads more than its key and address from the environment.
@@ -10,7 +10,8 @@ for (const name of Object.keys(process.env)) if (name.startsWith("ANTHROPIC_")) 
 let model, findings;
 beforeAll(async () => {
   model = await startStandIn();
-  findings = await findingsOf((await simulatePayload({ durationS: 900 })).payload);
+  const drafts = await draftsOf((await simulatePayload({ durationS: 900 })).payload);
+  findings = Object.values(drafts).flat().filter(({ draft }) => draft);
 });
 afterAll(() => model.stop());
 
@@ -49,6 +50,7 @@ test.each([
   ["a count of one", (draft) => `${draft} You made one stop.`],
   ["a time of its own", (draft) => `${draft} It takes a minute.`],
   ["a unit of time after a figure", (draft) => draft.replace("{fuel}", "{fuel} minutes")],
+  ["a ranking", (draft) => `${draft} This was the biggest cost.`],
   ["a fraction", (draft) => `${draft} Nearly ½ of it.`],
   ["a multiple", (draft) => `${draft} That is twice the usual.`],
   ["a unit of its own", (draft) => draft.replace("{fuel}", "{fuel} litres")],
@@ -62,6 +64,10 @@ test.each([
   expect(model.requests).toHaveLength(2);
   expect(await word([rewording(reword), good])).toEqual(goodTexts());
   expect(JSON.parse(model.requests[1].body).messages[2].content).toMatch(/^Finding 0: /);
+});
+
+test("an amount that is hedged a second time is rejected", async () => {
+  await expect(word([rewording((draft) => draft.replace("{amount}", "roughly {amount}"))])).rejects.toThrow();
 });
 
 test("ordinary uses of one, second and hour are no figures", async () => {

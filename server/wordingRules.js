@@ -10,11 +10,18 @@ const COUNTED = `one (?:${TIME_WORDS}|stop|trip|point|time|in|out of)|an? (?:min
 const OWN_FIGURE = new RegExp(`[\\p{N}%°]|\\b(?:${NUMBER_WORDS}|${UNIT_WORDS}|${COUNTED})s?\\b`, "iu");
 const UNIT_AFTER_PLACEHOLDER = new RegExp(`(?<=\\} )(?:${TIME_WORDS})s?\\b`, "i");
 
+// The app ranks the findings, and may rank them otherwise tomorrow.
+const RANKING = /\b(?:biggest|largest|greatest|costliest|smallest|worst|(?:main|top) (?:cause|reason|factor))\b/i;
+const HEDGED_TWICE = /\b(?:about|around|roughly|estimated) \{amount\}/i;
+
 /** Why `text` cannot stand for `finding`, or null when it can. */
-export const faultIn = (text, { section, ...finding }) => {
+export const faultIn = (text, finding) => {
   if (text === undefined) return "it is missing";
   const figure = withoutPlaceholders(text).match(OWN_FIGURE) ?? text.match(UNIT_AFTER_PLACEHOLDER);
   if (figure) return `"${figure[0]}" is a number or unit of your own`;
+  const ranking = text.match(RANKING);
+  if (ranking) return `"${ranking[0]}" ranks it, which only the app may do`;
+  if (HEDGED_TWICE.test(text)) return "{amount} already says that it is approximate";
   const left = placeholdersIn(finding.text).find((name) => !placeholdersIn(text).includes(name));
   if (left) return `it leaves out {${left}}`;
   return itemSchema.safeParse({ ...finding, text }).error?.issues[0].message ?? null;

@@ -7,17 +7,20 @@ import { Page } from "../components/Page.js";
 import { EmptyState, Loaded, LoadingState } from "../components/StateView.js";
 import { useAiReport } from "../hooks/useAiReport.js";
 import { usePalette } from "../hooks/usePalette.js";
+import { useTripReport } from "../hooks/useTripReport.js";
 import { REQUEST_TIMEOUT_MS } from "../services/aiReport/reportClient.js";
 import { watchAiReport } from "../services/runtime/aiReports.js";
 
 export const AiReportScreen = ({ route }) => {
   const { tripId } = route.params;
   const { stored, running, arrived, error } = useAiReport(tripId);
+  const loaded = useTripReport(tripId);
   useFocusEffect(useCallback(() => watchAiReport(tripId), [tripId]));
   const palette = usePalette();
 
-  const draw = ({ trip, report }) => {
-    if (report) return <ReportBody report={report} />;
+  const draw = (report, tripReport) => {
+    if (!tripReport) return <EmptyState icon="delete-outline" title="This trip was deleted" />;
+    if (report) return <ReportBody report={report} tripReport={tripReport} />;
     if (running) {
       return (
         <EmptyState
@@ -29,14 +32,13 @@ export const AiReportScreen = ({ route }) => {
         </EmptyState>
       );
     }
-    if (!trip) return <EmptyState icon="delete-outline" title="This trip was deleted" />;
     // A report that has arrived is about to be read from storage.
-    return arrived ? <LoadingState /> : <RequestReportButton trip={trip} title="Try again" failure={error} />;
+    return arrived ? <LoadingState /> : <RequestReportButton trip={tripReport.trip} title="Try again" failure={error} />;
   };
 
   return (
     <Page title="AI Report" back>
-      <Loaded from={stored}>{draw}</Loaded>
+      <Loaded from={stored}>{({ report }) => <Loaded from={loaded}>{(tripReport) => draw(report, tripReport)}</Loaded>}</Loaded>
     </Page>
   );
 };

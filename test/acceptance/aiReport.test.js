@@ -5,6 +5,8 @@ import { loadPayload } from "../../src/services/aiReport/payload.js";
 import { MAX_PAYLOAD_S } from "../../src/services/aiReport/payloadSchema.js";
 import { storage } from "../../src/services/runtime/storage.js";
 import { deleteMyData } from "../../src/services/runtime/wipe.js";
+import { loadReport } from "../../src/services/trips/loadReport.js";
+import { storyOf } from "../../src/services/wording/storyOf.js";
 import { useCreditStore } from "../../src/stores/creditStore.js";
 import { useNoticeStore } from "../../src/stores/noticeStore.js";
 import { setPreferences } from "../../src/stores/preferenceStore.js";
@@ -176,6 +178,32 @@ test("a stored report is read offline in the driver's units, and only the record
 
   await act(() => storage.trips.remove(trip.id));
   expect([await storage.aiReports.get(trip.id), await sentStatuses()]).toEqual([null, ["done"]]);
+});
+
+test("a stored report follows its trip to another vehicle", async () => {
+  trip = await storeTrip(await addVehicle({ massClass: "small" }), { day: 1, phone: true, durationS: 900 });
+  const van = await addVehicle({ name: "Van", massClass: "large", fuelType: "diesel" });
+  const topCause = async () => storyOf(await loadReport(storage, trip.id), FORMATS.metric).cause[0].text;
+  const before = await topCause();
+  await openTrip();
+  await requestReport();
+  await see(`Scripted: ${before}`);
+
+  await act(() => storage.trips.move(trip.id, van.id));
+  const after = await act(topCause);
+  expect(after).not.toBe(before);
+  await see(`Scripted: ${after}`);
+});
+
+test("a report from release 1.0.0 shows its own amounts only when asked, and with a warning", async () => {
+  await addAiReport(storage, trip.id);
+  await openTrip();
+  await press("Open AI Report");
+  await see("Brought up to date");
+  expect(screen.queryByText(/They took/)).toBeNull();
+  await press("As written", "radio");
+  await see("These figures may be out of date");
+  expect(screen.getAllByText("They took 0.20 L.")).toHaveLength(5);
 });
 
 test("a release build refuses a report from the templates, and refunds it", async () => {

@@ -1,7 +1,5 @@
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { SECTION_TITLES, fillItem } from "../../services/aiReport/reply.js";
 import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
 import { RowBadge } from "../Icon.js";
@@ -12,22 +10,22 @@ const BADGES = {
   notInControl: { name: "traffic-light-outline", tone: "secondary" },
   changes: { name: "format-list-numbered" },
   health: { name: "engine-outline", tone: "warning" },
+  limits: { name: "information-outline", tone: "secondary" },
 };
 
-export const ReportSectionCard = ({ section, items }) => {
-  const format = useFormat();
+export const ReportSectionCard = ({ section, title, items }) => {
   const ranked = section === "changes" && items.length > 1;
   return (
     // Focusable, so that a keyboard can scroll a page that holds only text.
     <Card tabIndex={0}>
       <View style={styles.heading}>
         <RowBadge {...BADGES[section]} />
-        <AppText variant="section">{SECTION_TITLES[section]}</AppText>
+        <AppText variant="section">{title}</AppText>
       </View>
       {items.map((item, index) => (
         <View key={index} style={styles.item}>
           <AppText variant="strong">{ranked ? `${index + 1}. ${item.title}` : item.title}</AppText>
-          <AppText>{fillItem(item, format)}</AppText>
+          <AppText>{item.text}</AppText>
           {item.caveat ? <AppText variant="secondary">{item.caveat}</AppText> : null}
         </View>
       ))}

@@ -49,6 +49,7 @@ export const analyseTrip = async ({ samples, vehicle, faultCodes = [] }, options
     signals: [...electricalSignals(engine, codes), ...measured.signals],
     report: {
       ...{ basis, breakdown, deductions, added, stretches, fuel, startCoolantC, timeline, gaps, carried },
+      engineChecks: measured.engineChecks,
       harshBrakingCount: events.harsh.filter(({ braking }) => braking).length,
       electricShare: electricShare(series, vehicle),
       elevation: buildElevation(trip.heightNodes),

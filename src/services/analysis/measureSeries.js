@@ -3,7 +3,7 @@ import { litresOf } from "../car/estimate.js";
 import { SHORTEST_CONSUMPTION_KM } from "./accountFor.js";
 import { explainFuel } from "./measuring/addedFuel.js";
 import { totalClimbM } from "./measuring/climb.js";
-import { engineSignals, measureWarmUp } from "./measuring/engineHealth.js";
+import { engineChecks, engineSignals, measureWarmUp } from "./measuring/engineHealth.js";
 import { accelerations, classify, findStandstills, findStops, totalByPart } from "./measuring/phases.js";
 import { findHarshEvents, scoreDriving, unevenPoints } from "./measuring/score.js";
 import { sumTrip } from "./measuring/sumTrip.js";
@@ -120,6 +120,7 @@ export const measureSeries = async (
     lessons,
     stretches,
     signals,
+    engineChecks: engineChecks(series, { part, warmUp, signals }, vehicle),
     events,
     perSecond: { accelMs2, phase, part },
   };

@@ -1,4 +1,5 @@
 import { wordChange, wordLastingRest, wordNextStep, wordNothingToChange, wordStretch } from "./advice.js";
+import { AI_REPORT_WORDING } from "./aiReport.js";
 import { ANSWERS } from "./answers.js";
 import { wordCause, wordOwner } from "./causes.js";
 import { wordComparison, wordHills, wordPhases, wordTimeline } from "./charts.js";
@@ -30,6 +31,7 @@ const WORDING = {
   hills: wordHills,
   comparison: wordComparison,
   ...LIMITS,
+  ...AI_REPORT_WORDING,
 };
 
 /**

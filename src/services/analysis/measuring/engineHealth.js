@@ -51,8 +51,11 @@ const slowWarmUp = ({ speedKmh, coolantC }, fuelType) => {
 
 const typical = (values, { from, to }) => median(values.slice(from, to));
 
-const highIdle = ({ rpm, coolantC }, part) => {
-  const isWarmIdle = (t) => part[t] === "idle" && coolantC[t] >= WARM_C && rpm[t] !== null;
+const warmIdleTest = ({ rpm, coolantC }, part) => (t) => part[t] === "idle" && coolantC[t] >= WARM_C && rpm[t] !== null;
+
+const highIdle = (series, part) => {
+  const { rpm } = series;
+  const isWarmIdle = warmIdleTest(series, part);
   const seconds = (runs) => runs.reduce((sum, { from, to }) => sum + to - from, 0);
   const high = runsOf(part.length, (t) => rpm[t] > HIGH_IDLE.rpm && isWarmIdle(t));
   const sustained = high.find(({ from, to }) => to - from >= HIGH_IDLE.forS);
@@ -63,6 +66,25 @@ const highIdle = ({ rpm, coolantC }, part) => {
 /** A hybrid runs its engine to its own plan, so neither its idle nor its warm-up means anything is wrong. */
 export const engineSignals = (series, part, { fuelType }) =>
   fuelType === "hybrid" ? [] : [slowWarmUp(series, fuelType), highIdle(series, part)].filter(Boolean);
+
+/**
+ * What the lack of a signal means. `warmUp` and `idle` are each "signal", "fine", or "unknown" where the readings
+ * could not have shown one. Where neither is looked at, `skipped` says why.
+ */
+export const engineChecks = (series, { part, warmUp, signals }, { fuelType }) => {
+  const { speedKmh, rpm } = series;
+  if (warmUp.firstT === null && rpm.every((value) => value === null)) return { skipped: "unread" };
+  if (fuelType === "hybrid") return { skipped: "hybrid" };
+  const outcome = (kind, isFine) =>
+    signals.some((signal) => signal.kind === kind) ? "signal" : isFine ? "fine" : "unknown";
+  const drivenColdS = speedKmh.slice(0, warmUp.warmupS ?? 0).filter((kmh) => kmh === null || kmh >= DRIVING_KMH).length;
+  const warmedInTime =
+    warmUp.coldStart && warmUp.warmupS !== null && drivenColdS < SLOW_WARM_UP_S[FUEL_TYPES[fuelType].family];
+  const idledLow = runsOf(part.length, warmIdleTest(series, part)).some(
+    (run) => run.to - run.from >= HIGH_IDLE.forS && typical(rpm, run) <= HIGH_IDLE.rpm,
+  );
+  return { warmUp: outcome("coolant_slow", warmedInTime), idle: outcome("high_idle_rpm", idledLow) };
+};
 
 export const electricalSignals = ({ voltageV, rpm }, faultCodes) => {
   const low = runsOf(

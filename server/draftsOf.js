@@ -1,0 +1,14 @@
+import { draftOf } from "../src/services/aiReport/drafts.js";
+import { outlineOf } from "../src/services/aiReport/outline.js";
+import { mapSections } from "../src/services/aiReport/reply.js";
+import { explainTrip } from "../src/services/analysis/explainTrip.js";
+import { measureSeries } from "../src/services/analysis/measureSeries.js";
+import { learnCar } from "../src/services/car/learnCar.js";
+
+/** A report's sections in plain drafts, by the Trip Report's own code and a car known from this one trip. */
+export const draftsOf = async ({ perSecond, vehicle, recentAverage }) => {
+  const { totals, sums, lessons, signals, ...report } = await measureSeries(perSecond, vehicle);
+  const trip = { ...totals, sums, startedAt: 0 };
+  const explanation = explainTrip({ trip, car: learnCar({ vehicle, lessons }) });
+  return mapSections(outlineOf({ trip, report, signals, explanation }, recentAverage), draftOf);
+};
