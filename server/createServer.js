@@ -15,7 +15,9 @@ const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 /** Only the items with a draft go to the writer. */
 const wordSections = async (drafts, writer, signal) => {
-  const items = Object.values(drafts).flat().filter(({ draft }) => draft);
+  const items = Object.values(drafts)
+    .flat()
+    .filter(({ draft }) => draft);
   const texts = await writer.word(items, signal);
   return mapSections(drafts, (item) => ({ ...item, text: texts[items.indexOf(item)] ?? item.text }));
 };

@@ -44,7 +44,9 @@ describe("the figures", () => {
     const tripReport = storyOf(reportOfLast([analysis], { vehicle: sent.vehicle }), FORMATS.metric);
     const { addedFuel, changes } = await sectionsFor(sent);
     const said = [...addedFuel, ...changes].map((item) => fillItem(item, FORMATS.metric));
-    expect(said).toEqual([...tripReport.total, ...tripReport.cause, ...tripReport.change].map(({ text }) => text));
+    expect(said).toEqual(
+      [...tripReport.total, ...tripReport.cause, ...tripReport.change].map(({ text }) => text),
+    );
     expect(said.length).toBeGreaterThan(4);
   });
 
@@ -66,7 +68,13 @@ describe("the figures", () => {
     ["a warm start and no engine speed", null, () => 90, ["Warm start"], NOT_JUDGED],
     ["a high idle", 1800, warming, ["High idle", "Cold start"], /^The engine warmed up in a normal[^.]*\.$/],
     ["a slow warm-up", 800, () => 35, ["Slow warm-up", "Cold start"], /^The idle was not judged[^.]*\.$/],
-    ["a warm-up lost in a hole", 800, (t) => (t < 60 ? 10 : t < 1500 ? null : 90), ["Cold start"], /^The warm-up was not/],
+    [
+      "a warm-up lost in a hole",
+      800,
+      (t) => (t < 60 ? 10 : t < 1500 ? null : 90),
+      ["Cold start"],
+      /^The warm-up was not/,
+    ],
     ["a sound engine", 800, warming, ["Cold start"], /warmed up in a normal.* a normal idle\.$/],
     ["no readings", null, () => null, [], /nothing about the car was checked\.$/],
   ])("claim only what was checked, with %s", async (_name, idleRpm, coolantAt, hints, checked) => {

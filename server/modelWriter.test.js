@@ -11,7 +11,9 @@ let model, findings;
 beforeAll(async () => {
   model = await startStandIn();
   const drafts = await draftsOf((await simulatePayload({ durationS: 900 })).payload);
-  findings = Object.values(drafts).flat().filter(({ draft }) => draft);
+  findings = Object.values(drafts)
+    .flat()
+    .filter(({ draft }) => draft);
 });
 afterAll(() => model.stop());
 

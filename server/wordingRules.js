@@ -11,7 +11,8 @@ const OWN_FIGURE = new RegExp(`[\\p{N}%°]|\\b(?:${NUMBER_WORDS}|${UNIT_WORDS}|$
 const UNIT_AFTER_PLACEHOLDER = new RegExp(`(?<=\\} )(?:${TIME_WORDS})s?\\b`, "i");
 
 // The app ranks the findings, and may rank them otherwise tomorrow.
-const RANKING = /\b(?:biggest|largest|greatest|costliest|smallest|worst|(?:main|top) (?:cause|reason|factor))\b/i;
+const RANKING =
+  /\b(?:biggest|largest|greatest|costliest|smallest|worst|(?:main|top) (?:cause|reason|factor))\b/i;
 const HEDGED_TWICE = /\b(?:about|around|roughly|estimated) \{amount\}/i;
 
 /** Why `text` cannot stand for `finding`, or null when it can. */

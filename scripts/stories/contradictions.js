@@ -5,6 +5,7 @@ import { verdictOf } from "../../src/services/analysis/findings/usualFindings.js
 import { FAST_KMH } from "../../src/services/analysis/measuring/causeRules.js";
 import { storyOf } from "../../src/services/wording/storyOf.js";
 import { FORMATS } from "../../src/utils/format.js";
+import { AI_RULES, readAiReport } from "./aiContradictions.js";
 
 const FIGURE =
   /[€$£-]?\d[\d,.]*\+?(?: (?:L\/100 km|km\/L|mpg|km\/h|mph|L\/h|gal\/h|km|mi|L|gal|m|ft|°[CF])\b)?/g;
@@ -156,13 +157,14 @@ const RULES = {
 
 const claimsOf = (story) => allOf(story).map((finding) => said(finding).replace(FIGURE, "#"));
 
-/** Every contradiction in a loaded report, in any unit system, as a line of text. */
+/** Every contradiction in a loaded report or with its AI Report, in any unit system, as a line of text. */
 export const contradictionsIn = (stored, tell = storyOf) => {
   const metricClaims = claimsOf(tell(stored, FORMATS.metric));
   return Object.values(FORMATS).flatMap((format) => {
     const story = tell(stored, format);
-    const broken = Object.entries(RULES).flatMap(([rule, find]) =>
-      find({ story, stored, format }).map((text) => `${rule}: ${text}`),
+    const ai = readAiReport(stored, format);
+    const broken = Object.entries({ ...RULES, ...AI_RULES }).flatMap(([rule, find]) =>
+      find({ story, ai, stored, format }).map((text) => `${rule}: ${text}`),
     );
     const changed = claimsOf(story)
       .filter((claim, index) => claim !== metricClaims[index])

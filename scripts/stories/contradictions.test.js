@@ -4,7 +4,9 @@ import { samplesFromDrive } from "../../src/services/simulation/driveSamples.js"
 import { randomFrom, simulateDrive } from "../../src/services/simulation/simulateDrive.js";
 import { takeIn } from "../../src/services/trips/takeIn.js";
 import { storyOf } from "../../src/services/wording/storyOf.js";
+import { FORMATS } from "../../src/utils/format.js";
 import { openScratchStorage } from "../lib/nodeStorage.js";
+import { readAiReport } from "./aiContradictions.js";
 import { contradictionsIn } from "./contradictions.js";
 import { loadReportsOf } from "./loadReports.js";
 
@@ -85,6 +87,10 @@ test.each([
     contradictionsIn(stored).map((line) => `${stored.drive.name}, ${line}`),
   );
   expect(found).toEqual([]);
+
+  // Agreement would be cheap if the app threw the model's words away.
+  const causes = reports.flatMap((stored) => readAiReport(stored, FORMATS.us).sections.addedFuel.slice(2));
+  expect(causes.filter(({ isReworded }) => isReworded).length).toBeGreaterThan(0.8 * causes.length);
 });
 
 describe("the search finds a contradiction that is put in", () => {
@@ -107,6 +113,8 @@ describe("the search finds a contradiction that is put in", () => {
     ["a peak is not the chart's", (story) => story.timeline[0].timeline.speedKmh.fill(50)],
     ["followed by a cause", reword("answer", /.*/, "That is too little to say.")],
     ["do not add up", (story) => (story.steps[0].chart.groups[0].rows[0].figure = "+77%")],
+    ["ranks or prices the changes otherwise", reword("change", /save about \d/, "save about 9")],
+    ["another total, or other causes", reword("total", /used \d/, "used 9")],
     ["the name of a phase", (story) => (story.cause[0].title = "Climbing")],
   ])("%s", (rule, spoil) => {
     const tell = (...given) => {

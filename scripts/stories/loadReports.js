@@ -1,21 +1,24 @@
 import { loadReport } from "../../src/services/trips/loadReport.js";
+import { writeAiReport } from "./aiContradictions.js";
 
 const FIRST_DAY_MS = new Date(2024, 0, 1, 8).getTime();
 const DAY_MS = 86_400_000;
 
 /**
  * Makes `drives` a new vehicle's trips, a day apart, and loads each report as the app would show it after the last.
- * `store(drive, { vehicle, originMs })` stores one drive and gives the ids of its trips. Each report has its `drive`.
+ * `store(drive, { vehicle, originMs })` stores one drive and gives the ids of its trips. Each report has its `drive`,
+ * and the `aiReport` that was written on its own day, before the later drives taught the app more of the car.
  */
 export const loadReportsOf = async (storage, details, drives, store) => {
   const vehicle = await storage.vehicles.add({ name: "Car", ...details });
   const trips = [];
   for (const [day, drive] of drives.entries()) {
     const tripIds = await store(drive, { vehicle, originMs: FIRST_DAY_MS + day * DAY_MS });
-    trips.push(...tripIds.map((tripId) => ({ tripId, drive })));
+    for (const tripId of tripIds)
+      trips.push({ tripId, drive, aiReport: await writeAiReport(storage, tripId) });
   }
   storage.connection.announce();
   return Promise.all(
-    trips.map(async ({ tripId, drive }) => ({ ...(await loadReport(storage, tripId)), drive })),
+    trips.map(async ({ tripId, ...rest }) => ({ ...(await loadReport(storage, tripId)), ...rest })),
   );
 };

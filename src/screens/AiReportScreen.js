@@ -33,12 +33,18 @@ export const AiReportScreen = ({ route }) => {
       );
     }
     // A report that has arrived is about to be read from storage.
-    return arrived ? <LoadingState /> : <RequestReportButton trip={tripReport.trip} title="Try again" failure={error} />;
+    return arrived ? (
+      <LoadingState />
+    ) : (
+      <RequestReportButton trip={tripReport.trip} title="Try again" failure={error} />
+    );
   };
 
   return (
     <Page title="AI Report" back>
-      <Loaded from={stored}>{({ report }) => <Loaded from={loaded}>{(tripReport) => draw(report, tripReport)}</Loaded>}</Loaded>
+      <Loaded from={stored}>
+        {({ report }) => <Loaded from={loaded}>{(tripReport) => draw(report, tripReport)}</Loaded>}
+      </Loaded>
     </Page>
   );
 };

@@ -36,8 +36,8 @@ const Byline = ({ model, isReworded, isCurrent }) => {
     <Callout title="Not written by a model" message="The local server worded these figures from templates." />
   ) : (
     <AppText variant="secondary">
-      Figures computed from every second, and worded by {model}. They follow the Trip Report, and the app words any
-      that the model did not see.
+      Figures computed from every second, and worded by {model}. They follow the Trip Report, and the app
+      words any that the model did not see.
     </AppText>
   );
 };
@@ -47,7 +47,9 @@ export const ReportBody = ({ report: { sections, model }, tripReport }) => {
   const format = useFormat();
   const [view, setView] = useState("current");
   const current = tripReport.report && currentReportOf(sections, tripReport, format);
-  const isReworded = Object.values(current?.sections ?? {}).some((items) => items.some((item) => item.isReworded));
+  const isReworded = Object.values(current?.sections ?? {}).some((items) =>
+    items.some((item) => item.isReworded),
+  );
   const isCurrent = Boolean(current) && (isReworded || view === "current");
   const shown = isCurrent ? current : writtenReportOf(sections, format);
   return (

@@ -8,7 +8,7 @@ import { currentReportOf, writtenReportOf } from "./currentReport.js";
 import { buildPayload } from "./payload.js";
 import { mapSections, sectionsSchema } from "./reply.js";
 
-const SPEEDS = [...steady(0, 400), ...SURGING, ...hop(125, 600)];
+const SPEEDS = [...SURGING, ...steady(0, 600), ...hop(125, 600)];
 const engineAt = ({ gpsSpeedKmh: kmh, t }) => {
   const workLh = kmh / 80 + (kmh / 68) ** 3 + (((SPEEDS[t + 1] ?? kmh) - kmh) * kmh) / 26;
   return { rpm: kmh ? 1800 : 800, fuelRateLh: Math.max(0, 1 + workLh), coolantC: 90 };
@@ -35,7 +35,12 @@ const readBoth = (written, analyses, options, format = FORMATS.metric) => {
 };
 
 let measured, unmeasured;
-beforeAll(async () => ([measured, unmeasured] = await Promise.all([WITH_ADAPTER, PHONE_ONLY].map((samples) => analyse(samples)))));
+beforeAll(
+  async () =>
+    ([measured, unmeasured] = await Promise.all(
+      [WITH_ADAPTER, PHONE_ONLY].map((samples) => analyse(samples)),
+    )),
+);
 
 test.each(Object.keys(FORMATS))(
   "in %s units the model's words carry the amounts and costs of a trip that the pump has corrected since",
@@ -56,7 +61,9 @@ test.each(Object.keys(FORMATS))(
     const [total, usual, ...causes] = ai.sections.addedFuel;
     expect(textsOf([total, ...causes])).toEqual(reworded([...story.total, ...story.cause]));
     expect(total.text).toMatch(/It cost about €/);
-    expect(usual.text).toContain(`5 earlier trips is ${FORMATS[units].consumption(story.comparison[0].average)}`);
+    expect(usual.text).toContain(
+      `5 earlier trips is ${FORMATS[units].consumption(story.comparison[0].average)}`,
+    );
     expect(textsOf(ai.sections.changes)).toEqual(reworded(story.change));
     expect(allSaid(ai)).toMatch(/Corrected by your fill-ups/);
   },
@@ -73,7 +80,9 @@ test("a phone-only trip has shares until the car is known, then estimated litres
   const written = await writtenFor(unmeasured);
   const before = readBoth(written, [unmeasured]);
   expect(allSaid(before.ai)).not.toMatch(/\d L\b|engine (on|running)|idling/);
-  expect(allSaid(before.ai)).toMatch(/Well: Long waits added an estimated \d+% of the fuel, if the engine ran/);
+  expect(allSaid(before.ai)).toMatch(
+    /Well: Long waits added an estimated \d+% of the fuel, if the engine ran/,
+  );
 
   const stored = reportOfLast([measured, measured, measured, unmeasured]);
   const { sections } = currentReportOf(written, stored, FORMATS.metric);
@@ -86,7 +95,11 @@ test("fuel from the intake pressure keeps its label, though the server took it f
   const stored = reportOfLast([measured]);
   const report = { ...stored.report, fuel: { ...stored.report.fuel, source: "pressure" } };
   const ai = currentReportOf(await writtenFor(measured), { ...stored, report }, FORMATS.metric);
-  expect(allSaid(ai).match(/(\w+) [\d.]+ L(?!\/)/g).filter((words) => !words.startsWith("estimated"))).toEqual([]);
+  expect(
+    allSaid(ai)
+      .match(/(\w+) [\d.]+ L(?!\/)/g)
+      .filter((words) => !words.startsWith("estimated")),
+  ).toEqual([]);
   expect(ai.sections.addedFuel[0].text).toMatch(/^The trip used an estimated/);
 });
 
@@ -97,7 +110,10 @@ test("fuel for part of the way is not passed off as the trip's", async () => {
 });
 
 test("a hint goes when the car is corrected to a hybrid, and fault codes never appear", async () => {
-  const racing = drive(SPEEDS, withEngine((sample) => ({ ...engineAt(sample), rpm: 1800 })));
+  const racing = drive(
+    SPEEDS,
+    withEngine((sample) => ({ ...engineAt(sample), rpm: 1800 })),
+  );
   const codes = [{ t: 0, code: "P0128" }];
   const asPetrol = await analyse(racing, {}, codes);
   const written = await writtenFor(asPetrol);

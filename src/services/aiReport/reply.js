@@ -24,9 +24,13 @@ export const FORMAT_KINDS = [
 /** How each kind of metric amount is written in the driver's units. */
 const WRITERS = {
   ...Object.fromEntries(
-    FORMAT_KINDS.map((kind) => [kind, ({ value, noun, plural }, format) => format[kind](value, noun, plural)]),
+    FORMAT_KINDS.map((kind) => [
+      kind,
+      ({ value, noun, plural }, format) => format[kind](value, noun, plural),
+    ]),
   ),
-  amount: ({ value, ...amount }, format) => amountInWords({ fuelL: null, cost: null, ...amount, share: value }, format),
+  amount: ({ value, ...amount }, format) =>
+    amountInWords({ fuelL: null, cost: null, ...amount, share: value }, format),
   // Only reports that release 1.0.0 stored have these.
   share: ({ value }, format) => (value > 0 && value < 0.005 ? "under 1%" : format.percent(value)),
   score: ({ value }) => `${Math.round(value)} out of 100`,

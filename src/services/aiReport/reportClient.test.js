@@ -35,7 +35,7 @@ test.each([
   ["no model", replyWith({}, "")],
   ["a placeholder with no amount", replyWith({ text: "It added {constructor}." })],
   ["a number in its words", replyWith({ text: "It added 2 L." })],
-  ["an unknown kind of amount", replyWith({ amounts: { fuel: { kind: "money", value: 1 } } })],
+  ["an unknown kind of amount", replyWith({ amounts: { fuel: { kind: "weight", value: 1 } } })],
   ["a health hint with no caveat", replyWith({ caveat: undefined })],
   ["the templates' wording", replyWith({}, TEMPLATE_MODEL)],
 ])("a reply with %s is refused", async (_name, json) => {

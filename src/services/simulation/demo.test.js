@@ -33,7 +33,7 @@ test("each demo is another drive of the same demo car, compared only with demos"
   const second = await play({ phone: true, nowMs: NOW_MS + 5000 });
   expect(second.trip).toMatchObject({ mode: "phone", fuelUsedL: null, vehicleId: first.trip.vehicleId });
   expect(second.trip.distanceKm).not.toBeCloseTo(first.trip.distanceKm, 1);
-  expect(second.trip.baseline).toHaveLength(1);
+  expect(second.explanation.usual.earlier).toHaveLength(1);
 });
 
 test("a demo that fails midway leaves nothing behind", async () => {

@@ -1,6 +1,5 @@
-import { EARLIER_TRIPS } from "../analysis/explainTrip.js";
+import { EARLIER_TRIPS, explainTrip } from "../analysis/explainTrip.js";
 import { figuresOf } from "../storage/reportRepository.js";
-import { explain } from "./explain.js";
 import { loadCar } from "./loadCar.js";
 import { analyseAgain, remakeReport } from "./reanalyse.js";
 
@@ -55,7 +54,11 @@ export const loadReport = async (storage, tripId) => {
   if (!stored?.report) return stored;
   const earlier = await readCurrentEarlier(storage, stored.trip);
   const car = await loadCar(storage, stored.trip.vehicleId);
-  return { ...stored, car, ...explain({ ...stored, earlier, car }) };
+  return {
+    ...stored,
+    car,
+    explanation: explainTrip({ trip: stored.trip, earlier, car, stretches: stored.report.stretches }),
+  };
 };
 
 /**
@@ -69,10 +72,10 @@ export const loadPage = async (storage, options) => {
   for (const [index, trip] of trips.entries()) {
     const earlier = earlierOfEach[index];
     const isReady = trip.sums && earlier.every(({ sums }) => sums);
-    const told = isReady && explain({ trip, earlier, car: await loadCar(storage, trip.vehicleId) });
-    rows.push(
-      told ? { ...told.trip, explanation: told.explanation } : { ...trip, baseline: [], explanation: null },
-    );
+    const explanation = isReady
+      ? explainTrip({ trip, earlier, car: await loadCar(storage, trip.vehicleId) })
+      : null;
+    rows.push({ ...trip, explanation });
   }
   return rows;
 };

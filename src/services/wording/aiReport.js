@@ -5,7 +5,8 @@ import { wordScore } from "./figures.js";
 const CHECKED = {
   warmUp: {
     fine: "The engine warmed up in a normal amount of driving.",
-    unknown: "The warm-up was not judged, since that takes coolant readings from a cold start until it is warm.",
+    unknown:
+      "The warm-up was not judged, since that takes coolant readings from a cold start until it is warm.",
   },
   idle: {
     fine: "The warm engine settled at a normal idle.",

@@ -51,7 +51,10 @@ const slowWarmUp = ({ speedKmh, coolantC }, fuelType) => {
 
 const typical = (values, { from, to }) => median(values.slice(from, to));
 
-const warmIdleTest = ({ rpm, coolantC }, part) => (t) => part[t] === "idle" && coolantC[t] >= WARM_C && rpm[t] !== null;
+const warmIdleTest =
+  ({ rpm, coolantC }, part) =>
+  (t) =>
+    part[t] === "idle" && coolantC[t] >= WARM_C && rpm[t] !== null;
 
 const highIdle = (series, part) => {
   const { rpm } = series;
@@ -77,7 +80,9 @@ export const engineChecks = (series, { part, warmUp, signals }, { fuelType }) =>
   if (fuelType === "hybrid") return { skipped: "hybrid" };
   const outcome = (kind, isFine) =>
     signals.some((signal) => signal.kind === kind) ? "signal" : isFine ? "fine" : "unknown";
-  const drivenColdS = speedKmh.slice(0, warmUp.warmupS ?? 0).filter((kmh) => kmh === null || kmh >= DRIVING_KMH).length;
+  const drivenColdS = speedKmh
+    .slice(0, warmUp.warmupS ?? 0)
+    .filter((kmh) => kmh === null || kmh >= DRIVING_KMH).length;
   const warmedInTime =
     warmUp.coldStart && warmUp.warmupS !== null && drivenColdS < SLOW_WARM_UP_S[FUEL_TYPES[fuelType].family];
   const idledLow = runsOf(part.length, warmIdleTest(series, part)).some(
