@@ -18,7 +18,7 @@ export const TripReportScreen = ({ navigation, route: { params } }) => {
     >
       <Loaded from={stored}>
         {(data) => {
-          if (trip?.state === "complete") return <TripReport stored={data} />;
+          if (data?.report) return <TripReport stored={data} />;
           if (trip) return <UnfinishedTrip trip={trip} />;
           return (
             <EmptyState

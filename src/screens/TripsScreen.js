@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { Page } from "../components/Page.js";
+import { RefreshProgress } from "../components/trips/RefreshProgress.js";
 import { TripList } from "../components/trips/TripList.js";
 import { VehicleFilter } from "../components/trips/VehicleFilter.js";
 import { useStored } from "../hooks/useStored.js";
@@ -16,6 +17,7 @@ export const TripsScreen = () => {
   return (
     <Page title="Trips" scroll={false}>
       {hasChoice ? <VehicleFilter vehicles={vehicles} vehicleId={vehicleId} onChange={setChosenId} /> : null}
+      <RefreshProgress />
       <TripList key={vehicleId} vehicleId={vehicleId} showVehicle={hasChoice && !vehicleId} />
     </Page>
   );

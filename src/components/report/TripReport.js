@@ -1,10 +1,7 @@
-import { View } from "react-native";
 import { DISCLAIMERS } from "../../constants/disclaimers.js";
-import { SPACE } from "../../constants/theme.js";
 import { AppText } from "../AppText.js";
 import { ErrorBoundary } from "../ErrorBoundary.js";
-import { TripDataActions } from "../privacy/TripDataActions.js";
-import { DeleteTripButton } from "./DeleteTripButton.js";
+import { TripActions } from "./TripActions.js";
 import { TripStory } from "./TripStory.js";
 
 /** `stored` is what `loadReport` gives. A report that cannot be drawn can still be exported or deleted. */
@@ -13,10 +10,7 @@ export const TripReport = ({ stored }) => (
     <ErrorBoundary>
       <TripStory stored={stored} />
     </ErrorBoundary>
-    <View style={{ gap: SPACE.small }}>
-      <TripDataActions trip={stored.trip} hasRoute={Boolean(stored.route)} />
-      <DeleteTripButton trip={stored.trip} />
-    </View>
+    <TripActions trip={stored.trip} />
     <AppText variant="caption" center>
       {DISCLAIMERS.estimates}
     </AppText>

@@ -1,5 +1,6 @@
 import fs from "node:fs";
 import path from "node:path";
+import Database from "better-sqlite3";
 import { range } from "d3-array";
 import { randomLcg } from "d3-random";
 import { openScratchStorage } from "../../../scripts/lib/nodeStorage.js";
@@ -10,12 +11,11 @@ const TRIPS = 60;
 
 /** Rows that grow after they were stored, as when engine readings join a fix, so that pages rebalance. */
 const plantSamples = async (storage, { id, place }, random) => {
-  const near = (t) => (t % 10 ? { lat: place.lat + random() / 100, lon: place.lon + random() / 100 } : place);
   for (let fromT = 0, length = 60 + random() * 500; fromT < length; fromT += 10) {
     const seconds = range(fromT, fromT + 10);
     await storage.samples.add(
       id,
-      seconds.map((t) => ({ t, fixOffsetS: 0, ...near(t), gpsSpeedKmh: random() * 100 })),
+      seconds.map((t) => ({ t, fixOffsetS: 0, ...place, altM: random() * 500, gpsSpeedKmh: random() * 100 })),
     );
     await storage.samples.add(
       id,
@@ -141,6 +141,25 @@ describe.each([
       before,
     ]);
   });
+});
+
+it("keeps nothing of a packed trip or a vehicle on a page that rows share, where it could be copied", async () => {
+  await plant(7, { isPacked: true });
+  const traces = [];
+  for (const { id, title, vehicle, secrets, place } of trips) {
+    if (await storage.recording.isOpen(id)) continue;
+    const { channels, positions } = await storage.samples.readPacked(id);
+    const starts = [channels, positions].map((text) => text.slice(0, 24));
+    traces.push(id, title, vehicle.name, vehicle.adapterId, ...secrets, ...starts, ...tracesOfPlace(place));
+  }
+  await storage.connection.close();
+  const db = new Database(scratch.file);
+  const pages = db.prepare("SELECT pageno FROM dbstat WHERE pagetype != 'overflow'").pluck().all();
+  db.close();
+  const file = fs.readFileSync(scratch.file);
+  const shared = Buffer.concat(pages.map((page) => file.subarray((page - 1) * 4096, page * 4096)));
+  expect(shared.includes("CREATE TABLE")).toBe(true);
+  expect(traces.filter((trace) => shared.includes(trace))).toEqual([]);
 });
 
 it("leaves no earlier title, name or adapter", async () => {

@@ -36,7 +36,7 @@ export const TRIP_FIGURES = [
 ];
 
 export const IS_CURRENT = `analysisVersion = ${ANALYSIS_VERSION}`;
-export const CURRENT_SUMS = `iif(${IS_CURRENT}, sums, NULL) AS sums`;
+export const CURRENT_SUMS = `iif(${IS_CURRENT} AND state = 'complete', sums, NULL) AS sums`;
 
 const SELECT = `
   SELECT key, ${TRIP_FACTS}, hasRoute, revision, startedAt, endedAt, ${TRIP_FIGURES}, ${CURRENT_SUMS},

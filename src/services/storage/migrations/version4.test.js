@@ -176,7 +176,8 @@ test.each([
   ["deleted", (id) => storage.trips.remove(id)],
   ["stripped of its route", (id) => storage.privacy.removeRoute(id)],
 ])("a trip that is %s in the middle of the upgrade leaves no position", async (_, erase) => {
-  const { trips } = await install("DELETE FROM trips WHERE key NOT IN (1, 2, 3)");
+  // Rows that grow are moved, and leave copies in their neighbours' pages.
+  const { trips } = await install("DELETE FROM trips WHERE key > 3; UPDATE samples SET mapKpa = 1e12");
   await storage.samples.pack(trips[2].id);
   const tracesOf = ({ samples: { lat, lon } }) =>
     lat.flatMap((_, i) =>
