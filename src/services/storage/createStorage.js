@@ -1,6 +1,7 @@
 import { createAiReportRepository } from "./aiReportRepository.js";
 import { createConnection } from "./connection.js";
 import { createDemoRepository } from "./demoRepository.js";
+import { createFillUpRepository } from "./fillUpRepository.js";
 import { createPrivacyRepository } from "./privacyRepository.js";
 import { createRecordingRepository } from "./recordingRepository.js";
 import { createReportRepository } from "./reportRepository.js";
@@ -12,6 +13,7 @@ import { createVehicleRepository } from "./vehicleRepository.js";
 const repositoriesOn = (connection, tools) => ({
   connection,
   vehicles: createVehicleRepository(connection, tools),
+  fillUps: createFillUpRepository(connection, tools),
   trips: createTripRepository(connection, tools),
   samples: createSampleRepository(connection),
   reports: createReportRepository(connection, tools),

@@ -3,11 +3,12 @@ import { RECORDING } from "./migrations/002-recording.js";
 import { STEADY_SPEED } from "./migrations/003-steady-speed.js";
 import { AI_REPORTS } from "./migrations/004-ai-reports.js";
 import { PACKED_RECORDINGS } from "./migrations/005-packed-recordings.js";
+import { FILL_UPS } from "./migrations/006-fill-ups.js";
 import { dropOldTablesIfDone } from "./migrations/version4.js";
 import { inTransaction } from "./sql.js";
 
 /** A released migration is never edited: a change of format is a new one at the end. */
-const MIGRATIONS = [TRIPS, RECORDING, STEADY_SPEED, AI_REPORTS, PACKED_RECORDINGS];
+const MIGRATIONS = [TRIPS, RECORDING, STEADY_SPEED, AI_REPORTS, PACKED_RECORDINGS, FILL_UPS];
 
 export const DATABASE_VERSION = MIGRATIONS.length;
 

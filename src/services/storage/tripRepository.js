@@ -14,7 +14,7 @@ import {
 const PAGE_SIZE = 30;
 const THE_TRIP = `key = ${TRIP_KEY}`;
 
-const BRIEF = `SELECT key, id, startedAt, mode, distanceKm, durationS, lPer100, fuelShare, drivingScore, ${CURRENT_SUMS}`;
+const BRIEF = `SELECT key, id, startedAt, utcOffsetMin, mode, distanceKm, durationS, lPer100, fuelShare, drivingScore, ${CURRENT_SUMS}`;
 const withSums = (row) => Object.assign(row, { sums: parseJson(row.sums) });
 
 const EARLIER_KEYS = `

@@ -2,7 +2,7 @@ import { requireIntact } from "./repair/damage.js";
 import { insertRow, pick, updateRow } from "./sql.js";
 import { CAR_DETAILS, reviseTrips } from "./tripRows.js";
 
-const EDITABLE = ["name", ...CAR_DETAILS, "tankL", "adapterId", "saidFuelType", "archived"];
+const EDITABLE = ["name", ...CAR_DETAILS, "tankL", "pricePerL", "adapterId", "saidFuelType", "archived"];
 
 const SELECT = `
   SELECT id, ${EDITABLE}, supportedPids, demo, createdAt,

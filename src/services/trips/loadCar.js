@@ -12,9 +12,10 @@ const cacheOf = (storage) => {
   return cache.cars;
 };
 
-const readCar = async (storage, vehicleId, fillUps = []) => {
+const readCar = async (storage, vehicleId) => {
   const vehicle = await storage.vehicles.get(vehicleId);
   if (!vehicle) return null;
+  const fillUps = await storage.fillUps.ofVehicle(vehicleId);
   const [latest] = await storage.trips.page({ vehicleId, limit: 1 });
   const fromMs = Math.min((latest?.startedAt ?? 0) - RECENT_MS, pumpFromMs(fillUps) ?? Infinity);
   const recent = await storage.trips.between({ vehicleId, fromMs });
