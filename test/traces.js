@@ -33,3 +33,10 @@ export const foundIn = (folder, traces) => {
   const bytes = Buffer.concat(fs.readdirSync(folder).map((name) => fs.readFileSync(path.join(folder, name))));
   return traces.filter((trace) => bytes.includes(trace));
 };
+
+/** A number with a fraction, as SQLite writes it. */
+export const bytesOfReal = (value) => {
+  const bytes = Buffer.alloc(8);
+  bytes.writeDoubleBE(value);
+  return bytes;
+};

@@ -19,7 +19,7 @@ import { newPhone, startTrip, stopTrip } from "../fakePhone/trip.js";
 import { fakeStore } from "../fakeStore.js";
 import { openTab, press, pressWhenReady, renderApp, type } from "../renderApp.js";
 import { storeTrip } from "../storeTrip.js";
-import { tracesOfPacked } from "../traces.js";
+import { bytesOfReal, tracesOfPacked } from "../traces.js";
 
 const CAR_NAME = "Grandma's Beetle";
 const ONBOARDING = "See where your fuel goes";
@@ -73,11 +73,21 @@ test("acceptance check 12: confirmed with DELETE, trips and vehicles are empty a
   const trip = await storeTrip(await newPhone({}, { name: CAR_NAME }), { title: "To the clinic" });
   await addAiReport(storage, trip.id);
   await setPreferences({ units: "us" });
-  const traces = [...(await tracesOfStart(trip.id)), CAR_NAME, trip.title];
+  const [odometerKm, pricePerL] = [52_340.7, 1.789];
+  await storage.fillUps.add({ vehicleId: trip.vehicleId, atMs: 0, litres: 40, odometerKm, full: true });
+  await storage.vehicles.update(trip.vehicleId, { pricePerL });
+  const traces = [
+    ...(await tracesOfStart(trip.id)),
+    CAR_NAME,
+    trip.title,
+    ...[odometerKm, pricePerL].map(bytesOfReal),
+  ];
   expect(foundOnPhone(traces)).toEqual(traces);
   await renderApp();
 
   await openTab("Settings");
+  for (const label of ["Fill-ups: 1", "Typed fuel prices: 1"])
+    expect(await screen.findByLabelText(label)).toBeOnTheScreen();
   await press("Delete My Data");
   expect(await screen.findByText(/unspent AI Report credits/)).toBeOnTheScreen();
   await type("Type DELETE to confirm", "DELET");

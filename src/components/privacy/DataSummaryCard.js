@@ -15,6 +15,8 @@ const figuresOf = (summary, format) => ({
   Routes: summary.routes,
   Vehicles: summary.vehicles,
   "AI Reports": summary.aiReports,
+  "Fill-ups": summary.fillUps,
+  "Typed fuel prices": summary.prices,
   Driving: summary.durationS ? format.duration(summary.durationS) : "None",
   "Space used": sizeOf(summary.bytes),
 });

@@ -6,9 +6,9 @@ const MAX_NAMED_TRIPS = 5;
 
 const sentences = (...each) => each.filter(Boolean).join(" ");
 
-const addedInWords = ({ trips, vehicles, replaced, alreadyHere }) =>
+const addedInWords = ({ trips, vehicles, fillUps, replaced, alreadyHere }) =>
   sentences(
-    `Added ${countOf(trips, "trip")} and ${countOf(vehicles, "vehicle")}.`,
+    `Added ${countOf(trips, "trip")}${fillUps ? `, ${countOf(fillUps, "fill-up")}` : ""} and ${countOf(vehicles, "vehicle")}.`,
     replaced && `${countOf(replaced, "trip was", "trips were")} replaced by a longer copy.`,
     alreadyHere && `${countOf(alreadyHere, "trip was", "trips were")} already here.`,
   );

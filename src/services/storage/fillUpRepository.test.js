@@ -2,7 +2,7 @@ import fs from "node:fs";
 import { range, shuffler } from "d3-array";
 import { randomLcg } from "d3-random";
 import { openScratchStorage } from "../../../scripts/lib/nodeStorage.js";
-import { foundIn } from "../../../test/traces.js";
+import { bytesOfReal, foundIn } from "../../../test/traces.js";
 
 let scratch, storage;
 beforeEach(() => ({ storage } = scratch = openScratchStorage()));
@@ -20,15 +20,9 @@ const addFillUp = ({ id }, n) =>
     cost: 70.11 + n / 3,
   });
 
-/** As SQLite writes them. */
-const bytesOf = (value) => {
-  const bytes = Buffer.alloc(8);
-  bytes.writeDoubleBE(value);
-  return bytes;
-};
 const tracesOf = ({ atMs, litres, odometerKm, cost }) => [
   Buffer.from(atMs.toString(16).padStart(12, "0"), "hex"),
-  ...[litres, odometerKm, cost].filter((value) => !Number.isInteger(value)).map(bytesOf),
+  ...[litres, odometerKm, cost].filter((value) => !Number.isInteger(value)).map(bytesOfReal),
 ];
 const foundOnDisk = (traces) => foundIn(scratch.folder, traces);
 
@@ -54,7 +48,7 @@ test("no byte is left of a fill-up that was edited or deleted", async () => {
 
 test("a deleted vehicle takes its fill-ups and its price along, and leaves another's", async () => {
   const [golf, polo] = [await addCar({ pricePerL: 1.789 }), await addCar()];
-  const traces = [bytesOf(1.789)];
+  const traces = [bytesOfReal(1.789)];
   for (const n of range(40)) {
     traces.push(...tracesOf(await addFillUp(golf, n)));
     await addFillUp(polo, 100 + n);
@@ -70,7 +64,7 @@ test("a damaged page costs one fill-up", async () => {
   const [first, second, third] = [await addFillUp(car, 0), await addFillUp(car, 1), await addFillUp(car, 2)];
   await storage.connection.close();
   const bytes = fs.readFileSync(scratch.file);
-  const page = Math.floor(bytes.indexOf(bytesOf(second.litres)) / 4096) * 4096;
+  const page = Math.floor(bytes.indexOf(bytesOfReal(second.litres)) / 4096) * 4096;
   fs.writeFileSync(scratch.file, bytes.fill(0, page, page + 4096));
   expect(await storage.fillUps.ofVehicle(car.id)).toEqual([first, third]);
 });

@@ -4,6 +4,8 @@ import { findSamples, readPacked, writePacked } from "./storedSamples.js";
 
 const SUMMARY = `
   SELECT (SELECT count(*) FROM vehicles WHERE NOT demo) AS vehicles,
+    (SELECT count(*) FROM fillUps) AS fillUps,
+    (SELECT count(pricePerL) FROM vehicles) AS prices,
     count(*) AS trips,
     coalesce(sum(durationS), 0) AS durationS,
     coalesce(sum(hasRoute), 0) AS routes,
@@ -14,7 +16,7 @@ const SUMMARY = `
 const OLDEST_UNEXPORTED = "SELECT min(startedAt) AS startedAt FROM trips WHERE NOT inExport AND NOT demo";
 
 export const createPrivacyRepository = (connection) => ({
-  /** How much is stored: `{ vehicles, trips, durationS, routes, aiReports, bytes }`. */
+  /** How much is stored: `{ vehicles, fillUps, prices, trips, durationS, routes, aiReports, bytes }`. */
   summary: () => connection.run((db) => db.getFirstAsync(SUMMARY)),
 
   /** The start of the driver's oldest trip that is in no export, or null. */

@@ -36,11 +36,22 @@ export const vehicleSchema = z.object({
   name: text,
   ...car,
   tankL: figure,
+  pricePerL: orNull(amount.positive()),
   adapterId: text.nullable(),
   supportedPids: z.array(text),
   saidFuelType: orNull(text),
   archived: flag,
   createdAt: time,
+});
+
+export const fillUpSchema = z.object({
+  id,
+  vehicleId: id,
+  atMs: time,
+  litres: amount.positive(),
+  odometerKm: amount.nonnegative(),
+  full: flag,
+  cost: amount.nonnegative().nullable(),
 });
 
 export const tripFactsSchema = z.object({

@@ -4,7 +4,7 @@ import { ROW_KINDS } from "./rowKinds.js";
 
 const CHECKING_SHARE = 0.4;
 
-/** @typedef {{ vehicles: number, trips: number, replaced: number, alreadyHere: number }} Added */
+/** @typedef {{ vehicles: number, fillUps: number, trips: number, replaced: number, alreadyHere: number }} Added */
 
 /** Gives the id that the row has here, and whether it is new. There is only ever one demo car. */
 const mergeRow = async (db, { table, insert }, row) => {
@@ -28,7 +28,7 @@ export const importData = async (storage, file, { onProgress } = {}) => {
   await readExport(file, { onTrip: (_, share) => onProgress?.(share * CHECKING_SHARE) });
 
   const { connection } = storage;
-  const added = { vehicles: 0, trips: 0, replaced: 0, alreadyHere: 0 };
+  const added = { vehicles: 0, fillUps: 0, trips: 0, replaced: 0, alreadyHere: 0 };
   const vehicleIds = new Map();
   const underItsVehicle = (row) => ({ ...row, vehicleId: vehicleIds.get(row.vehicleId) });
   try {
@@ -37,9 +37,8 @@ export const importData = async (storage, file, { onProgress } = {}) => {
         const { id, isNew } = await connection.transaction((db) =>
           mergeRow(db, ROW_KINDS[kind], underItsVehicle(row)),
         );
-        if (kind !== "vehicle") return;
-        vehicleIds.set(row.id, id);
-        if (isNew && !row.demo) added.vehicles++;
+        if (kind === "vehicle") vehicleIds.set(row.id, id);
+        if (isNew && !row.demo) added[ROW_KINDS[kind].table]++;
       },
       onTrip: async (recordOf, share) => {
         const { trip, ...rest } = recordOf();

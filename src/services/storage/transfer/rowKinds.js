@@ -1,5 +1,6 @@
+import { insertFillUp } from "../fillUpRepository.js";
 import { insertVehicle } from "../vehicleRepository.js";
-import { vehicleSchema } from "./exportFormat.js";
+import { fillUpSchema, vehicleSchema } from "./exportFormat.js";
 
 /**
  * The lines of an export other than trips, each written as `{ [kind]: row }`, in this order. A row has an `id`, by
@@ -12,5 +13,12 @@ export const ROW_KINDS = {
     schema: vehicleSchema,
     list: (storage) => storage.vehicles.list(),
     insert: insertVehicle,
+  },
+  fillUp: {
+    label: "A fill-up",
+    table: "fillUps",
+    schema: fillUpSchema,
+    list: (storage) => storage.fillUps.list(),
+    insert: insertFillUp,
   },
 };

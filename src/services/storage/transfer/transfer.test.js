@@ -9,7 +9,7 @@ import { pick } from "../sql.js";
 import { TRIP_FIGURES } from "../tripRows.js";
 import { importData } from "./importData.js";
 
-const NOTHING = { vehicles: 0, trips: 0, replaced: 0, alreadyHere: 0 };
+const NOTHING = { vehicles: 0, fillUps: 0, trips: 0, replaced: 0, alreadyHere: 0 };
 
 const importInto = (storage, text, options) => importData(storage, asFile(text), options);
 
@@ -26,7 +26,7 @@ const shown = async (storage) => {
       aiReport: await storage.aiReports.get(id),
     });
   }
-  return { vehicles: await storage.vehicles.list(), trips };
+  return { vehicles: await storage.vehicles.list(), fillUps: await storage.fillUps.list(), trips };
 };
 
 let small;
@@ -38,13 +38,14 @@ beforeAll(async () => {
 });
 
 describe("export, wipe and import", () => {
-  it("give back every vehicle, sample, report and AI Report unchanged", async () => {
+  it("give back every vehicle, fill-up, sample, report and AI Report unchanged", async () => {
     const storage = newStorage();
     const petrol = await addCar(storage, {
       adapterId: "AA:BB",
       supportedPids: ["0C", "10"],
       saidFuelType: "petrol",
       tankL: 50,
+      pricePerL: 1.799,
       displacementL: 1.4,
     });
     const diesel = await addCar(storage, { fuelType: "diesel", archived: true });
@@ -60,6 +61,9 @@ describe("export, wipe and import", () => {
       await addTrip(storage, hybrid, 5, { durationS: 1200 }),
       await addTrip(storage, petrol, 6, { alter: (rows) => rows.map(({ lat, lon, altM, ...row }) => row) }),
     ];
+    const fillUp = { vehicleId: petrol.id, atMs: MONDAY_MS, litres: 41.3, odometerKm: 52_340.5, full: true };
+    await storage.fillUps.add({ ...fillUp, cost: 70.15 });
+    await storage.fillUps.add({ ...fillUp, vehicleId: diesel.id, full: false });
     await storage.privacy.removeRoute(tripIds[2]);
     await addAiReport(storage, tripIds[0]);
     const before = await shown(storage);
@@ -67,7 +71,8 @@ describe("export, wipe and import", () => {
 
     const text = await exportText(storage);
     await storage.connection.destroy();
-    expect(await importInto(storage, text)).toEqual({ ...NOTHING, vehicles: 3, trips: 6 });
+    expect(await importInto(storage, text)).toEqual({ ...NOTHING, vehicles: 3, fillUps: 2, trips: 6 });
+    expect(await importInto(storage, text)).toEqual({ ...NOTHING, alreadyHere: 6 });
     expect(await shown(storage)).toEqual(before);
     expect(await storage.aiReports.listSent()).toEqual([]);
   });
