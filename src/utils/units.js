@@ -30,6 +30,7 @@ const METRIC = {
   fuel: { unit: "L", convert: same, digits: volumeDigits },
   fuelRate: { unit: "L/h", convert: same, digits: tenths },
   consumption: { unit: "L/100 km", convert: same, digits: tenths },
+  fuelPer100: { unit: "L/100 km", convert: same, digits: volumeDigits },
   temperature: { unit: "°C", convert: same, digits: whole },
 };
 
@@ -38,7 +39,10 @@ const MILES = {
   speed: { unit: "mph", convert: perMile, digits: whole },
 };
 
-/** Everything is stored in metric; these say how each quantity is shown. */
+/**
+ * Everything is stored in metric; these say how each quantity is shown. `fuelPer100` is for a part of a
+ * consumption, since parts do not add up in mpg.
+ */
 export const UNIT_SYSTEMS = {
   metric: METRIC,
   us: {
@@ -47,9 +51,19 @@ export const UNIT_SYSTEMS = {
     fuel: { unit: "gal", convert: perGallon, digits: smallVolumeDigits },
     fuelRate: { unit: "gal/h", convert: perGallon, digits: volumeDigits },
     consumption: distancePerFuel("mpg", MPG_AT_ONE_L_PER_100),
+    fuelPer100: {
+      unit: "gal/100 mi",
+      convert: (lPer100) => perGallon(lPer100) * KM_PER_MILE,
+      digits: volumeDigits,
+    },
     temperature: { unit: "°F", convert: (celsius) => celsius * 1.8 + 32, digits: whole },
   },
-  uk: { ...METRIC, ...MILES, consumption: distancePerFuel("mpg", IMPERIAL_MPG_AT_ONE_L_PER_100) },
+  uk: {
+    ...METRIC,
+    ...MILES,
+    consumption: distancePerFuel("mpg", IMPERIAL_MPG_AT_ONE_L_PER_100),
+    fuelPer100: { unit: "L/100 mi", convert: (lPer100) => lPer100 * KM_PER_MILE, digits: volumeDigits },
+  },
   kmPerL: { ...METRIC, consumption: distancePerFuel("km/L", KM_PER_L_AT_ONE_L_PER_100) },
 };
 

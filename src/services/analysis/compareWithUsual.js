@@ -5,14 +5,14 @@ import { CAUSE_OWNERS } from "./measuring/causeRules.js";
 
 const BASELINE_TRIPS = 5;
 /** Smaller differences, as shares of the usual consumption, are the ordinary scatter of traffic and weather. */
-const DEAD_BAND = { trip: 0.03, part: 0.015 };
+export const DEAD_BAND = { trip: 0.03, part: 0.015 };
 /** So many trips in a row must each be this far above what the driving explains, against so many before them. */
 const LASTING_REST = { trips: 3, share: 0.06, against: 3 };
 /** These are levels. Every other measure is an amount, which grows with the distance. */
 const LEVELS = ["kmh", "startC"];
 const OWNERS = { ...CAUSE_OWNERS, pace: "road" };
 
-const trendOf = (difference, band) =>
+export const trendOf = (difference, band) =>
   Math.abs(difference) <= band ? "same" : difference < 0 ? "better" : "worse";
 
 /** A trip's consumption and its parts, in L/100 km. */

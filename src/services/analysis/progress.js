@@ -1,0 +1,108 @@
+import { range } from "d3-array";
+import { daysInWeek } from "date-fns/constants";
+import { dayOf, firstOfMonth, mondayOf } from "../../utils/calendar.js";
+import { priceAt } from "../car/pump.js";
+import { SHORTEST_CONSUMPTION_KM, coveredKm, litresFor, splitLitres } from "./accountFor.js";
+import { DEAD_BAND, trendOf } from "./compareWithUsual.js";
+
+/** They also cover all of last month. */
+export const CHARTED_WEEKS = 12;
+/** Less than this is one errand, which says little about how someone drives. */
+const ENOUGH = { trips: 3, km: 15 };
+const COMPARED_WEEKS = 4;
+
+/** The Monday of the earliest of the `count` weeks that end with today's. */
+export const firstDayOf = (count, today) => mondayOf(today) - (count - 1) * daysInWeek;
+
+const entryOf = ({ startedAt, utcOffsetMin, distanceKm, sums }, car, today) => {
+  // After a flight west, a trip's own date can be tomorrow's.
+  const day = Math.min(today, dayOf(startedAt, utcOffsetMin));
+  if (!sums) return { day, km: distanceKm ?? 0, isPending: true };
+  const fuel = litresFor(sums, car);
+  const { totalL, measuredL } = fuel;
+  return {
+    day,
+    km: sums.km,
+    fuelKm: coveredKm(sums, fuel),
+    totalL,
+    measuredL: measuredL && sums.measured.source !== "pressure" ? measuredL : 0,
+    driverL: splitLitres(sums, car, fuel).driverL,
+    cost: totalL * priceAt(car, startedAt),
+  };
+};
+
+/** @returns {import("../shapes/progress.js").Period} */
+const periodOf = (entries, isPriced, fromDay, toDay = Infinity) => {
+  const period = { fromDay, tripCount: 0, pendingCount: 0, km: 0, measuredL: 0, estimatedL: 0, cost: 0 };
+  let [fuelKm, driverL] = [0, 0];
+  for (const entry of entries) {
+    if (entry.day < fromDay || entry.day >= toDay) continue;
+    period.tripCount++;
+    period.km += entry.km;
+    if (entry.isPending) {
+      period.pendingCount++;
+      continue;
+    }
+    period.measuredL += entry.measuredL;
+    period.estimatedL += entry.totalL - entry.measuredL;
+    period.cost += entry.cost;
+    fuelKm += entry.fuelKm;
+    driverL += entry.driverL;
+  }
+  const per100 = (litres) => (fuelKm >= SHORTEST_CONSUMPTION_KM ? (100 * litres) / fuelKm : null);
+  return {
+    ...period,
+    cost: isPriced ? period.cost : null,
+    lPer100: per100(period.measuredL + period.estimatedL),
+    driverLPer100: per100(driverL),
+  };
+};
+
+const isEnough = ({ tripCount, pendingCount, km, lPer100 }) =>
+  tripCount - pendingCount >= ENOUGH.trips && km >= ENOUGH.km && lPer100 > 0;
+
+/** The driver's part is judged in litres for the distance. As a share, it would shrink whenever traffic got worse. */
+const courseOf = (lately, before) => ({
+  driver: trendOf(lately.driverLPer100 - before.driverLPer100, DEAD_BAND.part * before.lPer100),
+  fuel: trendOf(lately.lPer100 - before.lPer100, DEAD_BAND.trip * before.lPer100),
+  fuelShare: lately.lPer100 / before.lPer100 - 1,
+});
+
+const judge = (weeks, between) => {
+  const starts = weeks
+    .filter(({ lPer100 }) => lPer100 !== null)
+    .map(({ fromDay }) => fromDay)
+    .reverse();
+  if (!starts.length) return { lately: null, course: null };
+  const latest = starts.findIndex((fromDay) => isEnough(between(fromDay)));
+  const lately = between(starts.at(latest));
+  const earlier = latest < 0 ? [] : starts.slice(latest + 1, latest + 1 + COMPARED_WEEKS);
+  const before = earlier.length > 0 && between(earlier.at(-1), lately.fromDay);
+  return { lately, course: before && isEnough(before) ? courseOf(lately, before) : null };
+};
+
+/**
+ * A trip belongs whole to the date on which it started, by the clock of the place where it was driven.
+ * `trips` are one vehicle's, and cover the last `weekCount` weeks.
+ * @returns {import("../shapes/progress.js").Progress}
+ */
+export const progressOf = ({ trips, car, today, weekCount = CHARTED_WEEKS }) => {
+  const entries = trips.map((trip) => entryOf(trip, car, today));
+  const between = (fromDay, toDay) => periodOf(entries, car.prices.length > 0, fromDay, toDay);
+  const withBefore = (startOf) => ({
+    now: between(startOf(today)),
+    before: between(startOf(startOf(today) - 1), startOf(today)),
+  });
+  const all = range(firstDayOf(weekCount, today), today + 1, daysInWeek).map((monday) =>
+    between(monday, monday + daysInWeek),
+  );
+  const first = all.findIndex(({ tripCount }) => tripCount > 0);
+  const weeks = first < 0 ? [] : all.slice(first);
+  return {
+    showsLitres: car.known.level !== "class",
+    weeks,
+    week: withBefore(mondayOf),
+    month: withBefore(firstOfMonth),
+    ...judge(weeks, between),
+  };
+};

@@ -1,0 +1,23 @@
+import { daysInWeek, millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+
+// A day is a whole number: a date on the wall, counted from 1 January 1970. Unlike a span of milliseconds, it is
+// the same in every time zone and on the nights when the clocks change.
+
+/** Day 0 was a Thursday. */
+const FIRST_MONDAY = 4;
+
+/** The date that a clock `utcOffsetMin` ahead of UTC showed. With none, the date in the phone's present zone. */
+export const dayOf = (ms, utcOffsetMin) =>
+  Math.floor(
+    (ms + (utcOffsetMin ?? -new Date(ms).getTimezoneOffset()) * millisecondsInMinute) / millisecondsInDay,
+  );
+
+export const mondayOf = (day) => day - ((day - FIRST_MONDAY) % daysInWeek);
+
+export const firstOfMonth = (day) => day - new Date(day * millisecondsInDay).getUTCDate() + 1;
+
+/** A moment that the phone shows as that day. */
+export const noonOf = (day) => new Date(1970, 0, 1 + day, 12).getTime();
+
+/** No place on Earth begins the day before this moment. */
+export const earliestMsOf = (day) => (day - 1) * millisecondsInDay;
