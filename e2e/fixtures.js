@@ -52,6 +52,12 @@ export const addVehicle = async (page, name = "Golf", displacement = "") => {
   await expect(page.getByRole("button", { name: `Edit ${name}` })).toBeVisible();
 };
 
+/** From the Privacy screen. */
+export const importFile = async (page, buffer) => {
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), press(page, "Import an export")]);
+  await chooser.setFiles({ name: "trips.jsonl", mimeType: "application/octet-stream", buffer });
+};
+
 const CONTROLS = "button, input, select, [role=button], [role=tab], [role=radio], [role=slider]";
 
 /** The controls on screen that are too small for a thumb. Axe's own rule asks for only 24 points. */

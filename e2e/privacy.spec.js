@@ -1,6 +1,15 @@
 import fs from "node:fs";
 import { parkCar, startTrip, stopTrip } from "./drive.js";
-import { addVehicle, expect, expectAccessible, openApp, openTab, press, test } from "./fixtures.js";
+import {
+  addVehicle,
+  expect,
+  expectAccessible,
+  importFile,
+  openApp,
+  openTab,
+  press,
+  test,
+} from "./fixtures.js";
 
 const CAR_NAME = "Grandma's Beetle";
 
@@ -17,11 +26,6 @@ const openPrivacy = async (page) => {
 const download = async (page, button) => {
   const [file] = await Promise.all([page.waitForEvent("download"), press(page, button)]);
   return fs.readFileSync(await file.path());
-};
-
-const importFile = async (page, buffer) => {
-  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), press(page, "Import an export")]);
-  await chooser.setFiles({ name: "trips.jsonl", mimeType: "application/octet-stream", buffer });
 };
 
 const reportShown = (page) =>

@@ -4,7 +4,8 @@ import { TextField } from "./Field.js";
 
 // The parts of a form whose state is a `useDraft`.
 
-export const TypedField = ({ draft, name, ...props }) => {
+/** The keyboard's return key moves on to the field named `next`. */
+export const TypedField = ({ draft, name, next, ...props }) => {
   const { field, fieldState } = useController({ control: draft.control, name });
   const { ref, value, onChange, onBlur } = field;
   return (
@@ -14,6 +15,11 @@ export const TypedField = ({ draft, name, ...props }) => {
       onChangeText={onChange}
       onBlur={onBlur}
       error={fieldState.error?.message}
+      {...(next && {
+        returnKeyType: "next",
+        submitBehavior: "submit",
+        onSubmitEditing: () => draft.setFocus(next),
+      })}
       {...props}
     />
   );

@@ -5,7 +5,7 @@ import { usePalette } from "../hooks/usePalette.js";
 import { useSpokenOnIos } from "../hooks/useSpokenOnIos.js";
 import { AppText } from "./AppText.js";
 
-const Field = ({ label, hint, error, children }) => (
+export const Field = ({ label, hint, error, children }) => (
   <View style={styles.field}>
     <AppText variant="strong">{label}</AppText>
     {children}

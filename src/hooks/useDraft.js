@@ -13,7 +13,7 @@ import { useForm } from "react-hook-form";
  */
 export const useDraft = (values, schema) => {
   const navigation = useNavigation();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setFocus } = useForm({
     defaultValues: values,
     resolver: zodResolver(schema),
   });
@@ -32,7 +32,9 @@ export const useDraft = (values, schema) => {
     Object.fromEntries(Object.entries(fields).filter(([name]) => dirtyFields[name]));
   return {
     control,
+    setFocus,
     isDirty,
+    isEdited: (name) => Boolean(dirtyFields[name]),
     finished,
     finish: () => setFinished(true),
     submit: (use) => handleSubmit((fields) => use(fields, changesIn(fields)))(),

@@ -3,8 +3,11 @@ import { AdapterPairingScreen } from "../screens/AdapterPairingScreen.js";
 import { AiPayloadScreen } from "../screens/AiPayloadScreen.js";
 import { AiReportScreen } from "../screens/AiReportScreen.js";
 import { DrivingScreen } from "../screens/DrivingScreen.js";
+import { FillUpFormScreen } from "../screens/FillUpFormScreen.js";
+import { FillUpsScreen } from "../screens/FillUpsScreen.js";
 import { PrivacyPolicyScreen } from "../screens/PrivacyPolicyScreen.js";
 import { PrivacyScreen } from "../screens/PrivacyScreen.js";
+import { ProgressScreen } from "../screens/ProgressScreen.js";
 import { RouteMapScreen } from "../screens/RouteMapScreen.js";
 import { SteadySpeedScreen } from "../screens/SteadySpeedScreen.js";
 import { StoreScreen } from "../screens/StoreScreen.js";
@@ -25,6 +28,9 @@ export const RootNavigator = () => {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="TripReport" component={TripReportScreen} />
       <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
+      <Stack.Screen name="FillUps" component={FillUpsScreen} />
+      <Stack.Screen name="FillUpForm" component={FillUpFormScreen} />
+      <Stack.Screen name="Progress" component={ProgressScreen} />
       <Stack.Screen name="AdapterPairing" component={AdapterPairingScreen} />
       <Stack.Screen name="SteadySpeed" component={SteadySpeedScreen} />
       <Stack.Screen name="RouteMap" component={RouteMapScreen} />

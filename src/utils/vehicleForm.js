@@ -6,6 +6,7 @@ import {
   MAX_NAME_LENGTH,
   TANK_RANGE_L,
 } from "../constants/vehicles.js";
+import { priceField, priceText } from "./fillUpForm.js";
 import { textOf, typedNumber, typedQuantity } from "./typedNumber.js";
 import { UNIT_WORDS } from "./units.js";
 
@@ -57,6 +58,7 @@ export const vehicleFormSchema = (format) =>
     massClass: z.enum(Object.keys(MASS_CLASSES)),
     displacementL: displacementField,
     tankL: tankField(format),
+    pricePerL: priceField(format),
   });
 
 export const vehicleFormValues = (vehicle, format) => ({
@@ -65,4 +67,5 @@ export const vehicleFormValues = (vehicle, format) => ({
   massClass: vehicle?.massClass ?? "medium",
   displacementL: String(vehicle?.displacementL ?? ""),
   tankL: textOf(vehicle?.tankL && format.fuel.convert(vehicle.tankL), 2),
+  pricePerL: priceText(vehicle?.pricePerL, format),
 });

@@ -2,6 +2,7 @@ import { fireEventAsync, screen } from "@testing-library/react-native";
 import { storage } from "../../src/services/runtime/storage.js";
 import { setPreferences } from "../../src/stores/preferenceStore.js";
 import { addVehicle, freshInstall, openTab, press, renderApp, type } from "../renderApp.js";
+import { storeTrip } from "../storeTrip.js";
 
 const ENGINE_SIZE = "Engine size in litres (optional)";
 
@@ -98,3 +99,23 @@ test("a car can run on LPG", async () => {
   await press("Save");
   expect(await screen.findByText(/^LPG · Medium/)).toBeOnTheScreen();
 });
+
+test.each([
+  [null, 2],
+  ["No", 1.6],
+])(
+  "a changed engine size asks about earlier trips, and the answer %p leaves them at %p",
+  async (answer, displacementL) => {
+    const trip = await storeTrip(await addVehicle({ displacementL: 1.6 }));
+    await openVehicles();
+    await press("Edit Golf");
+    await type("Name", "Polo");
+    expect(screen.queryByText("Correct the earlier trips too?")).toBeNull();
+    await type(ENGINE_SIZE, "2");
+    expect(screen.getByRole("radio", { name: "Yes" })).toBeChecked();
+    if (answer) await press(answer, "radio");
+    await press("Save");
+    await screen.findByRole("button", { name: "Edit Polo" });
+    expect(await storage.trips.get(trip.id)).toMatchObject({ displacementL });
+  },
+);

@@ -6,6 +6,7 @@ import { SPACE } from "../../constants/theme.js";
 import { Button } from "../Button.js";
 import { ErrorCallout } from "../Callout.js";
 import { useBottomClearance } from "../Page.js";
+import { ProgressCard } from "../progress/ProgressCard.js";
 import { EmptyState, Loaded } from "../StateView.js";
 import { DemoCard } from "./DemoCard.js";
 import { TripCard } from "./TripCard.js";
@@ -48,6 +49,7 @@ const Rows = ({ trips, more, showVehicle }) => {
       keyExtractor={idOf}
       renderItem={({ item }) => <TripCard trip={item} showVehicle={showVehicle} onOpen={open} />}
       ItemSeparatorComponent={Gap}
+      ListHeaderComponent={<ProgressCard trips={trips} showVehicle={showVehicle} />}
       ListFooterComponent={
         <View style={styles.footer}>
           <ErrorCallout title="Older trips could not be loaded" error={more.error} />

@@ -1,15 +1,30 @@
+import { useCallback } from "react";
+import { useStored } from "../../hooks/useStored.js";
 import { storage } from "../../services/runtime/storage.js";
 import { announce } from "../../stores/noticeStore.js";
+import { countOf } from "../../utils/format.js";
 import { ConfirmModal } from "../ConfirmModal.js";
+
+const lossOf = (fillUps) =>
+  fillUps?.length === 0
+    ? "It has no trips, so nothing else is lost."
+    : `It has no trips. Its ${fillUps ? countOf(fillUps.length, "fill-up") : "fill-ups"} will be deleted with it.`;
 
 /** Only a vehicle that has trips and is archived already has nowhere further to go. */
 export const canRemove = ({ archived, hasTrips }) => !(archived && hasTrips);
 
 /** Deletes a vehicle that has no trips, and offers to archive one that has, together with the form's `edits`. */
-export const RemoveVehicleModal = ({ vehicle: { id, name, hasTrips }, edits, onRemoved, ...sheet }) => {
+export const RemoveVehicleModal = ({
+  vehicle: { id, name, hasTrips },
+  edits,
+  correctTrips,
+  onRemoved,
+  ...sheet
+}) => {
+  const { data: fillUps } = useStored(useCallback(() => storage.fillUps.ofVehicle(id), [id]));
   const remove = async () => {
     await (hasTrips
-      ? storage.vehicles.update(id, { ...edits, archived: true })
+      ? storage.vehicles.update(id, { ...edits, archived: true }, { correctTrips })
       : storage.vehicles.remove(id));
     announce(hasTrips ? "Vehicle archived" : "Vehicle deleted");
     onRemoved?.();
@@ -22,7 +37,7 @@ export const RemoveVehicleModal = ({ vehicle: { id, name, hasTrips }, edits, onR
       message={
         hasTrips
           ? "It has trips, so it cannot be deleted. Archiving keeps them and takes the vehicle off the Record screen. You can unarchive it at any time."
-          : "It has no trips, so nothing else is lost."
+          : lossOf(fillUps)
       }
       confirmTitle={verb}
       destructive={!hasTrips}

@@ -1,4 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../constants/theme.js";
 import { FUEL_TYPES, MASS_CLASSES } from "../../constants/vehicles.js";
 import { useAction } from "../../hooks/useAction.js";
 import { storage } from "../../services/runtime/storage.js";
@@ -9,6 +11,7 @@ import { Icon } from "../Icon.js";
 import { InfoRow } from "../InfoRow.js";
 import { BestSpeedRow } from "../steady/BestSpeedRow.js";
 import { Touchable } from "../Touchable.js";
+import { PumpRows } from "./PumpRows.js";
 
 const detailOf = ({ fuelType, massClass, displacementL, adapterId }) =>
   [
@@ -41,6 +44,7 @@ export const VehicleCard = ({ vehicle, guard = (onPress) => onPress }) => {
         </InfoRow>
       </Touchable>
       <BestSpeedRow vehicle={vehicle} guard={guard} />
+      <PumpRows vehicleId={vehicle.id} guard={guard} />
       <ErrorCallout error={unarchive.error} />
       {vehicle.archived ? (
         <Button
@@ -50,13 +54,28 @@ export const VehicleCard = ({ vehicle, guard = (onPress) => onPress }) => {
           onPress={guard(unarchive.run)}
         />
       ) : (
-        <Button
-          title={vehicle.adapterId ? "Manage adapter" : "Pair adapter"}
-          icon={vehicle.adapterId ? "bluetooth-connect" : "bluetooth"}
-          kind="secondary"
-          onPress={open("AdapterPairing")}
-        />
+        <View style={styles.buttons}>
+          <Button
+            title="Add fill-up"
+            icon="plus"
+            kind="secondary"
+            style={styles.button}
+            onPress={open("FillUpForm")}
+          />
+          <Button
+            style={styles.button}
+            title={vehicle.adapterId ? "Manage adapter" : "Pair adapter"}
+            icon={vehicle.adapterId ? "bluetooth-connect" : "bluetooth"}
+            kind="secondary"
+            onPress={open("AdapterPairing")}
+          />
+        </View>
       )}
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.small },
+  button: { flexGrow: 1, maxWidth: "100%" },
+});

@@ -4,12 +4,14 @@ import { useAction } from "../../hooks/useAction.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { storage } from "../../services/runtime/storage.js";
+import { CAR_DETAILS } from "../../services/storage/tripRows.js";
 import { UNIT_WORDS } from "../../utils/units.js";
 import { vehicleFormSchema, vehicleFormValues } from "../../utils/vehicleForm.js";
 import { Button } from "../Button.js";
 import { ErrorCallout } from "../Callout.js";
 import { ChosenField, DiscardModal, TypedField } from "../DraftFields.js";
-import { PickerField } from "../Field.js";
+import { Field, PickerField } from "../Field.js";
+import { SegmentedControl } from "../SegmentedControl.js";
 import { RemoveVehicleModal, canRemove } from "./RemoveVehicleModal.js";
 
 const FUEL_OPTIONS = Object.entries(FUEL_TYPES).map(([value, { label }]) => ({ value, label }));
@@ -18,18 +20,25 @@ const MASS_OPTIONS = Object.entries(MASS_CLASSES).map(([value, { label, example 
   label: `${label} (${example})`,
 }));
 
+const CORRECT_TRIPS = "Correct the earlier trips too?";
+const ANSWERS = [
+  { value: true, label: "Yes" },
+  { value: false, label: "No" },
+];
+
 /** Adds a vehicle, or edits `vehicle`, and then goes back. */
 export const VehicleForm = ({ vehicle: stored }) => {
   // The form outlives the vehicle while its deletion sheet closes.
   const [vehicle] = useState(stored);
   const format = useFormat();
   const draft = useDraft(vehicleFormValues(vehicle, format), vehicleFormSchema(format));
+  const [correctTrips, setCorrectTrips] = useState(true);
   const [edits, setEdits] = useState({});
 
   const save = useAction(() =>
     draft.submit(async (fields, changes) => {
       if (!vehicle) await storage.vehicles.add(fields);
-      else if (draft.isDirty) await storage.vehicles.update(vehicle.id, changes);
+      else if (draft.isDirty) await storage.vehicles.update(vehicle.id, changes, { correctTrips });
       draft.finish();
     }),
   );
@@ -65,6 +74,30 @@ export const VehicleForm = ({ vehicle: stored }) => {
         hint="Catches a mistyped fill-up."
         inputMode="decimal"
       />
+      <TypedField
+        draft={draft}
+        name="pricePerL"
+        label={`Fuel price in ${format.money.currency.code}/${format.fuel.unit} (optional)`}
+        hint="Prices your trips until you enter what a fill-up cost."
+        inputMode="decimal"
+      />
+      {vehicle?.hasTrips && CAR_DETAILS.some(draft.isEdited) ? (
+        <Field
+          label={CORRECT_TRIPS}
+          hint={
+            correctTrips
+              ? "Their reports are made again with the new details."
+              : "They keep the details that they were driven with, as after a conversion to LPG."
+          }
+        >
+          <SegmentedControl
+            label={CORRECT_TRIPS}
+            options={ANSWERS}
+            value={correctTrips}
+            onChange={setCorrectTrips}
+          />
+        </Field>
+      ) : null}
       <ErrorCallout title="The vehicle was not saved" error={save.error} />
       <Button title="Save" busy={save.busy} disabled={draft.finished} onPress={save.run} />
       {vehicle && canRemove(vehicle) ? (
@@ -78,6 +111,7 @@ export const VehicleForm = ({ vehicle: stored }) => {
             {...draft.sheet("remove")}
             vehicle={vehicle}
             edits={edits}
+            correctTrips={correctTrips}
             onRemoved={draft.finish}
           />
         </>

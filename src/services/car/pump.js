@@ -52,3 +52,9 @@ const paidBy = bisector((price) => price.atMs).right;
 
 /** The price at the last fill-up before a moment, else at the first after it. Null with no price. */
 export const priceAt = ({ prices }, atMs) => prices[Math.max(0, paidBy(prices, atMs) - 1)]?.perL ?? null;
+
+/** The latest tanks' consumption at the pump, without those that look missed or mistyped. Null with none. */
+export const pumpConsumption = ({ tanks }) => {
+  const sound = tanks.filter(({ unused }) => !unused || unused === "tooLittleRecorded");
+  return sound.length ? (100 * sum(sound, ({ litres }) => litres)) / sum(sound, ({ km }) => km) : null;
+};

@@ -27,7 +27,7 @@ const toRow = (vehicle) => ({
 });
 
 /** The names of the details that `changes` would alter, of those that the analysis of a trip rests on. */
-export const changedDetails = (vehicle, changes) =>
+const changedDetails = (vehicle, changes) =>
   CAR_DETAILS.filter((name) => changes[name] !== undefined && changes[name] !== vehicle?.[name]);
 
 const readVehicle = async (db, id) => fromRow(await db.getFirstAsync(`${SELECT} WHERE id = ?`, [id]));

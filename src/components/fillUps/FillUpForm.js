@@ -1,0 +1,103 @@
+import { endOfDay } from "date-fns/endOfDay";
+import { useState } from "react";
+import { useAction } from "../../hooks/useAction.js";
+import { useDraft } from "../../hooks/useDraft.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { systemClock } from "../../services/device/clock.js";
+import { storage } from "../../services/runtime/storage.js";
+import { announce } from "../../stores/noticeStore.js";
+import { fillUpFormSchema, fillUpFormValues } from "../../utils/fillUpForm.js";
+import { UNIT_WORDS } from "../../utils/units.js";
+import { Button } from "../Button.js";
+import { ErrorCallout } from "../Callout.js";
+import { ConfirmModal } from "../ConfirmModal.js";
+import { ChosenField, DiscardModal, TypedField } from "../DraftFields.js";
+import { SegmentedControl } from "../SegmentedControl.js";
+import { MomentField } from "./MomentField.js";
+
+const LEVELS = [
+  { value: true, label: "Full tank" },
+  { value: false, label: "Partial" },
+];
+
+/** Adds a fill-up to `vehicle`, or edits the one of its `fillUps` that has `fillUpId`, and then goes back. */
+export const FillUpForm = ({ vehicle, fillUps, fillUpId }) => {
+  // The form outlives the fill-up while its deletion sheet closes.
+  const [{ fillUp, others, openedMs }] = useState(() => ({
+    fillUp: fillUps.find(({ id }) => id === fillUpId),
+    others: fillUps.filter(({ id }) => id !== fillUpId),
+    openedMs: systemClock.now(),
+  }));
+  const format = useFormat();
+  const draft = useDraft(
+    fillUpFormValues(fillUp, format, openedMs),
+    fillUpFormSchema({ format, vehicle, others, now: systemClock.now }),
+  );
+
+  const save = useAction(() =>
+    draft.submit(async (fields, changes) => {
+      if (!fillUp) await storage.fillUps.add({ ...fields, vehicleId: vehicle.id });
+      else if (draft.isDirty) await storage.fillUps.update(fillUp.id, changes);
+      announce("Fill-up saved");
+      draft.finish();
+    }),
+  );
+  const remove = async () => {
+    await storage.fillUps.remove(fillUp.id);
+    announce("Fill-up deleted");
+    draft.finish();
+  };
+  const last = fillUp ? null : others.at(-1);
+
+  return (
+    <>
+      <TypedField
+        draft={draft}
+        name="litres"
+        next="odometerKm"
+        label={`Amount in ${UNIT_WORDS[format.fuel.unit].name}`}
+        inputMode="decimal"
+        autoFocus={!fillUp}
+      />
+      <TypedField
+        draft={draft}
+        name="odometerKm"
+        next="cost"
+        label={`Odometer in ${UNIT_WORDS[format.distance.unit].name}`}
+        hint={last && `Last time: ${format.odometer(last.odometerKm)}`}
+        inputMode="decimal"
+      />
+      <TypedField
+        draft={draft}
+        name="cost"
+        label={`Total paid in ${format.money.currency.code} (optional)`}
+        inputMode="decimal"
+        returnKeyType="done"
+      />
+      <ChosenField draft={draft} as={SegmentedControl} name="full" label="Filled to" options={LEVELS} />
+      <ChosenField
+        draft={draft}
+        as={MomentField}
+        name="atMs"
+        label="Date and time"
+        latestMs={endOfDay(openedMs).getTime()}
+      />
+      <ErrorCallout title="The fill-up was not saved" error={save.error} />
+      <Button title="Save" busy={save.busy} disabled={draft.finished} onPress={save.run} />
+      {fillUp ? (
+        <>
+          <Button title="Delete fill-up" kind="caution" onPress={() => draft.ask("delete")} />
+          <ConfirmModal
+            {...draft.sheet("delete")}
+            title="Delete this fill-up?"
+            message="Corrections and costs are worked out again without it."
+            confirmTitle="Delete"
+            destructive
+            onConfirm={remove}
+          />
+        </>
+      ) : null}
+      <DiscardModal draft={draft} />
+    </>
+  );
+};

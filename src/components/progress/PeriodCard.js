@@ -1,0 +1,28 @@
+import { useFormat } from "../../hooks/useFormat.js";
+import { basisInWords, figuresOfPeriod, periodInBrief } from "../../services/wording/progress.js";
+import { AppText } from "../AppText.js";
+import { Card } from "../Card.js";
+import { FigureRow } from "../FigureRow.js";
+
+/** This `span`'s distance, fuel and cost, and under them the last one's. `span` is "week" or "month". */
+export const PeriodCard = ({ span, progress }) => {
+  const format = useFormat();
+  const { now, before } = progress[span];
+  const { distance, fuel, cost, isEstimate } = figuresOfPeriod(now, progress.showsLitres, format);
+  const about = isEstimate ? ", about" : "";
+  const figures = [
+    { label: "Distance", figure: distance },
+    fuel ? { label: `Fuel${about}`, figure: fuel } : { label: "Trips", figure: String(now.tripCount) },
+    ...(cost ? [{ label: `Cost${about}`, figure: cost }] : []),
+  ];
+  const lines = [
+    now.tripCount ? basisInWords(now, progress.showsLitres, format) : "No trips yet.",
+    before.tripCount > 0 && `Last ${span}: ${periodInBrief(before, progress.showsLitres, format)}`,
+  ].filter(Boolean);
+  return (
+    <Card title={`This ${span}`}>
+      {now.tripCount ? <FigureRow figures={figures} /> : null}
+      {lines.length ? <AppText variant="secondary">{lines.join("\n")}</AppText> : null}
+    </Card>
+  );
+};

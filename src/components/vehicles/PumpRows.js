@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback } from "react";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useStored } from "../../hooks/useStored.js";
+import { loadCar } from "../../services/trips/loadCar.js";
+import { knownInWords } from "../../services/wording/pump.js";
+import { ErrorCallout } from "../Callout.js";
+import { Icon } from "../Icon.js";
+import { InfoRow } from "../InfoRow.js";
+import { Touchable } from "../Touchable.js";
+
+const KNOWN_TONES = { class: "secondary", learning: "accentText", known: "good" };
+
+/** A vehicle's way to its fill-ups, and how well its fuel use is known. `guard` wraps the press handler. */
+export const PumpRows = ({ vehicleId, guard = (onPress) => onPress }) => {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const load = useCallback(
+    async (storage) => ({
+      car: await loadCar(storage, vehicleId),
+      last: (await storage.fillUps.ofVehicle(vehicleId)).at(-1),
+    }),
+    [vehicleId],
+  );
+  const { data, error } = useStored(load);
+  const { car, last } = data ?? {};
+  const known = car && knownInWords(car.known, format);
+  const detail = last ? `Last on ${format.date(last.atMs)}` : data ? "None yet" : "…";
+  return (
+    <>
+      <Touchable
+        aria-label={`Fill-ups: ${detail}`}
+        onPress={guard(() => navigation.navigate("FillUps", { vehicleId }))}
+      >
+        <InfoRow icon="gas-station" tone={last ? undefined : "secondary"} title="Fill-ups" detail={detail}>
+          <Icon name="chevron-right" tone="secondary" />
+        </InfoRow>
+      </Touchable>
+      {known ? (
+        <InfoRow
+          icon="school-outline"
+          tone={KNOWN_TONES[car.known.level]}
+          title={known.title}
+          detail={known.text}
+        />
+      ) : null}
+      <ErrorCallout title="Its fuel use could not be loaded" error={error} />
+    </>
+  );
+};

@@ -1,0 +1,80 @@
+import { ESTIMATE } from "../car/tanks.js";
+import { paragraph } from "./amounts.js";
+
+const LESSONS = {
+  adapterOrFillUps:
+    "Two full fill-ups with the trips between them recorded, or a trip with an adapter, would teach the app.",
+  moreTrips: "A few more trips with the adapter would sharpen it.",
+  fastRoads: "A trip on fast roads with the adapter would sharpen it.",
+  town: "A trip in town with the adapter would sharpen it.",
+  fillUps: "Two full fill-ups with the trips between them recorded would hold it to the pump.",
+  moreFillUps: "Another recorded tank, filled to the top, would sharpen it.",
+};
+
+const KNOWN_TITLES = {
+  class: "Fuel use not known yet",
+  learning: "Learning its fuel use",
+  known: "Fuel use well known",
+};
+
+/**
+ * How well a car is known, and what would teach it more, as `{ title, text }`.
+ * @param {import("../shapes/car.js").Known} known
+ */
+export const knownInWords = ({ level, tripCount, tankCount, margin, next }, format) => {
+  const teachers = [
+    tripCount && format.count(tripCount, "adapter trip"),
+    tankCount && format.count(tankCount, "tank"),
+  ];
+  const standing = `From ${teachers.filter(Boolean).join(" and ")}, a phone-only trip's fuel is within about ${format.percent(margin)}.`;
+  return { title: KNOWN_TITLES[level], text: paragraph(level !== "class" && standing, LESSONS[next]) };
+};
+
+const FIGURES_FROM = {
+  engine: "The engine's own figures",
+  airflow: "Figures from the air flow",
+  pressure: "Figures from the air pressure",
+  [ESTIMATE]: "Estimates",
+};
+
+const correctionInWords = ([source, factor], format) => {
+  const size = format.percent(Math.abs(factor - 1));
+  if (size === format.percent(0)) return `${FIGURES_FROM[source]} already match the pump.`;
+  return `${FIGURES_FROM[source]} are ${factor > 1 ? "raised" : "lowered"} by ${size} to match the pump.`;
+};
+
+/** What the fill-ups do to the car's figures. */
+export const correctionsInWords = ({ corrections, tanks }, format) => {
+  const sentences = Object.entries(corrections).map((correction) => correctionInWords(correction, format));
+  if (sentences.length) return paragraph(...sentences);
+  return tanks.length
+    ? "No tank corrects the app's figures yet. Each one below says why."
+    : "Record your trips and fill the tank to the top. From the second full fill-up on, the pump corrects the app's figures.";
+};
+
+const CHECK_ENTRIES = "Was a fill-up missed or mistyped?";
+const UNUSED = {
+  tooShort: "Too little fuel or distance to correct anything.",
+  tooLittleRecorded: "Too little of this tank was recorded to correct anything.",
+  odometer:
+    "More was recorded than the odometer shows, so it corrects nothing. Check the readings and dates.",
+  implausible: `Too far from the app's figure, so it corrects nothing. ${CHECK_ENTRIES}`,
+  disagrees: `It disagrees with the other tanks, so it corrects nothing. ${CHECK_ENTRIES}`,
+};
+
+/**
+ * Why a fill-up corrects nothing, or null if it ends a tank that does.
+ * @param {{ fillUp: import("../shapes/fillUp.js").FillUp, tank: import("../shapes/car.js").Tank | null }} row
+ */
+export const whyNoCorrection = ({ fillUp, tank }) => {
+  if (tank) return UNUSED[tank.unused] ?? null;
+  return fillUp.full
+    ? "The first full fill-up starts the first tank."
+    : "A partial fill-up counts towards the next full one.";
+};
+
+/** "41.3 L · €70.00 · 52,340 km". */
+export const fillUpInBrief = ({ litres, cost, odometerKm }, format) =>
+  [format.fuel(litres), cost !== null && format.money.exact(cost), format.odometer(odometerKm)]
+    .filter(Boolean)
+    .join(" · ");
