@@ -8,6 +8,8 @@ import { engineOf } from "./scenario.js";
 const UNDER_WAY = { kmh: 20, seconds: 12 };
 /** The app need not resume a trip whose driving it has not heard for this long. */
 const RESUME_S = 10 * 60 - UNDER_WAY.seconds;
+/** An adapter's session reports it as lost after this long. */
+const SILENCE_S = 10;
 /** A reading may wait in memory for this long. */
 const READING_WAIT_S = 25;
 
@@ -72,6 +74,8 @@ export const playScenario = async (rig, { rows, adapter, autoEndMin }, delivery,
       rig.adapter().onReading({ atMs: nowMs, ...engineOf(row) });
       if (isDriving) heard.push(tS);
     }
+    const hasAnswered = rows.slice(Math.max(0, tS - SILENCE_S), tS + 1).some(({ rpm }) => rpm !== undefined);
+    rig.adapter()?.onStatus(hasAnswered ? "live" : "lost");
     const fix = rig.isLocationOn && fixFromRow(row, RIG_START_MS);
     if (fix) waiting.push({ fix, tS, dueMs: nowMs + delivery.delayMs(nowMs) });
     if (fix && delivery.repeats?.()) waiting.push({ fix, tS, dueMs: waiting.at(-1).dueMs + 7000 });

@@ -1,8 +1,9 @@
+import { MAX_BRIDGE_S } from "../analysis/motion.js";
 import { noticeDisconnection } from "./engineTrack.js";
 import { takeIn } from "./intake.js";
 import { createLatestValues, liveFigures } from "./liveStatus.js";
 import { createOutbox, takeLostSight, takeSteps, takeStop, takeTime } from "./session.js";
-import { placeStamp, readClock } from "./tripClock.js";
+import { isInDoubt, placeStamp, readClock } from "./tripClock.js";
 import { createTripWriter } from "./tripWriter.js";
 
 /** The notice for a trip in which the paired adapter never answered, by the kind of its last failure. */
@@ -65,10 +66,13 @@ export const createActiveTrip = (
     adapter?.stop();
   };
 
-  const takeReadings = () => {
-    const taken = readings.splice(0);
+  /** Readings from after a leap of the clock cannot be placed while it is in doubt, so they wait. */
+  const takeReadings = ({ all }) => {
+    const { time } = session;
+    const doubted = readings.findIndex(({ atMs }) => !all && isInDoubt(time, atMs));
+    const taken = readings.splice(0, doubted < 0 ? readings.length : doubted);
     for (const { faultCodes } of taken) {
-      if (faultCodes?.length) outbox.faultCodes.push({ t: Math.round(session.time.nowT), codes: faultCodes });
+      if (faultCodes?.length) outbox.faultCodes.push({ t: Math.round(time.nowT), codes: faultCodes });
     }
     return taken.filter((reading) => !reading.faultCodes);
   };
@@ -76,17 +80,15 @@ export const createActiveTrip = (
   const advance = async ({ fixes = [], steps, stop }) => {
     const { time, engine } = session;
     steppedAtMs = clock.now();
-    readClock(time, steppedAtMs, (2 * tickMs) / 1000);
+    // Only fixes that were keeping time can show that the clock has leapt.
+    const wereFixesPrompt = time.nowT - session.newestFixT <= MAX_BRIDGE_S;
+    readClock(time, steppedAtMs, wereFixesPrompt ? (2 * tickMs) / 1000 : Infinity);
     if (fixes.length) locationProblem = null;
     if (steps) takeSteps(session, placeStamp(time, steps.atMs, time.nowT) ?? time.nowT, steps.count);
 
-    // While a leap of the clock is in doubt, readings cannot be placed, and the end cannot be judged without them.
-    const isInDoubt = () => Boolean(time.leap) && readings.length > 0 && !stop;
-    await takeIn(storage, session, outbox, {
-      fixes,
-      takeReadings: () => (isInDoubt() ? [] : takeReadings()),
-    });
-    if (isInDoubt()) return;
+    await takeIn(storage, session, outbox, { fixes, takeReadings: () => takeReadings({ all: stop }) });
+    // The end cannot be judged without them.
+    if (!stop && readings.some(({ atMs }) => isInDoubt(time, atMs))) return;
     if (adapterStatus === "lost") noticeDisconnection(engine, time.nowT);
     takeTime(session, outbox);
     if (stop) takeStop(session, outbox);

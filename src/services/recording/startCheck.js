@@ -1,4 +1,4 @@
-import { max, mean, rollups } from "d3-array";
+import { extent, mean, rollups } from "d3-array";
 import { median } from "../../utils/median.js";
 import { DRIVING_KMH, isUsablePosition } from "../analysis/motion.js";
 import { paceKmh, provenPaceKmh } from "./pace.js";
@@ -23,10 +23,10 @@ const isDrift = (track, seenS) => {
 const receiverLagMs = (fixes) => {
   const deliveries = rollups(
     fixes,
-    (together) => max(together, ({ atMs }) => atMs),
+    (together) => extent(together, ({ atMs }) => atMs),
     ({ arrivedMs }) => arrivedMs,
   );
-  const run = deliveries.reduce((soFar, [arrivedMs, stampMs]) => followLag(soFar, stampMs, arrivedMs), null);
+  const run = deliveries.reduce((soFar, [arrivedMs, stamps]) => followLag(soFar, stamps, arrivedMs), null);
   return isSteady(run) ? run.lagMs : 0;
 };
 

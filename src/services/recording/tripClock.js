@@ -50,6 +50,9 @@ export const readClock = (time, nowMs, usualStepS = Infinity) => {
   if (lengthOf(step) > Math.max(usualStepS + SLACK_S, lengthOf(time.leap))) time.leap = step;
 };
 
+export const isInDoubt = ({ leap, originMs }, atMs) =>
+  Boolean(leap) && secondsSince(originMs, atMs) > leap.fromT + SLACK_S;
+
 /** The trip time of a system stamp: of those that it could mean, the nearest to `nearT`. Null if it lies in the future. */
 export const placeStamp = (time, atMs, nearT) => {
   const { originMs, earlier } = time;
@@ -94,7 +97,7 @@ export const followReceiver = (time, fixes, lastFixT) => {
   if (lagOf(newestT) <= PROMPT_S) return void Object.assign(time, { leap: null, lag: null });
   const followsOn =
     time.lag?.followsOn ?? (lastFixT !== null && newestT > lastFixT && oldestT <= lastFixT + MAX_BRIDGE_S);
-  time.lag = { ...followLag(time.lag, newestMs, time.nowT * 1000), followsOn };
+  time.lag = { ...followLag(time.lag, [oldestMs, newestMs], time.nowT * 1000), followsOn };
   if (isSteady(time.lag)) explainLag(time, Math.round(lagOf(newestT)));
 };
 
