@@ -114,18 +114,15 @@ const connectToDevice = (id, { timeout }) =>
     );
   });
 
-export const nativeModule = {
+const nativeCalls = {
   ...Object.fromEntries(
     ["ScanEvent", "ReadEvent", "StateChangeEvent", "RestoreStateEvent", "DisconnectionEvent"].map((name) => [
       name,
       name,
     ]),
   ),
-  // A new client is a new process, whose predecessor's listeners and connections have gone.
-  createClient: () => {
-    radio.listeners.clear();
-    [...radio.connections.keys()].forEach((id) => endConnection(id, "cancelled"));
-  },
+  // A new client closes nothing that an earlier runtime left open in the same process.
+  createClient: () => {},
   state: async () => radio.state,
   startDeviceScan: async (uuids, options) => {
     if (!uuids || !options) throw new Error("Null scan arguments are reported to crash iOS release builds.");
@@ -178,6 +175,22 @@ export const nativeModule = {
   },
 };
 
+const ownLaunch = globalThis.fakePhone?.launches ?? 0;
+const ifAlive = (settle) => (outcome) => globalThis.fakePhone.launches === ownLaunch && settle(outcome);
+
+/** An answer never reaches a runtime that has gone. */
+const forOwnRuntime =
+  (call) =>
+  (...args) =>
+    new Promise((resolve, reject) => Promise.resolve(call(...args)).then(ifAlive(resolve), ifAlive(reject)));
+
+export const nativeModule = Object.fromEntries(
+  Object.entries(nativeCalls).map(([name, call]) => [
+    name,
+    typeof call === "function" ? forOwnRuntime(call) : call,
+  ]),
+);
+
 const answerTo = (permission) => {
   radio.asked.push(permission);
   return radio.refused.includes(permission) ? "denied" : "granted";
@@ -203,9 +216,11 @@ export const radio = (globalThis.fakeRadio ??= {
   ...newState(),
   listeners: new Set(),
 
+  dropConnections: () => [...radio.connections.keys()].forEach((id) => endConnection(id, "cancelled")),
+
   /** Bluetooth on, and nothing in reach. */
   reset: () => {
-    [...radio.connections.keys()].forEach((id) => endConnection(id, "cancelled"));
+    radio.dropConnections();
     Object.assign(radio, newState());
   },
 

@@ -3,7 +3,6 @@ export const CHARACTERS = {
   ios: {
     version: "18.0",
     fixesPerSecond: 1,
-    lockedBatchS: 1,
     freezesTimers: false,
     unknownSpeed: -1,
     unknownHeight: { altitude: 0, altitudeAccuracy: -1 },
@@ -12,7 +11,6 @@ export const CHARACTERS = {
   android: {
     version: 35,
     fixesPerSecond: 2,
-    lockedBatchS: 5,
     freezesTimers: true,
     unknownSpeed: 0,
     unknownHeight: { altitude: 0, altitudeAccuracy: 0 },

@@ -7,10 +7,10 @@ let shown = null;
 
 export const removeScreens = () => shown?.cleanupAsync();
 
-/** Closes the app as a swipe or the system does. */
-export const killApp = async () => {
+/** Closes the app, as `phone.kill` does. */
+export const killApp = async (launchInBackground) => {
   await removeScreens();
-  phone.kill();
+  phone.kill(launchInBackground);
 };
 
 /**

@@ -1,6 +1,7 @@
 // The native halves of the libraries, so that their own JavaScript runs in tests.
 import { CHARACTERS } from "./characters.js";
 import { phone } from "./phone.js";
+import { finishCallback, registerTask, unregisterTask } from "./tasks.js";
 
 const isAndroid = () => phone.system === "android";
 
@@ -28,10 +29,6 @@ const foreground = () => {
 
 const background = () => answer(phone.settings.permission === "always", false);
 
-const unregister = async (name) => {
-  if (!phone.tasks.delete(name)) throw new Error(`Task '${name}' not found`);
-};
-
 export const location = {
   addListener: listen,
   hasServicesEnabledAsync: async () => phone.settings.locationOn,
@@ -55,10 +52,9 @@ export const location = {
     if (!foreground().granted) throw new Error("Not authorized to use location services");
     if (isAndroid() && phone.appState !== "active")
       throw new Error("Couldn't start the foreground service from the background");
-    // With location off Android registers the task, asks for no fixes, and says nothing.
-    phone.tasks.set(name, { options, live: phone.settings.locationOn });
+    registerTask(name, options);
   },
-  stopLocationUpdatesAsync: unregister,
+  stopLocationUpdatesAsync: unregisterTask,
   hasStartedLocationUpdatesAsync: async (name) => phone.tasks.has(name),
 };
 
@@ -66,9 +62,9 @@ export const taskManager = {
   __expo_module_name__: "ExpoTaskManager",
   EVENT_NAME: "task",
   addListener: listen,
-  notifyTaskFinishedAsync: async (_name, { eventId }) => void phone.openCallbacks.delete(eventId),
-  unregisterTaskAsync: unregister,
-  unregisterAllTasksAsync: async () => phone.tasks.clear(),
+  notifyTaskFinishedAsync: async (_name, { eventId }) => finishCallback(eventId),
+  unregisterTaskAsync: unregisterTask,
+  unregisterAllTasksAsync: () => Promise.all([...phone.tasks.keys()].map(unregisterTask)),
 };
 
 const motion = () => answer(phone.settings.motion === "granted", phone.settings.motion === "unasked");
@@ -93,6 +89,12 @@ export const pedometer = {
 export const battery = {
   isLowPowerModeEnabledAsync: async () => phone.settings.batterySaver,
   isBatteryOptimizationEnabledAsync: async () => isAndroid() && phone.settings.batteryOptimised,
+};
+
+/** Both systems keep the latest link that opened the app, until it is cleared. */
+export const linking = {
+  getLinkingURL: () => phone.link,
+  clearInitialURL: () => (phone.link = null),
 };
 
 export const appState = {

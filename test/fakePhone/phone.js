@@ -36,7 +36,16 @@ const newState = ({ system = "ios", ...settings } = {}) => ({
   questions: [],
   /** Deliveries that the app has not finished with. */
   openCallbacks: new Set(),
+  /** Fixes that the app's own process is holding back. */
   heldLocations: [],
+  /** Android's "Trip recording is on". */
+  hasNotification: false,
+  /** What the system does to start a runtime for a delivery, and the same while there is none. */
+  launchInBackground: null,
+  relaunch: null,
+  isHeadless: false,
+  hasLostRuntime: false,
+  link: null,
   stepTimes: [],
   place: HOME,
   speedKmh: 0,
@@ -61,9 +70,16 @@ const happen = async (events) => {
   });
 };
 
+const launchHeadless = () => {
+  const { relaunch } = phone;
+  Object.assign(phone, { relaunch: null, isHeadless: isLocked() });
+  relaunch();
+};
+
 const callTasks = (body) => {
   for (const [taskName, { live }] of phone.tasks) {
     if (!live) continue;
+    if (phone.relaunch) launchHeadless();
     const eventId = Symbol("delivery");
     phone.openCallbacks.add(eventId);
     emit("task", { data: null, error: null, ...body, executionInfo: { eventId, taskName } });
@@ -78,8 +94,14 @@ const deliverHeld = () => {
 const canLocate = () =>
   phone.tasks.size > 0 && phone.settings.locationOn && phone.settings.permission !== "denied";
 
+/** Fixes are deferred only off screen, which a task that was restored after a kill is never told. */
+const deferredS = () => {
+  const [task] = phone.tasks.values();
+  return task && !task.isRestored && isLocked() ? task.options.deferredUpdatesInterval / 1000 : 0;
+};
+
 /** One second at `row`, which is null or has no position where there is no reception. */
-const passSecond = async (row, batchS = isLocked() ? character().lockedBatchS : 0) => {
+const passSecond = async (row, batchS = deferredS()) => {
   const { fixesPerSecond } = character();
   const from = phone.place;
   for (let part = 1; part <= fixesPerSecond; part++) {
@@ -90,7 +112,7 @@ const passSecond = async (row, batchS = isLocked() ? character().lockedBatchS : 
       if (canLocate() && row.heard !== false)
         phone.heldLocations.push(toLocation(character(), { ...row, ...phone.place }, receiverNowMs()));
     }
-    if (phone.heldLocations.length >= batchS * fixesPerSecond || row?.lat == null) deliverHeld();
+    if (phone.heldLocations.length >= batchS * fixesPerSecond) deliverHeld();
     await nextTurn();
   }
 };
@@ -115,6 +137,7 @@ const repeat = (seconds, second) =>
 const setAppState = (state) =>
   happen(async () => {
     phone.appState = state;
+    if (!isLocked()) Object.assign(phone, { isHeadless: false, relaunch: null });
     phone.clock.freezeTimers?.(isLocked() && character().freezesTimers);
     emit("change", state);
     deliverHeld();
@@ -184,12 +207,28 @@ export const phone = (globalThis.fakePhone ??= {
   deliver: (taskName, body) =>
     happen(async () => emit("task", { data: null, error: null, ...body, executionInfo: { taskName } })),
 
-  /** The process dies: its timers, listeners and modules go, and its files and registered tasks stay. */
-  kill: () => {
-    phone.launches++;
+  /** JavaScript goes, with its timers, listeners and modules. Bluetooth connections belong to the process, and stay. */
+  endRuntime: () => {
+    Object.assign(phone, {
+      launches: phone.launches + 1,
+      relaunch: phone.launchInBackground,
+      isHeadless: false,
+    });
     phone.listeners.clear();
     phone.openCallbacks.clear();
+    globalThis.fakeRadio?.listeners.clear();
     jest.resetModules();
     phone.applySystem();
+  },
+
+  /**
+   * The process dies, and its files and registered tasks stay. With `launchInBackground`, the system calls
+   * that to start the app again for the next delivery.
+   */
+  kill: (launchInBackground = null) => {
+    Object.assign(phone, { launchInBackground, heldLocations: [], hasLostRuntime: false });
+    for (const task of phone.tasks.values()) task.isRestored = true;
+    phone.endRuntime();
+    globalThis.fakeRadio?.dropConnections();
   },
 });

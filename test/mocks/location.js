@@ -7,6 +7,7 @@ jest.mock("../../node_modules/expo-location/build/ExpoLocation", () => mockDefau
 jest.mock("../../node_modules/expo-task-manager/build/ExpoTaskManager", () => mockDefault("taskManager"));
 jest.mock("../../node_modules/expo-sensors/build/ExponentPedometer", () => mockDefault("pedometer"));
 jest.mock("../../node_modules/expo-battery/build/ExpoBattery", () => mockDefault("battery"));
+jest.mock("../../node_modules/expo-linking/build/ExpoLinking", () => mockDefault("linking"));
 jest.mock("react-native/Libraries/AppState/AppState", () => mockDefault("appState"));
 jest.mock("../../src/services/device/clock.js", () => ({ systemClock: mockNative("clock") }));
 jest.mock("../../node_modules/expo/src/environment/ExpoGo", () => ({

@@ -14,13 +14,16 @@ import { toFixes } from "./locationFix.js";
 /** The system remembers a registration by this name, across updates of the app. */
 const TASK_NAME = "trip-location";
 
-const OPTIONS = {
+/** Off screen, each of Android's deliveries is a job, and it rations those. Bunches of this length need fewer. */
+const ANDROID_DEFERRAL_MS = 5000;
+
+const taskOptions = () => ({
   // The one Android preset that still reports a standing car, should the next two options be lost.
   accuracy: Accuracy.BestForNavigation,
   timeInterval: 1000,
   distanceInterval: 0,
   deferredUpdatesDistance: 0,
-  deferredUpdatesInterval: 0,
+  deferredUpdatesInterval: Platform.OS === "android" ? ANDROID_DEFERRAL_MS : 0,
   // iOS pauses by default, whatever the typings say, and never resumes.
   pausesUpdatesAutomatically: false,
   activityType: ActivityType.AutomotiveNavigation,
@@ -31,7 +34,7 @@ const OPTIONS = {
     notificationBody: "It switches itself off after you park.",
     killServiceOnDestroy: false,
   },
-};
+});
 
 /** Call it as the bundle loads: the system drops a task that it finds undefined. */
 export const defineLocationTask = ({ onFixes, onFailure }) =>
@@ -47,7 +50,7 @@ export const startLocationUpdates = async () => {
   // With location off, Android would drop the request that resumes by itself, and make no new one.
   if (isRefused() || !(await hasServicesEnabledAsync())) return;
   try {
-    await startLocationUpdatesAsync(TASK_NAME, OPTIONS);
+    await startLocationUpdatesAsync(TASK_NAME, taskOptions());
   } catch (error) {
     if (!isRefused()) throw error;
   }

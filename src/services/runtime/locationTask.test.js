@@ -44,7 +44,7 @@ test("every option of the task is pinned, and its notification holds nothing per
       timeInterval: 1000,
       distanceInterval: 0,
       deferredUpdatesDistance: 0,
-      deferredUpdatesInterval: 0,
+      deferredUpdatesInterval: 5000,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
       foregroundService: {
