@@ -1,3 +1,4 @@
+import { AiReportCard } from "../components/aiReport/AiReportCard.js";
 import { Button } from "../components/Button.js";
 import { Page } from "../components/Page.js";
 import { RenameButton } from "../components/report/RenameButton.js";
@@ -19,7 +20,13 @@ export const TripReportScreen = ({ navigation, route: { params } }) => {
       <Loaded from={stored}>
         {(data) => {
           if (data?.report) return <TripReport stored={data} />;
-          if (trip) return <UnfinishedTrip trip={trip} />;
+          if (trip)
+            return (
+              <>
+                <UnfinishedTrip trip={trip} />
+                <AiReportCard trip={trip} onlyIfWritten />
+              </>
+            );
           return (
             <EmptyState
               icon="map-marker-off-outline"

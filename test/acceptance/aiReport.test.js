@@ -206,6 +206,15 @@ test("a report from release 1.0.0 shows its own amounts only when asked, and wit
   expect(screen.getAllByText("They took 0.20 L.")).toHaveLength(5);
 });
 
+test("a paid report still opens when its trip's recording is lost", async () => {
+  await addAiReport(storage, trip.id);
+  await storage.reports.replace(trip, null);
+  await openTrip();
+  await press("Open AI Report");
+  await see("These figures may be out of date");
+  expect(screen.getAllByText("They took 0.20 L.")).toHaveLength(5);
+});
+
 test("a release build refuses a report from the templates, and refunds it", async () => {
   jest.replaceProperty(globalThis, "__DEV__", false);
   standIn.answer = async (request) => ({ json: { ...(await passOn(request)).json, model: TEMPLATE_MODEL } });

@@ -6,9 +6,11 @@ import { InfoRow } from "../InfoRow.js";
 import { Loaded } from "../StateView.js";
 import { RequestReportButton } from "./RequestReportButton.js";
 
-export const AiReportCard = ({ trip }) => {
+/** With `onlyIfWritten`, for a trip that has no Trip Report to send, it offers just a report that was paid for. */
+export const AiReportCard = ({ trip, onlyIfWritten }) => {
   const navigation = useNavigation();
   const { stored, running, error } = useAiReport(trip.id);
+  if (onlyIfWritten && !stored.data?.report) return null;
   return (
     <Card>
       <InfoRow

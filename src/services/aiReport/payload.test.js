@@ -1,10 +1,13 @@
+import { sum } from "d3-array";
 import * as fc from "fast-check";
 import { openScratchStorage } from "../../../scripts/lib/nodeStorage.js";
+import { DAY_MS, MONDAY_MS, addCar, addTrip } from "../../../test/scratchTrips.js";
 import { simulatePayload } from "../../../test/simulatedPayload.js";
 import { FORMATS } from "../../utils/format.js";
 import { analyseTrip } from "../analysis/analyseTrip.js";
 import { samplesFromDrive } from "../simulation/driveSamples.js";
 import { simulateDrive } from "../simulation/simulateDrive.js";
+import { loadReport } from "../trips/loadReport.js";
 import { describePayload, payloadLines } from "./describePayload.js";
 import { buildPayload, loadPayload } from "./payload.js";
 import { payloadSchema } from "./payloadSchema.js";
@@ -56,6 +59,38 @@ test("moving a trip in place and time, or renaming it or its car, leaves the pay
     }),
     { seed: 11, numRuns: 25 },
   );
+});
+
+test("fill-ups and prices leave the payload identical, though they change the Trip Report", async () => {
+  const vehicle = await addCar(storage);
+  const tripIds = [];
+  for (let day = 0; day < 6; day++) tripIds.push(await addTrip(storage, vehicle, day, { durationS: 2400 }));
+  const read = async () => ({
+    sent: JSON.stringify(await loadPayload(storage, tripIds[5])),
+    ...(await loadReport(storage, tripIds[5])).explanation,
+  });
+  const before = await read();
+
+  const trips = await Promise.all(tripIds.map((id) => storage.trips.get(id)));
+  const fillUp = {
+    vehicleId: vehicle.id,
+    litres: 1.2 * sum(trips, (trip) => trip.fuelUsedL),
+    full: true,
+    cost: 30,
+  };
+  await storage.fillUps.add({ ...fillUp, atMs: MONDAY_MS - DAY_MS, odometerKm: 1000 });
+  const odometerKm = 1000 + sum(trips, (trip) => trip.distanceKm);
+  await storage.fillUps.add({ ...fillUp, atMs: MONDAY_MS + 6 * DAY_MS, odometerKm });
+  const after = await read();
+
+  expect(after.usual.usualLPer100).toBeGreaterThan(1.05 * before.usual.usualLPer100);
+  expect(after.sent).toBe(before.sent);
+  expect(JSON.parse(after.sent).recentAverage.average).toBeCloseTo(before.usual.usualLPer100, 2);
+});
+
+test.each(["e85", "lpg"])("a car on %s is sent as petrol", async (fuelType) => {
+  const tripId = await addTrip(storage, await addCar(storage, { fuelType }), 0);
+  expect(payloadSchema.parse(await loadPayload(storage, tripId)).vehicle.fuelType).toBe("petrol");
 });
 
 test("only listed fields are sent, rounded and within the schema's range", () => {
