@@ -1,4 +1,4 @@
-import { max } from "d3-array";
+import { extent } from "d3-array";
 import { loadPayload } from "../src/services/aiReport/payload.js";
 import { vehicleCurve } from "../src/services/analysis/steady/vehicleCurve.js";
 import { playDrive } from "../src/services/simulation/playDrive.js";
@@ -6,7 +6,8 @@ import { pick } from "../src/services/storage/sql.js";
 import { TRIP_FIGURES } from "../src/services/storage/tripRows.js";
 import { loadReport } from "../src/services/trips/loadReport.js";
 import { openScratchStorage } from "./lib/nodeStorage.js";
-import { readDriveFile } from "./replay/driveFile.js";
+import { readCsvFile, readDriveFile } from "./replay/driveFile.js";
+import { readFillUps } from "./replay/fillUpFile.js";
 import { USAGE, readOptions } from "./replay/options.js";
 import { bestSpeedText, steadyBinsOf, steadyText, tripJson, tripText } from "./replay/printReport.js";
 import { copyIn, exportTo, openTrips } from "./replay/storedData.js";
@@ -19,18 +20,28 @@ const HOUR_S = 3600;
 /** @typedef {{ vehicleId?: string, sources: { file: string, tripIds: string[] }[] }} Loaded */
 
 /** @returns {Promise<Loaded>} */
-const playFiles = async ({ storage }, { files, phone, ...options }) => {
+const playFiles = async ({ storage }, { files, phone, fillUpFile, ...options }) => {
   // A mistake in the last file should not come to light only after all the others have been played.
-  const drives = files.map((file) => ({ file, rows: readDriveFile(file) }));
+  let nextMs = FIRST_ORIGIN_MS;
+  const drives = files.map((file) => {
+    const [rows, originMs] = [readDriveFile(file), nextMs];
+    const [firstS, lastS] = extent(rows, ({ tS }) => tS);
+    nextMs += Math.ceil((Math.max(-firstS, lastS) + HOUR_S) / DAY_S) * DAY_S * 1000;
+    return { file, rows, originMs, startMs: originMs + Math.floor(firstS) * 1000 };
+  });
+  const startsMs = [...drives.map(({ startMs }) => startMs), nextMs];
+  const fillUps = fillUpFile
+    ? readCsvFile(fillUpFile, (text) => readFillUps(text, options.vehicle, startsMs))
+    : [];
+
   const vehicle = await storage.vehicles.add(options.vehicle);
+  for (const fillUp of fillUps) await storage.fillUps.add({ vehicleId: vehicle.id, ...fillUp });
   const sources = [];
-  let originMs = FIRST_ORIGIN_MS;
-  for (const { file, rows } of drives) {
+  for (const { file, rows, originMs } of drives) {
     const tripIds = await playDrive({ storage, rows, vehicle, originMs, phone }).catch((error) => {
       throw new Error(`${file}: The drive could not be played. ${error.stack}`);
     });
     sources.push({ file, tripIds });
-    originMs += Math.ceil((max(rows, ({ tS }) => Math.abs(tS)) + HOUR_S) / DAY_S) * DAY_S * 1000;
   }
   return { vehicleId: vehicle.id, sources };
 };

@@ -10,6 +10,7 @@ afterAll(() => fs.rmSync(folder, { recursive: true }));
 
 const FILES = {
   "drive.csv": writeDriveCsv(simulateDrive({ seed: 4, durationS: 300 })),
+  "fill-ups.csv": "after_drive,litres,odometer_km,full,cost\n0,40,100,yes,60\n1,40,700,yes,80\n",
   "empty.csv": "",
   "broken.csv": "t_s,gps_speed_kmh\n0,10\n1,fast\n",
   "milliseconds.csv": "t_s,gps_speed_kmh\n0,10\n600000,10\n",
@@ -38,6 +39,16 @@ test("the report for a person is in the units asked for", () => {
   expect(stdout).not.toMatch(/km|NaN|undefined|null/);
 });
 
+test("--fill-ups prices each trip at the fill-up before it", () => {
+  const { trips } = JSON.parse(
+    replay("--json", "--fill-ups", "fill-ups.csv", "drive.csv", "drive.csv").stdout,
+  );
+  expect(trips.map(({ cost, fuelUsedL }) => cost / fuelUsedL)).toEqual([
+    expect.closeTo(1.5),
+    expect.closeTo(2),
+  ]);
+});
+
 test("--ai-payload prints one body and nothing else", () => {
   const { stdout } = replay("--ai-payload", "--fuel", "hybrid", "drive.csv");
   expect(JSON.stringify(JSON.parse(stdout))).toMatch(/"hybrid"/);
@@ -48,6 +59,7 @@ test.each([
   [["empty.csv"], /^empty\.csv: Line 1: the file is empty/],
   [["drive.csv", "broken.csv"], /^broken\.csv: Line 3: gps_speed_kmh "fast"/],
   [["milliseconds.csv"], /^milliseconds\.csv: .* more than 48 hours/],
+  [["--fill-ups", "broken.csv", "drive.csv"], /^broken\.csv: .* after_drive column/],
   [["--fuel", "coal", "drive.csv"], /^--fuel coal: choose from petrol, diesel, hybrid/],
   [["--litres", "1598", "drive.csv"], /^--litres 1598: Enter litres, not cc/],
   [["--ai-payload", "parked.csv"], /^No trip was long enough/],

@@ -11,13 +11,14 @@ const CHOICES = {
 const choiceUsage = (name) => `[--${name} ${CHOICES[name].join("|")}]`;
 
 export const USAGE = `Usage: npm run -s replay -- [--json] ${choiceUsage("fuel")} ${choiceUsage("mass")}
-         [--litres 1.6] [--phone] ${choiceUsage("units")} [--ai-payload] [--export OUT] FILE...
+         [--litres 1.6] [--phone] [--fill-ups FILE] ${choiceUsage("units")} [--ai-payload] [--export OUT] FILE...
        npm run -s replay -- [--json] ${choiceUsage("units")} [--ai-payload] [--export OUT] --open FILE`;
 
 const OPTIONS = {
   json: { type: "boolean" },
   phone: { type: "boolean" },
   "ai-payload": { type: "boolean" },
+  "fill-ups": { type: "string" },
   open: { type: "string" },
   export: { type: "string" },
   help: { type: "boolean", short: "h" },
@@ -39,10 +40,13 @@ export const readOptions = (args) => {
   const litres = displacementField.safeParse(values.litres);
   if (!litres.success) throw new Error(`--litres ${values.litres}: ${litres.error.issues[0].message}`);
   if (values.open && files.length) throw new Error("--open takes one file, and no drive files beside it.");
+  if (values.open && values["fill-ups"])
+    throw new Error("--fill-ups goes with drive files, not with --open.");
   if (!values.open && !files.length) throw new Error(`Name at least one drive file.\n${USAGE}`);
 
   return {
     files,
+    fillUpFile: values["fill-ups"],
     open: values.open,
     exportTo: values.export,
     vehicle: {

@@ -28,13 +28,12 @@ export const analyseTrip = async ({ samples, vehicle, faultCodes = [] }, options
 
   const { startT, engine, track, alongM, fuel, gaps, carried } = trip;
   const measured = await measureSeries(trip.series, vehicle, { gapKm: gaps.km, source: fuel.source, pause });
-  const { basis, totals, breakdown, deductions, added, stretches, events, startCoolantC, perSecond } =
-    measured;
+  const { totals, breakdown, deductions, stretches, engineChecks, startCoolantC, perSecond } = measured;
   const series = { ...trip.series, accelMs2: perSecond.accelMs2, phase: perSecond.phase };
   await pause();
   const route = buildRoute(track, track.from, alongM, measured);
   await pause();
-  const timeline = buildTimeline(series, perSecond.part, basis === "fuel");
+  const timeline = buildTimeline(series, perSecond.part, totals.fuelUsedL !== null);
   await pause();
   const steady = measureSteady(series, vehicle);
   const codes = faultCodes.map(({ t, code }) => ({ code, t: clamp(t - startT, 0, totals.durationS - 1) }));
@@ -48,9 +47,7 @@ export const analyseTrip = async ({ samples, vehicle, faultCodes = [] }, options
     phases: measured.phases,
     signals: [...electricalSignals(engine, codes), ...measured.signals],
     report: {
-      ...{ basis, breakdown, deductions, added, stretches, fuel, startCoolantC, timeline, gaps, carried },
-      engineChecks: measured.engineChecks,
-      harshBrakingCount: events.harsh.filter(({ braking }) => braking).length,
+      ...{ breakdown, deductions, stretches, engineChecks, fuel, startCoolantC, timeline, gaps, carried },
       electricShare: electricShare(series, vehicle),
       elevation: buildElevation(trip.heightNodes),
       steady: steady.curve,

@@ -1,17 +1,12 @@
 import { classCar } from "../car/classCar.js";
 import { litresOf } from "../car/estimate.js";
 import { SHORTEST_CONSUMPTION_KM } from "./accountFor.js";
-import { explainFuel } from "./measuring/addedFuel.js";
 import { totalClimbM } from "./measuring/climb.js";
 import { engineChecks, engineSignals, measureWarmUp } from "./measuring/engineHealth.js";
 import { accelerations, classify, findStandstills, findStops, totalByPart } from "./measuring/phases.js";
 import { findHarshEvents, scoreDriving, unevenPoints } from "./measuring/score.js";
 import { sumTrip } from "./measuring/sumTrip.js";
 import { SECONDS_PER_HOUR } from "./motion.js";
-import { finish } from "./series.js";
-
-/** Fuel measured over less of the distance than this cannot explain the trip, so the model does. */
-const EXPLAINING_SHARE = 0.5;
 
 const measureDistance = ({ speedKmh, fuelRateLh }, gapKm) => {
   let sumKmh = 0;
@@ -35,7 +30,6 @@ const measureDistance = ({ speedKmh, fuelRateLh }, gapKm) => {
   return {
     distanceKm,
     maxSpeedKmh,
-    explainsTrip: fuelledKmh >= EXPLAINING_SHARE * sumKmh,
     fuelUsedL: allLh === null ? null : allLh / SECONDS_PER_HOUR,
     fuelShare: allLh === null ? null : distanceKm && fuelledKm / distanceKm,
     lPer100: fuelledKm >= SHORTEST_CONSUMPTION_KM ? (fuelledLh / fuelledKmh) * 100 : null,
@@ -57,7 +51,7 @@ export const measureSeries = async (
   { gapKm = 0, source = "engine", pause = () => {} } = {},
 ) => {
   const { speedKmh, gradePct, coolantC } = series;
-  const { explainsTrip, ...distance } = measureDistance(series, gapKm);
+  const distance = measureDistance(series, gapKm);
   const hasFuel = distance.fuelUsedL !== null;
   const accelMs2 = accelerations(speedKmh);
   const standstills = findStandstills(speedKmh);
@@ -80,14 +74,6 @@ export const measureSeries = async (
   const signals = engineSignals(series, part, vehicle);
   const climbM = totalClimbM(speedKmh, gradePct);
   await pause();
-  const measuredL = explainsTrip ? distance.fuelUsedL : null;
-  const added = finish(
-    explainFuel(
-      series,
-      { part, standstills, warmUp, measuredL },
-      { ...vehicle, fuelType: classCar(vehicle).family },
-    ),
-  );
   const stopCount = events.stops.length;
   const { sums, lessons, stretches } = await sumTrip(
     series,
@@ -96,7 +82,6 @@ export const measureSeries = async (
   );
 
   return {
-    basis: hasFuel ? "fuel" : "time",
     totals: {
       ...distance,
       durationS: speedKmh.length,
@@ -115,7 +100,6 @@ export const measureSeries = async (
     deductions,
     phases,
     breakdown,
-    added,
     sums,
     lessons,
     stretches,

@@ -93,11 +93,3 @@ export const movingMean = (values, half) => {
   }
   return means;
 };
-
-/** Runs a generator that yields between its passes to the end, without pausing. */
-export const finish = (passes) => {
-  for (;;) {
-    const { done, value } = passes.next();
-    if (done) return value;
-  }
-};

@@ -8,7 +8,7 @@ const HALF_WINDOW_S = 15;
  * above `heldKmh`, the speed that was really held around each second. `speedKmh` tells where the legs are.
  * A crawl is left as it was, since its waves are the traffic's.
  */
-export const smoothDrive = (speedKmh, drivenKmh = speedKmh, crawling = []) => {
+export const smoothDrive = (speedKmh, drivenKmh, crawling) => {
   const [kmh, heldKmh] = [drivenKmh.slice(), drivenKmh.slice()];
   for (const { from, to } of runsOf(speedKmh.length, (t) => speedKmh[t] >= STANDING_KMH && !crawling[t])) {
     const leg = movingMean(drivenKmh.slice(from, to), HALF_WINDOW_S);

@@ -168,7 +168,7 @@ test("on a full disk, a trip that is not converted yet still shows its report", 
   const { trips } = await install(TWO_TRIPS);
   await storage.connection.run((db) => db.execAsync("PRAGMA max_page_count = 1"));
   const { trip, report } = await loadReport(storage, trips[1].id);
-  expect([report.basis, trip.climbM > 100]).toEqual(["fuel", true]);
+  expect([report.fuel.missing, trip.climbM > 100]).toEqual([null, true]);
   expect(await storage.reports.listStale()).toHaveLength(2);
 });
 
