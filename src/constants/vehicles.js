@@ -38,6 +38,9 @@ export const MASS_CLASSES = {
   large: { label: "Large", example: "SUV, van, pickup" },
 };
 
+/** The demo's car, a family saloon. */
+export const SIMULATED_CAR = { massClass: "medium", displacementL: 2 };
+
 export const MAX_NAME_LENGTH = 40;
 export const MAX_TITLE_LENGTH = 60;
 export const DISPLACEMENT_RANGE_L = { min: 0.6, max: 8 };

@@ -9,6 +9,7 @@ import { BackgroundStatusCard } from "../components/record/BackgroundStatusCard.
 import { AutoEndCard } from "../components/settings/AutoEndCard.js";
 import { CurrencyField } from "../components/settings/CurrencyField.js";
 import { UnitsControl } from "../components/settings/UnitsControl.js";
+import { DemoCard } from "../components/trips/DemoCard.js";
 import { DISCLAIMERS } from "../constants/disclaimers.js";
 
 export const SettingsScreen = ({ navigation }) => (
@@ -29,6 +30,7 @@ export const SettingsScreen = ({ navigation }) => (
     />
     <DataSummaryCard />
     <DeleteDataButton />
+    <DemoCard />
     <Card title="Good to know">
       {Object.values(DISCLAIMERS).map((disclaimer) => (
         <AppText key={disclaimer} variant="secondary">

@@ -4,7 +4,7 @@ import { systemClock } from "../device/clock.js";
 import { readLocationBlock } from "../device/locationAccess.js";
 import { watchSteps } from "../device/steps.js";
 import { createRecorder } from "../recording/recorder.js";
-import { demoVehicle } from "../simulation/demo.js";
+import { demoVehicle } from "../trips/demoVehicle.js";
 import { adaptersAreSimulated, openAdapterSession } from "./adapter.js";
 import { forgetLocation, holdLocation, releaseLocation } from "./locationUse.js";
 import { createStarter } from "./startAttempt.js";

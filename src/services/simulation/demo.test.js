@@ -15,7 +15,9 @@ test("each unusual day of the week is put down to what happened on it, and no ot
   const trips = await loadPage(storage);
   const worse = trips.filter(({ explanation }) => explanation.usual?.trend === "worse");
   expect(trips).toHaveLength(14);
-  expect(Object.fromEntries(worse.map((trip) => [trip.title, trip.explanation.usual.causes[0].kind]))).toEqual({
+  expect(
+    Object.fromEntries(worse.map((trip) => [trip.title, trip.explanation.usual.causes[0].kind])),
+  ).toEqual({
     "Thursday morning": "cold",
     "Friday evening": expect.stringMatching(/speed|uneven/),
     "Saturday morning": "crawling",
