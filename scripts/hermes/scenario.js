@@ -1,0 +1,84 @@
+import { loadPayload } from "../../src/services/aiReport/payload.js";
+import { ADAPTER_CHARACTERS } from "../../src/services/simulation/adapterCharacters.js";
+import { addDemoWeek } from "../../src/services/simulation/demo.js";
+import { playDrive } from "../../src/services/simulation/playDrive.js";
+import { simulateDrive } from "../../src/services/simulation/simulateDrive.js";
+import { createStorage } from "../../src/services/storage/createStorage.js";
+import { readDriveCsv } from "../../src/services/storage/driveCsv.js";
+import { exportData } from "../../src/services/storage/transfer/exportData.js";
+import { importData } from "../../src/services/storage/transfer/importData.js";
+import { tripToCsv } from "../../src/services/storage/transfer/tripCsv.js";
+import { loadReport } from "../../src/services/trips/loadReport.js";
+import { refreshReports } from "../../src/services/trips/refresh.js";
+import { storyOf } from "../../src/services/wording/storyOf.js";
+import { FORMATS } from "../../src/utils/format.js";
+
+const NOW_MS = Date.UTC(2026, 4, 11, 12);
+const DAY_MS = 86_400_000;
+const DRIVE_S = 900;
+const DRIVES = [
+  { fuelType: "petrol", character: ADAPTER_CHARACTERS.genuine },
+  { fuelType: "petrol", character: ADAPTER_CHARACTERS.kLine, haste: 1 },
+  { fuelType: "petrol", phone: true },
+  { fuelType: "diesel", character: ADAPTER_CHARACTERS.genuine },
+  { fuelType: "hybrid", character: ADAPTER_CHARACTERS.genuine },
+];
+
+const openStorage = (driver) => {
+  let count = 0;
+  return createStorage({ driver, newId: () => `id-${++count}`, now: () => NOW_MS });
+};
+
+/** Through the simulated adapter, the ELM327 dialogue and the recorder. */
+const recordDrives = async (storage) => {
+  const vehicles = {};
+  const tripIds = [];
+  for (const [seed, { fuelType, haste, ...playback }] of DRIVES.entries()) {
+    const details = { name: `Škoda 🚗 ${fuelType}`, fuelType, massClass: "medium", displacementL: 2 };
+    const vehicle = (vehicles[fuelType] ??= await storage.vehicles.add(details));
+    const rows = simulateDrive({ seed, fuelType, haste, durationS: DRIVE_S });
+    const originMs = NOW_MS - (DRIVES.length - seed) * DAY_MS;
+    tripIds.push(...(await playDrive({ storage, rows, vehicle, originMs, ...playback })));
+  }
+  return tripIds;
+};
+
+const readReports = async (storage) => {
+  const reports = [];
+  for (const { id } of await storage.trips.page()) {
+    const loaded = await loadReport(storage, id);
+    const { trip, report, route, explanation } = loaded;
+    const stories = Object.values(FORMATS).map((format) => storyOf(loaded, format));
+    reports.push({ trip, report, route, explanation, stories });
+  }
+  return reports;
+};
+
+const moveToNewPhone = async (from, to) => {
+  const pieces = [];
+  await exportData(from, { withRoutes: true, write: (text) => pieces.push(text) });
+  const bytes = new TextEncoder().encode(pieces.join(""));
+  const readBytes = async (offset, length) => bytes.subarray(offset, offset + length);
+  const added = await importData(to, { size: bytes.length, readBytes });
+  await refreshReports(to);
+  return added;
+};
+
+/** Uses the app's services from end to end on the databases that `newDriver()` gives, and returns all that came out. */
+export const playScenario = async (newDriver) => {
+  const [storage, newPhone] = [openStorage(newDriver()), openStorage(newDriver())];
+  const tripIds = await recordDrives(storage);
+  await addDemoWeek(storage, { phone: false });
+  const recordings = [];
+  for (const id of tripIds) recordings.push(await storage.samples.readPacked(id));
+  const csv = await tripToCsv(storage, tripIds[0], { withPositions: true });
+  await storage.privacy.removeRoute(tripIds[2]);
+  return {
+    recordings,
+    csvRows: readDriveCsv(csv),
+    aiPayload: await loadPayload(storage, tripIds[1]),
+    reports: await readReports(storage),
+    imported: await moveToNewPhone(storage, newPhone),
+    importedReports: await readReports(newPhone),
+  };
+};
