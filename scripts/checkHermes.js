@@ -31,7 +31,9 @@ const compile = () => {
   const release = ["--platform", "android", "--dev", "false", "--minify", "false"];
   const files = ["--entry-file", "scripts/hermes/entry.js", "--bundle-output", bundle];
   run(process.execPath, resolve("expo/bin/cli"), "export:embed", ...release, ...files);
-  const parts = [resolve("sql.js/dist/sql-asm-memory-growth.js"), bundle].map((file) => fs.readFileSync(file));
+  const parts = [resolve("sql.js/dist/sql-asm-memory-growth.js"), bundle].map((file) =>
+    fs.readFileSync(file),
+  );
   fs.writeFileSync(program, [SQLITE_HOST, ...parts].join(";\n"));
   const compiler = resolve(`hermes-compiler/hermesc/${COMPILERS[process.platform]}/hermesc`);
   run(compiler, "-w", "-O", "-emit-binary", "-out", bytecode, program);

@@ -9,6 +9,8 @@ const shown = (value) => String(JSON.stringify(value)).slice(0, 200);
 /** Each place at which two JSON values differ, in words. */
 export const differencesBetween = (a, b, place = "") => {
   if (isObject(a) && isObject(b))
-    return Object.keys({ ...a, ...b }).flatMap((key) => differencesBetween(a[key], b[key], `${place}/${key}`));
+    return Object.keys({ ...a, ...b }).flatMap((key) =>
+      differencesBetween(a[key], b[key], `${place}/${key}`),
+    );
   return a === b || isClose(a, b) ? [] : [`${place}: ${shown(a)} against ${shown(b)}`];
 };

@@ -1,5 +1,5 @@
 // What runs on Hermes. It prints one line of JSON.
-/* global initSqlJs, print */
+/* global initSqlJs */
 import { TextDecoder } from "expo/src/winter/TextDecoder";
 import { run as timeAnalysis } from "../bench/analysis.bench.js";
 import { driverOver } from "./memoryDriver.js";

@@ -5,7 +5,7 @@ const SECTIONS = [
   { metres: 1800, limitKmh: 48, bendM: 700, swingRad: 0.5, lightsM: [700, 1400] },
   { metres: 2600, limitKmh: 66, bendM: 1500, swingRad: 0.8, lightsM: [] },
   { metres: 4200, limitKmh: 84, bendM: 2800, swingRad: 0.6, lightsM: [4150] },
-  { metres: 9000, limitKmh: 106, bendM: 9000, swingRad: 0.35, lightsM: [] },
+  { metres: 9000, limitKmh: 96, bendM: 9000, swingRad: 0.35, lightsM: [] },
   { metres: 1900, limitKmh: 75, bendM: 2400, swingRad: 0.7, lightsM: [] },
   { metres: 2500, limitKmh: 47, bendM: 900, swingRad: 0.6, lightsM: [300, 1000, 1800] },
 ];

@@ -6,11 +6,11 @@ import { createEngine } from "./simulatedEngine.js";
 
 const DRIVERS = {
   calm: { paceShare: 1, fastKmh: 0, surgeKmh: 0, accelMs2: 1.4, brakingMs2: 1.2, powerWPerKg: 16 },
-  hurried: { paceShare: 1.06, fastKmh: 14, surgeKmh: 9, accelMs2: 2.3, brakingMs2: 3.5, powerWPerKg: 28 },
+  hurried: { paceShare: 1.06, fastKmh: 18, surgeKmh: 9, accelMs2: 2.3, brakingMs2: 3.5, powerWPerKg: 28 },
 };
-const FAST_ROAD_KMH = 100;
+const FAST_ROAD_KMH = 90;
 const SURGE_PERIOD_S = 32;
-const JAM = { fromM: 11_500, toM: 13_100, kmh: 13, waveKmh: 9, waveS: 50 };
+const JAM = { fromM: 11_300, toM: 13_100, kmh: 11, waveKmh: 8, waveS: 50 };
 const RED_LIGHT_S = [14, 26];
 const PARKED_S = 6;
 /** The driver starts to slow for a lower limit this far ahead. */
