@@ -25,12 +25,7 @@ export const AdapterPairingScreen = ({ route, navigation }) => {
   };
   const content = (vehicle) =>
     chosenView === "paired" ? (
-      <PairedAdapter
-        vehicle={vehicle}
-        isDiesel={pairing.found?.isDiesel}
-        onSearch={() => setView("search")}
-        onUnpaired={leaveUnpaired}
-      />
+      <PairedAdapter vehicle={vehicle} onSearch={() => setView("search")} onUnpaired={leaveUnpaired} />
     ) : (
       <AdapterSearch onChoose={pairing.begin} />
     );

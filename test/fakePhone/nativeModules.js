@@ -106,6 +106,7 @@ export const appState = {
 
 export const clock = {
   now: () => phone.clock.now(),
+  timersRun: () => phone.clock.timersRun(),
   setTimer: (callback, delayMs) => {
     const { launches } = phone;
     return phone.clock.setTimer(() => launches === phone.launches && callback(), delayMs);

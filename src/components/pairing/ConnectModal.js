@@ -51,7 +51,9 @@ export const ConnectModal = ({ pairing: { isOpen, device, step = "connect", erro
           message={explainError(error)}
         />
       ) : (
-        <AppText variant="secondary">An older car can take 20 seconds to answer.</AppText>
+        <AppText variant="secondary">
+          If your phone asks to pair, accept. An older car can take 20 seconds to answer.
+        </AppText>
       )}
       <View style={styles.buttons}>
         {error ? <Button title="Retry" icon="refresh" onPress={retry} /> : null}

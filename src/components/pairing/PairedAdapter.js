@@ -30,7 +30,7 @@ const ReadingsCard = ({ vehicle }) => (
   </Card>
 );
 
-export const PairedAdapter = ({ vehicle, isDiesel, onSearch, onUnpaired }) => {
+export const PairedAdapter = ({ vehicle, onSearch, onUnpaired }) => {
   const [isAsking, setAsking] = useState(false);
   const { kind, quality, title, message } = fuelOutlook(vehicle);
   const unpair = async () => {
@@ -48,7 +48,7 @@ export const PairedAdapter = ({ vehicle, isDiesel, onSearch, onUnpaired }) => {
           When you start a trip in {vehicle.name}, it connects by itself.
         </AppText>
       </Card>
-      <FuelTypeNotice vehicle={vehicle} isDiesel={isDiesel} />
+      <FuelTypeNotice vehicle={vehicle} />
       <Callout tone={TONES[quality]} icon="gas-station" title={title} message={message} />
       {kind === "needsDisplacement" ? <EngineSizeCard vehicle={vehicle} /> : null}
       <ReadingsCard vehicle={vehicle} />

@@ -1,10 +1,11 @@
 import { useEffect, useState } from "react";
+import { heedFuelWord } from "../../services/obd/fuelWord.js";
 import { examineCar } from "../../services/runtime/adapter.js";
 import { storage } from "../../services/runtime/storage.js";
 
 /**
  * Pairs a vehicle with the device passed to `begin`. Only a car that answered is stored, and a failed or
- * cancelled attempt leaves the vehicle as it was. `found` is what the last success learnt.
+ * cancelled attempt leaves the vehicle as it was.
  * `onPaired` must keep its identity between renders.
  */
 export const usePairing = (vehicleId, onPaired) => {
@@ -17,12 +18,12 @@ export const usePairing = (vehicleId, onPaired) => {
     const update = (changes) => isCurrent && setProgress((current) => ({ ...current, ...changes }));
     const adapterId = attempt.device.id;
     const { result, cancel } = examineCar(adapterId, (step) => update({ step }));
-    const save = async (found) => {
+    const save = async ({ supportedPids, namedFuelType }) => {
       if (!isCurrent) return;
-      await storage.vehicles.update(vehicleId, { adapterId, supportedPids: found.supportedPids });
+      const fuelChanges = heedFuelWord(await storage.vehicles.get(vehicleId), namedFuelType);
+      await storage.vehicles.update(vehicleId, { adapterId, supportedPids, ...fuelChanges });
       // Queued behind the screen's own reload, so that the result never shows the vehicle as it was.
       await storage.vehicles.get(vehicleId);
-      update({ found });
       onPaired();
       if (isCurrent) setAttempt(null);
     };

@@ -87,7 +87,7 @@ describe.each(["ios", "android"])("on %s", (system) => {
     ],
   ])("finds the chip of %s, and lets go of it afterwards", async (_, layout) => {
     radio.addAdapter({ car, layout });
-    expect(await examine()).toEqual({ supportedPids: ["0C", "10"], isDiesel: null });
+    expect(await examine()).toEqual({ supportedPids: ["0C", "10"], namedFuelType: null });
     expect(radio.connections.size).toBe(0);
   });
 

@@ -11,8 +11,17 @@ const QUICK_RETRIES = 2;
  * Keeps a vehicle's adapter streaming for as long as a trip lasts: it connects, starts up, polls, and
  * starts again after any failure. A failure itself triggers the next attempt, so it needs no timer.
  * The status is "connecting" for at most 10 s, and then "live" or "lost". A stopped session can be started again.
+ * `settleFuelType(named)` is told the fuel that the car names, and resolves to the one to go by.
  */
-export const createAdapterSession = ({ link, clock, vehicle, onReading, onStatus, onFailure }) => {
+export const createAdapterSession = ({
+  link,
+  clock,
+  vehicle,
+  onReading,
+  onStatus,
+  onFailure,
+  settleFuelType,
+}) => {
   const deadlines = createDeadlines(clock);
   // A list that was cut short by a hiccup must not hide what the car is known to have.
   const knownPids = new Set(vehicle.supportedPids);
@@ -48,7 +57,10 @@ export const createAdapterSession = ({ link, clock, vehicle, onReading, onStatus
         isConnected = true;
         await link.init();
         for (const pid of await link.supportedPids()) knownPids.add(pid);
-        await link.stream([...knownPids], { fuelType: vehicle.fuelType, onReading: deliver });
+        const named = await link.namedFuelType([...knownPids]);
+        const fuelType = (named && (await settleFuelType?.(named))) ?? vehicle.fuelType;
+        if (run !== own) return;
+        await link.stream([...knownPids], { fuelType, onReading: deliver });
       } catch (error) {
         if (run !== own) return;
         onFailure?.(error);

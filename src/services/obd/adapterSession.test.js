@@ -1,6 +1,8 @@
 import { sum } from "d3-array";
 import * as fc from "fast-check";
-import { instantFuelRateLh } from "../analysis/fuelRate.js";
+import { expectWithin } from "../../../test/drives.js";
+import { FUEL_TYPES } from "../../constants/vehicles.js";
+import { FUEL_SOURCES, rateFrom } from "../analysis/fuelRate.js";
 import { ADAPTER_CHARACTERS } from "../simulation/adapterCharacters.js";
 import { carFromDrive, constantCar } from "../simulation/carFromDrive.js";
 import { createSimulatedAdapter } from "../simulation/simulatedAdapter.js";
@@ -13,10 +15,23 @@ import { PIDS } from "./pids.js";
 const ORIGIN_MS = 1_800_000_000_000;
 const PETROL = { rpm: 1800, wheelSpeedKmh: 50, mafGs: 9, coolantC: 88, lambda: 1, voltageV: 14.2 };
 
+const instantFuelRateLh = (values, { fuelType, displacementL }) =>
+  FUEL_SOURCES.map((source) => rateFrom(source, values, { fuel: FUEL_TYPES[fuelType], displacementL })).find(
+    (lh) => lh !== null,
+  ) ?? null;
+
 /** Starts 10 s before second 0, with timers frozen. `garble` rewrites the packets that reach the app. */
-const startSession = ({ car, character, fuelType = "petrol", garble, transport }) => {
+const startSession = ({
+  car,
+  character,
+  fuelType = "petrol",
+  garble,
+  transport,
+  timersRun,
+  settleFuelType,
+}) => {
   const clock = createVirtualClock(ORIGIN_MS - 10_000);
-  clock.freezeTimers(true);
+  clock.freezeTimers(!timersRun);
   const secondsIn = (atMs = clock.now()) => (atMs - ORIGIN_MS) / 1000;
   const seen = { readings: [], statuses: [], commands: [] };
   const onCommand = (command) => seen.commands.push({ command, t: secondsIn() });
@@ -33,6 +48,7 @@ const startSession = ({ car, character, fuelType = "petrol", garble, transport }
     link: createObdLink({ transport: transport ?? { connect }, clock }),
     clock,
     vehicle: { fuelType },
+    settleFuelType,
     onReading: (reading) => seen.readings.push({ ...reading, t: secondsIn(reading.atMs) }),
     onStatus: (status) => seen.statuses.push({ status, t: secondsIn() }),
   });
@@ -41,6 +57,7 @@ const startSession = ({ car, character, fuelType = "petrol", garble, transport }
     ...seen,
     ...session,
     adapter,
+    clock,
     until: (t) => clock.advanceTo(ORIGIN_MS + t * 1000),
     /** As `until`, with a fix waking the app each second. */
     wakeUntil: async (t) => {
@@ -140,6 +157,38 @@ describe("sources", () => {
     expect(run.statusNames()).toEqual(["connecting", "live"]);
   });
 
+  test.each([
+    ["genuine", ["0B", "0C", "0D", "10", "5E"], "fuelRateLh", "mafGs"],
+    ["kLine", ["0B", "0C", "0D", "10", "5E"], "fuelRateLh", "mafGs"],
+    ["clone", ["0B", "0C", "0D", "0F", "10"], "mafGs", "mapKpa"],
+  ])(
+    "on the %s adapter, the next source is read now and then, at no cost to the best",
+    async (character, pids, best, next) => {
+      const run = await readUntil(60, { car: { ...everything, pids }, character });
+      expect(run.having(best, 0, 60)).toHaveLength(60);
+      expectWithin(run.having(next, 0, 60).length, 10, 16);
+    },
+  );
+
+  test("the ethanol share is read once a minute", async () => {
+    const run = await readUntil(100, { car: constantCar({ ...PETROL, ethanolPct: 80 }) });
+    expect(run.having("ethanolPct", -10).map(({ ethanolPct }) => ethanolPct)).toEqual([80, 80]);
+  });
+
+  test("a car that names its fuel is read as the fuel that is then settled on", async () => {
+    const settleFuelType = jest.fn(async (named) => named);
+    const car = { ...constantCar({ fuelRateLh: 9 }), pids: ["9D"], fuelType: "diesel" };
+    const run = await readUntil(5, { car, fuelType: "petrol", settleFuelType });
+    expect(settleFuelType.mock.calls).toEqual([["diesel"]]);
+    expect(run.having("fuelRateLh")[0].fuelRateLh).toBeCloseTo(9, 2);
+  });
+
+  test("rpm comes from the unit that gives air, not from a lower address", async () => {
+    const gearbox = { address: 0x0b, pids: ["0C"], values: { rpm: 600 } };
+    const run = await readUntil(20, { character: { protocol: 7, otherUnits: [gearbox] } });
+    expect(new Set(run.having("rpm", -10).map(({ rpm }) => rpm))).toEqual(new Set([1800]));
+  });
+
   test("a fuel rate that is only ever 0 gives way to air flow", async () => {
     const run = await readUntil(30, { car: constantCar({ ...PETROL, fuelRateLh: 0 }) });
     expect([run.having("fuelRateLh").length, run.having("mafGs", 0, 30).length]).toEqual([0, 30]);
@@ -208,6 +257,41 @@ describe("sources", () => {
     expect(run.timesSent(/^0120$/)).toBe(0);
     expect(run.having("mafGs", 10, 20)).toHaveLength(10);
   });
+});
+
+describe("on a fast link", () => {
+  test("no filler is sent while timers run, and the car is still asked under 10 times a second", async () => {
+    const run = await readUntil(60, { character: "fast", timersRun: true });
+    expect(run.timesSent(/^ATRV$/)).toBe(0);
+    expectWithin(run.timesSent(/^01/) / 70, 8, 9);
+  });
+
+  test("locking the phone during a wait costs only the time to the next wake-up", async () => {
+    const run = await readUntil(20, { character: "fast", timersRun: true });
+    run.clock.freezeTimers(true);
+    await run.wakeUntil(22);
+    await run.until(61);
+    expect(run.having("mafGs", 22, 60)).toHaveLength(38);
+  });
+});
+
+test.each([
+  [25_000, { mayBond: true }, "ready"],
+  [25_000, {}, "adapterSilent"],
+  [60_000, { mayBond: true }, "adapterSilent"],
+])("an adapter that takes %d ms to bond, with %j, ends as %s", async (bondMs, options, outcome) => {
+  const clock = createVirtualClock();
+  const transport = createSimulatedAdapter({ clock, car: constantCar(PETROL), character: { bondMs } });
+  const link = createObdLink({ transport, clock });
+  const result = link
+    .connect()
+    .then(() => link.init(options))
+    .then(
+      () => "ready",
+      ({ kind }) => kind,
+    );
+  await clock.advanceBy(40_000);
+  expect(await result).toBe(outcome);
 });
 
 describe("sharing a request", () => {

@@ -1,4 +1,4 @@
-import { COOLANT_PIDS, FUEL_SOURCES, fuelSourceOf, lambdaPids } from "./wantedValues.js";
+import { COOLANT_PIDS, SOURCE_PIDS, fuelSourcesOf, lambdaPids } from "./wantedValues.js";
 
 const STILL_GET = "Trips still get a Driving Score and engine notes.";
 
@@ -47,7 +47,7 @@ const OUTLOOKS = {
 const hasAny = (supportedPids, pids) => pids.some((pid) => supportedPids.includes(pid));
 
 const outlookKind = ({ supportedPids, fuelType, displacementL }) => {
-  const source = fuelSourceOf(supportedPids);
+  const [source] = fuelSourcesOf(supportedPids);
   if (source === "engine") return source;
   if (!source || (source === "pressure" && !supportedPids.includes("0C"))) return "noSource";
   const isDiesel = fuelType === "diesel";
@@ -65,9 +65,9 @@ export const fuelOutlook = (vehicle) => {
 /** The values that the app can use, in a driver's words, with those that this car reports first. */
 export const listReadings = ({ supportedPids, fuelType }) =>
   [
-    ["Fuel use", FUEL_SOURCES.engine],
-    ["Air flow", FUEL_SOURCES.airflow],
-    ["Air pressure", FUEL_SOURCES.pressure],
+    ["Fuel use", SOURCE_PIDS.engine],
+    ["Air flow", SOURCE_PIDS.airflow],
+    ["Air pressure", SOURCE_PIDS.pressure],
     ["Air and fuel mixture", lambdaPids(fuelType)],
     ["Road speed", ["0D"]],
     ["Engine speed", ["0C"]],

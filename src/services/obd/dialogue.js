@@ -24,6 +24,9 @@ export const createDialogue = ({ channel, clock, deadlines }) => {
   let endedBy = null;
   let inStep = true;
   let lastRequestMs = -Infinity;
+  /** A gearbox or a hybrid's controller can give an rpm of its own. The engine is the unit that gives air. */
+  let engineUnit;
+  let stopWaiting = null;
 
   const takeInFlight = () => {
     const taken = inFlight;
@@ -44,13 +47,22 @@ export const createDialogue = ({ channel, clock, deadlines }) => {
     endedBy = error;
     stopListening();
     takeInFlight()?.reject(error);
+    stopWaiting?.();
   };
 
   const stopListening = channel.listen((packet) => {
     if (!inFlight) return;
     if (received.length < MAX_REPLY_LENGTH) received += packet;
     if (!packet.includes(PROMPT)) return;
-    settle(parseReply(inFlight.command, received.split(PROMPT, 1)[0], inFlight.isCanBus));
+    const { command, isCanBus } = inFlight;
+    const { engineUnit: gaveAir, ...reply } = parseReply(
+      command,
+      received.split(PROMPT, 1)[0],
+      isCanBus,
+      engineUnit,
+    );
+    engineUnit = gaveAir ?? engineUnit;
+    settle(reply);
   }, end);
 
   /** Resolves to the parsed reply, or to `{ error: "timeout" }`. Rejects once the channel has ended. */
@@ -63,17 +75,25 @@ export const createDialogue = ({ channel, clock, deadlines }) => {
       channel.write(`${command}\r`);
     });
 
-  const mustWait = () => !inStep || Math.abs(clock.now() - lastRequestMs) < MIN_REQUEST_GAP_MS;
+  const waitLeftMs = () => MIN_REQUEST_GAP_MS - Math.abs(clock.now() - lastRequestMs);
+
+  /** A deadline, so that if the phone is locked just then, the next wake-up ends the wait. */
+  const wait = (ms) =>
+    new Promise((resolve) => {
+      const cancel = deadlines.set(resolve, ms);
+      stopWaiting = () => resolve(cancel());
+    });
 
   /**
    * Sends a request that reaches the car, and stamps the reply with the time of asking.
    *
-   * Until it may go, the adapter is asked for its voltage instead. A timer would stall on a locked
-   * Android phone, whereas a reply always wakes the app. It also proves that the adapter is listening:
+   * Where timers run, it waits for its turn. On a locked Android phone they do not, so until it may go, the adapter
+   * is asked for its voltage: a reply always wakes the app. That also proves that the adapter is listening:
    * a busy one swallows the first characters, and the rest of "0104" is the order to clear fault codes.
    */
   const request = async (command, options) => {
-    for (let fillers = 0; mustWait(); fillers++) {
+    if (inStep && !endedBy && waitLeftMs() > 0 && clock.timersRun()) await wait(waitLeftMs());
+    for (let fillers = 0; !inStep || waitLeftMs() > 0; fillers++) {
       const { error } = await send(VOLTAGE_COMMAND);
       if (error === "timeout" || fillers >= MAX_FILLERS) throw obdError("adapterSilent");
     }

@@ -43,7 +43,7 @@ const olderBusMessage = (line) => {
 };
 
 /**
- * Joins a reply's lines of hex digits into one `{ bytes, isCan }` a message, lowest sender first.
+ * Joins a reply's lines of hex digits into one `{ sender, bytes, isCan }` a message, lowest sender first.
  * Each line's shape tells its framing, because clones ignore the header setting. `isCan` is undefined
  * without headers. Messages that were cut short are left out, and padding is removed where a length is given.
  */

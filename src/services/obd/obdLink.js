@@ -1,5 +1,6 @@
 import { createDeadlines } from "./deadlines.js";
 import { createDialogue } from "./dialogue.js";
+import { askFuelType } from "./fuelWord.js";
 import { obdError } from "./obdError.js";
 import { pollCar } from "./pollCar.js";
 import { createSharingProbe } from "./sharingProbe.js";
@@ -8,8 +9,6 @@ import { findCar, listPids, resetAdapter } from "./startUp.js";
 const SCAN_MS = 15_000;
 /** Longer than the transport's own timeout, which does not cover finding the device's services. */
 const CONNECT_TIMEOUT_MS = 20_000;
-const PETROL_FUEL_CODES = [1, 17];
-const DIESEL_FUEL_CODES = [4, 19];
 
 /**
  * The link to one adapter. Failures are `obdError`s.
@@ -65,32 +64,34 @@ export const createObdLink = ({ transport, clock }) => {
     if (!opening.channels.length) throw obdError("notAdapter");
   };
 
-  const findChip = async (open) => {
+  const findChip = async (open, mayBond) => {
     let failure;
     for (const channel of open.channels) {
       if (open !== connection) break;
       open.dialogue = createDialogue({ channel, clock, deadlines });
-      failure = await resetAdapter(open.dialogue).catch((error) => error);
+      failure = await resetAdapter(open.dialogue, mayBond && channel === open.channels[0]).catch(
+        (error) => error,
+      );
       if (!failure) return;
       open.dialogue.end(failure);
     }
     throw failure;
   };
 
-  /** Resets the adapter and finds the car. It may be called again on the same connection. */
-  const init = async () => {
+  /**
+   * Resets the adapter and finds the car. It may be called again on the same connection.
+   * With `mayBond`, the likeliest channel is given time for the phone's own pairing question.
+   */
+  const init = async ({ mayBond = false } = {}) => {
     const open = current();
-    await (open.dialogue ? resetAdapter(open.dialogue) : findChip(open));
+    await (open.dialogue ? resetAdapter(open.dialogue) : findChip(open, mayBond));
     Object.assign(open, await findCar(open.dialogue));
   };
 
   const supportedPids = async () => listPids(current().dialogue, current().firstPids);
 
-  /** Null when the car does not say. */
-  const saysDiesel = async () => {
-    const code = (await current().dialogue.request("0151")).values?.[51];
-    return PETROL_FUEL_CODES.includes(code) ? false : DIESEL_FUEL_CODES.includes(code) || null;
-  };
+  /** The fuel type that the car names, or null. */
+  const namedFuelType = async (pids) => (pids.includes("51") ? askFuelType(current().dialogue) : null);
 
   /** Calls `onReading` once a second. It ends only by rejecting, with the cause. */
   const stream = async (pids, { fuelType, onReading }) => {
@@ -98,5 +99,5 @@ export const createObdLink = ({ transport, clock }) => {
     return pollCar({ dialogue, clock, pids, fuelType, isCanBus, sharing, onReading });
   };
 
-  return { scan, connect, init, supportedPids, saysDiesel, stream, disconnect, wake: deadlines.wake };
+  return { scan, connect, init, supportedPids, namedFuelType, stream, disconnect, wake: deadlines.wake };
 };

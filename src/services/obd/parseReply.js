@@ -16,6 +16,7 @@ const COMPLAINTS = [
 const ANSWER_OFFSET = 0x40;
 const REFUSAL = 0x7f;
 const LIST_SIZE = 4;
+const AIR_FIELDS = ["mafGs", "mapKpa"];
 
 const tidy = (text) => text.replace(NOISE, "").toUpperCase();
 
@@ -46,10 +47,11 @@ const wasAsked = (command, pid) => {
   return false;
 };
 
-/** The first unit with a real measurement wins. What follows the PIDs asked for is padding. */
+/** The first unit with a real measurement wins, and `engineUnit` is the one that gave air. What follows the PIDs asked for is padding. */
 const parseValues = (command, answers) => {
   let values = null;
-  for (const { bytes } of answers) {
+  let engineUnit;
+  for (const { sender, bytes } of answers) {
     for (let at = 1; at < bytes.length;) {
       const pid = HEX_BYTES[bytes[at]];
       const entry = PIDS[pid];
@@ -58,10 +60,11 @@ const parseValues = (command, answers) => {
       const value = entry.decode(bytes, at + 1);
       const known = values[pid];
       if (known == null || (!isMeasurement(entry, known) && isMeasurement(entry, value))) values[pid] = value;
+      if (sender && AIR_FIELDS.includes(entry.field) && isMeasurement(entry, value)) engineUnit ??= sender;
       at += 1 + entry.size;
     }
   }
-  return values && { values };
+  return values && { values, engineUnit };
 };
 
 const faultCode = (high, low) => "PCBU"[high >> 6] + HEX_BYTES[high & 0x3f] + HEX_BYTES[low];
@@ -92,8 +95,9 @@ const parseAnswers = (command, answers, isCanBus) => {
  * Reads all that the adapter sent for one command, with or without echo, spaces, line feeds and headers.
  * Returns one of `{ values }` (by PID), `{ supported }`, `{ faultCodes }`, `{ volts }`, `{ text }` and
  * `{ error, restarted }`, where `restarted` says that the adapter has lost its settings. It never throws.
+ * Where several units answer, `engineUnit` comes first, and then the lowest address.
  */
-export const parseReply = (sentCommand, raw, isCanBus) => {
+export const parseReply = (sentCommand, raw, isCanBus, engineUnit) => {
   const command = tidy(sentCommand);
   const text = tidy(raw);
   const lines = text
@@ -105,6 +109,8 @@ export const parseReply = (sentCommand, raw, isCanBus) => {
   const mode = parseInt(command.slice(0, 2), 16);
   const messages = assembleMessages(lines.filter((line) => HEX_LINE.test(line)));
   const answers = messages.filter(({ bytes }) => bytes[0] === mode + ANSWER_OFFSET);
+  const engineAt = answers.findIndex(({ sender }) => sender === engineUnit);
+  if (engineAt > 0) answers.unshift(...answers.splice(engineAt, 1));
   const wasRefused = ({ bytes }) => bytes[0] === REFUSAL && bytes[1] === mode;
   return (
     parseAnswers(command, answers, isCanBus) ??

@@ -1,3 +1,5 @@
+import { CHANNELS } from "../shapes/channels.js";
+
 const word = (bytes, at) => bytes[at] * 256 + bytes[at + 1];
 const byte = (bytes, at) => bytes[at];
 const percent = (bytes, at) => (bytes[at] * 100) / 255;
@@ -12,11 +14,12 @@ const airFromSensors = (bytes, at) => {
 };
 const firstCoolantSensor = (bytes, at) => (bytes[at] & 1 ? celsius(bytes, at + 1) : null);
 
-const AIR_FLOW = { field: "mafGs", min: 0, max: 650 };
-const COOLANT = { field: "coolantC", min: -40, max: 160 };
-// A lambda of 0 means that the sensor is not ready.
+const feeds = (field) => ({ field, min: CHANNELS[field].min, max: CHANNELS[field].max });
+const AIR_FLOW = feeds("mafGs");
+const COOLANT = feeds("coolantC");
+// A lambda of 0 means that the sensor is not ready. The car may stretch this scale, so it has limits of its own.
 const LAMBDA = { field: "lambda", decode: wordOver(32768), min: 0.001, max: 2, scaledBy: "4F" };
-export const VOLTAGE = { field: "voltageV", min: 6, max: 32 };
+export const VOLTAGE = feeds("voltageV");
 
 /**
  * Mode 01 values. `decode` gives the value on the standard's default scale, or null where the car says
@@ -25,16 +28,16 @@ export const VOLTAGE = { field: "voltageV", min: 6, max: 32 };
  */
 export const PIDS = {
   "01": { size: 4, decode: (bytes, at) => bytes[at] & 0x7f },
-  "03": { size: 2, decode: byte, field: "fuelStatus", min: 0, max: 16 },
-  "04": { size: 1, decode: percent, field: "engineLoadPct", min: 0, max: 100 },
+  "03": { size: 2, decode: byte, ...feeds("fuelStatus") },
+  "04": { size: 1, decode: percent, ...feeds("engineLoadPct") },
   "05": { size: 1, decode: celsius, ...COOLANT },
   "06": { size: 1, decode: trim },
   "07": { size: 1, decode: trim },
-  "0B": { size: 1, decode: byte, field: "mapKpa", min: 1, max: 255, scaledBy: "4F" },
-  "0C": { size: 2, decode: wordOver(4), field: "rpm", min: 0, max: 12000 },
-  "0D": { size: 1, decode: byte, field: "wheelSpeedKmh", min: 0, max: 254 },
+  "0B": { size: 1, decode: byte, ...feeds("mapKpa"), scaledBy: "4F" },
+  "0C": { size: 2, decode: wordOver(4), ...feeds("rpm") },
+  "0D": { size: 1, decode: byte, ...feeds("wheelSpeedKmh") },
   "0E": { size: 1, decode: (bytes, at) => bytes[at] / 2 - 64 },
-  "0F": { size: 1, decode: celsius, field: "intakeC", min: -40, max: 160 },
+  "0F": { size: 1, decode: celsius, ...feeds("intakeC") },
   10: { size: 2, decode: wordOver(100), ...AIR_FLOW, scaledBy: "50" },
   11: { size: 1, decode: percent },
   24: { size: 4, ...LAMBDA },
@@ -48,7 +51,8 @@ export const PIDS = {
   },
   50: { size: 4, decode: (bytes, at) => ({ mafGs: (bytes[at] * 10) / 655.35 || 1 }) },
   51: { size: 1, decode: byte },
-  "5E": { size: 2, decode: wordOver(20), field: "fuelRateLh", min: 0, max: 400 },
+  52: { size: 1, decode: percent, ...feeds("ethanolPct") },
+  "5E": { size: 2, decode: wordOver(20), ...feeds("fuelRateLh") },
   66: { size: 5, decode: airFromSensors, ...AIR_FLOW },
   67: { size: 3, decode: firstCoolantSensor, ...COOLANT },
   "9D": { size: 4, decode: wordOver(50), field: "fuelRateLh", min: 0, max: 80, inGramsPerS: true },

@@ -1,7 +1,7 @@
 import { VOLTAGE_COMMAND } from "./dialogue.js";
 import { PIDS } from "./pids.js";
 import { secondOf } from "./readingMerger.js";
-import { FAULT_CODES, FUEL_PIDS, fuelSourceOf, wantedValues } from "./wantedValues.js";
+import { FAULT_CODES, FUEL_PIDS, fuelSourcesOf, wantedValues } from "./wantedValues.js";
 
 const MAX_PIDS_PER_REQUEST = 6;
 const MISSES_UNTIL_QUIET = 3;
@@ -30,7 +30,7 @@ const isQuiet = (item) => item.misses >= MISSES_UNTIL_QUIET;
 export const createPollPlan = (supportedPids, fuelType) => {
   const listed = supportedPids.filter((pid) => PIDS[pid]);
   // The engine's list may have been lost while other units gave theirs.
-  const unlisted = fuelSourceOf(listed) ? [] : FUEL_PIDS;
+  const unlisted = fuelSourcesOf(listed).length ? [] : FUEL_PIDS;
   const items = new Map([
     ...[...listed, VOLTAGE_COMMAND, FAULT_CODES].map((key) => [key, newItem(key, 0)]),
     ...unlisted.map((key) => [key, newItem(key, MISSES_UNTIL_QUIET)]),
@@ -42,7 +42,7 @@ export const createPollPlan = (supportedPids, fuelType) => {
   const arrange = () => {
     const answering = [...items.keys()].filter((key) => !isQuiet(items.get(key)));
     active = [];
-    for (const { keys, everyS, essential = false } of wantedValues(fuelSourceOf(answering), fuelType)) {
+    for (const { keys, everyS, essential = false } of wantedValues(fuelSourcesOf(answering), fuelType)) {
       for (const item of keys.map((key) => items.get(key)).filter(Boolean)) {
         item.everyS = isQuiet(item) ? Math.max(everyS, QUIET_RETRY_S) : everyS;
         item.essential = essential && !isQuiet(item);

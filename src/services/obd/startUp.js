@@ -4,6 +4,8 @@ import { LIST_PIDS, PIDS } from "./pids.js";
 const RESET_TIMEOUT_MS = 3000;
 const SEARCH_TIMEOUT_MS = 20_000;
 const TRIES = 2;
+/** Some adapters bond when first listened to, and are silent until the driver accepts. Bluetooth allows 30 s. */
+const BONDING_TRIES = TRIES + 30_000 / RESET_TIMEOUT_MS;
 /** No echo, line feeds or spaces; headers on; find the protocol. A clone may refuse any of them. */
 const SETTINGS = ["ATE0", "ATL0", "ATS0", "ATH1", "ATSP0"];
 const CAN_PROTOCOL = /^A?[6-9]$/;
@@ -16,8 +18,11 @@ const askUntilAnswered = async (ask) => {
 };
 
 /** Rejects unless an adapter is at the other end, which any prompt proves. */
-export const resetAdapter = async (dialogue) => {
-  const { error } = await askUntilAnswered(() => dialogue.send("ATZ", { timeoutMs: RESET_TIMEOUT_MS }));
+export const resetAdapter = async (dialogue, mayBond) => {
+  const reset = () => dialogue.send("ATZ", { timeoutMs: RESET_TIMEOUT_MS });
+  let { error } = await askUntilAnswered(reset);
+  for (let tries = TRIES; mayBond && error === "timeout" && tries < BONDING_TRIES; tries++)
+    ({ error } = await reset());
   if (error === "timeout") throw obdError("adapterSilent");
 };
 

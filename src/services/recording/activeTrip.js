@@ -1,4 +1,5 @@
 import { MAX_BRIDGE_S } from "../analysis/motion.js";
+import { lastSpeed } from "./endRule.js";
 import { noticeDisconnection } from "./engineTrack.js";
 import { takeIn } from "./intake.js";
 import { createLatestValues, liveFigures } from "./liveStatus.js";
@@ -48,7 +49,7 @@ export const createActiveTrip = (
   const onReading = (reading) => {
     if (isReleased) return;
     readings.push(reading);
-    latest.add(reading);
+    latest.add(reading, lastSpeed(session).kmh);
     stepIfDue();
   };
 
@@ -110,6 +111,7 @@ export const createActiveTrip = (
         onReading,
         onStatus,
         onFailure: ({ kind }) => (adapterFailure = kind),
+        onFuelType: (fuelType) => (vehicle = { ...vehicle, fuelType }),
       });
       adapter.start();
     },

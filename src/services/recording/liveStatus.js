@@ -1,4 +1,4 @@
-import { instantFuelRateLh } from "../analysis/fuelRate.js";
+import { createLiveFuel } from "../analysis/liveFuel.js";
 import { MAX_BRIDGE_S, STANDING_KMH } from "../analysis/motion.js";
 import { distanceSoFarM, judgeEnd, lastSpeed } from "./endRule.js";
 
@@ -24,17 +24,20 @@ export const createLatestValues = () => {
   const values = {};
   const readAtMs = {};
   const lifeMs = (field) => (SLOW_VALUES.fields.includes(field) ? SLOW_VALUES.seconds : MAX_BRIDGE_S) * 1000;
+  const fuel = createLiveFuel();
+  const valuesAt = (nowMs) =>
+    Object.fromEntries(
+      Object.entries(values).filter(([field]) => Math.abs(nowMs - readAtMs[field]) <= lifeMs(field)),
+    );
   return {
-    add: (reading) => {
+    add: (reading, speedKmh) => {
+      if (!reading.faultCodes) fuel.add(Math.round(reading.atMs / 1000), reading, speedKmh);
       for (const field in reading) {
         values[field] = reading[field];
         readAtMs[field] = reading.atMs;
       }
     },
-    at: (nowMs) =>
-      Object.fromEntries(
-        Object.entries(values).filter(([field]) => Math.abs(nowMs - readAtMs[field]) <= lifeMs(field)),
-      ),
+    fuelRateLh: (nowMs, vehicle) => fuel.rateLh(valuesAt(nowMs), vehicle),
   };
 };
 
@@ -48,7 +51,7 @@ export const liveFigures = ({ session, vehicle, latest, nowMs }) => {
     elapsedS: Math.floor(nowT),
     distanceKm: distanceSoFarM(session) / 1000,
     speedKmh: speedKmh !== null && speedKmh < STANDING_KMH ? 0 : speedKmh,
-    fuelRateLh: instantFuelRateLh(latest.at(nowMs), vehicle),
+    fuelRateLh: latest.fuelRateLh(nowMs, vehicle),
     hasFix: isFresh(session.gps.last?.t),
     mayReopen: Boolean(session.end) && !session.closed && nowT <= judgeEnd(session).closeT,
   };

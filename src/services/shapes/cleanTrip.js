@@ -12,10 +12,12 @@
  * @property {FuelSource | null} source
  * @property {null | "phone" | "adapterLost" | "rejected" | "needsLambda" | "needsDisplacement" | "noSource"} missing
  *   `adapterLost`: the car answered too briefly to tell. `rejected`: it has a source, and none was believed.
- * @property {{ source: FuelSource, why: "stuck" | "tooLow" | "tooHigh" | "atOdds" }[]} rejected Best first.
+ * @property {{ source: FuelSource, why: "stuck" | "tooLow" | "tooHigh" | "atOdds", partly: boolean }[]} rejected
+ *   Best first; `partly` if it was believed for the rest of the trip.
  *   `stuck`: it does not follow the car's work. `tooLow`, `tooHigh`: for that work. `atOdds`: with the next source.
  * @property {number | null} ceilingL With `needsLambda`, what the air would have burnt at the exact mix.
  * @property {number | null} ethanolPct The share that the car reported, where it set the blend.
+ * @property {boolean} looksDiesel The engine behaved as a diesel and was taken for one, though saved with another fuel.
  *
  * @typedef {object} CleanTrip A recording, cleaned and cut to the trip itself.
  * @property {number} startT The recording's second at which the series begin.

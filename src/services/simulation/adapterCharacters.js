@@ -19,6 +19,8 @@ const GENUINE = {
   otherUnits: [],
   /** `{ afterMs, forMs }`: each connection lasts so long, and then the adapter is away for so long. */
   drops: null,
+  /** It is silent for this long after it is first listened to, while the phone asks whether to pair. */
+  bondMs: 0,
 };
 
 /** The kinds of adapter and car that the simulated ELM327 can play. */

@@ -25,6 +25,7 @@ const ENCODERS = {
   34: ["lambda", sensorLambda],
   42: ["voltageV", (volts) => twoBytes(volts * 1000)],
   44: ["lambda", lambdaBytes],
+  52: ["ethanolPct", (share) => oneByte(share * 2.55)],
   "5E": ["fuelRateLh", (rateLh) => twoBytes(rateLh * 20)],
   66: ["mafGs", (air) => [3, ...twoBytes(air * 16), ...twoBytes(air * 16)]],
   67: ["coolantC", (celsius) => [1, ...oneByte(celsius + 40), 0]],

@@ -5,7 +5,7 @@ const settle = async () => {
   for (let turn = 0; turn < SETTLE_TURNS; turn++) await null;
 };
 
-/** A clock that moves only when told to. It has the system clock's `now` and `setTimer`. */
+/** A clock that moves only when told to. It has the system clock's `now`, `setTimer` and `timersRun`. */
 export const createVirtualClock = (startMs = 0) => {
   let nowMs = startMs;
   let timersFrozen = false;
@@ -37,6 +37,7 @@ export const createVirtualClock = (startMs = 0) => {
   return {
     now: () => nowMs,
     setTimer: (callback, delayMs) => enqueue(callback, delayMs, true),
+    timersRun: () => !timersFrozen,
     /** Something that happens outside the app, such as a Bluetooth packet. It is never frozen. */
     schedule: (callback, delayMs) => enqueue(callback, delayMs, false),
     /** As on a locked Android phone. Overdue timers fire late, once thawed. */

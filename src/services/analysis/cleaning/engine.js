@@ -50,7 +50,7 @@ const STOPPED_ENGINE = { mafGs: 2, fuelRateLh: 0.5 };
 const DEAD_RPM_S = 30;
 
 /** An engine that never turns, or that stands while it goes on breathing, is a dead rpm reading. */
-const dropDeadRpm = ({ rpm, mafGs, fuelRateLh }, { fuelType }) => {
+export const dropDeadRpm = ({ rpm, mafGs, fuelRateLh }, { fuelType }) => {
   if (fuelType !== "hybrid" && !rpm.some((value) => value > 0)) rpm.fill(null);
   const [flow, stopped] = hasReadings(mafGs)
     ? [mafGs, STOPPED_ENGINE.mafGs]
@@ -63,21 +63,24 @@ const dropDeadRpm = ({ rpm, mafGs, fuelRateLh }, { fuelType }) => {
   }
 };
 
-/** Each engine channel as one value a second, and in `answered` the seconds in which the car said anything. */
+/** One engine channel as one value a second. */
+export const readChannel = (samples, name) => {
+  const { t } = samples;
+  if (!hasReadings(samples[name])) return unknowns(t[t.length - 1] - t[0] + 1);
+  const { holeS = MAX_BRIDGE_S, isSwitch, drop } = CARE[name] ?? {};
+  const values = perSecond(samples, name);
+  drop?.(values);
+  return bridge(values, holeS, isSwitch);
+};
+
+/** Every engine channel, and in `answered` the seconds in which the car said anything. */
 export const readEngine = async (samples, vehicle, pause) => {
   const { t } = samples;
-  const length = t[t.length - 1] - t[0] + 1;
-  const engine = { answered: new Uint8Array(length) };
+  const engine = { answered: new Uint8Array(t[t.length - 1] - t[0] + 1) };
   const answers = [];
   for (const name of channelsOf("engine")) {
-    if (!hasReadings(samples[name])) {
-      engine[name] = unknowns(length);
-      continue;
-    }
-    const { holeS = MAX_BRIDGE_S, isSwitch, drop } = CARE[name] ?? {};
-    const values = perSecond(samples, name);
-    drop?.(values);
-    engine[name] = bridge(values, holeS, isSwitch);
+    engine[name] = readChannel(samples, name);
+    if (!hasReadings(samples[name])) continue;
     // The adapter measures the voltage itself, so a voltage is no sign that the car answers.
     if (name !== "voltageV") answers.push(samples[name]);
     await pause?.();

@@ -1,95 +1,89 @@
-import { FUEL_SOURCES, RICHEST_DIESEL_LAMBDA, airToFuelLh, instantFuelRateLh } from "../fuelRate.js";
+import { airToFuelLh } from "../fuelRate.js";
 import { MAX_BRIDGE_S, SECONDS_PER_HOUR } from "../motion.js";
-import { bridge, roundTo, sumOver, unknowns } from "../series.js";
+import { bridge, hasReadings, roundTo, sumOver, unknowns } from "../series.js";
+import { judgeMixture } from "./mixture.js";
+import { SHORTEST_FUEL_S, judgeSource, settleOdds, sourcesOf } from "./sources.js";
+import { measureWork } from "./work.js";
 
-const SHORTEST_FUEL_S = 30;
-/** Unscaled sensors stop just short of 2, which a diesel passes whenever it is not pulling hard. */
-const isSaturated = (lambda) => lambda > 1.98 && lambda <= 2;
+/** A car that answered for less than this has not shown what it can report. */
+const SHORTEST_TRIAL_S = 2 * SHORTEST_FUEL_S;
 
-/** For the trip's lambda to be used, `share` of its readings must pass. A mis-scaled one looks right now and then. */
-const SPARK_LAMBDA = { share: 0.5, passes: (lambda) => lambda > 0.9 && lambda < 1.1 };
-const DIESEL_LAMBDA = {
-  share: 0.8,
-  passes: (lambda) => lambda > RICHEST_DIESEL_LAMBDA + 0.05 && !isSaturated(lambda),
+const PHONE_ONLY = {
+  source: null,
+  missing: "phone",
+  rejected: [],
+  ceilingL: null,
+  ethanolPct: null,
+  looksDiesel: false,
 };
 
-const isLambdaPlausible = ({ lambda, rpm }, { fuelType }) => {
-  const { share, passes } = fuelType === "diesel" ? DIESEL_LAMBDA : SPARK_LAMBDA;
-  let readings = 0;
-  let passed = 0;
-  for (let t = 0; t < lambda.length; t++) {
-    if (lambda[t] === null || rpm[t] === 0) continue;
-    readings++;
-    if (passes(lambda[t])) passed++;
-  }
-  return readings > 0 && passed >= share * readings;
-};
-
-const hasReadings = (values) => values.some((value) => value !== null);
-const isAboveZero = (value) => value > 0;
-
-/** A sensor that reads 0 throughout is dead, unless a hybrid's engine never started. */
-const isAlive = (values, rpm, { fuelType }) =>
-  values.some(isAboveZero) ||
-  (fuelType === "hybrid" && hasReadings(values) && hasReadings(rpm) && !rpm.some(isAboveZero));
-
-const whyMissing = (names, engine, { fuelType, displacementL }) => {
-  const hasPressure = names.includes("pressure") && hasReadings(engine.rpm);
-  if (fuelType === "diesel" && names.includes("airflow")) return "needsLambda";
-  return hasPressure && !displacementL && fuelType !== "diesel" ? "needsDisplacement" : "noSource";
+const whyMissing = (verdicts, { answered, rpm }, { fuel, displacementL }) => {
+  const has = (name) => verdicts.some(({ source }) => source.name === name);
+  const isDiesel = fuel.family === "diesel";
+  if (verdicts.some(({ why }) => why)) return "rejected";
+  if (rpm.filter((value, t) => value !== null || answered[t]).length < SHORTEST_TRIAL_S) return "adapterLost";
+  if (isDiesel && has("airflow")) return "needsLambda";
+  return has("pressure") && hasReadings(rpm) && !displacementL && !isDiesel
+    ? "needsDisplacement"
+    : "noSource";
 };
 
 /** What the air would have burnt at the exact mix: more than any diesel really did. */
-const ceilingL = ({ mafGs, rpm }) => {
+const ceilingL = ({ mafGs, rpm }, { fuel }) => {
   const airG = sumOver(mafGs.map((gs, t) => (rpm[t] === 0 ? 0 : gs)));
-  return roundTo(airToFuelLh(airG, "diesel") / SECONDS_PER_HOUR, 1000);
+  return roundTo(airToFuelLh(airG, fuel) / SECONDS_PER_HOUR, 1000);
 };
 
-/** L/h for each second and the report's account of where it came from. Whether fuel is known is decided here, once. */
-export const measureFuel = (engine, { speedKmh }, vehicle) => {
-  const { length } = speedKmh;
-  const sources = FUEL_SOURCES.filter(({ field }) => isAlive(engine[field], engine.rpm, vehicle));
-  const lambda = isLambdaPlausible(engine, vehicle) ? engine.lambda : unknowns(length);
-  const { rpm, fuelRateLh, mafGs, mapKpa, intakeC, fuelStatus, engineLoadPct } = engine;
-  const rates = unknowns(length);
-  const secondsBySource = sources.map(() => 0);
-
-  for (let t = 0; t < length && sources.length; t++) {
-    const values = {
-      wheelSpeedKmh: speedKmh[t],
-      rpm: rpm[t],
-      fuelRateLh: fuelRateLh[t],
-      mafGs: mafGs[t],
-      mapKpa: mapKpa[t],
-      intakeC: intakeC[t],
-      lambda: lambda[t],
-      fuelStatus: fuelStatus[t],
-      engineLoadPct: engineLoadPct[t],
-    };
-    rates[t] = instantFuelRateLh(values, vehicle, sources);
-    if (rates[t] === null) continue;
-    let used = 0;
-    while (values[sources[used].field] === null) used++;
-    secondsBySource[used]++;
+/** Each second's rate from the best source that has one, and the verdict that gave the most seconds. */
+const mergeRates = (verdicts, length) => {
+  const merged = unknowns(length);
+  let [main, mainS, totalS] = [null, 0, 0];
+  for (const verdict of verdicts) {
+    const { rates } = verdict;
+    let seconds = 0;
+    for (let t = 0; rates && t < length; t++) {
+      if (merged[t] !== null || rates[t] === null) continue;
+      merged[t] = rates[t];
+      seconds++;
+    }
+    totalS += seconds;
+    if (seconds > mainS) [main, mainS] = [verdict, seconds];
   }
+  return totalS >= SHORTEST_FUEL_S ? { merged, main } : { merged: unknowns(length), main: null };
+};
 
-  if (sumOver(secondsBySource) >= SHORTEST_FUEL_S) {
-    const source = sources[secondsBySource.indexOf(Math.max(...secondsBySource))].name;
-    return {
-      fuelRateLh: bridge(rates, MAX_BRIDGE_S),
-      fuel: { source, missing: null, rejected: [], ceilingL: null, ethanolPct: null },
-    };
+/**
+ * L/h for each second, and the report's account of where it came from. Whether fuel is known is decided here, once.
+ * @returns {Promise<{ fuelRateLh: (number | null)[], fuel: import("../../shapes/cleanTrip.js").FuelAccount }>}
+ */
+export const measureFuel = async (engine, motion, vehicle, pause) => {
+  const { length } = motion.speedKmh;
+  if (!engine.answered.includes(1)) return { fuelRateLh: unknowns(length), fuel: PHONE_ONLY };
+  const work = measureWork(motion, engine.rpm, vehicle);
+  await pause?.();
+  const mixture = judgeMixture(engine, work, vehicle);
+  const alone = [];
+  for (const source of sourcesOf(engine, vehicle)) {
+    await pause?.();
+    alone.push(judgeSource(source, engine, work, mixture, vehicle));
   }
-  const names = sources.map(({ name }) => name);
-  const missing = engine.answered.includes(1) ? whyMissing(names, engine, vehicle) : "phone";
+  await pause?.();
+  const verdicts = settleOdds(alone, work);
+  const { merged, main } = mergeRates(verdicts, length);
+  const missing = main ? null : whyMissing(verdicts, engine, mixture.burner);
+  // What is wrong with a source that was not needed is no news to the driver.
+  const passedOver = main ? verdicts.slice(0, verdicts.indexOf(main) + 1) : verdicts;
   return {
-    fuelRateLh: unknowns(length),
+    fuelRateLh: bridge(merged, MAX_BRIDGE_S),
     fuel: {
-      source: null,
+      source: main?.source.name ?? null,
       missing,
-      rejected: [],
-      ethanolPct: null,
-      ceilingL: missing === "needsLambda" ? ceilingL(engine) : null,
+      rejected: passedOver
+        .filter(({ why }) => why)
+        .map(({ source, why, rates }) => ({ source: source.name, why, partly: rates !== null })),
+      ceilingL: missing === "needsLambda" ? ceilingL(engine, mixture.burner) : null,
+      ethanolPct: mixture.ethanolPct,
+      looksDiesel: mixture.looksDiesel,
     },
   };
 };

@@ -1,0 +1,77 @@
+import { FUEL_TYPES, ethanolBlend } from "../../../constants/vehicles.js";
+import { median } from "../../../utils/median.js";
+import { RICHEST_DIESEL_LAMBDA, airToFuelLh, isBurning } from "../fuelRate.js";
+import { hasReadings, unknowns } from "../series.js";
+import { EFFORT, meanAt } from "./work.js";
+
+// What the engine burns, and whether its lambda can be believed. A mis-scaled lambda looks right now and then,
+// so it is judged once for the trip.
+
+/** Unscaled sensors stop just short of 2, which a diesel passes whenever it is not pulling hard. */
+const isSaturated = (lambda) => lambda > 1.98 && lambda <= 2;
+const isExact = (lambda) => lambda > 0.9 && lambda < 1.1;
+/** Even a lean-burn engine comes back to the exact mix, to pull and to idle. */
+const SPARK_SHARES = { burning: 0.5, exact: 0.05 };
+const DIESEL_LAMBDA = { above: RICHEST_DIESEL_LAMBDA + 0.05, share: 0.8, leastSpread: 1.25 };
+/** A diesel has no throttle: even at idle its manifold is at the air's pressure, and it breathes far more. */
+const UNTHROTTLED = { idleKpa: 85, boost: 1.15, airPerNeed: 2.5, leastS: 10 };
+
+const tallyLambda = ({ lambda, rpm }) => {
+  const counts = { exact: 0, burning: 0, lean: 0, dieselLike: 0 };
+  let [readings, least, most] = [0, Infinity, 0];
+  for (let t = 0; t < lambda.length; t++) {
+    const value = lambda[t];
+    if (value === null || rpm[t] === 0) continue;
+    readings++;
+    if (value < least) least = value;
+    if (value > most) most = value;
+    if (isExact(value)) counts.exact++;
+    if (isBurning(value)) counts.burning++;
+    if (value <= DIESEL_LAMBDA.above) continue;
+    counts.lean++;
+    if (!isSaturated(value)) counts.dieselLike++;
+  }
+  const has = (name, share) => readings > 0 && counts[name] >= share * readings;
+  const fitsSpark = has("exact", SPARK_SHARES.exact) && has("burning", SPARK_SHARES.burning);
+  return {
+    fitsSpark,
+    fitsDiesel: has("dieselLike", DIESEL_LAMBDA.share),
+    showsDiesel:
+      !has("exact", SPARK_SHARES.exact) &&
+      has("lean", DIESEL_LAMBDA.share) &&
+      most >= DIESEL_LAMBDA.leastSpread * least,
+  };
+};
+
+const breathesLikeDiesel = ({ mapKpa, mafGs }, work) => {
+  const mean = (effort, values) => meanAt(effort, values, work, UNTHROTTLED.leastS);
+  const idleKpa = mean(EFFORT.standing, mapKpa) ?? mean(EFFORT.coasting, mapKpa);
+  if (!(idleKpa >= UNTHROTTLED.idleKpa) || !mapKpa.some((kpa) => kpa >= UNTHROTTLED.boost * idleKpa))
+    return false;
+  // Some petrol engines throttle with their valves, and then take in no more air than they burn.
+  return [EFFORT.standing, EFFORT.coasting].some(
+    (effort) =>
+      airToFuelLh(mean(effort, mafGs), FUEL_TYPES.petrol) >
+      UNTHROTTLED.airPerNeed * (mean(effort, work.expectedLh) ?? Infinity),
+  );
+};
+
+/**
+ * The `burner` that the engine shows itself to be, and its `lambda`, unknown throughout if it is not believed.
+ * `looksDiesel` is set for a vehicle that was saved with another fuel.
+ */
+export const judgeMixture = (engine, work, { fuelType, displacementL }) => {
+  const { fitsSpark, fitsDiesel, showsDiesel } = tallyLambda(engine);
+  const looksDiesel =
+    fuelType !== "diesel" && !fitsSpark && (showsDiesel || breathesLikeDiesel(engine, work));
+  const isDiesel = looksDiesel || fuelType === "diesel";
+  const isBlend = !isDiesel && fuelType !== "lpg" && hasReadings(engine.ethanolPct);
+  const ethanolPct = isBlend ? Math.round(median(engine.ethanolPct)) : null;
+  const fuel = isBlend ? ethanolBlend(ethanolPct / 100) : FUEL_TYPES[isDiesel ? "diesel" : fuelType];
+  return {
+    burner: { fuel, displacementL },
+    lambda: (isDiesel ? fitsDiesel : fitsSpark) ? engine.lambda : unknowns(engine.lambda.length),
+    ethanolPct,
+    looksDiesel,
+  };
+};

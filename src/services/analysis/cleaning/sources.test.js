@@ -1,0 +1,159 @@
+import { sum } from "d3-array";
+import { analyse, drive, expectWithin, hop, noise, steady, withEngine } from "../../../../test/drives.js";
+import { cleanRows, engineDrive, judgeRows } from "../../../../test/engines.js";
+
+const NO_RATE = { fuelRateLh: null };
+const AIR_ONLY = { fuelRateLh: null, mapKpa: null };
+const PRESSURE_ONLY = { fuelRateLh: null, mafGs: null };
+const flicker = noise(1, 0.1);
+
+describe.each(["petrol", "diesel", "hybrid"])("a %s car", (fuelType) => {
+  const judge = (fault, seed) => judgeRows(engineDrive(fault, { fuelType, seed }), fuelType);
+
+  test.each([1, 2, 3, 4])("keeps each of its sound sources (seed %i)", async (seed) => {
+    for (const [source, lacks] of Object.entries({ engine: {}, airflow: NO_RATE, pressure: PRESSURE_ONLY }))
+      expect(await judge(() => lacks, seed)).toMatchObject({ source, rejected: [], looksDiesel: false });
+  });
+
+  test.each([
+    ["stuck", () => 0.2],
+    ["stuck", () => 4.5],
+    ["stuck", () => 40],
+    ["tooLow", (lh) => lh / 10],
+    ["tooLow", (lh) => lh / 3.6],
+    ["atOdds", (lh) => lh * 0.6],
+    ["atOdds", (lh) => lh * 2],
+    ["tooHigh", (lh) => lh * 5],
+  ])("takes air flow in place of a rate that is %s: %p", async (why, wrong) => {
+    const fuel = await judge(({ fuelRateLh }) => ({ fuelRateLh: wrong(fuelRateLh) }));
+    expect(fuel).toMatchObject({ source: "airflow", rejected: [{ source: "engine", why, partly: false }] });
+    expectWithin(fuel.share, 0.98, 1.05);
+  });
+
+  test.each([() => 6, (gs) => gs / 2, (gs) => gs * 2, (gs) => gs * 10])(
+    "keeps its own rate beside a faulty air flow: %p",
+    async (wrong) => {
+      const fuel = await judge(({ mafGs }) => ({ mafGs: wrong(mafGs) }));
+      expect(fuel).toMatchObject({ source: "engine", rejected: [], share: expect.closeTo(1) });
+    },
+  );
+});
+
+test.each([0.74, 1.35, 1.6])("a petrol car's rate that is %d times its air's gives way", async (times) => {
+  const scaled = withEngine(({ gpsSpeedKmh: kmh }) => ({
+    rpm: 800 + 16 * kmh,
+    mafGs: 2 + kmh / 7,
+    fuelRateLh: times * (0.66 + kmh / 21),
+  }));
+  const { report } = await analyse(drive(hop(80, 400), scaled));
+  expect(report.fuel).toMatchObject({ source: "airflow", rejected: [{ source: "engine", why: "atOdds" }] });
+});
+
+test.each([0, 0.2, 5])("a rate that sticks at %d half-way is believed until then", async (stuckLh) => {
+  const fuel = await judgeRows(engineDrive(({ t }) => (t > 800 ? { fuelRateLh: stuckLh } : {})));
+  expect(fuel).toMatchObject({ source: "engine", rejected: [{ why: "stuck", partly: true }] });
+  expectWithin(fuel.share, 0.98, 1.02);
+});
+
+test("a next source that is read every 4 s is enough to judge by, and to stand in", async () => {
+  const fault = ({ t, mafGs }) => ({ fuelRateLh: 0.2, mafGs: t % 4 ? null : mafGs, mapKpa: null });
+  expectWithin((await judgeRows(engineDrive(fault))).share, 0.95, 1.05);
+});
+
+test("a faulty air flow gives way to pressure", async () => {
+  const fuel = await judgeRows(engineDrive(({ mafGs }) => ({ ...NO_RATE, mafGs: mafGs * 2.2 })));
+  expect(fuel).toMatchObject({ source: "pressure", rejected: [{ source: "airflow", why: "atOdds" }] });
+});
+
+test.each([
+  ["pressure", "stuck", () => ({ ...PRESSURE_ONLY, mapKpa: 100 })],
+  ["pressure", "stuck", ({ t }) => ({ ...PRESSURE_ONLY, mapKpa: 40 + (t % 3) })],
+  ["airflow", "stuck", () => ({ ...AIR_ONLY, mafGs: 10 * (1 + flicker()) })],
+  ["airflow", "tooLow", ({ mafGs }) => ({ ...AIR_ONLY, mafGs: mafGs / 4 })],
+  ["airflow", "tooHigh", ({ mafGs }) => ({ ...AIR_ONLY, mafGs: mafGs * 4 })],
+])("a car whose only source is %s that is %s has no litres, and says why", async (source, why, fault) =>
+  expect(await judgeRows(engineDrive(fault))).toMatchObject({
+    source: null,
+    missing: "rejected",
+    rejected: [{ source, why }],
+  }),
+);
+
+test.each([
+  ["known", (metres) => 2000 - 0.07 * Math.min(5000, Math.max(0, metres - 5000))],
+  ["unknown", () => null],
+])("five minutes of fuel cut down a mountain are believed, with the height %s", async (_, heightAt) => {
+  const descend = withEngine(({ gpsSpeedKmh: kmh, t }, metres) => {
+    const isCut = metres > 5000 && metres < 10_000;
+    return {
+      altM: heightAt(metres),
+      rpm: isCut ? 1500 + (t % 50) * 30 : 800 + 20 * kmh,
+      fuelRateLh: isCut ? 0 : 0.8 + kmh / 20,
+    };
+  });
+  expect((await analyse(drive(hop(60, 900), descend))).report.fuel).toMatchObject({
+    source: "engine",
+    rejected: [],
+  });
+});
+
+describe("the mixture", () => {
+  const litresOf = async (rows, fuelType) => sum((await cleanRows(rows, fuelType)).series.fuelRateLh);
+
+  test.each([1.3, 1.7, 2.4])("a lean burn at lambda %d takes no more fuel for its air", async (lean) => {
+    const burnLean = ({ mafGs, wheelSpeedKmh }) => {
+      const lambda = wheelSpeedKmh > 20 ? lean : 1;
+      return { ...AIR_ONLY, lambda, mafGs: mafGs * lambda };
+    };
+    expectWithin((await judgeRows(engineDrive(burnLean))).share, 0.98, 1.02);
+  });
+
+  test.each([
+    ["petrol", 78, 1.371],
+    ["petrol", 30, 1.116],
+    ["e85", null, 1.385],
+    ["e85", 0, 1],
+    ["lpg", null, 1.303],
+    ["lpg", 10, 1.303],
+  ])(
+    "%s with %p%% of ethanol reported takes %d times petrol's litres for its air",
+    async (fuelType, ethanolPct, times) => {
+      const petrolL = await litresOf(engineDrive(() => AIR_ONLY));
+      const rows = engineDrive(({ t }) => ({ ...AIR_ONLY, ethanolPct: t % 60 ? null : ethanolPct }));
+      expect((await litresOf(rows, fuelType)) / petrolL).toBeCloseTo(times, 2);
+    },
+  );
+
+  test("a diesel saved as petrol is known by its lambda", async () => {
+    const fuel = await judgeRows(
+      engineDrive(() => AIR_ONLY, { fuelType: "diesel" }),
+      "petrol",
+    );
+    expect(fuel).toMatchObject({ source: "airflow", looksDiesel: true });
+    expectWithin(fuel.share, 0.98, 1.05);
+  });
+
+  test("a diesel saved as petrol is known by its open intake, and then has no litres", async () => {
+    const unthrottled = ({ mafGs, engineLoadPct }) => ({
+      ...NO_RATE,
+      lambda: null,
+      mafGs: Math.max(9, mafGs),
+      mapKpa: 82 + engineLoadPct,
+    });
+    const fuel = await judgeRows(engineDrive(unthrottled, { fuelType: "diesel" }), "petrol");
+    expect(fuel).toMatchObject({ source: null, missing: "needsLambda", looksDiesel: true });
+  });
+
+  test("a petrol engine that throttles with its valves is no diesel", async () => {
+    const fuel = await judgeRows(
+      engineDrive(({ engineLoadPct }) => ({ ...NO_RATE, mapKpa: 82 + engineLoadPct })),
+    );
+    expect(fuel).toMatchObject({ source: "airflow", looksDiesel: false, rejected: [] });
+  });
+});
+
+test("an adapter lost after 25 s is not a car without fuel data", async () => {
+  const engine = withEngine({ rpm: 1800, mafGs: 9 });
+  const { report } = await analyse(drive(steady(60, 300), (sample) => (sample.t < 25 ? engine(sample) : {})));
+  expect(report.fuel).toMatchObject({ source: null, missing: "adapterLost" });
+});
