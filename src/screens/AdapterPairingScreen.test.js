@@ -85,7 +85,8 @@ test("corrects a diesel that was saved as petrol, and says so", async () => {
   const stored = await openPairing();
   await chooseAdapter();
   await screen.findByText("No fuel figure for this car");
-  expect(await stored()).toMatchObject({ fuelType: "diesel" });
+  expect(await stored()).toMatchObject({ fuelType: "diesel", saidFuelType: "diesel" });
+  expect(screen.getByText(/Its fuel type was changed to match/)).toBeTruthy();
 });
 
 test("with Bluetooth off it links to the switch, and searches on return", async () => {

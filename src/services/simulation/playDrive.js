@@ -14,10 +14,10 @@ const LAST_READING_MS = 750;
 const DEFAULT_AUTO_END_MIN = 5;
 
 /** The fix in a drive's row, or null if its GPS cells are empty. */
-export const fixFromRow = ({ tS, lat, lon, altM, gpsSpeedKmh, accuracyM }, originMs) =>
+export const fixFromRow = ({ tS, fixOffsetS, lat, lon, altM, gpsSpeedKmh, accuracyM }, originMs) =>
   (lat ?? lon ?? gpsSpeedKmh) == null
     ? null
-    : { atMs: originMs + tS * 1000, lat, lon, altM, speedKmh: gpsSpeedKmh, accuracyM };
+    : { atMs: originMs + (tS + (fixOffsetS ?? 0)) * 1000, lat, lon, altM, speedKmh: gpsSpeedKmh, accuracyM };
 
 /** One adapter that is up before the drive begins, and that each trip listens to in turn. */
 const plugInAdapter = ({ clock, car, character, vehicle }) => {

@@ -1,4 +1,5 @@
 import Papa from "papaparse";
+import { CHANNELS, RECORDED_CHANNELS } from "../shapes/channels.js";
 import { readNumber } from "./csvNumbers.js";
 import { lineError, readCsvTable } from "./csvTable.js";
 import { LAST_SECOND } from "./sampleRows.js";
@@ -6,36 +7,26 @@ import { LAST_SECOND } from "./sampleRows.js";
 /** Twelve hours at ten rows a second fit. */
 export const MAX_DRIVE_CSV_MB = 50;
 
-/** The file's columns in order, each with its field in a drive row. The app has no use for three of them. */
-const COLUMNS = {
-  t_s: "tS",
-  lat: "lat",
-  lon: "lon",
-  alt_m: "altM",
-  gps_speed_kmh: "gpsSpeedKmh",
-  gps_accuracy_m: "accuracyM",
-  obd_speed_kmh: "wheelSpeedKmh",
-  rpm: "rpm",
-  maf_gs: "mafGs",
-  fuel_rate_lh: "fuelRateLh",
-  map_kpa: "mapKpa",
-  iat_c: "intakeC",
-  coolant_c: "coolantC",
-  load_pct: "engineLoadPct",
-  throttle_pct: null,
-  lambda: "lambda",
-  stft_pct: null,
-  ltft_pct: null,
-  voltage_v: "voltageV",
-};
+/** Release 1.0.0's columns keep their places, three that the app has no use for among them. Later ones follow. */
+const FIRST_NAMES = (
+  "t_s,lat,lon,alt_m,gps_speed_kmh,gps_accuracy_m,obd_speed_kmh,rpm,maf_gs,fuel_rate_lh,map_kpa,iat_c," +
+  "coolant_c,load_pct,throttle_pct,lambda,stft_pct,ltft_pct,voltage_v"
+).split(",");
+
+/** The file's columns in order, each with its field in a drive row. */
+const COLUMNS = Object.fromEntries([
+  ...FIRST_NAMES.map((name) => [name, null]),
+  ["t_s", "tS"],
+  ...RECORDED_CHANNELS.map((field) => [CHANNELS[field].column, field]),
+]);
 const USED_NAMES = Object.keys(COLUMNS).filter((name) => COLUMNS[name]);
 const MOVEMENT_NAMES = ["lat", "gps_speed_kmh", "obd_speed_kmh"];
-const MAX_MAGNITUDE = { t_s: LAST_SECOND, lat: 90, lon: 180 };
+const MAX_MAGNITUDE = { t_s: LAST_SECOND, lat: CHANNELS.lat.max, lon: CHANNELS.lon.max };
 const MAX_OTHER_MAGNITUDE = 1e7;
 
 const readHeader = (names, line) => {
   const strangers = names.filter((name) => !(name in COLUMNS));
-  for (const name of USED_NAMES) {
+  for (const name of USED_NAMES.filter((used) => FIRST_NAMES.includes(used))) {
     // Ignoring gps_speed_mph or latitude would quietly give the report of another drive.
     const stem = name.replace(/_[a-z]+$/, "");
     const lookalike =

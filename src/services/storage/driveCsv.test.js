@@ -1,4 +1,5 @@
 import * as fc from "fast-check";
+import { CHANNELS, RECORDED_CHANNELS } from "../shapes/channels.js";
 import { MAX_DRIVE_CSV_MB, readDriveCsv, writeDriveCsv } from "./driveCsv.js";
 
 const CLEAN = `t_s,lat,lon,gps_speed_kmh,rpm,maf_gs
@@ -78,6 +79,24 @@ describe("readDriveCsv", () => {
       }),
       { seed: 1 },
     );
+  });
+
+  it("carries every recorded channel, point by point, at its stored precision", () => {
+    const stored = ({ min, max, scale }) =>
+      fc.integer({ min: Math.ceil(min * scale), max: max * scale }).map((whole) => whole / scale);
+    const cells = Object.fromEntries(RECORDED_CHANNELS.map((name) => [name, stored(CHANNELS[name])]));
+    const row = fc.record({ tS: fc.nat(40_000), ...cells }, { requiredKeys: ["tS", "lat", "lon"] });
+    fc.assert(
+      fc.property(fc.array(row, { minLength: 1 }), (rows) => {
+        expect(readDriveCsv(writeDriveCsv(rows))).toEqual(rows);
+      }),
+      { seed: 1 },
+    );
+  });
+
+  it("takes no other fuel or ethanol column for one of its own", () => {
+    const text = "t_s,obd_speed_kmh,fuel_level,ethanol_note\n0,30,55,1";
+    expect(readDriveCsv(text)).toEqual([{ tS: 0, wheelSpeedKmh: 30 }]);
   });
 
   it("gives finite numbers or a plain error for any damage", () => {

@@ -70,7 +70,7 @@ export const LIMITS = {
   }),
   carried: ({ km, seconds }, format) => ({
     title: "A ferry or a tow is left out",
-    text: `The car moved ${format.distance(km)} in ${format.duration(seconds)} with its engine off. That is not counted as driving.`,
+    text: `The car moved ${format.distance(km)} in ${format.duration(seconds)} without its engine driving it. That is not counted as driving.`,
   }),
   coverage: (finding, format) => ({
     title: "Fuel for part of the way",
@@ -79,13 +79,19 @@ export const LIMITS = {
       finding.wholeTripL !== null && `The whole trip took about ${format.fuel(finding.wholeTripL)}.`,
     ),
   }),
-  rejected: ({ source, why, usedInstead }) => ({
+  rejected: ({ source, why, partly, usedInstead }) => ({
     title: "A sensor was not believed",
     text: paragraph(
-      DISBELIEVED[why](READINGS[source]),
-      usedInstead && `The fuel comes from its ${READINGS[usedInstead]} instead.`,
+      partly
+        ? `The car's ${READINGS[source]} reading was stuck for part of the way, and was not used there.`
+        : DISBELIEVED[why](READINGS[source]),
+      usedInstead && usedInstead !== source && `The fuel comes from its ${READINGS[usedInstead]} instead.`,
       "If this keeps happening, check the vehicle's fuel type and size, then the sensor.",
     ),
+  }),
+  looksDiesel: () => ({
+    title: "This engine behaves like a diesel",
+    text: "It takes in far more air than it burns, so this trip treats it as one. Check its fuel type under Vehicles.",
   }),
   noFuel: (finding, format) => ({
     title: "Fuel was not measured",

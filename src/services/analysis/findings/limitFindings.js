@@ -32,6 +32,8 @@ const coverage = ({ trip, explanation: { fuel } }) =>
 const rejected = ({ report: { fuel } }) =>
   fuel.rejected.length > 0 && limit("rejected", "warning", { ...fuel.rejected[0], usedInstead: fuel.source });
 
+const diesel = ({ report: { fuel } }) => fuel.looksDiesel && limit("looksDiesel", "warning");
+
 const estimate = ({ report: { fuel }, explanation }) =>
   fuel.missing &&
   limit("noFuel", fuel.missing === "adapterLost" ? "warning" : "footnote", {
@@ -53,6 +55,6 @@ const correction = ({ explanation: { fuel } }) =>
 
 /** How far to trust the figures. */
 export const limitFindings = (stored) =>
-  [ending, gaps, carried, coverage, rejected, estimate, pressure, blend, correction]
+  [ending, gaps, carried, coverage, rejected, diesel, estimate, pressure, blend, correction]
     .map((find) => find(stored))
     .filter(Boolean);
