@@ -63,10 +63,16 @@ test("the auto-end delay stays between 3 and 10 minutes", async ({ page }) => {
 test.describe("in Britain", () => {
   test.use({ locale: "en-GB" });
 
-  test("the app starts with UK units and pounds", async ({ page }) => {
+  test("the app starts with UK units and pounds, and keeps another currency", async ({ page }) => {
     await openApp(page);
     await openTab(page, "Settings");
     await expect(page.getByRole("radio", { name: "UK" })).toBeChecked();
-    await expect(page.getByLabel("Currency")).toHaveValue("GBP");
+    await page.getByRole("button", { name: "Currency: GBP" }).click();
+    await page.getByLabel("Currency", { exact: true }).selectOption("EUR");
+    await expectAccessible(page);
+    await press(page, "Done");
+    await page.reload();
+    await openTab(page, "Settings");
+    await expect(page.getByRole("button", { name: "Currency: EUR" })).toBeVisible();
   });
 });

@@ -43,9 +43,10 @@ test("a fill-up takes three numbers and Save, and is full and now", async () => 
   await type(AMOUNT, "41,3");
   await type(ODOMETER, "52 340");
   await type(PAID, "€70");
+  expect(screen.getByText("That is €1.69/L.")).toBeOnTheScreen();
   await press("Save");
   await press(/^Fill-ups: Last on/);
-  expect(await screen.findByText("41.3 L · €70.00 · 52,340 km")).toBeOnTheScreen();
+  expect(await screen.findByText("41.3 L · €70.00 (€1.69/L) · 52,340 km")).toBeOnTheScreen();
   expect(await stored()).toMatchObject([
     { litres: 41.3, odometerKm: 52_340, cost: 70, full: true, atMs: phone.clock.now() },
   ]);

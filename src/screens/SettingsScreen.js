@@ -7,7 +7,7 @@ import { DataSummaryCard } from "../components/privacy/DataSummaryCard.js";
 import { DeleteDataButton } from "../components/privacy/DeleteDataButton.js";
 import { BackgroundStatusCard } from "../components/record/BackgroundStatusCard.js";
 import { AutoEndCard } from "../components/settings/AutoEndCard.js";
-import { CurrencyField } from "../components/settings/CurrencyField.js";
+import { CurrencyRow } from "../components/settings/CurrencyRow.js";
 import { UnitsControl } from "../components/settings/UnitsControl.js";
 import { DemoCard } from "../components/trips/DemoCard.js";
 import { DISCLAIMERS } from "../constants/disclaimers.js";
@@ -17,7 +17,7 @@ export const SettingsScreen = ({ navigation }) => (
     <BackgroundStatusCard />
     <Card title="Units">
       <UnitsControl />
-      <CurrencyField />
+      <CurrencyRow />
     </Card>
     <AutoEndCard />
     <CreditsRow />

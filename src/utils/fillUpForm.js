@@ -3,9 +3,9 @@ import { TANK_RANGE_L } from "../constants/vehicles.js";
 import { textOf, typedNumber, typedQuantity } from "./typedNumber.js";
 import { UNIT_WORDS } from "./units.js";
 
-export const MAX_ODOMETER_KM = 5_000_000;
+const MAX_ODOMETER_KM = 5_000_000;
 /** A tank costs millions in some currencies. */
-export const MAX_MONEY = 1e9;
+const MAX_MONEY = 1e9;
 /** The filler neck holds a little more than the tank's stated size. */
 const NECK_SHARE = 0.05;
 const EARLIEST_MS = Date.UTC(2000, 0, 1);
@@ -44,6 +44,13 @@ const moneyField = ({ money: { currency } }, { per = [], ...rules }) => {
   }).transform((value) => value || null);
 };
 
+const costField = (format) =>
+  moneyField(format, { example: 70, hasThirdDecimal: format.money.currency.decimals > 2 });
+
+/** The price of a litre that the typed amount and total come to, or null. */
+export const typedPricePerL = ({ litres, cost }, format) =>
+  costField(format).safeParse(cost).data / amountField(format).safeParse(litres).data || null;
+
 const odometerProblem = ({ atMs, odometerKm }, others, format) => {
   const clash = (fillUp, side) =>
     `The fill-up ${side} this one, on ${format.date(fillUp.atMs)}, was at ${format.odometer(fillUp.odometerKm)}. Check the reading and the date, or correct that fill-up.`;
@@ -64,7 +71,7 @@ export const fillUpFormSchema = ({ format, vehicle, others, now = Date.now }) =>
     .object({
       litres: amountField(format, vehicle.tankL),
       odometerKm: odometerField(format),
-      cost: moneyField(format, { example: 70, hasThirdDecimal: format.money.currency.decimals > 2 }),
+      cost: costField(format),
       full: z.boolean(),
       atMs: z
         .number("Choose a date.")

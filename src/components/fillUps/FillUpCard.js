@@ -6,6 +6,7 @@ import { Card } from "../Card.js";
 import { FigureRow } from "../FigureRow.js";
 import { Icon } from "../Icon.js";
 import { InfoRow } from "../InfoRow.js";
+import { withUnitsAttached } from "../report/Sentence.js";
 import { Touchable } from "../Touchable.js";
 
 /** The reasons that may be the driver's to put right. */
@@ -33,7 +34,11 @@ export const FillUpCard = ({ row }) => {
           navigation.navigate("FillUpForm", { vehicleId: fillUp.vehicleId, fillUpId: fillUp.id })
         }
       >
-        <InfoRow icon={fillUp.full ? "gas-station" : "gas-station-outline"} title={date} detail={detail}>
+        <InfoRow
+          icon={fillUp.full ? "gas-station" : "gas-station-outline"}
+          title={date}
+          detail={withUnitsAttached(detail)}
+        >
           <Icon name="pencil-outline" size={20} tone="secondary" />
         </InfoRow>
       </Touchable>

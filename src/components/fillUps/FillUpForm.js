@@ -1,12 +1,13 @@
 import { endOfDay } from "date-fns/endOfDay";
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useAction } from "../../hooks/useAction.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { systemClock } from "../../services/device/clock.js";
 import { storage } from "../../services/runtime/storage.js";
 import { announce } from "../../stores/noticeStore.js";
-import { fillUpFormSchema, fillUpFormValues } from "../../utils/fillUpForm.js";
+import { fillUpFormSchema, fillUpFormValues, typedPricePerL } from "../../utils/fillUpForm.js";
 import { UNIT_WORDS } from "../../utils/units.js";
 import { Button } from "../Button.js";
 import { ErrorCallout } from "../Callout.js";
@@ -47,6 +48,7 @@ export const FillUpForm = ({ vehicle, fillUps, fillUpId }) => {
     announce("Fill-up deleted");
     draft.finish();
   };
+  const pricePerL = typedPricePerL(useWatch({ control: draft.control }), format);
   const last = fillUp ? null : others.at(-1);
 
   return (
@@ -71,6 +73,7 @@ export const FillUpForm = ({ vehicle, fillUps, fillUpId }) => {
         draft={draft}
         name="cost"
         label={`Total paid in ${format.money.currency.code} (optional)`}
+        hint={pricePerL ? `That is ${format.price(pricePerL)}.` : "It puts a price on your trips."}
         inputMode="decimal"
         returnKeyType="done"
       />

@@ -1,19 +1,20 @@
 import { useFormat } from "../../hooks/useFormat.js";
 import { basisInWords, figuresOfPeriod, periodInBrief } from "../../services/wording/progress.js";
-import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
 import { FigureRow } from "../FigureRow.js";
+import { Sentence } from "../report/Sentence.js";
 
 /** This `span`'s distance, fuel and cost, and under them the last one's. `span` is "week" or "month". */
 export const PeriodCard = ({ span, progress }) => {
   const format = useFormat();
   const { now, before } = progress[span];
   const { distance, fuel, cost, isEstimate } = figuresOfPeriod(now, progress.showsLitres, format);
-  const about = isEstimate ? ", about" : "";
   const figures = [
     { label: "Distance", figure: distance },
-    fuel ? { label: `Fuel${about}`, figure: fuel } : { label: "Trips", figure: String(now.tripCount) },
-    ...(cost ? [{ label: `Cost${about}`, figure: cost }] : []),
+    fuel
+      ? { label: isEstimate ? "Fuel (estimate)" : "Fuel", figure: fuel }
+      : { label: "Trips", figure: String(now.tripCount) },
+    ...(cost ? [{ label: "Cost", figure: cost }] : []),
   ];
   const lines = [
     now.tripCount ? basisInWords(now, progress.showsLitres, format) : "No trips yet.",
@@ -22,7 +23,7 @@ export const PeriodCard = ({ span, progress }) => {
   return (
     <Card title={`This ${span}`}>
       {now.tripCount ? <FigureRow figures={figures} /> : null}
-      {lines.length ? <AppText variant="secondary">{lines.join("\n")}</AppText> : null}
+      {lines.length ? <Sentence variant="secondary" text={lines.join("\n")} /> : null}
     </Card>
   );
 };

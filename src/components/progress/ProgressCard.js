@@ -7,6 +7,7 @@ import { useToday } from "../../hooks/useToday.js";
 import { loadWeek } from "../../services/trips/loadProgress.js";
 import { weekInBrief } from "../../services/wording/progress.js";
 import { RowCard } from "../InfoRow.js";
+import { withUnitsAttached } from "../report/Sentence.js";
 
 /** The way to Progress from the top of Trips. It follows the vehicle of the newest of `trips`, the driver's own first. */
 export const ProgressCard = ({ trips, showVehicle }) => {
@@ -24,7 +25,7 @@ export const ProgressCard = ({ trips, showVehicle }) => {
       icon="chart-bar"
       tone="good"
       title={title}
-      detail={detail}
+      detail={withUnitsAttached(detail)}
       aria-label={`${title}. ${detail}`}
       style={{ marginBottom: SPACE.hero }}
       onPress={() => navigation.navigate("Progress", { vehicleId })}

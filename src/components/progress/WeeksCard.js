@@ -2,10 +2,11 @@ import { mean } from "d3-array";
 import { useState } from "react";
 import { useFormat } from "../../hooks/useFormat.js";
 import { usePalette } from "../../hooks/usePalette.js";
-import { OWN_PART, weekName } from "../../services/wording/progress.js";
+import { OWN_PART, isMostlyEstimated, weekInWords, weekName } from "../../services/wording/progress.js";
 import { noonOf } from "../../utils/calendar.js";
 import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
+import { Sentence } from "../report/Sentence.js";
 import { WeekBars } from "./WeekBars.js";
 
 /** Until the car is known, its weeks can only be held against each other. */
@@ -13,12 +14,10 @@ const againstAverage = (weeks) => {
   const average = mean(weeks, ({ lPer100 }) => lPer100) || 1;
   const convert = (lPer100) => (100 * lPer100) / average;
   return Object.assign((lPer100) => `${Math.round(convert(lPer100))}% of the average`, {
-    unit: "% of the average",
+    unit: "% of average",
     convert,
   });
 };
-
-const isEstimate = ({ measuredL, estimatedL }) => estimatedL > measuredL;
 
 /** Consumption and the driver's own part, week by week. A tap on a week gives its figures. */
 export const WeeksCard = ({ progress: { weeks, showsLitres } }) => {
@@ -27,7 +26,6 @@ export const WeeksCard = ({ progress: { weeks, showsLitres } }) => {
   const [tapped, setTapped] = useState(null);
   const consumption = showsLitres ? format.consumption : againstAverage(weeks);
   const chosen = weeks[tapped] ? tapped : weeks.map(({ lPer100 }) => lPer100 !== null).lastIndexOf(true);
-  const week = weeks[chosen];
 
   const chart = (name, field, quantity) => {
     const driven = weeks.filter((one) => one[field] !== null);
@@ -36,7 +34,7 @@ export const WeeksCard = ({ progress: { weeks, showsLitres } }) => {
       bars: weeks.map((one) => ({
         value: one[field] === null ? null : quantity.convert(one[field]),
         label: format.day(noonOf(one.fromDay)),
-        isEstimate: isEstimate(one),
+        isEstimate: isMostlyEstimated(one),
       })),
       summary: `${name}. ${driven.map((one) => `${weekName(one, format)}: ${quantity(one[field])}`).join("; ")}.`,
       chosen: weeks.length > 1 ? chosen : null,
@@ -46,11 +44,12 @@ export const WeeksCard = ({ progress: { weeks, showsLitres } }) => {
 
   return (
     <Card title="Week by week">
-      <AppText variant="secondary" tone="text" aria-live="polite">
-        {week.lPer100 === null
-          ? `${weekName(week, format)}: too little driving for a figure.`
-          : `${weekName(week, format)}: ${isEstimate(week) ? "an estimated " : ""}${consumption(week.lPer100)} over ${format.distance(week.km)}. Your own part was about ${format.fuelPer100(week.driverLPer100)}.`}
-      </AppText>
+      <Sentence
+        variant="secondary"
+        tone="text"
+        aria-live="polite"
+        text={weekInWords(weeks[chosen], consumption, format)}
+      />
       <WeekBars {...chart("Consumption", "lPer100", consumption)} color={palette.accent} />
       <WeekBars
         {...chart("Your own part", "driverLPer100", format.fuelPer100)}
@@ -58,7 +57,7 @@ export const WeeksCard = ({ progress: { weeks, showsLitres } }) => {
         axis="Week starting"
       />
       <AppText variant="caption">
-        {weeks.some(isEstimate) ? "A hollow bar is mostly estimated, and a filled one mostly measured. " : ""}
+        {weeks.some(isMostlyEstimated) ? "A hollow bar is mostly estimated. " : ""}
         {OWN_PART}
       </AppText>
     </Card>

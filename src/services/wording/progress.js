@@ -93,3 +93,13 @@ export const weekInBrief = ({ week: { now, before }, showsLitres }, format) =>
   now.tripCount || !before.tripCount
     ? `This week: ${periodInBrief(now, showsLitres, format)}`
     : `Last week: ${periodInBrief(before, showsLitres, format)}`;
+
+export const isMostlyEstimated = ({ measuredL, estimatedL }) => estimatedL > measuredL;
+
+/** One week of the chart. `consumption` words a consumption as the chart shows it. */
+export const weekInWords = (week, consumption, format) => {
+  const name = weekName(week, format);
+  if (week.lPer100 === null) return `${name}: too little driving for a figure.`;
+  const figure = `${isMostlyEstimated(week) ? "an estimated " : ""}${consumption(week.lPer100)}`;
+  return `${name}: ${figure} over ${format.distance(week.km)}. Your own part was about ${format.fuelPer100(week.driverLPer100)}.`;
+};

@@ -73,8 +73,12 @@ export const whyNoCorrection = ({ fillUp, tank }) => {
     : "A partial fill-up counts towards the next full one.";
 };
 
-/** "41.3 L · €70.00 · 52,340 km". */
+/** "41.3 L · €70.00 (€1.69/L) · 52,340 km". The price shows up a mistyped amount or total. */
 export const fillUpInBrief = ({ litres, cost, odometerKm }, format) =>
-  [format.fuel(litres), cost !== null && format.money.exact(cost), format.odometer(odometerKm)]
+  [
+    format.fuel(litres),
+    cost && `${format.money.exact(cost)} (${format.price(cost / litres)})`,
+    format.odometer(odometerKm),
+  ]
     .filter(Boolean)
     .join(" · ");
