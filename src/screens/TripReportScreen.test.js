@@ -43,6 +43,8 @@ test("an adapter trip leads with its consumption, and splits its fuel by phase",
   ).toBeOnTheScreen();
   expect(spoken(`Fuel used: ${trip.fuelUsedL.toFixed(2)} L`)).toBeOnTheScreen();
   expect(spoken(`Stops: ${trip.stopCount}`)).toBeOnTheScreen();
+  await press("Every cause");
+  expect(screen.getAllByText(/ added about [\d.]+\sL/).length).toBeGreaterThan(3);
   for (const name of [
     /^Speed over 10 min/,
     /^Fuel rate/,

@@ -7,6 +7,8 @@ import { idleLabelOf } from "../trips/tripWords.js";
 import { ChartCard } from "./ChartCard.js";
 import { Sentence } from "./Sentence.js";
 
+const FULL_SCORE = 100;
+
 const Deduction = ({ title, points }) => (
   <View
     accessible
@@ -23,8 +25,9 @@ const Deduction = ({ title, points }) => (
   </View>
 );
 
+/** The deductions speak for themselves. Only a full score needs its sentence, which says what it leaves out. */
 export const ScoreCard = ({ finding: { title, text, score, deductions, knowsEngine }, styleCost }) => (
-  <ChartCard title={`${title}: ${score}`} takeaway={text}>
+  <ChartCard title={`${title}: ${score}`} takeaway={score === FULL_SCORE && text}>
     <View style={styles.deductions}>
       <Deduction title="Harsh moves" points={deductions.harsh} />
       <Deduction title={idleLabelOf(knowsEngine)} points={deductions.idle} />

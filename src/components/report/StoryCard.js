@@ -1,15 +1,17 @@
-import { View } from "react-native";
-import { SPACE } from "../../constants/theme.js";
-import { Card } from "../Card.js";
+import { ChartCard } from "./ChartCard.js";
+import { FoldCard } from "./FoldCard.js";
 import { Sentence } from "./Sentence.js";
 
-/** What each cause added to steady driving on this trip, with its cost where there is a price. */
-export const StoryCard = ({ findings }) => (
-  <Card title="In plain words" style={{ gap: SPACE.small }}>
-    <View style={{ gap: 6 }}>
-      {findings.map(({ title, text }) => (
-        <Sentence key={title} variant="secondary" tone="text" text={text} />
+const TITLE = "In plain words";
+
+/** What each cause added to steady driving, with its cost where there is a price. The largest is always shown. */
+export const StoryCard = ({ findings: [first, ...others] }) =>
+  others.length === 0 ? (
+    <ChartCard title={TITLE} takeaway={first.text} />
+  ) : (
+    <FoldCard title={TITLE} takeaway={first.text} label="Every cause">
+      {others.map(({ title, text }) => (
+        <Sentence key={title} variant="secondary" text={text} />
       ))}
-    </View>
-  </Card>
-);
+    </FoldCard>
+  );

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   readout: {
     gap: 2,
     paddingHorizontal: SPACE.medium,
-    paddingVertical: SPACE.small,
+    paddingVertical: SPACE.tiny,
     borderRadius: RADIUS.row,
   },
   line: {

@@ -1,4 +1,4 @@
-import { greatest, sum } from "d3-array";
+import { sort } from "d3-array";
 import { paragraph } from "./amounts.js";
 
 const usedInWords = ({ fuelL, measuredShare, estimated }, format) => {
@@ -38,12 +38,13 @@ const LOST_TO = {
 /** The score is no measure of fuel, so a perfect one is never worded as praise for the trip. */
 export const wordScore = (finding, format) => {
   const { deductions } = finding;
-  const most = greatest(Object.keys(LOST_TO), (kind) => deductions[kind]);
+  const losses = sort(Object.keys(LOST_TO), (kind) => -deductions[kind])
+    .filter((kind) => deductions[kind] > 0)
+    .map((kind) => LOST_TO[kind](finding, format.count(deductions[kind], "point"), format));
   return {
     title: "Driving Score",
-    text: sum(Object.values(deductions))
-      ? LOST_TO[most](finding, format.count(deductions[most], "point"), format)
-      : "No points were lost. The score does not count high speed, hills or traffic.",
+    text:
+      paragraph(...losses) || "No points were lost. The score does not count high speed, hills or traffic.",
   };
 };
 
