@@ -66,10 +66,11 @@ const PROGRESS = {
   worse: (size) => `That put ${size} on your usual fuel.`,
 };
 
-const yearInWords = ({ savedL, cost }, format) =>
-  cost === null
-    ? `Over a year of driving like this, that is about ${format.fuel(savedL)}.`
-    : `Over a year of driving like this, that is about ${format.money.round(cost)}.`;
+const yearInWords = ({ savedL, cost }, { fuel, money }) => {
+  const worth =
+    cost === null ? `${Math.max(1, Math.round(fuel.convert(savedL)))} ${fuel.unit}` : money.round(cost);
+  return `Over a year of driving like this, that is about ${worth}.`;
+};
 
 export const wordNextStep = (finding, format) => {
   const { change, stretch, progress, yearly } = finding;

@@ -36,6 +36,14 @@ const MOSTLY = {
     `${size} more fuel than usual, mostly from the kind of road.`,
     `${size} less fuel than usual, mostly from the kind of road.`,
   ],
+  road: (size) => [
+    `${size} more fuel than usual, mostly from the road and the conditions.`,
+    `${size} less fuel than usual, mostly from the road and the conditions.`,
+  ],
+  driver: (size) => [
+    `${size} more fuel than usual, mostly from your own driving.`,
+    `${size} less fuel than usual, mostly from your own driving.`,
+  ],
   rest: (size) => [
     `${size} more fuel than usual, mostly for reasons that the driving does not show.`,
     `${size} less fuel than usual, mostly for reasons that the driving does not show.`,

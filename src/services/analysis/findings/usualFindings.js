@@ -78,6 +78,9 @@ export const stepsFromUsual = ({ causes, restLPer100, usualLPer100 }) => {
 
 const isTelling = ({ share }) => Math.abs(share) >= TELLING_SHARE;
 
+const shareOwnedBy = (owner, steps) =>
+  wholePercent(sum(steps, (step) => (step.owner === owner ? step.share : 0)));
+
 /**
  * The steps worth a sentence: those that pushed the verdict's way, and where that alone would not add up, the one
  * that pushed back. A trip that came out as usual has the two that cancelled.
@@ -89,15 +92,20 @@ const reasonsOf = (steps, { trend, share }) => {
   const [pushing, [opposing]] = [towards(share), towards(-share)];
   const [largest] = pushing;
   const part = largest?.share / share;
-  if (!(part >= MOSTLY_SHARE)) return { main: null, reasons: pushing.slice(0, MOST_REASONS) };
+  if (!(part >= MOSTLY_SHARE)) {
+    const main =
+      ["road", "driver"].find((owner) => shareOwnedBy(owner, steps) / share >= MOSTLY_SHARE) ?? null;
+    const named = pushing.filter(({ owner }) => !main || owner === main);
+    return { main, reasons: named.slice(0, MOST_REASONS) };
+  }
   const isOffset = part > 1 && opposing && largest.cause !== "rest";
   return { main: largest.cause, reasons: isOffset ? [largest, opposing] : [largest] };
 };
 
-/** The answer to "why did this trip differ?" `main` is the cause behind most of the difference, if one is. */
+/** The answer to "why did this trip differ?" `main` is the cause behind most of it, or else the owner, if one is. */
 export const againstUsual = (verdict, steps) => {
   const own = steps.filter(({ owner }) => owner === "driver");
-  const share = wholePercent(sum(own, (step) => step.share));
+  const share = shareOwnedBy("driver", steps);
   return {
     kind: "againstUsual",
     topic: "answer",
