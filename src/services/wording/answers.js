@@ -65,7 +65,12 @@ const AS_USUAL = {
 };
 
 /** The headline has named the main reason, so only a measure of it is worth another sentence. */
-const reasonInWords = (reason, { main }, format) => {
+const reasonInWords = (reason, { main, trend, share }, format) => {
+  if (trend !== "same" && reason.share * share < 0)
+    return paragraph(
+      differenceInWords(reason, format),
+      share > 0 ? "That made up for some of it." : "That took back some of the saving.",
+    );
   if (reason.cause !== main || reason.evidence) return differenceInWords(reason, format);
   return main === "rest" && "Wind, load or air conditioning can do that.";
 };

@@ -1,6 +1,8 @@
-import { NO_FIX, change, drive, hop, steady, withEngine } from "../../../test/drives.js";
+import { NO_FIX, analyse, change, drive, hop, steady, withEngine } from "../../../test/drives.js";
 import { DAY_MS, SURGING, repeat } from "../../../test/series.js";
-import { storyOfLast } from "../../../test/stories.js";
+import { reportOfLast, storyOfLast } from "../../../test/stories.js";
+import { FORMATS } from "../../utils/format.js";
+import { storyOf } from "./storyOf.js";
 
 const said = (findings) =>
   findings.flatMap(({ title, lead, text }) => [title, lead, text].filter(Boolean)).join(" ");
@@ -186,6 +188,24 @@ describe("what is missing is said", () => {
   test("a trip that was cut short", async () => {
     const { limit } = await storyOfLast([withFuel(OPEN_ROAD)], { endedBy: "interrupted" });
     expect(said(limit)).toMatch(/^This trip was cut short/);
+  });
+
+  test.each([
+    [{ gaps: { km: 0.6, atStart: false, atEnd: true } }, /The end of this trip was not recorded.* 0\.6 km/],
+    [
+      { carried: { km: 28, seconds: 3600, gapS: 0 } },
+      /ferry or a tow .* 28\.0 km in 1 h with its engine off/,
+    ],
+    [
+      { fuel: { source: "airflow", rejected: [{ source: "engine", why: "stuck" }] } },
+      /fuel rate reading did not follow the driving.* comes from its air flow instead/,
+    ],
+    [{ fuel: { missing: "adapterLost", rejected: [] } }, /adapter was lost before it could measure any fuel/],
+  ])("what the cleaning found: %j", async (found, note) => {
+    const stored = reportOfLast([await analyse(withFuel(OPEN_ROAD))]);
+    const { limit } = storyOf({ ...stored, report: { ...stored.report, ...found } }, FORMATS.metric);
+    expect(limit).toMatchObject([{ weight: "warning" }]);
+    expect(said(limit)).toMatch(note);
   });
 
   test("a gap, with its time and distance", async () => {

@@ -82,8 +82,8 @@ const shareOwnedBy = (owner, steps) =>
   wholePercent(sum(steps, (step) => (step.owner === owner ? step.share : 0)));
 
 /**
- * The steps worth a sentence: those that pushed the verdict's way, and where that alone would not add up, the one
- * that pushed back. A trip that came out as usual has the two that cancelled.
+ * The steps worth a sentence: those that pushed the verdict's way, and where the driver's figure would outdo
+ * the verdict's, the one that pushed back. A trip that came out as usual has the two that cancelled.
  */
 const reasonsOf = (steps, { trend, share }) => {
   const telling = steps.filter(isTelling);
@@ -98,7 +98,7 @@ const reasonsOf = (steps, { trend, share }) => {
     const named = pushing.filter(({ owner }) => !main || owner === main);
     return { main, reasons: named.slice(0, MOST_REASONS) };
   }
-  const isOffset = part > 1 && opposing && largest.cause !== "rest";
+  const isOffset = part > 1 && opposing && largest.owner === "driver";
   return { main: largest.cause, reasons: isOffset ? [largest, opposing] : [largest] };
 };
 
