@@ -8,6 +8,7 @@ import { Loaded } from "../components/StateView.js";
 import { SPACE } from "../constants/theme.js";
 import { useStored } from "../hooks/useStored.js";
 import { loadPayload } from "../services/aiReport/payload.js";
+import { yieldToScreen } from "../services/device/appState.js";
 
 const VIEWS = [
   { value: "words", label: "In words" },
@@ -17,7 +18,9 @@ const VIEWS = [
 const AROUND_CONTROL = { padding: SPACE.page, paddingTop: SPACE.small };
 
 export const AiPayloadScreen = ({ route: { params } }) => {
-  const stored = useStored(useCallback((storage) => loadPayload(storage, params.tripId), [params.tripId]));
+  const stored = useStored(
+    useCallback((storage) => loadPayload(storage, params.tripId, yieldToScreen), [params.tripId]),
+  );
   const [view, setView] = useState("words");
   const inFull = view === "full";
   return (

@@ -27,9 +27,10 @@ export const buildPayload = ({ trip, phases, series, earlier }) => ({
   ),
 });
 
-export const loadPayload = async (storage, tripId) => {
+/** The series are not stored, so the trip is analysed again. `pause` is awaited between its passes. */
+export const loadPayload = async (storage, tripId, pause) => {
   const stored = await loadReport(storage, tripId);
-  const analysis = stored?.report && (await analyseStored(storage, stored.trip));
+  const analysis = stored?.report && (await analyseStored(storage, stored.trip, pause));
   if (!analysis) throw new Error("This trip has no Trip Report to send.");
   const compared = stored.explanation.usual?.earlier ?? [];
   const earlier = await Promise.all(compared.map(({ id }) => storage.trips.get(id)));

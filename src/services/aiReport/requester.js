@@ -5,7 +5,7 @@ import { loadPayload } from "./payload.js";
  * Takes a credit, asks for a report and stores it. The database alone says whether a report was delivered,
  * and every other way out, a kill included, ends in the ledger giving the credit back.
  */
-export const createRequester = ({ storage, ledger, getServer, requireOnline, fetchReport, newId }) => {
+export const createRequester = ({ storage, ledger, getServer, requireOnline, fetchReport, newId, pause }) => {
   const running = new Map();
 
   /** Throws what stands in the way of a request, before any credit is taken. */
@@ -30,7 +30,7 @@ export const createRequester = ({ storage, ledger, getServer, requireOnline, fet
   const run = async (trip, id, signal) => {
     if (await storage.aiReports.get(trip.id)) return true;
     await check(trip);
-    const payload = await loadPayload(storage, trip.id);
+    const payload = await loadPayload(storage, trip.id, pause);
     if (!holdsTrip(payload.perSecond))
       throw new Error("Too little of this trip was recorded for an AI Report.");
     const body = JSON.stringify(payload);

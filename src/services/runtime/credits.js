@@ -6,7 +6,7 @@ import { fetchReport } from "../aiReport/reportClient.js";
 import { createRequester } from "../aiReport/requester.js";
 import { createLedger } from "../credits/ledger.js";
 import { createShop } from "../credits/shop.js";
-import { onReturnToScreen } from "../device/appState.js";
+import { onReturnToScreen, yieldToScreen } from "../device/appState.js";
 import { billing } from "../device/billing.js";
 import { getAiServer, onReconnect, requireOnline } from "../device/network.js";
 import { storage } from "./storage.js";
@@ -27,6 +27,7 @@ export const requester = createRequester({
   getServer: getAiServer,
   requireOnline,
   fetchReport,
+  pause: yieldToScreen,
   newId: randomUUID,
 });
 
