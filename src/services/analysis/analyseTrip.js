@@ -48,7 +48,6 @@ export const analyseTrip = async ({ samples, vehicle, faultCodes = [] }, options
     signals: [...electricalSignals(engine, codes), ...measured.signals],
     report: {
       ...{ breakdown, deductions, stretches, engineChecks, fuel, startCoolantC, timeline, gaps, carried },
-      basis: totals.fuelUsedL === null ? "time" : "fuel",
       electricShare: electricShare(series, vehicle),
       elevation: buildElevation(trip.heightNodes),
       steady: steady.curve,

@@ -16,6 +16,9 @@ const SHORTEST_MOVE_S = 4;
 const DOUBTFUL_MOVE_S = 20;
 const BORNE_OUT = { share: 0.5, metres: 50 };
 
+/** A slow round of at least `metres` that ends this near its start was the driver on foot, as at a fuel stop. */
+const ERRAND = { metres: 30, backWithinM: 25, share: 0.3 };
+
 const isNear = (a, b) => a && b && b.second - a.second <= MAX_BRIDGE_S + 1;
 
 /** Android reports an unknown speed as 0. Returns how to replace a run of zeros: by "track", by a "gap", or not at all. */
@@ -96,12 +99,25 @@ const isDrift = (speedKmh, { from, to }, positionAt) => {
   return true;
 };
 
+const settleErrand = (speedKmh, { from, to: after }, positionAt) => {
+  let to = after - 1;
+  while (from < to && speedKmh[from] !== 0) from++;
+  while (to > from && speedKmh[to] !== 0) to--;
+  if (positionAt[from] === positionAt[to]) return;
+  const claimedM = sumOver(speedKmh, from, to) / KMH_PER_MS;
+  const movedM = metresBetween(positionAt[from], positionAt[to]);
+  if (claimedM < ERRAND.metres || movedM > Math.min(ERRAND.backWithinM, ERRAND.share * claimedM)) return;
+  for (let t = from; t < to; t++) if (speedKmh[t] !== null) speedKmh[t] = 0;
+};
+
 /** A parked phone's speed is rarely 0. Sets it to 0 wherever the car did not go anywhere. */
 const settleDrift = (speedKmh, positionAt) => {
   for (const move of runsOf(speedKmh.length, (t) => speedKmh[t] >= STANDING_KMH))
     if (isDrift(speedKmh, move, positionAt)) speedKmh.fill(0, move.from, move.to);
   for (let t = 0; t < speedKmh.length; t++)
     if (speedKmh[t] > 0 && speedKmh[t] < STANDING_KMH) speedKmh[t] = 0;
+  for (const slow of runsOf(speedKmh.length, (t) => speedKmh[t] < DRIVING_KMH))
+    settleErrand(speedKmh, slow, positionAt);
   return speedKmh;
 };
 

@@ -12,6 +12,8 @@ describe.each([
   ["one fix 300 m too high", ({ t }) => (t === 50 ? 300 : 0)],
   ["a first fix 80 m too low", ({ t }) => (t < 3 ? -80 : 0)],
   ["a leap of 45 m that stays", ({ t }) => (t > 60 ? 45 : 0)],
+  ["a jump of 15 m, up or back, every 25 s", ({ t }) => 15 * (Math.floor(t / 25) % 2)],
+  ["such jumps among scatter", ({ t }) => 15 * (Math.floor(t / 31) % 2) + scatter() / 4],
 ])("heights with %s", (_, error) => {
   test("show no climb on a level road", async () => {
     const { figures, phases } = await analyse(drive(ROAD, (sample) => ({ altM: 400 + error(sample) })));
@@ -27,6 +29,12 @@ describe.each([
     expect(report.elevation.heightM[0]).toBe(0);
     expectWithin(report.elevation.heightM.at(-1), 55, 65);
   });
+});
+
+test("a height that is repeated for 12 s and then catches up is still a hill", async () => {
+  let heldM;
+  const stale = ({ t }, metres) => ({ altM: (heldM = t % 12 ? heldM : 400 + hill(metres)) });
+  expectWithin((await figuresOf(drive(ROAD, stale))).climbM, 57, 63);
 });
 
 test("Android's 0 for an unknown height is no valley", async () => {

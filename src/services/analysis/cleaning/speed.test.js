@@ -91,12 +91,10 @@ describe("a fault in the fixes changes nothing", () => {
     const fault = (sample) => (chance() > 1.75 ? stray(sample) : shake(sample));
     expectTheRoad(await figuresOf(drive(ROAD, withoutSpeeds(fault))), { share: 0.025 });
   };
-  test.each([2, 3, 4, 5, 6, 7, 8])(
+  test.each([1, 2, 3, 4, 5, 6, 7, 8])(
     "no speeds, and one position in 25 about 100 m out (seed %i)",
     amongStrays,
   );
-  // A known miss: the top speed reads 70 km/h for 60.
-  test.failing("no speeds, and one position in 25 about 100 m out (seed 1)", () => amongStrays(1));
 
   test("a stray position, with no speeds to go by, is kept out of the distance and the route", async () => {
     const stray = during(90, 92, (sample) => movedBy(sample, -300, 400));
@@ -122,6 +120,50 @@ describe("a gap counts towards distance and duration only", () => {
     expect(figures.drivingScore).toBe(100);
     expect(series.phase[150]).toBeNull();
     expect(route.part).toContain("gap");
+  });
+
+  test.each([
+    [
+      "at the start, after a long stand",
+      [...steady(0, 200), ...ROAD],
+      during(5, 250, null),
+      { atStart: true, atEnd: false },
+    ],
+    [
+      "at the start, after one fix with no speed",
+      [...steady(0, 200), ...ROAD],
+      (s) => (s.t ? during(1, 250, null)(s) : { gpsSpeedKmh: null }),
+      { atStart: true, atEnd: false },
+    ],
+    [
+      "at the end, before a long stand",
+      [...ROAD, ...steady(0, 400)],
+      during(260, 690, null),
+      { atStart: false, atEnd: true },
+    ],
+    [
+      "after the first 100 m",
+      [...ROAD, ...steady(0, 480)],
+      during(14, 780, null),
+      { atStart: true, atEnd: true },
+    ],
+  ])("a gap %s keeps its distance", async (_, speeds, fault, ends) => {
+    const { figures, report } = await analyse(drive(speeds, fault));
+    expect(figures.distanceKm).toBeCloseTo(ROAD_KM, 1);
+    expect(report.gaps).toMatchObject(ends);
+  });
+
+  test("a walk in a gap, after the car had parked, adds none", async () => {
+    const speeds = [...ROAD, ...steady(0, 20), ...steady(5, 300), ...steady(0, 20)];
+    expectTheRoad(await figuresOf(drive(speeds, during(ROAD.length + 10, speeds.length - 10, null))));
+  });
+
+  test("an adapter lost half-way through a tunnel leaves the rest of it as the gap", async () => {
+    const fault = (sample) => ({
+      ...during(60, 240, NO_FIX)(sample),
+      wheelSpeedKmh: sample.t < 150 ? sample.gpsSpeedKmh : null,
+    });
+    expectTheRoad(await figuresOf(drive(ROAD, fault)), { gapS: 90 });
   });
 
   test("eleven missing seconds are a gap", async () => {
@@ -190,6 +232,14 @@ describe("standing still", () => {
         ),
       ),
     );
+  });
+
+  test("the driver's walk to the till and back is no movement", async () => {
+    const walk = (sample) => {
+      const awayM = Math.max(0, 50 - 1.4 * Math.abs(sample.t - ROAD.length - 45));
+      return { ...movedBy(sample, 0, awayM), gpsSpeedKmh: awayM ? 5 : 0 };
+    };
+    expectOneStop(await figuresOf(drive(WITH_A_LIGHT, atTheLight(walk))));
   });
 
   test("jitter around a speed of exactly 0 is no movement", async () => {
