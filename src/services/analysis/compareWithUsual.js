@@ -15,29 +15,41 @@ const OWNERS = { ...CAUSE_OWNERS, pace: "road" };
 export const trendOf = (difference, band) =>
   Math.abs(difference) <= band ? "same" : difference < 0 ? "better" : "worse";
 
-/** A trip's consumption and its parts, in L/100 km. */
-const partsOf = (trip, car, fuel) => {
-  const { byKind, steadyL, driverL } = splitLitres(trip.sums, car, fuel);
-  const km = coveredKm(trip.sums, fuel);
+const priceParts = (sums, car) => {
+  const fuel = litresFor(sums, car);
+  const { byKind, steadyL, driverL } = splitLitres(sums, car, fuel);
+  const km = coveredKm(sums, fuel);
   return {
-    trip,
+    car,
     km,
-    measures: trip.sums.measures,
+    basis: fuel.basis,
+    measures: sums.measures,
     lPer100: fuel.lPer100,
     litres: { ...byKind, pace: steadyL },
     driverLPer100: (100 * driverL) / km,
+    overModel: fuel.totalL / modelledFor(sums, car, fuel),
   };
+};
+
+/** The rows of a list share most of their earlier trips, so each is priced once. */
+const priced = new WeakMap();
+
+/** A trip's consumption and its parts. */
+const partsOf = ({ sums }, car) => {
+  if (priced.get(sums)?.car !== car) priced.set(sums, priceParts(sums, car));
+  return priced.get(sums);
 };
 
 /** The earlier trips' measure of one cause. A warm-up happens once a trip, so its seconds are not scaled. */
 const usualMeasure = (kind, baseline, km) => {
   const measure = {};
   for (const name in baseline[0].measures[kind]) {
-    let [total, weights] = [0, 0];
+    const isLevel = kind === "cold" || LEVELS.includes(name);
+    let total = 0;
+    let weights = 0;
     for (const other of baseline) {
       const value = other.measures[kind][name];
       if (value === null) continue;
-      const isLevel = kind === "cold" || LEVELS.includes(name);
       const weight = kind === "speed" && isLevel ? other.measures.speed.seconds : other.km;
       total += weight * (isLevel ? value : (value * km) / other.km);
       weights += weight;
@@ -50,7 +62,10 @@ const usualMeasure = (kind, baseline, km) => {
 /** `trips` are measured ones, newest first. A battery makes a hybrid's trips scatter too far to tell. */
 const findLastingRest = (trips, car) => {
   if (car.family === "hybrid") return null;
-  const ratios = trips.map(({ trip, fuel }) => fuel.totalL / modelledFor(trip.sums, car, fuel));
+  const ratios = trips.map((trip) => partsOf(trip, car).overModel);
+  // Most trips end here, without a median.
+  if (Math.min(...ratios.slice(0, LASTING_REST.trips)) < (1 + LASTING_REST.share) * Math.min(...ratios))
+    return null;
   for (let count = ratios.length - LASTING_REST.against; count >= LASTING_REST.trips; count--) {
     const [latest, before] = [ratios.slice(0, count), median(ratios.slice(count))];
     if (Math.min(...latest) >= (1 + LASTING_REST.share) * before)
@@ -68,21 +83,24 @@ export const compareWithUsual = (trip, earlier, car, fuel) => {
   const alike = [];
   let skippedCount = 0;
   for (const other of earlier) {
-    const its = other.sums && litresFor(other.sums, car);
-    if (its?.basis === fuel.basis && its.lPer100 !== null) alike.push({ trip: other, fuel: its });
+    const its = other.sums && partsOf(other, car);
+    if (its?.basis === fuel.basis && its.lPer100 !== null) alike.push(other);
     else if (its && its.basis !== fuel.basis && alike.length < BASELINE_TRIPS) skippedCount++;
   }
   if (!alike.length) return null;
 
-  const own = partsOf(trip, car, fuel);
-  const baseline = alike.slice(0, BASELINE_TRIPS).map((other) => partsOf(other.trip, car, other.fuel));
+  const own = partsOf(trip, car);
+  const baseline = alike.slice(0, BASELINE_TRIPS).map((other) => partsOf(other, car));
   const usualKm = sum(baseline, ({ km }) => km);
   const usualOf = (name) => sum(baseline, (other) => other[name] * other.km) / usualKm;
   const [usualLPer100, usualDriver] = [usualOf("lPer100"), usualOf("driverLPer100")];
   const differenceLPer100 = own.lPer100 - usualLPer100;
   const partBand = DEAD_BAND.part * usualLPer100;
   const causes = Object.keys(OWNERS).map((kind) => {
-    const lPer100 = 100 * (own.litres[kind] / own.km - sum(baseline, ({ litres }) => litres[kind]) / usualKm);
+    const lPer100 =
+      100 *
+      (own.litres[kind] / own.km -
+        baseline.reduce((total, other) => total + other.litres[kind], 0) / usualKm);
     return {
       kind,
       owner: OWNERS[kind],
@@ -95,14 +113,10 @@ export const compareWithUsual = (trip, earlier, car, fuel) => {
   return {
     basis: fuel.basis,
     tripCount: baseline.length,
-    earlier: baseline.map(({ trip: { id, startedAt, drivingScore }, km, lPer100, driverLPer100 }) => ({
-      id,
-      startedAt,
-      drivingScore,
-      km,
-      lPer100,
-      driverLPer100,
-    })),
+    earlier: baseline.map(({ km, lPer100, driverLPer100 }, i) => {
+      const { id, startedAt, drivingScore } = alike[i];
+      return { id, startedAt, drivingScore, km, lPer100, driverLPer100 };
+    }),
     skippedCount,
     usualLPer100,
     lPer100: own.lPer100,
@@ -116,6 +130,6 @@ export const compareWithUsual = (trip, earlier, car, fuel) => {
       usualLPer100: usualDriver,
       trend: trendOf(own.driverLPer100 - usualDriver, partBand),
     },
-    lastingRest: fuel.basis === "measured" ? findLastingRest([{ trip, fuel }, ...alike], car) : null,
+    lastingRest: fuel.basis === "measured" ? findLastingRest([trip, ...alike], car) : null,
   };
 };
