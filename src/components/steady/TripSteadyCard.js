@@ -33,11 +33,11 @@ const TripCurve = ({ trip, curve }) => {
   );
 };
 
-const AdapterTripCard = ({ trip, report: { steady, fuel, added } }) => {
+const AdapterTripCard = ({ trip, report: { steady, fuel } }) => {
   const format = useFormat();
   const car = useVehicleCurve(trip.vehicleId);
   const answered = steady?.bestKmh != null;
-  const cost = added.modelled ? null : steadySentence(steady, format, car.data?.curve);
+  const cost = trip.fuelShare >= WHOLE_FUEL_SHARE ? steadySentence(steady, format, car.data?.curve) : null;
   return (
     <Card title={TITLE}>
       {fuel.missing ? <AppText variant="secondary">{NO_FUEL_REASONS[fuel.missing]}</AppText> : null}
