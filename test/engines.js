@@ -1,9 +1,9 @@
 // A simulated car with all three fuel sources, for testing what is made of a faulty one.
 import { sum } from "d3-array";
+import { SIMULATED_CAR } from "../src/constants/vehicles.js";
 import { cleanRecording } from "../src/services/analysis/cleaning/cleanRecording.js";
 import { toColumns } from "../src/services/shapes/channels.js";
 import { simulateDrive } from "../src/services/simulation/simulateDrive.js";
-import { SIMULATED_CAR } from "../src/services/simulation/simulatedEngine.js";
 
 /** g/s for each rpm and kPa, of a 2-litre engine that fills to 90% with air at 25 °C. */
 const BREATHING = (2 * 0.9 * 28.97) / (120 * 8.314 * 298);

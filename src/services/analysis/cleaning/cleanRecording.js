@@ -4,6 +4,7 @@ import { findCarried } from "./carried.js";
 import { lostWhileMoving, readEngine } from "./engine.js";
 import { measureFuel } from "./fuel.js";
 import { measureHeight } from "./height.js";
+import { withoutJumps } from "./heightJumps.js";
 import { mergeSpeeds } from "./speed.js";
 import { followTrack, readTrack } from "./track.js";
 import { distanceAlong, findGaps, findTrip } from "./trim.js";
@@ -78,7 +79,9 @@ export const cleanRecording = async ({ samples, vehicle }, pause) => {
   const alongM = distanceAlong(speedKmh, gaps);
   if (alongM[alongM.length - 1] < SHORTEST_TRIP.metres) return null;
   await pause?.();
-  const height = measureHeight(cut(track.riseM), alongM);
+  const riseM = withoutJumps(cut(track.riseM), alongM);
+  await pause?.();
+  const height = measureHeight(riseM, alongM);
   await pause?.();
   const engine = Object.fromEntries(Object.entries(wholeEngine).map(([name, all]) => [name, cut(all)]));
   const gradePct = rounded(height.gradePct, 10);

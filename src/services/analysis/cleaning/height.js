@@ -1,5 +1,4 @@
 import { bridge, clamp, movingMean, unknowns } from "../series.js";
-import { withoutJumps } from "./heightJumps.js";
 
 /** Height is kept along the road, one node so many metres, since a standing phone's height wanders. */
 export const NODE_M = 20;
@@ -58,7 +57,7 @@ const heightAt = (nodes, metres) => {
  * `riseM` is each second's height, and `alongM` how far the car had come by then.
  */
 export const measureHeight = (riseM, alongM) => {
-  const raw = bridge(removeLeaps(averageIntoNodes(withoutJumps(riseM, alongM), alongM)), MAX_HOLE_NODES);
+  const raw = bridge(removeLeaps(averageIntoNodes(riseM, alongM)), MAX_HOLE_NODES);
   const nodes = movingMean(movingMean(raw, SMOOTHING_NODES), SMOOTHING_NODES);
   // The smoothing narrows towards an edge, where one fix would then decide, so the road counts as level there.
   for (let i = 0; i < nodes.length; i++) {

@@ -9,8 +9,8 @@ import { EFFORT } from "./work.js";
 export const SHORTEST_FUEL_S = 30;
 /** Litres over a typical car's for the same work. Sound sources on real cars gave 0.6 to 1.6. */
 const POSSIBLE_SIZE = { least: 0.4, leastWithoutRpm: 0.15, most: 3 };
-/** Of two sources that disagree, the better gives way only if the other's size is this many times as likely. */
-const BENEFIT_OF_DOUBT = 1.15;
+/** Pressure is only an estimate, so its size must be this many times as likely to unseat a measurement. */
+const DOUBT = { airflow: 1, pressure: 1.15 };
 
 const isAboveZero = (value) => value > 0;
 
@@ -105,7 +105,8 @@ const oddOneOut = (better, next, { effort, expectedLh }) => {
   }
   const timesApart = (a, b) => Math.max(a / b, b / a);
   if (seconds < SHORTEST_FUEL_S || !(timesApart(betterLh, nextLh) > next.source.agreesWithin)) return null;
-  const isBetterOdd = timesApart(betterLh, typicalLh) > BENEFIT_OF_DOUBT * timesApart(nextLh, typicalLh);
+  const isBetterOdd =
+    timesApart(betterLh, typicalLh) > DOUBT[next.source.name] * timesApart(nextLh, typicalLh);
   return isBetterOdd ? better : next;
 };
 

@@ -4,7 +4,8 @@ import { bridge, hasReadings, perSecond, roundTo, runsOf, sumOver, unknowns } fr
 import { believedPositions, metresBetween, positionsBySecond, readFixes } from "./fixes.js";
 import { resampleSpeed, speedReadings } from "./gpsSpeed.js";
 import { dropSpikes } from "./spikes.js";
-import { trackSpeed, trackVelocity } from "./trackSpeed.js";
+import { mendSteps } from "./straySteps.js";
+import { stepsBetween, trackSpeed, trackVelocity } from "./trackSpeed.js";
 
 // All that the figures need from the positions is three channels. The rest of the analysis reads only those,
 // so a recording that has them in place of its positions gives the same figures.
@@ -84,7 +85,9 @@ export const followTrack = async (samples, pause) => {
   const positions = believedPositions(fixes);
   const positionAt = positionsBySecond(positions, length);
   await pause?.();
-  const velocity = trackVelocity(positions, length);
+  const steps = stepsBetween(positions);
+  await pause?.();
+  const velocity = trackVelocity(mendSteps(steps), length);
   await pause?.();
   const fromPositionsKmh = trackSpeed(velocity, positions);
   await pause?.();

@@ -2,7 +2,6 @@ import { median } from "../../../utils/median.js";
 import { degreesEast, distanceM } from "../../../utils/geo.js";
 import { KMH_PER_MS, MAX_BRIDGE_S } from "../motion.js";
 import { clamp, movingMean, unknowns } from "../series.js";
-import { mendSteps } from "./straySteps.js";
 
 const SMOOTHING_S = { min: 1, max: 5, perMsOfJitter: 0.6 };
 const JITTER_SAMPLES = 400;
@@ -12,7 +11,7 @@ const JITTER_MARGIN = 1.2;
 const SLOWEST_MS = 1.2;
 
 /** The steps from each position to the next, with their velocity north and east in m/s. */
-const stepsBetween = (positions) => {
+export const stepsBetween = (positions) => {
   const steps = [];
   for (let i = 1; i < positions.length; i++) {
     const a = positions[i - 1];
@@ -27,8 +26,7 @@ const stepsBetween = (positions) => {
 };
 
 /** Velocity north and east in m/s for each second. */
-export const trackVelocity = (positions, length) => {
-  const steps = mendSteps(stepsBetween(positions));
+export const trackVelocity = (steps, length) => {
   const north = unknowns(length);
   const east = unknowns(length);
   for (const { from, to, northMs, eastMs } of steps) {
