@@ -1,5 +1,6 @@
 import { useFormat } from "../../hooks/useFormat.js";
 import { useVehicleCurve } from "../../hooks/useVehicleCurve.js";
+import { WHOLE_FUEL_SHARE } from "../../services/analysis/accountFor.js";
 import {
   LIMITS_FIRST,
   NO_FUEL_REASONS,
