@@ -1,4 +1,5 @@
 // Reads an AI Report beside its Trip Report and its payload, and names each place where they disagree.
+import { sum } from "d3-array";
 import { draftsOf } from "../../server/draftsOf.js";
 import { currentReportOf } from "../../src/services/aiReport/currentReport.js";
 import { loadPayload } from "../../src/services/aiReport/payload.js";
@@ -46,6 +47,11 @@ export const AI_RULES = {
     const text = allSaid(ai).join(" ");
     const hasUsual = metric ? text.includes(` is ${usual}`) : !text.includes("Your average");
     return unless(hasUsual && text.includes(`You scored ${stored.trip.drivingScore} point`), [text]);
+  },
+
+  "the AI Report's score and its losses do not add up": ({ ai }) => {
+    const { text } = ai.sections.inControl[1];
+    return unless(sum(text.match(/\d+(?= point)/g)) === 100, [text]);
   },
 
   "the AI Report claims what no reading showed": ({ ai, stored }) => {

@@ -36,8 +36,7 @@ const Byline = ({ model, isReworded, isCurrent }) => {
     <Callout title="Not written by a model" message="The local server worded these figures from templates." />
   ) : (
     <AppText variant="secondary">
-      Figures computed from every second, and worded by {model}. They follow the Trip Report, and the app
-      words any that the model did not see.
+      Figures computed from every second, kept in step with the Trip Report, and worded by {model}.
     </AppText>
   );
 };
