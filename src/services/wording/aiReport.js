@@ -28,14 +28,7 @@ const checksInWords = ({ skipped, warmUp, idle }) =>
 export const AI_REPORT_WORDING = {
   scored: (finding, format) => {
     const { title, text } = wordScore(finding, format);
-    // The Trip Report words the largest loss and draws the rest. Here all are worded, so that they add up.
-    const losses = Object.entries(finding.deductions)
-      .filter(([, points]) => points > 0)
-      .map(([kind, points]) => wordScore({ ...finding, deductions: { [kind]: points } }, format).text);
-    return {
-      title,
-      text: paragraph(`You scored ${format.count(finding.score, "point")}.`, losses.join(" ") || text),
-    };
+    return { title, text: paragraph(`You scored ${format.count(finding.score, "point")}.`, text) };
   },
   recentAverage: ({ metric, average, tripCount }, { consumption, count }) => ({
     title: "Your usual",
