@@ -37,6 +37,11 @@ test("a height that is repeated for 12 s and then catches up is still a hill", a
   expectWithin((await figuresOf(drive(ROAD, stale))).climbM, 57, 63);
 });
 
+test("a jump that is never taken back is a hill that the receiver had missed", async () => {
+  const missed = ({ t }) => ({ altM: t > 90 ? 414 : 400 });
+  expectWithin((await figuresOf(drive(ROAD, missed))).climbM, 13, 15);
+});
+
 test("Android's 0 for an unknown height is no valley", async () => {
   const figures = await figuresOf(drive(ROAD, ({ t }) => ({ altM: t % 50 < 8 ? 0 : 11 })));
   expect(figures.climbM).toBe(0);

@@ -7,9 +7,11 @@ const NEIGHBOURS = 4;
 const SCATTER_SAMPLES = 400;
 /** Some phones repeat a height for this long, and then catch up with the hill at once. */
 const HELD_S = 15;
+/** A jump is taken back by the next if the two cancel to within this share of both together. */
+const TAKEN_BACK_SHARE = 0.2;
 
-/** The heights without the jumps that a receiver makes from one fix to the next when it changes its mind. */
-export const withoutJumps = (riseM, alongM) => {
+/** Where the height leaps from one fix to the next, as `{ t, jumpM }`. */
+const findJumps = (riseM, alongM) => {
   const known = [];
   for (let t = 0; t < riseM.length; t++) if (riseM[t] !== null) known.push(t);
   const stepM = (k) => riseM[known[k]] - riseM[known[k - 1]];
@@ -20,8 +22,7 @@ export const withoutJumps = (riseM, alongM) => {
   const scatterM = (median(sampled, (k) => Math.abs(stepM(k) - stepM(k - 1))) ?? 0) / Math.SQRT2;
   const limitM = Math.max(JUMP.leastM, JUMP.scatters * scatterM);
 
-  const mended = riseM.slice();
-  let offsetM = 0;
+  const jumps = [];
   let changedAt = 1;
   for (let k = 1; k < known.length; k++) {
     const t = known[k];
@@ -30,10 +31,28 @@ export const withoutJumps = (riseM, alongM) => {
       const catchesUp = changedAt < k && t - known[changedAt] <= HELD_S && stepM(k) * stepM(changedAt) > 0;
       const runM = alongM[t] - alongM[known[catchesUp ? changedAt : k - 1]];
       const jumpM = stepM(k) - usualStepM(k);
-      if (Math.abs(jumpM) > limitM && changeM > (runM * JUMP.steeperThanPct) / 100) offsetM += jumpM;
+      if (Math.abs(jumpM) > limitM && changeM > (runM * JUMP.steeperThanPct) / 100) jumps.push({ t, jumpM });
     }
     if (changeM > 0) changedAt = k;
-    mended[t] -= offsetM;
+  }
+  return jumps;
+};
+
+/**
+ * The heights without the jumps that a receiver makes and takes back. One that it keeps is left in: mostly it has
+ * caught up with a hill that it had missed.
+ */
+export const withoutJumps = (riseM, alongM) => {
+  const jumps = findJumps(riseM, alongM);
+  const undoes = (jump, other) =>
+    other && Math.abs(jump.jumpM + other.jumpM) <= TAKEN_BACK_SHARE * Math.abs(jump.jumpM - other.jumpM);
+  const mended = riseM.slice();
+  for (let i = 0; i < jumps.length; i++) {
+    const [before, out, back] = [jumps[i - 1], jumps[i], jumps[i + 1]];
+    // A receiver that flips to and fro can be caught out by the trip's end.
+    if (!undoes(out, back ?? before)) continue;
+    for (let t = out.t; t < (back?.t ?? mended.length); t++) if (mended[t] !== null) mended[t] -= out.jumpM;
+    i++;
   }
   return mended;
 };
