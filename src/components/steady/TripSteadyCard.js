@@ -6,7 +6,6 @@ import {
   NO_FUEL_REASONS,
   bestSpeed,
   describeBest,
-  steadySentence,
 } from "../../services/analysis/steady/describeSteady.js";
 import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
@@ -38,14 +37,12 @@ const AdapterTripCard = ({ trip, report: { steady, fuel } }) => {
   const format = useFormat();
   const car = useVehicleCurve(trip.vehicleId);
   const answered = steady?.bestKmh != null;
-  const cost = trip.fuelShare >= WHOLE_FUEL_SHARE ? steadySentence(steady, format, car.data?.curve) : null;
   return (
     <Card title={TITLE}>
       {fuel.missing ? <AppText variant="secondary">{NO_FUEL_REASONS[fuel.missing]}</AppText> : null}
       {answered ? <TripCurve trip={trip} curve={steady} /> : null}
       {!answered && !fuel.missing ? <SteadyProgress curve={steady} /> : null}
-      {cost ? <AppText>{cost}</AppText> : null}
-      {answered || cost ? <AppText variant="secondary">{LIMITS_FIRST}</AppText> : null}
+      {answered ? <AppText variant="secondary">{LIMITS_FIRST}</AppText> : null}
       <CurveLink title="Over all this car's trips" vehicleId={trip.vehicleId} from={car} />
     </Card>
   );

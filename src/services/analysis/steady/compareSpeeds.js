@@ -1,6 +1,5 @@
 import { least, range, sum } from "d3-array";
 import { scaleLinear } from "d3-scale";
-import { FORMATS } from "../../../utils/format.js";
 import { SECONDS_PER_HOUR } from "../motion.js";
 
 /** Speeds are named in fives of the driver's unit. */
@@ -12,8 +11,6 @@ const EASE_OFF = [
   { fromKmh: 110, byKmh: 20 },
   { fromKmh: 70, byKmh: 10 },
 ];
-/** Less than this is not worth a sentence. */
-const LEAST_SAVING_L = 0.01;
 
 const stepKmh = (format) => SPEED_STEP / format.speed.convert(1);
 
@@ -84,27 +81,4 @@ export const compareSpeeds = (curve, slowerKmh, fasterKmh, km) => {
     savedL: ((lPer100(fasterKmh) - lPer100(slowerKmh)) * km) / 100,
     addedS: (km / slowerKmh - km / fasterKmh) * SECONDS_PER_HOUR,
   };
-};
-
-/**
- * What easing off would have saved on a trip: `{ fromKmh, toKmh, savedL, addedS }`, or null when it would not,
- * or when the speeds were never measured. A trip too thin for a curve of its own is priced by `carCurve`.
- */
-export const cruiseSaving = (curve, format = FORMATS.metric, carCurve = null) => {
-  const prices = curve?.bestKmh === null ? carCurve : curve;
-  if (prices?.bestKmh == null || !fuelBins(curve).length) return null;
-  const { fromKmh, toKmh } = easeOff(curve, format);
-  const choices = speedChoices(prices, format);
-  if (toKmh === null || roundKmh(toKmh, format) < choices[0] || fromKmh > choices[choices.length - 1])
-    return null;
-  // The few faster miles ease off by the same step, not all the way down.
-  const changes = fuelBins(curve)
-    .filter((bin) => bin.kmh > toKmh)
-    .map((bin) =>
-      compareSpeeds(prices, Math.max(toKmh, bin.kmh - (fromKmh - toKmh)), bin.kmh, distanceKm(bin)),
-    );
-  const savedL = sum(changes, (change) => change.savedL);
-  return savedL >= LEAST_SAVING_L
-    ? { fromKmh, toKmh, savedL, addedS: sum(changes, (change) => change.addedS) }
-    : null;
 };

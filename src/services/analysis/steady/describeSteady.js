@@ -1,5 +1,5 @@
 import { countOf } from "../../../utils/format.js";
-import { compareSpeeds, consumptionOf, cruiseSaving, fuelBins, roundKmh } from "./compareSpeeds.js";
+import { compareSpeeds, consumptionOf, fuelBins, roundKmh } from "./compareSpeeds.js";
 import { BIN_KMH, MIN_BINS, MIN_BIN_S } from "./steadyRules.js";
 
 export const NOT_ENOUGH = "Not enough steady driving";
@@ -103,12 +103,4 @@ export const describeComparison = (curve, slowerKmh, fasterKmh, format) => {
       : `uses about ${amount} more`;
   const speeds = `${format.speed.number(slowerKmh)} instead of ${format.speed(fasterKmh)}`;
   return `${speeds} ${fuel} and costs ${format.duration(addedS)} per ${COMPARED_DISTANCE} ${format.distance.unit}.`;
-};
-
-/** What a trip's cruising cost against a realistic lower speed, or null. `carCurve` is as for `cruiseSaving`. */
-export const steadySentence = (curve, format, carCurve) => {
-  const saving = curve && cruiseSaving(curve, format, carCurve);
-  if (!saving) return null;
-  const { fromKmh, toKmh, savedL, addedS } = saving;
-  return `Cruising at ${format.speed.number(toKmh)} instead of ${format.speed(fromKmh)} would have saved about ${format.fuel(savedL)} and taken ${format.duration(addedS)} longer.`;
 };
