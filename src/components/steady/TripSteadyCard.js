@@ -34,7 +34,6 @@ const TripCurve = ({ trip, curve }) => {
 };
 
 const AdapterTripCard = ({ trip, report: { steady, fuel } }) => {
-  const format = useFormat();
   const car = useVehicleCurve(trip.vehicleId);
   const answered = steady?.bestKmh != null;
   return (

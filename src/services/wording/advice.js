@@ -88,7 +88,7 @@ export const wordNextStep = (finding, format) => {
 export const wordNothingToChange = ({ driver }, format) => ({
   title: "Nothing to change",
   text: driver.causes.length
-    ? `Your own driving added ${amountInWords(driver, format)}, and no one change would have saved much of that.`
+    ? `Your own part was small: ${amountInWords(driver, format)} on top of steady driving. No one change would save much of that.`
     : "Your own driving added next to nothing on this trip.",
 });
 

@@ -48,8 +48,8 @@ const correctedInWords = ({ share, estimated }, format) => {
   if (share === 0) return "Checked against your fill-ups, which agree with these figures.";
   if (estimated)
     return share > 0
-      ? `Corrected by your fill-ups, to ${size} more fuel than the app would have estimated.`
-      : `Corrected by your fill-ups, to ${size} less fuel than the app would have estimated.`;
+      ? `Corrected by your fill-ups, to ${size} more than first estimated.`
+      : `Corrected by your fill-ups, to ${size} less than first estimated.`;
   return share > 0
     ? `Corrected by your fill-ups, to ${size} more fuel than the car reported.`
     : `Corrected by your fill-ups, to ${size} less fuel than the car reported.`;
