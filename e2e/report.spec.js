@@ -24,9 +24,14 @@ for (const colorScheme of ["light", "dark"]) {
     };
     await playDemo(page, "adapter");
     await readReport("fuel");
-    await page.getByRole("button", { name: / evening\. Demo\. / }).first().click();
+    await page
+      .getByRole("button", { name: / evening\. Demo\. / })
+      .first()
+      .click();
     await readReport("time");
-    await expect(page.getByRole("button", { name: /Driving Score \d+\. More fuel than usual$/ }).first()).toBeVisible();
+    await expect(
+      page.getByRole("button", { name: /Driving Score \d+\. More fuel than usual$/ }).first(),
+    ).toBeVisible();
     await expectAccessible(page);
   });
 }

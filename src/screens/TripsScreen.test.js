@@ -20,7 +20,8 @@ const EMPTY = "No trips yet. Start one from Record.";
 
 const row = (name) => screen.findByRole("button", { name });
 const listed = () => screen.UNSAFE_getByType(FlashList).props.data.map(({ title }) => title);
-const burning = (fuelRateLh) => (rows) => rows.map((each) => ({ ...each, fuelRateLh }));
+const burning = (factor) => (rows) =>
+  rows.map((each) => ({ ...each, fuelRateLh: factor * each.fuelRateLh, mafGs: factor * each.mafGs }));
 
 const addUnfinished = async (vehicle, title, state, originMs = 0) => {
   const { id } = await storage.trips.begin({ vehicle, title, originMs });
@@ -32,8 +33,8 @@ beforeEach(() => freshInstall());
 
 test("trips are listed newest first, each with its figures and its trend in words", async () => {
   const vehicle = await addVehicle();
-  await storeTrip(vehicle, { day: 0, alter: burning(6) });
-  const frugal = await storeTrip(vehicle, { day: 1, alter: burning(3) });
+  await storeTrip(vehicle, { day: 0, alter: burning(1.4) });
+  const frugal = await storeTrip(vehicle, { day: 1, alter: burning(0.9) });
   const unplugged = await storeTrip(vehicle, { day: 2, phone: true });
   await renderApp();
 
@@ -107,7 +108,7 @@ test("the demo opens its report, is labelled in the list, and is removed with it
   await press("Demo with phone only");
   await screen.findByRole("heading", { name: "Where the time went" });
   await press("Back");
-  await row(/\. Demo\. Today|\. Demo\. Yesterday/);
+  await row(/ evening\. Demo\. Yesterday/);
 
   await press("Remove demo trips");
   await press("Remove");

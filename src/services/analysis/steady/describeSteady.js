@@ -13,6 +13,8 @@ const SAME_FUEL_SHARE = 0.02;
 /** By `report.fuel.missing`. */
 export const NO_FUEL_REASONS = {
   phone: "This needs fuel readings from an OBD-II adapter. The phone alone cannot measure fuel.",
+  adapterLost: "The adapter was lost before it measured any fuel, so there is nothing to compare speeds by.",
+  rejected: "The car's fuel readings could not be believed, so there is nothing to compare speeds by.",
   noSource: "This car does not report its fuel use or air flow, so there is nothing to compare speeds by.",
   needsLambda:
     "This diesel reports air flow, but not how much fuel goes with it, so speeds cannot be compared.",
