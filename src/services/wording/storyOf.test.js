@@ -194,7 +194,7 @@ describe("what is missing is said", () => {
     [{ gaps: { km: 0.6, atStart: false, atEnd: true } }, /The end of this trip was not recorded.* 0\.6 km/],
     [
       { carried: { km: 28, seconds: 3600, gapS: 0 } },
-      /ferry or a tow .* 28\.0 km in 1 h with its engine off/,
+      /ferry or a tow .* 28\.0 km in 1 h .* not counted as driving/,
     ],
     [
       { fuel: { source: "airflow", rejected: [{ source: "engine", why: "stuck" }] } },
