@@ -1,6 +1,6 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { keyValues } from "../services/device/keyValues.js";
 import { readRegion } from "../services/device/region.js";
 import { habitsOf } from "../utils/regions.js";
 import { announce } from "./noticeStore.js";
@@ -20,7 +20,7 @@ export const usePreferenceStore = create(
   persist(defaults, {
     name: "preferences",
     version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => keyValues),
     skipHydration: true,
   }),
 );
@@ -40,5 +40,5 @@ export const setPreferences = (changes) =>
 /** Back to the defaults, with nothing stored. */
 export const resetPreferences = async () => {
   await usePreferenceStore.setState(defaults(), true);
-  await AsyncStorage.removeItem(usePreferenceStore.persist.getOptions().name);
+  await keyValues.removeItem(usePreferenceStore.persist.getOptions().name);
 };

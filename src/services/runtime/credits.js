@@ -1,5 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { randomUUID } from "expo-crypto";
 import { forgetOfflineRequests, resetRequestStates, setBalance } from "../../stores/creditStore.js";
 import { announce } from "../../stores/noticeStore.js";
 import { fetchReport } from "../aiReport/reportClient.js";
@@ -8,13 +6,15 @@ import { createLedger } from "../credits/ledger.js";
 import { createShop } from "../credits/shop.js";
 import { onReturnToScreen, yieldToScreen } from "../device/appState.js";
 import { billing } from "../device/billing.js";
+import { newId } from "../device/ids.js";
+import { keyValues } from "../device/keyValues.js";
 import { getAiServer, onReconnect, requireOnline } from "../device/network.js";
 import { storage } from "./storage.js";
 
 const ledger = createLedger({
-  keyValues: AsyncStorage,
+  keyValues,
   billing,
-  newId: randomUUID,
+  newId,
   now: Date.now,
   onBalance: setBalance,
 });
@@ -28,7 +28,7 @@ export const requester = createRequester({
   requireOnline,
   fetchReport,
   pause: yieldToScreen,
-  newId: randomUUID,
+  newId,
 });
 
 // What fails in the background is tried again at the next return to the screen, and the Store shows why.
