@@ -105,7 +105,7 @@ describe.each(["ios", "android"])("on %s", (system) => {
   test("tells a device that is out of reach from one that is no ELM327", async () => {
     expect(await examine(11)).toMatchObject({ kind: "unreachable" });
     radio.addAdapter({ car, layout: [["ffe0", "ffe1", "notify write"]] });
-    expect(await examine()).toMatchObject({ kind: "adapterSilent" });
+    expect(await examine(40)).toMatchObject({ kind: "adapterSilent" });
   });
 
   test("scans for 15 s, and marks what looks like an adapter", async () => {

@@ -66,10 +66,13 @@ export const createObdLink = ({ transport, clock }) => {
 
   const findChip = async (open, mayBond) => {
     let failure;
-    for (const channel of open.channels) {
+    const { channels } = open;
+    // The long wait comes last, so that it delays no adapter whose chip is behind another channel.
+    const turns = mayBond && channels.length > 1 ? [...channels, channels[0]] : channels;
+    for (const [turn, channel] of turns.entries()) {
       if (open !== connection) break;
       open.dialogue = createDialogue({ channel, clock, deadlines });
-      failure = await resetAdapter(open.dialogue, mayBond && channel === open.channels[0]).catch(
+      failure = await resetAdapter(open.dialogue, mayBond && turn === turns.length - 1).catch(
         (error) => error,
       );
       if (!failure) return;
