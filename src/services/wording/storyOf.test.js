@@ -200,6 +200,11 @@ describe("what is missing is said", () => {
       { fuel: { source: "airflow", rejected: [{ source: "engine", why: "stuck" }] } },
       /fuel rate reading did not follow the driving.* comes from its air flow instead/,
     ],
+    [
+      { fuel: { source: "engine", rejected: [{ source: "engine", why: "stuck", partly: true }] } },
+      /fuel rate reading was stuck for part of the way, and was not used there\. If this/,
+    ],
+    [{ fuel: { source: "airflow", rejected: [], looksDiesel: true } }, /behaves like a diesel/],
     [{ fuel: { missing: "adapterLost", rejected: [] } }, /adapter was lost before it could measure any fuel/],
   ])("what the cleaning found: %j", async (found, note) => {
     const stored = reportOfLast([await analyse(withFuel(OPEN_ROAD))]);
