@@ -25,6 +25,7 @@ export default {
   name: "Fuel Consumption Analyzer",
   slug: "fuel-consumption-analyzer",
   version: "1.1.0",
+  scheme: "fuelanalyzer",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./src/assets/icon.png",

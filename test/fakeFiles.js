@@ -49,6 +49,12 @@ class FileSystemFile extends Entry {
     if (intermediates) fs.mkdirSync(path.dirname(this.path), { recursive: true });
     fs.writeFileSync(this.path, "", { flag: overwrite ? "w" : "wx" });
   }
+  textSync() {
+    return fs.readFileSync(this.path, "utf8");
+  }
+  write(text) {
+    fs.writeFileSync(this.path, text);
+  }
   moveSync(folder) {
     const target = path.join(folder.path, path.basename(this.path));
     fs.renameSync(this.path, target);

@@ -72,6 +72,7 @@ export const createRecorderRig = async ({ adapter = false, vehicle: fields, file
         wake: () => {},
         stop: () => (own.adapter = null),
       }),
+      log: { add: () => {}, error: (topic) => rig.errors.push(topic) },
       pause: () => rig.pause?.(),
     });
     onBoot?.(own);
@@ -89,6 +90,8 @@ export const createRecorderRig = async ({ adapter = false, vehicle: fields, file
     isLocationOn: false,
     /** The runtimes that have died after using the database. A kill that is only armed is none. */
     kills: 0,
+    /** The topics of the errors that the recorder has logged. */
+    errors: [],
     /** How far the system clock has been set away from true time. */
     clockChangeMs: 0,
     systemMs: () => clock.now() + rig.clockChangeMs,

@@ -34,13 +34,13 @@ const sampleFaults = (samples, rows, owed) => {
 };
 
 /** However much a kill or a tunnel hid, the trip is no shorter than the straight lines between the fixes that got through. */
-const figureFaults = (trip, { rows, drivenKm, adapter }, driving, wasKilled) => {
+const figureFaults = (trip, { rows, drivenKm, isEverBlind, adapter }, driving, wasKilled) => {
   const heardKm = sum(pairs(driving), ([a, b]) => distanceM(a.lat, a.lon, b.lat, b.lon)) / 1000;
   const burntL = sum(rows, (row) => row.fuelRateLh) / 3600;
   return faultsOf({
     "the distance is too short": !(
       trip.distanceKm >=
-      (wasKilled || trip.gapS ? heardKm : drivenKm) * (1 - DISTANCE_ERROR)
+      (wasKilled || isEverBlind ? heardKm : drivenKm) * (1 - DISTANCE_ERROR)
     ),
     "the distance is too long": trip.distanceKm > drivenKm * (1 + DISTANCE_ERROR),
     "the litres are wrong": adapter && !wasKilled && !(Math.abs(trip.fuelUsedL / burntL - 1) <= FUEL_ERROR),
@@ -56,6 +56,7 @@ export const inspect = async (rig, scenario, owed, wasKilled) => {
   const faults = faultsOf({
     "a trip is stuck": (await storage.trips.unfinished()).length || (await storage.recording.load()),
     "location or the adapter was left on": rig.isLocationOn || rig.adapter(),
+    "an error was logged": rig.errors.length,
     "the trip was doubled": (await storage.trips.page()).length > 1,
     "a trip that was long enough was discarded": !trip && (!wasKilled || driving.length >= SURELY_KEPT_S),
   });

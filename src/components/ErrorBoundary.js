@@ -1,4 +1,5 @@
 import { Component } from "react";
+import { log } from "../services/runtime/log.js";
 import { ErrorState } from "./StateView.js";
 
 /** An unexpected error shows a way out. Recording does not depend on any screen, so it carries on. */
@@ -7,6 +8,10 @@ export class ErrorBoundary extends Component {
 
   static getDerivedStateFromError(error) {
     return { error };
+  }
+
+  componentDidCatch(error) {
+    log.error("A screen failed", error);
   }
 
   render() {

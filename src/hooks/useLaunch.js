@@ -3,6 +3,7 @@ import { loadAsync } from "expo-font";
 import { hide } from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { startCredits } from "../services/runtime/credits.js";
+import { log } from "../services/runtime/log.js";
 import { resumeRecording } from "../services/runtime/recorder.js";
 import { keepReportsCurrent } from "../services/runtime/refresh.js";
 import { finishInterruptedWipe } from "../services/runtime/wipe.js";
@@ -32,7 +33,10 @@ export const useLaunch = () => {
     launch()
       .then(
         () => setOutcome({ isReady: true }),
-        (error) => setOutcome({ error }),
+        (error) => {
+          log.error("Launch failed", error);
+          setOutcome({ error });
+        },
       )
       .finally(hide);
   }, [attempt]);

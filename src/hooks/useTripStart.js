@@ -28,6 +28,7 @@ export const useTripStart = (vehicles) => {
   const start = useAction(async () => {
     setRefused(null);
     const outcome = await starter.begin({ vehicle, autoEndMin });
+    if (outcome.tripId) setPreferences({ lastVehicleId: vehicle.id });
     await refresh();
     setRefused(outcome.refused);
   });

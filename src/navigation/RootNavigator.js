@@ -6,6 +6,7 @@ import { DrivingScreen } from "../screens/DrivingScreen.js";
 import { FillUpFormScreen } from "../screens/FillUpFormScreen.js";
 import { FillUpsScreen } from "../screens/FillUpsScreen.js";
 import { PrivacyPolicyScreen } from "../screens/PrivacyPolicyScreen.js";
+import { LogScreen } from "../screens/LogScreen.js";
 import { PrivacyScreen } from "../screens/PrivacyScreen.js";
 import { ProgressScreen } from "../screens/ProgressScreen.js";
 import { RouteMapScreen } from "../screens/RouteMapScreen.js";
@@ -39,6 +40,7 @@ export const RootNavigator = () => {
       <Stack.Screen name="Store" component={StoreScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="PrivacyPolicy" component={PrivacyPolicyScreen} />
+      <Stack.Screen name="Log" component={LogScreen} />
       {underWay ? <Stack.Screen name="Driving" component={DrivingScreen} options={DRIVING_OPTIONS} /> : null}
     </Stack.Navigator>
   );

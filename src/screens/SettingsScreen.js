@@ -6,6 +6,7 @@ import { Page } from "../components/Page.js";
 import { DataSummaryCard } from "../components/privacy/DataSummaryCard.js";
 import { DeleteDataButton } from "../components/privacy/DeleteDataButton.js";
 import { BackgroundStatusCard } from "../components/record/BackgroundStatusCard.js";
+import { RecordLinkCard } from "../components/record/RecordLinkCard.js";
 import { AutoEndCard } from "../components/settings/AutoEndCard.js";
 import { CurrencyRow } from "../components/settings/CurrencyRow.js";
 import { UnitsControl } from "../components/settings/UnitsControl.js";
@@ -20,6 +21,7 @@ export const SettingsScreen = ({ navigation }) => (
       <CurrencyRow />
     </Card>
     <AutoEndCard />
+    <RecordLinkCard />
     <CreditsRow />
     <RowCard
       icon="shield-lock-outline"
@@ -31,6 +33,13 @@ export const SettingsScreen = ({ navigation }) => (
     <DataSummaryCard />
     <DeleteDataButton />
     <DemoCard />
+    <RowCard
+      icon="text-box-search-outline"
+      title="Troubleshooting log"
+      detail="Read or share it when something has gone wrong"
+      aria-label="Troubleshooting log"
+      onPress={() => navigation.navigate("Log")}
+    />
     <Card title="Good to know">
       {Object.values(DISCLAIMERS).map((disclaimer) => (
         <AppText key={disclaimer} variant="secondary">

@@ -1,13 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
-import { Platform, StyleSheet } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { payloadLines } from "../../services/aiReport/describePayload.js";
 import { AppText } from "../AppText.js";
 import { useBottomClearance } from "../Page.js";
 
 const renderLine = ({ item }) => (
-  <AppText variant="caption" tone="text" selectable style={styles.line}>
+  <AppText variant="caption" tone="text" selectable mono>
     {item}
   </AppText>
 );
@@ -21,7 +20,3 @@ export const PayloadText = ({ payload }) => (
     contentContainerStyle={{ paddingHorizontal: SPACE.page, paddingBottom: useBottomClearance() }}
   />
 );
-
-const styles = StyleSheet.create({
-  line: { fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }) },
-});

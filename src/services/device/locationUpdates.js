@@ -38,7 +38,7 @@ const taskOptions = () => ({
 
 /** Call it as the bundle loads: the system drops a task that it finds undefined. */
 export const defineLocationTask = ({ onFixes, onFailure }) =>
-  defineTask(TASK_NAME, ({ data, error }) => (error ? onFailure() : onFixes(toFixes(data.locations))));
+  defineTask(TASK_NAME, ({ data, error }) => (error ? onFailure(error) : onFixes(toFixes(data.locations))));
 
 /**
  * Android refuses to start its service from the background. A task that is registered delivers there

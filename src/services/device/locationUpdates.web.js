@@ -10,7 +10,7 @@ export const defineLocationTask = (handlers) => {
 export const startLocationUpdates = async () => {
   watchId ??= navigator.geolocation.watchPosition(
     (position) => task.onFixes(toFixes([position])),
-    () => task.onFailure(),
+    (error) => task.onFailure(error),
     { enableHighAccuracy: true, maximumAge: 0 },
   );
 };

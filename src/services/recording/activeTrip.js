@@ -18,11 +18,11 @@ const findingsOf = ({ engine, end }) => `${engine.lost} ${end?.passedT}`;
  * so that one `step` runs at a time.
  */
 export const createActiveTrip = (
-  { storage, clock, openAdapter, processor, requestStep, tickMs },
+  { storage, clock, log, openAdapter, processor, requestStep, tickMs },
   { trip, vehicle, session },
 ) => {
   const outbox = createOutbox();
-  const writer = createTripWriter({ storage, trip, session, outbox });
+  const writer = createTripWriter({ storage, log, trip, session, outbox });
   const latest = createLatestValues();
   const readings = [];
   let adapter = null;
@@ -140,6 +140,7 @@ export const createActiveTrip = (
       if (change) processor.cancel(trip.id);
       const outcome = await writer.save({ insist: event.insist || event.stop });
       isSessionSaved = outcome === "saved";
+      if (isSessionSaved && change) log.add(session.end ? `Trip ended: ${session.end.by}` : "Trip reopened");
       if (isSessionSaved && change && session.end) processor.process(trip.id);
       return outcome === "gone" || (isSessionSaved && session.closed);
     },

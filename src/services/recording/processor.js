@@ -6,7 +6,7 @@ import { NEVER_MOVED_S } from "./endRule.js";
  * Takes trips from `processing` to `complete`, `failed` or discarded. It has a queue of its own, so
  * recording never waits for an analysis, and it keeps nothing that a kill could lose.
  */
-export const createProcessor = ({ storage, pause, playback, onChange }) => {
+export const createProcessor = ({ storage, pause, playback, log, onChange }) => {
   const queue = pLimit(1);
   /** The one run that may still write, for each trip. */
   const runs = new Map();
@@ -34,7 +34,7 @@ export const createProcessor = ({ storage, pause, playback, onChange }) => {
   };
 
   const markFailed = async (tripId, isCurrent, error) => {
-    playback?.onFailure(error);
+    log.error("Analysis failed", error);
     // If not even this can be stored, the trip stays in `processing` and is taken up at the next wake-up.
     await storage.recording.fail({ tripId, isCurrent, notice: noticeOf("failed") }).catch(() => {});
   };

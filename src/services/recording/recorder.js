@@ -13,10 +13,10 @@ const TICK_MS = 1000;
  * Records one trip at a time from timestamped events, which it handles one after another. Every call
  * first restores what an earlier runtime left, and no decision rests on a timer.
  *
- * `playback` ({ tickMs, onFailure }) is for drives played from a file: it skips the parked-start rule, leaves no
- * notices, and keeps away from the real recorder's trip.
+ * `playback` ({ tickMs }) is for drives played from a file: it skips the parked-start rule, leaves no
+ * notices, and keeps away from the real recorder's trip. `log` is `{ add(text), error(topic, error) }`.
  */
-export const createRecorder = ({ storage, clock, location, openAdapter, pause, playback }) => {
+export const createRecorder = ({ storage, clock, location, openAdapter, pause, playback, log }) => {
   const queue = pLimit(1);
   const listeners = new Set();
   /** Fixes wait here until a step has taken them, so a database that fails to open loses none. */
@@ -32,7 +32,7 @@ export const createRecorder = ({ storage, clock, location, openAdapter, pause, p
     return tripId && status.state !== "recording" ? { ...status, state: "processing", tripId } : status;
   };
   const publish = () => listeners.forEach((listener) => listener(getStatus()));
-  const processor = createProcessor({ storage, pause, playback, onChange: publish });
+  const processor = createProcessor({ storage, pause, playback, log, onChange: publish });
 
   const forget = () => {
     active?.release();
@@ -50,7 +50,8 @@ export const createRecorder = ({ storage, clock, location, openAdapter, pause, p
   };
 
   // These have no caller to tell. A failure shows in the status, or again at the next wake-up.
-  const inBackground = (job) => void queue(() => active && job()).catch(() => {});
+  const inBackground = (job) =>
+    void queue(() => active && job()).catch((error) => log.error("Recording failed", error));
   const requestStep = () => inBackground(step);
 
   /** A trip that is only watched writes nothing, so it would not find out that it has been deleted. */
@@ -61,7 +62,15 @@ export const createRecorder = ({ storage, clock, location, openAdapter, pause, p
       await step();
     });
 
-  const tools = { storage, clock, openAdapter, processor, requestStep, tickMs: playback?.tickMs ?? TICK_MS };
+  const tools = {
+    storage,
+    clock,
+    log,
+    openAdapter,
+    processor,
+    requestStep,
+    tickMs: playback?.tickMs ?? TICK_MS,
+  };
 
   const adopt = (state) => {
     active = createActiveTrip(tools, state);

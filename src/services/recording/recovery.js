@@ -17,7 +17,7 @@ export const finishLeftovers = async ({ storage, processor }, activeTripId) => {
  * The trip that the last runtime was recording or watching, as `{ trip, vehicle, session }`, or null.
  * It reads no samples, so it costs the same at hour 10 as at minute 1.
  */
-export const restoreTrip = async ({ storage, clock }) => {
+export const restoreTrip = async ({ storage, clock, log }) => {
   const session = await storage.recording.load(isSession);
   const trip = session && (await storage.trips.get(session.tripId));
   if (!trip) return null;
@@ -25,5 +25,6 @@ export const restoreTrip = async ({ storage, clock }) => {
   const vehicle = { ...owner, adapterId: session.adapterId ?? owner.adapterId };
   readClock(session.time, clock.now());
   takeRestart(session);
+  log.add(`Trip picked up ${Math.round(session.time.nowT - session.lastStoredT)} s after its last sample`);
   return { trip, vehicle, session };
 };

@@ -135,6 +135,7 @@ test("a failed analysis keeps the samples, and Retry completes the trip", async 
     174,
     ["failed"],
   ]);
+  expect(road.errors).toEqual(["Analysis failed"]);
   await road.kill();
   await road.call("retry", road.tripId);
   expect(await road.trip()).toMatchObject({ state: "complete", endedBy: "stop" });

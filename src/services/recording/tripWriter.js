@@ -10,7 +10,7 @@ const tripChangesFor = (change, { end }) => {
 };
 
 /** Empties the outbox into storage. What cannot be written stays in it, and is tried again until it can. */
-export const createTripWriter = ({ storage, trip, session, outbox }) => {
+export const createTripWriter = ({ storage, log, trip, session, outbox }) => {
   let problem = null;
   let failedT = null;
 
@@ -38,6 +38,7 @@ export const createTripWriter = ({ storage, trip, session, outbox }) => {
         problem = null;
         return outcome;
       } catch (error) {
+        log.error("Samples were not saved", error);
         problem = isStorageFull(error) ? "storageFull" : "storageError";
         failedT = session.time.nowT;
         if (problem === "storageFull" && !outbox.notices.includes(problem)) outbox.notices.push(problem);

@@ -1,5 +1,6 @@
 import { useRecordingStore } from "../../stores/recordingStore.js";
 import { isOnScreen, onReturnToScreen, yieldToScreen } from "../device/appState.js";
+import { readBackgroundLimits } from "../device/backgroundLimits.js";
 import { systemClock } from "../device/clock.js";
 import { readLocationBlock } from "../device/locationAccess.js";
 import { watchSteps } from "../device/steps.js";
@@ -7,6 +8,7 @@ import { createRecorder } from "../recording/recorder.js";
 import { demoVehicle } from "../trips/demoVehicle.js";
 import { adaptersAreSimulated, openAdapterSession } from "./adapter.js";
 import { forgetLocation, holdLocation, releaseLocation } from "./locationUse.js";
+import { log } from "./log.js";
 import { createStarter } from "./startAttempt.js";
 import { storage } from "./storage.js";
 
@@ -31,6 +33,7 @@ export const recorder = createRecorder({
   location,
   openAdapter: openAdapterSession,
   pause: yieldToScreen,
+  log,
 });
 
 /** A simulated adapter's fuel is made up, so its trip is a demo and stays out of the chosen vehicle's figures. */
@@ -53,7 +56,13 @@ export const checkLocation = async () => {
   return block;
 };
 
+const logPermissions = async () => {
+  const [block, limits] = await Promise.all([readLocationBlock(), readBackgroundLimits()]);
+  log.state("Location", [block ?? "allowed", ...limits].join(", "));
+};
+
 export const resumeRecording = async () => {
+  logPermissions().catch((error) => log.error("Permissions were not read", error));
   await recorder.wake();
   if (recorder.getStatus().state === "recording") await checkLocation();
 };
@@ -69,5 +78,6 @@ export const stopEverythingForWipe = async () => {
 const showStatus = () => isOnScreen() && useRecordingStore.setState(recorder.getStatus());
 
 recorder.subscribe(showStatus);
+recorder.subscribe(({ state, problem }) => log.state("Recorder", problem ? `${state}, ${problem}` : state));
 onReturnToScreen(resumeRecording);
 onReturnToScreen(showStatus);

@@ -2,6 +2,7 @@ import { onReturnToScreen } from "../device/appState.js";
 import { systemClock } from "../device/clock.js";
 import { requireLocation } from "../device/locationAccess.js";
 import { holdLocation, releaseLocation } from "./locationUse.js";
+import { log } from "./log.js";
 
 /** Long enough for a receiver that starts cold. */
 const MAX_WAIT_MS = 180_000;
@@ -55,6 +56,10 @@ export const createStarter = (recorder) => {
           current.cleanUps.forEach((cleanUp) => cleanUp());
           return releaseLocation("start");
         },
+      );
+      current.outcome.then(
+        ({ tripId, refused }) => log.add(`Start: ${tripId ? "parked" : (refused ?? "cancelled")}`),
+        (error) => log.error("Start failed", error),
       );
       waitForVerdict(current).catch(current.reject);
       return current.outcome;

@@ -6,6 +6,7 @@ import { emptyCache, removeLeftoverCopies } from "../device/files.js";
 import { releaseAdapter } from "./adapter.js";
 import { cancelAiRequests } from "./aiReports.js";
 import { resetCreditsAfterWipe } from "./credits.js";
+import { clearLog } from "./log.js";
 import { stopEverythingForWipe } from "./recorder.js";
 import { storage } from "./storage.js";
 import { stopTransfer } from "./transfer.js";
@@ -29,6 +30,7 @@ export const startAfresh = async () => {
 /** Each step can be repeated, so a wipe that was cut off simply runs again. */
 const wipe = async () => {
   await startAfresh();
+  clearLog();
   emptyCache();
   await resetCreditsAfterWipe();
   await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => !KEPT_KEYS.includes(key)));

@@ -148,6 +148,6 @@ test("an ordinary launch removes only what a killed export or import left", asyn
   await phoneWithTrip();
   ["cache/Exports/half.jsonl", "cache/DocumentPicker/chosen"].forEach(plantFile);
   await app.finishInterruptedWipe();
-  expect(phoneFileNames().filter((name) => name.startsWith("cache"))).toEqual([]);
+  expect(phoneFileNames().filter((name) => name.startsWith("cache"))).toEqual(["cache/log.txt"]);
   expect(await app.storage.privacy.summary()).toMatchObject({ trips: 1 });
 });

@@ -73,7 +73,8 @@ export const playDrive = async ({
     pause,
     location: { start: () => {}, stop: () => {} },
     openAdapter: adapter?.open,
-    playback: { tickMs: STEP_MS, onFailure: (error) => failures.push(error) },
+    playback: { tickMs: STEP_MS },
+    log: { add: () => {}, error: (_topic, error) => failures.push(error) },
   });
 
   const tripIds = [];

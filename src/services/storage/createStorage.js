@@ -24,11 +24,13 @@ const repositoriesOn = (connection, tools) => ({
   privacy: createPrivacyRepository(connection, tools),
 });
 
-export const createStorage = ({ driver, newId, now = Date.now }) => {
+export const createStorage = ({ driver, newId, now = Date.now, log }) => {
   const connection = createConnection(driver);
   const tools = { newId, now };
   return {
     ...repositoriesOn(connection, tools),
+    /** The device's log, if there is one, for failures that have no caller to tell. */
+    log,
     /** For a file that will not open: lends `work` a storage that can only be read. */
     withoutWriting: (work) => connection.withoutWriting((reading) => work(repositoriesOn(reading, tools))),
   };

@@ -24,7 +24,8 @@ export const analyseAgain = async (storage, trip, pause) => {
   });
   try {
     return recording ? await analyseTrip({ ...recording, vehicle: trip }, { pause }) : null;
-  } catch {
+  } catch (error) {
+    storage.log?.error("A report could not be made again", error);
     return null;
   }
 };

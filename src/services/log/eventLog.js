@@ -1,0 +1,63 @@
+import { lightFormat } from "date-fns";
+
+export const MAX_LOG_LENGTH = 32_000;
+const MAX_ENTRY_LENGTH = 2000;
+/** An entry's further lines are indented, so a line that is not begins the next entry. */
+const BETWEEN_ENTRIES = /\n(?! )/;
+
+// The app logs only fixed words. Errors are worded by others, and may repeat what they were handed.
+const PRIVATE = [
+  // Folders, where only the file's name helps.
+  [/(?:[a-z]+:\/\/)?(?:\/?[^\s/()]+\/){2,}/gi, ""],
+  // Bluetooth addresses on Android, and the ids of adapters on iOS, of vehicles and of trips.
+  [/\b[\da-f]{2}(?::[\da-f]{2}){5}\b|\b[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\b/gi, "[id]"],
+  // Coordinates, in degrees or as they are stored.
+  [/-?\d+\.\d{3,}|(?<![\w:])-?[1-9]\d{6,8}\b/g, "[number]"],
+  [/"[^\n]*"|“[^\n]*”/g, "[text]"],
+];
+
+const describeError = (error) => {
+  const summary = error instanceof Error ? `${error.name}: ${error.message}` : String(error);
+  const stack = error?.stack ?? "";
+  const text = stack.startsWith(summary) ? stack : `${summary}\n${stack}`;
+  return PRIVATE.reduce(
+    (kept, [pattern, mark]) => kept.replace(pattern, mark),
+    text.slice(0, 4 * MAX_ENTRY_LENGTH),
+  );
+};
+
+/**
+ * A small log that stays on the device, newest entry first. `file` is `{ read(), write(text) }`, and
+ * synchronous, so that an error that ends the app is written first.
+ */
+export const createEventLog = ({ file, clock }) => {
+  const latest = new Map();
+
+  const add = (text) => {
+    const lines = text.slice(0, MAX_ENTRY_LENGTH).trim().replace(/\n\s*/g, "\n  ");
+    try {
+      const all = `${lightFormat(clock.now(), "MM-dd HH:mm:ss")} ${lines}\n${file.read()}`;
+      const whole = all.slice(0, MAX_LOG_LENGTH).split(BETWEEN_ENTRIES).slice(0, -1);
+      file.write(`${whole.join("\n")}\n`);
+    } catch {
+      // A full disk must not turn the note of one failure into another.
+    }
+  };
+
+  /** Adds "topic: value", unless that is what was last said of the topic. `detail` does not count as a change. */
+  const state = (topic, value, detail = "") => {
+    if (latest.get(topic) === value) return;
+    latest.set(topic, value);
+    add(`${topic}: ${value}\n${detail}`);
+  };
+
+  return {
+    add,
+    state,
+    /** The same error again and again, as on a full disk, is noted once. */
+    error: (topic, error) => state(topic, describeError(error)),
+    read: file.read,
+    /** After the file has been removed. */
+    forget: () => latest.clear(),
+  };
+};
