@@ -37,6 +37,7 @@ export const createScenario = (seed) => {
   const [adapter, autoEndMin] = [chance(0.5), between(3, 5)];
   let rows = simulateDrive({ seed, durationS: between(240, 420) });
   const drivenKm = sum(rows, (row) => row.wheelSpeedKmh) / 3600;
+  const place = rows.at(-1);
   const standing = (row, seconds, engine) =>
     Array.from({ length: seconds }, () => ({ ...engine, ...driftingAt(row, dice) }));
 
@@ -55,8 +56,8 @@ export const createScenario = (seed) => {
     rows.splice(stopT, 0, ...standing(rows[stopT], seconds, isSwitchedOff ? {} : engineOf(rows[stopT])));
   }
 
-  const place = rows.filter((row) => row.lat).pop();
+  const isEverBlind = rows.some((row) => row.lat === undefined && (!adapter || row.rpm === undefined));
   const parked = standing(place, autoEndMin * 60 + 30, {});
   rows = [...rows, ...(chance(0.25) ? parked.map(withoutFix) : parked)];
-  return { adapter, autoEndMin, drivenKm, rows: rows.map((row, tS) => ({ ...row, tS })) };
+  return { adapter, autoEndMin, drivenKm, isEverBlind, rows: rows.map((row, tS) => ({ ...row, tS })) };
 };

@@ -3,13 +3,13 @@
 
 /** A fix that is no older than this, by the phone's clock, is prompt. */
 export const PROMPT_S = 5;
-const STEADY = { deliveries: 3, forMs: 4000, jitterMs: 1000, apartMs: 1500 };
+const STEADY = { deliveries: 3, forMs: 4000, jitterMs: 1000, apartMs: 1500, bunchMs: 6000 };
 
 /** The run of deliveries with one lag, after a delivery at `arrivedMs` with stamps from `oldestMs` to `stampMs`. */
 export const followLag = (run, [oldestMs, stampMs], arrivedMs) => {
   const lagMs = arrivedMs - stampMs;
-  const isInStep = run && stampMs > run.stampMs && oldestMs - run.stampMs <= STEADY.apartMs;
-  return isInStep && Math.abs(lagMs - run.lagMs) <= STEADY.jitterMs
+  const isInStep = run && oldestMs > run.stampMs && oldestMs - run.stampMs <= STEADY.apartMs;
+  return isInStep && stampMs - oldestMs <= STEADY.bunchMs && Math.abs(lagMs - run.lagMs) <= STEADY.jitterMs
     ? { ...run, stampMs, deliveries: run.deliveries + 1 }
     : { firstMs: stampMs, stampMs, lagMs, deliveries: 1 };
 };
