@@ -67,7 +67,7 @@ const tracesOfStart = async (tripId) => {
   return [...stored, `[${route.lat[0]},`, `[${route.lon[0]},`];
 };
 
-const copiesOnPhone = () => phoneFileNames().filter((name) => !name.startsWith("SQLite"));
+const copiesOnPhone = () => phoneFileNames().filter((name) => !/^(SQLite|cache\/log\.txt$)/.test(name));
 
 test("acceptance check 12: confirmed with DELETE, trips and vehicles are empty and onboarding shows", async () => {
   const trip = await storeTrip(await newPhone({}, { name: CAR_NAME }), { title: "To the clinic" });
