@@ -6,6 +6,7 @@ const TRIPS = [...ANALYSIS, "storage", "trips"];
 const PURE_SERVICES = {
   shapes: [],
   obd: [],
+  log: [],
   credits: [],
   car: [],
   analysis: ["car"],

@@ -1,6 +1,6 @@
-import { randomUUID } from "expo-crypto";
 import { databaseDriver } from "../device/database.js";
+import { newId } from "../device/ids.js";
 import { createStorage } from "../storage/createStorage.js";
 import { log } from "./log.js";
 
-export const storage = createStorage({ driver: databaseDriver, newId: randomUUID, log });
+export const storage = createStorage({ driver: databaseDriver, newId, log });

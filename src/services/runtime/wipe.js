@@ -1,8 +1,8 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { resetPreferences } from "../../stores/preferenceStore.js";
 import { forgetTransferOutcome } from "../../stores/transferStore.js";
 import { LEDGER_KEY } from "../credits/ledger.js";
 import { emptyCache, removeLeftoverCopies } from "../device/files.js";
+import { keyValues } from "../device/keyValues.js";
 import { releaseAdapter } from "./adapter.js";
 import { cancelAiRequests } from "./aiReports.js";
 import { resetCreditsAfterWipe } from "./credits.js";
@@ -33,20 +33,20 @@ const wipe = async () => {
   clearLog();
   emptyCache();
   await resetCreditsAfterWipe();
-  await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => !KEPT_KEYS.includes(key)));
-  await AsyncStorage.removeItem(WIPE_KEY);
+  await keyValues.multiRemove((await keyValues.getAllKeys()).filter((key) => !KEPT_KEYS.includes(key)));
+  await keyValues.removeItem(WIPE_KEY);
   // Last, since it opens onboarding: from then on, what the driver stores is theirs to keep.
   await resetPreferences();
 };
 
 export const deleteMyData = async () => {
   // On a full disk the note cannot be written, and deleting is then all the more wanted.
-  await AsyncStorage.setItem(WIPE_KEY, "yes").catch(() => {});
+  await keyValues.setItem(WIPE_KEY, "yes").catch(() => {});
   await wipe();
 };
 
 /** At launch, before anything is read: finishes what a kill left of a wipe, an export or an import. */
 export const finishInterruptedWipe = async () => {
-  if (await AsyncStorage.getItem(WIPE_KEY)) await wipe();
+  if (await keyValues.getItem(WIPE_KEY)) await wipe();
   else removeLeftoverCopies();
 };
