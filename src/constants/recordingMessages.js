@@ -88,6 +88,7 @@ export const TRIP_NOTICES = {
       `Trip discarded: it was under ${format.height(SHORTEST_TRIP.metres)} or under a minute.`,
   },
   neverMoved: { message: () => "Trip discarded: the car never moved." },
+  repaired: { message: () => "Some stored data was damaged. All that could be read was kept." },
   locationLost: { message: () => "Location was turned off during the trip." },
   storageFull: { message: () => "Storage filled up during the trip." },
   bluetoothOff: { message: () => "Recorded with the phone alone: Bluetooth was off." },

@@ -12,17 +12,20 @@ const MIGRATIONS = [TRIPS, RECORDING, STEADY_SPEED, AI_REPORTS, PACKED_RECORDING
 
 export const DATABASE_VERSION = MIGRATIONS.length;
 
-/**
- * Needs foreign keys off, since a table that is replaced would take the rows that refer to it along.
- * `atomically(db, job)` runs the changes, if any are due.
- */
-export const migrate = async (db, atomically = inTransaction) => {
+/** Refuses a file from a newer app. */
+export const readVersion = async (db) => {
   const { user_version: version } = await db.getFirstAsync("PRAGMA user_version");
   if (version > DATABASE_VERSION) {
     throw new Error("Your trips were saved by a newer version of this app. Update the app to open them.");
   }
+  return version;
+};
+
+/** Needs foreign keys off, since a table that is replaced would take the rows that refer to it along. */
+export const migrate = async (db) => {
+  const version = await readVersion(db);
   if (version === DATABASE_VERSION) return;
-  await atomically(db, async () => {
+  await inTransaction(db, async () => {
     await db.execAsync(`${MIGRATIONS.slice(version).join(";")}; PRAGMA user_version = ${DATABASE_VERSION}`);
     await dropOldTablesIfDone(db);
   });

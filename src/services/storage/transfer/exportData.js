@@ -1,4 +1,6 @@
+import { isDamagedFile } from "../../../utils/errors.js";
 import { packedWithoutPositions } from "../packing/packedWithoutPositions.js";
+import { listRowids } from "../repair/readableRows.js";
 import { pick } from "../sql.js";
 import { CAR_DETAILS } from "../tripRows.js";
 import { FORMAT_NAME, FORMAT_VERSION, addToChecksum } from "./exportFormat.js";
@@ -7,8 +9,20 @@ import { readTripRecord } from "./tripRecord.js";
 
 /** @typedef {{ tripIds: string[], losses: import("./losses.js").Loss[] }} Saved */
 
-/** From an index, so that a damaged row is still known by its date. */
-const TRIP_KEYS = "SELECT key, startedAt FROM trips INDEXED BY tripsByTime ORDER BY startedAt";
+const NOTHING_READABLE = "Nothing in the file that holds your trips can be read.";
+
+/** From an index if it can be read, so that a trip whose row is lost is still known by its date. */
+const listTrips = ({ connection }) =>
+  connection
+    .run(async (db) => ({
+      isAll: true,
+      keys: await db.getAllAsync("SELECT key, startedAt FROM trips ORDER BY startedAt"),
+    }))
+    .catch(async () => {
+      const { rowids, isAll } = await connection.run((db) => listRowids(db, "trips"));
+      if (rowids.length === 0) throw new Error(NOTHING_READABLE);
+      return { isAll, keys: rowids.map((key) => ({ key })) };
+    });
 
 /** A trip outlives its vehicle's row, since it has its own copy of the details. */
 const standInFor = (trip) => ({
@@ -28,7 +42,8 @@ const writeEverything = async (storage, { write, withRoutes = true, onProgress }
     if (content.vehicle) vehicleIds.add(content.vehicle.id);
   };
 
-  const keys = await storage.connection.run((db) => db.getAllAsync(TRIP_KEYS));
+  const { keys, isAll } = await listTrips(storage);
+  if (!isAll) saved.losses.push({ title: "Some trips", lost: "all" });
   writeLine({ format: FORMAT_NAME, version: FORMAT_VERSION });
 
   for (const [kind, { label, schema, list }] of Object.entries(ROW_KINDS)) {
@@ -47,7 +62,12 @@ const writeEverything = async (storage, { write, withRoutes = true, onProgress }
   };
   for (const [index, { key, startedAt }] of keys.entries()) {
     const { record, lost } = (await readTrip(key).catch(() => ({ lost: "all" }))) ?? {};
-    if (lost) saved.losses.push({ title: record?.trip.title ?? "A trip", startedAt, lost });
+    if (lost)
+      saved.losses.push({
+        title: record?.trip.title ?? "A trip",
+        startedAt: record?.trip.originMs ?? startedAt,
+        lost,
+      });
     if (record) {
       if (!vehicleIds.has(record.trip.vehicleId)) writeLine({ vehicle: standInFor(record.trip) });
       writeLine(record);
@@ -66,10 +86,12 @@ const writeEverything = async (storage, { write, withRoutes = true, onProgress }
  *
  * @returns {Promise<Saved>}
  */
-export const exportData = (storage, options) =>
-  storage.connection
-    .run(() => {})
-    .then(
-      () => writeEverything(storage, options),
-      () => storage.withoutWriting((unopened) => writeEverything(unopened, options)),
-    );
+export const exportData = async (storage, options) => {
+  const opens = await storage.connection.run(() => true).catch(() => false);
+  if (opens) return writeEverything(storage, options);
+  return storage
+    .withoutWriting((unopened) => writeEverything(unopened, options))
+    .catch((error) => {
+      throw isDamagedFile(error) ? new Error(NOTHING_READABLE) : error;
+    });
+};

@@ -1,7 +1,7 @@
 const LOSSES = {
   all: "could not be read",
   recording: "saved without its recording",
-  part: "saved with a part missing",
+  part: "saved, but damage took a part of it",
   route: "saved without its route",
   aiReport: "saved without its AI Report",
 };

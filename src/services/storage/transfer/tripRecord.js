@@ -1,11 +1,13 @@
 import { parseJson } from "../../../utils/json.js";
 import { inspectPacked } from "../packing/packSamples.js";
-import { findSamples, readPacked } from "../storedSamples.js";
+import { readPacked } from "../storedSamples.js";
 import { readTrips } from "../tripRows.js";
 import { aiReportSchema, faultCodesSchema, lastFiguresSchema, tripFactsSchema } from "./exportFormat.js";
 
+/** The finished ones, and those whose status is unreadable. */
 const AI_REPORTS = `
-  SELECT id, createdAt, model, sectionsJson FROM aiReports WHERE trip = ? AND status = 'done' ORDER BY createdAt`;
+  SELECT id, createdAt, model, sectionsJson FROM aiReports
+  WHERE trip = ? AND status NOT IN ('pending', 'refunded') ORDER BY createdAt`;
 
 /** How many samples `packed` holds and its last second, or null if it is damaged or empty. */
 export const extentOf = (packed) => {
@@ -32,14 +34,16 @@ const soundParts = (packed) => {
  */
 export const readTripRecord = async (storage, key) => {
   const { run } = storage.connection;
-  const unlessItFails = (reading) => reading.catch(() => null);
+  const unlessItFails = (job) => run(job).catch(() => null);
+  // By its key, since the index of ids may be among what is lost.
+  const readOwn = (db, columns) => db.getFirstAsync(`SELECT ${columns} FROM trips WHERE key = ?`, [key]);
   const readTrip = async () => (await run((db) => readTrips(db, "WHERE key = ?", [key])))[0];
 
   const found = await readTrip();
   if (!found || found.state === "recording") return null;
-  const stored = await unlessItFails(run(async (db) => readPacked(db, await findSamples(db, found.id))));
-  const faultCodes = await unlessItFails(storage.samples.readFaultCodes(found.id));
-  const reportRows = await unlessItFails(run((db) => db.getAllAsync(AI_REPORTS, [key])));
+  const stored = await unlessItFails(async (db) => readPacked(db, await readOwn(db, "key, storedAs")));
+  const faultCodes = parseJson((await unlessItFails((db) => readOwn(db, "faultCodes")))?.faultCodes);
+  const reportRows = await unlessItFails((db) => db.getAllAsync(AI_REPORTS, [key]));
   // Reading the rest may have met damage, whose repair marks the trip.
   const trip = await readTrip();
   if (trip?.id !== found.id) return null;
