@@ -6,6 +6,8 @@ import { startCredits } from "../services/runtime/credits.js";
 import { log } from "../services/runtime/log.js";
 import { resumeRecording } from "../services/runtime/recorder.js";
 import { keepReportsCurrent } from "../services/runtime/refresh.js";
+import { keepRoutesAsChosen } from "../services/runtime/routes.js";
+import { storage } from "../services/runtime/storage.js";
 import { finishInterruptedWipe } from "../services/runtime/wipe.js";
 import { tidyDemo } from "../services/runtime/demo.js";
 import { loadPreferences } from "../stores/preferenceStore.js";
@@ -17,11 +19,12 @@ const launch = async () => {
   await finishInterruptedWipe();
   await Promise.all([
     asPart("settings", loadPreferences()),
-    asPart("trips", Promise.all([resumeRecording(), tidyDemo()])),
+    asPart("trips", Promise.all([storage.connection.run(() => {}), resumeRecording(), tidyDemo()])),
     loadAsync(MaterialCommunityIcons.font),
     startCredits(),
   ]);
   keepReportsCurrent();
+  keepRoutesAsChosen();
 };
 
 /** What must be in place before the first screen. It gives `{ isReady, error, retry }`. */

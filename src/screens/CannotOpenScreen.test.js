@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { renderAsync, screen } from "@testing-library/react-native";
+import { renderAsync, screen, waitFor } from "@testing-library/react-native";
 import { fakeFiles } from "../../test/fakeFiles.js";
 import { addVehicle, freshInstall, openTab, press } from "../../test/renderApp.js";
 import { App } from "../App.js";
@@ -11,6 +11,8 @@ import { usePreferenceStore } from "../stores/preferenceStore.js";
 
 const RELEASED = fs.readFileSync("test/released/1.0.0/trips.db");
 const LEDGER = JSON.stringify([{ id: "a", delta: 12, reason: "carried" }]);
+
+afterEach(() => storage.connection.destroy());
 
 const launchWith = async (bytes) => {
   await freshInstall({ onboarded: true, units: "us" });
@@ -42,6 +44,7 @@ test("from a cut-off file the driver saves what can be read, starts afresh and i
   await press("Privacy");
   await press("Import an export");
   await screen.findByText("Added 6 trips and 2 vehicles.");
+  await waitFor(async () => expect(await storage.reports.listStale()).toEqual([]));
 });
 
 test("a file that is no database says that nothing can be saved", async () => {

@@ -3,6 +3,7 @@ import { DataSummaryCard } from "../components/privacy/DataSummaryCard.js";
 import { PayloadPickerCard } from "../components/privacy/PayloadPickerCard.js";
 import { PolicyRow } from "../components/privacy/PolicyRow.js";
 import { PromiseCard } from "../components/privacy/PromiseCard.js";
+import { RoutesCard } from "../components/privacy/RoutesCard.js";
 import { SentCard } from "../components/privacy/SentCard.js";
 import { TransferCard } from "../components/privacy/TransferCard.js";
 import { WhatCanLeaveCard } from "../components/privacy/WhatCanLeaveCard.js";
@@ -12,6 +13,7 @@ export const PrivacyScreen = () => (
     <PromiseCard />
     <DataSummaryCard />
     <TransferCard />
+    <RoutesCard />
     <WhatCanLeaveCard />
     <SentCard />
     <PayloadPickerCard />

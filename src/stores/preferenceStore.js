@@ -13,7 +13,9 @@ const defaults = () => ({
   autoEndMin: 5,
   onboarded: false,
   lastVehicleId: null,
+  keepRoutes: "always",
   lastExportAt: null,
+  remindToExport: true,
 });
 
 export const usePreferenceStore = create(

@@ -7,6 +7,7 @@ import { Button } from "../Button.js";
 import { ErrorCallout } from "../Callout.js";
 import { useBottomClearance } from "../Page.js";
 import { ProgressCard } from "../progress/ProgressCard.js";
+import { ExportReminder } from "../privacy/ExportReminder.js";
 import { EmptyState, Loaded } from "../StateView.js";
 import { DemoCard } from "./DemoCard.js";
 import { TripCard } from "./TripCard.js";
@@ -49,7 +50,12 @@ const Rows = ({ trips, more, showVehicle }) => {
       keyExtractor={idOf}
       renderItem={({ item }) => <TripCard trip={item} showVehicle={showVehicle} onOpen={open} />}
       ItemSeparatorComponent={Gap}
-      ListHeaderComponent={<ProgressCard trips={trips} showVehicle={showVehicle} />}
+      ListHeaderComponent={
+        <>
+          <ExportReminder />
+          <ProgressCard trips={trips} showVehicle={showVehicle} />
+        </>
+      }
       ListFooterComponent={
         <View style={styles.footer}>
           <ErrorCallout title="Older trips could not be loaded" error={more.error} />

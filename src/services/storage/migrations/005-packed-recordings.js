@@ -112,6 +112,7 @@ export const PACKED_RECORDINGS = `
   CREATE INDEX tripsByVersion ON trips (analysisVersion, vehicleId);
   CREATE INDEX unfinishedTrips ON trips (state) WHERE state != 'complete';
   CREATE INDEX unpackedTrips ON trips (storedAs) WHERE storedAs != 'packed';
+  CREATE INDEX tripsWithRoutes ON trips (startedAt) WHERE hasRoute;
   CREATE INDEX tripsInNoExport ON trips (startedAt) WHERE NOT inExport AND NOT demo;
   CREATE INDEX aiReportsByTrip ON aiReports (trip);
 

@@ -1,0 +1,119 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { storage } from "../../src/services/runtime/storage.js";
+import { stopTransfer } from "../../src/services/runtime/transfer.js";
+import { setPreferences, usePreferenceStore } from "../../src/stores/preferenceStore.js";
+import { useTransferStore } from "../../src/stores/transferStore.js";
+import { exportText } from "../exportFiles.js";
+import { fakeFiles, foundOnPhone } from "../fakeFiles.js";
+import { phone } from "../fakePhone/phone.js";
+import { newPhone, settle, startTrip } from "../fakePhone/trip.js";
+import { openTab, press, renderApp } from "../renderApp.js";
+import { storeTrip } from "../storeTrip.js";
+import { tracesOfPlace } from "../traces.js";
+
+const REMINDER = /^Trips from .* are in no export/;
+/** How any packed or drawn route shows in a file. */
+const ANY_ROUTE = [" lat,", '"lat":'];
+
+/** The `day` of `storeTrip` that was so many days ago. */
+const daysAgo = (days) => Math.round((Date.now() - new Date(2024, 2, 4, 8).getTime()) / 86_400_000) - days;
+
+const gone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+
+const openPrivacy = async () => {
+  await openTab("Settings");
+  await press("Privacy");
+};
+
+test("30 days asks before it erases the older routes, and Remove all routes takes the rest", async () => {
+  const vehicle = await newPhone();
+  for (const days of [40, 33, 2]) await storeTrip(vehicle, { day: daysAgo(days) });
+  await renderApp();
+  await openPrivacy();
+
+  await press("30 days", "radio");
+  await screen.findByText("Remove 2 routes now?");
+  await press("Cancel");
+  await gone("Remove 2 routes now?");
+  expect(usePreferenceStore.getState().keepRoutes).toBe("always");
+  await press("30 days", "radio");
+  await press("Remove");
+  await screen.findByLabelText("Routes: 1");
+  await gone("Remove 2 routes now?");
+  expect(foundOnPhone(ANY_ROUTE)).toEqual(ANY_ROUTE);
+
+  await press("Remove all routes");
+  await press("Remove");
+  await screen.findByLabelText("Routes: 0");
+  expect(foundOnPhone(ANY_ROUTE)).toEqual([]);
+});
+
+test("with routes not kept at all, a trip still reopens, and leaves no position once it is over", async () => {
+  await newPhone({ system: "ios" });
+  await setPreferences({ keepRoutes: "never" });
+  await renderApp();
+  const tripId = await startTrip();
+  await phone.drive(50, 70);
+  const traces = tracesOfPlace(phone.place);
+  await phone.stand(340);
+  await settle();
+  expect(await storage.trips.get(tripId)).toMatchObject({ state: "complete", hasRoute: true });
+  await phone.drive(50, 70);
+  await phone.stand(340 + 620);
+  await settle();
+
+  await waitFor(() => expect(foundOnPhone([...ANY_ROUTE, ...traces])).toEqual([]));
+  const [trip, ...others] = await storage.trips.page();
+  expect([trip.hasRoute, trip.distanceKm > 1.8, others]).toEqual([false, true, []]);
+});
+
+test("Trips mentions a month of trips in no export, until one is made", async () => {
+  const vehicle = await newPhone({ system: "ios" });
+  await storeTrip(vehicle, { day: daysAgo(28), title: "Recent" });
+  await renderApp();
+  await screen.findByText("Recent");
+  expect(screen.queryByText(REMINDER)).toBeNull();
+  await storeTrip(vehicle, { day: daysAgo(32) });
+  await screen.findByText(REMINDER);
+
+  await press("Export");
+  await screen.findByText("Last export: none yet");
+  await press("Export everything");
+  await press("Without routes");
+  await screen.findByText("The file holds 2 trips.");
+  expect(fakeFiles.shared.at(-1).text).not.toContain(" lat,");
+  expect(screen.getByText(/^Last export: \d/)).toBeOnTheScreen();
+  await press("Back");
+  await screen.findByText("Recent");
+  await gone(REMINDER);
+
+  await storeTrip(vehicle, { day: daysAgo(50) });
+  await press("Don't remind me");
+  await gone(REMINDER);
+  expect(usePreferenceStore.getState().remindToExport).toBe(false);
+});
+
+test("a stopped import says how much it added, and no outcome is still there on the next visit", async () => {
+  const vehicle = await newPhone({ system: "ios" });
+  for (const day of [1, 2, 3]) await storeTrip(vehicle, { day });
+  const text = await exportText(storage);
+  await newPhone({ system: "ios" });
+  await renderApp();
+  await openPrivacy();
+
+  fakeFiles.nextPick = text.slice(0, -100);
+  await press("Import an export");
+  await screen.findByText(/its end is missing/);
+  await press("Back");
+  await press("Privacy");
+  await screen.findByText("Import an export");
+  expect(screen.queryByText(/its end is missing/)).toBeNull();
+
+  fakeFiles.nextPick = text;
+  const unsubscribe = useTransferStore.subscribe(({ share }) => share > 0.4 && stopTransfer());
+  await press("Import an export");
+  await screen.findByText("Added 2 trips and 1 vehicle. Import the same file again to finish.");
+  unsubscribe();
+  await press("Import an export");
+  await screen.findByText("Added 1 trip and 0 vehicles. 2 trips were already here.");
+});
