@@ -53,18 +53,18 @@ test("with routes not kept at all, a trip still reopens, and leaves no position 
   await setPreferences({ keepRoutes: "never" });
   await renderApp();
   const tripId = await startTrip();
-  await phone.drive(50, 70);
+  await phone.drive(50, 90);
   const traces = tracesOfPlace(phone.place);
   await phone.stand(340);
   await settle();
   expect(await storage.trips.get(tripId)).toMatchObject({ state: "complete", hasRoute: true });
-  await phone.drive(50, 70);
+  await phone.drive(50, 90);
   await phone.stand(340 + 620);
   await settle();
 
   await waitFor(() => expect(foundOnPhone([...ANY_ROUTE, ...traces])).toEqual([]));
   const [trip, ...others] = await storage.trips.page();
-  expect([trip.hasRoute, trip.distanceKm > 1.8, others]).toEqual([false, true, []]);
+  expect([trip.hasRoute, trip.distanceKm > 2.3, others]).toEqual([false, true, []]);
 });
 
 test("Trips mentions a month of trips in no export, until one is made", async () => {
