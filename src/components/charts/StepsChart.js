@@ -1,15 +1,16 @@
-import { extent } from "d3-array";
+import { extent, max } from "d3-array";
 import { scaleLinear } from "d3-scale";
 import { Fragment } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import Svg, { Line, Rect } from "react-native-svg";
-import { RADIUS, SPACE } from "../../constants/theme.js";
+import { RADIUS, SPACE, TYPE } from "../../constants/theme.js";
 import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { usePalette } from "../../hooks/usePalette.js";
 import { AppText } from "../AppText.js";
 
 const ROW_HEIGHT = 24;
 const BAR_HEIGHT = 14;
+const CHARACTER_WIDTH = 0.6 * TYPE.secondary.fontSize;
 /** The track's ends, in percents of its width, keep its bars clear of the words. */
 const TRACK = [6, 94];
 
@@ -33,13 +34,21 @@ const Track = ({ children }) => (
   </View>
 );
 
-const Row = ({ label, figure, look, tone, children }) => (
+const Row = ({ label, figure, figureWidth, isHeading, tone, children }) => (
   <View accessible role="group" aria-label={`${label}: ${figure}`} style={styles.row}>
-    <AppText variant="secondary" tone="text" style={[styles.label, look]}>
+    <AppText
+      variant="secondary"
+      tone="text"
+      style={[styles.label, isHeading ? styles.strong : styles.inGroup]}
+    >
       {label}
     </AppText>
     {useIsCramped() ? null : <Track>{children}</Track>}
-    <AppText variant="secondary" tone={tone ?? "text"} style={[styles.figure, look]}>
+    <AppText
+      variant="secondary"
+      tone={tone ?? "text"}
+      style={[styles.figure, isHeading && styles.strong, { minWidth: figureWidth }]}
+    >
       {figure}
     </AppText>
   </View>
@@ -67,6 +76,9 @@ export const StepsChart = ({ chart: { from, to, groups, leastSpan } }) => {
   const palette = usePalette();
   const fills = { warning: palette.fuel, good: palette.good, secondary: palette.parts.gap };
   const stacked = stack(groups);
+  // Every row gives its figure the same room, so that the bars share one axis.
+  const longest = max([...groups, ...groups.flatMap(({ rows }) => rows)], ({ figure }) => figure.length);
+  const figureWidth = SPACE.medium + longest * CHARACTER_WIDTH * useWindowDimensions().fontScale;
   const levels = [0, ...stacked.flatMap(({ rows }) => rows.map((row) => row.to))];
   const [low, high] = extent(levels);
   const spare = Math.max(0, leastSpan - (high - low)) / 2;
@@ -83,7 +95,7 @@ export const StepsChart = ({ chart: { from, to, groups, leastSpan } }) => {
       {stacked.map((group) => (
         <Fragment key={group.owner}>
           {group.label ? (
-            <Row label={group.label} figure={group.figure} look={styles.strong}>
+            <Row label={group.label} figure={group.figure} figureWidth={figureWidth} isHeading>
               {start}
               {rule(group.at, "0%", "100%")}
             </Row>
@@ -93,7 +105,8 @@ export const StepsChart = ({ chart: { from, to, groups, leastSpan } }) => {
               key={row.cause}
               {...row}
               tone={toneOf(row)}
-              look={group.label ? styles.inGroup : styles.strong}
+              figureWidth={figureWidth}
+              isHeading={!group.label}
             >
               {start}
               {rule(row.from, "0%", "50%")}
@@ -120,7 +133,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", minHeight: ROW_HEIGHT, paddingHorizontal: SPACE.small },
   label: { flexGrow: 1, flexBasis: 0 },
   track: { width: "30%", alignSelf: "stretch" },
-  figure: { minWidth: "21%", flexShrink: 0, textAlign: "right", fontVariant: ["tabular-nums"] },
+  figure: { flexShrink: 0, textAlign: "right", fontVariant: ["tabular-nums"] },
   strong: { fontWeight: "600" },
   inGroup: { paddingLeft: SPACE.small },
   end: {

@@ -136,9 +136,12 @@ export const ANSWERS = {
     title: "Nothing added much fuel.",
     text: "The driving was close to the steadiest way of covering this distance.",
   }),
-  partlyMeasured: ({ measuredShare, leading }, format) => ({
+  partlyMeasured: ({ measuredShare, wholeTripL }, format) => ({
     title: `Fuel was measured for only ${format.percent(measuredShare)} of the way.`,
-    text: paragraph("So this trip is not compared with your others.", causeInWords(leading, format)),
+    text: paragraph(
+      "So this trip is not compared with your others.",
+      wholeTripL !== null && `The whole trip took an estimated ${format.fuel(wholeTripL)}.`,
+    ),
   }),
   mostlyMissing: ({ recordedS, durationS }, format) => ({
     title: `Only ${format.duration(recordedS)} of this ${format.duration(durationS)} trip was recorded.`,

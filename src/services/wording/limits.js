@@ -64,7 +64,9 @@ export const LIMITS = {
     title: `${format.duration(finding.gapS)} not recorded`,
     text: paragraph(
       whereMissing(finding),
-      `The distance counts ${format.distance(finding.km)} for what is missing, and the phases and the score leave it out.`,
+      finding.km === null
+        ? "It is left out of the distance, the phases and the score."
+        : `The distance counts ${format.distance(finding.km)} for what is missing, and the phases and the score leave it out.`,
       "If it was not a tunnel or a garage, the phone's battery saving may have paused recording.",
     ),
   }),
@@ -74,10 +76,7 @@ export const LIMITS = {
   }),
   coverage: (finding, format) => ({
     title: "Fuel for part of the way",
-    text: paragraph(
-      coveredInWords(finding, format),
-      finding.wholeTripL !== null && `The whole trip took about ${format.fuel(finding.wholeTripL)}.`,
-    ),
+    text: coveredInWords(finding, format),
   }),
   rejected: ({ source, why, partly, usedInstead }) => ({
     title: "A sensor was not believed",

@@ -70,7 +70,10 @@ export const wordStepsFromSteady = ({ from, to, steps }, format) => {
     text: to.estimated ? ESTIMATED : "",
     chart: {
       from: { label: "Steady driving", figure: write(sizeOf(from)) },
-      to: { label: "This trip", figure: write(sizeOf(to)) },
+      to: {
+        label: to.estimated ? "Whole trip" : "This trip",
+        figure: to.estimated && to.fuelL !== null ? `about ${write(to.fuelL)}` : write(sizeOf(to)),
+      },
       leastSpan: sizeOf(to) * LEAST_SPAN_SHARE,
       groups: groupsOf(steps, { sizeOf, write, sentenceOf: (step) => wordCause(step, format).text }),
     },

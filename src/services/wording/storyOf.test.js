@@ -122,6 +122,7 @@ describe("a trip with fuel for part of the way", () => {
     for (const story of [await storyOfLast([partial]), await afterFive(withFuel(OPEN_ROAD), partial)]) {
       expect(story.answer[0].title).toMatch(/^Fuel was measured for only 2\d% of the way/);
       expect(story.comparison[0].text).toMatch(/is not compared with others\.$/);
+      expect(story.answer[0].text).toMatch(/The whole trip took an estimated [\d.]+ L\.$/);
       expect(story.phases[0].isWhole).toBe(false);
       expect(said(story.limit)).toMatch(/adapter was lost/);
     }

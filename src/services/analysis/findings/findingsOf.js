@@ -14,7 +14,7 @@ const answerOf = ({ total, verdict, usualSteps, causes, owners }, stored) => {
   if (isMostlyGap({ gapS, durationS }))
     return answer("mostlyMissing", { recordedS: durationS - gapS, durationS: trip.durationS });
   if (explanation.fuel.basis === "partial")
-    return answer("partlyMeasured", { measuredShare: total.measuredShare, leading: causes[0] ?? null });
+    return answer("partlyMeasured", { measuredShare: total.measuredShare, wholeTripL: total.wholeTripL });
   if (ranOnBattery(stored))
     return answer("hardlyAnyFuel", { electricShare: stored.report.electricShare ?? null });
   if (usualSteps) return againstUsual(verdict, usualSteps);

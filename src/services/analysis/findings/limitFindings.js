@@ -4,6 +4,7 @@ import { drivenTimeOf } from "./tripFacts.js";
 
 /** A shorter gap, unless it cuts off one of the trip's ends, does not change how the figures should be read. */
 const NOTABLE_GAP_S = 30;
+const NOTABLE_GAP_KM = 0.1;
 
 /** A `warning` is about this trip. A `footnote` holds for every trip that is recorded in the same way. */
 const limit = (kind, weight, figures) => ({ kind, topic: "limit", weight, ...figures });
@@ -14,7 +15,8 @@ const gaps = (stored) => {
   const { gapS } = drivenTimeOf(stored);
   const { km, atStart, atEnd } = stored.report.gaps;
   return (
-    (gapS >= NOTABLE_GAP_S || atStart || atEnd) && limit("gaps", "warning", { gapS, km, atStart, atEnd })
+    (gapS >= NOTABLE_GAP_S || atStart || atEnd) &&
+    limit("gaps", "warning", { gapS, km: km < NOTABLE_GAP_KM ? null : km, atStart, atEnd })
   );
 };
 
@@ -26,7 +28,6 @@ const coverage = ({ trip, explanation: { fuel } }) =>
   limit("coverage", "warning", {
     mixed: trip.mixed,
     measuredShare: measuredShareOf(trip),
-    wholeTripL: fuel.basis === "partial" && fuel.showsLitres ? fuel.totalL : null,
   });
 
 const rejected = ({ report: { fuel } }) =>
