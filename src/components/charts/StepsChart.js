@@ -10,7 +10,7 @@ import { AppText } from "../AppText.js";
 
 const ROW_HEIGHT = 24;
 const BAR_HEIGHT = 14;
-const CHARACTER_WIDTH = 0.6 * TYPE.secondary.fontSize;
+const CHARACTER_WIDTH = 0.5 * TYPE.secondary.fontSize;
 /** The track's ends, in percents of its width, keep its bars clear of the words. */
 const TRACK = [6, 94];
 
@@ -132,7 +132,7 @@ export const StepsChart = ({ chart: { from, to, groups, leastSpan } }) => {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", minHeight: ROW_HEIGHT, paddingHorizontal: SPACE.small },
   label: { flexGrow: 1, flexBasis: 0 },
-  track: { width: "30%", alignSelf: "stretch" },
+  track: { width: "27%", alignSelf: "stretch" },
   figure: { flexShrink: 0, textAlign: "right", fontVariant: ["tabular-nums"] },
   strong: { fontWeight: "600" },
   inGroup: { paddingLeft: SPACE.small },
