@@ -93,7 +93,7 @@ export const createActiveTrip = (
     if (adapterStatus === "lost") noticeDisconnection(engine, time.nowT);
     takeTime(session, outbox);
     if (stop) takeStop(session, outbox);
-    if (outbox.change === "ended" && adapter && !engine.hasAnswered && !session.isPlayed)
+    if (outbox.change === "ended" && adapter && !engine.hasAnswered)
       outbox.notices.push(NO_ADAPTER_NOTICES[adapterFailure] ?? "adapterSilent");
   };
 

@@ -6,11 +6,10 @@ import { NEVER_MOVED_S } from "./endRule.js";
  * Takes trips from `processing` to `complete`, `failed` or discarded. It has a queue of its own, so
  * recording never waits for an analysis, and it keeps nothing that a kill could lose.
  */
-export const createProcessor = ({ storage, pause, playback, log, onChange }) => {
+export const createProcessor = ({ storage, pause, log, onChange }) => {
   const queue = pLimit(1);
   /** The one run that may still write, for each trip. */
   const runs = new Map();
-  const noticeOf = (kind) => (playback ? null : kind);
 
   const analyse = async (tripId, isCurrent) => {
     const trip = isCurrent() && (await storage.trips.get(tripId));
@@ -22,7 +21,7 @@ export const createProcessor = ({ storage, pause, playback, log, onChange }) => 
       isCurrent,
       analysis,
       revision: trip.revision,
-      notice: noticeOf(notice),
+      notice,
     });
     if (!isCurrent()) return;
     if (analysis)
@@ -36,7 +35,7 @@ export const createProcessor = ({ storage, pause, playback, log, onChange }) => 
   const markFailed = async (tripId, isCurrent, error) => {
     log.error("Analysis failed", error);
     // If not even this can be stored, the trip stays in `processing` and is taken up at the next wake-up.
-    await storage.recording.fail({ tripId, isCurrent, notice: noticeOf("failed") }).catch(() => {});
+    await storage.recording.fail({ tripId, isCurrent, notice: "failed" }).catch(() => {});
   };
 
   const process = (tripId) => {

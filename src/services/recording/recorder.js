@@ -13,8 +13,8 @@ const TICK_MS = 1000;
  * Records one trip at a time from timestamped events, which it handles one after another. Every call
  * first restores what an earlier runtime left, and no decision rests on a timer.
  *
- * `playback` ({ tickMs }) is for drives played from a file: it skips the parked-start rule, leaves no
- * notices, and keeps away from the real recorder's trip. `log` is `{ add(text), error(topic, error) }`.
+ * `playback` ({ tickMs }) is for drives played from a file: it skips the parked-start rule, and restores nothing.
+ * `log` is `{ add(text), error(topic, error) }`.
  */
 export const createRecorder = ({ storage, clock, location, openAdapter, pause, playback, log }) => {
   const queue = pLimit(1);
@@ -32,7 +32,7 @@ export const createRecorder = ({ storage, clock, location, openAdapter, pause, p
     return tripId && status.state !== "recording" ? { ...status, state: "processing", tripId } : status;
   };
   const publish = () => listeners.forEach((listener) => listener(getStatus()));
-  const processor = createProcessor({ storage, pause, playback, log, onChange: publish });
+  const processor = createProcessor({ storage, pause, log, onChange: publish });
 
   const forget = () => {
     active?.release();
@@ -101,7 +101,6 @@ export const createRecorder = ({ storage, clock, location, openAdapter, pause, p
       originMs,
       autoEndS: autoEndMin * 60,
       adapterId: vehicle.adapterId,
-      isPlayed: Boolean(playback),
     });
     await storage.recording.open(trip, session).catch(async (error) => {
       await storage.trips.remove(trip.id);

@@ -1,10 +1,10 @@
 import { isSession, takeRestart } from "./session.js";
 import { readClock } from "./tripClock.js";
 
-/** Sends every real trip that nothing is working on, apart from those that wait for Retry, to be analysed. */
+/** Sends every trip that nothing is working on, apart from those that wait for Retry, to be analysed. */
 export const finishLeftovers = async ({ storage, processor }, activeTripId) => {
-  for (const { id, demo, state } of await storage.trips.unfinished()) {
-    if (demo || state === "failed" || processor.isBusyWith(id)) continue;
+  for (const { id, state } of await storage.trips.unfinished()) {
+    if (state === "failed" || processor.isBusyWith(id)) continue;
     if (state === "recording") {
       if (id === activeTripId) continue;
       await storage.trips.setState(id, { state: "processing", endedBy: "interrupted" });

@@ -22,11 +22,9 @@ const UNHEARD_MARGIN = 2;
 /** A phone that turns up this near to where it was lost shows that the car stayed there. */
 const SAME_PLACE_M = 100;
 
-export const createSession = ({ tripId, originMs, autoEndS, adapterId, isPlayed }) => ({
+export const createSession = ({ tripId, originMs, autoEndS, adapterId }) => ({
   tripId,
   adapterId,
-  /** The drive comes from a file, so no later runtime can carry it on. */
-  isPlayed,
   autoEndS,
   time: createTripClock(originMs),
   gps: createGpsTrack(),

@@ -56,9 +56,7 @@ test("a week that was cut off is finished by the next tap, and a whole one is no
 test("tidying and removing the demo leave the driver's own trips alone", async () => {
   const vehicle = await storage.vehicles.add({ name: "Golf", fuelType: "petrol", massClass: "medium" });
   const own = await storage.trips.begin({ vehicle, originMs: NOW_MS, title: "Mine" });
-  const { trip } = await openDemo({ phone: true });
-  const demoCar = await storage.vehicles.get(trip.vehicleId);
-  await storage.trips.begin({ vehicle: demoCar, originMs: 0, title: "Cut off" });
+  await openDemo({ phone: true });
 
   await storage.demo.tidy();
   expect(await storage.trips.unfinished()).toEqual([own]);

@@ -47,16 +47,7 @@ const plugInAdapter = ({ clock, car, character, vehicle }) => {
  * again whenever the car drives off after a trip has ended for good, and Stop at the last row.
  * `originMs`, a whole second, is the time of second 0. Resolves to the ids of the trips that were kept.
  */
-export const playDrive = async ({
-  storage,
-  rows,
-  vehicle,
-  originMs,
-  phone,
-  character,
-  onProgress,
-  pause,
-}) => {
+export const playDrive = async ({ storage, rows, vehicle, originMs, phone, character, pause }) => {
   const inOrder = [...rows].sort((a, b) => a.tS - b.tS);
   const timeOf = (row) => originMs + row.tS * 1000;
   const startMs = originMs + Math.floor(inOrder[0].tS) * 1000;
@@ -95,7 +86,6 @@ export const playDrive = async ({
       if (drivingOff) await tapStart(timeOf(drivingOff));
       await clock.advanceTo(untilMs);
       await recorder.addFixes(due.flatMap((row) => fixFromRow(row, originMs) ?? []));
-      await onProgress?.((untilMs - startMs) / (lastMs - startMs));
     }
     await clock.advanceBy(LAST_READING_MS);
     await recorder.stop();

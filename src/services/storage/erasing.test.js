@@ -56,7 +56,7 @@ const plantTrips = async (storage, random, { isPacked }) => {
     const begun = await storage.trips.begin({ vehicle, originMs: n * 1e7, title: `Secret trip ${n}.` });
     const trip = { ...begun, vehicle, place };
     trips.push(trip);
-    await storage.recording.open(trip, { tripId: trip.id, isPlayed: false, place });
+    await storage.recording.open(trip, { tripId: trip.id, place });
     await plantSamples(storage, trip, random);
     trip.secrets = await plantResults(storage, trip, random);
     await storage.reports.readLessons(vehicle.id);

@@ -32,30 +32,27 @@ const writeStep = async (db, { session, samples, tripChanges, notices }) => {
   return true;
 };
 
-/** Null for a session that is damaged, or was begun by release 1.0.0. */
-export const IS_PLAYED = "iif(json_valid(json), json ->> 'isPlayed', NULL)";
-const OF_KIND = `coalesce(${IS_PLAYED}, 0) = ?`;
-
 export const createRecordingRepository = (connection) => ({
-  /** There is one session for the trip being driven, and one for a drive being played. */
+  /** There is one session at a time. */
   open: (trip, session) =>
     connection.transaction(async (db) => {
-      await eraseRows(db, "recording", OF_KIND, [session.isPlayed]);
+      await eraseRows(db, "recording", "true");
       await db.runAsync("INSERT INTO recording VALUES (?, ?)", [trip.key, JSON.stringify(session)]);
     }),
 
   /**
-   * The session of the driven trip that is being recorded or watched, or null. One that cannot be read, or that
+   * The session of the trip that is being recorded or watched, or null. One that cannot be read, or that
    * `isUsable` refuses, is dropped, so its trip ends with the samples that it has.
    */
   load: async (isUsable = () => true) => {
-    const sql = `SELECT json, (SELECT id FROM trips WHERE key = trip) AS tripId FROM recording WHERE ${OF_KIND}`;
-    const row = await connection.run((db) => db.getFirstAsync(sql, [false]));
+    // Release 1.0.0 could leave a demo's session beside the driver's.
+    const sql = "SELECT json, id AS tripId FROM recording JOIN trips ON key = trip ORDER BY demo";
+    const row = await connection.run((db) => db.getFirstAsync(sql));
     if (!row) return null;
     const session = parseJson(row.json);
     if (session?.tripId === row.tripId && isUsable(session)) return session;
     // On a full disk it stays, and is passed over again.
-    await connection.transaction((db) => eraseRows(db, "recording", OF_KIND, [false])).catch(() => {});
+    await connection.transaction((db) => eraseRows(db, "recording", "true")).catch(() => {});
     return null;
   },
 
