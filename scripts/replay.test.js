@@ -54,7 +54,38 @@ test("--ai-payload prints one body and nothing else", () => {
   expect(JSON.stringify(JSON.parse(stdout))).toMatch(/"hybrid"/);
 });
 
+test("--open prints every trip of a database, and of the export that --export makes of it", () => {
+  const database = path.resolve("test/released/1.0.0/trips.db");
+  const tripsOf = (...args) =>
+    JSON.parse(replay("--json", ...args).stdout).trips.map(({ file, ...trip }) => trip);
+  const trips = tripsOf("--export", "again.jsonl", "--open", database);
+  expect(trips.map(({ hasRoute, hasAiReport }) => [hasRoute, hasAiReport].map(Number).join(""))).toEqual([
+    "10",
+    "00",
+    "11",
+    "10",
+    "00",
+    "10",
+  ]);
+  expect(tripsOf("--open", "again.jsonl")).toEqual(trips);
+});
+
+test("--export saves what it can of a database that will not open", () => {
+  const cut = fs.readFileSync("test/released/1.0.0/trips.db").subarray(0, 100 * 4096);
+  fs.writeFileSync(path.join(folder, "cut.db"), cut);
+  const { status, stderr } = replay("--export", "saved.jsonl", "--open", "cut.db");
+  expect([status, stderr]).toEqual([
+    1,
+    expect.stringMatching(/without its recording\.\ncut\.db: .* is damaged/),
+  ]);
+  expect(
+    replay("--open", "saved.jsonl").stdout.match(/^saved\.jsonl( \(|: .* has no report)/gm),
+  ).toHaveLength(6);
+});
+
 test.each([
+  [["--open", "drive.csv"], /^drive\.csv: This file is not an export/],
+  [["--open", "missing.db"], /^missing\.db: There is no such file/],
   [["missing.csv"], /^missing\.csv: There is no such file/],
   [["empty.csv"], /^empty\.csv: Line 1: the file is empty/],
   [["drive.csv", "broken.csv"], /^broken\.csv: Line 3: gps_speed_kmh "fast"/],

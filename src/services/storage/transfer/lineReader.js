@@ -15,7 +15,7 @@ export const createLineReader = (file) => {
     const bytes = await file.readBytes(offset, CHUNK_BYTES);
     offset += bytes.length;
     const atEnd = offset >= file.size || bytes.length === 0;
-    waiting = decoder.decode(bytes, { stream: !atEnd }).split("\n");
+    waiting = decoder.decode(bytes, { stream: !atEnd }).split(/\r\n?|\n/);
     waiting[0] = partial + waiting[0];
     partial = atEnd ? null : waiting.pop();
     taken = 0;

@@ -210,9 +210,9 @@ describe("an import", () => {
     expect(await shown(storage)).toEqual(await shown(reference));
   });
 
-  it("reads a file that gained Windows line ends, a byte-order mark and blank lines, a few bytes at a time", async () => {
+  it("reads a file that gained other line ends, a byte-order mark and blank lines, a few bytes at a time", async () => {
     const [storage, reference] = [newStorage(), newStorage()];
-    const file = asFile(`\ufeff${small.replace(/\n/g, "\r\n\r\n")}`);
+    const file = asFile(`\ufeff${small.replace("\n", "\r").replace(/\n/g, "\r\n\r\n")}`);
     const readBytes = (offset, length) => file.readBytes(offset, length > 1024 ? 7 : length);
     const shares = [];
     await importData(storage, { ...file, readBytes }, { onProgress: (share) => shares.push(share) });
