@@ -22,9 +22,13 @@ const FERRY = [
 
 const running = withEngine(({ gpsSpeedKmh: kmh }) => ({ rpm: 800 + 20 * kmh, mafGs: 2.5 + kmh / 8 }));
 const OFF = { rpm: 0, mafGs: 0.4 };
+const SILENT = { wheelSpeedKmh: null, rpm: null, mafGs: null };
+/** `changes` may be a function of the sample. */
 const during = (from, seconds, changes) => (sample) => ({
   ...running(sample),
-  ...(sample.t >= from && sample.t < from + seconds && changes),
+  ...(sample.t >= from &&
+    sample.t < from + seconds &&
+    (typeof changes === "function" ? changes(sample) : changes)),
 });
 
 describe("a ferry between two roads adds no distance", () => {
@@ -33,6 +37,13 @@ describe("a ferry between two roads adds no distance", () => {
     ["with the engine off", ON_DECK, "petrol"],
     ["in a hybrid", ON_DECK, "hybrid"],
     ["below deck, with no GPS", { ...ON_DECK, ...NO_FIX }, "petrol"],
+    ["when the car falls silent on the way", ({ t }) => (t > 500 ? SILENT : ON_DECK), "petrol"],
+    ["when the link comes and goes", ({ t }) => (t % 140 < 15 ? SILENT : ON_DECK), "petrol"],
+    [
+      "in a hybrid that charges",
+      ({ t }) => ({ ...ON_DECK, ...(t % 200 < 60 && { rpm: 1300, mafGs: 3 }) }),
+      "hybrid",
+    ],
     ["with the engine idling", { rpm: 800, mafGs: 2.5, wheelSpeedKmh: 0 }, "petrol"],
   ])("%s", async (_, aboard, fuelType) => {
     const rows = drive([...ROAD, ...FERRY, ...ROAD], during(ROAD.length, FERRY.length, aboard));
@@ -48,6 +59,14 @@ test("a tow at the end is no part of the trip", async () => {
   const { figures, report } = await analyse(drive([...ROAD, ...hop(70, 600)], during(ROAD.length, 700, OFF)));
   expectWithin(figures.durationS, ROAD.length - 2, ROAD.length + 2);
   expect(report.carried).toMatchObject({ km: expect.closeTo(12, 0), gapS: 0 });
+});
+
+test("a link that drops at one red light and returns at another hides no driving", async () => {
+  const speeds = [...ROAD, ...steady(0, 30), ...ROAD, ...steady(0, 30), ...ROAD];
+  const { figures, report } = await analyse(
+    drive(speeds, during(ROAD.length + 15, ROAD.length + 30, SILENT)),
+  );
+  expect([figures.distanceKm, report.carried]).toEqual([expect.closeTo(3 * ROAD_KM, 1), null]);
 });
 
 describe("all of it is driving", () => {
