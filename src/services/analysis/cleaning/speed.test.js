@@ -153,6 +153,15 @@ describe("a gap counts towards distance and duration only", () => {
     expect(report.gaps).toMatchObject(ends);
   });
 
+  test("a gap at the start that ends at a red light keeps its distance", async () => {
+    const unseen = [...steady(0, 400), ...hop(40, 39), ...steady(0, 20)];
+    const { figures, report } = await analyse(
+      drive([...unseen, ...ROAD], during(5, unseen.length - 10, null)),
+    );
+    expect(figures.distanceKm).toBeCloseTo(ROAD_KM + 0.6, 1);
+    expect(report.gaps.atStart).toBe(true);
+  });
+
   test("a walk in a gap, after the car had parked, adds none", async () => {
     const speeds = [...ROAD, ...steady(0, 20), ...steady(5, 300), ...steady(0, 20)];
     expectTheRoad(await figuresOf(drive(speeds, during(ROAD.length + 10, speeds.length - 10, null))));

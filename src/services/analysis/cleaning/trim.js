@@ -1,3 +1,4 @@
+import { max, min } from "d3-array";
 import { DRIVING_KMH, KMH_PER_MS, STANDING_KMH, isEngineRunning, wasDrivenAcross } from "../motion.js";
 import { runsOf, sumOver } from "../series.js";
 import { innerHoles } from "./track.js";
@@ -36,28 +37,26 @@ export const distanceAlong = (speedKmh, gaps) => {
 
 const travelSpan = ({ speedKmh, fromWheels, gaps }) => {
   const { length } = speedKmh;
-  const stretches = [
+  const driving = [
     ...runsOf(length, (t) => speedKmh[t] >= DRIVING_KMH).filter(
       ({ from, to }) =>
         to - from >= DRIVING_FOR.seconds && sumOver(speedKmh, from, to) / KMH_PER_MS >= DRIVING_FOR.metres,
     ),
     ...runsOf(length, (t) => fromWheels[t] && speedKmh[t] >= STANDING_KMH),
-    ...gaps
-      .filter(({ from, to, metres }) =>
-        wasDrivenAcross({
-          metres,
-          seconds: to - from,
-          beforeKmh: speedKmh[from - 1],
-          afterKmh: speedKmh[to],
-        }),
-      )
-      .map(({ from, to }) => ({ from: from - 1, to: to + 1 })),
   ];
+  // A gap that ends at a red light has driving after it all the same. One that begins at rest may be a walk from the car.
+  const lastStartT = max(driving, ({ from }) => from);
+  const drivenGaps = gaps.filter(({ from, to, metres }) =>
+    wasDrivenAcross({
+      metres,
+      seconds: to - from,
+      beforeKmh: speedKmh[from - 1],
+      afterKmh: Math.max(speedKmh[to], to <= lastStartT ? DRIVING_KMH : 0),
+    }),
+  );
+  const stretches = [...driving, ...drivenGaps.map(({ from, to }) => ({ from: from - 1, to: to + 1 }))];
   if (!stretches.length) return null;
-  return {
-    first: stretches.reduce((first, { from }) => Math.min(first, from), length),
-    last: stretches.reduce((last, { to }) => Math.max(last, to - 1), 0),
-  };
+  return { first: min(stretches, ({ from }) => from), last: max(stretches, ({ to }) => to - 1) };
 };
 
 /** Follows the car out to its standstill, then for as long as the engine is known to have run. */
