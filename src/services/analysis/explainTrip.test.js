@@ -36,6 +36,12 @@ describe("what added fuel", () => {
     expectWithin(added.causes[0].measure.seconds, 600, 645);
   });
 
+  test("an engine that was read as warm adds no warm-up once the adapter is lost", async () => {
+    const coldL = async (coolantC) => causesOf(await explain(hop(60, 600), { coolantC })).cold;
+    expect(await coldL((t) => (t < 45 ? 90 : null))).toBeUndefined();
+    expect(await coldL((t) => (t < 45 ? 10 : null))).toBeGreaterThan(0.01);
+  });
+
   test("gentler acceleration alone saves nothing", async () => {
     const after = async (rampS) =>
       (await explain([0, ...change(0, 72, rampS), ...steady(72, 300 - rampS / 2), ...change(72, 0, 30)])).fuel

@@ -1,6 +1,6 @@
 import { addTo, scaled } from "../../../utils/matrix.js";
 import { lessonsFrom } from "../../car/lessons.js";
-import { TERM, addMoving, coldness, freshness, noTerms } from "../../car/terms.js";
+import { FULLY_WARM_C, TERM, addMoving, coldness, freshness, noTerms } from "../../car/terms.js";
 import { SECONDS_PER_HOUR, STANDING_KMH, isEngineRunning } from "../motion.js";
 
 /** Long enough to hide the lag between speed and fuel. */
@@ -30,6 +30,7 @@ export const sumDriven = (series, { kmh, accelMs2, gradePct }, trueCoolantFromT)
   const unmeasured = noTerms();
   const powerKw = new Float64Array(kmh.length);
   let block = null;
+  let wasWarm = false;
   for (let t = 0; t < kmh.length; t++) {
     if (kmh[t] === null) continue;
     let terms = unmeasured;
@@ -45,8 +46,9 @@ export const sumDriven = (series, { kmh, accelMs2, gradePct }, trueCoolantFromT)
       if (term !== null) terms[term]++;
     }
     if (coolantC[t] === null || t < trueCoolantFromT) {
-      if (t < FRESH_FOR_S) terms[TERM.starting] += freshness(t);
-    } else if (rpm[t] !== 0) terms[TERM.cold] += coldness(coolantC[t]);
+      if (t < FRESH_FOR_S && !wasWarm) terms[TERM.starting] += freshness(t);
+    } else if (coolantC[t] >= FULLY_WARM_C) wasWarm = true;
+    else if (rpm[t] !== 0) terms[TERM.cold] += coldness(coolantC[t]);
   }
   for (const t of [0, kmh.length - 1])
     if (standingTerm(series, t) === TERM.standing) unmeasured[TERM.ends] += SECONDS_PER_HOUR / 2;
