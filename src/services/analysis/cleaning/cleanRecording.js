@@ -98,7 +98,11 @@ export const cleanRecording = async ({ samples, vehicle }, pause) => {
     track: { ...positions, from: span.from },
     mode: engine.answered.includes(1) ? "adapter" : "phone",
     mixed: lostWhileMoving(engine.answered, speedKmh),
-    fuel,
+    // An adapter that was lost before the car moved leaves a phone-only trip, which must still say why.
+    fuel:
+      fuel.missing === "phone" && wholeEngine.answered.includes(1)
+        ? { ...fuel, missing: "adapterLost" }
+        : fuel,
     gaps: describeGaps(gaps, speedKmh),
     carried: carried.length
       ? { km: totalKm(carried), seconds: totalS(carried), gapS: totalS(inside(span, carried)) }

@@ -12,12 +12,14 @@ const isSaturated = (lambda) => lambda > 1.98 && lambda <= 2;
 const isExact = (lambda) => lambda > 0.9 && lambda < 1.1;
 /** Even a lean-burn engine comes back to the exact mix, to pull and to idle. */
 const SPARK_SHARES = { burning: 0.5, exact: 0.05 };
+/** A long cruise may never come back to it, but a diesel is at its leanest while it idles. */
+const IDLES_EXACT = { share: 0.8, leastS: 3 };
 const DIESEL_LAMBDA = { above: RICHEST_DIESEL_LAMBDA + 0.05, share: 0.8, leastSpread: 1.25 };
 /** A diesel has no throttle: even at idle its manifold is at the air's pressure, and it breathes far more. */
-const UNTHROTTLED = { idleKpa: 85, boost: 1.15, airPerNeed: 2.5, leastS: 10 };
+const UNTHROTTLED = { idleKpa: { least: 85, most: 130 }, boost: 1.15, airPerNeed: 2.5, leastS: 10 };
 
-const tallyLambda = ({ lambda, rpm }) => {
-  const counts = { exact: 0, burning: 0, lean: 0, dieselLike: 0 };
+const tallyLambda = ({ lambda, rpm }, { effort }) => {
+  const counts = { exact: 0, burning: 0, lean: 0, dieselLike: 0, idle: 0, exactIdle: 0 };
   let [readings, least, most] = [0, Infinity, 0];
   for (let t = 0; t < lambda.length; t++) {
     const value = lambda[t];
@@ -26,33 +28,37 @@ const tallyLambda = ({ lambda, rpm }) => {
     if (value < least) least = value;
     if (value > most) most = value;
     if (isExact(value)) counts.exact++;
+    if (effort[t] === EFFORT.standing) {
+      counts.idle++;
+      if (isExact(value)) counts.exactIdle++;
+    }
     if (isBurning(value)) counts.burning++;
     if (value <= DIESEL_LAMBDA.above) continue;
     counts.lean++;
     if (!isSaturated(value)) counts.dieselLike++;
   }
   const has = (name, share) => readings > 0 && counts[name] >= share * readings;
-  const fitsSpark = has("exact", SPARK_SHARES.exact) && has("burning", SPARK_SHARES.burning);
+  const findsExact =
+    has("exact", SPARK_SHARES.exact) ||
+    counts.exactIdle >= Math.max(IDLES_EXACT.leastS, IDLES_EXACT.share * counts.idle);
   return {
-    fitsSpark,
+    fitsSpark: findsExact && has("burning", SPARK_SHARES.burning),
     fitsDiesel: has("dieselLike", DIESEL_LAMBDA.share),
-    showsDiesel:
-      !has("exact", SPARK_SHARES.exact) &&
-      has("lean", DIESEL_LAMBDA.share) &&
-      most >= DIESEL_LAMBDA.leastSpread * least,
+    showsDiesel: !findsExact && has("lean", DIESEL_LAMBDA.share) && most >= DIESEL_LAMBDA.leastSpread * least,
   };
 };
 
 const breathesLikeDiesel = ({ mapKpa, mafGs }, work) => {
   const mean = (effort, values) => meanAt(effort, values, work, UNTHROTTLED.leastS);
-  const idleKpa = mean(EFFORT.standing, mapKpa) ?? mean(EFFORT.coasting, mapKpa);
-  if (!(idleKpa >= UNTHROTTLED.idleKpa) || !mapKpa.some((kpa) => kpa >= UNTHROTTLED.boost * idleKpa))
-    return false;
-  // Some petrol engines throttle with their valves, and then take in no more air than they burn.
-  return [EFFORT.standing, EFFORT.coasting].some(
-    (effort) =>
-      airToFuelLh(mean(effort, mafGs), FUEL_TYPES.petrol) >
-      UNTHROTTLED.airPerNeed * (mean(effort, work.expectedLh) ?? Infinity),
+  const unloaded = mean(EFFORT.standing, mapKpa) === null ? EFFORT.coasting : EFFORT.standing;
+  const idleKpa = mean(unloaded, mapKpa);
+  return (
+    idleKpa >= UNTHROTTLED.idleKpa.least &&
+    idleKpa <= UNTHROTTLED.idleKpa.most &&
+    mapKpa.some((kpa) => kpa >= UNTHROTTLED.boost * idleKpa) &&
+    // A petrol engine that throttles with its valves, or whose sensor reads high, takes in no more air than it burns.
+    airToFuelLh(mean(unloaded, mafGs), FUEL_TYPES.petrol) >
+      UNTHROTTLED.airPerNeed * mean(unloaded, work.expectedLh)
   );
 };
 
@@ -61,7 +67,7 @@ const breathesLikeDiesel = ({ mapKpa, mafGs }, work) => {
  * `looksDiesel` is set for a vehicle that was saved with another fuel.
  */
 export const judgeMixture = (engine, work, { fuelType, displacementL }) => {
-  const { fitsSpark, fitsDiesel, showsDiesel } = tallyLambda(engine);
+  const { fitsSpark, fitsDiesel, showsDiesel } = tallyLambda(engine, work);
   const looksDiesel =
     fuelType !== "diesel" && !fitsSpark && (showsDiesel || breathesLikeDiesel(engine, work));
   const isDiesel = looksDiesel || fuelType === "diesel";

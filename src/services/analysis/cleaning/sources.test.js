@@ -49,6 +49,20 @@ test.each([0.74, 1.35, 1.6])("a petrol car's rate that is %d times its air's giv
   expect(report.fuel).toMatchObject({ source: "airflow", rejected: [{ source: "engine", why: "atOdds" }] });
 });
 
+test.each([
+  ["lpg", 1, "airflow"],
+  ["lpg", 1.303, "engine"],
+  ["e85", 1, "airflow"],
+  ["e85", 1.385, "engine"],
+])("a car on %s whose rate is %d times petrol's is measured by its %s", async (fuelType, times, source) => {
+  const thirsty = withEngine(({ gpsSpeedKmh: kmh }) => ({
+    rpm: 800 + 16 * kmh,
+    mafGs: 3 + kmh / 5,
+    fuelRateLh: times * 0.331 * (3 + kmh / 5),
+  }));
+  expect((await analyse(drive(hop(80, 400), thirsty), { fuelType })).report.fuel.source).toBe(source);
+});
+
 test.each([0, 0.2, 5])("a rate that sticks at %d half-way is believed until then", async (stuckLh) => {
   const fuel = await judgeRows(engineDrive(({ t }) => (t > 800 ? { fuelRateLh: stuckLh } : {})));
   expect(fuel).toMatchObject({ source: "engine", rejected: [{ why: "stuck", partly: true }] });
@@ -108,6 +122,30 @@ describe("the mixture", () => {
     expectWithin((await judgeRows(engineDrive(burnLean))).share, 0.98, 1.02);
   });
 
+  test.each([0.85, 1.5, 2.2])(
+    "lambda %d is believed for a whole cruise, since it was 1 at idle",
+    async (lambda) => {
+      const cruise = (mix) =>
+        withEngine(({ gpsSpeedKmh: kmh }) => {
+          const now = kmh > 0 ? mix : 1;
+          return { rpm: 800 + 16 * kmh, mafGs: (2 + kmh / 7) * now, lambda: now };
+        });
+      const fuelAt = async (mix) =>
+        (await analyse(drive([...steady(0, 10), ...hop(90, 900)], cruise(mix)))).figures.fuelUsedL;
+      expect(await fuelAt(lambda)).toBeCloseTo(await fuelAt(1), 2);
+    },
+  );
+
+  test.each([3.3, 5])("a pressure sensor that reads %d times too high makes no diesel", async (times) => {
+    const engine = withEngine(({ gpsSpeedKmh: kmh }) => ({
+      rpm: 800 + 17 * kmh,
+      mafGs: 3 + 0.25 * kmh,
+      mapKpa: Math.min(255, times * (28 + kmh / 3)),
+    }));
+    const { report } = await analyse(drive([...steady(0, 30), ...hop(80, 400)], engine));
+    expect(report.fuel).toMatchObject({ source: "airflow", looksDiesel: false });
+  });
+
   test.each([
     ["petrol", 78, 1.371],
     ["petrol", 30, 1.116],
@@ -152,8 +190,12 @@ describe("the mixture", () => {
   });
 });
 
-test("an adapter lost after 25 s is not a car without fuel data", async () => {
+test.each([
+  ["on the move", steady(60, 300), "adapter"],
+  ["before the car moved", [...steady(0, 60), ...hop(60, 300)], "phone"],
+])("an adapter lost after 25 s, %s, is not a car without fuel data", async (_, speeds, mode) => {
   const engine = withEngine({ rpm: 1800, mafGs: 9 });
-  const { report } = await analyse(drive(steady(60, 300), (sample) => (sample.t < 25 ? engine(sample) : {})));
+  const { figures, report } = await analyse(drive(speeds, (sample) => (sample.t < 25 ? engine(sample) : {})));
+  expect(figures.mode).toBe(mode);
   expect(report.fuel).toMatchObject({ source: null, missing: "adapterLost" });
 });
