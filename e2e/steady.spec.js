@@ -12,10 +12,12 @@ for (const { colorScheme, units, speedUnit } of [
     await press(page, "Demo with adapter");
     await page.getByRole("button", { name: /^Over all this car's trips: \d/ }).click({ timeout: 90_000 });
 
-    const sentence = page.getByText(new RegExp(`^\\d+ instead of \\d+ ${speedUnit} .* per 100`));
+    const sentence = page.getByText(new RegExp(`^\\d+ instead of \\d+\\s${speedUnit} .* per 100`));
     const speeds = async () => (await sentence.textContent()).match(/\d+/g).slice(0, 2).map(Number);
     const [slower, faster] = await speeds();
     expect([slower % 5, faster % 5]).toEqual([0, 0]);
+    await expect(sentence).toContainText("Each hour that you save");
+    await expect(page.getByText(/^A higher gear saves about \d+%/)).toBeVisible();
     await expectAccessible(page);
 
     const chart = page.getByRole("img", { name: "Consumption by steady speed" });

@@ -1,9 +1,9 @@
 import { extent } from "d3-array";
 import { loadPayload } from "../src/services/aiReport/payload.js";
-import { vehicleCurve } from "../src/services/analysis/steady/vehicleCurve.js";
 import { playDrive } from "../src/services/simulation/playDrive.js";
 import { pick } from "../src/services/storage/sql.js";
 import { TRIP_FIGURES } from "../src/services/storage/tripRows.js";
+import { loadCurve } from "../src/services/trips/loadCurve.js";
 import { loadReport } from "../src/services/trips/loadReport.js";
 import { openScratchStorage } from "./lib/nodeStorage.js";
 import { readCsvFile, readDriveFile } from "./replay/driveFile.js";
@@ -86,9 +86,7 @@ const print = async (storage, { vehicleId, sources }, { format, ...options }) =>
     }
   }
 
-  const curve =
-    vehicleId &&
-    vehicleCurve(await storage.steady.readSums(vehicleId), await storage.vehicles.get(vehicleId));
+  const curve = vehicleId && (await loadCurve(storage, vehicleId))?.curve;
   const bestSteadyKmh = curve?.bestKmh ?? null;
   if (options.json) {
     return JSON.stringify({ trips: printed, vehicle: { bestSteadyKmh, steadyBins: steadyBinsOf(curve) } });

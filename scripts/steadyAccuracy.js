@@ -1,6 +1,6 @@
 // Prints how the best steady speed does on simulated cars whose true curve is known: node scripts/steadyAccuracy.js
 import { range } from "d3-array";
-import { measureKnownCars } from "./lib/knownCars.js";
+import { measureGearSavings, measureKnownCars } from "./lib/knownCars.js";
 
 const SEEDS = range(1001, 1201);
 const TRIPS_PER_CAR = 6;
@@ -10,3 +10,4 @@ const inPercent = (score) =>
 
 const { trips, cars } = await measureKnownCars(SEEDS, TRIPS_PER_CAR);
 console.table({ "one trip": inPercent(trips), [`${TRIPS_PER_CAR} trips`]: inPercent(cars) });
+console.table({ gears: inPercent(await measureGearSavings(SEEDS, TRIPS_PER_CAR)) });

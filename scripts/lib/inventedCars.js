@@ -37,13 +37,25 @@ export const inventCar = ({ between, pick }) => {
   const [topRpmPerKmh, gearStep] = [between(19, 29), between(1.22, 1.38)];
   const gears = range(6).map((below) => topRpmPerKmh * gearStep ** below);
 
-  const run = (kmh, { accel = 0, grade = 0, windMs = 0, loadKg = 0, extraKw = 0.8, coolantC = 90 } = {}) => {
+  const run = (
+    kmh,
+    {
+      accel = 0,
+      grade = 0,
+      windMs = 0,
+      loadKg = 0,
+      extraKw = 0.8,
+      coolantC = 90,
+      gearsDown = 0,
+      heldRpm,
+    } = {},
+  ) => {
     const ms = kmh / 3.6;
     const forceN = (massKg + loadKg) * (1.05 * accel + 9.81 * (grade + rolling)) + dragN * (ms + windMs) ** 2;
     const kw = (forceN * ms) / 900 + extraKw;
     const fullKw = (rpm) => (litres * rpm) / 110;
     const gear = gears.find((ratio) => kmh * ratio >= shiftRpm && kw < 0.8 * fullKw(kmh * ratio)) ?? gears[5];
-    const rpm = Math.max(800, kmh * gear);
+    const rpm = heldRpm ?? Math.max(800, kmh * gear * gearStep ** gearsDown);
     const load = Math.max(0, kw) / fullKw(rpm);
     const lossKw = (litres * rpm * (0.8 + rpm / 8000 + 0.6 * (1 - load))) / 1200;
     const burntKw = kw + lossKw * (1 + 0.9 * Math.exp((20 - coolantC) / 25));
@@ -61,7 +73,8 @@ export const inventCar = ({ between, pick }) => {
   };
 };
 
-export const driveOnce = (car, { between, normal, pick, wander }) => {
+/** `gearsDown` is how many gears below the best one the driver stays. */
+export const driveOnce = (car, { between, normal, pick, wander }, gearsDown = 0) => {
   const [slope, gust, foot, heightError] = [
     wander(car.hilliness, 500),
     wander(1, 60),
@@ -80,6 +93,7 @@ export const driveOnce = (car, { between, normal, pick, wander }) => {
     const coolantC = 90 - (90 - startC) * Math.exp(-t / 250);
     const { rpm, fuelRateLh } = car.run(kmh + gainKmh / 2, {
       ...day,
+      gearsDown,
       accel: gainKmh / 3.6,
       grade,
       windMs: windMs + gust(),

@@ -1,8 +1,9 @@
 import { PART_LABELS } from "../../src/constants/phases.js";
-import { describeStanding } from "../../src/services/analysis/steady/describeSteady.js";
+import { correctCurve } from "../../src/services/analysis/steady/tripCurve.js";
 import { pick } from "../../src/services/storage/sql.js";
 import { TRIP_FIGURES } from "../../src/services/storage/tripRows.js";
 import { paragraph } from "../../src/services/wording/amounts.js";
+import { describeGear, describeStanding } from "../../src/services/wording/steady.js";
 import { storyOf } from "../../src/services/wording/storyOf.js";
 
 const LABEL_WIDTH = 24;
@@ -41,7 +42,7 @@ export const tripJson = (file, stored, format) => {
     estimateRangeL: isEstimated ? fuel.rangeL : null,
     cost: fuel.cost,
     phases: phases.map((phase) => ({ ...phase, fuelL: corrected(phase.fuelL) })),
-    steadyBins: steadyBinsOf(report.steady),
+    steadyBins: steadyBinsOf(correctCurve(report.steady, fuel.correction)),
     usual: usualJson(explanation.usual),
     stretches: explanation.stretches.map((stretch) => pick(stretch, ["fromS", "toS", "kind", "fuelL"])),
     hasRoute: Boolean(route),
@@ -52,7 +53,7 @@ export const tripJson = (file, stored, format) => {
   };
 };
 
-/** As the app shows it: round in the driver's unit, and a range where speeds tie. */
+/** As the app shows it: a range where speeds tie. */
 export const bestSpeedText = (curve, format) => describeStanding({ curve }, format);
 
 const row = (label, text) => `  ${label.padEnd(LABEL_WIDTH)}${text}`;
@@ -103,16 +104,19 @@ const bullets = (...findings) =>
   findings.map(({ lead, text, caveat }) => bullet(paragraph(lead, text, caveat)));
 const ownSections = (findings) => findings.flatMap((finding) => section(finding.title, bullets(finding)));
 
+const gearLines = ({ gear }, format) => {
+  if (!gear) return [];
+  const { title, text } = describeGear(gear, format);
+  return [bullet(`${title}. ${text}`)];
+};
+
 export const steadyText = (title, curve, format) =>
-  section(
-    title,
-    steadyBinsOf(curve).map(({ fromKmh, seconds, lPer100 }) =>
-      row(
-        `From ${format.speed(fromKmh)}`,
-        `${format.consumption(lPer100).padEnd(16)}${format.duration(seconds)}`,
-      ),
+  section(title, [
+    ...curve.bins.map(({ kmh, seconds, lPer100 }) =>
+      row(`At ${format.speed(kmh)}`, `${format.consumption(lPer100).padEnd(16)}${format.duration(seconds)}`),
     ),
-  );
+    ...gearLines(curve, format),
+  ]);
 
 /** A loaded report, for a person to read. It tells the screen's story in the screen's order. */
 export const tripText = (file, stored, format) => {
@@ -132,7 +136,7 @@ export const tripText = (file, stored, format) => {
     ...section(phases.title, sliceRows(phases, format)),
     ...section("The charts", bullets(...story.timeline, phases, ...story.hills, ...story.comparison)),
     ...section("In plain words", bullets(...story.cause, ...story.aside, ...story.score)),
-    ...steadyText("Steady speeds", report.steady, format),
+    ...steadyText("Steady speeds", correctCurve(report.steady, stored.explanation.fuel.correction), format),
     ...section("Engine", bullets(...story.engine)),
     ...section(
       "About these figures",

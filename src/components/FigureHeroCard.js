@@ -4,7 +4,7 @@ import { AppText } from "./AppText.js";
 import { Card } from "./Card.js";
 
 /** A vehicle's one figure over its `unit`, and one sentence. Without a `figure` the sentence stands alone. */
-export const FigureHeroCard = ({ name, figure, unit, sentence }) => (
+export const FigureHeroCard = ({ name, figure, unit, sentence, children }) => (
   <Card shape="hero" style={styles.hero}>
     <View accessible role="group" aria-label={figure ? `${name}: ${figure} ${unit}` : name}>
       <AppText variant="strong" tone="accentText" center>
@@ -22,6 +22,7 @@ export const FigureHeroCard = ({ name, figure, unit, sentence }) => (
       ) : null}
     </View>
     <AppText center>{sentence}</AppText>
+    {children}
   </Card>
 );
 

@@ -4,15 +4,13 @@ import { Card } from "../components/Card.js";
 import { Page } from "../components/Page.js";
 import { EmptyState, Loaded } from "../components/StateView.js";
 import { CompareCard } from "../components/steady/CompareCard.js";
+import { GearCard } from "../components/steady/GearCard.js";
 import { SteadyHeroCard } from "../components/steady/SteadyHeroCard.js";
 import { SteadyProgress } from "../components/steady/SteadyProgress.js";
 import { TimeBehindCard } from "../components/steady/TimeBehindCard.js";
 import { DISCLAIMERS } from "../constants/disclaimers.js";
 import { useVehicleCurve } from "../hooks/useVehicleCurve.js";
-import { NO_FUEL_REASONS } from "../services/analysis/steady/describeSteady.js";
-
-const METHOD =
-  "Only steady driving counts, corrected for slope, small changes of speed and a cold engine. Wind, load and your choice of gear are not measured, and the band allows for them.";
+import { HYBRID_BEATS_BEST, NO_FUEL_REASONS, STEADY_METHOD } from "../services/wording/steady.js";
 
 /** The one thing that the driver can do about missing fuel figures, if there is one. */
 const remedyFor = ({ missingFuel, vehicle }) => {
@@ -38,7 +36,7 @@ const NoFuel = ({ missingFuel, vehicle, navigation }) => {
   );
 };
 
-const VehicleCurve = ({ vehicle, curve }) => (
+const VehicleCurve = ({ vehicle, curve, pricePerL }) => (
   <>
     {curve.bestKmh === null ? (
       <Card shape="hero" title={vehicle.name}>
@@ -47,11 +45,13 @@ const VehicleCurve = ({ vehicle, curve }) => (
     ) : (
       <>
         <SteadyHeroCard vehicle={vehicle} curve={curve} />
-        <CompareCard curve={curve} />
+        {curve.gear ? <GearCard gear={curve.gear} /> : null}
+        <CompareCard curve={curve} pricePerL={pricePerL} />
+        {vehicle.fuelType === "hybrid" ? <Callout message={HYBRID_BEATS_BEST} /> : null}
       </>
     )}
     <TimeBehindCard curve={curve} />
-    <Callout title="How this is worked out" message={`${METHOD} ${DISCLAIMERS.estimates}`} />
+    <Callout title="How this is worked out" message={`${STEADY_METHOD} ${DISCLAIMERS.estimates}`} />
   </>
 );
 

@@ -59,7 +59,7 @@ export const TripStory = ({ stored }) => {
       <ComparisonCard finding={story.comparison[0]} />
       <StoryCard findings={[...(story.cause.length ? story.cause : story.total), ...story.aside]} />
       <ScoreCard finding={score} styleCost={story.score[1]} />
-      <TripSteadyCard trip={trip} report={report} />
+      <TripSteadyCard trip={trip} report={report} fuel={explanation.fuel} />
       <EngineCard findings={story.engine} />
       {route ? <RouteCard trip={trip} route={route} {...marks} /> : null}
       <AiReportCard trip={trip} />

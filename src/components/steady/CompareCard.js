@@ -9,20 +9,20 @@ import {
   openingPair,
   speedChoices,
 } from "../../services/analysis/steady/compareSpeeds.js";
-import { describeComparison } from "../../services/analysis/steady/describeSteady.js";
-import { AppText } from "../AppText.js";
+import { describeComparison, describeReach } from "../../services/wording/steady.js";
 import { ChartCard } from "../report/ChartCard.js";
+import { Sentence } from "../report/Sentence.js";
 import { CurveChart } from "./CurveChart.js";
 import { SpeedStepper } from "./SpeedStepper.js";
 
-export const CompareCard = ({ curve }) => {
+export const CompareCard = ({ curve, pricePerL }) => {
   const format = useFormat();
   const choices = speedChoices(curve, format);
   const [chosen, setChosen] = useState(null);
   // A choice lapses when the units change, or when the trip that covered its speed is deleted.
   const pair = chosen?.every((kmh) => choices.includes(kmh)) ? chosen : openingPair(curve, format);
   const [slower, faster] = pair.map((kmh) => choices.indexOf(kmh));
-  const sentence = describeComparison(curve, ...pair, format);
+  const sentence = describeComparison({ curve, pricePerL }, pair, format);
 
   useSpokenOnIos(chosen && sentence);
 
@@ -39,9 +39,7 @@ export const CompareCard = ({ curve }) => {
   return (
     <ChartCard title="Compare two speeds" takeaway="Drag along the curve to move the nearer marker.">
       <CurveChart curve={curve} height={230} marksKmh={pair} onScrub={drag} />
-      <AppText variant="strong" aria-live="polite">
-        {sentence}
-      </AppText>
+      <Sentence variant="strong" aria-live="polite" text={sentence} />
       <View style={{ gap: SPACE.small }}>
         <SpeedStepper
           name="slower"
@@ -58,6 +56,7 @@ export const CompareCard = ({ curve }) => {
           onUp={stepTo(slower, faster + 1)}
         />
       </View>
+      <Sentence variant="secondary" text={describeReach(curve, format)} />
     </ChartCard>
   );
 };

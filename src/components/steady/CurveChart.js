@@ -6,7 +6,7 @@ import { tintOf } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { usePalette } from "../../hooks/usePalette.js";
 import { consumptionOf, fuelBins } from "../../services/analysis/steady/compareSpeeds.js";
-import { describeChart } from "../../services/analysis/steady/describeSteady.js";
+import { describeChart } from "../../services/wording/steady.js";
 import { BAND_CONFIDENCE, BIN_KMH } from "../../services/analysis/steady/steadyRules.js";
 import { ChartFrame } from "../charts/ChartFrame.js";
 import { Cursor } from "../charts/Cursor.js";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useFormat } from "../../hooks/useFormat.js";
-import { describeStanding } from "../../services/analysis/steady/describeSteady.js";
+import { describeStanding } from "../../services/wording/steady.js";
 import { Icon } from "../Icon.js";
 import { InfoRow } from "../InfoRow.js";
 import { Touchable } from "../Touchable.js";

@@ -1,5 +1,5 @@
 import { useFormat } from "../../hooks/useFormat.js";
-import { NOT_ENOUGH, describeMissing } from "../../services/analysis/steady/describeSteady.js";
+import { NOT_ENOUGH, describeMissing } from "../../services/wording/steady.js";
 import { NEEDED_S } from "../../services/analysis/steady/steadyRules.js";
 import { AppText } from "../AppText.js";
 import { InfoRow } from "../InfoRow.js";

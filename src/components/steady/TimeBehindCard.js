@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { usePalette } from "../../hooks/usePalette.js";
-import { binRange, describeBin } from "../../services/analysis/steady/describeSteady.js";
+import { binRange, describeBin } from "../../services/wording/steady.js";
 import { MIN_BIN_S } from "../../services/analysis/steady/steadyRules.js";
 import { AppText } from "../AppText.js";
 import { ProgressBar } from "../ProgressBar.js";

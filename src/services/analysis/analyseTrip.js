@@ -35,15 +35,14 @@ export const analyseTrip = async ({ samples, vehicle, faultCodes = [] }, options
   await pause();
   const timeline = buildTimeline(series, perSecond.part, totals.fuelUsedL !== null);
   await pause();
-  const steady = measureSteady(series, vehicle);
+  const steady = measureSteady(series, vehicle, { taught: measured.lessons, source: fuel.source });
   const codes = faultCodes.map(({ t, code }) => ({ code, t: clamp(t - startT, 0, totals.durationS - 1) }));
 
   return {
     startT,
     figures: { ...totals, mode: trip.mode, mixed: trip.mixed, bestSteadyKmh: steady.curve.bestKmh },
     sums: measured.sums,
-    lessons: measured.lessons,
-    steadySums: steady.sums,
+    lessons: { ...measured.lessons, ...steady.lessons },
     phases: measured.phases,
     signals: [...electricalSignals(engine, codes), ...measured.signals],
     report: {

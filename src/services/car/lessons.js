@@ -1,11 +1,9 @@
 import { addSquare, addTo, dot, emptyTriangle, fromTriangle, quadratic } from "../../utils/matrix.js";
-import { classCar } from "./classCar.js";
 import { TERM_NAMES, noTerms } from "./terms.js";
+import { YARDSTICK } from "./yardstick.js";
 
 /** A row is the terms and then the fuel. */
 const ROW_SIZE = TERM_NAMES.length + 1;
-/** Scatter is stated as a share of this car's fuel, so that lessons do not depend on the vehicle's details. */
-const YARDSTICK = classCar({ fuelType: "petrol", massClass: "medium" }).coefficients;
 /** How far one minute strays from the model, and a whole trip through wind, load and weather. */
 const BLOCK_SPREAD = 0.15;
 export const TRIP_SPREAD = 0.05;

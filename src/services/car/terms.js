@@ -44,6 +44,10 @@ export const freshness = (seconds) => Math.exp(-seconds / WARM_UP_S);
 
 export const noTerms = () => TERM_NAMES.map(() => 0);
 
+/** Two parts of the power below, on their own. */
+export const speedingKw = (kmh, accelMs2) => (SPEEDING_KW * accelMs2 * kmh) / KMH_PER_MS;
+export const slopeKw = (kmh, gradePct) => (SLOPE_KW * gradePct * kmh) / KMH_PER_MS;
+
 /**
  * Adds one second of moving to `terms`, and gives the power at the wheels in kW:
  * P = (1.03·m·a + m·g·grade + rollingN + dragN·v²)·v / 1000.

@@ -4,7 +4,8 @@
  * @property {object} figures The trip's columns. `fuelUsedL` and `lPer100` are as measured, before the pump.
  * @property {TripSums} sums
  * @property {Lessons} lessons
- * @property {object} report Bounded JSON for the screens. Its `stretches` are `CandidateStretch[]`.
+ * @property {object} report Bounded JSON for the screens. Its `stretches` are `CandidateStretch[]`, and its `steady`
+ * is a `SteadyCurve` as measured, before the pump.
  * @property {object | null} route The only part that holds positions.
  * @property {object} series One value a second. It is not stored.
  */

@@ -1,4 +1,5 @@
 import { openScratchStorage } from "../../../scripts/lib/nodeStorage.js";
+import { loadCurve } from "../trips/loadCurve.js";
 import { loadPage, loadReport } from "../trips/loadReport.js";
 import { addDemoWeek } from "./demo.js";
 
@@ -34,6 +35,13 @@ test("the trip that opens has a route, costly stretches, a correction from the p
   expect(explanation.stretches.length).toBeGreaterThan(0);
   expect(explanation.fuel.correction).toBeCloseTo(1.03, 1);
   expect(explanation.fuel.cost).toBeCloseTo(explanation.fuel.totalL * 1.82);
+});
+
+test("the car's curve has a best speed, and finds the gear that is held too long", async () => {
+  const { trip } = await openDemo({ phone: false });
+  const { bestKmh, gear } = (await loadCurve(storage, trip.vehicleId)).curve;
+  expect(bestKmh).not.toBeNull();
+  expect(gear).toMatchObject({ kmh: 47, highRpm: expect.closeTo(47 * 45, -2) });
 });
 
 test("its phone-only trips get litres from what the mornings taught", async () => {

@@ -11,6 +11,8 @@ const DRIVERS = {
 const FAST_ROAD_KMH = 90;
 const SURGE_PERIOD_S = 32;
 const JAM = { fromM: 11_300, toM: 13_100, kmh: 11, waveKmh: 8, waveS: 50 };
+/** Looking for a place to park, the driver stays a gear too low. */
+const LOW_GEAR = { lastM: 1500, fromRpm: 1800 };
 const RED_LIGHT_S = [14, 26];
 const PARKED_S = 6;
 /** The driver starts to slow for a lower limit this far ahead. */
@@ -70,6 +72,7 @@ export const simulateCommute = ({ seed, startCoolantC, homeward, hasJam, isHurri
   const day = { road, hasJam, driver: DRIVERS[isHurried ? "hurried" : "calm"] };
   return driveAlong(day, random).map((driving, tS) => {
     const place = road.placeAt(driving.alongM);
-    return { tS, ...locate(place, driving.speedMs), ...runEngine(driving, place.gradePct) };
+    const lowestRpm = road.lengthM - driving.alongM < LOW_GEAR.lastM ? LOW_GEAR.fromRpm : undefined;
+    return { tS, ...locate(place, driving.speedMs), ...runEngine(driving, place.gradePct, lowestRpm) };
   });
 };

@@ -6,7 +6,6 @@ import { createPrivacyRepository } from "./privacyRepository.js";
 import { createRecordingRepository } from "./recordingRepository.js";
 import { createReportRepository } from "./reportRepository.js";
 import { createSampleRepository } from "./sampleRepository.js";
-import { createSteadyRepository } from "./steadyRepository.js";
 import { createTripRepository } from "./tripRepository.js";
 import { createVehicleRepository } from "./vehicleRepository.js";
 
@@ -18,7 +17,6 @@ const repositoriesOn = (connection, tools) => ({
   samples: createSampleRepository(connection),
   reports: createReportRepository(connection, tools),
   recording: createRecordingRepository(connection, tools),
-  steady: createSteadyRepository(connection),
   aiReports: createAiReportRepository(connection, tools),
   demo: createDemoRepository(connection),
   privacy: createPrivacyRepository(connection, tools),

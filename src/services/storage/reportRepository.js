@@ -1,5 +1,4 @@
 import { parseJson } from "../../utils/json.js";
-import { toSteadyLessons } from "../analysis/steady/steadyLessons.js";
 import { ANALYSIS_VERSION } from "../analysis/version.js";
 import { readLessonTotals } from "./lessonTotals.js";
 import { TRIP_KEY, pick, updateTrip } from "./sql.js";
@@ -14,6 +13,11 @@ const STALE = `
   SELECT id FROM trips INDEXED BY tripsByVersion
   WHERE analysisVersion < ${ANALYSIS_VERSION} AND failedVersion != ${ANALYSIS_VERSION} AND state = 'complete'
   ORDER BY startedAt DESC`;
+
+const LATEST_ADAPTER_TRIP = `
+  SELECT json FROM trips LEFT JOIN reports ON trip = key
+  WHERE vehicleId = ? AND mode = 'adapter' AND state = 'complete' AND NOT failedVersion
+  ORDER BY startedAt DESC LIMIT 1`;
 
 const findTrip = (db, tripId) =>
   db.getFirstAsync(`SELECT key, originMs, storedAs, revision FROM trips WHERE key = ${TRIP_KEY}`, [tripId]);
@@ -35,7 +39,7 @@ export const writeAnalysis = async (db, tripId, analysis, revision) => {
   const hasRoute = await hasPositions(db, trip);
   await db.runAsync("REPLACE INTO reports (trip, lessons, json, route) VALUES (?, ?, ?, ?)", [
     trip.key,
-    JSON.stringify({ ...analysis.lessons, ...toSteadyLessons(analysis.steadySums) }),
+    JSON.stringify(analysis.lessons),
     JSON.stringify(pick(analysis, REPORT_PARTS)),
     hasRoute && analysis.route ? JSON.stringify(analysis.route) : null,
   ]);
@@ -91,4 +95,10 @@ export const createReportRepository = (connection, { newId }) => ({
   listStale: async () => (await connection.run((db) => db.getAllAsync(STALE))).map(({ id }) => id),
 
   readLessons: (vehicleId) => connection.run((db) => readLessonTotals(db, vehicleId)),
+
+  /** Why the vehicle's latest adapter trip had no fuel figures: null if it had them, "phone" if there is none. */
+  readMissingFuel: async (vehicleId) => {
+    const latest = await connection.run((db) => db.getFirstAsync(LATEST_ADAPTER_TRIP, [vehicleId]));
+    return latest ? (parseJson(latest.json)?.report.fuel.missing ?? null) : "phone";
+  },
 });

@@ -1,6 +1,6 @@
 /** Fuel use climbs steeply above this. */
 export const FAST_KMH = 100;
-const EASE_OFF_KMH = 10;
+export const EASE_OFF_KMH = 10;
 /** The one easing-off rule: a step that a driver will take, and never below the speed at which it stops mattering. */
 export const easedKmh = (kmh) => Math.max(FAST_KMH, kmh - EASE_OFF_KMH);
 

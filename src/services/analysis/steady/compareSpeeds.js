@@ -1,23 +1,20 @@
-import { least, range, sum } from "d3-array";
+import { extent, least, range, sum } from "d3-array";
 import { scaleLinear } from "d3-scale";
+import { EASE_OFF_KMH } from "../measuring/causeRules.js";
 import { SECONDS_PER_HOUR } from "../motion.js";
 
-/** Speeds are named in fives of the driver's unit. */
+/** Speeds are compared in fives of the driver's unit. */
 const SPEED_STEP = 5;
-/** A trip's fast road is the speed with `share` of the distance at or above it, and those close below. */
+/** The fast road is the speed with `share` of the distance at or above it, and those close below. */
 const FAST_ROAD = { share: 0.15, withinKmh: 25 };
-/** A realistic lower speed keeps up with the same road. Below the last row there is no room to ease off. */
-const EASE_OFF = [
-  { fromKmh: 110, byKmh: 20 },
-  { fromKmh: 70, byKmh: 10 },
-];
-
-const stepKmh = (format) => SPEED_STEP / format.speed.convert(1);
-
-/** The nearest speed that is round in the driver's unit, still in km/h. */
-export const roundKmh = (kmh, format) => Math.round(kmh / stepKmh(format)) * stepKmh(format);
+/** A smaller difference in consumption is called none. */
+const SAME_FUEL_SHARE = 0.02;
+/** Keeps a speed that is round already from being rounded past itself. */
+const ROUNDING = 1e-6;
 
 export const fuelBins = (curve) => curve.bins.filter((bin) => !bin.electric);
+
+export const bestBin = (curve) => curve.bins.find((bin) => bin.kmh === curve.bestKmh);
 
 /** L/100 km as a function of km/h: straight between the bins, and never extended beyond them. */
 export const consumptionOf = (curve) => {
@@ -28,11 +25,15 @@ export const consumptionOf = (curve) => {
   ).clamp(true);
 };
 
-/** The round speeds that a curve with an answer covers, slowest first, in km/h. */
+/**
+ * The round speeds from the slowest bin's to the fastest's, in km/h, for a curve with an answer. None lies beyond
+ * what was driven, so a curve too short for two of them gives its own two ends.
+ */
 export const speedChoices = (curve, format) => {
-  const bins = fuelBins(curve);
-  const [first, last] = [bins[0], bins[bins.length - 1]].map(({ kmh }) => Math.round(kmh / stepKmh(format)));
-  return range(first, Math.max(first + 1, last) + 1).map((steps) => steps * stepKmh(format));
+  const stepKmh = SPEED_STEP / format.speed.convert(1);
+  const ends = extent(fuelBins(curve), (bin) => bin.kmh);
+  const steps = range(Math.ceil(ends[0] / stepKmh - ROUNDING), ends[1] / stepKmh + ROUNDING);
+  return steps.length > 1 ? steps.map((step) => step * stepKmh) : ends;
 };
 
 const distanceKm = (bin) => (bin.kmh * bin.seconds) / SECONDS_PER_HOUR;
@@ -51,21 +52,13 @@ const cruisingKmh = (curve) => {
   return speedAtShare(onFastRoad, 0.5);
 };
 
-/** The round speed that `curve` mostly cruised at, and a realistic lower one, or null where there is none. */
-const easeOff = (curve, format) => {
-  const fromKmh = roundKmh(cruisingKmh(curve), format);
-  const rule = EASE_OFF.find((row) => fromKmh >= row.fromKmh);
-  return { fromKmh, toKmh: rule ? fromKmh - roundKmh(rule.byKmh, format) : null };
-};
-
 const nearest = (choices, kmh) => least(choices, (choice) => Math.abs(choice - kmh));
 
-/** The two speeds to compare first: the driver's own cruising speed, and a realistic lower one. */
+/** The two speeds to compare first: the driver's own cruising speed, and one step of easing off below it. */
 export const openingPair = (curve, format) => {
   const choices = speedChoices(curve, format);
-  const { fromKmh, toKmh } = easeOff(curve, format);
-  const faster = nearest(choices.slice(1), fromKmh);
-  return [nearest(choices.slice(0, choices.indexOf(faster)), toKmh ?? fromKmh - 2 * stepKmh(format)), faster];
+  const faster = nearest(choices.slice(1), cruisingKmh(curve));
+  return [nearest(choices.slice(0, choices.indexOf(faster)), faster - EASE_OFF_KMH), faster];
 };
 
 /** Moves whichever of two speeds is nearer to `kmh` there, to one of the `choices`. They never meet or cross. */
@@ -74,11 +67,19 @@ export const dragPair = ([slower, faster], kmh, choices) =>
     ? [nearest(choices.slice(0, choices.indexOf(faster)), kmh), faster]
     : [slower, nearest(choices.slice(choices.indexOf(slower) + 1), kmh)];
 
-/** What driving `km` at the slower speed saves (below 0: uses more) and adds. */
+/**
+ * What driving `km` at the slower speed saves (below 0: uses more) and adds. `isSame` when the difference is
+ * too small to call. An hour saved by going faster takes `perHourL` = savedL / added hours.
+ */
 export const compareSpeeds = (curve, slowerKmh, fasterKmh, km) => {
-  const lPer100 = consumptionOf(curve);
+  const [slowerL, fasterL] = [slowerKmh, fasterKmh].map((kmh) => (consumptionOf(curve)(kmh) * km) / 100);
+  const savedL = fasterL - slowerL;
+  const addedH = km / slowerKmh - km / fasterKmh;
+  const isTied = Boolean(curve.tie) && slowerKmh >= curve.tie.fromKmh && fasterKmh <= curve.tie.toKmh;
   return {
-    savedL: ((lPer100(fasterKmh) - lPer100(slowerKmh)) * km) / 100,
-    addedS: (km / slowerKmh - km / fasterKmh) * SECONDS_PER_HOUR,
+    savedL,
+    addedS: addedH * SECONDS_PER_HOUR,
+    perHourL: savedL / addedH,
+    isSame: isTied || Math.abs(savedL) < SAME_FUEL_SHARE * fasterL,
   };
 };

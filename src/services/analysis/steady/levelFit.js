@@ -1,11 +1,14 @@
 import { max, sum } from "d3-array";
-import { dot, solve, times } from "../../../utils/matrix.js";
-import { referenceShares } from "./referenceCar.js";
+import { addTo, dot, scaled, solve, times } from "../../../utils/matrix.js";
+import { steadyTerms } from "../../car/terms.js";
+import { steadyShares, yardstickLh } from "../../car/yardstick.js";
 
-// What is assumed of a car before its own driving is seen, as shares of its mean level.
-/** Its engine, rolling and air losses each stray this far from the reference car's. */
-const SHAPE_SPREAD = 0.3;
-/** Gears change the engine's share in waves and steps: hardly in most cars, and clearly in some. */
+// How far steady driving may stray from the car's model, as shares of the model's level.
+/** As a whole, and in each of the engine's, tyres' and air's parts. */
+const MODEL_SPREADS = { size: 0.04, shape: 0.05 };
+/** A hybrid's model averages over its battery, so it says little of the seconds in which the engine runs. */
+const HYBRID_SPREADS = { size: 0.5, shape: 0.3 };
+/** Gears change the engine's part in waves and steps: hardly in most cars, and clearly in some. */
 const GEARBOXES = [
   { spread: 0.02, odds: 3 },
   { spread: 0.1, odds: 1 },
@@ -15,47 +18,69 @@ const GEAR_WAVE_KMH = 15;
 const OWN_SPREAD = 0.08;
 const WELL_DRIVEN_S = 1200;
 
-/** A Gaussian process. `evidence` is the log of how likely this gearbox is, given the readings. */
-const fitWith = ({ spread, odds }, readings, errorCovariance) => {
-  const mean = sum(readings, ({ level, weight }) => level * weight) / sum(readings, ({ weight }) => weight);
-  const pointsAt = (name) =>
-    readings.map((reading) => ({ kmh: reading[name], shares: referenceShares(reading[name]) }));
-  const [driven, shown] = [pointsAt("drivenKmh"), pointsAt("shownKmh")];
-  const prior = (rows, columns) =>
-    rows.map((a, i) =>
-      columns.map((b, j) => {
-        const wave = Math.exp(-(((a.kmh - b.kmh) / GEAR_WAVE_KMH) ** 2));
-        const gears = spread ** 2 * a.shares[0] * b.shares[0] * (wave + Number(i === j));
-        const { seconds } = readings[i];
-        const own = i === j ? ((OWN_SPREAD * seconds) / (seconds + WELL_DRIVEN_S)) ** 2 : 0;
-        return mean ** 2 * (1 + SHAPE_SPREAD ** 2 * dot(a.shares, b.shares) + gears + own);
-      }),
-    );
-
-  const { inverse, logDeterminant } = solve(
-    prior(driven, driven).map((row, i) =>
-      row.map((value, j) => value + errorCovariance(readings[i], readings[j])),
-    ),
-  );
-  const cross = prior(shown, driven);
-  const gains = cross.map((row) => times(inverse, row));
-  const offsets = readings.map(({ level }) => level - mean);
+/** What the car's model says of one speed, in the yardstick's units. `doubt` is its covariance times the terms. */
+const modelAt = ({ kmh, seconds }, car) => {
+  const terms = scaled(steadyTerms(kmh), 1 / yardstickLh(kmh));
   return {
-    evidence: Math.log(odds) - (dot(offsets, times(inverse, offsets)) + logDeterminant) / 2,
-    levels: gains.map((gain) => mean + dot(gain, offsets)),
-    covariance: prior(shown, shown).map((row, i) => row.map((value, j) => value - dot(gains[i], cross[j]))),
+    kmh,
+    terms,
+    doubt: times(car.covariance, terms),
+    level: dot(car.coefficients, terms),
+    shares: steadyShares(kmh),
+    ownSpread: (OWN_SPREAD * seconds) / (seconds + WELL_DRIVEN_S),
   };
 };
 
 /**
- * Pulls thinly driven bins towards a road-load curve fitted to all of them, and leaves well-driven ones where
- * they are. Each reading is `{ drivenKmh, shownKmh, level, weight, seconds }`, and `errorCovariance(a, b)` is that
- * of two readings' errors. It gives the `levels` at each `shownKmh`, and their `covariance`.
+ * The covariance of the true levels at two speeds, before the bins are seen. With the model's terms x, covariance S
+ * and level m, the shares s of which the engine's is e, and δ = 1 within one bin:
+ * k(a, b) = xₐᵀ·S·x_b + mₐ·m_b·(size² + shape²·sₐ·s_b + gear²·eₐ·e_b·(exp(−(Δv / 15 km/h)²) + δ) + δ·own²).
  */
-export const fitLevels = (readings, errorCovariance) => {
-  const fits = GEARBOXES.map((gearbox) => fitWith(gearbox, readings, errorCovariance));
+const priorOf = (points, { size, shape, gear }) =>
+  points.map((a, i) =>
+    points.map((b, j) => {
+      const isSameBin = Number(i === j);
+      const wave = Math.exp(-(((a.kmh - b.kmh) / GEAR_WAVE_KMH) ** 2));
+      const gears = gear ** 2 * a.shares[0] * b.shares[0] * (wave + isSameBin);
+      const strays = size ** 2 + shape ** 2 * dot(a.shares, b.shares) + gears + isSameBin * a.ownSpread ** 2;
+      return dot(a.terms, b.doubt) + a.level * b.level * strays;
+    }),
+  );
+
+/**
+ * A Gaussian process. With the prior K, the readings' offsets y from the model, their errors E, and C = K + E:
+ * levels = m + K·C⁻¹·y, covariance = K − K·C⁻¹·K, and evidence = −(yᵀ·C⁻¹·y + ln |C|) / 2, which is the log of how
+ * likely the readings are with these `spreads`.
+ */
+const fitWith = (spreads, { points, offsets, errors }) => {
+  const prior = priorOf(points, spreads);
+  const { inverse, logDeterminant } = solve(prior.map((row, i) => addTo([...row], errors[i])));
+  const gains = prior.map((row) => times(inverse, row));
+  return {
+    evidence: -(dot(offsets, times(inverse, offsets)) + logDeterminant) / 2,
+    levels: gains.map((gain, i) => points[i].level + dot(gain, offsets)),
+    covariance: prior.map((row, i) => row.map((value, j) => value - dot(gains[i], prior[j]))),
+  };
+};
+
+/**
+ * Pulls thinly driven bins towards the `car`'s model, which learns from every second, and leaves well-driven ones
+ * where they are. Each reading is `{ kmh, level, seconds }`, and `errorCovariance(a, b)` is that of
+ * two readings' errors. It gives the `levels` and their `covariance`.
+ */
+export const fitLevels = (readings, errorCovariance, car) => {
+  const points = readings.map((reading) => modelAt(reading, car));
+  const offsets = readings.map(({ level }, i) => level - points[i].level);
+  const errors = readings.map((a) => readings.map((b) => errorCovariance(a, b)));
+  const spreads = car.family === "hybrid" ? HYBRID_SPREADS : MODEL_SPREADS;
+  const fits = GEARBOXES.map(({ spread, odds }) => ({
+    odds,
+    ...fitWith({ ...spreads, gear: spread }, { points, offsets, errors }),
+  }));
+
+  // Each gearbox counts by odds × exp(evidence), and their disagreement adds to the covariance.
   const likeliest = max(fits, (fit) => fit.evidence);
-  const oddsOf = (fit) => Math.exp(fit.evidence - likeliest);
+  const oddsOf = (fit) => fit.odds * Math.exp(fit.evidence - likeliest);
   const blend = (valueOf) => sum(fits, (fit) => oddsOf(fit) * valueOf(fit)) / sum(fits, oddsOf);
   const levels = readings.map((_, i) => blend((fit) => fit.levels[i]));
   const covariance = levels.map((a, i) =>

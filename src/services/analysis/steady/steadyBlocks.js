@@ -1,8 +1,7 @@
-import { GRAVITY_MS2, ROTATING_MASS } from "../../../constants/physics.js";
-import { FULLY_WARM_C, coldness } from "../../car/terms.js";
+import { FULLY_WARM_C, coldness, slopeKw, speedingKw } from "../../car/terms.js";
+import { yardstickLh } from "../../car/yardstick.js";
 import { KMH_PER_MS, SECONDS_PER_HOUR } from "../motion.js";
-import { referenceRateLh } from "./referenceCar.js";
-import { BIN_KMH, SLOWEST_KMH, TOP_KMH } from "./steadyRules.js";
+import { BIN_KMH, EXTRAS, SLOWEST_KMH, TOP_KMH } from "./steadyRules.js";
 
 /** Long enough for whole km/h and late readings to average out. */
 export const BLOCK_S = 10;
@@ -11,19 +10,23 @@ const STRETCH_KM = 1;
 const MAX_LAG_S = 3;
 /** Less than any running engine burns: the fuel is cut, and the car coasts. */
 const FUEL_CUT_LH = 0.1;
-/** A colder engine is left out. From here to warm, its extra fuel is corrected for. */
+/** A colder engine runs rich, so it is left out. From here on, the model's cold term is taken out. */
 const COLDEST_C = 30;
-/** Cold oil costs fuel at every turn, so the correction is scaled from this engine speed. */
-const CRUISING_RPM = 1500;
+/** A block that spends this many kW on speed and height for each of the yardstick's L/h counts half. */
+const LARGE_CORRECTION = 3.4;
+/** Whole km/h and late readings move the ratio of rpm to speed by less than this, and a change of gear by more. */
+const ONE_GEAR_SPAN = 1.1;
 
-/** In W per kg. Summed over a block it is the change in kinetic energy, so rounded speeds do little harm. */
-const powerToAccelerate = (speedKmh) =>
-  speedKmh.map((kmh, t) => {
-    const gainKmh = ((speedKmh[t + 1] ?? kmh) - (speedKmh[t - 1] ?? kmh)) / 2;
-    return (ROTATING_MASS * kmh * gainKmh) / (KMH_PER_MS * KMH_PER_MS);
-  });
+/** What a block holds the mean of, besides its `rpm`. */
+export const BLOCK_MEANS = ["kmh", "fuel", ...EXTRAS];
 
-/** The seconds by which the fuel readings trail the speed: the shift at which their changes match best. */
+/** With a = (v₊₁ − v₋₁) / 2, a block's sum is its change in kinetic energy, so rounded speeds do little harm. */
+const powerToSpeedUp = (speedKmh) =>
+  speedKmh.map((kmh, t) =>
+    speedingKw(kmh, ((speedKmh[t + 1] ?? kmh) - (speedKmh[t - 1] ?? kmh)) / (2 * KMH_PER_MS)),
+  );
+
+/** The seconds by which the fuel readings trail the speed: the lag with the highest Σ Δfuel(t) · Δpower(t − lag). */
 const findLagS = (power, fuelRateLh) => {
   const matches = Array(2 * MAX_LAG_S + 1).fill(0);
   for (let t = MAX_LAG_S + 2; t < fuelRateLh.length - MAX_LAG_S; t += 2) {
@@ -37,12 +40,36 @@ const findLagS = (power, fuelRateLh) => {
   return best > matches[MAX_LAG_S] ? matches.indexOf(best) - MAX_LAG_S : 0;
 };
 
+const openBlock = (fromKmh, t, km) => ({
+  fromKmh,
+  endT: t + BLOCK_S,
+  stretch: Math.floor(km / STRETCH_KM),
+  seconds: 0,
+  kmh: 0,
+  fuel: 0,
+  speeding: 0,
+  slope: 0,
+  cold: 0,
+  rpm: 0,
+  lowRatio: Infinity,
+  topRatio: 0,
+});
+
+/** Turns a block's sums into means. weight = seconds / (1 + (correction / LARGE_CORRECTION)²). */
+const closeBlock = (block) => {
+  for (const name of BLOCK_MEANS) block[name] /= block.seconds;
+  block.rpm /= block.seconds;
+  block.weight = block.seconds / (1 + ((block.speeding + block.slope) / LARGE_CORRECTION) ** 2);
+  block.isInOneGear = block.topRatio < ONE_GEAR_SPAN * block.lowRatio;
+  return block;
+};
+
 /**
- * Cuts a trip's cruising into blocks that each lie in one bin. A block holds sums over its seconds, with
- * fuel and its extras divided by the reference rate. `electricS` maps a bin to its seconds on the battery.
+ * Cuts a trip's cruising into blocks that each lie in one bin. A block holds means over its seconds, with fuel and
+ * its extras divided by the yardstick's rate. `electricS` maps a bin to its seconds on the battery.
  */
 export const cutBlocks = ({ speedKmh, gradePct, fuelRateLh, rpm, coolantC, phase }, isHybrid) => {
-  const power = powerToAccelerate(speedKmh);
+  const power = powerToSpeedUp(speedKmh);
   const lagS = findLagS(power, fuelRateLh);
   const blocks = [];
   const electricS = new Map();
@@ -50,7 +77,7 @@ export const cutBlocks = ({ speedKmh, gradePct, fuelRateLh, rpm, coolantC, phase
   let km = 0;
   for (let t = 0; t < speedKmh.length; t++) {
     const kmh = speedKmh[t];
-    const rateLh = fuelRateLh[t];
+    const rateLh = fuelRateLh[t + lagS] ?? null;
     km += kmh / SECONDS_PER_HOUR;
     if (phase[t] !== "cruise" || rateLh === null || kmh < SLOWEST_KMH || kmh >= TOP_KMH) continue;
     const celsius = coolantC[t] ?? FULLY_WARM_C;
@@ -60,30 +87,19 @@ export const cutBlocks = ({ speedKmh, gradePct, fuelRateLh, rpm, coolantC, phase
       if (isHybrid) electricS.set(fromKmh, (electricS.get(fromKmh) ?? 0) + 1);
       continue;
     }
-    if (block?.fromKmh !== fromKmh || t >= block.endT) {
-      block = {
-        fromKmh,
-        endT: t + BLOCK_S,
-        stretch: Math.floor(km / STRETCH_KM),
-        seconds: 0,
-        kmh: 0,
-        kmhSq: 0,
-        fuel: 0,
-        accel: 0,
-        slope: 0,
-        cold: 0,
-      };
-      blocks.push(block);
-    }
-    const referenceLh = referenceRateLh(kmh);
+    if (block?.fromKmh !== fromKmh || t >= block.endT) blocks.push((block = openBlock(fromKmh, t, km)));
+    const unitLh = yardstickLh(kmh);
     block.seconds++;
     block.kmh += kmh;
-    block.kmhSq += kmh * kmh;
-    block.fuel += rateLh / referenceLh;
-    block.accel += (power[t - lagS] ?? 0) / referenceLh;
-    block.slope += (GRAVITY_MS2 * (gradePct[t - lagS] ?? 0) * kmh) / (100 * KMH_PER_MS * referenceLh);
-    const turning = (rpm[t] ?? CRUISING_RPM) / CRUISING_RPM;
-    block.cold += (turning * coldness(celsius)) / referenceLh;
+    block.fuel += rateLh / unitLh;
+    block.speeding += power[t] / unitLh;
+    block.slope += slopeKw(kmh, gradePct[t] ?? 0) / unitLh;
+    block.cold += coldness(celsius) / unitLh;
+    // An unknown rpm gives a ratio of 0, which is in no gear.
+    const ratio = (rpm[t] ?? 0) / kmh;
+    block.rpm += ratio * kmh;
+    if (ratio < block.lowRatio) block.lowRatio = ratio;
+    if (ratio > block.topRatio) block.topRatio = ratio;
   }
-  return { blocks, electricS };
+  return { blocks: blocks.map(closeBlock), electricS };
 };

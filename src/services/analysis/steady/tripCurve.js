@@ -1,9 +1,32 @@
+import { learnCar } from "../../car/learnCar.js";
+import { sumGears } from "./gears.js";
 import { cutBlocks } from "./steadyBlocks.js";
-import { sumTrip } from "./tripSums.js";
-import { vehicleCurve } from "./vehicleCurve.js";
+import { steadyCurve } from "./steadyCurve.js";
+import { toSteadyLessons } from "./steadyLessons.js";
+import { sumBins } from "./tripSums.js";
 
-/** A trip's own `curve`, and the `sums` that it adds to its vehicle's (null without steady driving). */
-export const measureSteady = (series, vehicle) => {
-  const sums = sumTrip(cutBlocks(series, vehicle.fuelType === "hybrid"));
-  return { sums: sums.length ? sums : null, curve: vehicleCurve(sums, vehicle) };
+/**
+ * A trip's own `curve`, and the `lessons` that it adds to its vehicle's. `taught` are its lessons for the car's
+ * model, so that the curve rests on the car as this trip alone shows it.
+ */
+export const measureSteady = (series, vehicle, { taught, source }) => {
+  const car = learnCar({ vehicle, lessons: taught });
+  const isHybrid = car.family === "hybrid";
+  const { blocks, electricS } = cutBlocks(series, isHybrid);
+  // A hybrid's engine speed is not the driver's to choose.
+  const rows = { bins: sumBins(blocks, electricS, car), gears: isHybrid ? [] : sumGears(blocks) };
+  const lessons = toSteadyLessons(rows, source);
+  return { lessons, curve: steadyCurve(lessons, car) };
+};
+
+/** A trip's stored curve, true to the pump by the `correction` of its fuel. */
+export const correctCurve = (curve, correction) => {
+  const corrected = (lPer100) => lPer100 && lPer100 * (correction ?? 1);
+  const bins = curve.bins.map(({ lPer100, low, high, ...bin }) => ({
+    ...bin,
+    lPer100: corrected(lPer100),
+    low: corrected(low),
+    high: corrected(high),
+  }));
+  return { ...curve, bins };
 };

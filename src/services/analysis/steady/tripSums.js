@@ -1,44 +1,35 @@
 import { group, groups, sum, union } from "d3-array";
+import { dayVariance } from "../../car/yardstick.js";
 import { fitExtraCosts } from "./extraCosts.js";
-import { dayVariance, secondVariance } from "./referenceCar.js";
-import { BLOCK_S } from "./steadyBlocks.js";
-import { EXTRAS, PRODUCT_NAMES } from "./steadyRules.js";
-import { SUM_NAMES } from "./sumsSchema.js";
+import { BLOCK_MEANS, BLOCK_S } from "./steadyBlocks.js";
+import { EXTRAS, PRODUCT_NAMES, secondVariance } from "./steadyRules.js";
 
 /** However long it takes, one stretch tells no more than this many unrelated seconds would. */
 const STRETCH_WORTH_S = 40;
-/** A block that spends this much on speed and height together counts half, since its correction is large. */
-const LARGE_POWER = 2;
-/** Scatter is judged against one fixed class, so that editing the vehicle leaves the sums valid. */
-const ANY_CAR = { fuelType: "petrol", massClass: "medium" };
 
-const MEANS = ["kmh", "kmhSq", "fuel", ...EXTRAS];
 const FACTORS = [...EXTRAS, "fuel"];
-const NO_SUMS = Object.fromEntries(SUM_NAMES.map((name) => [name, 0]));
-
-const toMeans = (block) => {
-  for (const name of MEANS) block[name] /= block.seconds;
-  block.weight = block.seconds / (1 + ((block.accel + block.slope) / LARGE_POWER) ** 2);
-  return block;
-};
 
 const average = (parts) => {
-  const mean = { weight: 0, kmh: 0, kmhSq: 0, fuel: 0, accel: 0, slope: 0, cold: 0 };
+  const mean = { weight: 0, kmh: 0, fuel: 0, speeding: 0, slope: 0, cold: 0 };
   for (const part of parts) {
     mean.weight += part.weight;
-    for (const name of MEANS) mean[name] += part.weight * part[name];
+    for (const name of BLOCK_MEANS) mean[name] += part.weight * part[name];
   }
-  for (const name of MEANS) mean[name] /= mean.weight;
+  for (const name of BLOCK_MEANS) mean[name] /= mean.weight;
   return mean;
 };
 
+/** weight = w / (1 + w / STRETCH_WORTH_S). */
 const toStretch = ([, blocks]) => {
   const stretch = average(blocks);
   stretch.weight /= 1 + stretch.weight / STRETCH_WORTH_S;
   return stretch;
 };
 
-/** A short block's acceleration is mostly rounding, which would flatten the regression, so it counts less. */
+/**
+ * Σ w·(x − x̄)·(y − ȳ) over the blocks, for each pair of factors. A short block's acceleration is mostly rounding,
+ * which would flatten the regression, so it counts less.
+ */
 const sumProducts = (blocks, centre) => {
   const variance = secondVariance(centre.kmh);
   const weights = blocks.map(({ weight, seconds }) => (weight * seconds) / (BLOCK_S * variance));
@@ -55,6 +46,7 @@ const sumProducts = (blocks, centre) => {
   return products;
 };
 
+/** The trip's weight in the bin = 1 / (second's variance / Σ stretches' weights + day's variance). */
 const sumBin = ({ blocks, centre, products }, levelOf) => {
   const stretches = groups(blocks, (block) => block.stretch).map(toStretch);
   const mean = average(stretches);
@@ -70,7 +62,7 @@ const sumBin = ({ blocks, centre, products }, levelOf) => {
     trips: 1,
     weight,
     weightSq: weight ** 2,
-    ...Object.fromEntries(MEANS.map((name) => [name, weight * mean[name]])),
+    ...Object.fromEntries(BLOCK_MEANS.map((name) => [name, weight * mean[name]])),
     level: weight * level,
     levelSq: weight * level ** 2,
     stretchScatter: scatter(stretches, level),
@@ -79,27 +71,20 @@ const sumBin = ({ blocks, centre, products }, levelOf) => {
   };
 };
 
-/** Boils the result of `cutBlocks` down to a row of `SUM_NAMES` for each bin, slowest first. */
-export const sumTrip = ({ blocks, electricS }) => {
-  const bins = group(blocks.map(toMeans), (block) => block.fromKmh);
+/** Boils the result of `cutBlocks` down to a row of sums for each bin. */
+export const sumBins = (blocks, electricS, car) => {
+  const bins = group(blocks, (block) => block.fromKmh);
   for (const [fromKmh, own] of bins) {
     const centre = average(own);
     bins.set(fromKmh, { blocks: own, centre, products: sumProducts(own, centre) });
   }
   const { levelOf } = fitExtraCosts(
-    [...bins.values()].map(({ centre, products }) => ({
-      ...products,
-      weight: centre.weight,
-      fuel: centre.weight * centre.fuel,
-    })),
-    ANY_CAR,
+    Array.from(bins.values(), ({ products }) => products),
+    car,
   );
-  return [...union(bins.keys(), electricS.keys())]
-    .sort((a, b) => a - b)
-    .map((fromKmh) => ({
-      fromKmh,
-      ...NO_SUMS,
-      ...(bins.has(fromKmh) && sumBin(bins.get(fromKmh), levelOf)),
-      electricS: electricS.get(fromKmh) ?? 0,
-    }));
+  return Array.from(union(bins.keys(), electricS.keys()), (fromKmh) => ({
+    fromKmh,
+    ...(bins.has(fromKmh) && sumBin(bins.get(fromKmh), levelOf)),
+    electricS: electricS.get(fromKmh),
+  }));
 };

@@ -1,8 +1,10 @@
 import { least, sum } from "d3-array";
+import { dayVariance, steadyShares, yardstickLPer100 } from "../../car/yardstick.js";
 import { roundTo } from "../series.js";
 import { readBins } from "./binReadings.js";
+import { findGearSaving } from "./gears.js";
 import { fitLevels } from "./levelFit.js";
-import { dayVariance, referenceLPer100, referenceShares } from "./referenceCar.js";
+import { readSteadyLessons } from "./steadyLessons.js";
 import { BAND_DEVIATIONS, BIN_KMH, MIN_BINS, MIN_BIN_S, NEEDED_S } from "./steadyRules.js";
 
 /** What more driving never removes: the same hills every day, and the gears held, as a share of the engine's part. */
@@ -15,48 +17,50 @@ const MIN_RIVALS = 2;
 
 const timeOf = (bin) => bin.seconds + bin.electricS;
 const isElectric = (bin) => bin.electricS > bin.seconds;
-const toLPer100 = (level, kmh) => Math.max(0, level) * referenceLPer100(kmh);
+const toLPer100 = (level, kmh) => Math.max(0, level) * yardstickLPer100(kmh);
 const hundredths = (value) => roundTo(value, 100);
 /** Rounded down, so that it stays inside its bin. */
-const shownSpeed = ({ fromKmh, shownKmh }) => Math.max(fromKmh, Math.floor(shownKmh * 10 + 1e-6) / 10);
+const speedOf = ({ fromKmh, kmh }) => Math.max(fromKmh, Math.floor(kmh * 10 + 1e-6) / 10);
 
 /** An electric bin shows the fuel that was really burnt, and has no band. */
 const electricFigures = (bin, reading) => ({
-  kmh: reading ? shownSpeed(reading) : bin.fromKmh + BIN_KMH / 2,
-  lPer100: reading ? hundredths(toLPer100(reading.burnt, reading.drivenKmh)) : 0,
+  kmh: reading ? speedOf(reading) : bin.fromKmh + BIN_KMH / 2,
+  lPer100: reading ? hundredths(toLPer100(reading.burnt, reading.kmh)) : 0,
   low: null,
   high: null,
 });
 
 /** Fits the bins that ran mostly on fuel. `tie(a, b)` says whether bin a may be as good as bin b. */
-const fitFuelBins = (readings, errorCovariance) => {
-  const { levels, covariance } = fitLevels(readings, errorCovariance);
-  const scales = readings.map(({ shownKmh }) => toLPer100(1, shownKmh));
+const fitFuelBins = (readings, errorCovariance, car) => {
+  const { levels, covariance } = fitLevels(readings, errorCovariance, car);
+  const scales = readings.map(({ kmh }) => toLPer100(1, kmh));
   const indexOf = (bin) => readings.findIndex(({ fromKmh }) => fromKmh === bin.fromKmh);
   const between = (i, j) => scales[i] * scales[j] * covariance[i][j];
   return {
     figures: (bin) => {
       const i = indexOf(bin);
-      const { shownKmh, dayCount, burnt } = readings[i];
-      const lPer100 = toLPer100(levels[i], shownKmh);
-      // The day's wind and load move all bins together, so the fit cannot see them.
-      const gearError = LASTING_GEAR_ERROR * referenceShares(shownKmh)[0];
-      const unseen = lPer100 ** 2 * (dayVariance(shownKmh) / dayCount + LASTING_ERROR ** 2 + gearError ** 2);
+      const { kmh, dayCount, burnt } = readings[i];
+      const lPer100 = toLPer100(levels[i], kmh);
+      // The day's wind and load move all bins together, so the fit cannot see them:
+      // variance = the fit's + lPer100² × (day's / days + lasting² + gear²).
+      const gearError = LASTING_GEAR_ERROR * steadyShares(kmh)[0];
+      const unseen = lPer100 ** 2 * (dayVariance(kmh) / dayCount + LASTING_ERROR ** 2 + gearError ** 2);
       const margin = BAND_DEVIATIONS * Math.sqrt(Math.max(0, between(i, i)) + unseen);
-      const low = Math.min(lPer100 - margin, bin.electricS ? toLPer100(burnt, shownKmh) : Infinity);
+      const low = Math.min(lPer100 - margin, bin.electricS ? toLPer100(burnt, kmh) : Infinity);
       return {
-        kmh: shownSpeed(readings[i]),
+        kmh: speedOf(readings[i]),
         lPer100: hundredths(lPer100),
         low: hundredths(Math.max(0, low)),
         high: hundredths(lPer100 + margin),
       };
     },
+    // The variance of a difference is var(a) + var(b) − 2·cov(a, b).
     tie: (bin, best) => {
       const [i, j] = [indexOf(bin), indexOf(best)];
       const margin =
         BAND_DEVIATIONS * Math.sqrt(Math.max(0, between(i, i) + between(j, j) - 2 * between(i, j)));
-      const { level, burnt, shownKmh } = readings[i];
-      const owedToBattery = toLPer100(level - burnt, shownKmh);
+      const { level, burnt, kmh } = readings[i];
+      const owedToBattery = toLPer100(level - burnt, kmh);
       return bin.lPer100 - owedToBattery - best.lPer100 <= Math.max(margin, NEGLIGIBLE * best.lPer100);
     },
   };
@@ -79,25 +83,21 @@ const missingSeconds = (sums) => {
 };
 
 /**
- * Consumption by speed on a level road with a warm engine, from the sums of one trip or of many, slowest first.
- *
- * - `bins`: those that qualify, each `{ fromKmh, kmh, seconds, stretches, electric, lPer100, low, high }`.
- * - `thinBins`: the others, each `{ fromKmh, seconds }`, and `missingS`: how far they are from an answer.
- * - `bestKmh`, or null. `tie`: the range of speeds that may be as good, or null.
- * - `edge`: "slowest" or "fastest" when the best is just the end of what was tried, else null.
+ * The curve from the `lessons` of one trip or of many, and the `car` that they taught.
+ * @returns {import("../../shapes/steady.js").SteadyCurve}
  */
-export const vehicleCurve = (sums, vehicle) => {
-  const { readings, errorCovariance } = readBins(sums, vehicle);
+export const steadyCurve = (lessons, car) => {
+  const sums = readSteadyLessons(lessons, "bins", car.corrections);
+  const { readings, errorCovariance, costs } = readBins(sums, car);
   const readingOf = (bin) => readings.find(({ fromKmh }) => fromKmh === bin.fromKmh);
   const onFuel = sums.filter((bin) => !isElectric(bin) && bin.weight > 0).map(readingOf);
-  const { figures, tie } = fitFuelBins(onFuel, errorCovariance);
+  const { figures, tie } = fitFuelBins(onFuel, errorCovariance, car);
 
   const bins = sums
     .filter((bin) => timeOf(bin) >= MIN_BIN_S)
     .map((bin) => ({
       fromKmh: bin.fromKmh,
       seconds: timeOf(bin),
-      stretches: bin.stretches,
       electric: isElectric(bin),
       ...(isElectric(bin) ? electricFigures(bin, readingOf(bin)) : figures(bin)),
     }));
@@ -110,5 +110,6 @@ export const vehicleCurve = (sums, vehicle) => {
       .filter((bin) => timeOf(bin) < MIN_BIN_S)
       .map((bin) => ({ fromKmh: bin.fromKmh, seconds: timeOf(bin) })),
     missingS: missingSeconds(sums),
+    gear: findGearSaving(readSteadyLessons(lessons, "gears", car.corrections), costs),
   };
 };

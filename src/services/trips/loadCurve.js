@@ -1,0 +1,16 @@
+import { steadyCurve } from "../analysis/steady/steadyCurve.js";
+import { priceAt } from "../car/pump.js";
+import { loadCar } from "./loadCar.js";
+
+/**
+ * The steady-speed curve over all of a vehicle's trips, or null if the vehicle is gone.
+ * @returns {Promise<import("../shapes/steady.js").LoadedCurve | null>}
+ */
+export const loadCurve = async (storage, vehicleId) => {
+  const [vehicle, car] = [await storage.vehicles.get(vehicleId), await loadCar(storage, vehicleId)];
+  if (!vehicle || !car) return null;
+  const curve = steadyCurve(await storage.reports.readLessons(vehicleId), car);
+  const isEmpty = !curve.bins.length && !curve.thinBins.length;
+  const missingFuel = isEmpty ? await storage.reports.readMissingFuel(vehicleId) : null;
+  return { vehicle, curve, missingFuel, pricePerL: priceAt(car, Infinity) };
+};
