@@ -20,7 +20,8 @@ beforeEach(() => freshInstall());
 test("the vehicle's card opens its curve, where buttons compare two speeds without dragging", async () => {
   await storeTrip(await addVehicle(), LONG);
   await openCurve(/^Best steady speed: [\d–]+ km\/h$/);
-  const comparison = async () => (await screen.findByText(/instead of .* per 100 km\.$/)).props.children;
+  const comparison = async () =>
+    (await screen.findByText(/instead of .* per 100 km\.$/)).props.children.replace(/\s/g, " ");
   const [slower, faster] = (await comparison()).match(/\d+/g).map(Number);
   await press("Lower the slower speed");
   expect(await comparison()).toMatch(`${slower - 5} instead of ${faster} km/h`);
@@ -64,7 +65,7 @@ test("a mixed trip's report gives its adapter part, and leads to the car's curve
   await storeTrip(await addVehicle(), { ...LONG, title: "Commute", alter });
   await renderApp();
   await press(/^Commute\./);
-  await screen.findByText(/^From the part of this trip that had the adapter/);
+  await screen.findByText(/^On the part of this trip that had the adapter/);
   await press(/^Over all this car's trips: \d/);
   expect(await screen.findByText("Time behind each speed")).toBeTruthy();
 });

@@ -4,7 +4,7 @@ import { BIN_KMH, MIN_BINS, MIN_BIN_S } from "../analysis/steady/steadyRules.js"
 import { paragraph } from "./amounts.js";
 
 export const NOT_ENOUGH = "Not enough steady driving";
-export const LIMITS_FIRST = "Speed limits and traffic come first. Keep up with the road that you are on.";
+export const LIMITS_FIRST = "Speed limits and traffic come first.";
 export const STEADY_METHOD =
   "Only steady driving counts, corrected for slope, small changes of speed and a cold engine. A speed with little time behind it leans on what all your driving shows of this car. Wind and load are not measured, and the band allows for them.";
 
@@ -36,8 +36,8 @@ export const bestSpeed = ({ bestKmh, tie }, { speed }) => {
 };
 
 const EDGES = {
-  slowest: "No slower speed has been measured on the engine, so one may do better.",
-  fastest: "No faster speed has been measured on the engine, so one may do better.",
+  slowest: "No slower speed has a figure yet, so one may do better.",
+  fastest: "No faster speed has a figure yet, so one may do better.",
 };
 
 /** One or two sentences that go with `bestSpeed`. */
@@ -49,6 +49,13 @@ export const describeBest = (curve, format) => {
       : `On a level road with a warm engine, ${speed} uses the least fuel: ${consumption}.`,
     EDGES[curve.edge],
   );
+};
+
+/** A trip's own answer, in one sentence. */
+export const describeTripBest = (curve, { isMixed }, format) => {
+  const { figure, unit } = bestSpeed(curve, format);
+  const where = isMixed ? "On the part of this trip that had the adapter" : "On this trip";
+  return `${where}, a steady ${figure} ${unit} used the least fuel: about ${format.consumption(bestBin(curve).lPer100)} on the level.`;
 };
 
 export const HYBRID_BEATS_BEST =

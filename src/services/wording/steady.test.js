@@ -78,7 +78,7 @@ test.each([
 test("a tie is named as a range, and the end of what was tried as such", () => {
   const curve = curveOf(legsOf({ 55: 5, 65: 5.02, 95: 6 }));
   expect(bestSpeed(curve, metric).figure).toBe("55–65");
-  expect(describeBest(curve, metric)).toMatch(/too close to call.* No slower speed has been measured/);
+  expect(describeBest(curve, metric)).toMatch(/too close to call.* No slower speed has a figure yet/);
 });
 
 test("the curve says why it goes no faster", () => {
