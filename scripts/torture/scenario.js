@@ -34,7 +34,7 @@ const editSpan = (rows, from, seconds, edit) =>
 export const createScenario = (seed) => {
   const dice = createDice(seed);
   const { chance, between } = dice;
-  const [adapter, autoEndMin] = [chance(0.5), between(3, 5)];
+  const [adapter, autoEndMin] = [seed % 2 === 1, between(3, 5)];
   let rows = simulateDrive({ seed, durationS: between(240, 420) });
   const drivenKm = sum(rows, (row) => row.wheelSpeedKmh) / 3600;
   const place = rows.at(-1);
