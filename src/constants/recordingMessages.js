@@ -57,11 +57,11 @@ export const ADAPTER_BLOCKS = {
   },
   unsupported: {
     title: "No Bluetooth LE",
-    message: "This device cannot reach the adapter, so it records alone.",
+    message: "The trip is recorded without the adapter.",
   },
   browser: {
     title: "No Bluetooth in a browser",
-    message: "A browser cannot reach the adapter, so it records alone.",
+    message: "The trip is recorded without the adapter.",
   },
 };
 

@@ -38,7 +38,7 @@ export const DrivingScreen = () => {
 
   if (state !== "recording") return <LoadingState label="Preparing your report" />;
   const instant =
-    fuelRateLh === null
+    fuelRateLh === null || adapter === "lost"
       ? shown("Speed", format.speed, speedKmh)
       : shown("Fuel now", format.fuelRate, fuelRateLh);
   return (

@@ -91,7 +91,7 @@ test("with Bluetooth off the badge says phone only, and why, before, during and 
   await openRecord({}, { adapterId: FAKE_ADAPTER_ID });
   expect(await screen.findByText("Adapter")).toBeOnTheScreen();
   await act(async () => radio.setState("PoweredOff"));
-  expect(await screen.findByText("Bluetooth is off")).toBeOnTheScreen();
+  expect(await screen.findByText(/^Bluetooth is off\. Switch it on/)).toBeOnTheScreen();
   expect(screen.queryByText("Adapter")).toBeNull();
 
   await startTrip();

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from "react-native";
-import { START_REFUSALS } from "../../constants/recordingMessages.js";
+import { ADAPTER_BLOCKS, START_REFUSALS } from "../../constants/recordingMessages.js";
 import { MIN_TARGET, SPACE, tintOf } from "../../constants/theme.js";
 import { usePalette } from "../../hooks/usePalette.js";
 import { AppText } from "../AppText.js";
@@ -9,6 +9,7 @@ import { Card } from "../Card.js";
 import { Icon } from "../Icon.js";
 import { Touchable } from "../Touchable.js";
 import { ModeBadge } from "./ModeBadge.js";
+import { SettingsButton } from "./SettingsButton.js";
 
 const DISC = 176;
 const HALO = 14;
@@ -22,10 +23,12 @@ const READY = {
   phone: { message: "Tap Start and drive as usual. The trip ends by itself once you have parked." },
 };
 
-export const StartCard = ({ mode, isBlocked, waiting, refused, onStart, onCancel }) => {
+export const StartCard = ({ mode, isBlocked, adapterBlock, waiting, refused, onStart, onCancel }) => {
   const palette = usePalette();
+  const why = ADAPTER_BLOCKS[adapterBlock];
+  const ready = why ? { message: `${why.title}. ${why.message}` } : READY[mode];
   const refusal = START_REFUSALS[refused];
-  const { title, message } = waiting ? WAITING : isBlocked ? BLOCKED : (refusal ?? READY[mode]);
+  const { title, message } = waiting ? WAITING : isBlocked ? BLOCKED : (refusal ?? ready);
 
   useEffect(() => {
     if (title) AccessibilityInfo.announceForAccessibility(title);
@@ -67,6 +70,7 @@ export const StartCard = ({ mode, isBlocked, waiting, refused, onStart, onCancel
           {message}
         </AppText>
         {waiting ? <Button title="Cancel" kind="plain" onPress={onCancel} /> : null}
+        {adapterBlock === "denied" && !waiting ? <SettingsButton kind="plain" /> : null}
       </View>
     </Card>
   );

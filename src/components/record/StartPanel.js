@@ -1,5 +1,5 @@
 import { DISCLAIMERS } from "../../constants/disclaimers.js";
-import { ADAPTER_BLOCKS, BACKGROUND_LIMITS, LOCATION_BLOCKS } from "../../constants/recordingMessages.js";
+import { BACKGROUND_LIMITS, LOCATION_BLOCKS } from "../../constants/recordingMessages.js";
 import { useTripStart } from "../../hooks/useTripStart.js";
 import { useRecordingStore } from "../../stores/recordingStore.js";
 import { Callout, ErrorCallout } from "../Callout.js";
@@ -34,16 +34,12 @@ export const StartPanel = ({ vehicles }) => {
       <StartCard
         mode={vehicle.adapterId && !adapterBlock ? "adapter" : "phone"}
         isBlocked={Boolean(block)}
+        adapterBlock={adapterBlock}
         waiting={waiting}
         refused={refused}
         onStart={start}
         onCancel={cancel}
       />
-      {adapterBlock ? (
-        <Callout tone="warning" icon="bluetooth-off" {...ADAPTER_BLOCKS[adapterBlock]}>
-          {adapterBlock === "denied" ? <SettingsButton /> : null}
-        </Callout>
-      ) : null}
       {limits.filter(isWorthAWarning).map((limit) => (
         <Callout key={limit} tone="warning" {...BACKGROUND_LIMITS[limit]}>
           {limit === "whileUsing" ? <SettingsButton /> : null}
