@@ -9,7 +9,7 @@ const IGNITION_OFF_S = 2 * 60;
 const TUNNEL_S = 30 * 60;
 /** A queue that creeps on keeps the watch going, for up to this much longer. */
 const LONGEST_CREEP_S = 60 * 60;
-const STEPS_TO_LEAVE = 30;
+export const STEPS_TO_LEAVE = 30;
 /** The live figures are rougher than those that decide whether a trip is kept. */
 const DISCARD_MARGIN = 1.25;
 

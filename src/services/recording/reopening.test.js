@@ -1,4 +1,5 @@
 import { roadsForTests } from "../../../scripts/lib/recorderRoad.js";
+import { movedBy } from "../../utils/geo.js";
 
 const { begin } = roadsForTests(afterEach);
 
@@ -55,6 +56,23 @@ test("a queue that creeps below driving pace for seven minutes loses nothing", a
   }
   expect(road.state()).toBe("watching");
   expect(await kmAfterSecondLeg(road)).toBeCloseTo(4.9, 1);
+});
+
+test("so does one that moves up a car's length at a time for twenty minutes", async () => {
+  const road = await begin();
+  await road.leg();
+  for (let turn = 0; turn < 30; turn++) {
+    await road.keep(0, 35);
+    await road.keep(4, 5);
+  }
+  expect(await kmAfterSecondLeg(road)).toBeCloseTo(4.67, 1);
+});
+
+test("a parked phone whose position wanders by 60 m does not keep the watch going", async () => {
+  const road = await inJam();
+  const wander = (own) => ({ ...own, ...movedBy(own, 30 + 30 * Math.sin(own.atMs / 20_000), 0) });
+  await road.keep(0, 720, { fix: wander });
+  expect(road.isLocationOn).toBe(false);
 });
 
 test("a queue that crawls without a break, and only touches driving pace, is not taken for a walk", async () => {
@@ -153,14 +171,14 @@ describe("a stop with the adapter silent", () => {
 });
 
 describe("a jam that never pauses or touches driving pace", () => {
-  const crawl = async (minutes, { turns, counted }) => {
+  const crawl = async (minutes, { turns, counted, bumps = 0 }) => {
     const road = await begin();
     await road.leg();
     await road.keep(0, 30);
     if (turns) road.turn();
     for (let seconds = 0; seconds < minutes * 60; seconds += 10) {
       await road.keep(6, 10);
-      if (counted) await road.call("addSteps", { atMs: road.systemMs(), count: 0 });
+      if (counted) await road.call("addSteps", { atMs: road.systemMs(), count: seconds % 40 ? 0 : bumps });
     }
     return road;
   };
@@ -169,6 +187,7 @@ describe("a jam that never pauses or touches driving pace", () => {
     ["along the road, with no step counter", 7, {}],
     ["along the road, for longer than the watch", 25, {}],
     ["round a corner, while the phone counts no steps", 25, { turns: true, counted: true }],
+    ["while the phone takes a few bumps for steps", 10, { counted: true, bumps: 3 }],
   ])("is no walk %s", async (_, minutes, options) => {
     expect(await kmAfterSecondLeg(await crawl(minutes, options))).toBeCloseTo(4.5 + minutes / 10, 1);
   });

@@ -1,5 +1,13 @@
 import { MAX_BRIDGE_S } from "../analysis/motion.js";
-import { RESUME_WITHIN_S, WATCH_S, judgeEnd, lastTravelT, mightBeDiscarded, truthOf } from "./endRule.js";
+import {
+  RESUME_WITHIN_S,
+  STEPS_TO_LEAVE,
+  WATCH_S,
+  judgeEnd,
+  lastTravelT,
+  mightBeDiscarded,
+  truthOf,
+} from "./endRule.js";
 import { createEngineTrack, followReading, forgetLink, noticeSilence } from "./engineTrack.js";
 import { createGpsTrack, followFix } from "./gpsTrack.js";
 import { provenMetres } from "./pace.js";
@@ -131,10 +139,11 @@ const takeReading = (session, outbox, sample) => {
 export const takeSample = (session, outbox, sample) =>
   (sample.fixOffsetS === undefined ? takeReading : takeFix)(session, outbox, sample);
 
-/** Steps count from the car's last movement: bumps in the road make some too. */
+/** Bumps in the road make steps too, so they count from the car's last movement, and a few are forgotten at a pause. */
 export const takeSteps = (session, t, count) => {
   const { steps } = session;
-  steps.count = (steps.t > lastTravelT(session) ? steps.count : 0) + count;
+  const carriesOn = steps.t > lastTravelT(session) && (count > 0 || steps.count >= STEPS_TO_LEAVE);
+  steps.count = (carriesOn ? steps.count : 0) + count;
   steps.t = session.gps.countedT = t;
 };
 

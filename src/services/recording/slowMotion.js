@@ -1,6 +1,6 @@
 import { bearingDeg, degreesEast } from "../../utils/geo.js";
 import { metresBetween } from "../analysis/cleaning/fixes.js";
-import { paceKmh } from "./pace.js";
+import { paceKmh, provenMetres } from "./pace.js";
 
 // Movement below driving pace is the car in a queue, or the driver on foot. Steps tell which. Where the phone
 // is not counting them, as on a locked Android, a walk shows as leaving the line of the road and never pausing.
@@ -10,6 +10,8 @@ export const CREEP_KMH = 2.5;
 const WALK = { seconds: 90, metres: 80 };
 /** The course is taken over this distance. A right angle turns it by at least 45°, wherever the corner falls. */
 const COURSE = { metres: 80, turnDeg: 40 };
+/** A queue that moves up a car's length at a time holds no pace. It shows by getting this much further than before. */
+const GAINED_M = 25;
 /** A step counter that is at work reports well within this time, also when it counts none. */
 const COUNTER_S = 30;
 
@@ -20,6 +22,8 @@ export const SLOW_MOTION = {
   walkKmh: null,
   course: null,
   turnedT: null,
+  /** `{ from, metres }`: where the car last travelled, and the furthest from there that it has crept. */
+  reach: null,
   /** When the step counter last reported. */
   countedT: null,
   /** When the car last crept on, and when the driver was last seen walking. */
@@ -35,18 +39,28 @@ const followCourse = (track, from, to) => {
   track.course = { from: to, deg };
 };
 
+/** Drift wanders about one place, so it soon stops doing this. */
+const gainsGround = ({ reach }, to) => {
+  const metres = provenMetres(reach.from, to);
+  if (metres < reach.metres + GAINED_M) return false;
+  reach.metres = metres;
+  return true;
+};
+
 /** Takes in the leg between two fixes, covered at a mean speed of `kmh`. */
 export const followSlowMotion = (track, from, to, kmh) => {
-  if (kmh >= CREEP_KMH) followCourse(track, from, to);
-  if (track.travelT >= from.t) return;
-  if (kmh < CREEP_KMH) return void Object.assign(track, { hasStood: true, walkFrom: null });
-  if (track.hasStood) Object.assign(track, { walkFrom: track.walkFrom ?? from, walkKmh: kmh });
+  const isMoving = kmh >= CREEP_KMH;
+  if (isMoving) followCourse(track, from, to);
+  if (track.travelT >= from.t) return void (track.reach = null);
+  track.reach ??= { from, metres: 0 };
+  if (!isMoving) Object.assign(track, { hasStood: true, walkFrom: null });
+  else if (track.hasStood) Object.assign(track, { walkFrom: track.walkFrom ?? from, walkKmh: kmh });
 
   const { walkFrom, turnedT, travelT, countedT } = track;
   const isCounted = countedT !== null && to.t - countedT <= COUNTER_S;
   const mayBeOnFoot = turnedT > travelT && !isCounted;
   if (!mayBeOnFoot) {
-    if (paceKmh(from, to) >= CREEP_KMH) track.creptT = to.t;
+    if (gainsGround(track, to) || (isMoving && paceKmh(from, to) >= CREEP_KMH)) track.creptT = to.t;
   } else if (walkFrom && to.t - walkFrom.t >= WALK.seconds && metresBetween(walkFrom, to) >= WALK.metres) {
     track.leftT = to.t;
   }
