@@ -107,19 +107,26 @@ const unpackChannel = (count, [, scaleText, knownText, placesText = "", valuesTe
 };
 
 /**
- * Throws if either part is damaged. A channel that the table no longer has is passed over.
+ * Throws if either part is damaged. A channel that the table no longer has is passed over. With `names`, only those
+ * channels are unpacked.
  *
  * @param {PackedSamples} packed
  * @returns {import("../../shapes/channels.js").Samples}
  */
-export const unpackSamples = (packed) => {
+export const unpackSamples = (packed, names = CHANNEL_NAMES) => {
   const { count, channels } = openParts(packed);
   const columnOf = (name) => {
     const channel = channels.find((each) => each[0] === name);
     return channel ? unpackChannel(count, channel) : Array(count).fill(null);
   };
-  const samples = Object.fromEntries(["t", ...CHANNEL_NAMES].map((name) => [name, columnOf(name)]));
+  const samples = Object.fromEntries(["t", ...names].map((name) => [name, columnOf(name)]));
   const isInOrder = (t, i, all) => Number.isInteger(t) && t > (i ? all[i - 1] : -1) && t < MAX_COUNT;
   if (!samples.t.every(isInOrder)) throw damaged();
   return samples;
+};
+
+/** The `channels` part with the named ones taken from `samples`. The others are carried over as they are packed. */
+export const replaceChannels = (part, samples, names) => {
+  const kept = openPart(part).channels.filter(([name]) => !names.includes(name));
+  return sealPart(samples, [...kept.map((fields) => fields.join()), ...packChannels(samples, names)]);
 };

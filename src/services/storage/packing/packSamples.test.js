@@ -1,8 +1,10 @@
 import CRC32 from "crc-32";
 import * as fc from "fast-check";
+import { withoutPositions } from "../../analysis/withoutPositions.js";
 import { CHANNELS, CHANNEL_NAMES, toColumns } from "../../shapes/channels.js";
 import { samplesFromDrive } from "../../simulation/driveSamples.js";
 import { simulateDrive } from "../../simulation/simulateDrive.js";
+import { packedWithoutPositions } from "./packedWithoutPositions.js";
 import { inspectPacked, packSamples, unpackSamples } from "./packSamples.js";
 import { LARGEST_WHOLE } from "./wholeNumbers.js";
 
@@ -121,4 +123,11 @@ test("an hour with an adapter takes under 45 KB", () => {
     toColumns(samplesFromDrive(simulateDrive({ seed: 1, durationS: 3600 }))),
   );
   expect(channels.length + positions.length).toBeLessThan(45_000);
+});
+
+test("taking the positions out of a packed recording gives what taking them out of its samples does", async () => {
+  const packed = packSamples(toColumns(samplesFromDrive(simulateDrive({ seed: 3, durationS: 600 }))));
+  const expected = packSamples(await withoutPositions(unpackSamples(packed)));
+  expect(expected.channels).toMatch(/ rpm,.* riseM,/);
+  expect(await packedWithoutPositions(packed)).toEqual(expected);
 });

@@ -1,5 +1,9 @@
 import { withoutPositions } from "../../analysis/withoutPositions.js";
-import { packSamples, unpackSamples } from "./packSamples.js";
+import { channelsOf } from "../../shapes/channels.js";
+import { replaceChannels, unpackSamples } from "./packSamples.js";
+
+/** The engine's channels are most of a recording, and have no part in this. */
+const READ = channelsOf("position", "fix", "track");
 
 /**
  * The recording with no position or height above sea level, and with what its figures need of them.
@@ -8,7 +12,8 @@ import { packSamples, unpackSamples } from "./packSamples.js";
 export const packedWithoutPositions = async (packed) => {
   if (!packed.positions) return packed;
   try {
-    return packSamples(await withoutPositions(unpackSamples(packed)));
+    const samples = await withoutPositions(unpackSamples(packed, READ));
+    return { channels: replaceChannels(packed.channels, samples, channelsOf("track")), positions: null };
   } catch {
     // The positions of a damaged recording must go all the same.
     return { ...packed, positions: null };
