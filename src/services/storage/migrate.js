@@ -1,10 +1,11 @@
+import { isStorageFull } from "../../utils/errors.js";
 import { TRIPS } from "./migrations/001-trips.js";
 import { RECORDING } from "./migrations/002-recording.js";
 import { STEADY_SPEED } from "./migrations/003-steady-speed.js";
 import { AI_REPORTS } from "./migrations/004-ai-reports.js";
 import { PACKED_RECORDINGS } from "./migrations/005-packed-recordings.js";
 import { FILL_UPS } from "./migrations/006-fill-ups.js";
-import { dropOldTablesIfDone } from "./migrations/version4.js";
+import { dropOldTablesIfDone, shedOldResults } from "./migrations/version4.js";
 import { inTransaction } from "./sql.js";
 
 /** A released migration is never edited: a change of format is a new one at the end. */
@@ -25,8 +26,13 @@ export const readVersion = async (db) => {
 export const migrate = async (db) => {
   const version = await readVersion(db);
   if (version === DATABASE_VERSION) return;
-  await inTransaction(db, async () => {
-    await db.execAsync(`${MIGRATIONS.slice(version).join(";")}; PRAGMA user_version = ${DATABASE_VERSION}`);
-    await dropOldTablesIfDone(db);
+  const upgrade = () =>
+    inTransaction(db, async () => {
+      await db.execAsync(`${MIGRATIONS.slice(version).join(";")}; PRAGMA user_version = ${DATABASE_VERSION}`);
+      await dropOldTablesIfDone(db);
+    });
+  await upgrade().catch((error) => {
+    if (version !== 4 || !isStorageFull(error)) throw error;
+    return shedOldResults(db).then(upgrade);
   });
 };

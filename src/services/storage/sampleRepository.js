@@ -1,7 +1,8 @@
 import { parseJson } from "../../utils/json.js";
 import { toColumns } from "../shapes/channels.js";
+import { emptyLog } from "./erasing.js";
 import { upsertSamples } from "./sampleRows.js";
-import { TRIP_KEY, updateTrip } from "./sql.js";
+import { TRIP_KEY, inTransaction, updateTrip } from "./sql.js";
 import { PACKABLE, findSamples, packIfFinished, readPacked, readSamples } from "./storedSamples.js";
 
 const readFaultCodes = async (db, tripId) => {
@@ -29,8 +30,14 @@ export const createSampleRepository = (connection) => ({
       return trip && readPacked(db, trip);
     }),
 
-  /** Does nothing to a trip that is packed already, or can still change. */
-  pack: (tripId) => connection.transaction((db) => packIfFinished(db, tripId)),
+  /**
+   * Does nothing to a trip that is packed already, or can still change. The space that it frees is handed back at once,
+   * so that a nearly full disk has room for the next.
+   */
+  pack: (tripId) =>
+    connection.run(async (db) => {
+      if (await inTransaction(db, () => packIfFinished(db, tripId))) await emptyLog(db);
+    }),
 
   /** The ids of the trips that `pack` would act on. */
   listPackable: async () =>

@@ -68,10 +68,12 @@ export const writePacked = async (db, key, { channels, positions }, { isErased =
 export const PACKABLE =
   "storedAs != 'packed' AND state != 'recording' AND key NOT IN (SELECT trip FROM recording)";
 
+/** Gives whether it packed the trip. */
 export const packIfFinished = async (db, tripId) => {
   const sql = `SELECT key, storedAs FROM trips WHERE key = ${TRIP_KEY} AND ${PACKABLE}`;
   const trip = await db.getFirstAsync(sql, [tripId]);
   if (trip) await writePacked(db, trip.key, await readPacked(db, trip));
+  return Boolean(trip);
 };
 
 /** Deletes the trips that match `condition`, with all that is theirs. Gives how many there were. */

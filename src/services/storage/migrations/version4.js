@@ -1,5 +1,5 @@
 import { restoreTrack } from "../../analysis/withoutPositions.js";
-import { OWED, owe } from "../erasing.js";
+import { OWED, emptyLog, owe } from "../erasing.js";
 import { keysOf, readSampleRows } from "../sampleRows.js";
 import { hasTable } from "../sql.js";
 
@@ -61,6 +61,25 @@ export const readOldSamples = async (db, key) => {
     [key],
   );
   return old ? withOldTrack(samples, old, old) : samples;
+};
+
+/**
+ * Makes room for migration 5 on a nearly full disk, by deleting the results of version 4 that it would never read.
+ * Each trip hands its space back before the next needs any, so the shortest go first. A row of `routes` stays, since it
+ * says that the trip has positions.
+ */
+export const shedOldResults = async (db) => {
+  await emptyLog(db);
+  for (const { key } of await db.getAllAsync(
+    "SELECT key FROM trips JOIN reports ON trip = key ORDER BY durationS",
+  )) {
+    await db.execAsync(`
+      DELETE FROM series WHERE trip = ${key} AND trip IN (SELECT trip FROM routes);
+      UPDATE series SET accelMs2 = NULL, fuelRateLh = NULL, rpm = NULL, coolantC = NULL, phase = NULL WHERE trip = ${key};
+      UPDATE routes SET json = '' WHERE trip = ${key};
+      DELETE FROM reports WHERE trip = ${key}`);
+    await emptyLog(db);
+  }
 };
 
 /** Dropping a table zeroes all its pages, and with them every copy of a row that it ever held. */

@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import Database from "better-sqlite3";
+import { sum } from "d3-array";
 import {
   createNodeDriver,
   openNodeStorage,
@@ -151,17 +152,42 @@ test("a kill at any statement loses nothing, and the next launch finishes", asyn
   expect(lastStatement).toBeGreaterThan(40);
 });
 
-test("a disk that fills at any page loses nothing, and the upgrade finishes when there is room", async () => {
-  const { expectWhole } = await afterUndisturbedUpgrade();
-  let sparePages = 0;
-  for (let failure = true; failure; sparePages++) {
-    await install(TWO_TRIPS);
-    const pages = fs.statSync(scratch.file).size / 4096;
-    failure = await launch({ pragma: `PRAGMA max_page_count = ${pages + sparePages}` });
-    expect(!failure || isStorageFull(failure)).toBe(true);
-    await expectWhole();
-  }
-  expect(sparePages).toBeGreaterThan(5);
+test.each([
+  ["some", "", 1],
+  ["no", "DELETE FROM reports", 5],
+])(
+  "a disk that fills at any page, with %s old results to give up, loses nothing",
+  async (_, sql, leastPages) => {
+    const { expectWhole } = await afterUndisturbedUpgrade();
+    let sparePages = 0;
+    for (let failure = true; failure; sparePages++) {
+      await install(`${TWO_TRIPS}; ${sql}`);
+      const pages = fs.statSync(scratch.file).size / 4096;
+      failure = await launch({ pragma: `PRAGMA max_page_count = ${pages + sparePages}` });
+      expect(!failure || isStorageFull(failure)).toBe(true);
+      await expectWhole();
+    }
+    expect(sparePages).toBeGreaterThan(leastPages);
+  },
+);
+
+test("a disk without room for the upgrade gets it from the old results, and each trip hands back more", async () => {
+  const { trips } = await install();
+  await refreshReports(storage);
+  const reports = await readReports(trips);
+  await install();
+  const onDisk = () =>
+    sum(fs.readdirSync(scratch.folder), (name) => fs.statSync(path.join(scratch.folder, name)).size);
+  const before = onDisk();
+  let most = 0;
+  const failure = await launch({
+    pragma: `PRAGMA max_page_count = ${before / 4096}`,
+    intercept: () => void (most = Math.max(most, onDisk())),
+  });
+  expect(failure).toBeUndefined();
+  expect(most - before).toBeLessThan(400_000);
+  await expectSameSamples(trips);
+  expect(await readReports(trips)).toEqual(reports);
 });
 
 test("on a full disk, a trip that is not converted yet still shows its report", async () => {

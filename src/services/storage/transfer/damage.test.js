@@ -92,19 +92,32 @@ describe.each([
   });
 });
 
-test("database 4 with no room for its upgrade exports whole", async () => {
-  const driver = createNodeDriver(newScratch(RELEASED).file);
+/** Database 4, on a disk that has no room for its upgrade even without its old results. */
+const withNoRoom = async (bytes) => {
+  const driver = createNodeDriver(newScratch(bytes).file);
   const open = async () => {
     const db = await driver.open();
-    await db.execAsync("PRAGMA max_page_count = 1");
-    return db;
+    const execAsync = (sql) =>
+      sql === "COMMIT" ? Promise.reject(new Error("database or disk is full")) : db.execAsync(sql);
+    return { ...db, execAsync };
   };
   const storage = createStorage({ driver: { ...driver, open } });
-  await expect(storage.trips.page()).rejects.toHaveProperty(
-    "message",
-    expect.stringContaining("disk is full"),
-  );
-  expect(await exportOf(storage)).toEqual(await exportOf(newStorage(RELEASED)));
+  await expect(storage.trips.page()).rejects.toThrow("disk is full");
+  return storage;
+};
+
+test("database 4 with no room for its upgrade exports whole", async () => {
+  expect(await exportOf(await withNoRoom(RELEASED))).toEqual(await exportOf(newStorage(RELEASED)));
+});
+
+test("a file that will not open also gives the trip that was being recorded", async () => {
+  const bytes = fs.readFileSync("test/released/1.0.0/recording.db");
+  const reference = newStorage(bytes);
+  const { tripId } = await reference.recording.load();
+  expect(await exportOf(await withNoRoom(bytes))).toMatchObject({
+    trips: [{ trip: { id: tripId }, packed: await reference.samples.readPacked(tripId) }],
+    losses: [],
+  });
 });
 
 test("trips whose rows are lost keep their recordings, and the driver is told", async () => {

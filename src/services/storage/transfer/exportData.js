@@ -31,7 +31,7 @@ const standInFor = (trip) => ({
   ...{ tankL: null, adapterId: null, supportedPids: [], archived: false },
 });
 
-const writeEverything = async (storage, { write, withRoutes = true, onProgress }) => {
+const writeEverything = async (storage, { write, withRoutes = true, onProgress, isLastChance }) => {
   const saved = { tripIds: [], losses: [] };
   const vehicleIds = new Set();
   let checksum = 0;
@@ -55,7 +55,7 @@ const writeEverything = async (storage, { write, withRoutes = true, onProgress }
   }
 
   const readTrip = async (key) => {
-    const read = await readTripRecord(storage, key);
+    const read = await readTripRecord(storage, key, { isLastChance });
     if (read?.record.packed && !withRoutes)
       read.record.packed = await packedWithoutPositions(read.record.packed);
     return read;
@@ -90,7 +90,7 @@ export const exportData = async (storage, options) => {
   const opens = await storage.connection.run(() => true).catch(() => false);
   if (opens) return writeEverything(storage, options);
   return storage
-    .withoutWriting((unopened) => writeEverything(unopened, options))
+    .withoutWriting((unopened) => writeEverything(unopened, { ...options, isLastChance: true }))
     .catch((error) => {
       throw isDamagedFile(error) ? new Error(NOTHING_READABLE) : error;
     });

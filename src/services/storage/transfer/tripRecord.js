@@ -30,9 +30,10 @@ const soundParts = (packed) => {
 
 /**
  * The trip with this key as `{ record, lost }`: all of it that can be read, as a `TripRecord` that the import takes,
- * and the worst of what could not. Null for a trip that is gone or recording. Throws if its own row is unreadable.
+ * and the worst of what could not. Null for a trip that is gone, or is recording and will be finished here, which
+ * it will not if `isLastChance`. Throws if its own row is unreadable.
  */
-export const readTripRecord = async (storage, key) => {
+export const readTripRecord = async (storage, key, { isLastChance }) => {
   const { run } = storage.connection;
   const unlessItFails = (job) => run(job).catch(() => null);
   // By its key, since the index of ids may be among what is lost.
@@ -40,7 +41,7 @@ export const readTripRecord = async (storage, key) => {
   const readTrip = async () => (await run((db) => readTrips(db, "WHERE key = ?", [key])))[0];
 
   const found = await readTrip();
-  if (!found || found.state === "recording") return null;
+  if (!found || (found.state === "recording" && !isLastChance)) return null;
   const stored = await unlessItFails(async (db) => readPacked(db, await readOwn(db, "key, storedAs")));
   const faultCodes = parseJson((await unlessItFails((db) => readOwn(db, "faultCodes")))?.faultCodes);
   const reportRows = await unlessItFails((db) => db.getAllAsync(AI_REPORTS, [key]));
