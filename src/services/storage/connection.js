@@ -42,6 +42,8 @@ export const createConnection = (driver) => {
   };
 
   const prepare = async (db) => {
+    // A kill can come between a deletion and the emptying of the log. A full disk must not keep the file shut for it.
+    await emptyLog(db).catch(() => {});
     await migrate(db);
     // Android can start a new runtime for any fix, and a trip must not wait for the whole history.
     if (!(await db.getFirstAsync("SELECT 1 FROM recording"))) await payOwed(db, OWED.file | OWED.indexes);

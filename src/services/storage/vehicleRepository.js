@@ -1,3 +1,4 @@
+import { parseJson } from "../../utils/json.js";
 import { requireIntact } from "./repair/damage.js";
 import { insertRow, pick, updateRow } from "./sql.js";
 import { CAR_DETAILS, reviseTrips } from "./tripRows.js";
@@ -14,7 +15,7 @@ const fromRow = (row) => {
   requireIntact(row.fuelType);
   return {
     ...row,
-    supportedPids: JSON.parse(row.supportedPids),
+    supportedPids: parseJson(row.supportedPids) ?? [],
     archived: Boolean(row.archived),
     demo: Boolean(row.demo),
     hasTrips: Boolean(row.hasTrips),
