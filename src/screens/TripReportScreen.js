@@ -8,8 +8,8 @@ import { EmptyState, Loaded } from "../components/StateView.js";
 import { useTripReport } from "../hooks/useTripReport.js";
 
 export const TripReportScreen = ({ navigation, route: { params } }) => {
-  const stored = useTripReport(params.tripId);
-  const trip = stored.data?.trip;
+  const { lastKnown, data: shown = lastKnown, ...stored } = useTripReport(params.tripId);
+  const trip = shown?.trip;
   return (
     <Page
       key={params.tripId}
@@ -17,9 +17,9 @@ export const TripReportScreen = ({ navigation, route: { params } }) => {
       title={trip?.title ?? "Trip Report"}
       action={trip && <RenameButton trip={trip} />}
     >
-      <Loaded from={stored}>
+      <Loaded from={{ ...stored, data: shown }}>
         {(data) => {
-          if (data?.report) return <TripReport stored={data} />;
+          if (trip?.state === "complete") return <TripReport stored={data} />;
           if (trip)
             return (
               <>

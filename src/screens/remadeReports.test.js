@@ -44,13 +44,20 @@ test("after an update the trips stay listed, under a line of progress that goes 
   await waitFor(() => expect(screen.queryByText(/^Updating reports/)).toBeNull());
 });
 
-test("no report is made in the background while a trip is recorded, but one that is opened is", async () => {
+test("no report is made in the background while a trip is recorded, but one that is opened is, behind its last figures", async () => {
   await storeDays(2);
   await renderApp();
   const status = jest.spyOn(recorder, "getStatus").mockReturnValue({ state: "recording" });
   await asAfterUpdate();
+  let release;
+  jest
+    .spyOn(storage.samples, "pack")
+    .mockImplementationOnce(() => new Promise((resolve) => (release = resolve)));
   await press(/^Day 0\./);
-  await screen.findByText(DISCLAIMERS.estimates);
+  await screen.findByText("Updating this report");
+  expect(screen.getByLabelText(/^Fuel used: \d/)).toBeOnTheScreen();
+  await waitFor(() => release());
+  await screen.findByText("In plain words");
   expect(await storage.reports.listStale()).toHaveLength(1);
   status.mockRestore();
   await act(() => recorder.wake());
@@ -89,6 +96,9 @@ test("a trip whose report and recording are both cut off says so, and can be del
     "UPDATE reports SET json = substr(json, 1, 9); UPDATE recordings SET channels = substr(channels, 1, 9)",
   );
   await screen.findByText("This report cannot be made again");
+  for (const label of [/^Fuel used: \d/, /^Distance: \d/, /^Stops: \d/])
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  expect(screen.getByText("Route")).toBeOnTheScreen();
   await press("Delete trip");
   await press("Delete");
   await screen.findByText("Trip deleted");

@@ -1,6 +1,7 @@
 import { DISCLAIMERS } from "../../constants/disclaimers.js";
 import { AppText } from "../AppText.js";
 import { ErrorBoundary } from "../ErrorBoundary.js";
+import { LastKnownFigures } from "./LastKnownFigures.js";
 import { TripActions } from "./TripActions.js";
 import { TripStory } from "./TripStory.js";
 
@@ -8,7 +9,7 @@ import { TripStory } from "./TripStory.js";
 export const TripReport = ({ stored }) => (
   <>
     <ErrorBoundary>
-      <TripStory stored={stored} />
+      {stored.report ? <TripStory stored={stored} /> : <LastKnownFigures stored={stored} />}
     </ErrorBoundary>
     <TripActions trip={stored.trip} />
     <AppText variant="caption" center>

@@ -1,6 +1,7 @@
 import { useRefreshStore } from "../../stores/refreshStore.js";
 import { isOnScreen, onReturnToScreen, yieldToScreen } from "../device/appState.js";
 import { refreshReports } from "../trips/refresh.js";
+import { log } from "./log.js";
 import { recorder } from "./recorder.js";
 import { storage } from "./storage.js";
 
@@ -26,8 +27,9 @@ const runIfDue = async () => {
       isDue = false;
       await refreshReports(storage, { pause: yieldToScreen, onProgress: setProgress, shouldStop });
     }
-  } catch {
-    // A full disk, most likely. The last known figures stay listed, and the next change or launch tries again.
+  } catch (error) {
+    // The last known figures stay listed, and the next change or launch tries again.
+    log.error("Reports could not be updated", error);
   } finally {
     isRunning = false;
     if (useRefreshStore.getState().progress) setProgress(null);

@@ -23,8 +23,8 @@
 /**
  * @typedef {object} LoadedReport All that a Trip Report shows.
  * @property {Trip} trip
- * @property {object | null} report Null until the trip is complete, and if it cannot be made again.
- * @property {object | null} route
+ * @property {object | null} report Null until the trip is complete, while it is stale, and if it cannot be made again.
+ * @property {object | null} route As last drawn, also where there is no report.
  * @property {import("./car.js").Car} [car]
  * @property {import("./explanation.js").Explanation} [explanation]
  */

@@ -55,10 +55,9 @@ export const writeAnalysis = async (db, tripId, analysis, revision) => {
 };
 
 const readReport = async (db, trip) => {
-  const row =
-    trip.sums && (await db.getFirstAsync("SELECT json, route FROM reports WHERE trip = ?", [trip.key]));
-  const [parts, route] = [parseJson(row?.json), parseJson(row?.route)];
-  return parts && (route || !row.route) ? { ...parts, route } : { report: null, route: null };
+  const row = await db.getFirstAsync("SELECT json, route FROM reports WHERE trip = ?", [trip.key]);
+  const [parts, route] = [trip.sums && parseJson(row?.json), parseJson(row?.route)];
+  return parts && (route || !row.route) ? { ...parts, route } : { report: null, route };
 };
 
 export const createReportRepository = (connection, { newId }) => ({

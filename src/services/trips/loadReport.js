@@ -1,64 +1,79 @@
 import { EARLIER_TRIPS, explainTrip } from "../analysis/explainTrip.js";
 import { figuresOf } from "../storage/reportRepository.js";
 import { loadCar } from "./loadCar.js";
-import { analyseAgain, remakeReport } from "./reanalyse.js";
+import { analyseAgain, remakeIfStale, remakeReport } from "./reanalyse.js";
 
-const readEarlier = async (storage, trip) => (await storage.trips.earlier([trip], EARLIER_TRIPS))[0];
+const isCurrent = ({ sums }) => sums;
+
+/** What is stored of a trip, with the `earlier` ones that a complete trip is compared with. Null if it is gone. */
+const readWithEarlier = async (storage, tripId) => {
+  const stored = await storage.reports.get(tripId);
+  if (stored?.trip.state !== "complete") return stored;
+  const [earlier] = await storage.trips.earlier([stored.trip], EARLIER_TRIPS);
+  return { ...stored, earlier };
+};
+
+const lacksReport = (stored) =>
+  stored?.trip.state === "complete" && !stored.report && !stored.trip.cannotRemake;
+const staleEarlierOf = (stored) => (stored?.report ? stored.earlier.filter((trip) => !isCurrent(trip)) : []);
 
 /** For a full disk: the report as it would be stored. */
-const remakeInMemory = async (storage, stored) => {
-  const analysis = await analyseAgain(storage, stored.trip);
+const remakeInMemory = async (storage, stored, pause) => {
+  const analysis = await analyseAgain(storage, stored.trip, pause);
   if (!analysis) return stored;
   const { report, route, phases, signals, sums } = analysis;
-  return {
-    trip: { ...stored.trip, ...figuresOf(stored.trip, analysis), sums },
-    report,
-    route,
-    phases,
-    signals,
-  };
+  const trip = { ...stored.trip, ...figuresOf(stored.trip, analysis), sums };
+  return { ...stored, trip, report, route, phases, signals };
 };
 
-/** A report that is stale or damaged is made again at once. */
-const readCurrent = async (storage, tripId) => {
-  const stored = await storage.reports.get(tripId);
-  if (stored?.trip.state !== "complete" || stored.report || stored.trip.cannotRemake) return stored;
+/** Makes a stale or damaged report again, and then those that it is compared with, as far as they can be stored. */
+const catchUp = async (storage, stored, pause) => {
+  const { id } = stored.trip;
+  let hasStored = false;
   try {
-    await remakeReport(storage, stored.trip);
-  } catch {
-    return remakeInMemory(storage, stored);
-  }
-  storage.connection.announce();
-  return storage.reports.get(tripId);
-};
-
-/** So are those that it is compared with. One that cannot be stored is left out, so that versions never mix. */
-const readCurrentEarlier = async (storage, trip) => {
-  const earlier = await readEarlier(storage, trip);
-  if (earlier.every(({ sums }) => sums)) return earlier;
-  try {
-    for (const { id, sums } of earlier) if (!sums) await remakeReport(storage, await storage.trips.get(id));
-    storage.connection.announce();
+    if (lacksReport(stored)) {
+      await pause?.();
+      await remakeReport(storage, stored.trip, pause);
+      hasStored = true;
+    }
+    for (const earlier of staleEarlierOf(await readWithEarlier(storage, id))) {
+      await pause?.();
+      await remakeIfStale(storage, earlier.id, pause);
+      hasStored = true;
+    }
   } catch {
     // The refresh takes them up when there is room.
+    if (!hasStored && lacksReport(stored)) return remakeInMemory(storage, stored, pause);
   }
-  return (await readEarlier(storage, trip)).filter(({ sums }) => sums);
+  if (hasStored) storage.connection.announce();
+  return readWithEarlier(storage, id);
 };
 
 /**
- * All that a Trip Report shows, or null for a trip that is gone.
+ * All that a Trip Report shows, or null for a trip that is gone. If reports must be made again first, `onWait` is given
+ * what is known of the trip meanwhile, and `pause` is awaited between the steps.
+ *
  * @returns {Promise<import("../shapes/trip.js").LoadedReport | null>}
  */
-export const loadReport = async (storage, tripId) => {
-  const stored = await readCurrent(storage, tripId);
-  if (!stored?.report) return stored;
-  const earlier = await readCurrentEarlier(storage, stored.trip);
-  const car = await loadCar(storage, stored.trip.vehicleId);
-  return {
-    ...stored,
+export const loadReport = async (storage, tripId, { pause, onWait } = {}) => {
+  let stored = await readWithEarlier(storage, tripId);
+  if (lacksReport(stored) || staleEarlierOf(stored).length) {
+    onWait?.({ trip: stored.trip, report: null, route: stored.route });
+    stored = await catchUp(storage, stored, pause);
+  }
+  if (!stored) return null;
+  const { earlier, ...parts } = stored;
+  const { trip, report } = parts;
+  if (!report) return parts;
+  const car = await loadCar(storage, trip.vehicleId);
+  // One that is still stale is left out, so that versions never mix.
+  const explanation = explainTrip({
+    trip,
+    earlier: earlier.filter(isCurrent),
     car,
-    explanation: explainTrip({ trip: stored.trip, earlier, car, stretches: stored.report.stretches }),
-  };
+    stretches: report.stretches,
+  });
+  return { ...parts, car, explanation };
 };
 
 /**
@@ -71,7 +86,7 @@ export const loadPage = async (storage, options) => {
   const rows = [];
   for (const [index, trip] of trips.entries()) {
     const earlier = earlierOfEach[index];
-    const isReady = trip.sums && earlier.every(({ sums }) => sums);
+    const isReady = isCurrent(trip) && earlier.every(isCurrent);
     const explanation = isReady
       ? explainTrip({ trip, earlier, car: await loadCar(storage, trip.vehicleId) })
       : null;

@@ -37,4 +37,9 @@ export const remakeReport = async (storage, trip, pause) => {
   await storage.reports.replace(trip, await analyseAgain(storage, trip, pause));
 };
 
-export const needsRemaking = (trip) => trip?.state === "complete" && !trip.sums && !trip.cannotRemake;
+/** The same, unless the trip is gone or has been dealt with since it was found stale. */
+export const remakeIfStale = async (storage, tripId, pause) => {
+  const trip = await storage.trips.get(tripId);
+  if (trip?.state === "complete" && !trip.sums && !trip.cannotRemake)
+    await remakeReport(storage, trip, pause);
+};
