@@ -11,9 +11,10 @@ const PURE_SERVICES = {
   car: [],
   analysis: ["car"],
   wording: ANALYSIS,
-  storage: [...ANALYSIS, "aiReport"],
+  logs: [...ANALYSIS, "obd"],
+  storage: [...ANALYSIS, "aiReport", "logs"],
   trips: TRIPS,
-  recording: TRIPS,
+  recording: [...TRIPS, "logs"],
   aiReport: [...TRIPS, "wording"],
   simulation: [...TRIPS, "obd", "recording"],
 };

@@ -1,50 +1,15 @@
-import { extent } from "d3-array";
 import { loadPayload } from "../src/services/aiReport/payload.js";
-import { playDrive } from "../src/services/simulation/playDrive.js";
 import { pick } from "../src/services/storage/sql.js";
 import { TRIP_FIGURES } from "../src/services/storage/tripRows.js";
 import { loadCurve } from "../src/services/trips/loadCurve.js";
 import { loadReport } from "../src/services/trips/loadReport.js";
 import { openScratchStorage } from "./lib/nodeStorage.js";
-import { readCsvFile, readDriveFile } from "./replay/driveFile.js";
-import { readFillUps } from "./replay/fillUpFile.js";
 import { USAGE, readOptions } from "./replay/options.js";
+import { playFiles } from "./replay/playFiles.js";
 import { bestSpeedText, steadyBinsOf, steadyText, tripJson, tripText } from "./replay/printReport.js";
 import { copyIn, exportTo, openTrips } from "./replay/storedData.js";
 
-/** Files carry no dates, so each is played on the first morning after the one before it has ended. */
-const FIRST_ORIGIN_MS = new Date(2024, 0, 1, 8).getTime();
-const DAY_S = 86_400;
-const HOUR_S = 3600;
-
 /** @typedef {{ vehicleId?: string, sources: { file: string, tripIds: string[] }[] }} Loaded */
-
-/** @returns {Promise<Loaded>} */
-const playFiles = async ({ storage }, { files, phone, fillUpFile, ...options }) => {
-  // A mistake in the last file should not come to light only after all the others have been played.
-  let nextMs = FIRST_ORIGIN_MS;
-  const drives = files.map((file) => {
-    const [rows, originMs] = [readDriveFile(file), nextMs];
-    const [firstS, lastS] = extent(rows, ({ tS }) => tS);
-    nextMs += Math.ceil((Math.max(-firstS, lastS) + HOUR_S) / DAY_S) * DAY_S * 1000;
-    return { file, rows, originMs, startMs: originMs + Math.floor(firstS) * 1000 };
-  });
-  const startsMs = [...drives.map(({ startMs }) => startMs), nextMs];
-  const fillUps = fillUpFile
-    ? readCsvFile(fillUpFile, (text) => readFillUps(text, options.vehicle, startsMs))
-    : [];
-
-  const vehicle = await storage.vehicles.add(options.vehicle);
-  for (const fillUp of fillUps) await storage.fillUps.add({ vehicleId: vehicle.id, ...fillUp });
-  const sources = [];
-  for (const { file, rows, originMs } of drives) {
-    const tripIds = await playDrive({ storage, rows, vehicle, originMs, phone }).catch((error) => {
-      throw new Error(`${file}: The drive could not be played. ${error.stack}`);
-    });
-    sources.push({ file, tripIds });
-  }
-  return { vehicleId: vehicle.id, sources };
-};
 
 /** @returns {Promise<Loaded>} Its vehicle is the newest trip's. */
 const openFile = async ({ storage }, { open: file }) => {

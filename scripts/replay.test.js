@@ -3,7 +3,7 @@ import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
 import { simulateDrive } from "../src/services/simulation/simulateDrive.js";
-import { writeDriveCsv } from "../src/services/storage/driveCsv.js";
+import { writeDriveCsv } from "../src/services/logs/driveCsv.js";
 
 const folder = fs.mkdtempSync(path.join(os.tmpdir(), "replay-"));
 afterAll(() => fs.rmSync(folder, { recursive: true }));

@@ -1,5 +1,6 @@
-import { readNumber } from "../../src/services/storage/csvNumbers.js";
-import { lineError, readCsvTable } from "../../src/services/storage/csvTable.js";
+import { readNumber } from "../../src/services/logs/csvNumbers.js";
+import { lineError } from "../../src/services/logs/csvRows.js";
+import { readCsvTable } from "../../src/services/logs/csvTable.js";
 import { fillUpFormSchema } from "../../src/utils/fillUpForm.js";
 import { FORMATS } from "../../src/utils/format.js";
 

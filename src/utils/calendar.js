@@ -12,6 +12,10 @@ export const dayOf = (ms, utcOffsetMin) =>
     (ms + (utcOffsetMin ?? -new Date(ms).getTimezoneOffset()) * millisecondsInMinute) / millisecondsInDay,
   );
 
+/** The moment at which the phone's clock shows what one `utcOffsetMin` ahead of UTC showed at `ms`. */
+export const onPhoneClock = (ms, utcOffsetMin) =>
+  utcOffsetMin == null ? ms : ms + (utcOffsetMin + new Date(ms).getTimezoneOffset()) * millisecondsInMinute;
+
 export const mondayOf = (day) => day - ((day - FIRST_MONDAY) % daysInWeek);
 
 export const firstOfMonth = (day) => day - new Date(day * millisecondsInDay).getUTCDate() + 1;

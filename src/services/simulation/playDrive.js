@@ -11,7 +11,7 @@ const STEP_MS = 15_000;
 const ADAPTER_LEAD_MS = 15_000;
 /** A second's reading is handed over a little after that second. */
 const LAST_READING_MS = 750;
-const DEFAULT_AUTO_END_MIN = 5;
+export const DEFAULT_AUTO_END_MIN = 5;
 
 /** The fix in a drive's row, or null if its GPS cells are empty. */
 export const fixFromRow = ({ tS, fixOffsetS, lat, lon, altM, gpsSpeedKmh, accuracyM }, originMs) =>

@@ -1,4 +1,5 @@
 import { parseJson } from "../../utils/json.js";
+import { LAST_SECOND } from "./sampleRows.js";
 import { TRIP_KEY, insertRow, pick, updateTrip } from "./sql.js";
 import { eraseTrips, findSamples, writePacked } from "./storedSamples.js";
 import {
@@ -100,6 +101,24 @@ export const createTripRepository = (connection, { newId }) => ({
     const sql = `${BRIEF} FROM trips
       WHERE vehicleId = ? AND startedAt >= ? AND startedAt < ? AND state = 'complete' ORDER BY startedAt`;
     return (await connection.run((db) => db.getAllAsync(sql, [vehicleId, fromMs, toMs]))).map(withSums);
+  },
+
+  /** The driver's own trips that share a moment with this span. */
+  during: ({ startedAt, endedAt }) =>
+    connection.run((db) =>
+      db.getAllAsync(
+        `SELECT vehicleId, startedAt, endedAt, distanceKm FROM trips
+         WHERE startedAt BETWEEN ? AND ? AND endedAt > ? AND NOT demo`,
+        [startedAt - LAST_SECOND * 1000, endedAt, startedAt],
+      ),
+    ),
+
+  /** The ids of up to `count` trips whose duration and top speed are near these, the nearest first. */
+  mostLike: async ({ durationS, maxSpeedKmh }, count) => {
+    const sql = `SELECT id FROM trips WHERE durationS BETWEEN ? AND ?
+      ORDER BY abs(durationS - ?) + abs(maxSpeedKmh - ?) * 10 LIMIT ?`;
+    const values = [durationS / 2, durationS * 2, durationS, maxSpeedKmh, count];
+    return (await connection.run((db) => db.getAllAsync(sql, values))).map(({ id }) => id);
   },
 
   /** Trips that are recording, processing or failed. */

@@ -1,6 +1,14 @@
 import { analyseTrip } from "../analysis/analyseTrip.js";
 import { packSamples, unpackSamples } from "../storage/packing/packSamples.js";
 
+/** A whole recording as it would be stored, and its analysis, which is null if it is too short to keep. */
+export const packAndAnalyse = async ({ samples, faultCodes, vehicle }, pause) => {
+  const packed = packSamples(samples);
+  // The first report is made from what is stored, as every later one will be.
+  const analysis = await analyseTrip({ samples: unpackSamples(packed), faultCodes, vehicle }, { pause });
+  return { packed, analysis };
+};
+
 /**
  * Stores a whole recording as a complete trip with its report, and gives the trip's id, or null if it is too short to
  * keep. `facts` are `{ vehicle, originMs, title }`, and optionally `utcOffsetMin` and `imported`. It is unannounced, so
@@ -9,12 +17,7 @@ import { packSamples, unpackSamples } from "../storage/packing/packSamples.js";
  * @param {import("../shapes/channels.js").Recording & object} recording
  */
 export const takeIn = async (storage, { samples, faultCodes = [], ...facts }, pause) => {
-  const packed = packSamples(samples);
-  // The first report is made from what is stored, as every later one will be.
-  const analysis = await analyseTrip(
-    { samples: unpackSamples(packed), faultCodes, vehicle: facts.vehicle },
-    { pause },
-  );
+  const { packed, analysis } = await packAndAnalyse({ samples, faultCodes, vehicle: facts.vehicle }, pause);
   return (
     analysis && storage.reports.add({ facts: { endedBy: "stop", ...facts }, faultCodes, packed, analysis })
   );

@@ -1,6 +1,6 @@
 import { withoutPositions } from "../../analysis/withoutPositions.js";
 import { RECORDED_CHANNELS } from "../../shapes/channels.js";
-import { writeDriveCsv } from "../driveCsv.js";
+import { writeDriveCsv } from "../../logs/driveCsv.js";
 
 /**
  * A trip's samples as a drive file. Without positions, its track stands in: heights count from the start, and a speed

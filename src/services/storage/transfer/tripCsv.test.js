@@ -1,6 +1,6 @@
 import { MONDAY_MS, addCar, addTrip, newStorage } from "../../../../test/scratchTrips.js";
 import { playDrive } from "../../simulation/playDrive.js";
-import { readDriveCsv } from "../driveCsv.js";
+import { readDriveCsv } from "../../logs/driveCsv.js";
 import { tripToCsv } from "./tripCsv.js";
 
 let storage, vehicle, tripId;

@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 import { CHANNELS, RECORDED_CHANNELS } from "../shapes/channels.js";
-import { MAX_DRIVE_CSV_MB, readDriveCsv, writeDriveCsv } from "./driveCsv.js";
+import { readDriveCsv, writeDriveCsv } from "./driveCsv.js";
+import { MAX_FILE_MB } from "./limits.js";
 
 const CLEAN = `t_s,lat,lon,gps_speed_kmh,rpm,maf_gs
 0,51.5,-0.125,0,850,
@@ -61,7 +62,7 @@ describe("readDriveCsv", () => {
   });
 
   it("refuses a file past the size limit", () => {
-    expect(() => readDriveCsv(" ".repeat(MAX_DRIVE_CSV_MB * 1e6 + 1))).toThrow("larger than 50 MB");
+    expect(() => readDriveCsv(" ".repeat(MAX_FILE_MB * 1e6 + 1))).toThrow("larger than 50 MB");
   });
 
   it("reads back whatever was written, in either spelling of numbers", () => {

@@ -1,11 +1,10 @@
 import Papa from "papaparse";
 import { CHANNELS, RECORDED_CHANNELS } from "../shapes/channels.js";
-import { readNumber } from "./csvNumbers.js";
-import { lineError, readCsvTable } from "./csvTable.js";
-import { LAST_SECOND } from "./sampleRows.js";
+import { lineError, readCell } from "./csvRows.js";
+import { readCsvTable } from "./csvTable.js";
+import { checkSize } from "./limits.js";
 
-/** Twelve hours at ten rows a second fit. */
-export const MAX_DRIVE_CSV_MB = 50;
+export const TIME_COLUMN = "t_s";
 
 /** Release 1.0.0's columns keep their places, three that the app has no use for among them. Later ones follow. */
 const FIRST_NAMES = (
@@ -21,8 +20,6 @@ const COLUMNS = Object.fromEntries([
 ]);
 const USED_NAMES = Object.keys(COLUMNS).filter((name) => COLUMNS[name]);
 const MOVEMENT_NAMES = ["lat", "gps_speed_kmh", "obd_speed_kmh"];
-const MAX_MAGNITUDE = { t_s: LAST_SECOND, lat: CHANNELS.lat.max, lon: CHANNELS.lon.max };
-const MAX_OTHER_MAGNITUDE = 1e7;
 
 const readHeader = (names, line) => {
   const strangers = names.filter((name) => !(name in COLUMNS));
@@ -46,25 +43,19 @@ const readRow = ({ cells, line }, columns, decimalMark) => {
   const row = {};
   for (const { name, index } of columns) {
     if (!cells[index]) continue;
-    try {
-      const value = readNumber(cells[index], decimalMark);
-      const limit = MAX_MAGNITUDE[name] ?? MAX_OTHER_MAGNITUDE;
-      if (Math.abs(value) > limit) throw new Error(`is outside -${limit} to ${limit}`);
-      if (value !== null) row[COLUMNS[name]] = value;
-    } catch (error) {
-      throw lineError(line, `${name} "${cells[index].slice(0, 40)}" ${error.message}`);
-    }
+    const value = readCell(cells[index], { name, channel: COLUMNS[name], decimalMark }, line);
+    if (value !== null) row[COLUMNS[name]] = value;
   }
   if (row.tS === undefined) throw lineError(line, "t_s is empty");
+  if ((row.lat === undefined) === (row.lon === undefined)) return row;
   const { lat, lon, ...withoutPosition } = row;
-  return lat === undefined || lon === undefined ? withoutPosition : row;
+  return withoutPosition;
 };
 
 /** Drive rows `{ tS, ...sample fields }` in the file's order, without the fields whose cells are empty. */
 export const readDriveCsv = (source) => {
-  if (source.length > MAX_DRIVE_CSV_MB * 1e6)
-    throw new Error(`The file is larger than ${MAX_DRIVE_CSV_MB} MB.`);
-  const { columns, body, decimalMark } = readCsvTable(source, "t_s", readHeader);
+  checkSize(source.length);
+  const { columns, body, decimalMark } = readCsvTable(source, TIME_COLUMN, readHeader);
   return body.map((row) => readRow(row, columns, decimalMark));
 };
 

@@ -1,5 +1,8 @@
-const PLAIN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
-const UNKNOWN = /^(|-|–|na|n\/a|#n\/a|nan|null|none)$/i;
+import { MAX_NUMBER_LENGTH } from "./limits.js";
+
+/** Each digit can match in one way only, so a long cell takes no more than its length. */
+const PLAIN = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
+const UNKNOWN = /^(|-|–|na|n\/a|#n\/a|nan|null|none|-?∞|-?infinity)$/i;
 const GROUPING_SPACES = /(\d)[ \u00a0\u202f'’](?=\d{3}(?!\d))/g;
 /** "1,234" is a thousand or so in London and a little over one in Berlin. */
 const AMBIGUOUS = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
@@ -19,8 +22,8 @@ const readWith = (mark, text) => {
 };
 
 /** The decimal mark that the clear cases among `cells` agree on, or null. */
-export const findDecimalMark = (cells) => {
-  const clear = cells.filter((cell) => !AMBIGUOUS.test(cell.trim()));
+const findDecimalMark = (cells) => {
+  const clear = cells.filter((cell) => cell.length <= MAX_NUMBER_LENGTH && !AMBIGUOUS.test(cell.trim()));
   const marks = Object.keys(SPELLINGS).filter((mark) =>
     clear.some((cell) => cell.includes(mark) && Number.isFinite(readWith(mark, tidy(cell)))),
   );
@@ -29,6 +32,7 @@ export const findDecimalMark = (cells) => {
 
 /** A number as a spreadsheet spells it, or null for an empty cell. Throws with the reason for anything else. */
 export const readNumber = (cell, decimalMark) => {
+  if (cell.length > MAX_NUMBER_LENGTH) throw new Error("is too long for a number");
   if (decimalMark === "." && PLAIN.test(cell)) return Number(cell);
   const text = tidy(cell);
   if (UNKNOWN.test(text)) return null;
@@ -43,3 +47,7 @@ export const readNumber = (cell, decimalMark) => {
   if (value === undefined) throw new Error("is not a number");
   return value;
 };
+
+/** The decimal mark of a table's number cells. Between commas it is a point, unless quoted cells say otherwise. */
+export const decimalMarkOf = (cells, delimiter) =>
+  delimiter === "," && !cells.some((cell) => cell.includes(",")) ? "." : findDecimalMark(cells);

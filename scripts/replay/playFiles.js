@@ -1,0 +1,72 @@
+import { newResult } from "../../src/services/recording/importFiles.js";
+import { recordingsIn, storeRecordings } from "../../src/services/recording/importLog.js";
+import { channelsOf } from "../../src/services/shapes/channels.js";
+import { DEFAULT_AUTO_END_MIN, playDrive } from "../../src/services/simulation/playDrive.js";
+import { remarksOn } from "../../src/services/wording/imports.js";
+import { readCsvFile, readLogFile } from "./driveFile.js";
+import { readFillUps } from "./fillUpFile.js";
+
+/** The app's own files hold no dates, so each drive is played on the first morning after the one before has ended. */
+const FIRST_ORIGIN_MS = new Date(2024, 0, 1, 8).getTime();
+const DAY_S = 86_400;
+const HOUR_S = 3600;
+
+// A plan is `{ startMs, nextMs, play(storage, vehicle) }`, and `play` gives the ids of its trips.
+
+/** The app's own CSV goes through the simulated adapter and the recorder. */
+const planPlaying = ({ drives }, firstMs, { file, phone }) => {
+  let nextMs = firstMs;
+  const dated = drives.map((rows) => {
+    const originMs = nextMs;
+    nextMs += Math.ceil((Math.max(-rows[0].tS, rows.at(-1).tS) + HOUR_S) / DAY_S) * DAY_S * 1000;
+    return { rows, originMs };
+  });
+  const play = async (storage, vehicle) => {
+    const tripIds = [];
+    try {
+      for (const drive of dated) tripIds.push(...(await playDrive({ storage, vehicle, phone, ...drive })));
+    } catch (error) {
+      throw new Error(`${file}: The drive could not be played. ${error.stack}`);
+    }
+    return tripIds;
+  };
+  return { startMs: firstMs + Math.floor(drives[0][0].tS) * 1000, nextMs, play };
+};
+
+/** Another app's file is imported, with its own dates. */
+const planImport = async (log, firstMs, { file, phone, savedMs }) => {
+  if (phone) for (const row of log.drives.flat()) for (const name of channelsOf("engine")) delete row[name];
+  const recordings = await recordingsIn(log, { savedMs, autoEndMin: DEFAULT_AUTO_END_MIN });
+  const play = async (storage, vehicle) => {
+    const result = { ...newResult(file), app: log.app, notes: log.notes };
+    await storeRecordings(storage, { log, recordings, result }, { vehicle, keepsRoute: () => true });
+    storage.connection.announce();
+    for (const remark of remarksOn(result)) console.error(`${file}: ${remark}`);
+    return result.tripIds;
+  };
+  const last = recordings.at(-1);
+  const nextMs = last ? last.originMs + (last.samples.at(-1).t + HOUR_S) * 1000 : firstMs;
+  return { startMs: recordings[0]?.originMs ?? firstMs, nextMs, play };
+};
+
+/** Gives the vehicle's id, and `sources`: each `{ file, tripIds }`. */
+export const playFiles = async ({ storage }, { files, phone, fillUpFile, ...options }) => {
+  // A mistake in the last file should not come to light only after all the others have been played.
+  const plans = [];
+  for (const file of files) {
+    const firstMs = plans.at(-1)?.nextMs ?? FIRST_ORIGIN_MS;
+    const plan = (log, savedMs) =>
+      (log.app ? planImport : planPlaying)(log, firstMs, { file, phone, savedMs });
+    plans.push({ file, ...(await readLogFile(file, options.vehicle.fuelType, plan)) });
+  }
+  const startsMs = [...plans.map(({ startMs }) => startMs), plans.at(-1).nextMs];
+  const fillUps = fillUpFile
+    ? await readCsvFile(fillUpFile, (text) => readFillUps(text, options.vehicle, startsMs))
+    : [];
+
+  const vehicle = await storage.vehicles.add(options.vehicle);
+  for (const fillUp of fillUps) await storage.fillUps.add({ vehicleId: vehicle.id, ...fillUp });
+  const sources = [];
+  for (const { file, play } of plans) sources.push({ file, tripIds: await play(storage, vehicle) });
+  return { vehicleId: vehicle.id, sources };
+};

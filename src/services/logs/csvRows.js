@@ -1,0 +1,93 @@
+import Papa from "papaparse";
+import { CHANNELS } from "../shapes/channels.js";
+import { readNumber } from "./csvNumbers.js";
+import { MAX_LINES, MAX_LINE_LENGTH } from "./limits.js";
+
+/** A header is looked for in this much of a file. */
+export const HEAD_LENGTH = 2 * MAX_LINE_LENGTH;
+const BATCH_LENGTH = 2 * MAX_LINE_LENGTH;
+const QUOTED_LENGTH = 40;
+const MAX_MAGNITUDE = { lat: CHANNELS.lat.max, lon: CHANNELS.lon.max };
+const MAX_OTHER_MAGNITUDE = 1e7;
+
+export const lineError = (line, cause) => new Error(`Line ${line}: ${cause}.`);
+
+export const quoted = (cell) => `"${cell.trim().slice(0, QUOTED_LENGTH)}"`;
+
+/** "GPS Speed (km/h)" and "gps_speed_km_h" are one name. */
+export const plainName = (cell) =>
+  cell
+    .replace("℃", "C")
+    .replace("℉", "F")
+    .toLowerCase()
+    .match(/[a-z\d]+/g)
+    ?.join("_") ?? "";
+
+export const isFilled = (cell) => cell.trim() !== "";
+
+/** The number in a cell of the column `name`, or null if it holds none. */
+export const readCell = (cell, { name, channel, decimalMark }, line) => {
+  try {
+    const value = readNumber(cell, decimalMark);
+    const limit = MAX_MAGNITUDE[channel] ?? MAX_OTHER_MAGNITUDE;
+    if (value > limit || value < -limit) throw new Error(`is outside -${limit} to ${limit}`);
+    return value;
+  } catch (error) {
+    throw lineError(line, `${name} ${quoted(cell)} ${error.message}`);
+  }
+};
+
+export const withPlainLineEnds = (source) => {
+  if (source.includes("\0")) throw new Error("The file is not UTF-8 text. Save it as CSV UTF-8.");
+  return source.replace(/^\ufeff/, "").replace(/\r\n?/g, "\n");
+};
+
+export const checkLines = (text) => {
+  for (let from = 0, line = 1; from < text.length; line++) {
+    const to = text.indexOf("\n", from) + 1 || text.length;
+    if (to - from > MAX_LINE_LENGTH)
+      throw lineError(line, `it has more than ${MAX_LINE_LENGTH / 1000},000 characters`);
+    if (line > MAX_LINES) throw new Error(`The file has more than ${MAX_LINES / 1e6} million lines.`);
+    from = to;
+  }
+};
+
+const countLineEnds = (text) => text.split("\n").length - 1;
+
+/** The first line with a cell whose plain name matches `key`, after any title rows, and the delimiter beside it. */
+export const findHeader = (text, key) => {
+  const name = `(?:${key.replace(/_/g, "[ ()_-]{1,3}")})\\)?`;
+  const cell = new RegExp(`^(?:[^\\n]*?([,;\\t|]))?[ "#]*${name}[ "]*(?:([,;\\t|])|$)`, "im");
+  const found = cell.exec(text.slice(0, HEAD_LENGTH));
+  return found && { index: found.index, delimiter: found[2] ?? found[1] ?? "," };
+};
+
+/**
+ * The rows from `index` on that hold something, each `{ cells, line }`, in batches of `{ rows, share }`. No more than
+ * a batch is ever held, so blank lines and unwanted cells cost no memory.
+ */
+export function* rowBatches(text, { index, delimiter }) {
+  let line = 1 + countLineEnds(text.slice(0, index));
+  for (let from = index; from < text.length;) {
+    const batch = text.slice(from, from + BATCH_LENGTH);
+    const isLast = from + batch.length === text.length;
+    const { data, errors, meta } = new Papa.Parser({ delimiter, newline: "\n" }).parse(batch, 0, !isLast);
+    const length = isLast ? batch.length : meta.cursor;
+    const hasTallRows = countLineEnds(batch.slice(0, length)) > data.length - (isLast ? 1 : 0);
+    const soundCount = Math.min(data.length, errors[0]?.row ?? Infinity);
+    const rows = [];
+    for (let i = 0; i < soundCount; i++) {
+      const cells = data[i];
+      if (cells[0].trim() || cells.some(isFilled)) rows.push({ cells, line });
+      line += hasTallRows ? 1 + countLineEnds(cells.join("")) : 1;
+    }
+    if (soundCount < data.length || !length) throw lineError(line, "a quotation mark is not closed");
+    from += length;
+    yield { rows, share: from / text.length };
+  }
+}
+
+export const checkWidth = ({ cells, line }, width) => {
+  if (cells.length > width && cells.slice(width).some(isFilled))
+    throw lineError(line, `the row has ${cells.length} cells, and the header only ${width}`);
+};

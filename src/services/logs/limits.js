@@ -1,0 +1,17 @@
+// What a file may hold. Each is checked before the work that it bounds.
+
+/** Twelve hours at ten rows a second fit. */
+export const MAX_FILE_MB = 50;
+export const MAX_LINES = 1_500_000;
+export const MAX_LINE_LENGTH = 100_000;
+export const MAX_NUMBER_LENGTH = 40;
+export const MAX_DRIVE_H = 48;
+export const MAX_LOGGED_H = 100;
+
+export const checkSize = (size) => {
+  if (size > MAX_FILE_MB * 1e6) throw new Error(`The file is larger than ${MAX_FILE_MB} MB.`);
+};
+
+export const checkLogged = (seconds) => {
+  if (seconds > MAX_LOGGED_H * 3600) throw new Error(`The file holds more than ${MAX_LOGGED_H} hours.`);
+};

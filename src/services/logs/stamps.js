@@ -1,0 +1,112 @@
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+import { isExists } from "date-fns/isExists";
+
+// A wall time is what a clock showed, as the milliseconds that the same reading would be in UTC.
+
+/** How Android abbreviates each month in the languages of western and central Europe, Turkish and Russian. */
+const MONTHS = [
+  /^(jan|jän|ene|gen|sty|oca|tammi|янв)/,
+  /^(f[eé]v|feb|lut|şub|helmi|фев)/,
+  /^(m[aä]r(?!ras)|mrt|mrz|maa|мар)/,
+  /^(a[pbv]r|kwi|nis|huhti|апр)/,
+  /^(ma[yijg]|mei|touko|ма[йя])/,
+  /^(jun|juin|giu|cze|haz|kesä|июн)/,
+  /^(jul|juil|lug|lip|tem|heinä|июл)/,
+  /^(aug|ago|aoû|sie|ağu|elo|авг)/,
+  /^(se[pt]|wrz|eyl|syys|сен)/,
+  /^(o[ckut]t|paź|eki|loka|окт)/,
+  /^(nov|lis|kas|marras|ноя)/,
+  /^(d[eéi][cz]|des|gru|ara|joulu|дек)/,
+];
+
+/** Hours east of UTC. Letters that mean several zones, such as CST, IST and BST, are left out. */
+const ZONES = {
+  ...{ UTC: 0, GMT: 0, WET: 0, WEST: 1, CET: 1, MEZ: 1, CEST: 2, MESZ: 2, EET: 2, EEST: 3, MSK: 3 },
+  ...{ EST: -5, EDT: -4, CDT: -5, MST: -7, MDT: -6, PDT: -7, JST: 9, AEST: 10, AEDT: 11, NZST: 12, NZDT: 13 },
+};
+const OFFSET = /([+-])(\d\d):?([0-5]\d)$/;
+const MAX_OFFSET_MIN = 14 * 60;
+
+const TIME_OF_DAY = /(?:^|[ T])(\d\d?):([0-5]\d):([0-5]\d)(?:[.,](\d+))?(?:\s?([ap])\.? ?m\.?)?$/i;
+const DATE_PARTS = /^(\d{1,4})([-/. ])([^-/. ]{1,12})\.?[-/. ](\d{1,4}),?$/;
+const JAVA_DATE = /^\S+ (\w{3}) (\d\d?) (\d\d:\d\d:\d\d) (\S+) (\d{4})$/;
+const IN_NAME = /(\d{4})-?(\d\d)-?(\d\d)[ _T-](\d\d)[-.:_]?([0-5]\d)(?:[-.:_]?([0-5]\d))?/;
+const YEARS = { first: 1990, last: 2100 };
+
+const monthOf = (word) => MONTHS.findIndex((month) => month.test(word.toLowerCase())) + 1;
+
+const midnightOf = (year, month, day) =>
+  year >= YEARS.first && year <= YEARS.last && isExists(Number(year), month - 1, Number(day))
+    ? Date.UTC(year, month - 1, day)
+    : null;
+
+/** Between numbers that could each be the month, points put the day first. Slashes and dashes leave it open. */
+const readDate = (text, { nearMs, isMonthFirst }) => {
+  const [, first, mark, middle, last] = DATE_PARTS.exec(text.trim()) ?? [];
+  if (!first) return null;
+  if (first.length === 4) return midnightOf(first, middle, last);
+  const year = last.length === 2 ? `20${last}` : last;
+  if (/\D/.test(middle)) return midnightOf(year, monthOf(middle), first);
+  const [dayFirst, monthFirst] = [midnightOf(year, middle, first), midnightOf(year, first, middle)];
+  if (mark === "." || !dayFirst || !monthFirst || dayFirst === monthFirst) return dayFirst ?? monthFirst;
+  const near = [monthFirst, dayFirst].find((ms) => Math.abs(ms - nearMs) < 2 * millisecondsInDay);
+  return near ?? (isMonthFirst ? monthFirst : null);
+};
+
+const msIntoDay = ([, hours, minutes, seconds, fraction, half]) => {
+  const hour = half ? (hours % 12) + (half.toLowerCase() === "p" ? 12 : 0) : Number(hours);
+  return hour < 24 ? (hour * 3600 + minutes * 60 + Number(`${seconds}.${fraction ?? 0}`)) * 1000 : null;
+};
+
+/** The milliseconds since midnight of "15:49:36.4" or "03:49:36 PM", or null. A date before it is passed over. */
+export const readTimeOfDay = (cell) => {
+  const found = TIME_OF_DAY.exec(cell.trim());
+  return found && msIntoDay(found);
+};
+
+/**
+ * Gives what reads a date and time as a wall time, or null. A date that is open to two readings is the one near
+ * `nearMs`, else month first if `isMonthFirst`.
+ */
+export const createStampReader = (hints = {}) => {
+  let [dateText, midnightMs] = ["", null];
+  return (cell) => {
+    const found = TIME_OF_DAY.exec(cell.trim());
+    if (!found) return null;
+    const text = found.input.slice(0, found.index);
+    if (text !== dateText) [dateText, midnightMs] = [text, readDate(text, hints)];
+    const ms = msIntoDay(found);
+    return midnightMs === null || ms === null ? null : midnightMs + ms;
+  };
+};
+
+/** The minutes east of UTC of a zone's letters, or of a text that ends in an offset. Undefined if unknown. */
+export const readZone = (text) => {
+  const [, sign, hours, minutes] = OFFSET.exec(text) ?? [];
+  const eastMin = sign ? (sign === "-" ? -1 : 1) * (hours * 60 + Number(minutes)) : ZONES[text] * 60;
+  return Math.abs(eastMin) <= MAX_OFFSET_MIN ? eastMin + 0 : undefined;
+};
+
+/** Gives what reads "Wed Feb 23 06:39:25 GMT+08:00 2022" as `{ wallMs, utcOffsetMin }`, or null. */
+export const createJavaDateReader = () => {
+  const readStamp = createStampReader();
+  return (cell) => {
+    const [, month, day, time, zone, year] = JAVA_DATE.exec(cell.trim()) ?? [];
+    const wallMs = year && readStamp(`${day}-${month}-${year} ${time}`);
+    return wallMs ? { wallMs, utcOffsetMin: readZone(zone.toUpperCase()) } : null;
+  };
+};
+
+/** The wall time in a name such as "2019-03-22 07-20-09.csv" or "trip-2026-01-05-0815.csv", or null. */
+export const wallTimeInName = (name) => {
+  const [, year, month, day, hours, minutes, seconds = 0] = IN_NAME.exec(name) ?? [];
+  const midnightMs = year && hours < 24 && midnightOf(year, month, day);
+  return midnightMs ? midnightMs + (hours * 3600 + minutes * 60 + Number(seconds)) * 1000 : null;
+};
+
+/** The moment at which a clock showed `wallMs`. With no offset, it is the phone's own clock. */
+export const momentOf = (wallMs, utcOffsetMin) => {
+  if (utcOffsetMin !== undefined) return wallMs - utcOffsetMin * millisecondsInMinute;
+  const inPhoneZone = (nearMs) => wallMs + new Date(nearMs).getTimezoneOffset() * millisecondsInMinute;
+  return inPhoneZone(inPhoneZone(wallMs));
+};

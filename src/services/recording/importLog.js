@@ -1,0 +1,93 @@
+import { millisecondsInHour } from "date-fns/constants";
+import { onPhoneClock } from "../../utils/calendar.js";
+import { MAX_DRIVE_H, checkLogged } from "../logs/limits.js";
+import { toSeconds } from "../logs/toSeconds.js";
+import { toColumns } from "../shapes/channels.js";
+import { packedWithoutPositions } from "../storage/packing/packedWithoutPositions.js";
+import { figuresOf } from "../storage/reportRepository.js";
+import { isRecordingHere, isTimeTaken } from "../trips/duplicates.js";
+import { packAndAnalyse } from "../trips/takeIn.js";
+import { cutIntoTrips } from "./cutIntoTrips.js";
+import { defaultTripTitle } from "./tripTitle.js";
+
+/** Between drives whose dates are made up. */
+const BREAK_MS = millisecondsInHour;
+
+const spanOf = (samples) => ({ fromS: samples[0].t, toS: samples[samples.length - 1].t });
+
+/** The second 0 of each drive. One with no date follows the one before, and an undated file ends at `savedMs`. */
+const originsOf = ({ originMs }, drives, savedMs) => {
+  const spans = drives.map(spanOf);
+  const origins = [0];
+  for (let i = 1; i < spans.length; i++)
+    origins.push(origins[i - 1] + (spans[i - 1].toS - spans[i].fromS) * 1000 + BREAK_MS);
+  const lengthMs = origins[origins.length - 1] + spans[spans.length - 1].toS * 1000;
+  return origins.map((ms) => ms + (originMs ?? Math.floor(savedMs / 1000) * 1000 - lengthMs));
+};
+
+/**
+ * The recordings in a log, each `{ samples, originMs, isDated, endedBy, hasMoved }`. Past a limit it throws, before
+ * anything is stored.
+ *
+ * @param {import("../shapes/driveLog.js").DriveLog} log
+ */
+export const recordingsIn = async (log, { savedMs, autoEndMin, pause }) => {
+  const drives = log.drives.map(toSeconds).filter((samples) => samples.length);
+  if (!drives.length) return [];
+  checkLogged(drives.reduce((seconds, samples) => seconds + samples.length, 0));
+  const origins = originsOf(log, drives, savedMs);
+  const recordings = [];
+  for (const [i, drive] of drives.entries()) {
+    for (const { samples, ...ending } of await cutIntoTrips(drive, { autoEndMin, pause })) {
+      const { fromS, toS } = spanOf(samples);
+      if (toS - fromS > MAX_DRIVE_H * 3600) throw new Error(`A drive lasts more than ${MAX_DRIVE_H} hours.`);
+      for (const sample of samples) sample.t -= fromS;
+      const isDated = i === 0 && log.originMs !== null;
+      recordings.push({ ...ending, samples, originMs: origins[i] + fromS * 1000, isDated });
+    }
+  }
+  return recordings;
+};
+
+/**
+ * Stores each of a log's `recordings` that is a trip and not here yet, unannounced, and counts it in `result` at once.
+ * `keepsRoute(startedAt)` says whether its positions may be stored. `pause(share)` is awaited between steps.
+ *
+ * @param {import("../shapes/driveLog.js").FileResult} result
+ */
+export const storeRecordings = async (
+  storage,
+  { log, recordings, result },
+  { vehicle, keepsRoute, pause },
+) => {
+  // The app names its own CSV by the trip's start, which comes after the wait that is trimmed off.
+  let shiftMs = log.app || log.originMs === null ? 0 : null;
+  for (const [i, { isDated, endedBy, hasMoved, ...recording }] of recordings.entries()) {
+    const wait = () => pause?.(i / recordings.length);
+    await wait();
+    const samples = toColumns(recording.samples);
+    const { packed, analysis } = await packAndAnalyse({ samples, vehicle }, wait);
+    if (!analysis) {
+      if (hasMoved) result.tooShort++;
+      continue;
+    }
+    shiftMs ??= log.originMs - (recording.originMs + analysis.startT * 1000);
+    const originMs = recording.originMs + shiftMs;
+    const trip = figuresOf({ originMs }, analysis);
+    const isHere =
+      (isDated && (await isTimeTaken(storage, vehicle.id, trip))) ||
+      (!(isDated && log.app) && (await isRecordingHere(storage, samples, trip)));
+    if (isHere) {
+      result.alreadyHere++;
+      continue;
+    }
+    const { utcOffsetMin } = log.zones.find(({ untilMs }) => untilMs >= trip.startedAt) ?? {};
+    const title = defaultTripTitle(onPhoneClock(trip.startedAt, utcOffsetMin));
+    const facts = { vehicle, originMs, utcOffsetMin, title, endedBy, imported: true };
+    const kept = keepsRoute(trip.startedAt) ? packed : await packedWithoutPositions(packed);
+    result.tripIds.push(await storage.reports.add({ facts, faultCodes: [], packed: kept, analysis }));
+    result.distanceKm += trip.distanceKm;
+    if (!isDated && !result.notes.some(({ kind }) => kind === "undated"))
+      result.notes.push({ kind: "undated" });
+  }
+};
