@@ -34,7 +34,7 @@ const reportShown = (page) =>
 /** The words and charts of the newest trips' reports. */
 const readReports = async (page, count) => {
   await openTab(page, "Trips");
-  const rows = page.getByRole("button", { name: /(Beetle|\. Demo)\. / });
+  const rows = page.getByRole("button", { name: /^(?!Progress).*(Beetle|\. Demo)\. / });
   const reports = [];
   for (let i = 0; i < count; i++) {
     await rows.nth(i).click();
@@ -50,7 +50,10 @@ const readReports = async (page, count) => {
 const foundInBrowser = (page, texts) =>
   page.evaluate(async (wanted) => {
     const read = async (entry) => {
-      if (entry.kind === "file") return (await entry.getFile()).text();
+      if (entry.kind === "file") {
+        // A file that the app writes to meanwhile has to be read again.
+        return (await entry.getFile()).text().catch(() => read(entry));
+      }
       return (await Promise.all((await Array.fromAsync(entry.values())).map(read))).join();
     };
     const stored = (await read(await navigator.storage.getDirectory())) + JSON.stringify(localStorage);
