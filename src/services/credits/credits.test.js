@@ -118,6 +118,21 @@ test("the receipt brings the balance back when the ledger is gone, and a failed 
   expect(app.balance()).toBe(15);
 });
 
+test("a ledger that release 1.0.0 wrote opens whole, with no receipt to fall back on", async () => {
+  const phone = createPhone();
+  const released = JSON.stringify([
+    { id: "a", delta: 4, reason: "carried", earlierTokens: ["old"] },
+    { id: "b", delta: 10, reason: "purchase", purchaseToken: "new", at: 1 },
+    { id: "c", delta: -1, reason: "use", at: 2 },
+    { id: "d", delta: 1, reason: "refund", at: 3 },
+    { id: "e", delta: -1, reason: "use", open: true, at: 4 },
+  ]);
+  phone.ledger = released;
+  const app = launch(phone);
+  expect([await app.ledger.load(), app.balance(), phone.ledger]).toEqual([["e"], 13, released]);
+  expect(phone.receipt).toEqual({ unspent: 14, grantGiven: true, purchaseTokens: ["old", "new"] });
+});
+
 test.each(['[{"id":"a","del', "", "{}", "[]", '[{"id":"a","delta":"5"}]'])(
   "a ledger that reads %j is made again from the receipt",
   async (damaged) => {

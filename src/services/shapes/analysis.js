@@ -1,13 +1,14 @@
 /**
  * @typedef {object} Analysis What `analyseTrip` makes of one recording. It never depends on another trip.
  * @property {number} startT The recording's second at which the trip starts.
- * @property {object} figures The trip's columns. `fuelUsedL` and `lPer100` are as measured, before the pump.
+ * @property {import("./report.js").Figures} figures
  * @property {TripSums} sums
  * @property {Lessons} lessons
- * @property {object} report Bounded JSON for the screens. Its `stretches` are `CandidateStretch[]`, and its `steady`
- * is a `SteadyCurve` as measured, before the pump.
- * @property {object | null} route The only part that holds positions.
- * @property {object} series One value a second. It is not stored.
+ * @property {import("./report.js").Report} report
+ * @property {import("./report.js").PhaseTotal[]} phases
+ * @property {import("./report.js").EngineSignal[]} signals
+ * @property {import("./report.js").Route | null} route The only part that holds positions.
+ * @property {import("./cleanTrip.js").Series} series With `accelMs2` and `phase`. It is not stored.
  */
 
 /**

@@ -1,5 +1,5 @@
 /**
- * @typedef {object} Trip A stored trip. It also has the figures of its last analysis, which are null before the first.
+ * @typedef {object} Trip A stored trip. It also has the `Figures` of its last analysis, null before the first.
  * @property {string} id
  * @property {string} vehicleId
  * @property {string} vehicleName
@@ -23,8 +23,10 @@
 /**
  * @typedef {object} LoadedReport All that a Trip Report shows.
  * @property {Trip} trip
- * @property {object | null} report Null until the trip is complete, while it is stale, and if it cannot be made again.
- * @property {object | null} route As last drawn, also where there is no report.
+ * @property {import("./report.js").Report | null} report Null unless the trip is complete and its report current.
+ * @property {import("./report.js").Route | null} route As last drawn, also where there is no report.
+ * @property {import("./report.js").PhaseTotal[]} [phases]
+ * @property {import("./report.js").EngineSignal[]} [signals]
  * @property {import("./car.js").Car} [car]
  * @property {import("./explanation.js").Explanation} [explanation]
  */

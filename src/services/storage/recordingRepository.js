@@ -9,7 +9,7 @@ import { reviseTrips } from "./tripRows.js";
 const addNotice = (db, kind, tripId) =>
   kind && db.runAsync(`INSERT OR IGNORE INTO notices (kind, trip) VALUES (?, ${TRIP_KEY})`, [kind, tripId]);
 
-/** A trip that ends again or reopens takes back its earlier report, and the news of it. */
+/** A trip that ends again or reopens makes its earlier report stale, and takes back the news of it. */
 const changeState = async (db, tripId, changes) => {
   await reviseTrips(db, { ...changes, inExport: false }, `key = ${TRIP_KEY}`, [tripId]);
   await db.runAsync(

@@ -83,7 +83,7 @@ export const createReportRepository = (connection, { newId }) => ({
       else await updateTrip(db, id, { analysisVersion: 0, failedVersion: ANALYSIS_VERSION });
     }),
 
-  /** `{ trip, route }` and the report's parts, without reading a sample. `report` is null unless current and whole. */
+  /** A `LoadedReport` without its car and explanation, or null. It reads no sample. */
   get: (tripId) =>
     connection.run(async (db) => {
       const trip = await readTrip(db, tripId);

@@ -49,7 +49,10 @@ export const newTripRow = (
   ...{ id, vehicleId: vehicle.id, originMs, utcOffsetMin, startedAt: originMs },
 });
 
-/** For use inside a transaction. See `put`. */
+/**
+ * Stores a finished trip, inside a transaction, and gives its key. It is listed by the figures in `trip` until its
+ * report is made. A trip with the same id gets the new recording, and keeps the fields left out.
+ */
 export const putTrip = async (db, { trip, faultCodes, packed }) => {
   const row = {
     ...pick(trip, [...TRIP_FACTS, ...TRIP_FIGURES, "startedAt", "endedAt"]),
@@ -73,12 +76,6 @@ export const createTripRepository = (connection, { newId }) => ({
       await insertRow(db, "trips", { ...newTripRow(id, facts), state: "recording" });
       return readTrip(db, id);
     }),
-
-  /**
-   * Stores a finished trip, unannounced, from `{ trip, faultCodes, packed }`. It is listed by the figures in `trip`
-   * until its report is made. A trip with the same id gets the new recording, and keeps the fields left out.
-   */
-  put: (whole) => connection.transaction((db) => putTrip(db, whole)),
 
   get: (id) => connection.run((db) => readTrip(db, id)),
 

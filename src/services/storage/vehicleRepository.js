@@ -10,6 +10,7 @@ const SELECT = `
     EXISTS (SELECT 1 FROM trips WHERE vehicleId = vehicles.id) AS hasTrips
   FROM vehicles`;
 
+/** @returns {import("../shapes/vehicle.js").Vehicle | null} */
 const fromRow = (row) => {
   if (!row) return null;
   requireIntact(row.fuelType);

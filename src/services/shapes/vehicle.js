@@ -1,0 +1,19 @@
+/**
+ * @typedef {object} Vehicle
+ * @property {string} id
+ * @property {string} name
+ * @property {string} fuelType A key of `FUEL_TYPES`.
+ * @property {string} massClass A key of `MASS_CLASSES`.
+ * @property {number | null} displacementL
+ * @property {number | null} tankL
+ * @property {number | null} pricePerL As typed, for a vehicle without priced fill-ups.
+ * @property {string | null} adapterId
+ * @property {string[]} supportedPids
+ * @property {string | null} saidFuelType The fuel that the car itself last named, so that its word wins only once.
+ * @property {boolean} archived
+ * @property {boolean} demo
+ * @property {boolean} hasTrips
+ * @property {number} createdAt
+ */
+
+export {};
