@@ -113,7 +113,7 @@ test("nothing is requested from another origin, from onboarding to export, wipe 
   await importFile(page, exported.subarray(0, -100));
   await expect(page.getByRole("alert")).toContainText("its end is missing");
   await importFile(page, exported);
-  await expect(page.getByText("Added 15 trips and 1 vehicle.")).toBeVisible();
+  await expect(page.getByText("Added 15 trips, 3 fill-ups and 1 vehicle.")).toBeVisible();
   await importFile(page, exported);
   await expect(page.getByText("15 trips were already here.")).toBeVisible();
   await press(page, "Back");
