@@ -31,6 +31,15 @@ describe.each([
   });
 });
 
+test.each([
+  [15, 1.5],
+  [1, 2],
+])("jumps of 15 m that last %i s are no climb among scatter of %d m", async (lastsS, deviationM) => {
+  const rough = noise(1, deviationM);
+  const jumping = ({ t }) => ({ altM: 400 + rough() + (t % 30 >= 30 - lastsS ? 15 : 0) });
+  expectWithin((await figuresOf(drive(hop(100, 580), jumping))).climbM, 0, 10);
+});
+
 test("a height that is repeated for 12 s and then catches up is still a hill", async () => {
   let heldM;
   const stale = ({ t }, metres) => ({ altM: (heldM = t % 12 ? heldM : 400 + hill(metres)) });
