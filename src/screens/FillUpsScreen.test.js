@@ -142,6 +142,19 @@ test("each tank has the pump beside the app, and one that corrects nothing says 
   expect(screen.getByText(/^Too little of this tank was recorded/)).toBeOnTheScreen();
 });
 
+test("a mistyped total is questioned as it is typed, and prices no trip if it is saved", async () => {
+  for (const day of [0, 1]) await addFillUp(day, { cost: 72 });
+  await openVehicles();
+  await press("Add fill-up");
+  await type(AMOUNT, "40");
+  await type(ODOMETER, "53 200");
+  await type(PAID, "7200");
+  expect(screen.getByText(/^That is €180\.00\/L, against €1\.80\/L before\. Check/)).toBeOnTheScreen();
+  await press("Save");
+  await press(/^Fill-ups/);
+  expect(await screen.findAllByText(/^Its price is far from the others/)).toHaveLength(1);
+});
+
 test("a long list comes in pages, and the tank across two pages is whole", async () => {
   for (const day of range(23)) await addFillUp(day, { full: day !== 2, litres: 30 });
   await openVehicles();

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useFormat } from "../../hooks/useFormat.js";
-import { fillUpInBrief, whyNoCorrection } from "../../services/wording/pump.js";
+import { ODD_PRICE, fillUpInBrief, whyNoCorrection } from "../../services/wording/pump.js";
 import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
 import { FigureRow } from "../FigureRow.js";
@@ -22,7 +22,7 @@ const figuresOf = ({ pumpLPer100, appLPer100, recordedShare }, { consumption, pe
 export const FillUpCard = ({ row }) => {
   const navigation = useNavigation();
   const format = useFormat();
-  const { fillUp, tank } = row;
+  const { fillUp, tank, hasOddPrice } = row;
   const date = format.date(fillUp.atMs);
   const detail = fillUpInBrief(fillUp, format);
   const note = whyNoCorrection(row);
@@ -46,6 +46,11 @@ export const FillUpCard = ({ row }) => {
       {note ? (
         <AppText variant="secondary" tone={SUSPECT.includes(tank?.unused) ? "warning" : undefined}>
           {note}
+        </AppText>
+      ) : null}
+      {hasOddPrice ? (
+        <AppText variant="secondary" tone="warning">
+          {ODD_PRICE}
         </AppText>
       ) : null}
     </Card>

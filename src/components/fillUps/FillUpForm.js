@@ -4,8 +4,10 @@ import { useWatch } from "react-hook-form";
 import { useAction } from "../../hooks/useAction.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { priceAt, pricesOf } from "../../services/car/pump.js";
 import { systemClock } from "../../services/device/clock.js";
 import { storage } from "../../services/runtime/storage.js";
+import { priceHint } from "../../services/wording/pump.js";
 import { announce } from "../../stores/noticeStore.js";
 import { fillUpFormSchema, fillUpFormValues, typedPricePerL } from "../../utils/fillUpForm.js";
 import { UNIT_WORDS } from "../../utils/units.js";
@@ -49,6 +51,7 @@ export const FillUpForm = ({ vehicle, fillUps, fillUpId }) => {
     draft.finish();
   };
   const pricePerL = typedPricePerL(useWatch({ control: draft.control }), format);
+  const lastPerL = priceAt({ prices: pricesOf(others, vehicle) }, fillUp?.atMs ?? openedMs);
   const last = fillUp ? null : others.at(-1);
 
   return (
@@ -73,7 +76,7 @@ export const FillUpForm = ({ vehicle, fillUps, fillUpId }) => {
         draft={draft}
         name="cost"
         label={`Total paid in ${format.money.currency.code} (optional)`}
-        hint={pricePerL ? `That is ${format.price(pricePerL)}.` : "It puts a price on your trips."}
+        hint={priceHint(pricePerL, lastPerL, format)}
         inputMode="decimal"
         returnKeyType="done"
       />

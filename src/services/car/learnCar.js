@@ -14,6 +14,7 @@ const WELL_KNOWN = { trips: 5, tanks: 3, townH: 0.25, fastH: 0.1 };
 /** The trips of this long tell how far the car goes in a year, until the odometer does. */
 export const RECENT_MS = 56 * millisecondsInDay;
 const LEAST_SPAN = { odometerMs: 28 * millisecondsInDay, tripsMs: 4 * millisecondsInDay };
+const LEAST_RECENT_TRIPS = 5;
 const WEEK_MS = 7 * millisecondsInDay;
 const YEAR_MS = daysInYear * millisecondsInDay;
 
@@ -56,7 +57,7 @@ const yearlyKm = (tanks, trips) => {
   const lastMs = trips[trips.length - 1]?.startedAt;
   const recent = trips.filter(({ startedAt, sums }) => sums && startedAt > lastMs - RECENT_MS);
   const spanMs = lastMs - recent[0]?.startedAt;
-  if (!(spanMs >= LEAST_SPAN.tripsMs) || recent.length < 2) return null;
+  if (!(spanMs >= LEAST_SPAN.tripsMs) || recent.length < LEAST_RECENT_TRIPS) return null;
   const drivenMs = Math.max(WEEK_MS, (spanMs * recent.length) / (recent.length - 1));
   return (sum(recent, ({ sums }) => sums.km) * YEAR_MS) / drivenMs;
 };

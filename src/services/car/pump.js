@@ -40,12 +40,27 @@ export const readPump = (fillUps, trips, uncorrected) => {
   };
 };
 
-/** The prices paid, oldest first. With none, the one typed for the vehicle holds for all time. */
+/** A slipped or dropped digit puts a price out by more than this factor, and no station does. */
+const PRICE_AGREEMENT = 2;
+/** A price is held against so many before it and after it. */
+const PRICE_NEIGHBOURS = 2;
+
+export const pricesAgree = (a, b) => Math.max(a / b, b / a) <= PRICE_AGREEMENT;
+
+/**
+ * The prices paid, oldest first. Of several, each needs a neighbour or the one typed for the vehicle to agree with
+ * it. With none, the typed one holds for all time.
+ */
 export const pricesOf = (fillUps, { pricePerL }) => {
+  const typed = pricePerL ? [{ atMs: 0, perL: pricePerL }] : [];
   const paid = fillUps
     .filter(({ cost, litres }) => cost > 0 && litres > 0)
     .map(({ atMs, cost, litres }) => ({ atMs, perL: cost / litres }));
-  return paid.length || !pricePerL ? paid : [{ atMs: 0, perL: pricePerL }];
+  const believed = paid.filter((price, i) => {
+    const near = paid.slice(Math.max(0, i - PRICE_NEIGHBOURS), i + PRICE_NEIGHBOURS + 1).concat(typed);
+    return paid.length === 1 || near.some((other) => other !== price && pricesAgree(other.perL, price.perL));
+  });
+  return believed.length ? believed : typed;
 };
 
 const paidBy = bisector((price) => price.atMs).right;

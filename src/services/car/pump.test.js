@@ -2,7 +2,8 @@ import { range } from "d3-array";
 import { expectWithin, hop } from "../../../test/drives.js";
 import { DAY_MS, historyOf, measure, repeat } from "../../../test/series.js";
 import { steadyRate } from "./estimate.js";
-import { priceAt, pumpFromMs } from "./pump.js";
+import { learnCar } from "./learnCar.js";
+import { priceAt, pricesOf, pumpFromMs } from "./pump.js";
 import { measureTanks } from "./tanks.js";
 
 const TRIPS_PER_TANK = 10;
@@ -23,7 +24,7 @@ const afterTanks = (trip, { count = 3, ratio = 1.2, recorded = 1, edit = (fillUp
       litres,
       odometerKm: 9000 + (n * TRIPS_PER_TANK * trip.sums.km) / recorded,
       full: true,
-      cost: litres * (n + 1),
+      cost: litres * (1 + n / 10),
     })),
   );
   return { fillUps, ...historyOf(repeat(count * TRIPS_PER_TANK, [trip]), { fillUps }) };
@@ -132,10 +133,24 @@ test("only the latest tanks correct, and older ones are held against them", () =
 test("a trip is priced at the last fill-up before it, else the first after it, else the vehicle's price", () => {
   const { car, last } = afterTanks(sensed, { edit: changing(1, () => ({ cost: null })) });
   expect([0, 5, 15, 25, 35].map((day) => priceAt(car, day * DAY_MS))).toEqual(
-    [1, 1, 1, 3, 4].map((perL) => expect.closeTo(perL, 9)),
+    [1, 1, 1, 1.2, 1.3].map((perL) => expect.closeTo(perL, 9)),
   );
-  expect(last.fuel.cost).toBeCloseTo(3 * last.fuel.totalL, 9);
+  expect(last.fuel.cost).toBeCloseTo(1.2 * last.fuel.totalL, 9);
   expect(historyOf([sensed], { vehicle: { pricePerL: 2 } }).last.fuel.cost).toBe(2 * sensed.totals.fuelUsedL);
+});
+
+test.each([
+  ["a slipped decimal point", [1.8, 18, 1.7], null, [1.8, 1.7]],
+  ["a dropped digit, in the first", [0.18, 1.8, 1.7], null, [1.8, 1.7]],
+  ["two mistakes in a row", [1.8, 1.8, 18, 0.04, 1.7, 1.7], null, [1.8, 1.8, 1.7, 1.7]],
+  ["two at odds, of which either may be right", [1.8, 18], null, []],
+  ["two at odds, and a typed price", [18, 1.8], 1.75, [1.8]],
+  ["a lone one, whatever was typed", [1.46], 146, [1.46]],
+  ["a dear motorway station", [1.6, 2.4], null, [1.6, 2.4]],
+  ["a move to another currency", [1.8, 1.8, 21, 22], null, [1.8, 1.8, 21, 22]],
+])("a mistyped price prices nothing: %s", (_, paid, pricePerL, believed) => {
+  const fillUps = paid.map((cost, atMs) => ({ atMs, cost, litres: 1 }));
+  expect(pricesOf(fillUps, { pricePerL }).map(({ perL }) => perL)).toEqual(believed);
 });
 
 test("a year's distance comes from the odometer, else from a week of trips", () => {
@@ -143,4 +158,8 @@ test("a year's distance comes from the odometer, else from a week of trips", () 
   expect(afterTanks(sensed, { recorded: 0.8 }).car.kmPerYear).toBeCloseTo(everyDayKm / 0.8, 3);
   expect(historyOf(repeat(5, [sensed])).car.kmPerYear).toBeCloseTo((everyDayKm * 5) / 7, 3);
   expect(historyOf(repeat(3, [sensed])).car.kmPerYear).toBeNull();
+  const twoErrands = [0, 9].map((day) => ({ startedAt: day * DAY_MS, sums: sensed.sums }));
+  expect(
+    learnCar({ vehicle: { fuelType: "petrol", massClass: "medium" }, recent: twoErrands }).kmPerYear,
+  ).toBeNull();
 });

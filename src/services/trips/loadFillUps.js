@@ -4,8 +4,8 @@ import { loadCar } from "./loadCar.js";
 const PAGE_SIZE = 20;
 
 /**
- * One page of a vehicle's fill-ups, newest first, as `{ rows, hasOlder, car }`. A row is `{ fillUp, tank }`, with
- * the tank that it ends, if any. Only the trips of the page's own tanks are read.
+ * One page of a vehicle's fill-ups, newest first, as `{ rows, hasOlder, car }`. A row is `{ fillUp, tank, hasOddPrice }`,
+ * with the tank that it ends, if any. Only the trips of the page's own tanks are read.
  */
 export const loadFillUps = async (storage, vehicleId, page = 0) => {
   const [all, car] = await Promise.all([storage.fillUps.ofVehicle(vehicleId), loadCar(storage, vehicleId)]);
@@ -24,6 +24,10 @@ export const loadFillUps = async (storage, vehicleId, page = 0) => {
     toMs: fillUps.at(-1).atMs,
   });
   const tanks = measureTanks({ fillUps, trips, car });
-  const rowOf = (fillUp) => ({ fillUp, tank: tanks.find(({ fillUpId }) => fillUpId === fillUp.id) ?? null });
+  const rowOf = (fillUp) => ({
+    fillUp,
+    tank: tanks.find(({ fillUpId }) => fillUpId === fillUp.id) ?? null,
+    hasOddPrice: fillUp.cost > 0 && !car.prices.some(({ atMs }) => atMs === fillUp.atMs),
+  });
   return { rows: all.slice(start, end).reverse().map(rowOf), hasOlder: start > 0, car };
 };

@@ -1,3 +1,5 @@
+import { wholePercent } from "../analysis/findings/amounts.js";
+import { pricesAgree } from "../car/pump.js";
 import { ESTIMATE } from "../car/tanks.js";
 import { paragraph } from "./amounts.js";
 
@@ -37,16 +39,23 @@ const FIGURES_FROM = {
   [ESTIMATE]: "Estimates",
 };
 
-const correctionInWords = ([source, factor], format) => {
-  const size = format.percent(Math.abs(factor - 1));
-  if (size === format.percent(0)) return `${FIGURES_FROM[source]} already match the pump.`;
-  return `${FIGURES_FROM[source]} are ${factor > 1 ? "raised" : "lowered"} by ${size} to match the pump.`;
+const correctionInWords = (figures, share, format) => {
+  const size = format.percent(Math.abs(share));
+  if (share === 0) return `${figures} already match the pump.`;
+  return share > 0
+    ? `${figures} are raised by ${size} to match the pump.`
+    : `${figures} are lowered by ${size} to match the pump.`;
 };
 
-/** What the fill-ups do to the car's figures. */
+/** What the fill-ups do to the car's figures. Their sources are told apart only where they are corrected apart. */
 export const correctionsInWords = ({ corrections, tanks }, format) => {
-  const sentences = Object.entries(corrections).map((correction) => correctionInWords(correction, format));
-  if (sentences.length) return paragraph(...sentences);
+  const shares = Object.entries(corrections).map(([source, factor]) => [source, wholePercent(factor - 1)]);
+  if (shares.length > 1 && shares.every(([, share]) => share === shares[0][1]))
+    return correctionInWords("The app's figures", shares[0][1], format);
+  if (shares.length)
+    return paragraph(
+      ...shares.map(([source, share]) => correctionInWords(FIGURES_FROM[source], share, format)),
+    );
   return tanks.length
     ? "No tank corrects the app's figures yet. Each one below says why."
     : "Record your trips and fill the tank to the top. From the second full fill-up on, the pump corrects the app's figures.";
@@ -71,6 +80,17 @@ export const whyNoCorrection = ({ fillUp, tank }) => {
   return fillUp.full
     ? "The first full fill-up starts the first tank."
     : "A partial fill-up counts towards the next full one.";
+};
+
+export const ODD_PRICE =
+  "Its price is far from the others, so it prices no trip. Check the amount and the total.";
+
+/** Under the total as it is typed. `lastPerL` is the price that was paid before, if any. */
+export const priceHint = (perL, lastPerL, format) => {
+  if (!perL) return "It puts a price on your trips.";
+  return !lastPerL || pricesAgree(perL, lastPerL)
+    ? `That is ${format.price(perL)}.`
+    : `That is ${format.price(perL)}, against ${format.price(lastPerL)} before. Check the amount and the total.`;
 };
 
 /** "41.3 L · €70.00 (€1.69/L) · 52,340 km". The price shows up a mistyped amount or total. */
