@@ -91,7 +91,7 @@ const stepRows = ({ from, to, groups }) =>
         : group.rows,
     ),
     to,
-  ].map(({ label, figure }) => row(label, figure));
+  ].map(({ label, figure }) => row(label, figure).trimEnd());
 
 const sliceRows = ({ basis, slices }, format) =>
   slices.map(({ part, size, share }) => {

@@ -114,6 +114,16 @@ const RULES = {
       : [];
   },
 
+  "the steps do not lead from steady driving to the trip": ({ story: { steps } }) => {
+    if (steps[0]?.kind !== "stepsFromSteady") return [];
+    const { from, groups, to } = steps[0].chart;
+    const figures = [from.figure, ...groups.map(({ figure, rows }) => figure || rows[0].figure)];
+    const lastDigit = 10 ** -(from.figure.match(/\.(\d+)/)?.[1].length ?? 0);
+    return Math.abs(sum(figures, numberIn) - numberIn(to.figure)) > 0.51 * lastDigit
+      ? [`${figures.join(" ")} against ${to.figure}`]
+      : [];
+  },
+
   "the list, the answer and the comparison give different verdicts": ({ story, stored }) => {
     const listed = verdictOf(stored.trip, stored.explanation)?.trend;
     const { title } = story.answer[0];

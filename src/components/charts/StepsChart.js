@@ -35,7 +35,7 @@ const Track = ({ children }) => (
 );
 
 const Row = ({ label, figure, figureWidth, isHeading, tone, children }) => (
-  <View accessible role="group" aria-label={`${label}: ${figure}`} style={styles.row}>
+  <View accessible role="group" aria-label={figure ? `${label}: ${figure}` : label} style={styles.row}>
     <AppText
       variant="secondary"
       tone="text"

@@ -4,8 +4,11 @@ import { coveredKm, litresFor, modelledFor, splitLitres } from "./accountFor.js"
 import { CAUSE_OWNERS } from "./measuring/causeRules.js";
 
 const BASELINE_TRIPS = 5;
-/** Smaller differences, as shares of the usual consumption, are the ordinary scatter of traffic and weather. */
-export const DEAD_BAND = { trip: 0.03, part: 0.015 };
+/**
+ * Smaller differences, as shares of the usual consumption, are the ordinary scatter of traffic and weather. Each
+ * lies where a whole percent is rounded up, so that two trips that show the same figure get the same verdict.
+ */
+export const DEAD_BAND = { trip: 0.025, part: 0.015 };
 /** So many trips in a row must each be this far above what the driving explains, against so many before them. */
 const LASTING_REST = { trips: 3, share: 0.06, against: 3 };
 /** These are levels. Every other measure is an amount, which grows with the distance. */
@@ -17,7 +20,7 @@ export const trendOf = (difference, band) =>
 
 const priceParts = (sums, car) => {
   const fuel = litresFor(sums, car);
-  const { byKind, steadyL, driverL } = splitLitres(sums, car, fuel);
+  const { byKind, steadyL } = splitLitres(sums, car, fuel);
   const km = coveredKm(sums, fuel);
   return {
     car,
@@ -26,7 +29,6 @@ const priceParts = (sums, car) => {
     measures: sums.measures,
     lPer100: fuel.lPer100,
     litres: { ...byKind, pace: steadyL },
-    driverLPer100: (100 * driverL) / km,
     overModel: fuel.totalL / modelledFor(sums, car, fuel),
   };
 };
@@ -92,10 +94,8 @@ export const compareWithUsual = (trip, earlier, car, fuel) => {
   const own = partsOf(trip, car);
   const baseline = alike.slice(0, BASELINE_TRIPS).map((other) => partsOf(other, car));
   const usualKm = sum(baseline, ({ km }) => km);
-  const usualOf = (name) => sum(baseline, (other) => other[name] * other.km) / usualKm;
-  const [usualLPer100, usualDriver] = [usualOf("lPer100"), usualOf("driverLPer100")];
+  const usualLPer100 = sum(baseline, ({ lPer100, km }) => lPer100 * km) / usualKm;
   const differenceLPer100 = own.lPer100 - usualLPer100;
-  const partBand = DEAD_BAND.part * usualLPer100;
   const causes = Object.keys(OWNERS).map((kind) => {
     const lPer100 =
       100 *
@@ -105,7 +105,6 @@ export const compareWithUsual = (trip, earlier, car, fuel) => {
       kind,
       owner: OWNERS[kind],
       lPer100,
-      trend: trendOf(lPer100, partBand),
       measure: own.measures[kind],
       usualMeasure: usualMeasure(kind, baseline, own.km),
     };
@@ -113,9 +112,9 @@ export const compareWithUsual = (trip, earlier, car, fuel) => {
   return {
     basis: fuel.basis,
     tripCount: baseline.length,
-    earlier: baseline.map(({ km, lPer100, driverLPer100 }, i) => {
+    earlier: baseline.map(({ km, lPer100 }, i) => {
       const { id, startedAt, drivingScore } = alike[i];
-      return { id, startedAt, drivingScore, km, lPer100, driverLPer100 };
+      return { id, startedAt, drivingScore, km, lPer100 };
     }),
     skippedCount,
     usualLPer100,
@@ -125,11 +124,7 @@ export const compareWithUsual = (trip, earlier, car, fuel) => {
     trend: trendOf(differenceLPer100, DEAD_BAND.trip * usualLPer100),
     causes: causes.sort((a, b) => Math.abs(b.lPer100) - Math.abs(a.lPer100)),
     restLPer100: differenceLPer100 - sum(causes, ({ lPer100 }) => lPer100),
-    driver: {
-      lPer100: own.driverLPer100,
-      usualLPer100: usualDriver,
-      trend: trendOf(own.driverLPer100 - usualDriver, partBand),
-    },
+    history: [own, ...baseline].map(({ km, litres }) => ({ km, litres })),
     lastingRest: fuel.basis === "measured" ? findLastingRest([trip, ...alike], car) : null,
   };
 };

@@ -37,7 +37,8 @@ const findChanges = (sums, car, { fuel, added }) =>
         savedL,
         share: part * cause.share,
         cost: costOf(savedL, fuel),
-        yearly: car.kmPerYear === null ? null : { savedL: yearlyL, cost: costOf(yearlyL, fuel) },
+        yearly:
+          car.kmPerYear === null ? null : { km: car.kmPerYear, savedL: yearlyL, cost: costOf(yearlyL, fuel) },
       };
     })
     .filter(({ savedL }) => savedL >= SMALLEST_L)

@@ -3,6 +3,7 @@ import { analyse, change, expectWithin, hop, steady } from "../../../test/drives
 import { SURGING, explain, historyOf, measure, repeat } from "../../../test/series.js";
 import { samplesFromDrive } from "../simulation/driveSamples.js";
 import { simulateCommute } from "../simulation/simulateCommute.js";
+import { DEAD_BAND } from "./compareWithUsual.js";
 
 const causesOf = ({ added }) => Object.fromEntries(added.causes.map(({ kind, fuelL }) => [kind, fuelL]));
 
@@ -134,15 +135,20 @@ describe("why a commute differed", () => {
   const after = async (day, phone = false) =>
     historyOf([...week[phone], await commute({ seed: 9, ...day }, phone)]).last;
 
+  const driversPartOf = ({ causes }) =>
+    sum(causes, ({ owner, lPer100 }) => (owner === "driver" ? lPer100 : 0));
+  const isScatter = (lPer100, usual) => Math.abs(lPer100) <= DEAD_BAND.part * usual.usualLPer100;
+
   test.each([
-    ["a jam", { hasJam: true }, false, "crawling", "same"],
-    ["a jam, by the phone alone", { hasJam: true }, true, "crawling", "same"],
-    ["a cold morning", { startCoolantC: -5 }, false, "cold", "same"],
-  ])("%s", async (_, day, phone, kind, driverTrend) => {
+    ["a jam", { hasJam: true }, false, "crawling"],
+    ["a jam, by the phone alone", { hasJam: true }, true, "crawling"],
+    ["a cold morning", { startCoolantC: -5 }, false, "cold"],
+  ])("%s", async (_, day, phone, kind) => {
     const { usual } = await after(day, phone);
     expect(usual).toMatchObject({ tripCount: 5, trend: "worse" });
-    expect(usual.causes[0]).toMatchObject({ kind, owner: "road", trend: "worse" });
-    expect(usual.driver.trend).toBe(driverTrend);
+    expect(usual.causes[0]).toMatchObject({ kind, owner: "road" });
+    expect(usual.causes[0].lPer100).toBeGreaterThan(usual.differenceLPer100 / 2);
+    expect(isScatter(driversPartOf(usual), usual)).toBe(true);
     expect(Math.abs(usual.restLPer100)).toBeLessThan(usual.differenceLPer100 / 3);
   });
 
@@ -150,15 +156,16 @@ describe("why a commute differed", () => {
     "a hurried day is the driver's, on the fast road (phone alone: %s)",
     async (phone) => {
       const { usual, stretches } = await after({ isHurried: true }, phone);
-      expect(usual.driver.trend).toBe("worse");
-      expect(usual.driver.lPer100 - usual.driver.usualLPer100).toBeGreaterThan(usual.differenceLPer100 / 2);
+      expect(usual.trend).toBe("worse");
+      expect(driversPartOf(usual)).toBeGreaterThan(usual.differenceLPer100 / 2);
       expect(stretches[0].meanKmh).toBeGreaterThan(100);
     },
   );
 
   test("an ordinary day is as usual", async () => {
     const { usual } = await after({});
-    expect([usual.trend, ...usual.causes.map(({ trend }) => trend)]).toEqual(Array(9).fill("same"));
+    expect(usual.trend).toBe("same");
+    expect(usual.causes.filter(({ lPer100 }) => !isScatter(lPer100, usual))).toEqual([]);
     expect(usual.lastingRest).toBeNull();
   });
 

@@ -47,8 +47,8 @@
  * rest add up to the difference.
  * @property {"measured" | "estimated"} basis
  * @property {number} tripCount
- * @property {{ id: string, startedAt: number, drivingScore: number, km: number, lPer100: number,
- *   driverLPer100: number }[]} earlier Those trips, newest first.
+ * @property {{ id: string, startedAt: number, drivingScore: number, km: number, lPer100: number }[]} earlier
+ * Those trips, newest first.
  * @property {number} skippedCount Trips passed over, since their fuel was not known in the same way.
  * @property {number} usualLPer100
  * @property {number} lPer100
@@ -57,7 +57,8 @@
  * @property {"better" | "same" | "worse"} trend
  * @property {Difference[]} causes Every kind, and "pace" (slower or faster roads), by size whatever the sign.
  * @property {number} restLPer100
- * @property {{ lPer100: number, usualLPer100: number, trend: "better" | "same" | "worse" }} driver
+ * @property {{ km: number, litres: Object<string, number> }[]} history Litres by cause: this trip's, then the
+ * earlier ones'.
  * @property {{ tripCount: number, share: number } | null} lastingRest The latest trips, this one included, each
  * burnt more than the driving explains, by about this share over the trips before them.
  */
@@ -67,7 +68,6 @@
  * @property {string} kind
  * @property {"driver" | "road"} owner
  * @property {number} lPer100
- * @property {"better" | "same" | "worse"} trend
  * @property {import("./analysis.js").Measure} measure This trip's.
  * @property {import("./analysis.js").Measure} usualMeasure The earlier trips', over this trip's distance.
  */
@@ -79,8 +79,8 @@
  * @property {number} savedL
  * @property {number} share Of the trip's `totalL`.
  * @property {number | null} cost
- * @property {{ savedL: number, cost: number | null } | null} yearly Over a year of driving like this, once the
- * odometer or a week of trips tells how far that is.
+ * @property {{ km: number, savedL: number, cost: number | null } | null} yearly Over a year of driving like this,
+ * once the odometer or a week of trips tells how far that is.
  * @property {number} [fromKmh] For "slower", with `toKmh` and the `addedS` that it takes.
  * @property {number} [seconds] For "switchOff".
  */

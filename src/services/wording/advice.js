@@ -1,25 +1,19 @@
+import { COURSE_TRIPS } from "../analysis/findings/progressAt.js";
 import { amountInWords, paragraph } from "./amounts.js";
 import { CAUSE_LABELS } from "./causes.js";
 
-/** `worse` and `better` are the titles for a driver who lost more to the cause than usual, or less. */
 const CHANGES = {
   smooth: {
     title: "Lift off earlier",
-    worse: "Less smooth than usual: lift off earlier",
-    better: "Smoother than usual: keep it up",
     text: ({ amount }) => `Leaving a longer gap and lifting off early would save ${amount}.`,
   },
   slower: {
     title: "Ease off on fast roads",
-    worse: "More high speed than usual: ease off",
-    better: "Less high speed than usual: keep it up",
     text: ({ amount, fromKmh, toKmh, addedS }, format) =>
       `Averaging ${format.speed(toKmh)} instead of ${format.speed(fromKmh)} on the fast stretches would save ${amount}, and take ${format.duration(addedS)} longer.`,
   },
   switchOff: {
     title: "Switch off while you wait",
-    worse: "More waiting than usual: switch off",
-    better: "Less waiting than usual: keep it up",
     text: ({ amount, knowsEngine }) =>
       knowsEngine
         ? `Switching the engine off for long waits would save ${amount}.`
@@ -60,37 +54,54 @@ export const wordStretch = (stretch, format) => ({
   text: paragraph(whatHappened(stretch, format), `That added ${amountInWords(stretch, format)}.`),
 });
 
-const PROGRESS = {
-  better: (size) => `That took ${size} off your usual fuel, and there is more to gain.`,
-  same: () => "You were no better or worse at this than on your other trips.",
-  worse: (size) => `That put ${size} on your usual fuel.`,
-};
+/** A course over several trips is told before what one trip shows. */
+const progressInWords = ({ today, course }, { count }) =>
+  ({
+    better: `You have got better at this over your last ${count(COURSE_TRIPS, "trip")}, and there is more to gain.`,
+    worse: `This has been costing you more over your last ${count(COURSE_TRIPS, "trip")}.`,
+  })[course] ??
+  {
+    better: "You did better at this than usual, and there is more to gain.",
+    same: "Your other trips lose about as much to this.",
+    worse: "You usually do better at this.",
+  }[today];
 
-const yearInWords = ({ savedL, cost }, { fuel, money }) => {
+/** The distance is named, so that a driver can tell whether the year is theirs. */
+const yearInWords = ({ km, savedL, cost }, { distance, odometer, fuel, money }) => {
+  const roundKm = Number(distance.convert(km).toPrecision(2)) / distance.convert(1);
   const worth =
     cost === null ? `${Math.max(1, Math.round(fuel.convert(savedL)))} ${fuel.unit}` : money.round(cost);
-  return `Over a year of driving like this, that is about ${worth}.`;
+  return `Over ${odometer(roundKm)} a year of driving like this, that is about ${worth}.`;
 };
 
 export const wordNextStep = (finding, format) => {
-  const { change, stretch, progress, yearly } = finding;
+  const { stretch, progress, yearly } = finding;
   const { title, text } = wordChange(finding, format);
   return {
-    title: CHANGES[change][progress?.trend] ?? title,
-    lead: paragraph(
-      progress && PROGRESS[progress.trend](format.percent(Math.abs(progress.share))),
-      stretch ? whatHappened(stretch, format) : "It was not down to any one moment.",
-    ),
+    title,
+    lead: paragraph(progress && progressInWords(progress, format), stretch && whatHappened(stretch, format)),
     text: paragraph(text, yearly && yearInWords(yearly, format)),
   };
 };
 
-export const wordNothingToChange = ({ driver }, format) => ({
-  title: "Nothing to change",
-  text: driver.causes.length
-    ? `Your own part was small: ${amountInWords(driver, format)} on top of steady driving. No one change would save much of that.`
-    : "Your own driving added next to nothing on this trip.",
-});
+const smallPartInWords = ({ driver, progress }, format) => {
+  if (driver.causes.length === 0) return "Your own driving added next to nothing on this trip.";
+  const amount = amountInWords(driver, format);
+  return progress?.today === "better"
+    ? `Your own part was ${amount}, which is less than usual.`
+    : `Your own part was ${amount}, and no one change would save much.`;
+};
+
+export const wordNothingToChange = (finding, format) => {
+  const { today, course } = finding.progress ?? {};
+  return {
+    title: [today, course].includes("better") ? "Keep it up" : "Nothing to change",
+    text: paragraph(
+      smallPartInWords(finding, format),
+      course === "better" && `You have improved over your last ${format.count(COURSE_TRIPS, "trip")}.`,
+    ),
+  };
+};
 
 export const wordLastingRest = ({ tripCount, share }, format) => ({
   title: "Worth a look at the car",

@@ -2,57 +2,33 @@ import { paragraph } from "./amounts.js";
 import { wordCause, wordOwner } from "./causes.js";
 import { differenceInWords } from "./differences.js";
 
-/** By the main reason: the headline for more fuel than usual, and for less. */
-const MOSTLY = {
-  uneven: (size) => [
-    `${size} more fuel than usual, mostly from surging and braking.`,
-    `${size} less fuel than usual, mostly from a smoother pace.`,
-  ],
-  speed: (size) => [
-    `${size} more fuel than usual, mostly from high speed.`,
-    `${size} less fuel than usual, mostly from less high speed.`,
-  ],
-  waiting: (size) => [
-    `${size} more fuel than usual, mostly from long waits.`,
-    `${size} less fuel than usual, mostly from less waiting.`,
-  ],
-  stops: (size) => [
-    `${size} more fuel than usual, mostly from slowing and stopping.`,
-    `${size} less fuel than usual, mostly from a clearer run.`,
-  ],
-  crawling: (size) => [
-    `${size} more fuel than usual, mostly from crawling traffic.`,
-    `${size} less fuel than usual, mostly from lighter traffic.`,
-  ],
-  hills: (size) => [
-    `${size} more fuel than usual, mostly from the hills.`,
-    `${size} less fuel than usual, mostly from kinder hills.`,
-  ],
-  cold: (size) => [
-    `${size} more fuel than usual, mostly from a cold engine.`,
-    `${size} less fuel than usual, mostly from a warmer engine.`,
-  ],
-  pace: (size) => [
-    `${size} more fuel than usual, mostly from the kind of road.`,
-    `${size} less fuel than usual, mostly from the kind of road.`,
-  ],
-  road: (size) => [
-    `${size} more fuel than usual, mostly from the road and the conditions.`,
-    `${size} less fuel than usual, mostly from the road and the conditions.`,
-  ],
-  driver: (size) => [
-    `${size} more fuel than usual, mostly from your own driving.`,
-    `${size} less fuel than usual, mostly from your own driving.`,
-  ],
-  rest: (size) => [
-    `${size} more fuel than usual, mostly for reasons that the driving does not show.`,
-    `${size} less fuel than usual, mostly for reasons that the driving does not show.`,
-  ],
+/** What a headline calls each cause: on a trip that took more fuel than usual, and on one that took less. */
+const REASON_NAMES = {
+  uneven: ["a less even pace", "a smoother pace"],
+  speed: ["high speed", "less high speed"],
+  waiting: ["long waits", "less waiting"],
+  stops: ["more stop-and-go", "a clearer run"],
+  crawling: ["crawling traffic", "lighter traffic"],
+  hills: ["the hills", "kinder hills"],
+  cold: ["a cold engine", "a warmer engine"],
+  pace: ["the kind of road", "the kind of road"],
+  rest: ["something that the driving does not show", "something that the driving does not show"],
 };
 
-const several = (size) => [
-  `${size} more fuel than usual, from several things together.`,
-  `${size} less fuel than usual, from several things together.`,
+/** By the number of main reasons: the headline for more fuel than usual, and for less. */
+const HEADLINES = [
+  (size) => [
+    `${size} more fuel than usual, from several things together.`,
+    `${size} less fuel than usual, from several things together.`,
+  ],
+  (size, reason) => [
+    `${size} more fuel than usual, mostly from ${reason}.`,
+    `${size} less fuel than usual, mostly from ${reason}.`,
+  ],
+  (size, first, second) => [
+    `${size} more fuel than usual, mostly from ${first} and ${second}.`,
+    `${size} less fuel than usual, mostly from ${first} and ${second}.`,
+  ],
 ];
 
 /** For measured fuel, and for an estimate. */
@@ -64,28 +40,34 @@ const AS_USUAL = {
   ],
 };
 
-/** The headline has named the main reason, so only a measure of it is worth another sentence. */
-const reasonInWords = (reason, { main, trend, share }, format) => {
-  if (trend !== "same" && reason.share * share < 0)
-    return paragraph(
-      differenceInWords(reason, format),
-      share > 0 ? "That made up for some of it." : "That took back some of the saving.",
-    );
-  if (reason.cause !== main || reason.evidence) return differenceInWords(reason, format);
-  return main === "rest" && "Wind, load or air conditioning can do that.";
+/** The headline has named the main reasons, so only a measure of one is worth another sentence. */
+const reasonInWords = (reason, { main }, format) => {
+  if (!main.includes(reason.cause) || reason.evidence) return differenceInWords(reason, format);
+  if (reason.cause !== "rest") return null;
+  return reason.share > 0
+    ? "A headwind, a load or air conditioning can do that."
+    : "A tailwind, mild weather or a lighter load can do that.";
 };
+
+const offsetInWords = (offset, format) =>
+  paragraph(
+    differenceInWords(offset, format),
+    offset.share < 0 ? "That made up for some of it." : "That took back some of the saving.",
+  );
 
 const verdictInWords = ({ trend, share, estimated, main, reasons }, format) => {
   if (trend === "same") return AS_USUAL[reasons.length === 2 ? "cancelled" : "plain"][estimated ? 1 : 0];
   const percent = format.percent(Math.abs(share));
-  return (MOSTLY[main] ?? several)(estimated ? `An estimated ${percent}` : percent)[share > 0 ? 0 : 1];
+  const way = share > 0 ? 0 : 1;
+  const names = main.map((cause) => REASON_NAMES[cause][way]);
+  return HEADLINES[main.length](estimated ? `An estimated ${percent}` : percent, ...names)[way];
 };
 
 const ownDriving = ({ driver: { share, isUsual } }, format) => {
   if (isUsual) return "Your own driving was as usual.";
   if (share === 0) return "In all, your own driving came out as usual.";
   const size = format.percent(Math.abs(share));
-  return share > 0 ? `In all, your own driving added ${size}.` : `In all, your own driving saved ${size}.`;
+  return share > 0 ? `Your own driving added ${size}.` : `Your own driving saved ${size}.`;
 };
 
 const LEADING = {
@@ -115,6 +97,7 @@ export const ANSWERS = {
       finding.reasons.length === 0 && "No one cause stood out from your other trips.",
       ...finding.reasons.map((reason) => reasonInWords(reason, finding, format)),
       ownDriving(finding, format),
+      finding.offset && offsetInWords(finding.offset, format),
     ),
   }),
   farMore: ({ leading }, format) => ({

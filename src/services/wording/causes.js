@@ -6,7 +6,7 @@ export const CAUSE_LABELS = {
   uneven: "Surging and braking",
   speed: "High speed",
   waiting: "Long waits",
-  stops: "Stops",
+  stops: "Slowing and stopping",
   crawling: "Crawling traffic",
   hills: "Hills",
   cold: "Cold engine",
@@ -23,7 +23,8 @@ export const LESSONS = {
   speed:
     "On a fast road most of the engine's work is pushing air aside, which gets steeply harder with speed.",
   waiting: "An idling engine burns fuel and takes you nowhere. Ordinary red lights do not count as waits.",
-  stops: "After every stop, the car's whole weight has to be set moving again.",
+  stops:
+    "After every stop, the car's whole weight has to be set moving again. A stop from speed costs far more than one in a queue.",
   crawling:
     "An engine burns fuel just to keep turning, and in slow traffic it turns far longer for the same distance.",
   hills: "Lifting the car takes fuel. A descent gives it back, unless the brakes have to hold the car.",

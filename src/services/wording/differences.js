@@ -2,15 +2,13 @@ import { FAST_KMH } from "../analysis/measuring/causeRules.js";
 
 const gap = ({ value, usual }) => Math.abs(value - usual);
 
-// Each pair is for more fuel than usual, then for less.
+// Each pair is for more fuel than usual, then for less. A lone sentence serves both.
 
 /** By cause and measure: what was different on this trip. */
 const EVIDENCE = {
   uneven: {
-    slowdowns: (evidence, { count }) => [
-      `You sped up and slowed again ${count(Math.round(gap(evidence)), "more time")} than usual.`,
-      `You sped up and slowed again ${count(Math.round(gap(evidence)), "fewer time")} than usual.`,
-    ],
+    slowdowns: ({ value, usual }, { count }) =>
+      `You sped up and slowed again ${count(value, "time")}, against a usual ${Math.round(usual)} for the distance.`,
   },
   speed: {
     seconds: (evidence, { duration, speed }) => [
@@ -29,10 +27,8 @@ const EVIDENCE = {
     ],
   },
   stops: {
-    count: (evidence, { count }) => [
-      `You had ${count(Math.round(gap(evidence)), "more stop")} than usual.`,
-      `You had ${count(Math.round(gap(evidence)), "fewer stop")} than usual.`,
-    ],
+    count: ({ value, usual }, { count }) =>
+      `You had ${count(value, "stop")}, against a usual ${Math.round(usual)} for the distance.`,
     seconds: (evidence, { duration }) => [
       `Your stops lasted ${duration(gap(evidence))} longer than usual.`,
       `Your stops took ${duration(gap(evidence))} less than usual.`,
@@ -46,8 +42,8 @@ const EVIDENCE = {
   },
   hills: {
     riseM: (evidence, { height }) => [
-      `The way was ${height(gap(evidence))} more uphill than usual.`,
-      `The way was ${height(gap(evidence))} more downhill than usual.`,
+      `You finished ${height(gap(evidence))} further uphill than usual.`,
+      `You finished ${height(gap(evidence))} further downhill than usual.`,
     ],
     climbM: (evidence, { height }) => [
       `You climbed ${height(gap(evidence))} more than usual.`,
@@ -66,8 +62,8 @@ const EVIDENCE = {
   },
   pace: {
     kmh: ({ value, usual }, { speed }) => [
-      `The roads ran at ${speed(value)}, which takes more than your usual ${speed(usual)}.`,
-      `The roads ran at ${speed(value)}, which takes less than your usual ${speed(usual)}.`,
+      `These roads ran at ${speed(value)}, which takes more fuel than your usual ${speed(usual)}.`,
+      `These roads ran at ${speed(value)}, which takes less fuel than your usual ${speed(usual)}.`,
     ],
   },
 };
@@ -75,13 +71,19 @@ const EVIDENCE = {
 /** Where no measure shows the difference. */
 const PLAIN = {
   uneven: ["Your pace was less even than usual.", "Your pace was more even than usual."],
-  speed: ["High speed took more than usual.", "High speed took less than usual."],
-  waiting: ["Waiting took more than usual.", "Waiting took less than usual."],
-  stops: ["Slowing and stopping took more than usual.", "Slowing and stopping took less than usual."],
-  crawling: ["Slow traffic took more than usual.", "Slow traffic took less than usual."],
-  hills: ["Hills took more than usual.", "Hills took less than usual."],
-  cold: ["Warming up took more than usual.", "Warming up took less than usual."],
-  pace: ["These roads take more than your usual ones.", "These roads take less than your usual ones."],
+  speed: ["High speed took more fuel than usual.", "High speed took less fuel than usual."],
+  waiting: ["Waiting took more fuel than usual.", "Waiting took less fuel than usual."],
+  stops: [
+    "Slowing and stopping took more fuel than usual.",
+    "Slowing and stopping took less fuel than usual.",
+  ],
+  crawling: ["Slow traffic took more fuel than usual.", "Slow traffic took less fuel than usual."],
+  hills: ["Hills took more fuel than usual.", "Hills took less fuel than usual."],
+  cold: ["Warming up took more fuel than usual.", "Warming up took less fuel than usual."],
+  pace: [
+    "These roads take more fuel than your usual ones.",
+    "These roads take less fuel than your usual ones.",
+  ],
 };
 
 const unexplained = (size) => [
@@ -92,5 +94,6 @@ const unexplained = (size) => [
 /** One step of the difference from the usual trip, as a sentence. */
 export const differenceInWords = ({ cause, share, evidence }, format) => {
   const measured = evidence && EVIDENCE[cause][evidence.name](evidence, format);
-  return (measured ?? PLAIN[cause] ?? unexplained(format.percent(Math.abs(share))))[share > 0 ? 0 : 1];
+  const words = measured ?? PLAIN[cause] ?? unexplained(format.percent(Math.abs(share)));
+  return Array.isArray(words) ? words[share > 0 ? 0 : 1] : words;
 };

@@ -34,12 +34,13 @@ export const wordSignal = ({ signal, value }, format) => SIGNALS[signal](value, 
 const warmUpInWords = ({ startC, warmupS }, { temperature, duration }) => {
   if (startC >= WARM_C) return `The engine was already warm at the start, at ${temperature(startC)}.`;
   return warmupS === null
-    ? `The engine started at ${temperature(startC)}, and was not seen to reach ${temperature(WARM_C)}, where it runs efficiently.`
-    : `The engine started at ${temperature(startC)}, and took ${duration(warmupS)} to reach ${temperature(WARM_C)}, where it runs efficiently.`;
+    ? `The engine started at ${temperature(startC)}, and was not seen to reach ${temperature(WARM_C)}.`
+    : `The engine started at ${temperature(startC)}, and took ${duration(warmupS)} to reach ${temperature(WARM_C)}.`;
 };
 
 export const wordWarmUp = (finding, format) => ({
   title: finding.coldStart ? "Cold start" : finding.startC < WARM_C ? "Partly warm start" : "Warm start",
   text: warmUpInWords(finding, format),
-  caveat: "Read from the coolant, which warms before the oil does. Cold weather makes it take longer.",
+  caveat:
+    "An engine runs efficiently only once it is warm. This is read from the coolant, which warms before the oil does. Cold weather makes it take longer.",
 });

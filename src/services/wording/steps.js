@@ -5,7 +5,10 @@ import { differenceInWords } from "./differences.js";
 const signed = (value, write) =>
   value === 0 ? write(0) : `${value > 0 ? "+" : "−"}${write(Math.abs(value))}`;
 
-/** The driver's steps, then the road's, then what nothing explains. The driver's group is shown even when empty. */
+/**
+ * The driver's steps, then the road's, then what nothing explains. The driver's group is shown even when empty, and
+ * a group of one has no figure of its own.
+ */
 const groupsOf = (steps, { sizeOf, write, sentenceOf }) =>
   ["driver", "road", null]
     .map((owner) => {
@@ -13,7 +16,7 @@ const groupsOf = (steps, { sizeOf, write, sentenceOf }) =>
       return {
         owner,
         label: OWNER_LABELS[owner] ?? null,
-        figure: signed(sum(owned, sizeOf), write),
+        figure: owned.length === 1 ? "" : signed(sum(owned, sizeOf), write),
         rows: owned.map((step) => ({
           cause: step.cause,
           label: CAUSE_LABELS[step.cause],
@@ -39,7 +42,8 @@ export const wordStepsFromUsual = ({ trend, share, estimated, tripCount, consump
   return {
     title: trend === "same" ? "Against your usual trip" : "Why this trip differed",
     text: estimated ? ESTIMATED : "",
-    caveat: "Usual is the average of those earlier trips, scaled to this trip's distance.",
+    caveat:
+      "Usual is the average of those earlier trips, scaled to this trip's distance. The percentages are of the fuel burnt.",
     chart: {
       from: {
         label: `Usual, over ${format.count(tripCount, "trip")}`,
@@ -59,23 +63,31 @@ export const wordStepsFromUsual = ({ trend, share, estimated, tripCount, consump
   };
 };
 
-/** The same chart from steady driving: in litres, or in percents of the trip's fuel while litres are held back. */
-export const wordStepsFromSteady = ({ from, to, steps }, format) => {
-  const [sizeOf, write] =
+/** Litres as they are written, which is how a reader adds them up. */
+const asWritten = (fuelL, { fuel }) => (Math.sign(fuelL) * fuel.number(Math.abs(fuelL))) / fuel.convert(1);
+
+/**
+ * The same chart from steady driving: in litres, or in percents of the trip's fuel while litres are held back.
+ * Steady driving is what the steps leave, so it takes up their rounding and the causes too small to name.
+ */
+export const wordStepsFromSteady = ({ to, steps }, format) => {
+  const [sizeOf, write, rounded] =
     to.fuelL === null
-      ? [({ share }) => Math.round(share * 100), (percents) => format.percent(percents / 100)]
-      : [({ fuelL }) => fuelL, format.fuel];
+      ? [({ share }) => Math.round(share * 100), (percents) => format.percent(percents / 100), Math.round]
+      : [({ fuelL }) => fuelL, format.fuel, (fuelL) => asWritten(fuelL, format)];
+  const groups = groupsOf(steps, { sizeOf, write, sentenceOf: (step) => wordCause(step, format).text });
+  const steady = rounded(sizeOf(to)) - sum(groups, ({ rows }) => rounded(sum(rows, ({ size }) => size)));
   return {
     title: "What added fuel",
     text: to.estimated ? ESTIMATED : "",
     chart: {
-      from: { label: "Steady driving", figure: write(sizeOf(from)) },
+      from: { label: "Steady driving", figure: write(Math.max(0, steady)) },
       to: {
         label: to.estimated ? "Whole trip" : "This trip",
         figure: to.estimated && to.fuelL !== null ? `about ${write(to.fuelL)}` : write(sizeOf(to)),
       },
       leastSpan: sizeOf(to) * LEAST_SPAN_SHARE,
-      groups: groupsOf(steps, { sizeOf, write, sentenceOf: (step) => wordCause(step, format).text }),
+      groups,
     },
   };
 };

@@ -2,7 +2,9 @@ import { NO_FIX, analyse, change, drive, hop, steady, withEngine } from "../../.
 import { DAY_MS, SURGING, repeat } from "../../../test/series.js";
 import { reportOfLast, storyOfLast } from "../../../test/stories.js";
 import { FORMATS } from "../../utils/format.js";
+import { againstUsual } from "../analysis/findings/usualFindings.js";
 import { storyOf } from "./storyOf.js";
+import { wordFinding } from "./wordFinding.js";
 
 const said = (findings) =>
   findings.flatMap(({ title, lead, text }) => [title, lead, text].filter(Boolean)).join(" ");
@@ -39,7 +41,7 @@ describe("a first trip leads with what added most, and has one next step or none
       "surging",
       SURGING,
       /^Surging and braking added the most fuel/,
-      /^Lift off earlier It was not down to any one moment/,
+      /^Lift off earlier Leaving a longer gap/,
     ],
     ["speed", MOTORWAY, /^High speed added/, /Averaging 120 km\/h instead of 130 km\/h/],
     [
@@ -87,10 +89,62 @@ describe("a later trip says why it differed", () => {
       afterFive(withFuel(SURGING), withFuel(SURGING)),
       afterFive(withFuel(milder), withFuel(SURGING)),
     ]);
-    expect(said(better.nextStep)).toMatch(/^Smoother than usual/);
+    expect(said(better.nextStep)).toMatch(/^Lift off earlier You did better at this than usual/);
     expect(said(same.answer)).toMatch(/^About your usual fuel\..* Your own driving was as usual\.$/);
-    expect(said(same.nextStep)).not.toMatch(/than usual/);
-    expect(said(worse.nextStep)).toMatch(/^Less smooth than usual.* That put \d+% on your usual fuel/);
+    expect(said(same.nextStep)).toMatch(/^Lift off earlier Your other trips lose about as much/);
+    expect(said(worse.nextStep)).toMatch(/^Lift off earlier You usually do better at this/);
+  });
+
+  test("a course takes three trips in a row", async () => {
+    const [rough, mild] = [1, 0.6].map((part) =>
+      withFuel(SURGING.map((kmh) => (kmh > 50 ? 50 + (kmh - 50) * part : kmh))),
+    );
+    const leadOf = async (...drives) => (await storyOfLast(drives)).nextStep[0].lead;
+    expect(await leadOf(rough, rough, rough, mild, mild, mild)).toMatch(
+      /^You have got better .* last 3 trips/,
+    );
+    expect(await leadOf(mild, mild, mild, rough, rough, rough)).toMatch(/costing you more .* last 3 trips/);
+    expect(await leadOf(mild, rough, mild, mild, rough, mild)).not.toMatch(/last 3 trips/);
+  });
+
+  test("a small saving is advised once, and again only after a worse day", async () => {
+    const dips = (count) =>
+      withFuel([
+        ...change(0, 60, 15),
+        ...repeat(count, [...change(60, 35, 6), ...change(35, 60, 10), ...steady(60, 10)]),
+        ...steady(60, 900 - 26 * count),
+        ...change(60, 0, 15),
+      ]);
+    const [first, again, worse, better] = await Promise.all([
+      storyOfLast([dips(4)]),
+      afterFive(dips(4), dips(4)),
+      afterFive(dips(0), dips(4)),
+      afterFive(dips(10), dips(4)),
+    ]);
+    expect([first, again, worse, better].map(({ nextStep }) => nextStep[0].title)).toEqual([
+      "Lift off earlier",
+      "Nothing to change",
+      "Lift off earlier",
+      "Keep it up",
+    ]);
+    expect([...again.change, ...better.change]).toEqual([]);
+  });
+
+  test("two causes that make up most of it together are both named", () => {
+    const steps = [0.05, 0.04, 0.03].map((share, i) => ({
+      cause: ["stops", "hills", "cold"][i],
+      owner: "road",
+      share,
+    }));
+    const answer = againstUsual({ trend: "worse", share: 0.12 }, steps);
+    expect(wordFinding(answer, FORMATS.metric).title).toBe(
+      "12% more fuel than usual, mostly from more stop-and-go and the hills.",
+    );
+  });
+
+  test("a count from trips of another length is given for this distance", async () => {
+    const story = await afterFive(withFuel(LIGHTS), withFuel(hop(50, 1200)));
+    expect(story.answer[0].text).toMatch(/^You had 0 stops, against a usual \d\d for the distance\./);
   });
 
   test("what the driving does not explain is shown as that, and earns a hint only when it lasts", async () => {
@@ -141,7 +195,9 @@ test("money appears only with a price, and the next step has its worth over a ye
   expect(said(Object.values(unpriced).flat())).not.toMatch(/€/);
   expect(priced.total[0].cost).toBeCloseTo(2 * priced.total[0].fuelL);
   for (const { text } of priced.cause) expect(text).toMatch(/\(€\d/);
-  expect(priced.nextStep[0].text).toMatch(/Over a year of driving like this, that is about €\d+\.$/);
+  expect(priced.nextStep[0].text).toMatch(
+    /Over [\d,]+00 km a year of driving like this, that is about €\d+\.$/,
+  );
 });
 
 test("a report that the pump corrects says by how much, and its charts follow", async () => {

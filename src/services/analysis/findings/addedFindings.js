@@ -52,7 +52,7 @@ export const causesOf = (stored) => {
 };
 
 /** Causes together, so that the sum is that of the amounts as they are quoted. */
-export const totalOf = (causes, stored) => ({
+const totalOf = (causes, stored) => ({
   ...amountOf(sum(causes, ({ share }) => share) * stored.explanation.fuel.totalL, stored),
   share: sum(causes, ({ share }) => wholePercent(share)),
 });
@@ -72,18 +72,15 @@ export const ownersOf = (causes, stored) =>
       })
     : [];
 
-/** From steady driving to this trip. Steady driving takes up the causes that are too small to name. */
+/** From steady driving to this trip. */
 export const stepsFromSteady = (causes, stored) => {
   const { fuel, added } = stored.explanation;
   const rest = { cause: "rest", owner: null, ...amountOf(added.restL, stored) };
   const steps = [...causes, ...(isNoticeable(added.restL, fuel) ? [rest] : [])];
-  const all = totalOf(steps, stored);
-  const to = amountOf(fuel.totalL, stored);
   return {
     kind: "stepsFromSteady",
     topic: "steps",
-    from: { ...to, fuelL: to.fuelL && to.fuelL - all.fuelL, share: 1 - all.share, cost: null },
-    to,
+    to: amountOf(fuel.totalL, stored),
     steps: steps.map((step) => ({ ...step, share: wholePercent(step.share) })),
   };
 };

@@ -1,18 +1,30 @@
-import { amountOf, isNoticeable } from "./amounts.js";
+import { CAUSE_OWNERS } from "../measuring/causeRules.js";
+import { amountOf } from "./amounts.js";
+import { progressAt } from "./progressAt.js";
 import { canNameCauses } from "./tripFacts.js";
-import { progressAt } from "./usualFindings.js";
 
-/** A saving under this share of the trip's fuel is not worth a driver's attention. */
-const WORTHWHILE_SHARE = 0.02;
+/**
+ * The least share of the trip's fuel that a change must save: when it is `news`, on a first trip or after a worse
+ * day than usual, and when it would only be said `again`.
+ */
+const WORTHWHILE_SHARE = { news: 0.02, again: 0.05 };
+/** Less than this is worth a cent or two, whatever its share, so it gets neither advice nor a mark. */
+const WORTHWHILE_L = 0.015;
+const DRIVER_CAUSES = Object.keys(CAUSE_OWNERS).filter((cause) => CAUSE_OWNERS[cause] === "driver");
+
+const isWorthwhile = ({ savedL, share, progress }) =>
+  savedL >= WORTHWHILE_L &&
+  share >= WORTHWHILE_SHARE[!progress || progress.today === "worse" ? "news" : "again"];
 
 const isNamed = (causes, kind) => causes.some(({ cause }) => cause === kind);
 
 /** The changes of driving that are worth making, the largest saving first. */
-export const changesOf = (causes, stored) => {
+export const changesOf = (causes, usualSteps, stored) => {
   const { fuel, changes } = stored.explanation;
   return changes
-    .filter(({ cause, savedL }) => isNamed(causes, cause) && isNoticeable(savedL, fuel))
-    .filter(({ share }) => share >= WORTHWHILE_SHARE)
+    .filter(({ cause }) => isNamed(causes, cause))
+    .map((change) => ({ ...change, progress: progressAt([change.cause], usualSteps, stored) }))
+    .filter(isWorthwhile)
     .map(({ kind, savedL, yearly, ...change }) => ({
       ...change,
       kind: "change",
@@ -27,7 +39,7 @@ export const changesOf = (causes, stored) => {
 /** The costliest stretches, numbered from 1 as the charts mark them. */
 export const stretchesOf = (causes, stored) =>
   stored.explanation.stretches
-    .filter(({ kind, fuelL }) => isNamed(causes, kind) && isNoticeable(fuelL, stored.explanation.fuel))
+    .filter(({ kind, fuelL }) => isNamed(causes, kind) && fuelL >= WORTHWHILE_L)
     .map(({ kind, fuelL, ...stretch }, index) => ({
       ...stretch,
       kind: "stretch",
@@ -43,14 +55,21 @@ export const stretchesOf = (causes, stored) =>
 /** The one thing to do next, tied to the stretch where it mattered most, or that there is nothing to do. */
 export const nextStepOf = ({ changes: [change], stretches, owners: [driver], usualSteps }, stored) => {
   if (!canNameCauses(stored)) return [];
-  if (!change) return [{ kind: "nothingToChange", topic: "nextStep", driver }];
+  if (!change)
+    return [
+      {
+        kind: "nothingToChange",
+        topic: "nextStep",
+        driver,
+        progress: progressAt(DRIVER_CAUSES, usualSteps, stored),
+      },
+    ];
   return [
     {
       ...change,
       kind: "nextStep",
       topic: "nextStep",
       stretch: stretches.find(({ cause }) => cause === change.cause) ?? null,
-      progress: usualSteps && progressAt(change.cause, usualSteps),
     },
   ];
 };

@@ -14,6 +14,9 @@ export const wholePercents = (shares) => {
   return points.map((point) => point / 100);
 };
 
+/** Whether a share would be written as more than 0%. */
+export const isNoticeableShare = (share) => share >= LEAST.share;
+
 export const isNoticeable = (fuelL, { totalL }) =>
   Math.abs(fuelL) > Math.max(LEAST.fuelL, LEAST.share * totalL);
 

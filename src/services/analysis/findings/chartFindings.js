@@ -1,6 +1,7 @@
 import { max, maxIndex, sum } from "d3-array";
 import { SECONDS_PER_HOUR } from "../motion.js";
 import { measuredShareOf } from "./addedFindings.js";
+import { isNoticeableShare } from "./amounts.js";
 import { endHeightM, secondsIn } from "./tripFacts.js";
 import { verdictOf } from "./usualFindings.js";
 
@@ -47,7 +48,7 @@ const phases = ({ trip, report, explanation: { fuel } }) => {
     isWhole: basis === "time" || measuredShareOf(trip) === 1,
     slices: totals
       .map((each) => ({ part: each.part, size: sizeOf(each), share: sizeOf(each) / total }))
-      .filter(({ size }) => size > 0)
+      .filter(({ share }) => isNoticeableShare(share))
       .sort((a, b) => b.size - a.size),
     cruisingLPer100: consumptionIn(totals, "cruise"),
     gainingLPer100: consumptionIn(totals, "pullaway", "speedingUp"),

@@ -42,7 +42,7 @@ export const drivingFindingsOf = (stored) => {
   const usualSteps = verdict?.share == null ? null : stepsFromUsual(explanation.usual);
   const causes = causesOf(stored);
   const owners = ownersOf(causes, stored);
-  const changes = changesOf(causes, stored);
+  const changes = changesOf(causes, usualSteps, stored);
   const stretches = stretchesOf(causes, stored);
   const found = { total, verdict, usualSteps, causes, owners, changes, stretches };
   return [

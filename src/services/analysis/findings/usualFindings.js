@@ -27,8 +27,8 @@ const EVIDENCE = {
   ],
   crawling: [{ name: "seconds", least: 30 }],
   hills: [
-    { name: "riseM", least: 10 },
     { name: "climbM", least: 10 },
+    { name: "riseM", least: 10 },
   ],
   cold: [
     { name: "startC", least: 5, withFuel: -1 },
@@ -76,36 +76,36 @@ export const stepsFromUsual = ({ causes, restLPer100, usualLPer100 }) => {
     .sort((a, b) => Math.abs(b.share) - Math.abs(a.share));
 };
 
-const isTelling = ({ share }) => Math.abs(share) >= TELLING_SHARE;
-
-const shareOwnedBy = (owner, steps) =>
-  wholePercent(sum(steps, (step) => (step.owner === owner ? step.share : 0)));
+export const isTelling = ({ share }) => Math.abs(share) >= TELLING_SHARE;
 
 /**
- * The steps worth a sentence: those that pushed the verdict's way, and where the driver's figure would outdo
- * the verdict's, the one that pushed back. A trip that came out as usual has the two that cancelled.
+ * The `reasons` worth a sentence, and of those the `main` one or two that make up most of the difference. Where the
+ * driver's figure would outdo the verdict's, `offset` is what pushed back. A trip that came out as usual has the
+ * two that cancelled.
  */
 const reasonsOf = (steps, { trend, share }) => {
-  const telling = steps.filter(isTelling);
-  const towards = (sign) => telling.filter((step) => step.share * sign > 0);
-  if (trend === "same") return { main: null, reasons: [1, -1].flatMap((sign) => towards(sign).slice(0, 1)) };
-  const [pushing, [opposing]] = [towards(share), towards(-share)];
-  const [largest] = pushing;
-  const part = largest?.share / share;
-  if (!(part >= MOSTLY_SHARE)) {
-    const main =
-      ["road", "driver"].find((owner) => shareOwnedBy(owner, steps) / share >= MOSTLY_SHARE) ?? null;
-    const named = pushing.filter(({ owner }) => !main || owner === main);
-    return { main, reasons: named.slice(0, MOST_REASONS) };
+  const towards = (sign) => steps.filter((step) => isTelling(step) && step.share * sign > 0);
+  if (trend === "same")
+    return { main: [], reasons: [1, -1].flatMap((sign) => towards(sign).slice(0, 1)), offset: null };
+  const pushing = towards(share).slice(0, MOST_REASONS);
+  const partOf = (some) => sum(some, (step) => step.share) / share;
+  const largest = pushing.slice(0, 1);
+  if (partOf(largest) >= MOSTLY_SHARE) {
+    const isOutdone = partOf(largest) > 1 && largest[0].owner === "driver";
+    return { main: [largest[0].cause], reasons: largest, offset: (isOutdone && towards(-share)[0]) || null };
   }
-  const isOffset = part > 1 && opposing && largest.owner === "driver";
-  return { main: largest.cause, reasons: isOffset ? [largest, opposing] : [largest] };
+  const named = towards(share)
+    .filter(({ owner }) => owner)
+    .slice(0, MOST_REASONS);
+  return partOf(named) >= MOSTLY_SHARE
+    ? { main: named.map(({ cause }) => cause), reasons: named, offset: null }
+    : { main: [], reasons: pushing, offset: null };
 };
 
-/** The answer to "why did this trip differ?" `main` is the cause behind most of it, or else the owner, if one is. */
+/** The answer to "why did this trip differ?" */
 export const againstUsual = (verdict, steps) => {
   const own = steps.filter(({ owner }) => owner === "driver");
-  const share = shareOwnedBy("driver", steps);
+  const share = wholePercent(sum(own, (step) => step.share));
   return {
     kind: "againstUsual",
     topic: "answer",
@@ -113,14 +113,6 @@ export const againstUsual = (verdict, steps) => {
     ...reasonsOf(steps, verdict),
     driver: { share, isUsual: !own.some(isTelling) && !isTelling({ share }) },
   };
-};
-
-/** Whether the driver lost more to a cause than usual, by the chart's own figure. */
-export const progressAt = (cause, steps) => {
-  const step = steps.find((each) => each.cause === cause && isTelling(each));
-  return step
-    ? { trend: step.share > 0 ? "worse" : "better", share: step.share }
-    : { trend: "same", share: 0 };
 };
 
 export const lastingRest = ({ usual }) =>
