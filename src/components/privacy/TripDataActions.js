@@ -12,7 +12,7 @@ const POSITION_CHOICES = [
   { value: true, label: "With positions" },
 ];
 
-export const TripDataActions = ({ trip, hasRoute }) => {
+export const TripDataActions = ({ trip, hasRoute, style }) => {
   const [question, setQuestion] = useState(null);
   const [withPositions, setWithPositions] = useState(false);
   const close = () => setQuestion(null);
@@ -26,12 +26,19 @@ export const TripDataActions = ({ trip, hasRoute }) => {
   };
   return (
     <>
-      <Button title="Export as CSV" icon="file-delimited-outline" kind="secondary" onPress={askToExport} />
+      <Button
+        title="Export as CSV"
+        icon="file-delimited-outline"
+        kind="secondary"
+        style={style}
+        onPress={askToExport}
+      />
       {hasRoute ? (
         <Button
           title="Remove route"
           icon="map-marker-off-outline"
           kind="caution"
+          style={style}
           onPress={() => setQuestion("route")}
         />
       ) : null}

@@ -6,7 +6,7 @@ import { announce } from "../../stores/noticeStore.js";
 import { Button } from "../Button.js";
 import { ConfirmModal } from "../ConfirmModal.js";
 
-export const DeleteTripButton = ({ trip }) => {
+export const DeleteTripButton = ({ trip, style }) => {
   const navigation = useNavigation();
   const [asking, setAsking] = useState(false);
   const remove = async () => {
@@ -17,7 +17,13 @@ export const DeleteTripButton = ({ trip }) => {
   };
   return (
     <>
-      <Button title="Delete trip" icon="trash-can-outline" kind="caution" onPress={() => setAsking(true)} />
+      <Button
+        title="Delete trip"
+        icon="trash-can-outline"
+        kind="caution"
+        style={style}
+        onPress={() => setAsking(true)}
+      />
       <ConfirmModal
         visible={asking}
         title="Delete this trip?"

@@ -11,9 +11,11 @@ import { Sentence } from "./Sentence.js";
 export const FoldCard = ({ title, takeaway, label, children }) => {
   const [open, setOpen] = useState(false);
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText variant="section">{title}</AppText>
+        <AppText variant="strong" role="heading">
+          {title}
+        </AppText>
         <Sentence variant="secondary" text={takeaway} />
         {/* It lies over the words, since a heading inside a button is lost to a screen reader. */}
         <Touchable
@@ -31,6 +33,7 @@ export const FoldCard = ({ title, takeaway, label, children }) => {
 };
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE.tiny, paddingRight: 2 * SPACE.page },
+  card: { paddingVertical: SPACE.medium },
+  header: { paddingRight: 2 * SPACE.page },
   button: { alignItems: "flex-end", justifyContent: "center" },
 });

@@ -9,7 +9,7 @@ import { VehicleChoices } from "../vehicles/VehicleChoices.js";
 const TITLE = "Move to another vehicle";
 
 /** For a trip that was started with the wrong car chosen. It shows only when there is another to move it to. */
-export const MoveTripButton = ({ trip }) => {
+export const MoveTripButton = ({ trip, style }) => {
   const { data: vehicles = [] } = useVehicles();
   const [asking, setAsking] = useState(false);
   const [chosenId, setChosenId] = useState(null);
@@ -22,7 +22,13 @@ export const MoveTripButton = ({ trip }) => {
   return (
     <>
       {trip.demo || others.length === 0 ? null : (
-        <Button title={TITLE} icon="car-arrow-right" kind="secondary" onPress={() => setAsking(true)} />
+        <Button
+          title={TITLE}
+          icon="car-arrow-right"
+          kind="secondary"
+          style={style}
+          onPress={() => setAsking(true)}
+        />
       )}
       <ConfirmModal
         visible={asking}

@@ -1,4 +1,6 @@
+import { View } from "react-native";
 import { DISCLAIMERS } from "../../constants/disclaimers.js";
+import { SPACE } from "../../constants/theme.js";
 import { AppText } from "../AppText.js";
 import { ErrorBoundary } from "../ErrorBoundary.js";
 import { LastKnownFigures } from "./LastKnownFigures.js";
@@ -7,7 +9,7 @@ import { TripStory } from "./TripStory.js";
 
 /** `stored` is what `loadReport` gives. A report that cannot be drawn can still be exported or deleted. */
 export const TripReport = ({ stored }) => (
-  <>
+  <View style={{ gap: SPACE.medium }}>
     <ErrorBoundary>
       {stored.report ? <TripStory stored={stored} /> : <LastKnownFigures stored={stored} />}
     </ErrorBoundary>
@@ -15,5 +17,5 @@ export const TripReport = ({ stored }) => (
     <AppText variant="caption" center>
       {DISCLAIMERS.estimates}
     </AppText>
-  </>
+  </View>
 );
