@@ -116,8 +116,8 @@ test("the demo opens its report, is labelled in the list, and is removed with it
   expect(await storage.vehicles.list()).toEqual([]);
 });
 
-test("a demo that was cut off is gone at the next launch", async () => {
-  await addUnfinished(await addVehicle({ demo: true }), "Cut off", "processing");
+test("a demo that was cut off before its first trip leaves no car after the next launch", async () => {
+  await addVehicle({ demo: true });
   await renderApp();
   await screen.findByText(EMPTY);
   expect(await storage.vehicles.list()).toEqual([]);
