@@ -16,11 +16,26 @@ test.each(files)("%s still parses", (file) => {
   expect(syntaxErrorsIn(parseNative(file, fs.readFileSync(file, "utf8")))).toEqual([]);
 });
 
-test("Android builds the patched libraries from source, and not from their prebuilt copies", () => {
+describe("Android's build", () => {
   const resolve = ["expo-modules-autolinking", "resolve", "--platform", "android", "--json"];
   const { configuration, modules } = JSON.parse(execFileSync("npx", ["--no", "--", ...resolve]));
-  const projects = modules
-    .filter(({ packageName }) => files.some((file) => file.startsWith(`node_modules/${packageName}/`)))
-    .flatMap((module) => module.projects.map(({ name }) => name));
-  expect(configuration.buildFromSource.sort()).toEqual(projects.sort());
+  // Gradle is given only these as projects. The rest come as prebuilt copies.
+  const fromSource = modules
+    .flatMap(({ projects }) => projects)
+    .filter(({ name, publication }) => !publication || configuration.buildFromSource.includes(name));
+
+  test.each(files)("compiles %s", (file) => {
+    expect(fromSource.some(({ sourceDir }) => fs.realpathSync(file).startsWith(sourceDir))).toBe(true);
+  });
+
+  test("has every project that a library which we build from source depends on", () => {
+    const needed = fromSource
+      .filter(({ publication }) => publication)
+      .flatMap(
+        ({ sourceDir }) =>
+          fs.readFileSync(`${sourceDir}/build.gradle`, "utf8").match(/(?<=project\(['"]:)[\w-]+/g) ?? [],
+      );
+    expect(needed).not.toEqual([]);
+    expect(fromSource.map(({ name }) => name)).toEqual(expect.arrayContaining(needed));
+  });
 });
