@@ -112,8 +112,11 @@ const gearLines = ({ gear }, format) => {
 
 export const steadyText = (title, curve, format) =>
   section(title, [
-    ...curve.bins.map(({ kmh, seconds, lPer100 }) =>
-      row(`At ${format.speed(kmh)}`, `${format.consumption(lPer100).padEnd(16)}${format.duration(seconds)}`),
+    ...curve.bins.map(({ kmh, seconds, lPer100, electric }) =>
+      row(
+        `At ${format.speed(kmh)}`,
+        `${format.consumption(lPer100).padEnd(16)}${format.duration(seconds)}${electric ? ", mostly electric" : ""}`,
+      ),
     ),
     ...gearLines(curve, format),
   ]);

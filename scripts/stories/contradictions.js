@@ -100,6 +100,11 @@ const RULES = {
       )
       .map(said),
 
+  "the steady curve prices a speed that was never reached": ({ stored: { trip, report } }) =>
+    report.steady.bins
+      .filter(({ kmh, electric }) => !electric && kmh > trip.maxSpeedKmh)
+      .map(({ kmh }) => `${kmh} against ${trip.maxSpeedKmh} km/h`),
+
   "a limit is not the one that was measured": ({ story, format }) =>
     [...allOf(story).map(said), ...rowsOf(story).map(({ text }) => text)].filter((text) =>
       text.replaceAll(`above ${format.speed(FAST_KMH)}`, "").match(/above \d+ (km\/h|mph)/),

@@ -55,7 +55,7 @@ export const describeBest = (curve, format) => {
 export const describeTripBest = (curve, { isMixed }, format) => {
   const { figure, unit } = bestSpeed(curve, format);
   const where = isMixed ? "On the part of this trip that had the adapter" : "On this trip";
-  return `${where}, a steady ${figure} ${unit} used the least fuel: about ${format.consumption(bestBin(curve).lPer100)} on the level.`;
+  return `${where}, steady driving at ${figure} ${unit} used the least fuel: about ${format.consumption(bestBin(curve).lPer100)} on the level.`;
 };
 
 export const HYBRID_BEATS_BEST =
@@ -77,7 +77,7 @@ export const describeReach = (curve, format) => {
     `The curve ends at ${format.speed(last.kmh)}.`,
     next
       ? `You have held ${binRange(next, format)} for ${next.seconds} s, and a speed counts from ${MIN_BIN_S} s.`
-      : `A faster speed joins it after ${MIN_BIN_S} s of steady driving with the adapter, and is never guessed.`,
+      : `You have not yet held a faster speed steadily with the adapter connected, and none is guessed.`,
   );
 };
 

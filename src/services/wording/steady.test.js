@@ -84,7 +84,7 @@ test("a tie is named as a range, and the end of what was tried as such", () => {
 test("the curve says why it goes no faster", () => {
   const legs = legsOf({ 55: 5, 75: 5.2, 103: 6 });
   expect(describeReach(curveOf(legs), metric)).toMatch(
-    /^The curve ends at 103 km\/h. A faster speed joins it after 30 s/,
+    /^The curve ends at 103 km\/h. You have not yet held a faster speed/,
   );
   expect(describeReach(curveOf([...legs, { kmh: 131, lPer100: 7, seconds: 12 }]), metric)).toMatch(
     "You have held 130–140 km/h for 12 s, and a speed counts from 30 s.",
