@@ -3,6 +3,7 @@ import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
 import { simulateDrive } from "../src/services/simulation/simulateDrive.js";
+import { LOOK_ALIKES } from "./lib/lookAlikeLogs.js";
 import { writeDriveCsv } from "../src/services/logs/driveCsv.js";
 
 const folder = fs.mkdtempSync(path.join(os.tmpdir(), "replay-"));
@@ -10,6 +11,8 @@ afterAll(() => fs.rmSync(folder, { recursive: true }));
 
 const FILES = {
   "drive.csv": writeDriveCsv(simulateDrive({ seed: 4, durationS: 300 })),
+  "two.csv": [4, 5].map((seed) => writeDriveCsv(simulateDrive({ seed, durationS: 200 }))).join(""),
+  "torque.csv": LOOK_ALIKES.torque(simulateDrive({ seed: 4, durationS: 300 }), Date.UTC(2021, 4, 3, 8)).text,
   "fill-ups.csv": "after_drive,litres,odometer_km,full,cost\n0,40,100,yes,60\n1,40,700,yes,80\n",
   "empty.csv": "",
   "broken.csv": "t_s,gps_speed_kmh\n0,10\n1,fast\n",
@@ -97,4 +100,12 @@ test.each([
   [[], /^Name at least one drive file/],
 ])("%j fails with its cause", (args, message) => {
   expect(replay(...args)).toMatchObject({ status: 1, stdout: "", stderr: expect.stringMatching(message) });
+});
+
+it("gives two trips for two appended drives, and another app's log its own date", () => {
+  expect(JSON.parse(replay("--json", "two.csv", "torque.csv").stdout).trips).toMatchObject([
+    { file: "two.csv" },
+    { file: "two.csv" },
+    { file: "torque.csv", mode: "adapter", startedAt: "2021-05-03T06:00:00.000Z" },
+  ]);
 });

@@ -13,7 +13,7 @@ const inPhone = (name) => {
 };
 const uriOf = (file) => pathToFileURL(file).href;
 
-/** `shared` lists what the share sheet was given. `nextPick` is the content that the driver will choose. */
+/** `shared` lists what the share sheet was given. `nextPick` is the content that the driver will choose, or a list of `[name, content]`. */
 export const fakeFiles = (globalThis.fakeFiles ??= { shared: [], nextPick: null });
 
 /** Every file that the app has on the fake phone, by its path within it. */
@@ -101,17 +101,23 @@ export const nativeSharing = {
 };
 
 export const nativePicker = {
-  getDocumentAsync: async ({ copyToCacheDirectory }) => {
-    if (fakeFiles.nextPick === null) return { canceled: true, assets: null };
-    const copyInto = (folder) => {
-      const file = path.join(inPhone(folder), "chosen file");
-      fs.writeFileSync(file, fakeFiles.nextPick);
-      return uriOf(file);
-    };
-    const original = Platform.OS === "ios" ? copyInto("tmp/Inbox") : "content://documents/1";
-    return {
-      canceled: false,
-      assets: [{ uri: copyToCacheDirectory ? copyInto("cache/DocumentPicker") : original }],
-    };
+  getDocumentAsync: async ({ copyToCacheDirectory, multiple }) => {
+    const { nextPick } = fakeFiles;
+    if (nextPick === null) return { canceled: true, assets: null };
+    const chosen = Array.isArray(nextPick) ? nextPick : [["chosen file", nextPick]];
+    const assets = chosen.slice(0, multiple ? undefined : 1).map(([name, content]) => {
+      const copyInto = (folder) => {
+        const file = path.join(inPhone(folder), name);
+        fs.writeFileSync(file, content);
+        return uriOf(file);
+      };
+      const original = Platform.OS === "ios" ? copyInto("tmp/Inbox") : "content://documents/1";
+      return {
+        name,
+        lastModified: Date.now(),
+        uri: copyToCacheDirectory ? copyInto("cache/DocumentPicker") : original,
+      };
+    });
+    return { canceled: false, assets };
   },
 };

@@ -1,4 +1,5 @@
 import { loadPayload } from "../../src/services/aiReport/payload.js";
+import { importFiles } from "../../src/services/recording/importFiles.js";
 import { ADAPTER_CHARACTERS } from "../../src/services/simulation/adapterCharacters.js";
 import { addDemoWeek } from "../../src/services/simulation/demo.js";
 import { playDrive } from "../../src/services/simulation/playDrive.js";
@@ -12,10 +13,12 @@ import { loadReport } from "../../src/services/trips/loadReport.js";
 import { refreshReports } from "../../src/services/trips/refresh.js";
 import { storyOf } from "../../src/services/wording/storyOf.js";
 import { FORMATS } from "../../src/utils/format.js";
+import { LOOK_ALIKES, chosenFile } from "../lib/lookAlikeLogs.js";
 
 const NOW_MS = Date.UTC(2026, 4, 11, 12);
 const DAY_MS = 86_400_000;
 const DRIVE_S = 900;
+const LOG_S = 300;
 const DRIVES = [
   { fuelType: "petrol", character: ADAPTER_CHARACTERS.genuine },
   { fuelType: "petrol", character: ADAPTER_CHARACTERS.kLine, haste: 1 },
@@ -54,6 +57,17 @@ const readReports = async (storage) => {
   return reports;
 };
 
+/** One log in each of the other apps' formats, and a trip's own CSV, twice. */
+const importLogs = async (storage, csv) => {
+  const vehicle = await storage.vehicles.add({ name: "Logged", fuelType: "petrol", massClass: "medium" });
+  const logs = Object.values(LOOK_ALIKES).map((write, seed) =>
+    write(simulateDrive({ seed, durationS: LOG_S }), NOW_MS - (seed + 30) * DAY_MS),
+  );
+  const files = [...logs, { name: "drive.csv", text: csv }, { name: "again.csv", text: csv }].map(chosenFile);
+  const results = await importFiles(storage, files, { vehicle, autoEndMin: 5, keepsRoute: () => true });
+  return { results, reports: await readReports(storage) };
+};
+
 const moveToNewPhone = async (from, to) => {
   const pieces = [];
   await exportData(from, { withRoutes: true, write: (text) => pieces.push(text) });
@@ -76,6 +90,7 @@ export const playScenario = async (newDriver) => {
   return {
     recordings,
     csvRows: readDriveCsv(csv),
+    logs: await importLogs(openStorage(newDriver()), csv),
     aiPayload: await loadPayload(storage, tripIds[1]),
     reports: await readReports(storage),
     imported: await moveToNewPhone(storage, newPhone),

@@ -5,6 +5,7 @@ import { AiReportScreen } from "../screens/AiReportScreen.js";
 import { DrivingScreen } from "../screens/DrivingScreen.js";
 import { FillUpFormScreen } from "../screens/FillUpFormScreen.js";
 import { FillUpsScreen } from "../screens/FillUpsScreen.js";
+import { ImportDrivesScreen } from "../screens/ImportDrivesScreen.js";
 import { PrivacyPolicyScreen } from "../screens/PrivacyPolicyScreen.js";
 import { LogScreen } from "../screens/LogScreen.js";
 import { PrivacyScreen } from "../screens/PrivacyScreen.js";
@@ -28,6 +29,7 @@ export const RootNavigator = () => {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="TripReport" component={TripReportScreen} />
+      <Stack.Screen name="ImportDrives" component={ImportDrivesScreen} />
       <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
       <Stack.Screen name="FillUps" component={FillUpsScreen} />
       <Stack.Screen name="FillUpForm" component={FillUpFormScreen} />

@@ -8,7 +8,7 @@ import { Callout } from "../Callout.js";
 import { ProgressBar } from "../ProgressBar.js";
 import { outcomeOf } from "./transferWords.js";
 
-const DOING = { export: "Exporting", import: "Importing" };
+const DOING = { export: "Exporting", import: "Importing", drives: "Importing" };
 
 /** The export or import that is running, or else how the last one ended and `children`, which start the next. */
 export const TransferStatus = ({ children }) => {

@@ -1,4 +1,5 @@
 import { lossInWords } from "../../services/storage/transfer/losses.js";
+import { importSummary } from "../../services/wording/imports.js";
 import { explainError } from "../../utils/errors.js";
 import { countOf } from "../../utils/format.js";
 
@@ -27,6 +28,23 @@ const importOutcome = ({ added, stopped, error }) => {
       };
 };
 
+const drivesOutcome = ({ added, stopped, error }, format) => {
+  const soFar = importSummary(added ?? [], format);
+  const carryOn = "Choose the same files again to finish.";
+  if (stopped) return { tone: "accentText", title: "Import stopped", message: sentences(soFar, carryOn) };
+  if (error) {
+    const message = sentences(explainError(error), soFar, carryOn);
+    return { tone: "danger", title: "The import did not go through", message };
+  }
+  return (
+    added && {
+      tone: added.some(({ problem }) => problem) ? "warning" : "good",
+      title: "Import finished",
+      message: soFar,
+    }
+  );
+};
+
 const exportOutcome = ({ saved, error }, format) => {
   if (error) return { tone: "danger", title: "Nothing was exported", message: explainError(error) };
   if (!saved) return null;
@@ -41,6 +59,7 @@ const exportOutcome = ({ saved, error }, format) => {
   };
 };
 
+const OUTCOMES = { import: importOutcome, drives: drivesOutcome, export: exportOutcome };
+
 /** How an export or import ended, as a `Callout`'s `{ tone, title, message }`, or nothing. */
-export const outcomeOf = (transfer, format) =>
-  (transfer.task === "import" ? importOutcome : exportOutcome)(transfer, format);
+export const outcomeOf = (transfer, format) => OUTCOMES[transfer.task]?.(transfer, format);

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { AppText } from "../AppText.js";
-import { DemoTag } from "../trips/DemoTag.js";
+import { OriginTag } from "../trips/OriginTag.js";
 import { modeLabelOf, whenOf } from "../trips/tripWords.js";
 
 export const TripByline = ({ trip }) => (
@@ -17,7 +17,7 @@ export const TripByline = ({ trip }) => (
         .filter(Boolean)
         .join(" · ")}
     </AppText>
-    {trip.demo ? <DemoTag /> : null}
+    <OriginTag trip={trip} />
   </View>
 );
 

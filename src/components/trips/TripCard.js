@@ -7,9 +7,9 @@ import { verdictOf } from "../../services/analysis/findings/usualFindings.js";
 import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
 import { RowBadge } from "../Icon.js";
-import { DemoTag } from "./DemoTag.js";
+import { OriginTag } from "./OriginTag.js";
 import { TRENDS, TrendBadge } from "./TrendBadge.js";
-import { UNFINISHED, leadFigureOf, whenOf } from "./tripWords.js";
+import { UNFINISHED, leadFigureOf, originOf, whenOf } from "./tripWords.js";
 
 const MODE_ICONS = { adapter: "gas-station", phone: "cellphone" };
 
@@ -26,7 +26,7 @@ const TripRow = ({ trip, showVehicle, onOpen }) => {
     : [format.distance(trip.distanceKm), format.duration(trip.durationS)];
   const spoken = [
     trip.title,
-    trip.demo && "Demo",
+    originOf(trip),
     when,
     vehicle,
     ...detail,
@@ -47,7 +47,7 @@ const TripRow = ({ trip, showVehicle, onOpen }) => {
           <AppText variant="strong" numberOfLines={2}>
             {trip.title}
           </AppText>
-          {trip.demo ? <DemoTag /> : null}
+          <OriginTag trip={trip} />
         </View>
         <AppText variant="secondary">{when}</AppText>
         <AppText variant="secondary" tone={unfinished?.tone} numberOfLines={2}>

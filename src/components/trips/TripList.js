@@ -28,6 +28,11 @@ const NoTrips = () => {
           icon="record-circle-outline"
           onPress={() => navigation.navigate("Record")}
         />
+        <Button
+          title="Import from another app"
+          kind="plain"
+          onPress={() => navigation.navigate("ImportDrives")}
+        />
       </EmptyState>
       <DemoCard />
     </ScrollView>

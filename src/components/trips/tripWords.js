@@ -1,4 +1,5 @@
 import { format as datePattern, isThisYear, isToday, isYesterday } from "date-fns";
+import { onPhoneClock } from "../../utils/calendar.js";
 
 /** Shaped like the quantities of `FORMATS`, so that charts treat a score and a consumption alike. */
 const SCORE = Object.assign((score) => `Driving Score ${Math.round(score)}`, {
@@ -32,8 +33,13 @@ const dayOf = (ms, format) => {
   return isThisYear(ms) ? `${datePattern(ms, "EEE")} ${format.day(ms)}` : format.date(ms);
 };
 
-/** "Today, 08:15", "Tue 5 Jan, 08:15". */
-export const whenOf = ({ startedAt }, format) => `${dayOf(startedAt, format)}, ${format.time(startedAt)}`;
+/** "Today, 08:15", "Tue 5 Jan, 08:15", by the clock of the place where it was driven. */
+export const whenOf = ({ startedAt, utcOffsetMin }, format) => {
+  const ms = onPhoneClock(startedAt, utcOffsetMin);
+  return `${dayOf(ms, format)}, ${format.time(ms)}`;
+};
+
+export const originOf = ({ demo, imported }) => (demo ? "Demo" : imported ? "Imported" : null);
 
 export const quantityOf = (metric, format) => (metric === "lPer100" ? format.consumption : SCORE);
 

@@ -62,27 +62,42 @@ export const shareFile = async ({ name, mimeType }, fill) => {
   }
 };
 
-/** Lets the driver choose a file, and gives `read` its `{ size, readBytes(offset, length) }`. Null if none is chosen. */
-export const readChosenFile = async (read) => {
+const readOpened = async (file, read) => {
+  const handle = file.open(FileMode.ReadOnly);
+  const readBytes = async (offset, length) => {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  };
+  try {
+    return await read({ size: handle.size, readBytes });
+  } finally {
+    handle.close();
+  }
+};
+
+/**
+ * Lets the driver choose files, and gives `take` each one's `{ name, savedMs, open(read) }`. `read` is given
+ * `{ size, readBytes(offset, length) }`. Null if none is chosen.
+ */
+export const readChosenFiles = async (take, { multiple = true } = {}) => {
   // iOS always hands over a copy, in the temporary folder. A second one in the cache would leave the first behind.
   const isCopy = Platform.OS === "ios";
-  const { canceled, assets } = await getDocumentAsync({ copyToCacheDirectory: !isCopy });
+  const { canceled, assets } = await getDocumentAsync({ copyToCacheDirectory: !isCopy, multiple });
   if (canceled) return null;
-  const file = new File(assets[0].uri);
-  let handle;
+  const files = assets.map(({ uri }) => new File(uri));
   try {
     if (isCopy) {
       cacheFolder(INCOMING).create({ idempotent: true });
-      file.moveSync(cacheFolder(INCOMING), { overwrite: true });
+      for (const file of files) file.moveSync(cacheFolder(INCOMING), { overwrite: true });
     }
-    handle = file.open(FileMode.ReadOnly);
-    const readBytes = async (offset, length) => {
-      handle.offset = offset;
-      return handle.readBytes(length);
-    };
-    return await read({ size: handle.size, readBytes });
+    return await take(
+      assets.map(({ name, lastModified }, i) => ({
+        name,
+        savedMs: lastModified || Date.now(),
+        open: (read) => readOpened(files[i], read),
+      })),
+    );
   } finally {
-    handle?.close();
-    removeIfPresent(file);
+    files.forEach(removeIfPresent);
   }
 };

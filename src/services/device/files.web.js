@@ -16,12 +16,19 @@ export const shareFile = async ({ name, mimeType }, fill) => {
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
 };
 
-export const readChosenFile = async (read) => {
-  const { canceled, assets } = await getDocumentAsync({ base64: false });
+export const readChosenFiles = async (take, { multiple = true } = {}) => {
+  const { canceled, assets } = await getDocumentAsync({ base64: false, multiple });
   if (canceled) return null;
-  const { file, uri } = assets[0];
-  URL.revokeObjectURL(uri);
-  const readBytes = async (offset, length) =>
-    new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
-  return read({ size: file.size, readBytes });
+  return take(
+    assets.map(({ file, uri }) => {
+      URL.revokeObjectURL(uri);
+      const readBytes = async (offset, length) =>
+        new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
+      return {
+        name: file.name,
+        savedMs: file.lastModified,
+        open: (read) => read({ size: file.size, readBytes }),
+      };
+    }),
+  );
 };

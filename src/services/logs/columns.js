@@ -17,7 +17,7 @@ const SPEED = { "km/h|kph|kmh": same, mph: times(KM_PER_MILE), "m/s|meters/secon
 const LENGTH = { "|m|meters": same, "ft|feet": times(METRES_PER_FOOT) };
 const ANGLE = { "|deg": same };
 const TEMPERATURE = { "c|deg c": same, "f|deg f": (fahrenheit) => ((fahrenheit - 32) * 5) / 9 };
-const RATIO = { "|lambda": same };
+const RATIO = { "|lambda|λ": same };
 const byWeight = (gramsPerHour) => (value, fuel) => (value * gramsPerHour) / fuel.densityGPerL;
 const FUEL_FLOW = {
   "l/h|l/hr|l/hour": same,
@@ -79,7 +79,9 @@ export const languageError = (label) =>
 export const checkLanguage = (columns) => {
   for (const [channel, { unit, words }] of Object.entries(TELLTALES)) {
     if (columns.some((column) => column.channel === channel)) continue;
-    const foreign = columns.find(({ label }) => unit.test(label) && !words.test(label));
+    const foreign = columns.find(
+      ({ label }) => unit.test(label) && withoutUnit(label).trim() && !words.test(label),
+    );
     if (foreign && !foreign.channel) throw languageError(foreign.label);
   }
 };

@@ -2,7 +2,7 @@ import { MAX_NUMBER_LENGTH } from "./limits.js";
 
 /** Each digit can match in one way only, so a long cell takes no more than its length. */
 const PLAIN = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
-const UNKNOWN = /^(|-|–|na|n\/a|#n\/a|nan|null|none|-?∞|-?infinity)$/i;
+const UNKNOWN = /^(|-|–|na|n\/a|#n\/a|nan|null|none|-?∞|-?inf(inity)?)$/i;
 const GROUPING_SPACES = /(\d)[ \u00a0\u202f'’](?=\d{3}(?!\d))/g;
 /** "1,234" is a thousand or so in London and a little over one in Berlin. */
 const AMBIGUOUS = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;

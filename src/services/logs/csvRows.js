@@ -14,13 +14,15 @@ export const lineError = (line, cause) => new Error(`Line ${line}: ${cause}.`);
 
 export const quoted = (cell) => `"${cell.trim().slice(0, QUOTED_LENGTH)}"`;
 
-/** "GPS Speed (km/h)" and "gps_speed_km_h" are one name. */
+/**
+ * "GPS Speed (km/h)" and "gps_speed_km_h" are one name. Other scripts are kept, so that a unit in one is not taken for
+ * none. Accents go, since they are what a wrongly decoded ° turns into.
+ */
 export const plainName = (cell) =>
   cell
-    .replace("℃", "C")
-    .replace("℉", "F")
+    .normalize("NFKC")
     .toLowerCase()
-    .match(/[a-z\d]+/g)
+    .match(/[a-z\d\u0370-\u1fff\u3040-\ud7ff]+/g)
     ?.join("_") ?? "";
 
 export const isFilled = (cell) => cell.trim() !== "";

@@ -114,7 +114,8 @@ const CAR_SCANNER_LONG = {
 const CAR_SCANNER_WIDE = {
   ...CAR_SCANNER,
   key: "time",
-  sign: /^[^\n]*\n(?:[^\n]*\n){0,3}?(?:[^\n]*[,;\t|])?[ "]*\d\d?:\d\d:\d\d/,
+  // Its own spelling of longitude, or a time of day with no date before it.
+  sign: /^[^\n]*(?:longtitude|\n(?:[^\n]*\n){0,3}?(?:[^\n]*[,;\t|])?[ "]*\d\d?:\d\d:\d\d)/i,
   timeColumns: ["time"],
   createClock: countingOn((cell) => {
     const ms = readTimeOfDay(cell);

@@ -13,20 +13,25 @@ const OTHER_FILES = [
   [/^\s*\{"format":/, "This is an export of all your data. Import it in Settings, under Privacy."],
   [/^PK\x03\x04/, "This is a ZIP archive or a workbook. Unpack it, or save it as CSV, and choose that."],
 ];
-const OPENING_BYTES = 64;
+/** The phone's decoder is written in JavaScript, and needs many times the memory of what it is given. */
+const PIECE_BYTES = 256 * 1024;
 const UNKNOWN =
   "This is no drive that the app can read. It reads GPX, the CSV of Torque, Car Scanner and OBD Fusion, " +
   `and its own, which has a header row with a ${TIME_COLUMN} column.`;
 
-const decode = (bytes) => new TextDecoder().decode(bytes);
-
-/** The text of a `{ size, readBytes(offset, length) }` file. */
-export const readText = async ({ size, readBytes }) => {
-  const opening = decode(await readBytes(0, Math.min(size, OPENING_BYTES)));
-  const other = OTHER_FILES.find(([sign]) => sign.test(opening));
-  if (other) throw new Error(other[1]);
-  checkSize(size);
-  const text = withPlainLineEnds(decode(await readBytes(0, size)));
+/** The text of a `{ size, readBytes(offset, length) }` file. `pause` is awaited between its pieces. */
+export const readText = async ({ size, readBytes }, pause) => {
+  const decoder = new TextDecoder();
+  const pieces = [];
+  for (let offset = 0; offset < size; offset += PIECE_BYTES) {
+    const bytes = await readBytes(offset, Math.min(PIECE_BYTES, size - offset));
+    pieces.push(decoder.decode(bytes, { stream: offset + PIECE_BYTES < size }));
+    const other = offset === 0 && OTHER_FILES.find(([sign]) => sign.test(pieces[0]));
+    if (other) throw new Error(other[1]);
+    checkSize(size);
+    await pause?.();
+  }
+  const text = withPlainLineEnds(pieces.join(""));
   if (!/\S/.test(text)) throw new Error("Line 1: the file is empty.");
   return text;
 };
@@ -71,7 +76,7 @@ const checkSpan = (rows) => {
  * @returns {Promise<import("../shapes/driveLog.js").DriveLog>}
  */
 export const readLog = async (file, { fuelType, onProgress = () => {} }) => {
-  const text = await readText(file);
+  const text = await readText(file, () => onProgress(0));
   const { app, read } = recognise(text);
   try {
     const { rows, ...log } = await read(text, { namedMs: wallTimeInName(file.name), fuelType, onProgress });

@@ -2,7 +2,7 @@ import { format as formatTime } from "date-fns/format";
 import { setPreferences } from "../../stores/preferenceStore.js";
 import { setTransfer } from "../../stores/transferStore.js";
 import { yieldToScreen } from "../device/appState.js";
-import { readChosenFile, removeSharedCopies, shareFile } from "../device/files.js";
+import { readChosenFiles, removeSharedCopies, shareFile } from "../device/files.js";
 import { exportData } from "../storage/transfer/exportData.js";
 import { importData } from "../storage/transfer/importData.js";
 import { tripToCsv } from "../storage/transfer/tripCsv.js";
@@ -16,7 +16,7 @@ let running = null;
 storage.connection.subscribe(({ isErasure }) => isErasure && removeSharedCopies());
 
 /** One at a time. `work(onProgress)` gives its outcome, and tells `onProgress(share, added)` what it has added so far. */
-const runTransfer = (task, work) => {
+export const runTransfer = (task, work) => {
   if (running) return;
   const job = { stopped: false };
   const onProgress = async (share, added) => {
@@ -50,7 +50,9 @@ export const exportEverything = ({ withRoutes }) =>
 
 export const importFromFile = () =>
   runTransfer("import", async (onProgress) => ({
-    added: await readChosenFile((file) => importData(storage, file, { onProgress })),
+    added: await readChosenFiles(([{ open }]) => open((file) => importData(storage, file, { onProgress })), {
+      multiple: false,
+    }),
   }));
 
 /** Resolves once nothing more will be read or written. */

@@ -1,4 +1,7 @@
+import { groups, sum } from "d3-array";
 import { countOf } from "../../utils/format.js";
+
+const NAMED_FILES = 3;
 
 const NOTES = {
   appFuel: (_, app) =>
@@ -11,6 +14,11 @@ const NOTES = {
   unknownUnit: ({ label }) => `${label} was left out, since this app does not know its unit.`,
 };
 
+const leftOut = ({ alreadyHere, tooShort }) => [
+  alreadyHere && `${countOf(alreadyHere, "drive was", "drives were")} already here.`,
+  tooShort && `${countOf(tooShort, "drive was", "drives were")} too short for a trip.`,
+];
+
 /**
  * What was left out of a file and why, and what to know about the rest, as sentences.
  * @param {import("../shapes/driveLog.js").FileResult} result
@@ -18,9 +26,39 @@ const NOTES = {
 export const remarksOn = ({ app, problem, tripIds, alreadyHere, tooShort, notes }) => {
   if (problem) return [problem];
   return [
-    alreadyHere && `${countOf(alreadyHere, "drive was", "drives were")} already here.`,
-    tooShort && `${countOf(tooShort, "drive was", "drives were")} too short for a trip.`,
+    ...leftOut({ alreadyHere, tooShort }),
     !tripIds.length && !alreadyHere && !tooShort && "The car does not drive anywhere in this file.",
-    ...(alreadyHere && !tripIds.length ? [] : notes.map((note) => NOTES[note.kind](note, app))),
+    ...(tripIds.length ? notes.map((note) => NOTES[note.kind](note, app)) : []),
   ].filter(Boolean);
+};
+
+/** Each remark once, as `{ remark, files, isProblem }`. Those on files that were refused come first. */
+export const groupedRemarks = (results) =>
+  groups(
+    results.flatMap((result) => remarksOn(result).map((remark) => ({ remark, ...result }))),
+    ({ remark }) => remark,
+  )
+    .map(([remark, alike]) => {
+      const names = alike.slice(0, NAMED_FILES).map(({ name }) => name);
+      const unnamed = alike.length - names.length;
+      const files = `${names.join(", ")}${unnamed ? ` and ${unnamed} more` : ""}`;
+      return { remark, files, isProblem: Boolean(alike[0].problem) };
+    })
+    .sort((a, b) => b.isProblem - a.isProblem);
+
+/** What an import added and left out, in all. */
+export const importSummary = (results, format) => {
+  const total = (of) => sum(results, of);
+  const [trips, km] = [total(({ tripIds }) => tripIds.length), total(({ distanceKm }) => distanceKm)];
+  const refused = results.filter(({ problem }) => problem).length;
+  return [
+    trips ? `Added ${countOf(trips, "trip")}, ${format.distance(km)} in all.` : "No trip was added.",
+    ...leftOut({
+      alreadyHere: total(({ alreadyHere }) => alreadyHere),
+      tooShort: total(({ tooShort }) => tooShort),
+    }),
+    refused && `${countOf(refused, "file")} could not be read.`,
+  ]
+    .filter(Boolean)
+    .join(" ");
 };
