@@ -1,10 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { RADIUS, SPACE } from "../../constants/theme.js";
-import { usePalette } from "../../hooks/usePalette.js";
+import { SPACE } from "../../constants/theme.js";
 import { countOf } from "../../utils/format.js";
 import { AppText } from "../AppText.js";
 import { idleLabelOf } from "../trips/tripWords.js";
-import { ChartCard } from "./ChartCard.js";
+import { NoteCard } from "./NoteCard.js";
 import { Sentence } from "./Sentence.js";
 
 const FULL_SCORE = 100;
@@ -14,36 +13,33 @@ const Deduction = ({ title, points }) => (
     accessible
     role="group"
     aria-label={`${title}: ${countOf(points, "point")} off`}
-    style={[styles.deduction, { backgroundColor: usePalette().control }]}
+    style={styles.deduction}
   >
     <AppText variant="strong" tone={points > 0 ? "warning" : "good"}>
       {points > 0 ? `−${points}` : "0"}
     </AppText>
-    <AppText variant="caption" center>
-      {title}
-    </AppText>
+    <AppText variant="secondary">{title}</AppText>
   </View>
 );
 
 /** The deductions speak for themselves. Only a full score needs its sentence, which says what it leaves out. */
 export const ScoreCard = ({ finding: { title, text, score, deductions, knowsEngine }, styleCost }) => (
-  <ChartCard title={`${title}: ${score}`} takeaway={score === FULL_SCORE && text}>
+  <NoteCard title={`${title}: ${score}`} takeaway={score === FULL_SCORE && text}>
     <View style={styles.deductions}>
       <Deduction title="Harsh moves" points={deductions.harsh} />
       <Deduction title={idleLabelOf(knowsEngine)} points={deductions.idle} />
       <Deduction title="Uneven speed" points={deductions.uneven} />
     </View>
     {styleCost ? <Sentence variant="secondary" text={styleCost.text} /> : null}
-  </ChartCard>
+  </NoteCard>
 );
 
 const styles = StyleSheet.create({
-  deductions: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.small },
-  deduction: {
-    flexGrow: 1,
-    flexBasis: 84,
-    alignItems: "center",
-    padding: SPACE.tiny,
-    borderRadius: RADIUS.control,
+  deductions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: SPACE.small,
   },
+  deduction: { flexDirection: "row", alignItems: "baseline", gap: SPACE.tiny, maxWidth: "100%" },
 });

@@ -8,7 +8,8 @@ import {
   describeBeaten,
   describeTripBest,
 } from "../../services/wording/steady.js";
-import { ChartCard } from "../report/ChartCard.js";
+import { FoldCard } from "../report/FoldCard.js";
+import { NoteCard } from "../report/NoteCard.js";
 import { CurveChart } from "./CurveChart.js";
 import { CurveLink } from "./CurveLink.js";
 import { SteadyProgress } from "./SteadyProgress.js";
@@ -29,21 +30,25 @@ const TripCurveCard = ({ trip, report, fuel }) => {
     LIMITS_FIRST,
   );
   return (
-    <ChartCard title={TITLE} takeaway={takeaway}>
+    <FoldCard
+      title={TITLE}
+      takeaway={takeaway}
+      label="This trip's curve"
+      footer={<CarLink vehicleId={trip.vehicleId} />}
+    >
       <CurveChart curve={curve} height={CHART_HEIGHT} />
-      <CarLink vehicleId={trip.vehicleId} />
-    </ChartCard>
+    </FoldCard>
   );
 };
 
 /** `fuel` is that of the trip's explanation. */
 export const TripSteadyCard = ({ trip, report, fuel }) => {
-  if (trip.mode === "phone") return <ChartCard title={TITLE} takeaway={NO_FUEL_REASONS.phone} />;
+  if (trip.mode === "phone") return <NoteCard title={TITLE} takeaway={NO_FUEL_REASONS.phone} />;
   if (report.steady.bestKmh !== null) return <TripCurveCard trip={trip} report={report} fuel={fuel} />;
   return (
-    <ChartCard title={TITLE} takeaway={NO_FUEL_REASONS[report.fuel.missing]}>
+    <NoteCard title={TITLE} takeaway={NO_FUEL_REASONS[report.fuel.missing]}>
       {report.fuel.missing ? null : <SteadyProgress curve={report.steady} />}
       <CarLink vehicleId={trip.vehicleId} />
-    </ChartCard>
+    </NoteCard>
   );
 };

@@ -13,7 +13,7 @@ const phasesInWords = ({ basis, slices, cruisingLPer100, gainingLPer100 }, forma
   if (basis === "time")
     return `You held a steady speed, the cheapest way to cover ground, for ${format.percent(shareOf(slices, "cruise"))} of the time.`;
   return cruisingLPer100 && gainingLPer100
-    ? `The car did ${format.consumption(cruisingLPer100)} at a steady speed, and ${format.consumption(gainingLPer100)} while gaining speed.`
+    ? `The car did ${format.consumption(cruisingLPer100)} while cruising, and ${format.consumption(gainingLPer100)} while gaining speed.`
     : "This is all the fuel that was measured, by what the car was doing.";
 };
 
