@@ -3,6 +3,7 @@ import { SPACE } from "../../constants/theme.js";
 import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
 import { RowBadge } from "../Icon.js";
+import { Sentence } from "../report/Sentence.js";
 
 const BADGES = {
   addedFuel: { name: "gas-station" },
@@ -25,7 +26,7 @@ export const ReportSectionCard = ({ section, title, items }) => {
       {items.map((item, index) => (
         <View key={index} style={styles.item}>
           <AppText variant="strong">{ranked ? `${index + 1}. ${item.title}` : item.title}</AppText>
-          <AppText>{item.text}</AppText>
+          <Sentence text={item.text} />
           {item.caveat ? <AppText variant="secondary">{item.caveat}</AppText> : null}
         </View>
       ))}

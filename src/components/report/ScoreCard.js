@@ -15,10 +15,10 @@ const Deduction = ({ title, points }) => (
     aria-label={`${title}: ${countOf(points, "point")} off`}
     style={styles.deduction}
   >
+    <AppText variant="secondary">{title}</AppText>
     <AppText variant="strong" tone={points > 0 ? "warning" : "good"}>
       {points > 0 ? `−${points}` : "0"}
     </AppText>
-    <AppText variant="secondary">{title}</AppText>
   </View>
 );
 

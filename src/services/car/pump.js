@@ -1,7 +1,8 @@
 import { bisector, sum } from "d3-array";
 import { addTo } from "../../utils/matrix.js";
+import { median } from "../../utils/median.js";
 import { litresOf } from "./estimate.js";
-import { ESTIMATE, cutTanks, judgeTanks, tanksBySource } from "./tanks.js";
+import { ESTIMATE, FORGOTTEN_FACTOR, cutTanks, judgeTanks, tanksBySource } from "./tanks.js";
 import { noTerms } from "./terms.js";
 
 /** Enough to outvote a mistake, and few enough to follow a sensor that drifts. */
@@ -45,7 +46,9 @@ const PRICE_AGREEMENT = 2;
 /** A price is held against so many before it and after it. */
 const PRICE_NEIGHBOURS = 2;
 
-export const pricesAgree = (a, b) => Math.max(a / b, b / a) <= PRICE_AGREEMENT;
+const factorBetween = (a, b) => Math.max(a / b, b / a);
+
+export const pricesAgree = (a, b) => factorBetween(a, b) <= PRICE_AGREEMENT;
 
 /**
  * The prices paid, oldest first. Of several, each needs a neighbour or the one typed for the vehicle to agree with
@@ -68,8 +71,15 @@ const paidBy = bisector((price) => price.atMs).right;
 /** The price at the last fill-up before a moment, else at the first after it. Null with no price. */
 export const priceAt = ({ prices }, atMs) => prices[Math.max(0, paidBy(prices, atMs) - 1)]?.perL ?? null;
 
-/** The latest tanks' consumption at the pump, without those that look missed or mistyped. Null with none. */
+/**
+ * The latest tanks' consumption at the pump, without those that look missed or mistyped. Null with none. A tank
+ * with too little recorded can only be held against the others.
+ */
 export const pumpConsumption = ({ tanks }) => {
-  const sound = tanks.filter(({ unused }) => !unused || unused === "tooLittleRecorded");
+  const candidates = tanks.filter(({ unused }) => !unused || unused === "tooLittleRecorded");
+  const typical = median(candidates, ({ pumpLPer100 }) => pumpLPer100);
+  const sound = candidates.filter(
+    ({ unused, pumpLPer100 }) => !unused || factorBetween(pumpLPer100, typical) < FORGOTTEN_FACTOR,
+  );
   return sound.length ? (100 * sum(sound, ({ litres }) => litres)) / sum(sound, ({ km }) => km) : null;
 };

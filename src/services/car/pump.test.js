@@ -3,7 +3,7 @@ import { expectWithin, hop } from "../../../test/drives.js";
 import { DAY_MS, historyOf, measure, repeat } from "../../../test/series.js";
 import { steadyRate } from "./estimate.js";
 import { learnCar } from "./learnCar.js";
-import { priceAt, pricesOf, pumpFromMs } from "./pump.js";
+import { priceAt, pricesOf, pumpConsumption, pumpFromMs } from "./pump.js";
 import { measureTanks } from "./tanks.js";
 
 const TRIPS_PER_TANK = 10;
@@ -151,6 +151,19 @@ test.each([
 ])("a mistyped price prices nothing: %s", (_, paid, pricePerL, believed) => {
   const fillUps = paid.map((cost, atMs) => ({ atMs, cost, litres: 1 }));
   expect(pricesOf(fillUps, { pricePerL }).map(({ perL }) => perL)).toEqual(believed);
+});
+
+test("a forgotten fill-up stays out of the pump's figure, also where no trip was recorded", () => {
+  const fillUps = [0, 600, 1800, 2400].map((odometerKm, atMs) => ({
+    id: atMs,
+    atMs,
+    odometerKm,
+    litres: 42,
+    full: true,
+  }));
+  expect(pumpConsumption(learnCar({ vehicle: { fuelType: "petrol", massClass: "medium" }, fillUps }))).toBe(
+    7,
+  );
 });
 
 test("a year's distance comes from the odometer, else from a week of trips", () => {

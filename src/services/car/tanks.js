@@ -20,7 +20,7 @@ const isModel = (source) => source === ESTIMATE || source === "pressure";
 const AGREEMENT = 1.15;
 /** So many tanks that agree are believed even beyond the limits above: the vehicle's details may be wrong. */
 const CONVINCING_TANKS = 3;
-const FORGOTTEN_FACTOR = 1.5;
+export const FORGOTTEN_FACTOR = 1.5;
 
 const startedBefore = bisector((trip) => trip.startedAt).left;
 

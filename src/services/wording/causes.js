@@ -69,7 +69,7 @@ export const wordCause = (finding, format) => ({
 
 const OWNED = {
   driver: {
-    some: (amount) => `Your own driving added ${amount}.`,
+    some: (amount) => `Your own driving added ${amount}, on top of steady driving.`,
     none: "Your own driving added next to nothing.",
   },
   road: {

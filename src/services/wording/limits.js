@@ -39,8 +39,8 @@ const estimateInWords = ({ why, rangeL }, format) => {
   if (rangeL)
     return `This trip most likely took between ${format.fuel(rangeL[0])} and ${format.fuel(rangeL[1])}.`;
   return why === "phone"
-    ? "Its fuel and cost appear once fill-ups or an adapter have taught the app this car."
-    : "Its fuel and cost appear once fill-ups have taught the app this car.";
+    ? "A trip's fuel and cost appear once fill-ups or an adapter have taught the app this car."
+    : "A trip's fuel and cost appear once fill-ups have taught the app this car.";
 };
 
 const correctedInWords = ({ share, estimated }, format) => {
