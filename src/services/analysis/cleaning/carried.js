@@ -1,5 +1,5 @@
 import { range, sum } from "d3-array";
-import { DRIVING_KMH, KMH_PER_MS, STANDING_KMH } from "../motion.js";
+import { DRIVING_KMH, KMH_PER_MS, STANDING_KMH, isEngineRunning } from "../motion.js";
 import { runsOf } from "../series.js";
 
 /** Coasting with the engine off, or pushing the car, is over sooner than this. */
@@ -39,10 +39,12 @@ const unpoweredTest = (engine, { fuelType }) => {
  * if it is still unpowered when it next answers.
  */
 export const findCarried = (track, engine, vehicle) => {
-  const { answered, wheelSpeedKmh } = engine;
+  const { answered, wheelSpeedKmh, rpm, fuelRateLh, mafGs } = engine;
   if (!answered.includes(1)) return [];
   const isUnpowered = unpoweredTest(engine, vehicle);
-  const long = runsOf(answered.length, (t) => isUnpowered(t) || !answered[t]).filter(
+  const showsNoDriving = (t) =>
+    !(wheelSpeedKmh[t] > 0) && !isEngineRunning({ rpm: rpm[t], fuelRateLh: fuelRateLh[t], mafGs: mafGs[t] });
+  const long = runsOf(answered.length, (t) => isUnpowered(t) || showsNoDriving(t)).filter(
     ({ from, to }) => to - from >= CARRIED_FOR.seconds,
   );
   if (!long.length) return [];

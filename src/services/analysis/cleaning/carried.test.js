@@ -38,6 +38,11 @@ describe("a ferry between two roads adds no distance", () => {
     ["in a hybrid", ON_DECK, "hybrid"],
     ["below deck, with no GPS", { ...ON_DECK, ...NO_FIX }, "petrol"],
     ["when the car falls silent on the way", ({ t }) => (t > 500 ? SILENT : ON_DECK), "petrol"],
+    [
+      "when only some values come back",
+      ({ t }) => (t % 140 < 15 ? { ...SILENT, coolantC: 70 } : ON_DECK),
+      "petrol",
+    ],
     ["when the link comes and goes", ({ t }) => (t % 140 < 15 ? SILENT : ON_DECK), "petrol"],
     [
       "in a hybrid that charges",
