@@ -86,6 +86,8 @@ export default {
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
+        // Android draws only an icon's outline there, so the launcher's would be a blank shape.
+        androidForegroundServiceIcon: "./src/assets/splash-icon.png",
       },
     ],
     ["expo-sensors", { motionPermission: MOTION_REASON }],

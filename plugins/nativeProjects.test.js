@@ -125,6 +125,12 @@ describe("the Android project", () => {
     expect(gradle).toMatch(/else if [^\n]*bundleRelease[^\n]*\n\s*throw /);
   });
 
+  it("gives the recording's notification an icon of its own", () => {
+    const icon = application["meta-data"].find((entry) => nameOf(entry).endsWith("foreground_service_icon"));
+    const name = icon.$["android:resource"].replace("@drawable/", "");
+    expect(read(`android/app/src/main/res/drawable-xxhdpi/${name}.png`)).toContain("PNG");
+  });
+
   it("carries a maps key only when the environment gives one", () => {
     expect(application["meta-data"].map(({ $ }) => $)).toContainEqual({
       "android:name": "com.google.android.geo.API_KEY",

@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ErrorBoundary } from "./components/ErrorBoundary.js";
+import { FailurePage } from "./components/FailurePage.js";
 import { NoticePill } from "./components/NoticePill.js";
 import { OnboardingModal } from "./components/settings/OnboardingModal.js";
 import { LoadingState } from "./components/StateView.js";
@@ -22,7 +23,7 @@ export const App = () => {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        <ErrorBoundary>
+        <ErrorBoundary frame={FailurePage}>
           {launch.isReady ? (
             <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
               <RootNavigator />

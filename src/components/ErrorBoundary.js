@@ -1,8 +1,8 @@
-import { Component } from "react";
+import { Component, Fragment } from "react";
 import { log } from "../services/runtime/log.js";
 import { ErrorState } from "./StateView.js";
 
-/** An unexpected error shows a way out. Recording does not depend on any screen, so it carries on. */
+/** An unexpected error shows a way out, inside `frame`. Recording does not depend on any screen, so it carries on. */
 export class ErrorBoundary extends Component {
   state = { error: null };
 
@@ -16,10 +16,13 @@ export class ErrorBoundary extends Component {
 
   render() {
     const { error } = this.state;
+    const { frame: Frame = Fragment, children } = this.props;
     return error ? (
-      <ErrorState error={error} onRetry={() => this.setState({ error: null })} />
+      <Frame>
+        <ErrorState error={error} onRetry={() => this.setState({ error: null })} />
+      </Frame>
     ) : (
-      this.props.children
+      children
     );
   }
 }

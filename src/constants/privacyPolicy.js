@@ -10,11 +10,11 @@ export const PRIVACY_POLICY = {
       "Trips that you record or import: their times, and position, height, speed and any engine readings for each second, with their fault codes and reports. Files that you import are read on the phone and are not uploaded.",
       "Your vehicles, the identifier of a paired adapter, and any fill-ups and fuel prices that you enter. A fill-up holds its date, amount, odometer reading and cost, and no place.",
       "Your settings, your AI Report credits, the time of your last export, and the time and size of each AI Report request.",
-      "A short log for finding faults: the app's states, permissions, restarts and errors, and an adapter's start-up dialogue. It holds no position, name or adapter identifier, and new entries push out old ones.",
+      "A short log for finding faults: the app's states, permissions, restarts and errors, and an adapter's start-up dialogue. It holds the times of those events, also for trips that you have since deleted, and no position, name or adapter identifier. New entries push out old ones, and you can clear it in Settings.",
       "All of this is in the app's private storage, and is kept out of cloud and computer backups.",
     ],
     "What the app asks to use": [
-      "Location, to record a trip. From the moment that you start one, it is used in the background too, when the app is closed or not in use. It stays on for a while after a trip has ended by itself, in case you drive on. On the Record screen it tells whether you are parked.",
+      "Location, to record a trip. From the moment that you start one, it is used in the background too, when the app is closed or not in use. It stays on for a while after a trip has ended by itself, in case you drive on. When you tap Start, it first tells whether you are parked.",
       "Bluetooth, to read the engine through an adapter. Motion, to count steps as a sign that you have left the car. Notifications on Android, to show that a trip is being recorded. You can withdraw each permission in your phone's settings.",
     ],
     "When you ask for an AI Report": [
@@ -30,7 +30,7 @@ export const PRIVACY_POLICY = {
       "Nothing is sold, or used for advertising.",
     ],
     "Keeping and deleting": [
-      "A trip stays until you delete it. You can keep routes always, for 30 days or not at all, and remove one or all of them at any time. An expired route is erased when the app next runs. The trip keeps its speeds and its heights relative to the start.",
+      "A trip stays until you delete it. You can keep routes always, for 30 days or not at all, and remove one or all of them at any time. An expired route is erased when you next open the app. The trip keeps its speeds and its heights relative to the start.",
       "Delete My Data, in Settings, erases every trip, route, report, vehicle, fill-up, price and setting, the log and the record of requests. Files that you exported stay where you put them.",
       "It keeps the number of your unspent credits, the identifiers of your purchases, and the fact that the free credits were given, with no dates and no trips. On an iPhone this record can outlast removing the app.",
       "We hold nothing about you, so there is nothing for us to hand over, correct or delete.",

@@ -1,13 +1,11 @@
 import { useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../components/Button.js";
 import { ErrorCallout } from "../components/Callout.js";
 import { ConfirmModal } from "../components/ConfirmModal.js";
+import { FailurePage } from "../components/FailurePage.js";
 import { ExportButton } from "../components/privacy/ExportButton.js";
 import { TransferStatus } from "../components/privacy/TransferStatus.js";
 import { EmptyState, ErrorState } from "../components/StateView.js";
-import { MAX_PAGE_WIDTH } from "../constants/theme.js";
 import { useAction } from "../hooks/useAction.js";
 import { startAfresh } from "../services/runtime/wipe.js";
 import { resetPreferences } from "../stores/preferenceStore.js";
@@ -63,15 +61,8 @@ const Problem = ({ error, retry }) => {
 };
 
 /** Stands in for the whole app when its launch fails. */
-export const CannotOpenScreen = (failure) => {
-  const { top, bottom } = useSafeAreaInsets();
-  return (
-    <ScrollView contentContainerStyle={[styles.content, { paddingTop: top, paddingBottom: bottom }]}>
-      <Problem {...failure} />
-    </ScrollView>
-  );
-};
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, width: "100%", maxWidth: MAX_PAGE_WIDTH, alignSelf: "center" },
-});
+export const CannotOpenScreen = (failure) => (
+  <FailurePage>
+    <Problem {...failure} />
+  </FailurePage>
+);

@@ -60,7 +60,21 @@ test("a file from a newer app is not offered for erasing", async () => {
   newer.writeUInt32BE(99, 60);
   await launchWith(newer);
   await screen.findByText(/saved by a newer version/);
-  expect(screen.getAllByRole("button")).toHaveLength(1);
+  expect(screen.getAllByRole("button").map(({ props }) => props.accessibilityLabel)).toEqual([
+    "Try again",
+    "Troubleshooting log",
+  ]);
+});
+
+test("the log can be read and shared while the app cannot open", async () => {
+  await launchWith(Buffer.alloc(8192, "x"));
+  await screen.findByText("Your trips could not be opened");
+  await press("Troubleshooting log");
+  expect(screen.getByText(/Launch failed: .*not a database/)).toBeOnTheScreen();
+  await press("Share the log");
+  expect(fakeFiles.shared.at(-1).text).toContain("Launch failed");
+  await press("Close the log");
+  expect(screen.getByRole("button", { name: "Start afresh" })).toBeOnTheScreen();
 });
 
 test("unreadable settings are reset only when asked, and cost no vehicle or credit", async () => {

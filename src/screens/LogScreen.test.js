@@ -43,6 +43,17 @@ test("the log tells the story of a trip without its place, names or ids, until D
   expect(log.read()).toBe("");
 });
 
+test("the driver can clear the log, and with it the times of deleted trips", async () => {
+  await newPhone();
+  log.add("Trip ended: stop");
+  await renderApp();
+  await openTab("Settings");
+  await press("Troubleshooting log");
+  await press("Clear the log");
+  expect(await screen.findByText(/^Nothing yet/)).toBeOnTheScreen();
+  expect(log.read()).toBe("");
+});
+
 test("an uncaught error is in the log before it takes its usual course", () => {
   expect(() => ErrorUtils.reportFatalError(new RangeError("Out of road"))).toThrow("Out of road");
   expect(log.read()).toMatch(/^.* Uncaught: RangeError: Out of road\n {2}at /);

@@ -7,8 +7,10 @@ const BETWEEN_ENTRIES = /\n(?! )/;
 
 // The app logs only fixed words. Errors are worded by others, and may repeat what they were handed.
 const PRIVATE = [
-  // Folders, where only the file's name helps.
-  [/(?:[a-z]+:\/\/)?(?:\/?[^\s/()]+\/){2,}/gi, ""],
+  // In a stack, the name of the code's file helps, and its folders do not.
+  [/^( +at (?:.*?\()?)[^()\n]*\//gm, "$1"],
+  // Any other path leads to a file of the driver's, whose name may hold spaces.
+  [/(?:\w+:\/)?\/[^\s/]*\/.*/g, "[file]"],
   // Bluetooth addresses on Android, and the ids of adapters on iOS, of vehicles and of trips.
   [/\b[\da-f]{2}(?::[\da-f]{2}){5}\b|\b[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\b/gi, "[id]"],
   // Coordinates, in degrees or as they are stored.

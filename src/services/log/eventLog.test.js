@@ -47,6 +47,18 @@ test("an error that repeats a position, a name or an id is logged without them",
   fc.assert(property, { seed: 1 });
 });
 
+test.each([
+  ["Unable to delete 'file:///data/user/0/app/cache/To%20Mum.gpx'", "Unable to delete '[file]"],
+  ["ENOENT: /data/user/0/app/cache/To Mum (2).gpx: open failed", "ENOENT: [file]"],
+  ["No access to content://downloads/To%20Mum.gpx", "No access to [file]"],
+  ["The file “To Mum.gpx” couldn’t be opened", "The file [text] couldn’t be opened"],
+])("an error that names a file is logged without the name: %s", (message, logged) => {
+  const log = openLog();
+  const stack = `Error: ${message}\n    at read (address at /var/Apps/A B.app/main.jsbundle:1:1234567)`;
+  log.error("Uncaught", Object.assign(new Error(message), { stack }));
+  expect(log.read()).toBe(`06-02 08:30:00 Uncaught: Error: ${logged}\n  at read (main.jsbundle:1:1234567)\n`);
+});
+
 test("a file that cannot be written is no failure", () => {
   const log = openLog(() => {
     throw new Error("ENOSPC");
