@@ -54,6 +54,21 @@ test("the driver can clear the log, and with it the times of deleted trips", asy
   expect(log.read()).toBe("");
 });
 
+test("a screen that takes the app down is in the log, which is offered in its place", async () => {
+  await newPhone();
+  await renderApp();
+  await openTab("Settings");
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  const read = jest.spyOn(log, "read").mockImplementation(() => {
+    throw new Error("No such screen");
+  });
+  await press("Troubleshooting log");
+  await screen.findByText("Something went wrong");
+  read.mockRestore();
+  await press("Troubleshooting log");
+  expect(screen.getByText(/A screen failed: Error: No such screen/)).toBeOnTheScreen();
+});
+
 test("an uncaught error is in the log before it takes its usual course", () => {
   expect(() => ErrorUtils.reportFatalError(new RangeError("Out of road"))).toThrow("Out of road");
   expect(log.read()).toMatch(/^.* Uncaught: RangeError: Out of road\n {2}at /);
