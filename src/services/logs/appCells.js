@@ -46,16 +46,17 @@ const createReadingFinder = (columns) => {
 };
 
 /**
- * The cells of another app's CSV that a channel could be read from: `{ columns, stamps, lines, untimed }`, with a
- * stamp and a line for each row, and the number of rows that had no time.
+ * The cells of another app's CSV that a channel could be read from: `{ columns, stamps, lines, headersAt, untimed }`, with a
+ * stamp and a line for each row, the rows before which the header came again,
+ * and the number of rows that had no time.
  *
  * @param {import("./formats.js").Format} format
  */
 export const readAppCells = async (text, format, start, { namedMs, onProgress }) => {
-  const clock = format.createClock({ namedMs, preamble: text.slice(0, start.index) });
+  const clock = format.createClock({ namedMs, text, preamble: text.slice(0, start.index) });
   const columns = createColumns(format);
   const findReading = createReadingFinder(columns);
-  const [stamps, lines] = [[], []];
+  const [stamps, lines, headersAt] = [[], [], []];
   let [header, firstUntimed, untimed, second] = [null, null, 0, 0];
 
   const keep = (column, cell) => {
@@ -69,9 +70,10 @@ export const readAppCells = async (text, format, start, { namedMs, onProgress })
   };
 
   const takeUntimed = (row, times) => {
-    if (row.cells.some((cell) => format.timeColumns.includes(plainName(cell))))
+    if (row.cells.some((cell) => format.timeColumns.includes(plainName(cell)))) {
       header = readHeader(format, row, columns);
-    else if (!COMMENT.test(row.cells[0])) {
+      headersAt.push(stamps.length);
+    } else if (!COMMENT.test(row.cells[0])) {
       firstUntimed ??= { line: row.line, cell: times[0] };
       untimed++;
     }
@@ -108,5 +110,5 @@ export const readAppCells = async (text, format, start, { namedMs, onProgress })
       `${quoted(firstUntimed.cell)} is no date and time that this app can read`,
     );
   if (!stamps.length) throw new Error("No rows follow the header.");
-  return { columns: columns.list(), stamps, lines, untimed };
+  return { columns: columns.list(), stamps, lines, headersAt, untimed };
 };

@@ -9,7 +9,8 @@ import { momentOf } from "./stamps.js";
 /** A mixture whose median is above this is an air-to-fuel ratio, and not lambda. */
 const LEAST_AIR_FUEL_RATIO = 9;
 const MARK_SAMPLE = 500;
-const MOVEMENT = ["wheelSpeedKmh", "gpsSpeedKmh", "lat"];
+const POSITION = ["lat", "lon"];
+const MOVEMENT = ["wheelSpeedKmh", "gpsSpeedKmh", ...POSITION];
 /** In the other channels, zeros before the first other value are no readings. */
 const CAN_BE_ZERO = ["wheelSpeedKmh", "gpsSpeedKmh", "rpm", "mafGs", "fuelRateLh", "appFuelRate"];
 
@@ -49,29 +50,50 @@ const placeStamps = (stamps, namedMs) => {
   return { originMs, times: moments.map((ms) => (ms - originMs) / 1000), zones: zones.reverse() };
 };
 
-const noMovementError = (columns) => {
-  const odd = columns.find(({ channel, convert }) => MOVEMENT.includes(channel) && !convert);
-  if (odd) return new Error(`The unit of ${quoted(odd.label)} is not one that this app knows.`);
-  return new Error(
-    columns.some(({ channel }) => channel)
-      ? "It holds no speed and no position, so there is no drive in it."
-      : "It holds no speed and no position under an English name. Either it is no drive, or its names are in a " +
-          "language that this app does not know: then switch the app that wrote it to English, and export it again.",
-  );
+const checkMovement = (columns) => {
+  const known = columns.filter(({ channel }) => channel);
+  // Latitude and Longitude stay in English when all else is translated.
+  const isAllStrange =
+    known.every(({ channel }) => POSITION.includes(channel)) &&
+    columns.some(({ channel, label }) => !channel && label.includes("("));
+  if (isAllStrange) {
+    throw new Error(
+      "It holds no speed under an English name. Either it is no drive, or its names are in a language that this app " +
+        "does not know: then switch the app that wrote it to English, and export it again.",
+    );
+  }
+  const movement = known.filter(({ channel, cells }) => MOVEMENT.includes(channel) && cells.length);
+  if (!movement.length) throw new Error("It holds no speed and no position, so there is no drive in it.");
+  if (!movement.some(({ convert }) => convert))
+    throw new Error(`The unit of ${quoted(movement[0].label)} is not one that this app knows.`);
+};
+
+/** The first row that holds anything after each of the places `headersAt`. */
+const firstAfter = (rows, headersAt) => {
+  const [places, firsts] = [new Set(headersAt), new Set()];
+  let isDue = false;
+  for (let at = 0; at < rows.length; at++) {
+    isDue ||= places.has(at);
+    if (!isDue || !rows[at]) continue;
+    firsts.add(rows[at]);
+    isDue = false;
+  }
+  return firsts;
 };
 
 /**
- * Another app's CSV as `{ rows, originMs, zones, notes }`: drive rows in the file's order and the channels' units.
+ * Another app's CSV as `{ rows, afterHeader, originMs, zones, notes }`: drive rows in the file's order and the channels' units.
  *
  * @param {import("./formats.js").Format} format
  */
 export const readAppCsv = async (text, format, start, { namedMs, fuelType, onProgress }) => {
   checkLines(text);
-  const { columns, stamps, lines, untimed } = await readAppCells(text, format, start, {
+  const { columns, stamps, lines, headersAt, untimed } = await readAppCells(text, format, start, {
     namedMs,
     onProgress,
   });
   checkLanguage(columns);
+  checkMovement(columns);
   const filled = columns.filter(({ cells }) => cells.length);
   const someCells = filled.flatMap(({ cells }) => [
     ...cells.slice(0, MARK_SAMPLE),
@@ -82,11 +104,6 @@ export const readAppCsv = async (text, format, start, { namedMs, fuelType, onPro
   // A value that the car lacks can be logged as 0 throughout.
   const usable = filled.filter(({ convert, cells }) => convert && cells.some((cell) => /[1-9]/.test(cell)));
   const chosen = chooseColumns(usable, fuelType);
-  if (
-    !MOVEMENT.some((channel) => chosen[channel]) &&
-    !filled.some(({ channel, convert }) => convert && MOVEMENT.includes(channel))
-  )
-    throw noMovementError(columns);
 
   const { times, ...placed } = placeStamps(stamps, namedMs);
   const rows = new Array(times.length);
@@ -109,5 +126,7 @@ export const readAppCsv = async (text, format, start, { namedMs, fuelType, onPro
     ...(chosen.fuelRateLh?.channel === "appFuelRate" ? [{ kind: "appFuel" }] : []),
     ...(untimed ? [{ kind: "untimed", count: untimed }] : []),
   ];
-  return { ...placed, rows: rows.filter(Boolean), notes };
+  // Rows with a date need no header to tell their drives apart.
+  const afterHeader = firstAfter(rows, stamps[0].wallMs === undefined ? headersAt : []);
+  return { ...placed, rows: rows.filter(Boolean), afterHeader, notes };
 };

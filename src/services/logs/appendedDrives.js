@@ -16,15 +16,17 @@ const risingRuns = (rows) => {
 
 /**
  * The rows of each drive, in order of time. Another drive begins where the clock goes back and then covers the same
- * seconds again. Rows that are only out of order fill seconds of their own.
+ * seconds again, or goes back at one of the rows `afterHeader`.
+ * Rows that are only out of order fill seconds of their own.
  */
-export const splitAppended = (rows) => {
+export const splitAppended = (rows, afterHeader = new Set()) => {
   const drives = [];
   let taken = new Set();
   for (const run of risingRuns(rows)) {
     const slots = new Set(run.map(slotOf));
     const again = [...slots].filter((slot) => taken.has(slot)).length;
-    if (!drives.length || (again >= FEWEST_SECONDS && again > Math.min(slots.size, taken.size) / 2)) {
+    const isAgain = again >= FEWEST_SECONDS && again > Math.min(slots.size, taken.size) / 2;
+    if (!drives.length || isAgain || afterHeader.has(run[0])) {
       drives.push([]);
       taken = new Set();
     }

@@ -20,10 +20,11 @@ export const quoted = (cell) => `"${cell.trim().slice(0, QUOTED_LENGTH)}"`;
  */
 export const plainName = (cell) =>
   cell
-    .normalize("NFKC")
-    .toLowerCase()
-    .match(/[a-z\d\u0370-\u1fff\u3040-\ud7ff]+/g)
-    ?.join("_") ?? "";
+    .replace("℃", "C")
+    .replace("℉", "F")
+    .match(/[a-zA-Z\d\u0370-\u1fff\u3040-\ud7ff\uff21-\uff5a]+/g)
+    ?.map((word) => word.toLowerCase())
+    .join("_") ?? "";
 
 export const isFilled = (cell) => cell.trim() !== "";
 

@@ -9,7 +9,7 @@ import { createJavaDateReader, createStampReader, readTimeOfDay } from "./stamps
  * @property {RegExp} [sign] What the text must also show from the header on.
  * @property {Record<string, string[]>} names See columns.js.
  * @property {string[]} timeColumns Their plain names.
- * @property {(facts: { namedMs: number | null, preamble: string }) => Clock} createClock
+ * @property {(facts: { namedMs: number | null, text: string, preamble: string }) => Clock} createClock
  * @property {boolean} [isLong] A row is one reading, with its own name and unit.
  * @property {boolean} [mayWiden] Columns can be added with no new header.
  * @property {boolean} [startsAtZero] 0 stands for "not known yet".
@@ -125,6 +125,12 @@ const CAR_SCANNER_WIDE = {
 
 const START_TIME = /StartTime *= *([^,;\t|"\n]{1,40})/i;
 
+const DAY_FIRST_DATE = /\b(?:1[3-9]|2\d|3[01])[/-]\d\d?[/-]\d{4} /;
+
+/** The month comes first, unless any one of the file's dates cannot be read that way. */
+const fusionStampReader = ({ namedMs, text }) =>
+  createStampReader({ nearMs: namedMs, order: DAY_FIRST_DATE.test(text) ? "dayFirst" : "monthFirst" });
+
 const OBD_FUSION = {
   app: "OBD Fusion",
   startsAtZero: true,
@@ -143,10 +149,10 @@ const OBD_FUSION_SECONDS = {
   ...OBD_FUSION,
   key: "time_sec",
   timeColumns: ["time_sec"],
-  createClock: ({ namedMs, preamble }) => {
-    const readStamp = createStampReader({ nearMs: namedMs, isMonthFirst: true });
+  createClock: (facts) => {
+    const readStamp = fusionStampReader(facts);
     const startIn = (text) => readStamp(START_TIME.exec(text)?.[1] ?? "");
-    let startMs = startIn(preamble);
+    let startMs = startIn(facts.preamble);
     return ([cell], firstCell) => {
       const seconds = readSeconds(cell);
       if (seconds !== null) return startMs === null ? { seconds } : { wallMs: startMs + seconds * 1000 };
@@ -161,8 +167,8 @@ const OBD_FUSION_STAMPS = {
   key: "time",
   sign: /^[^\n]*(?:\(|speed_|rpm)/i,
   timeColumns: ["time"],
-  createClock: ({ namedMs }) => {
-    const readStamp = createStampReader({ nearMs: namedMs, isMonthFirst: true });
+  createClock: (facts) => {
+    const readStamp = fusionStampReader(facts);
     return ([cell]) => {
       const wallMs = readStamp(cell);
       return wallMs === null ? null : { wallMs };
@@ -180,4 +186,4 @@ export const CSV_FORMATS = [
 ];
 
 /** What is left to know OBD Fusion by, once its header is translated. */
-export const TRANSLATED_OBD_FUSION = { app: OBD_FUSION.app, sign: /StartTime *=[^\n]*\n+([^\n,;]*)/ };
+export const TRANSLATED_OBD_FUSION = { app: OBD_FUSION.app, sign: /StartTime *=[^\n]{0,200}\n+([^\n,;]*)/ };

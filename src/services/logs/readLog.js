@@ -6,6 +6,7 @@ import { TIME_COLUMN, readDriveCsv } from "./driveCsv.js";
 import { CSV_FORMATS, TRANSLATED_OBD_FUSION } from "./formats.js";
 import { isGpx, readGpx } from "./gpx.js";
 import { MAX_DRIVE_H, checkSize } from "./limits.js";
+import { dropMisscaledSpeeds } from "./speedCheck.js";
 import { momentOf, wallTimeInName } from "./stamps.js";
 
 /** Files that are often picked by mistake, by how they begin. */
@@ -79,9 +80,13 @@ export const readLog = async (file, { fuelType, onProgress = () => {} }) => {
   const text = await readText(file, () => onProgress(0));
   const { app, read } = recognise(text);
   try {
-    const { rows, ...log } = await read(text, { namedMs: wallTimeInName(file.name), fuelType, onProgress });
-    const drives = splitAppended(rows);
-    if (!app) drives.forEach(checkSpan);
+    const { rows, afterHeader, ...log } = await read(text, {
+      namedMs: wallTimeInName(file.name),
+      fuelType,
+      onProgress,
+    });
+    const drives = splitAppended(rows, afterHeader);
+    drives.forEach(app ? dropMisscaledSpeeds : checkSpan);
     return { app, drives, ...log };
   } catch (error) {
     if (app) error.message = `Read as ${app}. ${error.message}`;

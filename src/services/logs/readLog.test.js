@@ -107,6 +107,11 @@ describe("dates", () => {
   });
 });
 
+it("reads all of a file's dates in one order", async () => {
+  const text = "Time,Vehicle speed (km/h)\n12/05/2021 23:59:59,50\n13/05/2021 00:00:00,50\n";
+  expect((await rowsOf(text)).map(({ tS }) => tS)).toEqual([0, 1]);
+});
+
 describe("columns", () => {
   it("follows a repeated header with other columns, and rows that get wider", async () => {
     const second =
@@ -166,6 +171,14 @@ describe("columns", () => {
 });
 
 describe("drives in one file", () => {
+  it.each([
+    ["goes back", 5000, 2],
+    ["runs on", 9002, 1],
+  ])("tells a repeated header at which the clock %s", async (_name, seconds, count) => {
+    const part = (at) => long().replace("9.1", at);
+    expect((await read(part(9000) + part(seconds))).drives).toHaveLength(count);
+  });
+
   const rows = Array.from({ length: 200 }, (_, tS) => ({ tS, gpsSpeedKmh: 30 }));
   const readings = rows.map(({ tS }) => ({ tS, rpm: 900 }));
   it.each([
@@ -190,6 +203,11 @@ it.each([
     "another script",
     'time,"Скорость (km/h)"\n20:09:03.500,72\n',
     /^Read as Car Scanner.*"Скорость".*language/,
+  ],
+  [
+    "translated units beside a position",
+    'time,"Snelheid (km/u)",Latitude,Longtitude\n20:09:03,72,4,5\n',
+    /language/,
   ],
   ["a translated Torque", "GPS-Zeit,Gerätezeit, G(calibrated)\n-,-,1\n", /^Read as Torque.*language/],
   [

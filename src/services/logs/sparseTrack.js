@@ -1,11 +1,12 @@
 import { pairs, sum } from "d3-array";
 import { degreesEast, distanceM } from "../../utils/geo.js";
 import { KMH_PER_MS, MAX_BRIDGE_S } from "../analysis/motion.js";
+import { runsOf } from "../analysis/series.js";
 import { checkLogged } from "./limits.js";
 
 /** A longer step is a gap to any logger. */
 const LONGEST_STEP_S = 120;
-/** A track is sparse if this share of its time lies in steps that the analysis would take for gaps. */
+/** A stretch is sparse if this share of its time lies in steps that the analysis would take for gaps. */
 const SPARSE_SHARE = 0.25;
 const FEWEST_SPARSE_STEPS = 5;
 
@@ -48,17 +49,27 @@ const fillStep = (step, before, after) => {
   return rows;
 };
 
-/** Some loggers write a point only every 10 to 50 s. Gives their track a row a second, and any other as it is. */
+const isSparse = (steps) => {
+  const long = steps.filter(({ seconds }) => seconds > MAX_BRIDGE_S);
+  const [longS, allS] = [long, steps].map((some) => sum(some, ({ seconds }) => seconds));
+  return long.length >= FEWEST_SPARSE_STEPS && longS >= SPARSE_SHARE * allS;
+};
+
+/**
+ * Some loggers write a point only every 10 to 50 s. Gives each such stretch of a track a row a second. A track with
+ * none comes back as it is.
+ */
 export const fillSparseTrack = (rows) => {
   const steps = pairs(rows, stepBetween);
-  const followed = steps.filter(({ kmh }) => kmh !== null);
-  const long = followed.filter(({ seconds }) => seconds > MAX_BRIDGE_S);
-  const [longS, allS] = [long, followed].map((some) => sum(some, ({ seconds }) => seconds));
-  if (long.length < FEWEST_SPARSE_STEPS || longS < SPARSE_SHARE * allS) return rows;
-  checkLogged(allS);
+  const sparse = runsOf(steps.length, (i) => steps[i].seconds <= LONGEST_STEP_S)
+    .map(({ from, to }) => steps.slice(from, to))
+    .filter(isSparse);
+  if (!sparse.length) return rows;
+  const filled = new Set(sparse.flat());
+  checkLogged(sum([...filled], ({ seconds }) => seconds));
   return [
     ...steps.flatMap((step, i) =>
-      step.kmh === null ? [step.from] : fillStep(step, steps[i - 1], steps[i + 1]),
+      filled.has(step) ? fillStep(step, steps[i - 1], steps[i + 1]) : [step.from],
     ),
     rows[rows.length - 1],
   ];

@@ -5,18 +5,18 @@ import { isExists } from "date-fns/isExists";
 
 /** How Android abbreviates each month in the languages of western and central Europe, Turkish and Russian. */
 const MONTHS = [
-  /^(jan|jän|ene|gen|sty|oca|tammi|янв)/,
-  /^(f[eé]v|feb|lut|şub|helmi|фев)/,
-  /^(m[aä]r(?!ras)|mrt|mrz|maa|мар)/,
-  /^(a[pbv]r|kwi|nis|huhti|апр)/,
-  /^(ma[yijg]|mei|touko|ма[йя])/,
-  /^(jun|juin|giu|cze|haz|kesä|июн)/,
-  /^(jul|juil|lug|lip|tem|heinä|июл)/,
-  /^(aug|ago|aoû|sie|ağu|elo|авг)/,
-  /^(se[pt]|wrz|eyl|syys|сен)/,
-  /^(o[ckut]t|paź|eki|loka|окт)/,
-  /^(nov|lis|kas|marras|ноя)/,
-  /^(d[eéi][cz]|des|gru|ara|joulu|дек)/,
+  /^(jan|jän|ene|gen|sty|oca|tammi|янв)/i,
+  /^(f[eé]v|feb|lut|şub|helmi|фев)/i,
+  /^(m[aä]r(?!ras)|mrt|mrz|maa|мар)/i,
+  /^(a[pbv]r|kwi|nis|huhti|апр)/i,
+  /^(ma[yijg]|mei|touko|ма[йя])/i,
+  /^(jun|juin|giu|cze|haz|kesä|июн)/i,
+  /^(jul|juil|lug|lip|tem|heinä|июл)/i,
+  /^(aug|ago|aoû|sie|ağu|elo|авг)/i,
+  /^(se[pt]|wrz|eyl|syys|сен)/i,
+  /^(o[ckut]t|paź|eki|loka|окт)/i,
+  /^(nov|lis|kas|marras|ноя)/i,
+  /^(d[eéi][cz]|des|gru|ara|joulu|дек)/i,
 ];
 
 /** Hours east of UTC. Letters that mean several zones, such as CST, IST and BST, are left out. */
@@ -33,7 +33,7 @@ const JAVA_DATE = /^\S+ (\w{3}) (\d\d?) (\d\d:\d\d:\d\d) (\S+) (\d{4})$/;
 const IN_NAME = /(\d{4})-?(\d\d)-?(\d\d)[ _T-](\d\d)[-.:_]?([0-5]\d)(?:[-.:_]?([0-5]\d))?/;
 const YEARS = { first: 1990, last: 2100 };
 
-const monthOf = (word) => MONTHS.findIndex((month) => month.test(word.toLowerCase())) + 1;
+const monthOf = (word) => MONTHS.findIndex((month) => month.test(word)) + 1;
 
 const midnightOf = (year, month, day) =>
   year >= YEARS.first && year <= YEARS.last && isExists(Number(year), month - 1, Number(day))
@@ -41,7 +41,7 @@ const midnightOf = (year, month, day) =>
     : null;
 
 /** Between numbers that could each be the month, points put the day first. Slashes and dashes leave it open. */
-const readDate = (text, { nearMs, isMonthFirst }) => {
+const readDate = (text, { nearMs, order }) => {
   const [, first, mark, middle, last] = DATE_PARTS.exec(text.trim()) ?? [];
   if (!first) return null;
   if (first.length === 4) return midnightOf(first, middle, last);
@@ -50,7 +50,7 @@ const readDate = (text, { nearMs, isMonthFirst }) => {
   const [dayFirst, monthFirst] = [midnightOf(year, middle, first), midnightOf(year, first, middle)];
   if (mark === "." || !dayFirst || !monthFirst || dayFirst === monthFirst) return dayFirst ?? monthFirst;
   const near = [monthFirst, dayFirst].find((ms) => Math.abs(ms - nearMs) < 2 * millisecondsInDay);
-  return near ?? (isMonthFirst ? monthFirst : null);
+  return near ?? { dayFirst, monthFirst }[order] ?? null;
 };
 
 const msIntoDay = ([, hours, minutes, seconds, fraction, half]) => {
@@ -66,7 +66,7 @@ export const readTimeOfDay = (cell) => {
 
 /**
  * Gives what reads a date and time as a wall time, or null. A date that is open to two readings is the one near
- * `nearMs`, else month first if `isMonthFirst`.
+ * `nearMs`, else by `order`: "dayFirst" or "monthFirst".
  */
 export const createStampReader = (hints = {}) => {
   let [dateText, midnightMs] = ["", null];

@@ -133,6 +133,22 @@ it("finds no gap and no harsh event in a track with a point every 20 s", async (
   expect(trip.distanceKm / kmOf(DRIVE.slice(0, 380))).toBeCloseTo(1, 1);
 });
 
+it("fills a sparse drive in a file of dense ones", async () => {
+  const sparse = later(DRIVE, 50_000).filter(({ tS }) => tS % 20 === 0);
+  await take([gpx([...[0, 1, 2, 3].flatMap((n) => later(DRIVE, n * 9000)), ...sparse], WALL_MS)]);
+  expect((await trips()).map(({ gapS }) => gapS)).toEqual([0, 0, 0, 0, 0]);
+});
+
+it.each([3.6, 1 / 1.609])("goes by the positions where GPS speeds are out by %f", async (factor) => {
+  await take([
+    torque(
+      DRIVE.map((row) => ({ ...row, gpsSpeedKmh: row.gpsSpeedKmh * factor })),
+      WALL_MS,
+    ),
+  ]);
+  expect((await trips())[0].distanceKm / kmOf(DRIVE)).toBeCloseTo(1, 1);
+});
+
 it("never stores a route that is not to be kept", async () => {
   const [{ tripIds }] = await take([gpx(DRIVE, WALL_MS)], { keepsRoute: () => false });
   expect(await storage.samples.readPacked(tripIds[0])).toMatchObject({ positions: null });
