@@ -59,3 +59,24 @@ test("all routes go from a database that is still being upgraded", async () => {
   await removeRoutes(storage, tripIds);
   expect([await listAllRoutes(storage), foundIn(folder, traces)]).toEqual([[], []]);
 });
+
+test("a trip that reopens while all routes are being removed goes on recording", async () => {
+  const { storage } = newScratch();
+  const { id } = await storage.trips.begin({
+    vehicle: await addCar(storage),
+    originMs: MONDAY_MS,
+    title: "Fuel stop",
+  });
+  await storage.recording.open(await storage.trips.get(id), { tripId: id });
+  await storage.samples.add(id, [{ t: 0, fixOffsetS: 0, lat: 51, lon: 9 }]);
+  await storage.trips.setState(id, { state: "complete" });
+  const tripIds = await listAllRoutes(storage);
+  expect(tripIds).toEqual([id]);
+
+  await removeRoutes(storage, tripIds, { pause: () => storage.trips.setState(id, { state: "recording" }) });
+  await storage.samples.add(id, [{ t: 1, fixOffsetS: 0, lat: 52, lon: 9 }]);
+  expect([await storage.recording.isOpen(id), (await storage.samples.read(id)).lat]).toEqual([
+    true,
+    [51, 52],
+  ]);
+});

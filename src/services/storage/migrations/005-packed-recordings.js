@@ -113,7 +113,7 @@ export const PACKED_RECORDINGS = `
   CREATE INDEX unfinishedTrips ON trips (state) WHERE state != 'complete';
   CREATE INDEX unpackedTrips ON trips (storedAs) WHERE storedAs != 'packed';
   CREATE INDEX tripsWithRoutes ON trips (startedAt) WHERE hasRoute;
-  CREATE INDEX tripsInNoExport ON trips (startedAt) WHERE NOT inExport AND NOT demo;
+  CREATE INDEX tripsInNoExport ON trips (startedAt) WHERE NOT inExport AND NOT demo AND NOT imported;
   CREATE INDEX aiReportsByTrip ON aiReports (trip);
 
   -- The samples of trips that can still change, as scaled integers. The key is the trip's key * 2^20 + the second.
