@@ -20,7 +20,7 @@ const mergeRow = async (db, { table, insert }, row) => {
  *
  * The file is checked to its end first, so a bad one changes nothing. Each trip is then one transaction: an import
  * that is cut off leaves whole trips, and running it again finishes it. `onProgress(share, added)` is awaited between
- * trips, and stops the import by throwing. `added` is undefined until something can have been stored.
+ * steps, and stops the import by throwing. `added` is undefined until something has been stored.
  *
  * @returns {Promise<Added>}
  */
@@ -38,7 +38,9 @@ export const importData = async (storage, file, { onProgress } = {}) => {
           mergeRow(db, ROW_KINDS[kind], underItsVehicle(row)),
         );
         if (kind === "vehicle") vehicleIds.set(row.id, id);
-        if (isNew && !row.demo) added[ROW_KINDS[kind].table]++;
+        if (!isNew || row.demo) return;
+        added[ROW_KINDS[kind].table]++;
+        await onProgress?.(CHECKING_SHARE, { ...added });
       },
       onTrip: async (recordOf, share) => {
         const { trip, ...rest } = recordOf();

@@ -199,7 +199,7 @@ describe("an import", () => {
 
   it("leaves whole trips when it is cut off, says how many, and finishes when run again", async () => {
     const [storage, reference] = [newStorage(), newStorage()];
-    const onProgress = (_share, added) => added && Promise.reject(added);
+    const onProgress = (_share, added) => added?.trips && Promise.reject(added);
     await expect(importInto(storage, small, { onProgress })).rejects.toEqual({
       ...NOTHING,
       vehicles: 1,
@@ -208,6 +208,16 @@ describe("an import", () => {
     expect(await importInto(storage, small)).toEqual({ ...NOTHING, trips: 1, alreadyHere: 1 });
     await importInto(reference, small);
     expect(await shown(storage)).toEqual(await shown(reference));
+  });
+
+  it("has told of the vehicle that it added, if the first trip cannot be stored", async () => {
+    const storage = newStorage();
+    await storage.connection.run((db) =>
+      db.execAsync("CREATE TRIGGER noRoom BEFORE INSERT ON trips BEGIN SELECT raise(ABORT, 'no room'); END"),
+    );
+    const onProgress = jest.fn();
+    await expect(importInto(storage, small, { onProgress })).rejects.toMatchObject({ message: "no room" });
+    expect(onProgress.mock.lastCall[1]).toEqual({ ...NOTHING, vehicles: 1 });
   });
 
   it("reads a file that gained other line ends, a byte-order mark and blank lines, a few bytes at a time", async () => {
