@@ -1,5 +1,5 @@
 import Papa from "papaparse";
-import { CHANNELS, RECORDED_CHANNELS } from "../shapes/channels.js";
+import { CHANNELS, CHANNEL_NAMES } from "../shapes/channels.js";
 import { lineError, readCell } from "./csvRows.js";
 import { readCsvTable } from "./csvTable.js";
 import { checkSize } from "./limits.js";
@@ -16,7 +16,7 @@ const FIRST_NAMES = (
 const COLUMNS = Object.fromEntries([
   ...FIRST_NAMES.map((name) => [name, null]),
   ["t_s", "tS"],
-  ...RECORDED_CHANNELS.map((field) => [CHANNELS[field].column, field]),
+  ...CHANNEL_NAMES.map((field) => [CHANNELS[field].column, field]),
 ]);
 const USED_NAMES = Object.keys(COLUMNS).filter((name) => COLUMNS[name]);
 const MOVEMENT_NAMES = ["lat", "gps_speed_kmh", "obd_speed_kmh"];

@@ -84,7 +84,7 @@ export const storeRecordings = async (
     const { utcOffsetMin } = log.zones.find(({ untilMs }) => untilMs >= trip.startedAt) ?? {};
     const title = defaultTripTitle(onPhoneClock(trip.startedAt, utcOffsetMin));
     const facts = { vehicle, originMs, utcOffsetMin, title, endedBy, imported: true };
-    const kept = keepsRoute(trip.startedAt) ? packed : await packedWithoutPositions(packed);
+    const kept = analysis.route && keepsRoute(trip.startedAt) ? packed : await packedWithoutPositions(packed);
     result.tripIds.push(await storage.reports.add({ facts, faultCodes: [], packed: kept, analysis }));
     result.distanceKm += trip.distanceKm;
     if (!isDated && !result.notes.some(({ kind }) => kind === "undated"))

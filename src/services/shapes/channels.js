@@ -6,7 +6,7 @@
  * @property {number} min With `max`, what a measurement can be. A value outside is stored, and never believed.
  * @property {number} max
  * @property {number} scale It is stored as a whole number of 1 / scale.
- * @property {string} [column] Its name in a drive file, which holds the recorded channels.
+ * @property {string} column Its name in a drive file.
  */
 
 const channel = (kind, unit, min, max, scale, column) => ({ kind, unit, min, max, scale, column });
@@ -41,11 +41,11 @@ export const CHANNELS = {
   ethanolPct: channel("engine", "%", 0, 100, 1, "ethanol_pct"),
 
   /** The phone's speed, as believed once it was held against the positions. */
-  trackKmh: channel("track", "km/h", 0, TOP_KMH, 100),
+  trackKmh: channel("track", "km/h", 0, TOP_KMH, 100, "track_kmh"),
   /** The straight line across the hole in `trackKmh` that ends at this second. */
-  acrossM: channel("track", "m", 0, 20_000_000, 1),
+  acrossM: channel("track", "m", 0, 20_000_000, 1, "across_m"),
   /** Height above the recording's first. */
-  riseM: channel("track", "m", -7000, 7000, 10),
+  riseM: channel("track", "m", -7000, 7000, 10, "rise_m"),
 };
 
 /**

@@ -1,6 +1,10 @@
+import { chosenFile } from "../../../../scripts/lib/lookAlikeLogs.js";
 import { MONDAY_MS, addCar, addTrip, newStorage } from "../../../../test/scratchTrips.js";
+import { importFiles } from "../../recording/importFiles.js";
 import { playDrive } from "../../simulation/playDrive.js";
 import { readDriveCsv } from "../../logs/driveCsv.js";
+import { pick } from "../sql.js";
+import { TRIP_FIGURES } from "../tripRows.js";
 import { tripToCsv } from "./tripCsv.js";
 
 let storage, vehicle, tripId;
@@ -44,4 +48,25 @@ test("without positions it still has the speed of a phone that gave only those",
   const id = await addTrip(storage, vehicle, 2, { durationS: 400, phone: true, alter });
   const replayed = await replayOf(await rowsOf(id, false));
   expect(replayed.distanceKm / (await storage.trips.get(id)).distanceKm).toBeCloseTo(1, 1);
+});
+
+test("without positions it imports to the same figures, through a tunnel and down a pass", async () => {
+  const alter = (rows) =>
+    rows.filter(({ tS }) => tS < 300 || tS > 400).map((row) => ({ ...row, altM: row.altM + 900 - row.tS }));
+  const id = await addTrip(storage, vehicle, 2, { durationS: 900, phone: true, alter });
+  const file = chosenFile({ name: "trip.csv", text: await tripToCsv(storage, id, { withPositions: false }) });
+  const other = newStorage();
+  await importFiles(other, [file], { vehicle: await addCar(other), autoEndMin: 5, keepsRoute: () => true });
+
+  const [original, [imported]] = [await storage.trips.get(id), await other.trips.page()];
+  expect(original.gapS).toBeGreaterThan(90);
+  expect(imported).toMatchObject({ ...pick(original, [...TRIP_FIGURES, "sums"]), hasRoute: false });
+});
+
+test("an imported drive, which has its own file, brings no reminder to export", async () => {
+  const text = await tripToCsv(storage, tripId, { withPositions: true });
+  const other = newStorage();
+  const options = { vehicle: await addCar(other), autoEndMin: 5, keepsRoute: () => true };
+  await importFiles(other, [chosenFile({ name: "2019-03-22 07-20.csv", text })], options);
+  expect([(await other.trips.page()).length, await other.privacy.oldestUnexportedMs()]).toEqual([1, null]);
 });
