@@ -1,5 +1,5 @@
 import { sum } from "d3-array";
-import { LOOK_ALIKES, chosenFile } from "../../../scripts/lib/lookAlikeLogs.js";
+import { LOGGED_UTC_OFFSET_MIN, LOOK_ALIKES, chosenFile } from "../../../scripts/lib/lookAlikeLogs.js";
 import { MONDAY_MS, addCar, addTrip, newStorage } from "../../../test/scratchTrips.js";
 import { writeDriveCsv } from "../logs/driveCsv.js";
 import { playDrive } from "../simulation/playDrive.js";
@@ -118,6 +118,15 @@ it("adds no drive that was recorded in part, but does add another car's at the s
   const [van, bus] = [await addCar(storage), await addCar(storage)];
   expect(await take([torque(DRIVE, WALL_MS)], { vehicle: van })).toMatchObject([{ alreadyHere: 0 }]);
   expect(await take([gpx(DRIVE, WALL_MS)], { vehicle: bus })).toMatchObject([{ alreadyHere: 1 }]);
+});
+
+it("knows a drive with a made-up date by its speeds, and lets that date keep no other drive out", async () => {
+  const dated = LOOK_ALIKES.carScannerLong(DRIVE, WALL_MS);
+  await take([{ ...dated, name: "log.csv" }]);
+  const [{ startedAt }] = await trips();
+  const meanwhile = torque(OTHER_DRIVE, startedAt + LOGGED_UTC_OFFSET_MIN * 60_000);
+  expect(await take([dated, meanwhile])).toMatchObject([{ alreadyHere: 1 }, { alreadyHere: 0 }]);
+  expect(await trips()).toHaveLength(2);
 });
 
 it("finds no gap and no harsh event in a track with a point every 20 s", async () => {

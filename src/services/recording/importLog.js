@@ -76,12 +76,14 @@ export const storeRecordings = async (
     const trip = figuresOf({ originMs }, analysis);
     const isHere =
       (isDated && (await isTimeTaken(storage, vehicle.id, trip))) ||
-      (!(isDated && log.app) && (await isRecordingHere(storage, samples, trip)));
+      (await isRecordingHere(storage, samples, trip, { undatedOnly: isDated && log.app }));
     if (isHere) {
       result.alreadyHere++;
       continue;
     }
-    const { utcOffsetMin } = log.zones.find(({ untilMs }) => untilMs >= trip.startedAt) ?? {};
+    const utcOffsetMin = isDated
+      ? log.zones.find(({ untilMs }) => untilMs >= trip.startedAt)?.utcOffsetMin
+      : null;
     const title = defaultTripTitle(onPhoneClock(trip.startedAt, utcOffsetMin));
     const facts = { vehicle, originMs, utcOffsetMin, title, endedBy, imported: true };
     const kept = analysis.route && keepsRoute(trip.startedAt) ? packed : await packedWithoutPositions(packed);

@@ -11,7 +11,7 @@
  * @property {boolean} damaged Some of it was lost to damage in the database's file.
  * @property {boolean} hasRoute Its positions are stored.
  * @property {number} originMs The time of the recording's second 0.
- * @property {number | null} utcOffsetMin East of UTC, where it was driven.
+ * @property {number | null} utcOffsetMin East of UTC, where it was driven. Null from release 1.0.0, and for a made-up date.
  * @property {number | null} endT The second at which the recording ended. Null means with its last sample.
  * @property {"stop" | "parked" | "interrupted" | null} endedBy
  * @property {number} startedAt With `endedAt`, the trip as the analysis trimmed it.

@@ -32,10 +32,13 @@ const speedsOf = async (samples) => {
   return new Map(samples.t.map((t, i) => [t - samples.t[0], speeds[i]]).filter(([, kmh]) => kmh > 0));
 };
 
-/** Whether these samples are those of a stored trip, whatever its date, vehicle or positions. */
-export const isRecordingHere = async (storage, samples, figures) => {
+/**
+ * Whether these samples are those of a stored trip, whatever its date, vehicle or positions. With `undatedOnly`, of one
+ * whose date was made up.
+ */
+export const isRecordingHere = async (storage, samples, figures, { undatedOnly }) => {
   let speeds;
-  for (const id of await storage.trips.mostLike(figures, COMPARED_TRIPS)) {
+  for (const id of await storage.trips.mostLike(figures, { count: COMPARED_TRIPS, undatedOnly })) {
     speeds ??= await speedsOf(samples);
     // A damaged recording is no copy.
     const stored = await storage.samples.read(id).then(speedsOf, () => new Map());
