@@ -11,10 +11,10 @@ const PURE_SERVICES = {
   car: [],
   analysis: ["car"],
   wording: ANALYSIS,
-  logs: [...ANALYSIS, "obd"],
-  storage: [...ANALYSIS, "aiReport", "logs"],
+  driveFiles: [...ANALYSIS, "obd"],
+  storage: [...ANALYSIS, "aiReport", "driveFiles"],
   trips: TRIPS,
-  recording: [...TRIPS, "logs"],
+  recording: [...TRIPS, "driveFiles"],
   aiReport: [...TRIPS, "wording"],
   simulation: [...TRIPS, "obd", "recording"],
 };

@@ -4,7 +4,7 @@ import os from "node:os";
 import path from "node:path";
 import { simulateDrive } from "../src/services/simulation/simulateDrive.js";
 import { LOOK_ALIKES } from "./lib/lookAlikeLogs.js";
-import { writeDriveCsv } from "../src/services/logs/driveCsv.js";
+import { writeDriveCsv } from "../src/services/driveFiles/driveCsv.js";
 
 const folder = fs.mkdtempSync(path.join(os.tmpdir(), "replay-"));
 afterAll(() => fs.rmSync(folder, { recursive: true }));

@@ -5,7 +5,7 @@ import { addDemoWeek } from "../../src/services/simulation/demo.js";
 import { playDrive } from "../../src/services/simulation/playDrive.js";
 import { simulateDrive } from "../../src/services/simulation/simulateDrive.js";
 import { createStorage } from "../../src/services/storage/createStorage.js";
-import { readDriveCsv } from "../../src/services/logs/driveCsv.js";
+import { readDriveCsv } from "../../src/services/driveFiles/driveCsv.js";
 import { exportData } from "../../src/services/storage/transfer/exportData.js";
 import { importData } from "../../src/services/storage/transfer/importData.js";
 import { tripToCsv } from "../../src/services/storage/transfer/tripCsv.js";

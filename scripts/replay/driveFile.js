@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
-import { readDriveCsv } from "../../src/services/logs/driveCsv.js";
-import { readLog, readText } from "../../src/services/logs/readLog.js";
+import { readDriveCsv } from "../../src/services/driveFiles/driveCsv.js";
+import { readLog, readText } from "../../src/services/driveFiles/readLog.js";
 import { readFile } from "../lib/nodeFiles.js";
 import { problemWith } from "./problemWith.js";
 

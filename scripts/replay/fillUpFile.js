@@ -1,6 +1,6 @@
-import { readNumber } from "../../src/services/logs/csvNumbers.js";
-import { lineError } from "../../src/services/logs/csvRows.js";
-import { readCsvTable } from "../../src/services/logs/csvTable.js";
+import { readNumber } from "../../src/services/driveFiles/csvNumbers.js";
+import { lineError } from "../../src/services/driveFiles/csvRows.js";
+import { readCsvTable } from "../../src/services/driveFiles/csvTable.js";
 import { fillUpFormSchema } from "../../src/utils/fillUpForm.js";
 import { FORMATS } from "../../src/utils/format.js";
 

@@ -8,7 +8,7 @@ import { recorder } from "../../src/services/runtime/recorder.js";
 import { storage } from "../../src/services/runtime/storage.js";
 import { stopTransfer } from "../../src/services/runtime/transfer.js";
 import { constantCar } from "../../src/services/simulation/carFromDrive.js";
-import { readDriveCsv } from "../../src/services/logs/driveCsv.js";
+import { readDriveCsv } from "../../src/services/driveFiles/driveCsv.js";
 import { setPreferences, usePreferenceStore } from "../../src/stores/preferenceStore.js";
 import { addAiReport } from "../exportFiles.js";
 import { FAKE_ADAPTER_ID, radio } from "../fakeBluetooth.js";

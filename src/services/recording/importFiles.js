@@ -1,4 +1,4 @@
-import { readLog } from "../logs/readLog.js";
+import { readLog } from "../driveFiles/readLog.js";
 import { recordingsIn, storeRecordings } from "./importLog.js";
 
 /** How much of a file's progress is its reading. */

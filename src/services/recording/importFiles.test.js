@@ -1,7 +1,7 @@
 import { sum } from "d3-array";
 import { LOGGED_UTC_OFFSET_MIN, LOOK_ALIKES, chosenFile } from "../../../scripts/lib/lookAlikeLogs.js";
 import { MONDAY_MS, addCar, addTrip, newStorage } from "../../../test/scratchTrips.js";
-import { writeDriveCsv } from "../logs/driveCsv.js";
+import { writeDriveCsv } from "../driveFiles/driveCsv.js";
 import { playDrive } from "../simulation/playDrive.js";
 import { simulateDrive } from "../simulation/simulateDrive.js";
 import { tripToCsv } from "../storage/transfer/tripCsv.js";

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from "date-fns/constants";
 import { onPhoneClock } from "../../utils/calendar.js";
-import { MAX_DRIVE_H, checkLogged } from "../logs/limits.js";
-import { toSeconds } from "../logs/toSeconds.js";
+import { MAX_DRIVE_H, checkLogged } from "../driveFiles/limits.js";
+import { toSeconds } from "../driveFiles/toSeconds.js";
 import { toColumns } from "../shapes/channels.js";
 import { packedWithoutPositions } from "../storage/packing/packedWithoutPositions.js";
 import { figuresOf } from "../storage/reportRepository.js";

@@ -1,6 +1,6 @@
 import { withoutPositions } from "../../analysis/withoutPositions.js";
 import { CHANNEL_NAMES } from "../../shapes/channels.js";
-import { writeDriveCsv } from "../../logs/driveCsv.js";
+import { writeDriveCsv } from "../../driveFiles/driveCsv.js";
 
 /**
  * A trip's samples as a drive file. Without positions it has its track, from which an import gives the same figures.

@@ -2,7 +2,7 @@ import { chosenFile } from "../../../../scripts/lib/lookAlikeLogs.js";
 import { MONDAY_MS, addCar, addTrip, newStorage } from "../../../../test/scratchTrips.js";
 import { importFiles } from "../../recording/importFiles.js";
 import { playDrive } from "../../simulation/playDrive.js";
-import { readDriveCsv } from "../../logs/driveCsv.js";
+import { readDriveCsv } from "../../driveFiles/driveCsv.js";
 import { pick } from "../sql.js";
 import { TRIP_FIGURES } from "../tripRows.js";
 import { tripToCsv } from "./tripCsv.js";
