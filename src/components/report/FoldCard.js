@@ -4,11 +4,8 @@ import { Icon } from "../Icon.js";
 import { Touchable } from "../Touchable.js";
 import { NoteCard } from "./NoteCard.js";
 
-/**
- * A title and a takeaway, with the `children` behind a tap on them. `label` names what the tap unfolds, and a
- * `footer` is always shown.
- */
-export const FoldCard = ({ title, takeaway, label, footer, children }) => {
+/** A title and a takeaway, with the `children` behind a tap on them. `label` names what the tap unfolds. */
+export const FoldCard = ({ title, takeaway, label, children }) => {
   const [open, setOpen] = useState(false);
   // It lies over the words, since a heading inside a button is lost to a screen reader.
   const button = (
@@ -24,7 +21,6 @@ export const FoldCard = ({ title, takeaway, label, footer, children }) => {
   return (
     <NoteCard title={title} takeaway={takeaway} overlay={button}>
       {open ? children : null}
-      {footer}
     </NoteCard>
   );
 };

@@ -8,7 +8,7 @@ import {
   describeBeaten,
   describeTripBest,
 } from "../../services/wording/steady.js";
-import { FoldCard } from "../report/FoldCard.js";
+import { ChartCard } from "../report/ChartCard.js";
 import { NoteCard } from "../report/NoteCard.js";
 import { CurveChart } from "./CurveChart.js";
 import { CurveLink } from "./CurveLink.js";
@@ -30,14 +30,10 @@ const TripCurveCard = ({ trip, report, fuel }) => {
     LIMITS_FIRST,
   );
   return (
-    <FoldCard
-      title={TITLE}
-      takeaway={takeaway}
-      label="This trip's curve"
-      footer={<CarLink vehicleId={trip.vehicleId} />}
-    >
+    <ChartCard title={TITLE} takeaway={takeaway}>
       <CurveChart curve={curve} height={CHART_HEIGHT} />
-    </FoldCard>
+      <CarLink vehicleId={trip.vehicleId} />
+    </ChartCard>
   );
 };
 

@@ -95,7 +95,7 @@ describe("a later trip says why it differed", () => {
     expect(said(worse.nextStep)).toMatch(/^Lift off earlier You usually do better at this/);
   });
 
-  test("a course takes three trips in a row", async () => {
+  test("a course takes three trips in a row, on the same kind of journey", async () => {
     const [rough, mild] = [1, 0.6].map((part) =>
       withFuel(SURGING.map((kmh) => (kmh > 50 ? 50 + (kmh - 50) * part : kmh))),
     );
@@ -105,6 +105,8 @@ describe("a later trip says why it differed", () => {
     );
     expect(await leadOf(mild, mild, mild, rough, rough, rough)).toMatch(/costing you more .* last 3 trips/);
     expect(await leadOf(mild, rough, mild, mild, rough, mild)).not.toMatch(/last 3 trips/);
+    const far = withFuel(hop(60, 3000));
+    expect(await leadOf(far, far, far, rough, rough, rough)).toMatch(/^You usually do better/);
   });
 
   test("a small saving is advised once, and again only after a worse day", async () => {

@@ -1,14 +1,17 @@
-import { mean, sum } from "d3-array";
+import { extent, mean, sum } from "d3-array";
 import { wholePercent } from "./amounts.js";
 import { isTelling } from "./usualFindings.js";
 
 /** A course is so many trips, this one included, that are each on the same side of as many before them. */
 export const COURSE_TRIPS = 3;
+/** Trips whose lengths differ by more than this factor are on other roads, which would pass for other driving. */
+const ALIKE_LENGTH = 2;
 
 const trendOf = (share) => (isTelling({ share }) ? (share > 0 ? "worse" : "better") : "same");
 
 const courseOf = (causes, { history, usualLPer100 }) => {
-  if (history.length < 2 * COURSE_TRIPS) return "same";
+  const [shortestKm, longestKm] = extent(history, ({ km }) => km);
+  if (history.length < 2 * COURSE_TRIPS || longestKm > ALIKE_LENGTH * shortestKm) return "same";
   const shares = history.map(
     ({ km, litres }) => (100 * sum(causes, (cause) => litres[cause])) / km / usualLPer100,
   );
