@@ -12,10 +12,6 @@ const walk = async (page) => {
     await page.waitForTimeout(SETTLE_MS);
     shots[name] = (await page.screenshot()).toString("base64");
   };
-  const playDemo = async (kind) => {
-    await press(page, `Demo with ${kind}`);
-    await page.getByRole("heading", { name: "In plain words" }).waitFor();
-  };
   const scrollTo = (name) =>
     page.getByRole("heading", { name }).evaluate((heading) => {
       heading.style.scrollMarginTop = "24px";
@@ -27,19 +23,16 @@ const walk = async (page) => {
   await openTab(page, "Record");
   await take("record");
   await openTab(page, "Trips");
-  for (const kind of ["adapter", "phone only", "phone only"]) {
-    await playDemo(kind);
-    await press(page, "Back");
-  }
-  await playDemo("adapter");
+  await press(page, "Demo with adapter");
+  await page.getByRole("heading", { name: "In plain words" }).waitFor();
   await take("report");
-  await scrollTo("Where the fuel went");
-  await take("charts");
+  await scrollTo("Why this trip differed");
+  await take("why");
   await page.getByRole("button", { name: "Over all this car's trips" }).click();
   await take("steady");
   await page.reload();
   await take("trips");
-  return [shots.record, shots.report, shots.charts, shots.steady, shots.trips];
+  return [shots.record, shots.report, shots.why, shots.steady, shots.trips];
 };
 
 for (const colorScheme of ["dark", "light"]) {

@@ -5,7 +5,7 @@ import { everyTrip, newPhone, settle, startTrip, stopTrip } from "../../test/fak
 import { openTab, press, renderApp } from "../../test/renderApp.js";
 import { setPreferences } from "../stores/preferenceStore.js";
 
-const setOff = async (settings, preferences) => {
+const setOff = async (settings, preferences = {}) => {
   await newPhone(settings);
   await setPreferences(preferences);
   await renderApp();

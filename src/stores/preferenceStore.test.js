@@ -13,10 +13,16 @@ test("a new install starts from the phone's region", async () => {
   expect(usePreferenceStore.getState()).toMatchObject({ units: "uk", currency: "GBP", onboarded: false });
 });
 
-test("the settings of release 1.0.0 open whole, and gain the region's currency", async () => {
+test("the settings of release 1.0.0 open whole, and gain the region's currency and the new defaults", async () => {
   await installIn("GB");
   const state = { units: "us", autoEndMin: 8, onboarded: true, lastVehicleId: "golf" };
   await AsyncStorage.setItem("preferences", JSON.stringify({ state, version: 1 }));
   await loadPreferences();
-  expect(usePreferenceStore.getState()).toEqual({ ...state, currency: "GBP" });
+  expect(usePreferenceStore.getState()).toEqual({
+    ...state,
+    currency: "GBP",
+    keepRoutes: "always",
+    lastExportAt: null,
+    remindToExport: true,
+  });
 });
