@@ -22,6 +22,7 @@ export const plainName = (cell) =>
   cell
     .replace("℃", "C")
     .replace("℉", "F")
+    .normalize("NFKC")
     .match(/[a-zA-Z\d\u0370-\u1fff\u3040-\ud7ff\uff21-\uff5a]+/g)
     ?.map((word) => word.toLowerCase())
     .join("_") ?? "";
