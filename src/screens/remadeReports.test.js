@@ -4,6 +4,7 @@ import { storeTrip } from "../../test/storeTrip.js";
 import { DISCLAIMERS } from "../constants/disclaimers.js";
 import { recorder } from "../services/runtime/recorder.js";
 import { storage } from "../services/runtime/storage.js";
+import { runTransfer } from "../services/runtime/transfer.js";
 
 const MOVE = "Move to another vehicle";
 
@@ -42,6 +43,18 @@ test("after an update the trips stay listed, under a line of progress that goes 
   await waitFor(() => release());
   await allCurrent();
   await waitFor(() => expect(screen.queryByText(/^Updating reports/)).toBeNull());
+});
+
+test("reports wait for an export or import that the driver is watching, and are made after it", async () => {
+  await storeDays(2);
+  await renderApp();
+  let finish;
+  await act(() => runTransfer("export", () => new Promise((resolve) => (finish = resolve))));
+  const listStale = jest.spyOn(storage.reports, "listStale");
+  await asAfterUpdate();
+  expect(listStale).not.toHaveBeenCalled();
+  await act(async () => finish({}));
+  await allCurrent();
 });
 
 test("no report is made in the background while a trip is recorded, but one that is opened is, behind its last figures", async () => {

@@ -9,6 +9,8 @@ export const useTransferStore = create(() => ({}));
 
 export const setTransfer = (state) => useTransferStore.setState(state, true);
 
+export const isTransferring = () => useTransferStore.getState().share !== undefined;
+
 export const forgetTransferOutcome = () => {
-  if (useTransferStore.getState().share === undefined) setTransfer({});
+  if (!isTransferring()) setTransfer({});
 };

@@ -1,4 +1,5 @@
 import { useRefreshStore } from "../../stores/refreshStore.js";
+import { isTransferring, useTransferStore } from "../../stores/transferStore.js";
 import { isOnScreen, onReturnToScreen, yieldToScreen } from "../device/appState.js";
 import { refreshReports } from "../trips/refresh.js";
 import { log } from "./log.js";
@@ -12,9 +13,14 @@ let isDue = true;
 
 const setProgress = (progress) => useRefreshStore.setState({ progress });
 
-/** Off screen the system allows little work, and may end an app that takes more while it watches a trip. */
+const isRecording = () => ["recording", "processing"].includes(recorder.getStatus().state);
+
+/**
+ * Off screen the system allows little work, and may end an app that takes more while it watches a trip. An export or
+ * import would wait for one report after each of its trips.
+ */
 const shouldStop = () => {
-  const isInTheWay = !isOnScreen() || ["recording", "processing"].includes(recorder.getStatus().state);
+  const isInTheWay = !isOnScreen() || isRecording() || isTransferring();
   isDue ||= isInTheWay;
   return isInTheWay;
 };
@@ -41,13 +47,14 @@ const noteChange = () => {
   runIfDue();
 };
 
-/** From now on, stale reports are made again in the background, whenever no trip is being recorded. */
+/** From now on, stale reports are made again in the background, whenever that is in nothing's way. */
 export const keepReportsCurrent = () => {
   if (!isStarted) {
     isStarted = true;
     storage.connection.subscribe(noteChange);
     onReturnToScreen(noteChange);
     recorder.subscribe(runIfDue);
+    useTransferStore.subscribe(runIfDue);
   }
   noteChange();
 };
