@@ -1,8 +1,8 @@
 import { createHmac, randomBytes } from "node:crypto";
 import rateLimit from "@fastify/rate-limit";
+import { millisecondsInDay } from "date-fns/constants";
 import { refusal } from "./refusal.js";
 
-const DAY_MS = 86_400_000;
 /** Each slot stands for some 65,000 IPv4 addresses, yet two of a day's clients seldom meet in one. */
 const SLOTS = 2 ** 16;
 /** A household is commonly given this much of the IPv6 space, and may use any address in it. */
@@ -15,7 +15,7 @@ const IPV6_PREFIX_BITS = 56;
 export const createDailyShares = ({ reportsPerDay, reportsPerClientDay, now }) => {
   let today;
   const openDay = () => {
-    const number = Math.floor(now() / DAY_MS);
+    const number = Math.floor(now() / millisecondsInDay);
     if (today?.number !== number)
       today = { number, key: randomBytes(32), used: 0, usedBySlot: new Uint32Array(SLOTS) };
     return today;
@@ -30,7 +30,7 @@ export const createDailyShares = ({ reportsPerDay, reportsPerClientDay, now }) =
   /** Counts one report or throws a refusal. The function that it returns gives the report back to its day. */
   const take = (address) => {
     const [day, slot] = [openDay(), slotOf(address)];
-    const untilTomorrowS = Math.ceil((DAY_MS - (now() % DAY_MS)) / 1000);
+    const untilTomorrowS = Math.ceil((millisecondsInDay - (now() % millisecondsInDay)) / 1000);
     if (day.usedBySlot[slot] >= reportsPerClientDay)
       throw refusal(429, "This client has had its reports for today.", untilTomorrowS);
     if (day.used >= reportsPerDay)

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { millisecondsInDay } from "date-fns/constants";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
@@ -8,7 +9,7 @@ import { AppText } from "../AppText.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 
-const REMIND_AFTER_MS = 30 * 86_400_000;
+const REMIND_AFTER_MS = 30 * millisecondsInDay;
 
 /** When the oldest trip that is in no export began, if that is long enough ago. */
 const loadOverdueMs = async ({ privacy }) => {

@@ -1,7 +1,7 @@
-const DAY_MS = 86_400_000;
+import { millisecondsInDay } from "date-fns/constants";
 
 /** How long a route is kept, by the driver's choice. */
-export const ROUTE_LIFETIMES_MS = { always: Infinity, month: 30 * DAY_MS, never: -Infinity };
+export const ROUTE_LIFETIMES_MS = { always: Infinity, month: 30 * millisecondsInDay, never: -Infinity };
 
 /** Each erasure has every screen read again, and holds the database meanwhile. */
 const TRIPS_AT_ONCE = 5;
