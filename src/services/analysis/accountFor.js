@@ -5,7 +5,7 @@ import { ESTIMATE } from "../car/tanks.js";
 import { CAUSE_OWNERS } from "./measuring/causeRules.js";
 
 /** Fuel that was measured over less of the distance than this is partial. */
-export const WHOLE_FUEL_SHARE = 0.9;
+const WHOLE_FUEL_SHARE = 0.9;
 export const SHORTEST_CONSUMPTION_KM = 1;
 /** A cause under this is rounding. */
 export const SMALLEST_L = 0.0005;

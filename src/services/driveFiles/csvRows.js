@@ -27,7 +27,7 @@ export const plainName = (cell) =>
     ?.map((word) => word.toLowerCase())
     .join("_") ?? "";
 
-export const isFilled = (cell) => cell.trim() !== "";
+const isFilled = (cell) => cell.trim() !== "";
 
 /** The number in a cell of the column `name`, or null if it holds none. */
 export const readCell = (cell, { name, channel, decimalMark }, line) => {

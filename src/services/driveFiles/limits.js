@@ -6,7 +6,7 @@ export const MAX_LINES = 1_500_000;
 export const MAX_LINE_LENGTH = 100_000;
 export const MAX_NUMBER_LENGTH = 40;
 export const MAX_DRIVE_H = 48;
-export const MAX_LOGGED_H = 100;
+const MAX_LOGGED_H = 100;
 
 export const checkSize = (size) => {
   if (size > MAX_FILE_MB * 1e6) throw new Error(`The file is larger than ${MAX_FILE_MB} MB.`);
