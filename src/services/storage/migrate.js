@@ -5,11 +5,24 @@ import { STEADY_SPEED } from "./migrations/003-steady-speed.js";
 import { AI_REPORTS } from "./migrations/004-ai-reports.js";
 import { PACKED_RECORDINGS } from "./migrations/005-packed-recordings.js";
 import { FILL_UPS } from "./migrations/006-fill-ups.js";
+import { FILL_UP_MARKS } from "./migrations/007-fill-up-marks.js";
+import { FUEL_WORD } from "./migrations/008-fuel-word.js";
+import { TRIP_DATES } from "./migrations/009-trip-dates.js";
 import { dropOldTablesIfDone, shedOldResults } from "./migrations/version4.js";
 import { inTransaction } from "./sql.js";
 
 /** A released migration is never edited: a change of format is a new one at the end. */
-const MIGRATIONS = [TRIPS, RECORDING, STEADY_SPEED, AI_REPORTS, PACKED_RECORDINGS, FILL_UPS];
+const MIGRATIONS = [
+  TRIPS,
+  RECORDING,
+  STEADY_SPEED,
+  AI_REPORTS,
+  PACKED_RECORDINGS,
+  FILL_UPS,
+  FILL_UP_MARKS,
+  FUEL_WORD,
+  TRIP_DATES,
+];
 
 export const DATABASE_VERSION = MIGRATIONS.length;
 

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { FUEL_TYPES, MASS_CLASSES } from "../../../constants/vehicles.js";
 import { sectionsSchema } from "../../aiReport/reply.js";
 import { LAST_SECOND } from "../sampleRows.js";
+import { amount, figure, flag, id, orNull, text, time } from "./fields.js";
 
 // The export writes only what these schemas pass, and the import takes nothing else.
 
@@ -12,17 +13,7 @@ export const FORMAT_VERSION = 2;
 
 export const addToChecksum = (checksum, line) => CRC32.str(line, checksum);
 
-const LAST_DATE_MS = Date.UTC(9999, 0);
 const DAY_MIN = 24 * 60;
-
-const id = z.string().min(1).max(100);
-const text = z.string().max(1000);
-const flag = z.literal([false, true, 0, 1]).transform(Boolean);
-const time = z.number().min(-LAST_DATE_MS).max(LAST_DATE_MS);
-const amount = z.number().min(-1e9).max(1e9);
-const figure = amount.nullable();
-/** For a field that an earlier version lacks. */
-const orNull = (schema) => schema.nullable().default(null);
 
 const car = {
   fuelType: z.enum(Object.keys(FUEL_TYPES)),
@@ -42,16 +33,6 @@ export const vehicleSchema = z.object({
   saidFuelType: orNull(text),
   archived: flag,
   createdAt: time,
-});
-
-export const fillUpSchema = z.object({
-  id,
-  vehicleId: id,
-  atMs: time,
-  litres: amount.positive(),
-  odometerKm: amount.nonnegative(),
-  full: flag,
-  cost: amount.nonnegative().nullable(),
 });
 
 export const tripFactsSchema = z.object({

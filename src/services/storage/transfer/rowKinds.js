@@ -1,6 +1,7 @@
 import { insertFillUp } from "../fillUpRepository.js";
 import { insertVehicle } from "../vehicleRepository.js";
-import { fillUpSchema, vehicleSchema } from "./exportFormat.js";
+import { vehicleSchema } from "./exportFormat.js";
+import { fillUpSchema } from "./fillUpSchema.js";
 
 /**
  * The lines of an export other than trips, each written as `{ [kind]: row }`, in this order. A row has an `id`, by

@@ -1,0 +1,1 @@
+export const FILL_UP_MARKS = "";
