@@ -14,16 +14,15 @@ export { KMH_PER_MS, SECONDS_PER_HOUR };
 export const ROAD_KMH = 30;
 /** Nobody keeps this up on foot, measured in a straight line. */
 const FASTEST_WALK_KMH = 7;
-/** Shorter gaps can be a fix's error or, beside a crawl, the walk out of a garage. */
-const SHORTEST_DRIVEN_GAP_M = { besideRoad: 100, besideCrawl: 300 };
+/** Two fixes that are nearer than this may be one place. */
+export const ELSEWHERE_M = 50;
 
 /** Whether the `metres` between two fixes were driven, however long the car also stood in the `seconds` between. */
-export const wasDrivenAcross = ({ metres, seconds, beforeKmh, afterKmh }) => {
-  const besideKmh = Math.max(beforeKmh ?? 0, afterKmh ?? 0);
-  return besideKmh >= ROAD_KMH || (metres / seconds) * KMH_PER_MS >= FASTEST_WALK_KMH
-    ? metres >= SHORTEST_DRIVEN_GAP_M.besideRoad
-    : besideKmh >= DRIVING_KMH && metres >= SHORTEST_DRIVEN_GAP_M.besideCrawl;
-};
+export const wasDrivenAcross = ({ metres, seconds, beforeKmh, afterKmh }) =>
+  metres >= ELSEWHERE_M &&
+  (beforeKmh >= DRIVING_KMH ||
+    afterKmh >= DRIVING_KMH ||
+    (metres / seconds) * KMH_PER_MS >= FASTEST_WALK_KMH);
 
 /** True, false, or null when the car did not say. The rpm decides, since a stopped engine's air sensor reads above 0. */
 export const isEngineRunning = ({ rpm, fuelRateLh, mafGs }) => {

@@ -30,8 +30,9 @@
  * @property {"adapter" | "phone"} mode
  * @property {boolean} mixed The adapter was lost while the car was moving.
  * @property {FuelAccount} fuel
- * @property {{ km: number, atStart: boolean, atEnd: boolean }} gaps The distance across gaps, and whether the
- *   trip begins or ends with one.
+ * @property {{ km: number, atStart: boolean, atEnd: boolean, uncountedKm: number }} gaps The distance across gaps,
+ *   and whether the trip begins or ends with one. `uncountedKm` is no part of the trip: it lies across gaps before or
+ *   after it, where the car stood on both sides and the way could have been walked.
  * @property {{ km: number, seconds: number, gapS: number } | null} carried What was left out as a ferry or a tow.
  *   `gapS` of its seconds lie inside the trip, where they count as a gap with no length.
  */

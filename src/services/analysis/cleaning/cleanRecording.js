@@ -1,4 +1,4 @@
-import { KMH_PER_MS } from "../motion.js";
+import { ELSEWHERE_M, KMH_PER_MS } from "../motion.js";
 import { roundTo, sumOver } from "../series.js";
 import { findCarried } from "./carried.js";
 import { lostWhileMoving, readEngine } from "./engine.js";
@@ -42,6 +42,12 @@ const leaveOut = (carried, track, engine) => {
   }
 };
 
+/** The straight line across the gaps before and after the trip, in which the phone may have been walked. */
+const uncountedKm = (gaps, span) =>
+  totalKm(
+    gaps.filter(({ from, to, metres }) => metres >= ELSEWHERE_M && !(from > span?.from && to < span.to)),
+  );
+
 /** Whether the trip's first or last driving was unseen: a gap, with no distance to speak of beyond it. */
 const describeGaps = (gaps, speedKmh) => {
   const travelled = gaps.filter(({ metres }) => metres > 0);
@@ -53,12 +59,8 @@ const describeGaps = (gaps, speedKmh) => {
   };
 };
 
-/**
- * From raw samples to one believed value a second, cut to the trip itself. `pause` is awaited between steps.
- * @returns {Promise<import("../../shapes/cleanTrip.js").CleanTrip | null>} Null when the trip is too short to keep.
- */
-export const cleanRecording = async ({ samples, vehicle }, pause) => {
-  if (!samples.t.length) return null;
+/** How the car moved through the whole recording, and the `span` of it that is the trip, if any is. */
+const followCar = async ({ samples, vehicle }, pause) => {
   const { channels, ...positions } = await followTrack(samples, pause);
   await pause?.();
   const wholeEngine = await readEngine(samples, vehicle, pause);
@@ -71,6 +73,30 @@ export const cleanRecording = async ({ samples, vehicle }, pause) => {
   await pause?.();
   const allGaps = findGaps(motion.speedKmh, track.holes);
   const span = findTrip({ ...motion, gaps: allGaps }, wholeEngine);
+  return { positions, wholeEngine, track, carried, motion, allGaps, span };
+};
+
+/**
+ * Why `cleanRecording` found no trip. "interrupted": the phone moved `km` in gaps that could not be counted.
+ * @returns {Promise<{ kind: "tooShort" } | { kind: "interrupted", km: number }>}
+ */
+export const whyNoTrip = async (recording) => {
+  if (!recording.samples.t.length) return { kind: "tooShort" };
+  const { allGaps, span } = await followCar(recording);
+  const km = uncountedKm(allGaps, span);
+  return km ? { kind: "interrupted", km } : { kind: "tooShort" };
+};
+
+/**
+ * From raw samples to one believed value a second, cut to the trip itself. `pause` is awaited between steps.
+ * @returns {Promise<import("../../shapes/cleanTrip.js").CleanTrip | null>} Null when the trip is too short to keep.
+ */
+export const cleanRecording = async ({ samples, vehicle }, pause) => {
+  if (!samples.t.length) return null;
+  const { positions, wholeEngine, track, carried, motion, allGaps, span } = await followCar(
+    { samples, vehicle },
+    pause,
+  );
   if (!span || span.to - span.from < SHORTEST_TRIP.seconds) return null;
 
   const cut = (values) => values.slice(span.from, span.to);
@@ -103,7 +129,7 @@ export const cleanRecording = async ({ samples, vehicle }, pause) => {
       fuel.missing === "phone" && wholeEngine.answered.includes(1)
         ? { ...fuel, missing: "adapterLost" }
         : fuel,
-    gaps: describeGaps(gaps, speedKmh),
+    gaps: { ...describeGaps(gaps, speedKmh), uncountedKm: uncountedKm(allGaps, span) },
     carried: carried.length
       ? { km: totalKm(carried), seconds: totalS(carried), gapS: totalS(inside(span, carried)) }
       : null,

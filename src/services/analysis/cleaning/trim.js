@@ -7,6 +7,8 @@ import { innerHoles } from "./track.js";
 const DRIVING_FOR = { seconds: 5, metres: 40 };
 /** Getting out of a parking space or into one. Anything slow for longer may be the driver on foot. */
 const MANOEUVRE_S = 30;
+/** Further than a driver who has tapped Start walks to the car. */
+const BEYOND_A_CAR_PARK_M = 300;
 
 /**
  * The runs without a speed that have one on both sides, each with its length in `metres`: its share of the
@@ -51,7 +53,7 @@ const travelSpan = ({ speedKmh, fromWheels, gaps }) => {
       metres,
       seconds: to - from,
       beforeKmh: speedKmh[from - 1],
-      afterKmh: Math.max(speedKmh[to], to <= lastStartT ? DRIVING_KMH : 0),
+      afterKmh: to <= lastStartT && metres >= BEYOND_A_CAR_PARK_M ? DRIVING_KMH : speedKmh[to],
     }),
   );
   const stretches = [...driving, ...drivenGaps.map(({ from, to }) => ({ from: from - 1, to: to + 1 }))];
