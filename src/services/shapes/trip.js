@@ -4,6 +4,8 @@
  * @property {string} vehicleId
  * @property {string} vehicleName
  * @property {string} fuelType With `massClass` and `displacementL`, its own copy of the vehicle's details.
+ * @property {boolean} fuelInDoubt The car named another fuel than its vehicle's, and `fuelType` is the car's word. It
+ *   may be another car, so the trip teaches the vehicle nothing and is compared with no other until the driver answers.
  * @property {string} title
  * @property {"recording" | "processing" | "complete" | "failed"} state
  * @property {boolean} demo

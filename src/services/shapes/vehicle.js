@@ -9,7 +9,8 @@
  * @property {number | null} pricePerL As typed, for a vehicle without priced fill-ups.
  * @property {string | null} adapterId
  * @property {string[]} supportedPids
- * @property {string | null} saidFuelType The fuel that the car itself last named, so that its word wins only once.
+ * @property {string | null} saidFuelType A fuel that the car names and the driver has overruled. It lapses when the
+ *   fuel type or the adapter changes, and when the car agrees with the vehicle.
  * @property {boolean} archived
  * @property {boolean} demo
  * @property {boolean} hasTrips

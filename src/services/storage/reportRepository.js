@@ -16,11 +16,14 @@ const STALE = `
 
 const LATEST_ADAPTER_TRIP = `
   SELECT json FROM trips LEFT JOIN reports ON trip = key
-  WHERE vehicleId = ? AND mode = 'adapter' AND state = 'complete' AND NOT failedVersion
+  WHERE vehicleId = ? AND mode = 'adapter' AND state = 'complete' AND NOT failedVersion AND NOT fuelInDoubt
   ORDER BY startedAt DESC LIMIT 1`;
 
 const findTrip = (db, tripId) =>
-  db.getFirstAsync(`SELECT key, originMs, storedAs, revision FROM trips WHERE key = ${TRIP_KEY}`, [tripId]);
+  db.getFirstAsync(
+    `SELECT key, originMs, storedAs, revision, fuelInDoubt FROM trips WHERE key = ${TRIP_KEY}`,
+    [tripId],
+  );
 
 /** The columns that an analysis gives its trip. */
 export const figuresOf = ({ originMs }, { startT, figures }) => {
@@ -39,7 +42,7 @@ export const writeAnalysis = async (db, tripId, analysis, revision) => {
   const hasRoute = await hasPositions(db, trip);
   await db.runAsync("REPLACE INTO reports (trip, lessons, json, route) VALUES (?, ?, ?, ?)", [
     trip.key,
-    JSON.stringify(analysis.lessons),
+    JSON.stringify(trip.fuelInDoubt ? {} : analysis.lessons),
     JSON.stringify(pick(analysis, REPORT_PARTS)),
     hasRoute && analysis.route ? JSON.stringify(analysis.route) : null,
   ]);

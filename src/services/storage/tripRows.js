@@ -8,7 +8,7 @@ export const CAR_DETAILS = ["fuelType", "massClass", "displacementL"];
 
 /** What is known of a trip before it is analysed. */
 export const TRIP_FACTS = [
-  ...["id", "vehicleId", ...CAR_DETAILS, "demo", "imported", "damaged", "title", "state"],
+  ...["id", "vehicleId", ...CAR_DETAILS, "fuelInDoubt", "demo", "imported", "damaged", "title", "state"],
   ...["originMs", "utcOffsetMin", "endT", "endedBy"],
 ];
 
@@ -44,7 +44,7 @@ const SELECT = `
     (SELECT name FROM vehicles WHERE id = vehicleId) AS vehicleName
   FROM trips`;
 
-const FLAGS = ["demo", "imported", "damaged", "hasRoute", "mixed", "cannotRemake"];
+const FLAGS = ["fuelInDoubt", "demo", "imported", "damaged", "hasRoute", "mixed", "cannotRemake"];
 
 const fromRow = (row) => {
   requireIntact(row.state);

@@ -1,4 +1,5 @@
 import { parseJson } from "../../utils/json.js";
+import { settleFuelDoubts } from "./fuelDoubts.js";
 import { requireIntact } from "./repair/damage.js";
 import { insertRow, pick, updateRow } from "./sql.js";
 import { CAR_DETAILS, reviseTrips } from "./tripRows.js";
@@ -28,9 +29,9 @@ const toRow = (vehicle) => ({
   ...(vehicle.supportedPids && { supportedPids: JSON.stringify(vehicle.supportedPids) }),
 });
 
-/** The names of the details that `changes` would alter, of those that the analysis of a trip rests on. */
-const changedDetails = (vehicle, changes) =>
-  CAR_DETAILS.filter((name) => changes[name] !== undefined && changes[name] !== vehicle?.[name]);
+/** Those of the fields with these `names` that `changes` would alter. */
+const changedOf = (names, vehicle, changes) =>
+  names.filter((name) => changes[name] !== undefined && changes[name] !== vehicle[name]);
 
 const readVehicle = async (db, id) => fromRow(await db.getFirstAsync(`${SELECT} WHERE id = ?`, [id]));
 
@@ -38,9 +39,10 @@ export const insertVehicle = (db, vehicle) =>
   insertRow(db, "vehicles", { ...toRow(vehicle), ...pick(vehicle, ["id", "demo", "createdAt"]) });
 
 /** Only the details that change are passed on, so a trip keeps any other that was once left uncorrected. */
-const correctTripsOf = async (db, id, changes) => {
-  const changed = changedDetails(await readVehicle(db, id), changes);
-  if (changed.length) await reviseTrips(db, pick(changes, changed), "vehicleId = ?", [id]);
+const correctTripsOf = async (db, vehicle, changes) => {
+  const changed = changedOf(CAR_DETAILS, vehicle, changes);
+  if (changed.length)
+    await reviseTrips(db, pick(changes, changed), "vehicleId = ? AND NOT fuelInDoubt", [vehicle.id]);
 };
 
 export const createVehicleRepository = (connection, { newId, now }) => ({
@@ -57,11 +59,18 @@ export const createVehicleRepository = (connection, { newId, now }) => ({
       return readVehicle(db, id);
     }),
 
-  /** A changed fuel, mass or engine size also corrects the vehicle's trips, unless `correctTrips` is false. */
+  /**
+   * A changed fuel, mass or engine size also corrects the vehicle's trips, unless `correctTrips` is false. A trip whose
+   * fuel is in doubt is settled by a `fuelType` that agrees with it, or a `saidFuelType` that overrules it.
+   */
   update: (id, changes, { correctTrips = true } = {}) =>
     connection.overwrite(async (db) => {
-      if (correctTrips) await correctTripsOf(db, id, changes);
-      await updateRow(db, "vehicles", id, toRow(changes));
+      const vehicle = await readVehicle(db, id);
+      if (!vehicle) return;
+      if (correctTrips) await correctTripsOf(db, vehicle, changes);
+      const lapsed = changedOf(["fuelType", "adapterId"], vehicle, changes).length && { saidFuelType: null };
+      await updateRow(db, "vehicles", id, toRow({ ...lapsed, ...changes }));
+      await settleFuelDoubts(db, id);
     }),
 
   /** Fails while the vehicle has trips. */
