@@ -65,6 +65,13 @@ export const FUEL_SOURCES = [
     toLh: (values, burner) => burn(values.mafGs, values, burner),
   },
   { name: "pressure", channel: "mapKpa", flicker: 2, agreesWithin: 1.6, toLh: fromPressure },
+  {
+    name: "otherApp",
+    channel: "otherAppFuelLh",
+    flicker: 0.11,
+    agreesWithin: 1.6,
+    toLh: (values) => values.otherAppFuelLh,
+  },
 ];
 
 /** One source's L/h from one moment's values, or null. */

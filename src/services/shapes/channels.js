@@ -13,7 +13,7 @@ const channel = (kind, unit, min, max, scale, column) => ({ kind, unit, min, max
 
 const TOP_KMH = 300;
 
-/** Everything that a sample can hold besides its second, `t`. */
+/** Everything that a sample can hold besides its second, `t`. A drive file's columns follow this order. */
 export const CHANNELS = {
   /** How long after its second the fix was taken. */
   fixOffsetS: channel("fix", "s", -0.5, 0.5, 100, "fix_offset_s"),
@@ -46,6 +46,9 @@ export const CHANNELS = {
   acrossM: channel("track", "m", 0, 20_000_000, 1, "across_m"),
   /** Height above the recording's first. */
   riseM: channel("track", "m", -7000, 7000, 10, "rise_m"),
+
+  /** The rate that another app worked out and wrote into its log. */
+  otherAppFuelLh: channel("engine", "L/h", 0, 200, 100, "other_app_fuel_lh"),
 };
 
 /**
@@ -59,7 +62,10 @@ export const CHANNEL_NAMES = Object.keys(CHANNELS);
 
 export const channelsOf = (...kinds) => CHANNEL_NAMES.filter((name) => kinds.includes(CHANNELS[name].kind));
 
-export const RECORDED_CHANNELS = channelsOf("position", "fix", "engine");
+/** What the phone and the adapter can give. */
+export const RECORDED_CHANNELS = channelsOf("position", "fix", "engine").filter(
+  (name) => name !== "otherAppFuelLh",
+);
 
 /** Whether a value is a measurement, by a channel's or any other `{ min, max }`. */
 export const isInRange = ({ min, max }, value) => value != null && value >= min && value <= max;

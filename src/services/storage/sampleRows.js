@@ -1,4 +1,4 @@
-import { CHANNELS, CHANNEL_NAMES, RECORDED_CHANNELS, channelsOf } from "../shapes/channels.js";
+import { CHANNELS, CHANNEL_NAMES, RECORDED_CHANNELS } from "../shapes/channels.js";
 import { TRIP_KEY } from "./sql.js";
 
 // Samples as one row a second, which is how a trip is stored while it can still change.
@@ -20,10 +20,11 @@ export const keysOf = (tripKey, fromT = 0, toT = LAST_SECOND) =>
 // Of two fixes for one second, the one nearer to it wins, so the order of arrival does not matter.
 const NEARER_FIX = `
   (abs(excluded.fixOffsetS), excluded.fixOffsetS) < (abs(coalesce(fixOffsetS, 1000)), coalesce(fixOffsetS, 0))`;
-const MERGE = [
-  ...channelsOf("position", "fix").map((name) => `${name} = iif(${NEARER_FIX}, excluded.${name}, ${name})`),
-  ...channelsOf("engine").map((name) => `${name} = coalesce(excluded.${name}, ${name})`),
-];
+const MERGE = RECORDED_CHANNELS.map((name) =>
+  CHANNELS[name].kind === "engine"
+    ? `${name} = coalesce(excluded.${name}, ${name})`
+    : `${name} = iif(${NEARER_FIX}, excluded.${name}, ${name})`,
+);
 const UPSERT = `
   INSERT INTO samples (key, ${RECORDED_CHANNELS})
   SELECT (trips.key << ${SECOND_BITS}) + (value ->> 0), ${RECORDED_CHANNELS.map((_, i) => `value ->> ${i + 1}`)}

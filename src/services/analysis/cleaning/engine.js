@@ -35,6 +35,7 @@ const CARE = {
   wheelSpeedKmh: { holeS: WHEEL_HOLE_S, drop: dropWheelSpikes },
   rpm: { isSwitch: isEither((rpm) => rpm === 0) },
   fuelRateLh: { drop: dropLeaps(60) },
+  otherAppFuelLh: { drop: dropLeaps(60) },
   mafGs: { drop: dropLeaps(200) },
   lambda: { isSwitch: always },
   fuelStatus: { isSwitch: always },

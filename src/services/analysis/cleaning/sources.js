@@ -10,8 +10,8 @@ import { EFFORT } from "./work.js";
 export const SHORTEST_FUEL_S = 30;
 /** Litres over a typical car's for the same work. Sound sources on real cars gave 0.6 to 1.6. */
 const POSSIBLE_SIZE = { least: 0.4, leastWithoutRpm: 0.15, most: 3 };
-/** Pressure is only an estimate, so its size must be this many times as likely to unseat a measurement. */
-const DOUBT = { airflow: 1, pressure: 1.15 };
+/** An estimate's size must be this many times as likely to unseat a better source. */
+const DOUBT = { airflow: 1, pressure: 1.15, otherApp: 1.15 };
 /** A car that was converted to LPG or E85 still counts litres of petrol, and is short by just the fuels' ratio. */
 const COUNTS_PETROL_WITHIN = 1.1;
 
@@ -20,9 +20,12 @@ const isAboveZero = (value) => value > 0;
 /** The sources that the car has. One that reads 0 throughout is none, unless a hybrid's engine never started. */
 export const sourcesOf = (engine, { fuelType }) => {
   const neverStarted = fuelType === "hybrid" && hasReadings(engine.rpm) && !engine.rpm.some(isAboveZero);
-  return FUEL_SOURCES.filter(({ channel }) =>
+  const sources = FUEL_SOURCES.filter(({ channel }) =>
     neverStarted ? hasReadings(engine[channel]) : engine[channel].some(isAboveZero),
   );
+  // Another app's sum is made from the car's rate or air flow where there is one, and shares its faults.
+  const isMeasured = sources.some(({ name }) => name === "engine" || name === "airflow");
+  return isMeasured ? sources.filter(({ name }) => name !== "otherApp") : sources;
 };
 
 const ratesOf = (source, engine, { speedKmh }, { burner, lambda }) => {

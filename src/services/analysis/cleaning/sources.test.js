@@ -5,6 +5,7 @@ import { cleanRows, engineDrive, judgeRows } from "../../../../test/engines.js";
 const NO_RATE = { fuelRateLh: null };
 const AIR_ONLY = { fuelRateLh: null, mapKpa: null };
 const PRESSURE_ONLY = { fuelRateLh: null, mafGs: null };
+const NO_SOURCE = { ...PRESSURE_ONLY, mapKpa: null };
 const flicker = noise(1, 0.1);
 
 describe.each(["petrol", "diesel", "hybrid"])("a %s car", (fuelType) => {
@@ -79,7 +80,29 @@ test("a faulty air flow gives way to pressure", async () => {
   expect(fuel).toMatchObject({ source: "pressure", rejected: [{ source: "airflow", why: "atOdds" }] });
 });
 
+describe("another app's own sum", () => {
+  const logged = (lacks, fuelType) =>
+    judgeRows(
+      engineDrive(({ fuelRateLh }) => ({ otherAppFuelLh: 1.1 * fuelRateLh, ...lacks }), { fuelType }),
+      fuelType,
+    );
+
+  test.each([
+    ["engine", {}],
+    ["airflow", NO_RATE],
+    ["pressure", PRESSURE_ONLY],
+  ])("gives way to the %s", async (source, lacks) => expect(await logged(lacks)).toMatchObject({ source }));
+
+  test("counts when the car gave nothing to work from", async () =>
+    expect(await logged(NO_SOURCE)).toMatchObject({ source: "otherApp", share: expect.closeTo(1.1) }));
+
+  test("does not stand in for a diesel's missing lambda", async () =>
+    expect(await logged({ ...AIR_ONLY, lambda: null }, "diesel")).toMatchObject({ missing: "needsLambda" }));
+});
+
 test.each([
+  ["otherApp", "stuck", () => ({ ...NO_SOURCE, otherAppFuelLh: 4 })],
+  ["otherApp", "tooHigh", ({ fuelRateLh }) => ({ ...NO_SOURCE, otherAppFuelLh: 4.5 * fuelRateLh })],
   ["pressure", "stuck", () => ({ ...PRESSURE_ONLY, mapKpa: 100 })],
   ["pressure", "stuck", ({ t }) => ({ ...PRESSURE_ONLY, mapKpa: 40 + (t % 3) })],
   ["airflow", "stuck", () => ({ ...AIR_ONLY, mafGs: 10 * (1 + flicker()) })],
