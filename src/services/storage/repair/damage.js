@@ -1,11 +1,13 @@
-/** SQLite's words for SQLITE_CORRUPT. expo-sqlite passes on no code. */
-const MALFORMED = "database disk image is malformed";
+import { errorOfKind, kindOfError } from "../../../utils/errors.js";
 
-export const isDamage = (error) => String(error?.message).includes(MALFORMED);
+export const isDamage = (error) => kindOfError(error) === "damagedPage";
 
-/** SQLite does not notice that a row's own page was zeroed, but the row's text then starts with a zero. */
+/** For damage that SQLite does not notice. The job that throws it is run again after a repair. */
+export const unnoticedDamage = (what) => errorOfKind("damagedPage", `${what} is damaged.`);
+
+/** A row whose own page was zeroed reads as text that starts with a zero. */
 export const requireIntact = (text) => {
-  if (!text || text[0] === "\0") throw new Error(MALFORMED);
+  if (!text || text[0] === "\0") throw unnoticedDamage("A row");
 };
 
 /** What `reading` gives, or undefined if it meets damage. */
