@@ -14,8 +14,19 @@ const NOTES = {
   unknownUnit: ({ label }) => `${label} was left out, since this app does not know its unit.`,
 };
 
-const leftOut = ({ alreadyHere, tooShort }) => [
-  alreadyHere && `${countOf(alreadyHere, "drive was", "drives were")} already here.`,
+/** What became of the drives that were here before, and of their routes, in either kind of import. */
+export const mergeRemarks = ({ extended, alreadyHere, routesRestored, routesNotKept }, noun = "drive") => {
+  const were = (count, what) => countOf(count, `${what} was`, `${what}s were`);
+  return [
+    extended && `${were(extended, noun)} here in part, and ${extended === 1 ? "is" : "are"} now whole.`,
+    alreadyHere && `${were(alreadyHere, noun)} already here.`,
+    routesRestored && `${were(routesRestored, "route")} restored.`,
+    routesNotKept && `${were(routesNotKept, "route")} left out, as Keep routes under Privacy asks.`,
+  ].filter(Boolean);
+};
+
+const leftOut = ({ tooShort, ...counts }) => [
+  ...mergeRemarks(counts),
   tooShort && `${countOf(tooShort, "drive was", "drives were")} too short for a trip.`,
 ];
 
