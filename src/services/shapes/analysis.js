@@ -26,6 +26,10 @@
  * @property {Terms} eased What easing off on the fast stretches would take away.
  * @property {{ kmh: number, addedS: number }} easing The mean speed that this leaves, and the time it takes.
  * @property {Object<string, Measure>} measures By cause.
+ * @property {{ recordedTime: number, recordedWay: number, electricWay: number | null }} shares Of the trip's time and
+ * distance, what lies outside gaps; and of a hybrid's recorded distance, what it covered with its engine stopped.
+ * @property {number} fastRoadKm Driven where high speed was a choice.
+ * @property {number} switchedOffS Of long waits, what was spent with the engine off.
  */
 
 /**
