@@ -1,12 +1,16 @@
 /**
- * @typedef {object} FillUp One visit to the pump, as the driver entered it. It holds no place.
+ * @typedef {object} FillUp One payment at the pump, as the driver entered it. It holds no place.
  * @property {string} id
  * @property {string} vehicleId
  * @property {number} atMs Milliseconds since 1970.
  * @property {number} litres
- * @property {number} odometerKm
+ * @property {number | null} odometerKm
  * @property {boolean} full Whether the tank was full afterwards.
  * @property {number | null} cost The total paid, in whatever currency the driver uses.
+ * @property {"missed" | "newOdometer" | null} follows What parts it from the fill-up before: one that was never
+ * entered, or an odometer that counts afresh.
+ * @property {boolean} confirmed The form questioned it, and the driver said that it is right.
+ * @property {number | null} agreedFactor A large correction of a sensor that the driver agreed to at this fill-up.
  */
 
-export {};
+export const FOLLOWS = ["missed", "newOdometer"];

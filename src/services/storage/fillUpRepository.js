@@ -1,7 +1,8 @@
 import { requireIntact } from "./repair/damage.js";
 import { insertRow, pick, updateRow } from "./sql.js";
 
-const EDITABLE = ["atMs", "litres", "odometerKm", "full", "cost"];
+const EDITABLE = ["atMs", "litres", "odometerKm", "full", "cost", "follows", "confirmed", "agreedFactor"];
+const UNMARKED = { odometerKm: null, cost: null, follows: null, confirmed: false, agreedFactor: null };
 const COLUMNS = ["id", "vehicleId", ...EDITABLE];
 
 /** @returns {Promise<import("../shapes/fillUp.js").FillUp[]>} */
@@ -13,6 +14,7 @@ const readFillUps = async (db, condition, values) => {
   for (const row of rows) {
     requireIntact(row.id);
     row.full = Boolean(row.full);
+    row.confirmed = Boolean(row.confirmed);
   }
   return rows;
 };
@@ -28,7 +30,7 @@ export const createFillUpRepository = (connection, { newId }) => ({
 
   /** Takes a fill-up without an id, and gives it with one. */
   add: async (fields) => {
-    const fillUp = { cost: null, ...fields, id: newId() };
+    const fillUp = { ...UNMARKED, ...fields, id: newId() };
     await connection.change((db) => insertFillUp(db, fillUp));
     return fillUp;
   },

@@ -1,12 +1,16 @@
 import { z } from "zod";
-import { amount, flag, id, time } from "./fields.js";
+import { FOLLOWS } from "../../shapes/fillUp.js";
+import { amount, flag, id, orNull, time } from "./fields.js";
 
 export const fillUpSchema = z.object({
   id,
   vehicleId: id,
   atMs: time,
   litres: amount.positive(),
-  odometerKm: amount.nonnegative(),
+  odometerKm: amount.nonnegative().nullable(),
   full: flag,
   cost: amount.nonnegative().nullable(),
+  follows: orNull(z.enum(FOLLOWS)),
+  confirmed: flag.default(false),
+  agreedFactor: orNull(amount.positive()),
 });
