@@ -1,47 +1,52 @@
-// Bundles the services as for a release, plays drives on the phone's JavaScript engine, and compares with Node.
+// Bundles the services as for a release, plays drives on Hermes, and compares with Node.
 import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import { createRequire } from "node:module";
 import os from "node:os";
 import path from "node:path";
+import { transformSync } from "@babel/core";
 import { report } from "./bench/report.js";
 import { differencesBetween } from "./hermes/differences.js";
 import { playScenario } from "./hermes/scenario.js";
 import { createNodeDriver } from "./lib/nodeStorage.js";
 
 const { resolve } = createRequire(import.meta.url);
-const COMPILERS = { linux: "linux64-bin", darwin: "osx-bin" };
+const ENGINES = { linux: "linux64-bin/hermes", darwin: "osx-bin/hermes", win32: "win64-bin/hermes.exe" };
+/** Hermes 0.12 has no classes, and shares a loop's `let` between closures. It does have what is excluded here. */
+const OLDER_SYNTAX = {
+  targets: "ie 11",
+  modules: false,
+  exclude: ["transform-regenerator", "transform-typeof-symbol", "transform-exponentiation-operator"],
+};
 /** What sql.js expects of its host. Its randomness only names temporary files. */
 const SQLITE_HOST = `
   var self = globalThis, performance = { now: Date.now }, crypto = { getRandomValues: (bytes) => bytes };
-  console.error = console.warn = () => {};`;
+  var console = { log: print, error() {}, warn() {} };`;
 
-const [hermes] = process.argv.slice(2);
-if (!hermes) {
-  console.error("Usage: npm run check:hermes -- PATH_OF_HERMES");
-  process.exit(1);
-}
-
+const hermes = process.argv[2] ?? resolve(`hermes-engine-cli/${ENGINES[process.platform]}`);
 const folder = fs.mkdtempSync(path.join(os.tmpdir(), "fuel-hermes-"));
 const inFolder = (name) => path.join(folder, name);
 const run = (command, ...words) => execFileSync(command, words, { encoding: "utf8", maxBuffer: 2 ** 28 });
 
-const compile = () => {
-  const [bundle, program, bytecode] = ["services.js", "program.js", "program.hbc"].map(inFolder);
+/** It stays source, since this engine cannot read the bytecode that a release is compiled to. */
+const writeProgram = () => {
+  const [bundle, program] = ["services.js", "program.js"].map(inFolder);
   const release = ["--platform", "android", "--dev", "false", "--minify", "false"];
   const files = ["--entry-file", "scripts/hermes/entry.js", "--bundle-output", bundle];
   run(process.execPath, resolve("expo/bin/cli"), "export:embed", ...release, ...files);
   const parts = [resolve("sql.js/dist/sql-asm-memory-growth.js"), bundle].map((file) =>
     fs.readFileSync(file),
   );
-  fs.writeFileSync(program, [SQLITE_HOST, ...parts].join(";\n"));
-  const compiler = resolve(`hermes-compiler/hermesc/${COMPILERS[process.platform]}/hermesc`);
-  run(compiler, "-w", "-O", "-emit-binary", "-out", bytecode, program);
-  return bytecode;
+  const { code } = transformSync([SQLITE_HOST, ...parts].join(";\n"), {
+    ...{ configFile: false, babelrc: false, sourceType: "script", compact: true },
+    presets: [["@babel/preset-env", OLDER_SYNTAX]],
+  });
+  fs.writeFileSync(program, code);
+  return program;
 };
 
 try {
-  const { results, times, error } = JSON.parse(run(hermes, compile()));
+  const { results, times, error } = JSON.parse(run(hermes, "-w", "-O", writeProgram()));
   if (error) throw new Error(`On Hermes: ${error}`);
   let databases = 0;
   const inNode = await playScenario(() => createNodeDriver(inFolder(`${++databases}.db`)));

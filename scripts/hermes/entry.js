@@ -1,12 +1,9 @@
 // What runs on Hermes. It prints one line of JSON.
 /* global initSqlJs */
-import { TextDecoder } from "expo/src/winter/TextDecoder";
+import "./phoneGlobals.js";
 import { run as timeAnalysis } from "../bench/analysis.bench.js";
 import { driverOver } from "./memoryDriver.js";
 import { playScenario } from "./scenario.js";
-
-// The one that Expo installs on a phone.
-globalThis.TextDecoder = TextDecoder;
 
 const main = async () => {
   const sqlite = await initSqlJs();
