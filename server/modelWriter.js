@@ -60,8 +60,7 @@ export const createModelWriter = ({ apiKey, baseURL, model, effort, deadlineMs =
     openTelemetry: false,
   });
 
-  const word = async (findings, clientGone) => {
-    const signal = AbortSignal.any([clientGone, AbortSignal.timeout(deadlineMs)]);
+  const ask = async (findings, signal) => {
     const messages = [{ role: "user", content: JSON.stringify(briefOf(findings)) }];
 
     for (let answers = 0; answers < MAX_ANSWERS; answers++) {
@@ -83,6 +82,13 @@ export const createModelWriter = ({ apiKey, baseURL, model, effort, deadlineMs =
       );
     }
     throw new RejectedWordingError();
+  };
+
+  // AbortSignal.any holds an AbortSignal.timeout weakly on Node 20, so a garbage collection would remove the deadline.
+  const word = (findings, clientGone) => {
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), deadlineMs);
+    return ask(findings, AbortSignal.any([clientGone, deadline.signal])).finally(() => clearTimeout(timer));
   };
 
   return { model, word };

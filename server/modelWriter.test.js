@@ -1,3 +1,5 @@
+import { setFlagsFromString } from "node:v8";
+import { runInNewContext } from "node:vm";
 import { REQUEST_TIMEOUT_MS } from "../src/services/aiReport/reportClient.js";
 import { MADE_UP_KEY, modelMessage, rewording, startStandIn } from "../test/aiServer.js";
 import { simulatePayload } from "../test/simulatedPayload.js";
@@ -118,6 +120,13 @@ test.each([
 ])("a model that %s is given up at the deadline, which is inside the app's", async (_name, answer) => {
   await expect(word([answer], { deadlineMs: 200 })).rejects.toThrow(/aborted|timed out/);
   expect(MODEL_DEADLINE_MS).toBeLessThan(REQUEST_TIMEOUT_MS);
+});
+
+test("the deadline outlives a garbage collection, so a silent model is not asked a second time", async () => {
+  setFlagsFromString("--expose-gc");
+  const collect = runInNewContext("gc");
+  await expect(word([() => collect()], { deadlineMs: 1500 })).rejects.toThrow(/aborted|timed out/);
+  expect(model.requests.length).toBeLessThan(2);
 });
 
 test("the model is given up when the client goes", async () => {
