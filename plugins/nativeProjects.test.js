@@ -85,12 +85,13 @@ describe("the Android project", () => {
     );
   });
 
-  it("keeps location on every Android version", () => {
-    const entries = [...manifest["uses-permission"], ...manifest["uses-permission-sdk-23"]];
-    const capped = entries.filter(
-      (entry) => /LOCATION/.test(nameOf(entry)) && entry.$["android:maxSdkVersion"],
-    );
-    expect(capped).toEqual([]);
+  it("asks for location once, and for every Android version", () => {
+    const entries = [...manifest["uses-permission"], ...(manifest["uses-permission-sdk-23"] ?? [])];
+    const location = entries.filter((entry) => /^ACCESS_(FINE|COARSE)_LOCATION/.test(nameOf(entry)));
+    expect(location.map(({ $ }) => $)).toEqual([
+      { "android:name": "android.permission.ACCESS_COARSE_LOCATION" },
+      { "android:name": "android.permission.ACCESS_FINE_LOCATION" },
+    ]);
   });
 
   it("installs on a phone without Bluetooth", () => {

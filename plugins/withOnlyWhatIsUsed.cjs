@@ -13,6 +13,13 @@ const withOptionalBluetooth = (config) =>
     return mod;
   });
 
+// react-native-ble-plx declares location a second time, for Android 6 and later.
+const withLocationOnce = (config) =>
+  withAndroidManifest(config, (mod) => {
+    delete mod.modResults.manifest["uses-permission-sdk-23"];
+    return mod;
+  });
+
 // expo-task-manager adds this mode to every app. The location task does not need it.
 const withoutBackgroundFetch = (config) =>
   withInfoPlist(config, (mod) => {
@@ -20,4 +27,5 @@ const withoutBackgroundFetch = (config) =>
     return mod;
   });
 
-module.exports = (config) => withPlugins(config, [withOptionalBluetooth, withoutBackgroundFetch]);
+module.exports = (config) =>
+  withPlugins(config, [withOptionalBluetooth, withLocationOnce, withoutBackgroundFetch]);
