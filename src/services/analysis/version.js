@@ -1,2 +1,2 @@
-/** Raise this whenever `analyseTrip` gives anything else for the same recording. Stored reports are then made again. */
+/** Raise this when the code behind `analyseTrip` has changed since a release. Stored reports are then made again. */
 export const ANALYSIS_VERSION = 2;
