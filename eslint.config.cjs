@@ -1,13 +1,9 @@
 const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
 const globals = require("globals");
-const borders = require("./eslint/borders.cjs");
-const hermesRules = require("./eslint/hermesRules.cjs");
+const appRules = require("./eslint/appRules.cjs");
 
 const TESTS = ["**/*.test.js", "test/**"];
-const NETWORK_GLOBALS = ["fetch", "XMLHttpRequest", "WebSocket", "EventSource"];
-const BROWSER_GLOBALS = ["window", "document", "navigator", "localStorage", "Buffer", "Intl"];
-const forbidGlobals = (names) => ({ "no-restricted-globals": ["error", ...names] });
 
 module.exports = defineConfig([
   { ignores: ["dist/", ".expo/", "ios/", "android/", "test-results/"] },
@@ -21,17 +17,7 @@ module.exports = defineConfig([
       "prefer-const": "error",
     },
   },
-  {
-    files: ["src/**", "index.js"],
-    ignores: TESTS,
-    rules: {
-      "no-console": "error",
-      ...hermesRules,
-      ...forbidGlobals([...NETWORK_GLOBALS, ...BROWSER_GLOBALS]),
-    },
-  },
-  { files: ["src/**/*.web.js"], rules: forbidGlobals(NETWORK_GLOBALS) },
-  ...borders.map((border) => ({ ...border, ignores: TESTS })),
+  ...appRules.map((entry) => ({ ...entry, ignores: TESTS })),
   {
     files: ["**/*.cjs", "*.config.js", "server/**", "scripts/**", "e2e/**", ...TESTS],
     languageOptions: { globals: globals.node },

@@ -30,7 +30,11 @@ const DRAWING = [
 ];
 const TO_DEVICE = "Reach the phone through src/services/device.";
 
-const network = { group: ["axios"], message: `Only ${NETWORK_MODULE} may use the network.` };
+/** Expo and React Native keep their own network clients below their roots. */
+const network = {
+  regex: "^(axios|expo/|react-native/|[^.].*fetch)",
+  message: `Only ${NETWORK_MODULE} may use the network.`,
+};
 const nativeModules = [
   { regex: `^(?!${DRAWING.join("|")})(@?expo[-/]|@?react-native-)`, message: TO_DEVICE },
   {
@@ -49,9 +53,11 @@ const folders = (names, message = "Data goes one way: see docs/architecture.md."
 });
 const simulation = folders(["simulation"], "Only the demo and the browser's stand-ins load the simulation.");
 
+const tooling = folders(["server", "scripts", "test", "node_modules"], "The app loads only what is in src.");
+
 const forbid = (files, ...patterns) => ({
   files,
-  rules: { "no-restricted-imports": ["error", { patterns: patterns.flat(2) }] },
+  rules: { "no-restricted-imports": ["error", { patterns: [tooling, ...patterns.flat(2)] }] },
 });
 const pureImports = (allowed) => [
   hosts,
@@ -69,7 +75,7 @@ const runtimeImports = [network, nativeModules, folders(SCREEN_FOLDERS)];
 module.exports = [
   forbid(["src/**"], network, nativeModules, simulation),
   forbid(["src/stores/**"], network, nativeModules, simulation, folders(["runtime", ...SCREEN_FOLDERS])),
-  forbid(["src/utils/**"], network, pureImports([])),
+  forbid(["src/utils/**", "src/constants/**"], network, pureImports([])),
   ...Object.keys(PURE_SERVICES).map((name) =>
     forbid([`src/services/${name}/**`], network, pureService(name)),
   ),

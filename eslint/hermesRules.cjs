@@ -16,9 +16,8 @@ const LACKING = [
 
 /** What works in Node and in a browser, and would fail only on a phone. */
 module.exports = {
-  "no-restricted-properties": ["error", ...LACKING.map((each) => ({ ...each, message: NOT_ON_HERMES }))],
-  "no-restricted-syntax": [
-    "error",
+  properties: LACKING.map((each) => ({ ...each, message: NOT_ON_HERMES })),
+  syntax: [
     ...ITERATORS.map((iterator) => ({
       selector: `MemberExpression[property.name=${ITERATOR_HELPER}] > ${iterator}.object`,
       message: `${NOT_ON_HERMES} Spread the iterator into an array first.`,

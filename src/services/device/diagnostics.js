@@ -24,6 +24,7 @@ export const onUncaughtError = (listener) => {
   });
   // React Native tracks rejections only in development, where a second tracker would replace its own.
   if (!__DEV__)
+    // eslint-disable-next-line no-restricted-globals -- Only Hermes defines it.
     globalThis.HermesInternal?.enablePromiseRejectionTracker({
       allRejections: true,
       onUnhandled: (_id, error) => listener(error),
