@@ -1,4 +1,4 @@
-import { isStorageFull } from "../../utils/errors.js";
+import { errorOfKind, isStorageFull } from "../../utils/errors.js";
 import { TRIPS } from "./migrations/001-trips.js";
 import { RECORDING } from "./migrations/002-recording.js";
 import { STEADY_SPEED } from "./migrations/003-steady-speed.js";
@@ -12,7 +12,7 @@ import { dropOldTablesIfDone, shedOldResults } from "./migrations/version4.js";
 import { inTransaction } from "./sql.js";
 
 /** A released migration is never edited: a change of format is a new one at the end. */
-const MIGRATIONS = [
+export const MIGRATIONS = [
   TRIPS,
   RECORDING,
   STEADY_SPEED,
@@ -30,7 +30,10 @@ export const DATABASE_VERSION = MIGRATIONS.length;
 export const readVersion = async (db) => {
   const { user_version: version } = await db.getFirstAsync("PRAGMA user_version");
   if (version > DATABASE_VERSION) {
-    throw new Error("Your trips were saved by a newer version of this app. Update the app to open them.");
+    throw errorOfKind(
+      "newerDatabase",
+      "Your trips were saved by a newer version of this app. Update the app to open them.",
+    );
   }
   return version;
 };
