@@ -1,4 +1,5 @@
 import CRC32 from "crc-32";
+import { errorOfKind } from "../../../utils/errors.js";
 import { CHANNELS, CHANNEL_NAMES, channelsOf } from "../../shapes/channels.js";
 import { LARGEST_WHOLE, packWholes, unpackWholes } from "./wholeNumbers.js";
 
@@ -23,9 +24,8 @@ const OTHERS = ["t", ...CHANNEL_NAMES.filter((name) => !POSITIONS.includes(name)
 const MAX_COUNT = 2 ** 20;
 const PART = /^(-?\d{1,10}) ((\d{1,7}) (-1|\d{1,7})[\w ,.+/=]*)$/;
 
-const DAMAGED = "This trip's recording is damaged.";
-const damaged = () => new Error(DAMAGED);
-export const isDamagedRecording = (error) => error.message === DAMAGED;
+const damaged = () => errorOfKind("damagedRecording", "This trip's recording is damaged.");
+export const isDamagedRecording = (error) => error.kind === "damagedRecording";
 
 const packChannel = (name, values) => {
   const scale = CHANNELS[name]?.scale ?? 1;
