@@ -7,6 +7,7 @@ import { accelerations, classify, findStandstills, findStops, totalByPart } from
 import { findHarshEvents, scoreDriving, unevenPoints } from "./measuring/score.js";
 import { sumTrip } from "./measuring/sumTrip.js";
 import { SECONDS_PER_HOUR } from "./motion.js";
+import { sumDriving } from "./sumDriving.js";
 
 const measureDistance = ({ speedKmh, fuelRateLh }, gapKm) => {
   let sumKmh = 0;
@@ -43,12 +44,13 @@ const styleCostOf = (sums, { fuelType, massClass }) =>
 /**
  * Everything that follows from speed, grade, fuel rate, rpm and coolant: five arrays of one value a second,
  * null where unknown. The Trip Report and the AI Report both rest on it. The series cannot show `gapKm`, the
- * distance across gaps, or the fuel's `source`. `pause` is awaited between passes.
+ * distance across gaps, `carriedS`, the seconds of them that were a ferry or a tow, or the fuel's `source`. `pause` is
+ * awaited between passes.
  */
 export const measureSeries = async (
   series,
   vehicle,
-  { gapKm = 0, source = "engine", pause = () => {} } = {},
+  { gapKm = 0, carriedS = 0, source = "engine", pause = () => {} } = {},
 ) => {
   const { speedKmh, gradePct, coolantC } = series;
   const distance = measureDistance(series, gapKm);
@@ -100,7 +102,7 @@ export const measureSeries = async (
     deductions,
     phases,
     breakdown,
-    sums,
+    sums: { ...sums, ...sumDriving(series, vehicle, { gapKm, carriedS }) },
     lessons,
     stretches,
     signals,
