@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { TRIP_NOTICES } from "../constants/recordingMessages.js";
+import { TRIP_NOTICES } from "../services/wording/recording.js";
 import { isOnScreen, onReturnToScreen } from "../services/device/appState.js";
 import { onLink, takeRecordLink } from "../services/device/recordLink.js";
 import { recorder } from "../services/runtime/recorder.js";

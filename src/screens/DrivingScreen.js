@@ -8,7 +8,7 @@ import { LiveFigure } from "../components/record/LiveFigure.js";
 import { ModeBadge } from "../components/record/ModeBadge.js";
 import { StopButton } from "../components/record/StopButton.js";
 import { LoadingState } from "../components/StateView.js";
-import { ADAPTER_BLOCKS, DRIVING_PROBLEMS } from "../constants/recordingMessages.js";
+import { ADAPTER_BLOCKS, DRIVING_PROBLEMS } from "../services/wording/recording.js";
 import { MAX_PAGE_WIDTH, SPACE } from "../constants/theme.js";
 import { useAction } from "../hooks/useAction.js";
 import { useFormat } from "../hooks/useFormat.js";

@@ -1,4 +1,4 @@
-import { BACKGROUND_LIMITS, LOCATION_BLOCKS } from "../../constants/recordingMessages.js";
+import { BACKGROUND_LIMITS, LOCATION_BLOCKS } from "../../services/wording/recording.js";
 import { usePhoneStatus } from "../../hooks/usePhoneStatus.js";
 import { AppText } from "../AppText.js";
 import { Callout, ErrorCallout } from "../Callout.js";

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from "react-native";
-import { ADAPTER_BLOCKS, START_REFUSALS } from "../../constants/recordingMessages.js";
+import { ADAPTER_BLOCKS, START_REFUSALS } from "../../services/wording/recording.js";
 import { MIN_TARGET, SPACE, tintOf } from "../../constants/theme.js";
 import { usePalette } from "../../hooks/usePalette.js";
 import { AppText } from "../AppText.js";

@@ -1,5 +1,5 @@
 import { DISCLAIMERS } from "../../constants/disclaimers.js";
-import { BACKGROUND_LIMITS, LOCATION_BLOCKS } from "../../constants/recordingMessages.js";
+import { BACKGROUND_LIMITS, LOCATION_BLOCKS } from "../../services/wording/recording.js";
 import { useTripStart } from "../../hooks/useTripStart.js";
 import { useRecordingStore } from "../../stores/recordingStore.js";
 import { Callout, ErrorCallout } from "../Callout.js";

@@ -1,4 +1,4 @@
-import { SHORTEST_TRIP } from "../services/analysis/cleaning/cleanRecording.js";
+import { SHORTEST_TRIP } from "../analysis/cleaning/cleanRecording.js";
 
 /** Why nothing can be recorded. `page` is the page of the system's settings that puts it right. */
 export const LOCATION_BLOCKS = {
