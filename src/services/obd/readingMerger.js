@@ -1,5 +1,5 @@
 /** Flows are averaged, so that a trip's total uses every reply. */
-const AVERAGED = ["fuelRateLh", "mafGs", "mapKpa"];
+const AVERAGED = ["fuelRateLh", "otherAppFuelLh", "mafGs", "mapKpa"];
 
 export const secondOf = (atMs) => Math.round(atMs / 1000);
 
