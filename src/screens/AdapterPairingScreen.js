@@ -14,7 +14,11 @@ export const AdapterPairingScreen = ({ route, navigation }) => {
   const { vehicleId } = route.params;
   const stored = useStored(useCallback((storage) => storage.vehicles.get(vehicleId), [vehicleId]));
   const [chosenView, setView] = useState(null);
-  const showResult = useCallback(() => setView("paired"), []);
+  const [namedFuelType, setNamedFuelType] = useState(null);
+  const showResult = useCallback((named) => {
+    setNamedFuelType(named);
+    setView("paired");
+  }, []);
   const pairing = usePairing(vehicleId, showResult);
   // Settled once, so that unpairing does not start a search on the way out.
   if (!chosenView && stored.data) setView(stored.data.adapterId ? "paired" : "search");
@@ -25,7 +29,12 @@ export const AdapterPairingScreen = ({ route, navigation }) => {
   };
   const content = (vehicle) =>
     chosenView === "paired" ? (
-      <PairedAdapter vehicle={vehicle} onSearch={() => setView("search")} onUnpaired={leaveUnpaired} />
+      <PairedAdapter
+        vehicle={vehicle}
+        namedFuelType={namedFuelType}
+        onSearch={() => setView("search")}
+        onUnpaired={leaveUnpaired}
+      />
     ) : (
       <AdapterSearch onChoose={pairing.begin} />
     );

@@ -1,19 +1,22 @@
-import { useCallback } from "react";
 import { Page } from "../components/Page.js";
 import { Loaded } from "../components/StateView.js";
 import { VehicleForm } from "../components/vehicles/VehicleForm.js";
-import { useStored } from "../hooks/useStored.js";
+import { useVehicles } from "../hooks/useVehicles.js";
 
 export const VehicleFormScreen = ({ route }) => {
-  const vehicleId = route.params?.vehicleId;
-  const load = useCallback(
-    async (storage) => (vehicleId ? storage.vehicles.get(vehicleId) : null),
-    [vehicleId],
-  );
-  const stored = useStored(load);
+  const { vehicleId, ...presets } = route.params ?? {};
   return (
     <Page back title={vehicleId ? "Edit vehicle" : "Add vehicle"}>
-      <Loaded from={stored}>{(vehicle) => <VehicleForm vehicle={vehicle} />}</Loaded>
+      <Loaded from={useVehicles()}>
+        {(vehicles) => (
+          <VehicleForm
+            key={vehicleId}
+            vehicle={vehicles.find(({ id }) => id === vehicleId)}
+            others={vehicles.filter(({ id }) => id !== vehicleId)}
+            presets={presets}
+          />
+        )}
+      </Loaded>
     </Page>
   );
 };

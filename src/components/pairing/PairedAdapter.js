@@ -3,14 +3,15 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { fuelOutlook, listReadings } from "../../services/obd/describeCar.js";
 import { storage } from "../../services/runtime/storage.js";
+import { contradicts } from "../../utils/fuelWord.js";
 import { AppText } from "../AppText.js";
 import { Button } from "../Button.js";
 import { Callout } from "../Callout.js";
 import { Card } from "../Card.js";
 import { ConfirmModal } from "../ConfirmModal.js";
 import { Icon, IconBadge } from "../Icon.js";
+import { FuelQuestion } from "../vehicles/FuelQuestion.js";
 import { EngineSizeCard } from "./EngineSizeCard.js";
-import { FuelTypeNotice } from "./FuelTypeNotice.js";
 
 const TONES = { measured: "good", estimated: "accentText", none: "warning" };
 
@@ -30,7 +31,8 @@ const ReadingsCard = ({ vehicle }) => (
   </Card>
 );
 
-export const PairedAdapter = ({ vehicle, onSearch, onUnpaired }) => {
+/** `namedFuelType` is what the car said as it was paired, if that was just now. */
+export const PairedAdapter = ({ vehicle, namedFuelType, onSearch, onUnpaired }) => {
   const [isAsking, setAsking] = useState(false);
   const { kind, quality, title, message } = fuelOutlook(vehicle);
   const unpair = async () => {
@@ -48,7 +50,11 @@ export const PairedAdapter = ({ vehicle, onSearch, onUnpaired }) => {
           When you start a trip in {vehicle.name}, it connects by itself.
         </AppText>
       </Card>
-      <FuelTypeNotice vehicle={vehicle} />
+      <FuelQuestion
+        vehicle={vehicle}
+        said={contradicts(namedFuelType, vehicle) ? namedFuelType : null}
+        note="If the adapter is in another car, unpair it here and pair it with that one."
+      />
       <Callout tone={TONES[quality]} icon="gas-station" title={title} message={message} />
       {kind === "needsDisplacement" ? <EngineSizeCard vehicle={vehicle} /> : null}
       <ReadingsCard vehicle={vehicle} />

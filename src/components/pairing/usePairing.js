@@ -1,12 +1,11 @@
 import { useEffect, useState } from "react";
-import { heedFuelWord } from "../../services/obd/fuelWord.js";
 import { examineCar } from "../../services/runtime/adapter.js";
 import { storage } from "../../services/runtime/storage.js";
 
 /**
  * Pairs a vehicle with the device passed to `begin`. Only a car that answered is stored, and a failed or
  * cancelled attempt leaves the vehicle as it was.
- * `onPaired` must keep its identity between renders.
+ * `onPaired` is told the fuel that the car named, or null. It must keep its identity between renders.
  */
 export const usePairing = (vehicleId, onPaired) => {
   const [attempt, setAttempt] = useState(null);
@@ -20,11 +19,10 @@ export const usePairing = (vehicleId, onPaired) => {
     const { result, cancel } = examineCar(adapterId, (step) => update({ step }));
     const save = async ({ supportedPids, namedFuelType }) => {
       if (!isCurrent) return;
-      const fuelChanges = heedFuelWord(await storage.vehicles.get(vehicleId), namedFuelType);
-      await storage.vehicles.update(vehicleId, { adapterId, supportedPids, ...fuelChanges });
+      await storage.vehicles.update(vehicleId, { adapterId, supportedPids, saidFuelType: null });
       // Queued behind the screen's own reload, so that the result never shows the vehicle as it was.
       await storage.vehicles.get(vehicleId);
-      onPaired();
+      onPaired(namedFuelType);
       if (isCurrent) setAttempt(null);
     };
     result.then(save).catch((error) => update({ error }));

@@ -10,8 +10,8 @@ import { vehicleFormSchema, vehicleFormValues } from "../../utils/vehicleForm.js
 import { Button } from "../Button.js";
 import { ErrorCallout } from "../Callout.js";
 import { ChosenField, DiscardModal, TypedField } from "../DraftFields.js";
-import { Field, PickerField } from "../Field.js";
-import { SegmentedControl } from "../SegmentedControl.js";
+import { PickerField } from "../Field.js";
+import { CorrectTripsField } from "./CorrectTripsField.js";
 import { RemoveVehicleModal, canRemove } from "./RemoveVehicleModal.js";
 
 const FUEL_OPTIONS = Object.entries(FUEL_TYPES).map(([value, { label }]) => ({ value, label }));
@@ -20,18 +20,15 @@ const MASS_OPTIONS = Object.entries(MASS_CLASSES).map(([value, { label, example 
   label: `${label} (${example})`,
 }));
 
-const CORRECT_TRIPS = "Correct the earlier trips too?";
-const ANSWERS = [
-  { value: true, label: "Yes" },
-  { value: false, label: "No" },
-];
-
-/** Adds a vehicle, or edits `vehicle`, and then goes back. */
-export const VehicleForm = ({ vehicle: stored }) => {
+/** Edits `vehicle`, or adds one that starts from `presets`, and then goes back. `others` are the driver's other vehicles. */
+export const VehicleForm = ({ vehicle: stored, others, presets }) => {
   // The form outlives the vehicle while its deletion sheet closes.
   const [vehicle] = useState(stored);
   const format = useFormat();
-  const draft = useDraft(vehicleFormValues(vehicle, format), vehicleFormSchema(format));
+  const draft = useDraft(
+    vehicleFormValues(vehicle ?? presets, format),
+    vehicleFormSchema(format, { vehicle, others }),
+  );
   const [correctTrips, setCorrectTrips] = useState(true);
   const [edits, setEdits] = useState({});
 
@@ -82,21 +79,7 @@ export const VehicleForm = ({ vehicle: stored }) => {
         inputMode="decimal"
       />
       {vehicle?.hasTrips && CAR_DETAILS.some(draft.isEdited) ? (
-        <Field
-          label={CORRECT_TRIPS}
-          hint={
-            correctTrips
-              ? "Their reports are made again with the new details."
-              : "They keep the details that they were driven with, as after a conversion to LPG."
-          }
-        >
-          <SegmentedControl
-            label={CORRECT_TRIPS}
-            options={ANSWERS}
-            value={correctTrips}
-            onChange={setCorrectTrips}
-          />
-        </Field>
+        <CorrectTripsField value={correctTrips} onChange={setCorrectTrips} />
       ) : null}
       <ErrorCallout title="The vehicle was not saved" error={save.error} />
       <Button title="Save" busy={save.busy} disabled={draft.finished} onPress={save.run} />

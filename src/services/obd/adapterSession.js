@@ -11,7 +11,7 @@ const QUICK_RETRIES = 2;
  * Keeps a vehicle's adapter streaming for as long as a trip lasts: it connects, starts up, polls, and
  * starts again after any failure. A failure itself triggers the next attempt, so it needs no timer.
  * The status is "connecting" for at most 10 s, and then "live" or "lost". A stopped session can be started again.
- * `settleFuelType(named)` is told the fuel that the car names, and resolves to the one to go by.
+ * `fuelTypeFor(named)` is told the fuel that the car names, or null, and gives the one to go by.
  */
 export const createAdapterSession = ({
   link,
@@ -20,7 +20,7 @@ export const createAdapterSession = ({
   onReading,
   onStatus,
   onFailure,
-  settleFuelType,
+  fuelTypeFor = () => vehicle.fuelType,
 }) => {
   const deadlines = createDeadlines(clock);
   // A list that was cut short by a hiccup must not hide what the car is known to have.
@@ -58,9 +58,8 @@ export const createAdapterSession = ({
         await link.init();
         for (const pid of await link.supportedPids()) knownPids.add(pid);
         const named = await link.namedFuelType([...knownPids]);
-        const fuelType = (named && (await settleFuelType?.(named))) ?? vehicle.fuelType;
         if (run !== own) return;
-        await link.stream([...knownPids], { fuelType, onReading: deliver });
+        await link.stream([...knownPids], { fuelType: fuelTypeFor(named), onReading: deliver });
       } catch (error) {
         if (run !== own) return;
         onFailure?.(error);

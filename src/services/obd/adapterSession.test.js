@@ -21,15 +21,7 @@ const instantFuelRateLh = (values, { fuelType, displacementL }) =>
   ) ?? null;
 
 /** Starts 10 s before second 0, with timers frozen. `garble` rewrites the packets that reach the app. */
-const startSession = ({
-  car,
-  character,
-  fuelType = "petrol",
-  garble,
-  transport,
-  timersRun,
-  settleFuelType,
-}) => {
+const startSession = ({ car, character, fuelType = "petrol", garble, transport, timersRun, fuelTypeFor }) => {
   const clock = createVirtualClock(ORIGIN_MS - 10_000);
   clock.freezeTimers(!timersRun);
   const secondsIn = (atMs = clock.now()) => (atMs - ORIGIN_MS) / 1000;
@@ -48,7 +40,7 @@ const startSession = ({
     link: createObdLink({ transport: transport ?? { connect }, clock }),
     clock,
     vehicle: { fuelType },
-    settleFuelType,
+    fuelTypeFor,
     onReading: (reading) => seen.readings.push({ ...reading, t: secondsIn(reading.atMs) }),
     onStatus: (status) => seen.statuses.push({ status, t: secondsIn() }),
   });
@@ -176,10 +168,10 @@ describe("sources", () => {
   });
 
   test("a car that names its fuel is read as the fuel that is then settled on", async () => {
-    const settleFuelType = jest.fn(async (named) => named);
+    const fuelTypeFor = jest.fn((named) => named);
     const car = { ...constantCar({ fuelRateLh: 9 }), pids: ["9D"], fuelType: "diesel" };
-    const run = await readUntil(5, { car, fuelType: "petrol", settleFuelType });
-    expect(settleFuelType.mock.calls).toEqual([["diesel"]]);
+    const run = await readUntil(5, { car, fuelType: "petrol", fuelTypeFor });
+    expect(fuelTypeFor.mock.calls).toEqual([["diesel"]]);
     expect(run.having("fuelRateLh")[0].fuelRateLh).toBeCloseTo(9, 2);
   });
 

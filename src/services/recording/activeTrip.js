@@ -1,7 +1,8 @@
+import { contradicts } from "../../utils/fuelWord.js";
 import { MAX_BRIDGE_S } from "../analysis/motion.js";
 import { lastSpeed } from "./endRule.js";
 import { noticeDisconnection } from "./engineTrack.js";
-import { takeIn } from "./intake.js";
+import { takeArrivals } from "./intake.js";
 import { createLatestValues, liveFigures } from "./liveStatus.js";
 import { createOutbox, takeLostSight, takeSteps, takeStop, takeTime } from "./session.js";
 import { isInDoubt, placeStamp, readClock } from "./tripClock.js";
@@ -11,7 +12,7 @@ import { createTripWriter } from "./tripWriter.js";
 const NO_ADAPTER_NOTICES = { off: "bluetoothOff", denied: "bluetoothDenied" };
 
 /** What the next runtime must know although no sample comes with it. */
-const findingsOf = ({ engine, end }) => `${engine.lost} ${end?.passedT}`;
+const sampleFreeStateOf = ({ engine, end }) => `${engine.lost} ${end?.passedT}`;
 
 /**
  * A session at work: its adapter, its timer and its writes. `requestStep` asks the recorder for a turn,
@@ -25,6 +26,8 @@ export const createActiveTrip = (
   const writer = createTripWriter({ storage, log, trip, session, outbox });
   const latest = createLatestValues();
   const readings = [];
+  /** The vehicle, with the fuel that this trip goes by. */
+  let driven = { ...vehicle, fuelType: trip.fuelType };
   let adapter = null;
   let adapterStatus = "none";
   let adapterFailure = null;
@@ -59,6 +62,12 @@ export const createActiveTrip = (
     requestStep();
   };
 
+  const fuelTypeFor = (named) => {
+    outbox.namedFuelType ??= named;
+    if (contradicts(named, vehicle)) driven = { ...vehicle, fuelType: named };
+    return driven.fuelType;
+  };
+
   /** Lets go of the adapter and the timer. Nothing more is taken in. */
   const release = () => {
     if (isReleased) return;
@@ -87,7 +96,7 @@ export const createActiveTrip = (
     if (fixes.length) locationProblem = null;
     if (steps) takeSteps(session, placeStamp(time, steps.atMs, time.nowT) ?? time.nowT, steps.count);
 
-    await takeIn(storage, session, outbox, { fixes, takeReadings: () => takeReadings({ all: stop }) });
+    await takeArrivals(storage, session, outbox, { fixes, takeReadings: () => takeReadings({ all: stop }) });
     // The end cannot be judged without them.
     if (!stop && readings.some(({ atMs }) => isInDoubt(time, atMs))) return;
     if (adapterStatus === "lost") noticeDisconnection(engine, time.nowT);
@@ -111,7 +120,7 @@ export const createActiveTrip = (
         onReading,
         onStatus,
         onFailure: ({ kind }) => (adapterFailure = kind),
-        onFuelType: (fuelType) => (vehicle = { ...vehicle, fuelType }),
+        fuelTypeFor,
       });
       adapter.start();
     },
@@ -126,7 +135,7 @@ export const createActiveTrip = (
 
     /** Takes in what has arrived and stores it. Resolves to true once the trip needs the recorder no more. */
     step: async (event) => {
-      const before = findingsOf(session);
+      const before = sampleFreeStateOf(session);
       if (!session.closed) await advance(event);
       if (session.closed) release();
       else adapter?.wake();
@@ -134,7 +143,7 @@ export const createActiveTrip = (
       const { change, samples, notices, faultCodes } = outbox;
       const hasRows = samples.length + notices.length + faultCodes.length > 0;
       const isWorthSaving = hasRows || change || session.closed || event.steps?.count || event.insist;
-      if (findingsOf(session) !== before) isSessionSaved = false;
+      if (sampleFreeStateOf(session) !== before) isSessionSaved = false;
       if (!isWorthSaving && isSessionSaved) return false;
 
       if (change) processor.cancel(trip.id);
@@ -146,7 +155,7 @@ export const createActiveTrip = (
     },
 
     getStatus: () => ({
-      ...liveFigures({ session, vehicle, latest, nowMs: clock.now() }),
+      ...liveFigures({ session, vehicle: driven, latest, nowMs: clock.now() }),
       state: session.closed ? "processing" : session.end ? "watching" : "recording",
       tripId: trip.id,
       adapter: adapterStatus,

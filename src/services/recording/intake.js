@@ -103,7 +103,7 @@ const reviewStragglers = async (storage, session, outbox, samples) => {
 };
 
 /** `takeReadings` is called once the fixes have had their say on what time it is. */
-export const takeIn = async (storage, session, outbox, { fixes, takeReadings }) => {
+export const takeArrivals = async (storage, session, outbox, { fixes, takeReadings }) => {
   const fixSamples = await reviewStragglers(storage, session, outbox, placeFixes(session, outbox, fixes));
   for (const sample of [...fixSamples, ...placeReadings(session, takeReadings())].sort(inOrderOfTime)) {
     takeSample(session, outbox, sample);

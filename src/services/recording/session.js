@@ -60,7 +60,14 @@ export const isSession = ({ time, gps, engine, steps, autoEndS, lastStoredT }) =
   [time?.originMs, time?.nowT, autoEndS, lastStoredT].every(Number.isFinite);
 
 /** `held` are the samples after the end: they are stored only if the trip reopens. */
-export const createOutbox = () => ({ samples: [], held: [], faultCodes: [], notices: [], change: null });
+export const createOutbox = () => ({
+  samples: [],
+  held: [],
+  faultCodes: [],
+  namedFuelType: null,
+  notices: [],
+  change: null,
+});
 
 export const inOrderOfTime = (a, b) => a.t - b.t || (a.fixOffsetS ?? 1) - (b.fixOffsetS ?? 1);
 

@@ -22,7 +22,10 @@ export const createTripWriter = ({ storage, log, trip, session, outbox }) => {
     for (const { t, codes } of outbox.faultCodes) await storage.samples.addFaultCodes(trip.id, t, codes);
     const { samples, notices, change } = outbox;
     const tripChanges = tripChangesFor(change, session);
-    const exists = await storage.recording.commit({ session, samples, notices, tripChanges });
+    // A car that is heard after the end has nothing to do with the trip, unless that reopens.
+    const namedFuelType = samples.length ? outbox.namedFuelType : null;
+    const exists = await storage.recording.commit({ session, samples, notices, tripChanges, namedFuelType });
+    if (namedFuelType) outbox.namedFuelType = null;
     Object.assign(outbox, { samples: [], notices: [], faultCodes: [], change: null });
     return exists ? "saved" : "gone";
   };

@@ -1,5 +1,6 @@
 import { parseJson } from "../../utils/json.js";
 import { eraseRows } from "./erasing.js";
+import { noteFuelWord } from "./fuelDoubts.js";
 import { writeAnalysis } from "./reportRepository.js";
 import { upsertSamples } from "./sampleRows.js";
 import { TRIP_KEY, updateTrip } from "./sql.js";
@@ -24,9 +25,10 @@ const writeSession = async (db, session) => {
   return (await db.runAsync(sql, [JSON.stringify(session), session.tripId])).changes > 0;
 };
 
-const writeStep = async (db, { session, samples, tripChanges, notices }) => {
+const writeStep = async (db, { session, samples, namedFuelType, tripChanges, notices }) => {
   if (!(await writeSession(db, session))) return false;
   if (samples.length) await upsertSamples(db, session.tripId, samples);
+  if (namedFuelType) await noteFuelWord(db, session.tripId, namedFuelType);
   if (tripChanges) await changeState(db, session.tripId, tripChanges);
   for (const kind of notices) await addNotice(db, kind, session.tripId);
   return true;
@@ -62,8 +64,8 @@ export const createRecordingRepository = (connection) => ({
     ),
 
   /**
-   * Takes `{ session, samples, tripChanges, notices }`, which are stored together or not at all. False, with nothing
-   * stored, when the trip or its route has been deleted meanwhile. A closed session's trip is then packed.
+   * Takes `{ session, samples, namedFuelType, tripChanges, notices }`, which are stored together or not at all. False,
+   * with nothing stored, when the trip or its route has been deleted meanwhile. A closed session's trip is then packed.
    */
   commit: async (step) => {
     const { session, tripChanges, notices } = step;
