@@ -9,6 +9,7 @@ import {
 import { priceField, priceText } from "./fillUpForm.js";
 import { textOf, typedNumber, typedQuantity } from "./typedNumber.js";
 import { UNIT_WORDS } from "./units.js";
+import { isSameName } from "./vehicleName.js";
 
 const CC_PER_LITRE = 1000;
 const CC_WORDS = ["cc", "ccm", "cm³"];
@@ -46,14 +47,30 @@ const tankField = ({ fuel }) => {
   });
 };
 
-/** The form's rules. It takes the typed text, with the tank in the driver's units, and gives a vehicle's fields. */
-export const vehicleFormSchema = (format) =>
+const nameTaken = ({ name, archived }) =>
+  archived
+    ? `An archived vehicle is called “${name}”. Choose another name, or unarchive it.`
+    : `You already have a vehicle called “${name}”. Choose another name.`;
+
+/** A vehicle may keep a name that it already shares with one of the `others`. */
+const nameField = ({ vehicle, others = [] }) =>
+  z
+    .string()
+    .trim()
+    .refine((name) => !isSameName(name, ""), "Give the vehicle a name.")
+    .refine((name) => [...name].length <= MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`)
+    .superRefine((name, context) => {
+      const twin = others.find((other) => isSameName(name, other.name));
+      if (twin && !(vehicle && isSameName(name, vehicle.name))) context.addIssue(nameTaken(twin));
+    });
+
+/**
+ * The form's rules. It takes the typed text, with the tank in the driver's units, and gives a vehicle's fields.
+ * `garage` is `{ vehicle, others }`: the one that is edited, if any, and the driver's other vehicles.
+ */
+export const vehicleFormSchema = (format, garage = {}) =>
   z.object({
-    name: z
-      .string()
-      .trim()
-      .min(1, "Give the vehicle a name.")
-      .refine((name) => [...name].length <= MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
+    name: nameField(garage),
     fuelType: z.enum(Object.keys(FUEL_TYPES)),
     massClass: z.enum(Object.keys(MASS_CLASSES)),
     displacementL: displacementField,
