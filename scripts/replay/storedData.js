@@ -1,5 +1,6 @@
 import fs from "node:fs";
 import path from "node:path";
+import { sort } from "d3-array";
 import { exportData } from "../../src/services/storage/transfer/exportData.js";
 import { importData } from "../../src/services/storage/transfer/importData.js";
 import { lossInWords } from "../../src/services/storage/transfer/losses.js";
@@ -34,7 +35,9 @@ export const copyIn = async (scratch, file) => {
 export const openTrips = async (storage, file) => {
   try {
     await refreshReports(storage);
-    return (await storage.trips.page({ limit: -1 })).map(({ id }) => id).reverse();
+    return sort((await storage.trips.page({ limit: -1 })).reverse(), (trip) => trip.startedAt).map(
+      ({ id }) => id,
+    );
   } catch (error) {
     throw problemWith(file, error);
   }

@@ -48,6 +48,26 @@ test("30 days asks before it erases the older routes, and Remove all routes take
   expect(foundOnPhone(ANY_ROUTE)).toEqual([]);
 });
 
+test("a trip dated a year ahead is listed last, and 30 days does not keep its route", async () => {
+  const vehicle = await newPhone();
+  for (const [days, title] of [
+    [-365, "Drive ahead"],
+    [3, "Drive before"],
+    [1, "Drive last night"],
+  ])
+    await storeTrip(vehicle, { day: daysAgo(days), title });
+  await renderApp();
+  const titles = (await screen.findAllByText(/^Drive /)).map(({ props }) => props.children);
+  expect(titles).toEqual(["Drive last night", "Drive before", "Drive ahead"]);
+
+  await openPrivacy();
+  await press("30 days", "radio");
+  await screen.findByText("Remove 1 route now?");
+  await press("Remove");
+  await screen.findByLabelText("Routes: 2");
+  expect((await storage.trips.page()).map(({ hasRoute }) => hasRoute)).toEqual([true, true, false]);
+});
+
 test("with routes not kept at all, a trip still reopens, and leaves no position once it is over", async () => {
   await newPhone({ system: "ios" });
   await setPreferences({ keepRoutes: "never" });
@@ -110,10 +130,14 @@ test("a stopped import says how much it added, and no outcome is still there on 
   expect(screen.queryByText(/its end is missing/)).toBeNull();
 
   fakeFiles.nextPick = text;
+  // A slow phone, on which each step shows.
+  let nowMs = Date.now();
+  const clock = jest.spyOn(Date, "now").mockImplementation(() => (nowMs += 100));
   const unsubscribe = useTransferStore.subscribe(({ share }) => share > 0.4 && stopTransfer());
   await press("Import an export");
   await screen.findByText("Added 2 trips and 1 vehicle. Import the same file again to finish.");
   unsubscribe();
+  clock.mockRestore();
   await press("Import an export");
   await screen.findByText("Added 1 trip and 0 vehicles. 2 trips were already here.");
 });

@@ -2,7 +2,7 @@ import pLimit from "p-limit";
 import { usePreferenceStore } from "../../stores/preferenceStore.js";
 import { useRouteStore } from "../../stores/routeStore.js";
 import { onReturnToScreen, yieldToScreen } from "../device/appState.js";
-import { listAllRoutes, listExpiredRoutes, removeRoutes } from "../trips/removeRoutes.js";
+import { isRouteKept, listAllRoutes, listExpiredRoutes, removeRoutes } from "../trips/removeRoutes.js";
 import { recorder } from "./recorder.js";
 import { storage } from "./storage.js";
 
@@ -10,6 +10,9 @@ const queue = pLimit(1);
 let isStarted = false;
 
 const chosenLifetime = () => usePreferenceStore.getState().keepRoutes;
+
+/** Whether a trip that arrives now may bring its route. */
+export const keepsRoute = (startedAt) => isRouteKept(chosenLifetime(), startedAt, Date.now());
 
 const remove = async (listTrips, shouldStop) => {
   try {

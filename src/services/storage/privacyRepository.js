@@ -17,12 +17,14 @@ const SUMMARY = `
 const OLDEST_UNEXPORTED =
   "SELECT min(startedAt) AS startedAt FROM trips WHERE NOT inExport AND NOT demo AND NOT imported";
 
-const FINISHED_BEFORE = "startedAt < ? AND state IN ('complete', 'failed')";
+const FINISHED = "state IN ('complete', 'failed')";
 const ROUTE = "SELECT id, startedAt, key IN (SELECT trip FROM recording) AS mayReopen FROM trips";
 // Whether samples that are still rows hold a position is known only once they are packed.
 const ROUTES = `
-  ${ROUTE} WHERE hasRoute AND ${FINISHED_BEFORE}
-  UNION ${ROUTE} INDEXED BY unpackedTrips WHERE storedAs != 'packed' AND storedAs = 'live' AND ${FINISHED_BEFORE}
+  ${ROUTE} WHERE hasRoute AND ${FINISHED} AND startedAt < ?
+  UNION ${ROUTE} WHERE hasRoute AND ${FINISHED} AND startedAt > ?
+  UNION ${ROUTE} INDEXED BY unpackedTrips
+    WHERE storedAs != 'packed' AND storedAs = 'live' AND ${FINISHED} AND startedAt NOT BETWEEN ? AND ?
   ORDER BY startedAt`;
 
 const eraseRoute = async (db, tripId) => {
@@ -49,8 +51,9 @@ export const createPrivacyRepository = (connection) => ({
       for (const id of tripIds) await updateTrip(db, id, { inExport: true });
     }),
 
-  /** The finished trips that began before `beforeMs` and hold positions, oldest first, as `{ id, mayReopen }`. */
-  listRoutes: (beforeMs) => connection.run((db) => db.getAllAsync(ROUTES, [beforeMs, beforeMs])),
+  /** The finished trips that hold positions and began outside this span, oldest first, as `{ id, mayReopen }`. */
+  listRoutesOutside: ({ fromMs, toMs }) =>
+    connection.run((db) => db.getAllAsync(ROUTES, [fromMs, toMs, fromMs, toMs])),
 
   /** Erases where these trips went, height above sea level included. Their reports stay, and can be made again. */
   removeRoute: (...tripIds) =>

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { parseJson } from "../../utils/json.js";
 import { LAST_SECOND } from "./sampleRows.js";
 import { TRIP_KEY, insertRow, pick, updateTrip } from "./sql.js";
@@ -13,6 +14,9 @@ import {
 } from "./tripRows.js";
 
 const PAGE_SIZE = 30;
+/** A log that names no zone can be ahead by less. */
+const FUTURE_FROM_MS = millisecondsInDay;
+const LARGEST = Number.MAX_SAFE_INTEGER;
 const THE_TRIP = `key = ${TRIP_KEY}`;
 
 /** An imported drive whose file gave no date has a made-up one, and no zone. */
@@ -26,13 +30,20 @@ const EARLIER_KEYS = `
     SELECT json_group_array(key) FROM (
       SELECT key FROM trips
       WHERE vehicleId = later.value ->> 0 AND mode = later.value ->> 1 AND startedAt < later.value ->> 2
-        AND state = 'complete' AND NOT failedVersion
+        AND demo = later.value ->> 3 AND state = 'complete' AND NOT failedVersion AND NOT fuelInDoubt
       ORDER BY startedAt DESC LIMIT ?
     )) AS keys
   FROM json_each(?) AS later ORDER BY later.key`;
 
 const readEarlier = async (db, trips, count) => {
-  const wanted = JSON.stringify(trips.map(({ vehicleId, mode, startedAt }) => [vehicleId, mode, startedAt]));
+  const wanted = JSON.stringify(
+    trips.map((trip) => [
+      trip.fuelInDoubt ? null : trip.vehicleId,
+      trip.mode,
+      trip.startedAt,
+      trip.demo ? 1 : 0,
+    ]),
+  );
   const lists = (await db.getAllAsync(EARLIER_KEYS, [count, wanted])).map(({ keys }) => JSON.parse(keys));
   // Neighbours in a list share most of their earlier trips, so each is read once.
   const rows = await db.getAllAsync(`${BRIEF} FROM trips WHERE key IN (SELECT value FROM json_each(?))`, [
@@ -40,6 +51,26 @@ const readEarlier = async (db, trips, count) => {
   ]);
   const byKey = new Map(rows.map((row) => [row.key, withSums(row)]));
   return lists.map((keys) => keys.map((key) => byKey.get(key)));
+};
+
+/** Newest first: the trips that started after `fromMs` and are listed below the trip `below`. */
+const readBelow = (db, { vehicleId, fromMs, below, limit }) =>
+  readTrips(
+    db,
+    `WHERE state != 'recording' ${vehicleId ? "AND vehicleId = ?" : ""}
+     AND startedAt > ? AND (startedAt, key) < (?, ?) ORDER BY startedAt DESC, key DESC LIMIT ?`,
+    [...(vehicleId ? [vehicleId] : []), fromMs, below.startedAt, below.key, limit],
+  );
+
+// The clock that is wrong may be today's, so no date is ever changed: only the order follows it.
+const readPage = async (db, { vehicleId, after, limit }, futureMs) => {
+  const ahead = { vehicleId, fromMs: futureMs };
+  if (after?.startedAt > futureMs) return readBelow(db, { ...ahead, below: after, limit });
+  const below = after ?? { startedAt: futureMs, key: LARGEST };
+  const past = await readBelow(db, { vehicleId, fromMs: -LARGEST, below, limit });
+  if (past.length === limit) return past;
+  const top = { startedAt: LARGEST, key: LARGEST };
+  return [...past, ...(await readBelow(db, { ...ahead, below: top, limit: limit - past.length }))];
 };
 
 /** The row of a new trip, with its own copy of what the analysis needs of the vehicle. */
@@ -71,7 +102,7 @@ export const putTrip = async (db, { trip, faultCodes, packed }) => {
   return key;
 };
 
-export const createTripRepository = (connection, { newId }) => ({
+export const createTripRepository = (connection, { newId, now }) => ({
   /** Takes `{ vehicle, originMs, title }`, and gives the trip that is now recording. */
   begin: (facts) =>
     connection.change(async (db) => {
@@ -82,24 +113,24 @@ export const createTripRepository = (connection, { newId }) => ({
 
   get: (id) => connection.run((db) => readTrip(db, id)),
 
-  /** Newest first, without the trip being recorded. `after` is the last trip of the page before. */
+  /**
+   * Newest first, without the trip being recorded, and then those that are dated in the future. `after` is the last
+   * trip of the page before.
+   */
   page: ({ vehicleId, after, limit = PAGE_SIZE } = {}) =>
-    connection.run((db) =>
-      readTrips(
-        db,
-        `WHERE state != 'recording' ${vehicleId ? "AND vehicleId = ?" : ""}
-         ${after ? "AND (startedAt, key) < (?, ?)" : ""} ORDER BY startedAt DESC, key DESC LIMIT ?`,
-        [...(vehicleId ? [vehicleId] : []), ...(after ? [after.startedAt, after.key] : []), limit],
-      ),
-    ),
+    connection.run((db) => readPage(db, { vehicleId, after, limit }, now() + FUTURE_FROM_MS)),
 
-  /** For each trip, up to `count` complete ones before it of its vehicle and mode, in brief and newest first. */
+  /**
+   * For each trip, up to `count` complete ones before it of its vehicle and mode, in brief and newest first. Demo trips
+   * and real ones never meet, and a trip whose fuel is in doubt meets none.
+   */
   earlier: (trips, count) => connection.run((db) => readEarlier(db, trips, count)),
 
-  /** A vehicle's complete trips that started from `fromMs` up to `toMs`, in brief and oldest first. */
-  between: async ({ vehicleId, fromMs = -Number.MAX_SAFE_INTEGER, toMs = Number.MAX_SAFE_INTEGER }) => {
+  /** A vehicle's complete trips that started from `fromMs` up to `toMs`, in brief and oldest first. None whose fuel is in doubt. */
+  between: async ({ vehicleId, fromMs = -LARGEST, toMs = LARGEST }) => {
     const sql = `${BRIEF} FROM trips
-      WHERE vehicleId = ? AND startedAt >= ? AND startedAt < ? AND state = 'complete' ORDER BY startedAt`;
+      WHERE vehicleId = ? AND startedAt >= ? AND startedAt < ? AND state = 'complete' AND NOT fuelInDoubt
+      ORDER BY startedAt`;
     return (await connection.run((db) => db.getAllAsync(sql, [vehicleId, fromMs, toMs]))).map(withSums);
   },
 
@@ -137,7 +168,12 @@ export const createTripRepository = (connection, { newId }) => ({
         [vehicleId],
       );
       if (!details) throw new Error("That vehicle is no longer here. Choose another.");
-      const { changes } = await reviseTrips(db, { vehicleId, ...details }, `${THE_TRIP} AND NOT demo`, [id]);
+      const { changes } = await reviseTrips(
+        db,
+        { vehicleId, ...details, fuelInDoubt: false },
+        `${THE_TRIP} AND NOT demo`,
+        [id],
+      );
       if (!changes) throw new Error("Only a trip that you drove can be moved.");
     }),
 

@@ -1,21 +1,35 @@
-import { millisecondsInDay } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
-/** How long a route is kept, by the driver's choice. */
-export const ROUTE_LIFETIMES_MS = { always: Infinity, month: 30 * millisecondsInDay, never: -Infinity };
+const MONTH_MS = 30 * millisecondsInDay;
+/** A clock that is set right just after a trip can leave it this far ahead. */
+const CLOCK_SLACK_MS = millisecondsInHour;
+const NO_TIME = { fromMs: 1, toMs: 0 };
 
 /** Each erasure has every screen read again, and holds the database meanwhile. */
 const TRIPS_AT_ONCE = 5;
 
+/**
+ * When a trip must have started to keep its route, or nothing if all do. One that is dated in the future has no known
+ * age, so it keeps none.
+ */
+const keptSpan = (keepRoutes, nowMs) =>
+  ({ month: { fromMs: nowMs - MONTH_MS, toMs: nowMs + CLOCK_SLACK_MS }, never: NO_TIME })[keepRoutes];
+
+/** Whether a trip has its route at `nowMs`, by the driver's choice: "always", "month" or "never". */
+export const isRouteKept = (keepRoutes, startedAt, nowMs) => {
+  const span = keptSpan(keepRoutes, nowMs);
+  return !span || (startedAt >= span.fromMs && startedAt <= span.toMs);
+};
+
 /** The trips whose routes have had their time. One that may still reopen needs its place until it cannot. */
 export const listExpiredRoutes = async (storage, keepRoutes, nowMs) => {
-  const lifetimeMs = ROUTE_LIFETIMES_MS[keepRoutes] ?? Infinity;
-  if (lifetimeMs === Infinity) return [];
-  const trips = await storage.privacy.listRoutes(Math.min(nowMs - lifetimeMs, Number.MAX_SAFE_INTEGER));
+  const span = keptSpan(keepRoutes, nowMs);
+  const trips = span ? await storage.privacy.listRoutesOutside(span) : [];
   return trips.filter(({ mayReopen }) => !mayReopen).map(({ id }) => id);
 };
 
 export const listAllRoutes = async (storage) =>
-  (await storage.privacy.listRoutes(Number.MAX_SAFE_INTEGER)).map(({ id }) => id);
+  (await storage.privacy.listRoutesOutside(NO_TIME)).map(({ id }) => id);
 
 /** `pause` is awaited between steps. It stops once `shouldStop()`. `onProgress(left)` counts the routes. */
 export const removeRoutes = async (storage, tripIds, { pause, onProgress, shouldStop } = {}) => {

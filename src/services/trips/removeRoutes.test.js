@@ -2,7 +2,7 @@ import fs from "node:fs";
 import { DAY_MS, MONDAY_MS, addCar, addTrip, newScratch } from "../../../test/scratchTrips.js";
 import { foundIn, tracesOfPacked, tracesOfPlace } from "../../../test/traces.js";
 import { loadReport } from "./loadReport.js";
-import { listAllRoutes, listExpiredRoutes, removeRoutes } from "./removeRoutes.js";
+import { isRouteKept, listAllRoutes, listExpiredRoutes, removeRoutes } from "./removeRoutes.js";
 
 const NOW_MS = MONDAY_MS + 40 * DAY_MS;
 
@@ -29,6 +29,19 @@ test("after 30 days no position of a trip is in the database, and its report has
   expect(foundIn(folder, young.traces)).toEqual(young.traces);
   expect(await listExpiredRoutes(storage, "month", NOW_MS)).toEqual([]);
   expect(await listExpiredRoutes(storage, "never", MONDAY_MS)).toEqual([young.id]);
+});
+
+test("a trip dated in the future keeps its route no longer than any other, stored or arriving", async () => {
+  const { storage } = newScratch();
+  const vehicle = await addCar(storage);
+  const ids = [];
+  for (const day of [39, 40.01, 41, 60, 405]) ids.push(await addTrip(storage, vehicle, day));
+  expect(await listExpiredRoutes(storage, "month", NOW_MS)).toEqual(ids.slice(2));
+  expect(await listExpiredRoutes(storage, "always", NOW_MS)).toEqual([]);
+  const keptBy = (choice) =>
+    [-31, -1, 0.01, 1, 365].map((days) => isRouteKept(choice, NOW_MS + days * DAY_MS, NOW_MS));
+  expect(keptBy("month")).toEqual([false, true, true, false, false]);
+  expect([keptBy("always").includes(false), keptBy("never").includes(true)]).toEqual([false, false]);
 });
 
 test("a trip whose report failed loses its positions too, and the one being recorded keeps them", async () => {
