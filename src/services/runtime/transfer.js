@@ -9,6 +9,8 @@ import { tripToCsv } from "../storage/transfer/tripCsv.js";
 import { storage } from "./storage.js";
 
 const STOPPED = new Error("Stopped.");
+/** Each report of progress waits for the screen, and a short drive has dozens of steps. */
+const WORK_MS = 50;
 
 let running = null;
 
@@ -18,12 +20,15 @@ storage.connection.subscribe(({ isErasure }) => isErasure && removeSharedCopies(
 /** One at a time. `work(onProgress)` gives its outcome, and tells `onProgress(share, added)` what it has added so far. */
 export const runTransfer = (task, work) => {
   if (running) return;
-  const job = { stopped: false };
+  const job = { stopped: false, shownAtMs: -Infinity };
   const onProgress = async (share, added) => {
     job.added = added;
     if (job.stopped) throw STOPPED;
+    // The clock may be set back meanwhile.
+    if (Math.abs(Date.now() - job.shownAtMs) < WORK_MS) return;
     setTransfer({ task, share });
     await yieldToScreen();
+    job.shownAtMs = Date.now();
   };
   running = job;
   setTransfer({ task, share: 0 });
