@@ -42,6 +42,7 @@ export const tripFactsSchema = z.object({
   title: text,
   imported: flag.default(false),
   damaged: flag.default(false),
+  fuelInDoubt: flag.default(false),
   originMs: time,
   utcOffsetMin: orNull(z.number().min(-DAY_MIN).max(DAY_MIN)),
   endT: orNull(amount),

@@ -1,3 +1,4 @@
+import { settleFuelDoubts } from "../fuelDoubts.js";
 import { packedWithoutPositions } from "../packing/packedWithoutPositions.js";
 import { TRIP_KEY, pick } from "../sql.js";
 import { LOST, readPacked } from "../storedSamples.js";
@@ -54,5 +55,6 @@ export const mergeTrip = async (db, record) => {
   const [outcome, key] = await storeRecording(db, here, record);
   await addAiReports(db, key, record.aiReports);
   if (outcome !== "alreadyHere") await db.runAsync("UPDATE trips SET inExport = 1 WHERE key = ?", [key]);
+  if (record.trip.fuelInDoubt) await settleFuelDoubts(db, record.trip.vehicleId);
   return outcome;
 };
