@@ -67,6 +67,9 @@ export const RECORDED_CHANNELS = channelsOf("position", "fix", "engine").filter(
   (name) => name !== "otherAppFuelLh",
 );
 
+/** The adapter measures the voltage itself, also with the ignition off, so a voltage is no sign that the car answers. */
+export const ANSWER_CHANNELS = channelsOf("engine").filter((name) => name !== "voltageV");
+
 /** Whether a value is a measurement, by a channel's or any other `{ min, max }`. */
 export const isInRange = ({ min, max }, value) => value != null && value >= min && value <= max;
 

@@ -1,6 +1,7 @@
-import { channelsOf } from "../../shapes/channels.js";
+import { ANSWER_CHANNELS, channelsOf } from "../../shapes/channels.js";
 import { DRIVING_KMH, MAX_BRIDGE_S } from "../motion.js";
 import { bridge, hasReadings, perSecond, runsOf, unknowns } from "../series.js";
+import { findFrozen } from "./silences.js";
 import { dropSpikes } from "./spikes.js";
 
 /** Temperatures and voltage are read in rotation, so their readings lie further apart. */
@@ -74,22 +75,30 @@ export const readChannel = (samples, name) => {
   return bridge(values, holeS, isSwitch);
 };
 
-/** Every engine channel, and in `answered` the seconds in which the car said anything. */
-export const readEngine = async (samples, vehicle, pause) => {
+/**
+ * Every engine channel, and in `answered` the seconds in which the car said anything. `phoneKmh`, the phone's own
+ * speed in each second, gives away readings that were frozen. Those count as silence.
+ */
+export const readEngine = async (samples, vehicle, { phoneKmh = [], pause } = {}) => {
   const { t } = samples;
   const engine = { answered: new Uint8Array(t[t.length - 1] - t[0] + 1) };
-  const answers = [];
+  const heard = [];
   for (const name of channelsOf("engine")) {
     engine[name] = readChannel(samples, name);
     if (!hasReadings(samples[name])) continue;
-    // The adapter measures the voltage itself, so a voltage is no sign that the car answers.
-    if (name !== "voltageV") answers.push(samples[name]);
+    if (ANSWER_CHANNELS.includes(name)) heard.push(name);
     await pause?.();
   }
+  const answers = heard.map((name) => samples[name]);
   for (let i = 0; i < t.length; i++) {
     let k = 0;
     while (k < answers.length && answers[k][i] === null) k++;
     if (k < answers.length) engine.answered[t[i] - t[0]] = 1;
+  }
+  if (!heard.length) return engine;
+  for (const { from, to } of findFrozen(engine, heard, phoneKmh)) {
+    engine.answered.fill(0, from + 1, to);
+    for (const name of channelsOf("engine")) engine[name].fill(null, from + 1, to);
   }
   dropDeadRpm(engine, vehicle);
   return engine;

@@ -52,6 +52,19 @@ const mergeRates = (verdicts, length) => {
   return totalS >= SHORTEST_FUEL_S ? { merged, main } : { merged: unknowns(length), main: null };
 };
 
+/** Rounds in place, passing each remainder on, so that a steady rate does not lose the same amount every second. */
+const inHundredths = (ratesLh) => {
+  let owedLh = 0;
+  for (let t = 0; t < ratesLh.length; t++) {
+    const lh = ratesLh[t];
+    if (!lh) continue;
+    const storedLh = Math.round((lh + owedLh) * 100) / 100;
+    ratesLh[t] = storedLh > 0 ? storedLh : 0;
+    owedLh += lh - ratesLh[t];
+  }
+  return ratesLh;
+};
+
 /**
  * L/h for each second, and the report's account of where it came from. Whether fuel is known is decided here, once.
  * @returns {Promise<{ fuelRateLh: (number | null)[], fuel: import("../../shapes/cleanTrip.js").FuelAccount }>}
@@ -74,7 +87,7 @@ export const measureFuel = async (engine, motion, vehicle, pause) => {
   // What is wrong with a source that was not needed is no news to the driver.
   const passedOver = main ? verdicts.slice(0, verdicts.indexOf(main) + 1) : verdicts;
   return {
-    fuelRateLh: bridge(merged, MAX_BRIDGE_S),
+    fuelRateLh: inHundredths(bridge(merged, MAX_BRIDGE_S)),
     fuel: {
       source: main?.source.name ?? null,
       missing,
