@@ -32,6 +32,9 @@ export const FUEL_FAMILIES = [...new Set(Object.values(FUEL_TYPES).map(({ family
 export const litresPerFamilyLitre = ({ family, megajoulesPerL }) =>
   FUEL_TYPES[family].megajoulesPerL / megajoulesPerL;
 
+/** Turns the grams that an engine reports into litres. On LPG, its control unit goes on counting petrol. */
+export const countedDensityGPerL = (fuel) => (fuel === FUEL_TYPES.lpg ? PETROL : fuel).densityGPerL;
+
 export const MASS_CLASSES = {
   small: { label: "Small", example: "city car, hatchback" },
   medium: { label: "Medium", example: "saloon, estate" },

@@ -4,6 +4,7 @@ import { SECONDS_PER_HOUR, STANDING_KMH } from "./motion.js";
  * @typedef {object} Burner How a car turns air into fuel.
  * @property {{ family: string, airFuelRatio: number, densityGPerL: number }} fuel
  * @property {number | null} displacementL
+ * @property {number} litresPerCounted Litres of its fuel for each that the engine's own rate counts.
  */
 
 /** Air in g/s is rpm / 120 × litres × efficiency × kPa × molar mass / (gas constant × kelvin). */
@@ -56,7 +57,12 @@ const fromPressure = (values, burner) => {
  * flicker by `flicker`. A sound source is within a factor of `agreesWithin` of a sound one above it.
  */
 export const FUEL_SOURCES = [
-  { name: "engine", channel: "fuelRateLh", flicker: 0.11, toLh: (values) => values.fuelRateLh },
+  {
+    name: "engine",
+    channel: "fuelRateLh",
+    flicker: 0.11,
+    toLh: (values, burner) => values.fuelRateLh * burner.litresPerCounted,
+  },
   {
     name: "airflow",
     channel: "mafGs",

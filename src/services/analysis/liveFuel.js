@@ -27,7 +27,7 @@ const judge = (rows, vehicle) => {
   return {
     mixture,
     usesRpm: hasReadings(engine.rpm) || !speedKmh.some((kmh) => kmh > 0),
-    verdicts: settleOdds(alone, work, mixture.burner),
+    verdicts: settleOdds(alone, work),
   };
 };
 

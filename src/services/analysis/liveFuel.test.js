@@ -46,3 +46,8 @@ test("the ethanol share sets the blend", () => {
   );
   expect(blend[0] / petrol[0]).toBeCloseTo(1.371);
 });
+
+test("an LPG car whose rate counts petrol shows litres of LPG", () => {
+  const rows = engineDrive(() => ({ mafGs: null, mapKpa: null }));
+  expect(shown(rows, "lpg")).toEqual(rows.map(({ trueLh }) => expect.closeTo(1.296 * trueLh, 1)));
+});

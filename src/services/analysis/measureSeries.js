@@ -1,12 +1,12 @@
 import { classCar } from "../car/classCar.js";
 import { litresOf } from "../car/estimate.js";
-import { SHORTEST_CONSUMPTION_KM } from "./accountFor.js";
 import { totalClimbM } from "./measuring/climb.js";
 import { engineChecks, engineSignals, measureWarmUp } from "./measuring/engineHealth.js";
 import { accelerations, classify, findStandstills, findStops, totalByPart } from "./measuring/phases.js";
 import { findHarshEvents, scoreDriving, unevenPoints } from "./measuring/score.js";
 import { sumTrip } from "./measuring/sumTrip.js";
 import { SECONDS_PER_HOUR } from "./motion.js";
+import { SHORTEST_CONSUMPTION_KM } from "./standing.js";
 import { sumDriving } from "./sumDriving.js";
 
 const measureDistance = ({ speedKmh, fuelRateLh }, gapKm) => {

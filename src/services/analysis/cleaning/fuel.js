@@ -81,7 +81,7 @@ export const measureFuel = async (engine, motion, vehicle, pause) => {
     alone.push(judgeSource(source, engine, work, mixture, vehicle));
   }
   await pause?.();
-  const verdicts = settleOdds(alone, work, mixture.burner);
+  const verdicts = settleOdds(alone, work);
   const { merged, main } = mergeRates(verdicts, length);
   const missing = main ? null : whyMissing(verdicts, engine, mixture.burner);
   // What is wrong with a source that was not needed is no news to the driver.

@@ -1,4 +1,4 @@
-import { FUEL_TYPES, ethanolBlend } from "../../../constants/vehicles.js";
+import { FUEL_TYPES, ethanolBlend, litresPerFamilyLitre } from "../../../constants/vehicles.js";
 import { median } from "../../../utils/median.js";
 import { RICHEST_DIESEL_LAMBDA, airToFuelLh, isBurning } from "../fuelRate.js";
 import { hasReadings, unknowns } from "../series.js";
@@ -63,6 +63,17 @@ const breathesLikeDiesel = ({ mapKpa, mafGs }, work) => {
 };
 
 /**
+ * A car that was converted to LPG or E85 goes on counting the petrol that it would have burnt. One that was built for
+ * its fuel counts that, which shows in its reporting the ethanol share, or in a rate that fits its air flow better so.
+ */
+const litresPerCounted = ({ fuelRateLh, mafGs }, work, fuel) => {
+  const times = litresPerFamilyLitre(fuel);
+  if (times === 1) return 1;
+  const [rateLh, airGs] = [fuelRateLh, mafGs].map((values) => meanAt(EFFORT.pulling, values, work, 1));
+  return airGs && rateLh * Math.sqrt(times) > airToFuelLh(airGs, fuel) ? 1 : times;
+};
+
+/**
  * The `burner` that the engine shows itself to be, and its `lambda`, unknown throughout if it is not believed.
  * `looksDiesel` is set for a vehicle that was saved with another fuel.
  */
@@ -75,7 +86,7 @@ export const judgeMixture = (engine, work, { fuelType, displacementL }) => {
   const ethanolPct = isBlend ? Math.round(median(engine.ethanolPct)) : null;
   const fuel = isBlend ? ethanolBlend(ethanolPct / 100) : FUEL_TYPES[isDiesel ? "diesel" : fuelType];
   return {
-    burner: { fuel, displacementL },
+    burner: { fuel, displacementL, litresPerCounted: isBlend ? 1 : litresPerCounted(engine, work, fuel) },
     lambda: (isDiesel ? fitsDiesel : fitsSpark) ? engine.lambda : unknowns(engine.lambda.length),
     ethanolPct,
     looksDiesel,

@@ -1,4 +1,3 @@
-import { litresPerFamilyLitre } from "../../../constants/vehicles.js";
 import { FUEL_SOURCES, rateFrom } from "../fuelRate.js";
 import { hasReadings, unknowns } from "../series.js";
 import { LONG_FLAT_S, failsToRise, flatRuns, workChanged } from "./stuck.js";
@@ -12,8 +11,6 @@ export const SHORTEST_FUEL_S = 30;
 const POSSIBLE_SIZE = { least: 0.4, leastWithoutRpm: 0.15, most: 3 };
 /** An estimate's size must be this many times as likely to unseat a better source. */
 const DOUBT = { airflow: 1, pressure: 1.15, otherApp: 1.15 };
-/** A car that was converted to LPG or E85 still counts litres of petrol, and is short by just the fuels' ratio. */
-const COUNTS_PETROL_WITHIN = 1.1;
 
 const isAboveZero = (value) => value > 0;
 
@@ -99,7 +96,7 @@ export const judgeSource = (source, engine, work, mixture, { fuelType }) => {
 };
 
 /** Of two that disagree, the one whose size is less likely, else null. Coasting is left out: air flows without fuel. */
-const oddOneOut = (better, next, { effort, expectedLh }, { fuel }) => {
+const oddOneOut = (better, next, { effort, expectedLh }) => {
   let [seconds, betterLh, nextLh, typicalLh] = [0, 0, 0, 0];
   for (let t = 0; t < effort.length; t++) {
     if (effort[t] < EFFORT.gentle || expectedLh[t] === null) continue;
@@ -112,19 +109,17 @@ const oddOneOut = (better, next, { effort, expectedLh }, { fuel }) => {
   const timesApart = (a, b) => Math.max(a / b, b / a);
   if (seconds < SHORTEST_FUEL_S || !(timesApart(betterLh, nextLh) > next.source.agreesWithin)) return null;
   const isBetterOdd =
-    timesApart(betterLh * litresPerFamilyLitre(fuel), nextLh) < COUNTS_PETROL_WITHIN ||
     timesApart(betterLh, typicalLh) > DOUBT[next.source.name] * timesApart(nextLh, typicalLh);
   return isBetterOdd ? better : next;
 };
 
 /** The verdicts, best first, once each source that is believed has been held against the next such. */
-export const settleOdds = (verdicts, work, burner) => {
+export const settleOdds = (verdicts, work) => {
   const believed = verdicts.filter(({ rates }) => rates);
-  const odd = believed.length > 1 && oddOneOut(believed[0], believed[1], work, burner);
+  const odd = believed.length > 1 && oddOneOut(believed[0], believed[1], work);
   if (!odd) return verdicts;
   return settleOdds(
     verdicts.map((verdict) => (verdict === odd ? { ...odd, rates: null, why: "atOdds" } : verdict)),
     work,
-    burner,
   );
 };

@@ -51,17 +51,22 @@ test.each([0.74, 1.35, 1.6])("a petrol car's rate that is %d times its air's giv
 });
 
 test.each([
-  ["lpg", 1, "airflow"],
-  ["lpg", 1.303, "engine"],
-  ["e85", 1, "airflow"],
-  ["e85", 1.385, "engine"],
-])("a car on %s whose rate is %d times petrol's is measured by its %s", async (fuelType, times, source) => {
-  const thirsty = withEngine(({ gpsSpeedKmh: kmh }) => ({
-    rpm: 800 + 16 * kmh,
-    mafGs: 3 + kmh / 5,
-    fuelRateLh: times * 0.331 * (3 + kmh / 5),
-  }));
-  expect((await analyse(drive(hop(80, 400), thirsty), { fuelType })).report.fuel.source).toBe(source);
+  ["lpg", "counts petrol, and has no air flow", 1, { mafGs: null, mapKpa: null }, 1.3],
+  ["lpg", "counts petrol", 1, {}, 1.3],
+  ["lpg", "counts LPG", 1.303, {}, 1.3],
+  ["lpg", "counts LPG, a little low", 1.2, {}, 1.2],
+  ["e85", "counts petrol, and has no air flow", 1, { mafGs: null, mapKpa: null }, 1.37],
+  ["e85", "counts petrol", 1, {}, 1.37],
+  ["e85", "counts E85", 1.385, {}, 1.385],
+  ["e85", "reports its blend, and has no air flow", 1.385, { mafGs: null, ethanolPct: 80 }, 1.385],
+  ["e85", "reports that it runs on petrol today", 1, { mafGs: null, ethanolPct: 0 }, 1],
+])("a car on %s that %s gets litres of what it burns", async (fuelType, _, counted, more, timesPetrol) => {
+  const rows = engineDrive(({ fuelRateLh }) => ({ fuelRateLh: counted * fuelRateLh, ...more }));
+  expect(await judgeRows(rows, fuelType)).toMatchObject({
+    source: "engine",
+    rejected: [],
+    share: expect.closeTo(timesPetrol),
+  });
 });
 
 test.each([0, 0.2, 5])("a rate that sticks at %d half-way is believed until then", async (stuckLh) => {
