@@ -3,7 +3,7 @@ import { litresOf } from "../car/estimate.js";
 import { totalClimbM } from "./measuring/climb.js";
 import { engineChecks, engineSignals, measureWarmUp } from "./measuring/engineHealth.js";
 import { accelerations, classify, findStandstills, findStops, totalByPart } from "./measuring/phases.js";
-import { findHarshEvents, scoreDriving, unevenPoints } from "./measuring/score.js";
+import { findHarshEvents, scoreDriving } from "./measuring/score.js";
 import { sumTrip } from "./measuring/sumTrip.js";
 import { SECONDS_PER_HOUR } from "./motion.js";
 import { SHORTEST_CONSUMPTION_KM } from "./standing.js";
@@ -66,10 +66,9 @@ export const measureSeries = async (
   const totalOf = (name) => breakdown.find((total) => total.part === name) ?? { seconds: 0, fuelL: 0 };
   const gap = totalOf("gap");
   const idleS = totalOf("idle").seconds + totalOf("stopped").seconds;
-  const { deductions, drivingScore } = scoreDriving({
+  const { deductions, drivingScore } = scoreDriving(speedKmh, {
     harshCount: events.harsh.length,
     idleShare: idleS && idleS / (speedKmh.length - gap.seconds),
-    uneven: unevenPoints(speedKmh),
   });
   await pause();
   const warmUp = measureWarmUp(coolantC);

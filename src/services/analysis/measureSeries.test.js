@@ -58,7 +58,12 @@ describe("the score", () => {
 
   test("each harsh run costs 2 points, up to 40", async () => {
     expect(await measure(repeat(3, hardStop))).toMatchObject({ totals: { harshCount: 3, drivingScore: 94 } });
-    expect((await measure(repeat(25, hardStop))).deductions).toEqual({ harsh: 40, idle: 0, uneven: 0 });
+    expect((await measure(repeat(25, hardStop))).deductions).toEqual({
+      harsh: 40,
+      idle: 0,
+      uneven: 0,
+      fast: 0,
+    });
   });
 
   test("idling costs at most 20 points, and a gap none", async () => {
@@ -71,6 +76,22 @@ describe("the score", () => {
   test("uneven speed counts on faster roads only", async () => {
     expectWithin((await measure(SURGING)).deductions.uneven, 15, 20);
     expect((await measure(SURGING.map((kmh) => kmh / 2))).deductions.uneven).toBe(0);
+  });
+
+  test.each([
+    [120, 600, 0],
+    [130, 600, 1],
+    [140, 600, 5],
+    [160, 150, 8],
+    [160, 600, 20],
+    [218, 60, 20],
+  ])("%d km/h for %d s, after ten minutes at 80, costs %d points", async (kmh, seconds, fast) =>
+    expect((await measure([...steady(80, 600), ...steady(kmh, seconds)])).deductions.fast).toBe(fast),
+  );
+
+  test("high speed and uneven speed cost 20 points together", async () => {
+    const { fast, uneven } = (await measure(SURGING.map((kmh) => kmh + 65))).deductions;
+    expect([fast > 0, uneven > 0, fast + uneven]).toEqual([true, true, 20]);
   });
 });
 

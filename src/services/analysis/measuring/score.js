@@ -1,4 +1,4 @@
-import { KMH_PER_MS } from "../motion.js";
+import { KMH_PER_MS, STANDING_KMH } from "../motion.js";
 import { clamp, movingMean } from "../series.js";
 
 const HARSH_MS2 = 3;
@@ -9,14 +9,10 @@ const SAME_EVENT_S = 2;
 const HARSH = { pointsEach: 2, maxPoints: 40 };
 const IDLE = { sharePerPoint: 0.02, maxPoints: 20 };
 /** Traffic alone moves the speed by `freeKmh`, and a few fast seconds say little, so they count in proportion. */
-const UNEVEN = {
-  aboveKmh: 50,
-  halfWindowS: 15,
-  freeKmh: 2,
-  pointsPerKmh: 2.5,
-  fullWeightS: 120,
-  maxPoints: 20,
-};
+const UNEVEN = { aboveKmh: 50, halfWindowS: 15, freeKmh: 2, pointsPerKmh: 2.5, fullWeightS: 120 };
+/** All the speed points are gone once `share` of the driving is at `allAtKmh`. */
+const FAST = { aboveKmh: 120, allAtKmh: 160, share: 0.5 };
+const SPEED_POINTS = 20;
 
 /** Each run above the limit, as `{ t, braking }`. */
 export const findHarshEvents = (speedKmh, accelMs2) => {
@@ -35,7 +31,7 @@ export const findHarshEvents = (speedKmh, accelMs2) => {
 };
 
 /** Points for how far the speed typically strays from its own 30 s mean on faster roads. */
-export const unevenPoints = (speedKmh) => {
+const unevenPoints = (speedKmh) => {
   const meanKmh = movingMean(speedKmh, UNEVEN.halfWindowS);
   let seconds = 0;
   let strayKmh = 0;
@@ -45,15 +41,27 @@ export const unevenPoints = (speedKmh) => {
     strayKmh += Math.abs(speedKmh[t] - meanKmh[t]);
   }
   if (!seconds) return 0;
-  const points = clamp((strayKmh / seconds - UNEVEN.freeKmh) * UNEVEN.pointsPerKmh, 0, UNEVEN.maxPoints);
+  const points = clamp((strayKmh / seconds - UNEVEN.freeKmh) * UNEVEN.pointsPerKmh, 0, SPEED_POINTS);
   return Math.round(points * Math.min(1, seconds / UNEVEN.fullWeightS));
 };
 
-export const scoreDriving = ({ harshCount, idleShare, uneven }) => {
-  const deductions = {
-    harsh: Math.min(HARSH.maxPoints, harshCount * HARSH.pointsEach),
-    idle: Math.min(IDLE.maxPoints, Math.floor(idleShare / IDLE.sharePerPoint + 1e-9)),
-    uneven,
-  };
-  return { deductions, drivingScore: 100 - deductions.harsh - deductions.idle - deductions.uneven };
+/** points = 20 × mean(((km/h − 120) / 40)²) / 0.5, over the moving seconds. A little over the mark costs next to none. */
+const fastPoints = (speedKmh) => {
+  let movingS = 0;
+  let excess = 0;
+  for (let t = 0; t < speedKmh.length; t++) {
+    const kmh = speedKmh[t];
+    if (kmh >= STANDING_KMH) movingS++;
+    if (kmh > FAST.aboveKmh) excess += ((kmh - FAST.aboveKmh) / (FAST.allAtKmh - FAST.aboveKmh)) ** 2;
+  }
+  return excess && Math.round(SPEED_POINTS * Math.min(1, excess / (FAST.share * movingS)));
+};
+
+/** High speed and uneven speed share the spec's points for speeding. */
+export const scoreDriving = (speedKmh, { harshCount, idleShare }) => {
+  const harsh = Math.min(HARSH.maxPoints, harshCount * HARSH.pointsEach);
+  const idle = Math.min(IDLE.maxPoints, Math.floor(idleShare / IDLE.sharePerPoint + 1e-9));
+  const fast = fastPoints(speedKmh);
+  const uneven = Math.min(SPEED_POINTS - fast, unevenPoints(speedKmh));
+  return { deductions: { harsh, idle, uneven, fast }, drivingScore: 100 - harsh - idle - uneven - fast };
 };
