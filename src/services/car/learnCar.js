@@ -1,12 +1,11 @@
 import { sum } from "d3-array";
 import { daysInYear, millisecondsInDay } from "date-fns/constants";
-import { addTo, scaled } from "../../utils/matrix.js";
 import { classCar } from "./classCar.js";
 import { RANGE_DEVIATIONS, spreadOf } from "./estimate.js";
 import { fitCar, scaleFit } from "./fitCar.js";
 import { readLessons } from "./lessons.js";
 import { pricesOf, readPump } from "./pump.js";
-import { addMoving, noTerms, steadyTerms } from "./terms.js";
+import { TYPICAL_KM, TYPICAL_TERMS } from "./typicalTrip.js";
 
 /** Less measured driving than this leaves the car as good as unknown. */
 const LEAST_MEASURED_KM = 2;
@@ -17,14 +16,6 @@ const LEAST_SPAN = { odometerMs: 28 * millisecondsInDay, tripsMs: 4 * millisecon
 const LEAST_RECENT_TRIPS = 5;
 const WEEK_MS = 7 * millisecondsInDay;
 const YEAR_MS = daysInYear * millisecondsInDay;
-
-/** The trip on which the margin is stated: 10 km, half in town with its pulling away, and half at 90 km/h. */
-const TYPICAL_KM = 10;
-const TYPICAL_TERMS = (() => {
-  const town = noTerms();
-  for (const accelMs2 of [0.6, 0, 0, -0.6]) addMoving(town, 35, accelMs2, 0);
-  return addTo(scaled(town, TYPICAL_KM / 2 / 35 / 4), steadyTerms(90), TYPICAL_KM / 2 / 90);
-})();
 
 const nextLesson = (tally, tankCount) => {
   if (!tally.trips && !tankCount) return "adapterOrFillUps";
