@@ -6,7 +6,7 @@
  * @property {(number | null)[]} rpm
  * @property {(number | null)[]} coolantC
  *
- * @typedef {"engine" | "airflow" | "pressure"} FuelSource
+ * @typedef {"engine" | "airflow" | "pressure" | "otherApp"} FuelSource
  *
  * @typedef {object} FuelAccount Where a trip's litres came from, or why it has none.
  * @property {FuelSource | null} source

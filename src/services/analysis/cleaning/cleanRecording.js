@@ -1,10 +1,10 @@
 import { ELSEWHERE_M, KMH_PER_MS } from "../motion.js";
 import { roundTo, sumOver } from "../series.js";
 import { findCarried } from "./carried.js";
-import { lostWhileMoving, readEngine } from "./engine.js";
-import { measureFuel } from "./fuel.js";
+import { readEngine } from "./engine.js";
 import { measureHeight } from "./height.js";
 import { withoutJumps } from "./heightJumps.js";
+import { measureEngine } from "./measureEngine.js";
 import { mergeSpeeds } from "./speed.js";
 import { followTrack, readTrack } from "./track.js";
 import { distanceAlong, findGaps, findTrip } from "./trim.js";
@@ -13,17 +13,6 @@ export const SHORTEST_TRIP = { metres: 200, seconds: 60 };
 
 /** Rounds as the AI payload does, so that figures worked out from it come out the same. */
 const rounded = (values, scale) => values.map((value) => roundTo(value, scale));
-
-/** Rounds to hundredths, passing each remainder on, so that a steady rate does not lose the same amount every second. */
-const roundedRates = (ratesLh) => {
-  let owedLh = 0;
-  return ratesLh.map((lh) => {
-    if (!lh) return lh;
-    const storedLh = Math.max(0, Math.round((lh + owedLh) * 100) / 100);
-    owedLh += lh - storedLh;
-    return storedLh;
-  });
-};
 
 const totalKm = (stretches) => sumOver(stretches.map(({ metres }) => metres)) / 1000;
 const totalS = (stretches) => sumOver(stretches.map(({ from, to }) => to - from));
@@ -63,9 +52,9 @@ const describeGaps = (gaps, speedKmh) => {
 const followCar = async ({ samples, vehicle }, pause) => {
   const { channels, ...positions } = await followTrack(samples, pause);
   await pause?.();
-  const wholeEngine = await readEngine(samples, vehicle, pause);
-  await pause?.();
   const track = readTrack({ t: samples.t, ...channels });
+  const wholeEngine = await readEngine(samples, vehicle, { phoneKmh: track.speedKmh, pause });
+  await pause?.();
   const carried = findCarried(track, wholeEngine, vehicle);
   leaveOut(carried, track, wholeEngine);
   await pause?.();
@@ -109,26 +98,17 @@ export const cleanRecording = async ({ samples, vehicle }, pause) => {
   await pause?.();
   const height = measureHeight(riseM, alongM);
   await pause?.();
-  const engine = Object.fromEntries(Object.entries(wholeEngine).map(([name, all]) => [name, cut(all)]));
-  const gradePct = rounded(height.gradePct, 10);
-  const { fuelRateLh, fuel } = await measureFuel(engine, { speedKmh, gradePct }, vehicle, pause);
+  const road = { speedKmh, gradePct: rounded(height.gradePct, 10) };
+  const { series, ...fromEngine } = await measureEngine(wholeEngine, span, road, vehicle, pause);
   await pause?.();
 
-  const rpm = rounded(engine.rpm, 1);
   return {
     startT: samples.t[0] + span.from,
-    series: { speedKmh, gradePct, fuelRateLh: roundedRates(fuelRateLh), rpm, coolantC: engine.coolantC },
-    engine,
+    series: { ...road, ...series },
+    ...fromEngine,
     alongM,
     heightNodes: height.nodes,
     track: { ...positions, from: span.from },
-    mode: engine.answered.includes(1) ? "adapter" : "phone",
-    mixed: lostWhileMoving(engine.answered, speedKmh),
-    // An adapter that was lost before the car moved leaves a phone-only trip, which must still say why.
-    fuel:
-      fuel.missing === "phone" && wholeEngine.answered.includes(1)
-        ? { ...fuel, missing: "adapterLost" }
-        : fuel,
     gaps: { ...describeGaps(gaps, speedKmh), uncountedKm: uncountedKm(allGaps, span) },
     carried: carried.length
       ? { km: totalKm(carried), seconds: totalS(carried), gapS: totalS(inside(span, carried)) }
