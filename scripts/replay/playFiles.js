@@ -16,7 +16,8 @@ const HOUR_S = 3600;
 /** The app's own CSV goes through the simulated adapter and the recorder. */
 const planPlaying = ({ drives }, firstMs, { file, phone }) => {
   let nextMs = firstMs;
-  const dated = drives.map((rows) => {
+  const dated = drives.map((drive) => {
+    const rows = [...drive];
     const originMs = nextMs;
     nextMs += Math.ceil((Math.max(-rows[0].tS, rows.at(-1).tS) + HOUR_S) / DAY_S) * DAY_S * 1000;
     return { rows, originMs };
@@ -30,15 +31,30 @@ const planPlaying = ({ drives }, firstMs, { file, phone }) => {
     }
     return tripIds;
   };
-  return { startMs: firstMs + Math.floor(drives[0][0].tS) * 1000, nextMs, play };
+  return { startMs: firstMs + Math.floor(dated[0].rows[0].tS) * 1000, nextMs, play };
+};
+
+function* withoutEngine(rows) {
+  const names = channelsOf("engine");
+  for (const row of rows) {
+    for (const name of names) delete row[name];
+    yield row;
+  }
+}
+
+/** No adapter can give another app's fuel rate, so the CSV of a trip that has one is imported too. */
+const canBePlayed = ({ isOwn, drives }) => {
+  if (!isOwn) return false;
+  for (const rows of drives) for (const row of rows) if ("otherAppFuelLh" in row) return false;
+  return true;
 };
 
 /** Another app's file is imported, with its own dates. */
 const planImport = async (log, firstMs, { file, phone, savedMs }) => {
-  if (phone) for (const row of log.drives.flat()) for (const name of channelsOf("engine")) delete row[name];
+  if (phone) log.drives = log.drives.map(withoutEngine);
   const recordings = await recordingsIn(log, { savedMs, autoEndMin: DEFAULT_AUTO_END_MIN });
   const play = async (storage, vehicle) => {
-    const result = { ...newResult(file), app: log.app, notes: log.notes };
+    const result = { ...newResult(file), notes: log.notes };
     await storeRecordings(storage, { log, recordings, result }, { vehicle, keepsRoute: () => true });
     storage.connection.announce();
     for (const remark of remarksOn(result)) console.error(`${file}: ${remark}`);
@@ -56,7 +72,7 @@ export const playFiles = async ({ storage }, { files, phone, fillUpFile, ...opti
   for (const file of files) {
     const firstMs = plans.at(-1)?.nextMs ?? FIRST_ORIGIN_MS;
     const plan = (log, savedMs) =>
-      (log.app ? planImport : planPlaying)(log, firstMs, { file, phone, savedMs });
+      (canBePlayed(log) ? planPlaying : planImport)(log, firstMs, { file, phone, savedMs });
     plans.push({ file, ...(await readLogFile(file, options.vehicle.fuelType, plan)) });
   }
   const startsMs = [...plans.map(({ startMs }) => startMs), plans.at(-1).nextMs];

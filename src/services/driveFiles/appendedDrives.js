@@ -1,37 +1,52 @@
 /** Rows can be written this much out of order. */
-const JITTER_S = 30;
+export const JITTER_S = 30;
 const FEWEST_SECONDS = 30;
 
-/** What was measured when. A file can list all its fixes and then all its readings, and be one drive. */
-const slotOf = (row) => 2 * Math.round(row.tS) + ((row.lat ?? row.gpsSpeedKmh) === undefined ? 0 : 1);
+/** Where the clock goes back, and the end. */
+const runEnds = (times, marks) => {
+  const ends = [];
+  for (let at = 1; at < times.length; at++)
+    if (times[at] < times[at - 1] - JITTER_S && marks.get(at) !== "nextName") ends.push(at);
+  return [...ends, times.length];
+};
 
-const risingRuns = (rows) => {
-  const runs = [];
-  for (let i = 0; i < rows.length; i++) {
-    if (i === 0 || rows[i].tS < rows[i - 1].tS - JITTER_S) runs.push([]);
-    runs[runs.length - 1].push(rows[i]);
+/** For each second of some rows, the bits of the channels that were measured in it. */
+const measuredIn = (times, bits, from, to) => {
+  const measured = new Map();
+  for (let at = from; at < to; at++) {
+    const second = Math.round(times[at]);
+    if (bits[at]) measured.set(second, measured.get(second) | bits[at]);
   }
-  return runs;
+  return measured;
 };
 
 /**
- * The rows of each drive, in order of time. Another drive begins where the clock goes back and then covers the same
- * seconds again, or goes back at one of the rows `afterHeader`.
- * Rows that are only out of order fill seconds of their own.
+ * Each drive of a `createRowTable` as `{ from, to }`. Another drive begins where the clock goes back and then measures
+ * the same things in the same seconds again, or goes back at a header. Rows that are only out of order, or a file that
+ * lists all its fixes and then all its readings, are one drive.
+ *
+ * @param {import("./clock.js").Marks} marks
  */
-export const splitAppended = (rows, afterHeader = new Set()) => {
+export const splitAppended = (table, marks = new Map()) => {
+  const times = table.times();
+  const ends = runEnds(times, marks);
+  if (ends.length === 1) return [{ from: 0, to: times.length }];
+  const bits = table.channelBits();
   const drives = [];
-  let taken = new Set();
-  for (const run of risingRuns(rows)) {
-    const slots = new Set(run.map(slotOf));
-    const again = [...slots].filter((slot) => taken.has(slot)).length;
-    const isAgain = again >= FEWEST_SECONDS && again > Math.min(slots.size, taken.size) / 2;
-    if (!drives.length || isAgain || afterHeader.has(run[0])) {
-      drives.push([]);
-      taken = new Set();
+  let [taken, from] = [null, 0];
+  for (const to of ends) {
+    const measured = measuredIn(times, bits, from, to);
+    let again = 0;
+    if (taken) measured.forEach((channels, second) => taken.get(second) & channels && again++);
+    const isAgain = again >= FEWEST_SECONDS && again > Math.min(measured.size, taken.size) / 2;
+    if (!taken || isAgain || marks.get(from) === "header") {
+      drives.push({ from, to });
+      taken = measured;
+    } else {
+      drives[drives.length - 1].to = to;
+      measured.forEach((channels, second) => taken.set(second, taken.get(second) | channels));
     }
-    drives[drives.length - 1].push(run);
-    for (const slot of slots) taken.add(slot);
+    from = to;
   }
-  return drives.map((runs) => runs.flat().sort((a, b) => a.tS - b.tS));
+  return drives;
 };

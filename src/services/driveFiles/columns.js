@@ -1,14 +1,12 @@
 import { KMH_PER_MS, SECONDS_PER_HOUR } from "../../constants/physics.js";
-import { FUEL_TYPES } from "../../constants/vehicles.js";
+import { FUEL_TYPES, countedDensityGPerL } from "../../constants/vehicles.js";
 import { KM_PER_MILE, LITRES_PER_GALLON, METRES_PER_FOOT } from "../../utils/units.js";
 import { plainName, quoted } from "./csvRows.js";
 
-// A format's `names` list, for each channel, what its app calls it, the best first. Two entries are no channels:
-// `commandedLambda`, and `appFuelRate`, which is the app's own sum and not the car's word.
+// A format's `names` list, for each channel, what its app calls it, the best first. One entry is no channel:
+// `commandedLambda` stands in for lambda where it can.
 
 const GRAMS_PER_POUND = 453.59237;
-/** Torque's cfm is this many times its g/s, which is not what a cubic foot of air weighs. */
-const TORQUE_CFM_PER_GS = 8.0214;
 
 const times = (factor) => (value) => value * factor;
 const same = times(1);
@@ -18,7 +16,7 @@ const LENGTH = { "|m|meters": same, "ft|feet": times(METRES_PER_FOOT) };
 const ANGLE = { "|deg": same };
 const TEMPERATURE = { "c|deg c": same, "f|deg f": (fahrenheit) => ((fahrenheit - 32) * 5) / 9 };
 const RATIO = { "|lambda|λ": same };
-const byWeight = (gramsPerHour) => (value, fuel) => (value * gramsPerHour) / fuel.densityGPerL;
+const byWeight = (gramsPerHour) => (value, fuel) => (value * gramsPerHour) / countedDensityGPerL(fuel);
 const FUEL_FLOW = {
   "l/h|l/hr|l/hour": same,
   "l/m|l/min": times(60),
@@ -33,7 +31,12 @@ const FUEL_FLOW = {
 const UNITS = {
   ...{ lat: ANGLE, lon: ANGLE, altM: LENGTH, accuracyM: LENGTH, gpsSpeedKmh: SPEED, wheelSpeedKmh: SPEED },
   ...{ intakeC: TEMPERATURE, coolantC: TEMPERATURE, lambda: RATIO, commandedLambda: RATIO },
-  ...{ fuelRateLh: FUEL_FLOW, appFuelRate: FUEL_FLOW, engineLoadPct: { "": same }, ethanolPct: { "": same } },
+  ...{
+    fuelRateLh: FUEL_FLOW,
+    otherAppFuelLh: FUEL_FLOW,
+    engineLoadPct: { "": same },
+    ethanolPct: { "": same },
+  },
   rpm: { "|rpm": same },
   voltageV: { "|v": same },
   mapKpa: { kpa: same, psi: times(6.894757), bar: times(100), "mb|mbar": times(0.1), inhg: times(3.386389) },
@@ -41,26 +44,28 @@ const UNITS = {
     "g/s|g/sec": same,
     "kg/h|kg/hr|kg/hour": times(1000 / SECONDS_PER_HOUR),
     "lb/min": times(GRAMS_PER_POUND / 60),
-    cfm: times(1 / TORQUE_CFM_PER_GS),
   },
 };
 
-/** A name in one of these units, with none of the English words for it, is the channel in another language. */
+const POSITION = ["lat", "lon"];
+const MOVEMENT = ["wheelSpeedKmh", "gpsSpeedKmh", ...POSITION];
+
+/** A name in one of these units, with none of the English words for it, is the channel under a name that is not known. */
 const TELLTALES = {
-  wheelSpeedKmh: { unit: /\((km\/h|mph)\)$/i, words: /speed/i },
-  rpm: { unit: /\(rpm\)$/i, words: /rpm.|speed/i },
-  mafGs: { unit: /\((g\/s|g\/sec|cfm|lb\/min)\)$/i, words: /\bair\b|maf|fuel|flow/i },
+  wheelSpeedKmh: { what: "speed", unit: /[([](km\/h|mph)[)\]]$/i, words: /speed/i },
+  rpm: { what: "engine speed", unit: /[([]rpm[)\]]$/i, words: /rpm.|speed/i },
+  mafGs: { what: "air flow", unit: /[([](g\/s|g\/sec|cfm|lb\/min)[)\]]$/i, words: /\bair\b|maf|fuel|flow/i },
 };
 
-const withoutUnit = (label) => label.slice(0, Math.max(0, label.lastIndexOf("(")));
+const withoutUnit = (label) => label.slice(0, Math.max(0, label.lastIndexOf("("), label.lastIndexOf("[")));
 
 /** Gives what tells of a label such as "Vehicle speed (mph)" its `{ channel, rank, convert }`, if it has any. */
-export const createLabelReader = (names) => {
+export const createLabelReader = ({ names, ownUnits }) => {
   const [withUnits, bare] = [new Map(), new Map()];
   for (const [channel, list] of Object.entries(names)) {
     for (const [rank, name] of list.entries()) {
       bare.set(plainName(name), { channel, rank, convert: null });
-      for (const [spellings, convert] of Object.entries(UNITS[channel]))
+      for (const [spellings, convert] of Object.entries({ ...UNITS[channel], ...ownUnits?.[channel] }))
         for (const unit of spellings.split("|"))
           withUnits.set(plainName(`${name} ${unit}`), { channel, rank, convert });
     }
@@ -69,31 +74,48 @@ export const createLabelReader = (names) => {
     withUnits.get(plainName(label)) ?? bare.get(plainName(withoutUnit(label))) ?? bare.get(plainName(label));
 };
 
-export const languageError = (label) =>
+export const unknownNamesError = (what, label) =>
   new Error(
-    `Its names, such as ${quoted(withoutUnit(label) || label)}, are in a language that this app does not know. ` +
-      "Switch the app that wrote it to English, and export the drive again.",
+    `It has no ${what} under a name that this app knows, and ${quoted(withoutUnit(label) || label)} is not one. ` +
+      "If the app that wrote it is set to another language, switch that to English and export the drive again.",
   );
 
-/** Refuses a file that has a channel only under a foreign name, which would pass for a car that lacks it. */
-export const checkLanguage = (columns) => {
-  for (const [channel, { unit, words }] of Object.entries(TELLTALES)) {
-    if (columns.some((column) => column.channel === channel)) continue;
-    const foreign = columns.find(
-      ({ label }) => unit.test(label) && withoutUnit(label).trim() && !words.test(label),
+/**
+ * Refuses a file that shows no movement, and one that has a channel only under a foreign name, which would pass for a
+ * car that lacks it.
+ *
+ * @param {import("./appCells.js").Column[]} columns
+ */
+export const checkColumns = (columns) => {
+  const [known, strange] = [
+    columns.filter(({ channel }) => channel),
+    columns.filter(({ channel }) => !channel),
+  ];
+  for (const [channel, { what, unit, words }] of Object.entries(TELLTALES)) {
+    if (known.some((column) => column.channel === channel)) continue;
+    const foreign = strange.find(
+      ({ name }) => unit.test(name) && withoutUnit(name).trim() && !words.test(name),
     );
-    if (foreign && !foreign.channel) throw languageError(foreign.label);
+    if (foreign) throw unknownNamesError(what, foreign.name);
   }
+  // Latitude and Longitude stay in English when all else is translated.
+  const withUnit = strange.find(({ name }) => withoutUnit(name));
+  if (withUnit && known.every(({ channel }) => POSITION.includes(channel)))
+    throw unknownNamesError("speed", withUnit.name);
+  const movement = known.filter(({ channel, isFilled }) => MOVEMENT.includes(channel) && isFilled);
+  if (!movement.length)
+    throw new Error("It holds no speed and no position that this app knows, so no drive was found in it.");
+  if (!movement.some(({ convert }) => convert))
+    throw new Error(`The unit of ${quoted(movement[0].name)} is not one that this app knows.`);
 };
 
-/** The one column to read for each channel, from those that hold values. What the car said comes first. */
+/** The one column to read for each channel, from those that hold values. */
 export const chooseColumns = (columns, fuelType) => {
   const best = {};
   for (const column of columns)
     if (!(best[column.channel]?.rank <= column.rank)) best[column.channel] = column;
-  const { appFuelRate, commandedLambda, ...chosen } = best;
+  const { commandedLambda, ...chosen } = best;
   // As with an adapter: a diesel's commanded lambda says nothing about the air that it has to spare.
   if (commandedLambda && FUEL_TYPES[fuelType].family !== "diesel") chosen.lambda = commandedLambda;
-  if (appFuelRate && !chosen.fuelRateLh && !chosen.mafGs) chosen.fuelRateLh = appFuelRate;
   return chosen;
 };

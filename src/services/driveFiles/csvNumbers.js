@@ -21,12 +21,15 @@ const readWith = (mark, text) => {
   return PLAIN.test(plain) ? Number(plain) : NaN;
 };
 
+const isClearly = (mark, cell) =>
+  cell.includes(mark) &&
+  cell.length <= MAX_NUMBER_LENGTH &&
+  !AMBIGUOUS.test(cell.trim()) &&
+  Number.isFinite(readWith(mark, tidy(cell)));
+
 /** The decimal mark that the clear cases among `cells` agree on, or null. */
 const findDecimalMark = (cells) => {
-  const clear = cells.filter((cell) => cell.length <= MAX_NUMBER_LENGTH && !AMBIGUOUS.test(cell.trim()));
-  const marks = Object.keys(SPELLINGS).filter((mark) =>
-    clear.some((cell) => cell.includes(mark) && Number.isFinite(readWith(mark, tidy(cell)))),
-  );
+  const marks = Object.keys(SPELLINGS).filter((mark) => cells.some((cell) => isClearly(mark, cell)));
   return marks.length === 1 ? marks[0] : null;
 };
 
@@ -47,6 +50,9 @@ export const readNumber = (cell, decimalMark) => {
   if (value === undefined) throw new Error("is not a number");
   return value;
 };
+
+/** This many rows of a batch are asked for the decimal mark. */
+export const MARK_ROWS = 200;
 
 /** The decimal mark of a table's number cells. Between commas it is a point, unless quoted cells say otherwise. */
 export const decimalMarkOf = (cells, delimiter) =>

@@ -8,7 +8,7 @@ export const HEAD_LENGTH = 2 * MAX_LINE_LENGTH;
 const BATCH_LENGTH = 2 * MAX_LINE_LENGTH;
 const QUOTED_LENGTH = 40;
 const MAX_MAGNITUDE = { lat: CHANNELS.lat.max, lon: CHANNELS.lon.max };
-const MAX_OTHER_MAGNITUDE = 1e7;
+const MAX_OTHER_MAGNITUDE = CHANNELS.acrossM.max;
 
 export const lineError = (line, cause) => new Error(`Line ${line}: ${cause}.`);
 
@@ -30,7 +30,7 @@ export const plainName = (cell) =>
 const isFilled = (cell) => cell.trim() !== "";
 
 /** The number in a cell of the column `name`, or null if it holds none. */
-export const readCell = (cell, { name, channel, decimalMark }, line) => {
+export const readCell = (cell, { name, channel }, decimalMark, line) => {
   try {
     const value = readNumber(cell, decimalMark);
     const limit = MAX_MAGNITUDE[channel] ?? MAX_OTHER_MAGNITUDE;
@@ -66,24 +66,42 @@ export const findHeader = (text, key) => {
   return found && { index: found.index, delimiter: found[2] ?? found[1] ?? "," };
 };
 
+const parse = (text, delimiter, { toTheEnd }) =>
+  new Papa.Parser({ delimiter, newline: "\n" }).parse(text, 0, !toTheEnd);
+
+/** The whole cells of a line that has no end. Only a closing quotation mark shows that its last cell is one. */
+const unendedRow = (rest, delimiter, line) => {
+  const { data, errors } = parse(rest, delimiter, { toTheEnd: true });
+  const cells = rest.endsWith('"') && !errors.length ? data[0] : data[0].slice(0, -1);
+  return { cells, line, isUnended: true };
+};
+
 /**
  * The rows from `index` on that hold something, each `{ cells, line }`, in batches of `{ rows, share }`. No more than
- * a batch is ever held, so blank lines and unwanted cells cost no memory.
+ * a batch is ever held, so blank lines and unwanted cells cost no memory. A logger that is killed leaves its last line
+ * unfinished: with `mayBeCut`, such a row `isUnended`, and has only its whole cells.
  */
-export function* rowBatches(text, { index, delimiter }) {
+export function* rowBatches(text, { index, delimiter }, { mayBeCut = false } = {}) {
   let line = 1 + countLineEnds(text.slice(0, index));
   for (let from = index; from < text.length;) {
     const batch = text.slice(from, from + BATCH_LENGTH);
     const isLast = from + batch.length === text.length;
-    const { data, errors, meta } = new Papa.Parser({ delimiter, newline: "\n" }).parse(batch, 0, !isLast);
-    const length = isLast ? batch.length : meta.cursor;
-    const hasTallRows = countLineEnds(batch.slice(0, length)) > data.length - (isLast ? 1 : 0);
+    const toTheEnd = isLast && !mayBeCut;
+    const { data, errors, meta } = parse(batch, delimiter, { toTheEnd });
+    let length = toTheEnd ? batch.length : meta.cursor;
+    const hasTallRows = countLineEnds(batch.slice(0, length)) > data.length - (toTheEnd ? 1 : 0);
     const soundCount = Math.min(data.length, errors[0]?.row ?? Infinity);
     const rows = [];
     for (let i = 0; i < soundCount; i++) {
       const cells = data[i];
       if (cells[0].trim() || cells.some(isFilled)) rows.push({ cells, line });
       line += hasTallRows ? 1 + countLineEnds(cells.join("")) : 1;
+    }
+    const rest = isLast ? batch.slice(length) : "";
+    if (rest && !rest.trimEnd().includes("\n")) {
+      const row = unendedRow(rest, delimiter, line);
+      if (row.cells.some(isFilled)) rows.push(row);
+      length = batch.length;
     }
     if (soundCount < data.length || !length) throw lineError(line, "a quotation mark is not closed");
     from += length;

@@ -1,8 +1,9 @@
 import Papa from "papaparse";
 import { CHANNELS, CHANNEL_NAMES } from "../shapes/channels.js";
-import { lineError, readCell } from "./csvRows.js";
-import { readCsvTable } from "./csvTable.js";
+import { lineError, readCell, withPlainLineEnds } from "./csvRows.js";
+import { tableBatches } from "./csvTable.js";
 import { checkSize } from "./limits.js";
+import { createRowTable } from "./rowTable.js";
 
 export const TIME_COLUMN = "t_s";
 
@@ -39,24 +40,46 @@ const readHeader = (names, line) => {
   return USED_NAMES.map((name) => ({ name, index: names.indexOf(name) })).filter(({ index }) => index >= 0);
 };
 
-const readRow = ({ cells, line }, columns, decimalMark) => {
-  const row = {};
-  for (const { name, index } of columns) {
-    if (!cells[index]) continue;
-    const value = readCell(cells[index], { name, channel: COLUMNS[name], decimalMark }, line);
-    if (value !== null) row[COLUMNS[name]] = value;
-  }
-  if (row.tS === undefined) throw lineError(line, "t_s is empty");
-  if ((row.lat === undefined) === (row.lon === undefined)) return row;
-  const { lat, lon, ...withoutPosition } = row;
-  return withoutPosition;
+const createRowReader = (table, columns) => {
+  const named = columns.map((column) => ({ ...column, channel: COLUMNS[column.name] }));
+  const [time, ...others] = named.map((column) => Object.assign(table.addColumn(column.channel), column));
+  const [lat, lon] = ["lat", "lon"].map((name) => others.find((column) => column.name === name));
+  const plain = others.filter((column) => column !== lat && column !== lon);
+  return ({ cells, line }, decimalMark) => {
+    const read = (column) =>
+      cells[column.index] ? readCell(cells[column.index], column, decimalMark, line) : null;
+    const tS = read(time);
+    if (tS === null) throw lineError(line, "t_s is empty");
+    table.addRow(tS);
+    const [latitude, longitude] = lat ? [read(lat), read(lon)] : [null, null];
+    if (latitude !== null && longitude !== null) {
+      table.addValue(lat, latitude);
+      table.addValue(lon, longitude);
+    }
+    for (let i = 0; i < plain.length; i++) {
+      const value = read(plain[i]);
+      if (value !== null) table.addValue(plain[i], value);
+    }
+  };
 };
+
+/** Puts the rows of the app's own CSV into a `createRowTable`, and yields the share that is done after each batch. */
+export function* readDriveRows(text, table) {
+  let readRow;
+  const batches = tableBatches(text, TIME_COLUMN, readHeader, { mayBeCut: true });
+  for (const { columns, rows, decimalMark, share } of batches) {
+    readRow ??= createRowReader(table, columns);
+    for (let i = 0; i < rows.length; i++) readRow(rows[i], decimalMark);
+    yield share;
+  }
+}
 
 /** Drive rows `{ tS, ...sample fields }` in the file's order, without the fields whose cells are empty. */
 export const readDriveCsv = (source) => {
   checkSize(source.length);
-  const { columns, body, decimalMark } = readCsvTable(source, TIME_COLUMN, readHeader);
-  return body.map((row) => readRow(row, columns, decimalMark));
+  const table = createRowTable();
+  Array.from(readDriveRows(withPlainLineEnds(source), table));
+  return Array.from({ length: table.rowCount() }, (_, at) => table.rowAt(at));
 };
 
 /** The layout that `readDriveCsv` reads. */

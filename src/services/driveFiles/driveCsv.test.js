@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { CHANNELS, RECORDED_CHANNELS } from "../shapes/channels.js";
+import { CHANNELS, CHANNEL_NAMES } from "../shapes/channels.js";
 import { readDriveCsv, writeDriveCsv } from "./driveCsv.js";
 import { MAX_FILE_MB } from "./limits.js";
 
@@ -12,7 +12,7 @@ const ROWS = [
   { tS: 1.5, gpsSpeedKmh: 12.25, rpm: 1200, mafGs: 5.125 },
 ];
 const german = CLEAN.replace(/,/g, ";").replace(/\./g, ",");
-const eachLine = (change) => CLEAN.trim().split("\n").map(change).join("\n");
+const eachLine = (change) => CLEAN.trim().split("\n").map(change).join("\n") + "\n";
 
 describe("readDriveCsv", () => {
   it.each([
@@ -54,9 +54,9 @@ describe("readDriveCsv", () => {
     [CLEAN.replace("\n1.5", "\n"), "Line 3: t_s is empty"],
     [CLEAN.replace("\n0,", "\n1799218800,"), 'Line 2: t_s "1799218800" is outside'],
     [CLEAN.replace("12.25", "12,25"), "Line 3: the row has 7 cells"],
-    [CLEAN.slice(0, -10), "Line 3: the row has 5 cells"],
+    [`${CLEAN.slice(0, -10)}\n`, "Line 3: the row has 5 cells"],
     [CLEAN.replace("850", '"850'), "Line 2: a quotation mark is not closed"],
-    ["t_s;obd_speed_kmh;rpm\n0;30;1.200", 'Line 2: rpm "1.200" could hold a decimal mark or a thousands'],
+    ["t_s;obd_speed_kmh;rpm\n0;30;1.200\n", 'Line 2: rpm "1.200" could hold a decimal mark or a thousands'],
   ])("refuses %j, naming the cause", (text, cause) => {
     expect(() => readDriveCsv(text)).toThrow(cause);
   });
@@ -82,10 +82,10 @@ describe("readDriveCsv", () => {
     );
   });
 
-  it("carries every recorded channel, point by point, at its stored precision", () => {
+  it("carries every channel, point by point, at its stored precision", () => {
     const stored = ({ min, max, scale }) =>
       fc.integer({ min: Math.ceil(min * scale), max: max * scale }).map((whole) => whole / scale);
-    const cells = Object.fromEntries(RECORDED_CHANNELS.map((name) => [name, stored(CHANNELS[name])]));
+    const cells = Object.fromEntries(CHANNEL_NAMES.map((name) => [name, stored(CHANNELS[name])]));
     const row = fc.record({ tS: fc.nat(40_000), ...cells }, { requiredKeys: ["tS", "lat", "lon"] });
     fc.assert(
       fc.property(fc.array(row, { minLength: 1 }), (rows) => {
@@ -96,7 +96,7 @@ describe("readDriveCsv", () => {
   });
 
   it("takes no other fuel or ethanol column for one of its own", () => {
-    const text = "t_s,obd_speed_kmh,fuel_level,ethanol_note\n0,30,55,1";
+    const text = "t_s,obd_speed_kmh,fuel_level,ethanol_note\n0,30,55,1\n";
     expect(readDriveCsv(text)).toEqual([{ tS: 0, wheelSpeedKmh: 30 }]);
   });
 

@@ -1,15 +1,18 @@
-import { secondsInDay } from "date-fns/constants";
 import { readNumber } from "./csvNumbers.js";
-import { createJavaDateReader, createStampReader, readTimeOfDay } from "./stamps.js";
+import { monthsOf } from "./months.js";
+import { createJavaDateReader, createStampReader, phoneOffsetFor, readTimeOfDay } from "./stamps.js";
 
 /**
  * @typedef {object} Format One way in which an app writes its CSV.
  * @property {string} app
+ * @property {RegExp} proof What only that app writes at a file's top. Without it the file is read, and no app named.
  * @property {string} key A pattern for the plain name of a column that marks the header.
  * @property {RegExp} [sign] What the text must also show from the header on.
  * @property {Record<string, string[]>} names See columns.js.
+ * @property {Record<string, object>} [ownUnits] For a channel, units that only this app means so.
  * @property {string[]} timeColumns Their plain names.
  * @property {(facts: { namedMs: number | null, text: string, preamble: string }) => Clock} createClock
+ * @property {boolean} [hasTimeOfDay] Its seconds count from midnight.
  * @property {boolean} [isLong] A row is one reading, with its own name and unit.
  * @property {boolean} [mayWiden] Columns can be added with no new header.
  * @property {boolean} [startsAtZero] 0 stands for "not known yet".
@@ -26,16 +29,14 @@ const readSeconds = (cell) => {
   }
 };
 
-/** A clock of seconds that starts again at midnight. */
-const countingOn = (read) => () => {
-  let [lastCell, stamp, carriedS] = [null, null, 0];
+/** A clock that gives no date. */
+const inSeconds = (read) => () => {
+  let [lastCell, stamp] = [null, null];
   return ([cell]) => {
     if (cell === lastCell) return stamp;
     const seconds = read(cell);
-    if (seconds === null) return null;
-    if (stamp && stamp.seconds - carriedS - seconds > secondsInDay / 2) carriedS += secondsInDay;
     lastCell = cell;
-    return (stamp = { seconds: seconds + carriedS });
+    return (stamp = seconds === null ? null : { seconds });
   };
 };
 
@@ -43,9 +44,14 @@ const countingOn = (read) => () => {
 const STANDARD_NAMES = {
   lat: ["Latitude"],
   lon: ["Longitude", "Longtitude"],
-  wheelSpeedKmh: ["Vehicle speed"],
+  wheelSpeedKmh: ["Vehicle speed", "Vehicle speed sensor"],
   rpm: ["Engine RPM"],
-  mafGs: ["Mass air flow rate", "MAF air flow rate", "Mass air flow sensor A"],
+  mafGs: [
+    "Mass air flow rate",
+    "MAF air flow rate",
+    "Air flow rate from mass flow sensor",
+    "Mass air flow sensor A",
+  ],
   fuelRateLh: ["Engine fuel rate"],
   mapKpa: ["Intake manifold absolute pressure"],
   intakeC: ["Intake air temperature"],
@@ -55,8 +61,26 @@ const STANDARD_NAMES = {
   ethanolPct: ["Ethanol fuel percent", "Alcohol fuel percentage"],
 };
 
+/** Torque's cfm is this many times its g/s, which is not what a cubic foot of air weighs. */
+const TORQUE_CFM_PER_GS = 8.0214;
+
+/** Gives the month of the first GPS Time, which is always English, beside a Device Time with a word for its month. */
+const gpsMonthsIn = (text) => {
+  const byLetters = new Map();
+  return (word) => {
+    const letters = word.toLowerCase().slice(0, 3).replace(/\W/g, ".");
+    if (!byLetters.has(letters)) {
+      const beside = new RegExp(` (\\w{3}) \\d\\d? \\d\\d:[^\\n]{0,50}-${letters}`, "i").exec(text);
+      byLetters.set(letters, beside && monthsOf(beside[1])[0]);
+    }
+    return byLetters.get(letters);
+  };
+};
+
 const TORQUE = {
   app: "Torque",
+  proof: /device[ _]time|\bg[ (_]+calibrated/i,
+  ownUnits: { mafGs: { cfm: (value) => value / TORQUE_CFM_PER_GS } },
   key: "device_time|gps_time|g_calibrated",
   timeColumns: ["device_time", "gps_time"],
   mayWiden: true,
@@ -70,7 +94,7 @@ const TORQUE = {
     rpm: ["Engine RPM"],
     mafGs: ["Mass Air Flow Rate", "Mass air flow sensor A"],
     fuelRateLh: ["Fuel Rate (direct from ECU)"],
-    appFuelRate: ["Fuel flow rate/hour", "Fuel flow rate/minute"],
+    otherAppFuelLh: ["Fuel flow rate/hour", "Fuel flow rate/minute"],
     mapKpa: ["Intake Manifold Pressure"],
     intakeC: ["Intake Air Temperature"],
     coolantC: ["Engine Coolant Temperature"],
@@ -81,8 +105,10 @@ const TORQUE = {
     ethanolPct: ["Ethanol Fuel %"],
   },
   // Device Time is finer, and runs on without a fix. GPS Time has the zone, and outlives a spreadsheet.
-  createClock: () => {
-    const [readDevice, readGps] = [createStampReader(), createJavaDateReader()];
+  createClock: ({ text }) => {
+    // Some languages have only a number for a month.
+    const readDevice = createStampReader({ dayFirstMarks: ".-", monthBeside: gpsMonthsIn(text) });
+    const readGps = createJavaDateReader();
     return ([deviceCell, gpsCell]) => {
       const [wallMs, byGps] = [readDevice(deviceCell), readGps(gpsCell)];
       return wallMs === null ? byGps : { wallMs, utcOffsetMin: byGps?.utcOffsetMin };
@@ -96,7 +122,7 @@ const CAR_SCANNER = {
     ...STANDARD_NAMES,
     altM: ["Altitude (GPS)"],
     gpsSpeedKmh: ["Speed (GPS)"],
-    appFuelRate: ["Calculated instant fuel rate"],
+    otherAppFuelLh: ["Calculated instant fuel rate"],
     lambda: ["Oxygen sensor 1 Wide Range Equivalence ratio"],
     voltageV: ["Control module voltage", "OBD Module Voltage"],
   },
@@ -104,20 +130,23 @@ const CAR_SCANNER = {
 
 const CAR_SCANNER_LONG = {
   ...CAR_SCANNER,
+  proof: /seconds\W+pid\W+value\W+units/i,
   key: "pid",
   sign: /^[^\n]*seconds/i,
   timeColumns: ["seconds"],
   isLong: true,
-  createClock: countingOn(readSeconds),
+  createClock: inSeconds(readSeconds),
 };
 
 const CAR_SCANNER_WIDE = {
   ...CAR_SCANNER,
+  proof: /longtitude|calculated instant fuel/i,
   key: "time",
-  // Its own spelling of longitude, or a time of day with no date before it.
+  // Its own spelling of longitude, or a time of day with no date before it, as OBD Auto Doctor also writes.
   sign: /^[^\n]*(?:longtitude|\n(?:[^\n]*\n){0,3}?(?:[^\n]*[,;\t|])?[ "]*\d\d?:\d\d:\d\d)/i,
   timeColumns: ["time"],
-  createClock: countingOn((cell) => {
+  hasTimeOfDay: true,
+  createClock: inSeconds((cell) => {
     const ms = readTimeOfDay(cell);
     return ms === null ? null : ms / 1000;
   }),
@@ -132,14 +161,15 @@ const fusionStampReader = ({ namedMs, text }) =>
   createStampReader({ nearMs: namedMs, order: DAY_FIRST_DATE.test(text) ? "dayFirst" : "monthFirst" });
 
 const OBD_FUSION = {
-  app: "OBD Fusion",
+  app: "OBD Fusion or OBDLink",
+  proof: /# *StartTime *=|horz accuracy/i,
   startsAtZero: true,
   names: {
     ...STANDARD_NAMES,
     altM: ["Altitude"],
     gpsSpeedKmh: ["GPS Speed"],
     accuracyM: ["Horz Accuracy"],
-    appFuelRate: ["Fuel rate"],
+    otherAppFuelLh: ["Fuel rate"],
     lambda: ["O2 sensor lambda wide range (Bank 1, Sensor 1)", "O2 sensor lambda (Bank 1, Sensor 1)"],
     voltageV: ["Control module voltage", "Adapter voltage"],
   },
@@ -151,12 +181,17 @@ const OBD_FUSION_SECONDS = {
   timeColumns: ["time_sec"],
   createClock: (facts) => {
     const readStamp = fusionStampReader(facts);
-    const startIn = (text) => readStamp(START_TIME.exec(text)?.[1] ?? "");
-    let startMs = startIn(facts.preamble);
+    // The seconds run on through a change of summer time, so all of them are in the start's zone.
+    const startIn = (text) => {
+      const wallMs = readStamp(START_TIME.exec(text)?.[1] ?? "");
+      return wallMs && { wallMs, utcOffsetMin: phoneOffsetFor(wallMs) };
+    };
+    let start = startIn(facts.preamble);
     return ([cell], firstCell) => {
       const seconds = readSeconds(cell);
-      if (seconds !== null) return startMs === null ? { seconds } : { wallMs: startMs + seconds * 1000 };
-      if (startMs !== null) startMs = startIn(firstCell) ?? startMs;
+      if (seconds === null) start &&= startIn(firstCell) ?? start;
+      else if (!start) return { seconds };
+      else return { wallMs: start.wallMs + seconds * 1000, utcOffsetMin: start.utcOffsetMin };
       return null;
     };
   },
@@ -165,7 +200,7 @@ const OBD_FUSION_SECONDS = {
 const OBD_FUSION_STAMPS = {
   ...OBD_FUSION,
   key: "time",
-  sign: /^[^\n]*(?:\(|speed_|rpm)/i,
+  sign: /^[^\n]*(?:[([]|speed_|rpm)/i,
   timeColumns: ["time"],
   createClock: (facts) => {
     const readStamp = fusionStampReader(facts);
@@ -186,4 +221,7 @@ export const CSV_FORMATS = [
 ];
 
 /** What is left to know OBD Fusion by, once its header is translated. */
-export const TRANSLATED_OBD_FUSION = { app: OBD_FUSION.app, sign: /StartTime *=[^\n]{0,200}\n+([^\n,;]*)/ };
+export const TRANSLATED_OBD_FUSION = {
+  app: OBD_FUSION.app,
+  sign: /# *StartTime *=[^\n]{0,200}\n+([^\n,;]*)/,
+};

@@ -2,11 +2,13 @@ import { parseISO } from "date-fns/parseISO";
 import sax from "sax";
 import { KMH_PER_MS } from "../../constants/physics.js";
 import { lineError, quoted, readCell } from "./csvRows.js";
-import { fillSparseTrack } from "./sparseTrack.js";
+import { createRowTable } from "./rowTable.js";
 import { readZone } from "./stamps.js";
 
 const BATCH_LENGTH = 50_000;
 const MAX_DEPTH = 32;
+const MAX_ATTRIBUTES = 100;
+const POINT_CHANNELS = ["lat", "lon", "altM", "gpsSpeedKmh"];
 /** A point's numbers, by their element's name in any namespace. */
 const ELEMENTS = new Map([
   ["ele", { channel: "altM", factor: 1 }],
@@ -17,16 +19,19 @@ export const isGpx = (head) => /<(\w{1,20}:)?gpx[\s>]/i.test(head);
 
 const localName = (name) => name.slice(name.indexOf(":") + 1);
 
-/** The track's points in the file's order, each `{ atMs, ...channels }`, with their zones and how many had no time. */
-const readPoints = async (text, onProgress) => {
-  const parser = sax.parser(true);
-  const [points, zones] = [[], []];
-  let [point, content, depth, untimed, isClosed] = [null, "", 0, 0, false];
+/**
+ * Gives `take` each whole point `{ atMs, ...channels }` of the tracks, so a file that was cut off ends with its last
+ * one. Returns their zones, and how many had no time.
+ */
+const readPoints = async (text, take, onProgress) => {
+  // Not strictly: loggers put a bare & in a track's name, and people append one file to another.
+  const parser = sax.parser(false, { lowercase: true });
+  const zones = [];
+  let [point, content, depth, attributeCount, untimed] = [null, "", 0, 0, 0];
   const fail = (cause) => {
     throw lineError(parser.line + 1, cause);
   };
-  const numberOf = (cell, name) =>
-    readCell(cell.trim(), { name, channel: name, decimalMark: "." }, parser.line + 1);
+  const numberOf = (cell, name) => readCell(cell.trim(), { name, channel: name }, ".", parser.line + 1);
 
   const takeTime = (cell) => {
     // The format's times are UTC unless they say otherwise.
@@ -37,21 +42,18 @@ const readPoints = async (text, onProgress) => {
     if (zones.length) zones[zones.length - 1].untilMs = point.atMs;
   };
 
-  parser.onerror = (error) => {
-    // Loggers put a bare & in a track's name, and people append one file to another.
-    if (/entity|outside of root node|before first tag/i.test(error.message)) parser.resume();
-    else fail(`the XML is broken or cut off (${error.message.split("\n")[0].slice(0, 60)})`);
-  };
+  parser.onerror = () => fail("the XML is broken");
+  parser.onattribute = () => ++attributeCount > MAX_ATTRIBUTES && fail("an element has too many attributes");
   parser.ontext = parser.oncdata = (piece) => point && (content += piece);
   parser.onopentag = ({ name, attributes }) => {
     if (++depth > MAX_DEPTH) fail("the XML is nested too deeply");
     content = "";
-    isClosed = false;
+    attributeCount = 0;
     if (localName(name) === "trkpt")
       point = { lat: numberOf(attributes.lat ?? "", "lat"), lon: numberOf(attributes.lon ?? "", "lon") };
   };
   parser.onclosetag = (fullName) => {
-    isClosed = --depth === 0;
+    depth--;
     if (!point) return;
     const name = localName(fullName);
     const element = ELEMENTS.get(name);
@@ -62,7 +64,7 @@ const readPoints = async (text, onProgress) => {
     else if (name === "src" && content.trim().toLowerCase() === "network") point.lat = null;
     else if (name === "trkpt") {
       if (point.atMs === undefined) untimed++;
-      else if (point.lat !== null && point.lon !== null) points.push(point);
+      else if (point.lat !== null && point.lon !== null) take(point);
       point = null;
     }
   };
@@ -71,29 +73,27 @@ const readPoints = async (text, onProgress) => {
     parser.write(text.slice(from, from + BATCH_LENGTH));
     await onProgress(Math.min(1, (from + BATCH_LENGTH) / text.length));
   }
-  if (!isClosed) fail("the XML is cut off");
-  return { points, zones, untimed };
+  return { zones, untimed };
 };
 
-/** A GPX file as `{ rows, originMs, zones, notes }`. */
+/** A GPX file as a `DriveLog`, but for who wrote it. */
 export const readGpx = async (text, { onProgress }) => {
-  const { points, zones, untimed } = await readPoints(text, onProgress);
-  if (!points.length) {
+  const table = createRowTable();
+  const columns = POINT_CHANNELS.map((channel) => table.addColumn(channel));
+  let originMs = null;
+  const take = (point) => {
+    originMs ??= Math.floor(point.atMs / 1000) * 1000;
+    table.addRow((point.atMs - originMs) / 1000);
+    for (const column of columns) if (column.into in point) table.addValue(column, point[column.into]);
+  };
+  const { zones, untimed } = await readPoints(text, take, onProgress);
+  if (originMs === null) {
     throw new Error(
       untimed
         ? "Its points have no times, so it is a planned route and no drive."
         : "It holds no track points.",
     );
   }
-  points.sort((a, b) => a.atMs - b.atMs);
-  const originMs = Math.floor(points[0].atMs / 1000) * 1000;
-  const logged = points.map(({ atMs, lat, lon, altM, gpsSpeedKmh }) => {
-    return { tS: (atMs - originMs) / 1000, lat, lon, altM, gpsSpeedKmh };
-  });
-  const rows = fillSparseTrack(logged);
-  const notes = [
-    ...(rows === logged ? [] : [{ kind: "sparse" }]),
-    ...(untimed ? [{ kind: "untimed", count: untimed }] : []),
-  ];
-  return { rows, originMs, zones, notes };
+  const notes = untimed ? [{ kind: "untimed", count: untimed }] : [];
+  return { drives: [table.inOrder()], originMs, zones, notes };
 };

@@ -7,9 +7,14 @@ export const MAX_LINE_LENGTH = 100_000;
 export const MAX_NUMBER_LENGTH = 40;
 export const MAX_DRIVE_H = 48;
 const MAX_LOGGED_H = 100;
+const MAX_NAMES = 10_000;
 
 export const checkSize = (size) => {
   if (size > MAX_FILE_MB * 1e6) throw new Error(`The file is larger than ${MAX_FILE_MB} MB.`);
+};
+
+export const checkNames = (count) => {
+  if (count > MAX_NAMES) throw new Error(`The file names more than ${MAX_NAMES / 1000},000 kinds of value.`);
 };
 
 export const checkLogged = (seconds) => {

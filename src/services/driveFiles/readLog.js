@@ -1,13 +1,15 @@
+import { extent } from "d3-array";
+import { errorOfKind } from "../../utils/errors.js";
 import { readAppCsv } from "./appCsv.js";
 import { splitAppended } from "./appendedDrives.js";
-import { languageError } from "./columns.js";
+import { unknownNamesError } from "./columns.js";
 import { HEAD_LENGTH, checkLines, findHeader, withPlainLineEnds } from "./csvRows.js";
-import { TIME_COLUMN, readDriveCsv } from "./driveCsv.js";
+import { TIME_COLUMN, readDriveRows } from "./driveCsv.js";
 import { CSV_FORMATS, TRANSLATED_OBD_FUSION } from "./formats.js";
 import { isGpx, readGpx } from "./gpx.js";
 import { MAX_DRIVE_H, checkSize } from "./limits.js";
-import { dropMisscaledSpeeds } from "./speedCheck.js";
-import { momentOf, wallTimeInName } from "./stamps.js";
+import { createRowTable } from "./rowTable.js";
+import { dayInName, momentOf, wallTimeInName } from "./stamps.js";
 
 /** Files that are often picked by mistake, by how they begin. */
 const OTHER_FILES = [
@@ -17,7 +19,8 @@ const OTHER_FILES = [
 /** The phone's decoder is written in JavaScript, and needs many times the memory of what it is given. */
 const PIECE_BYTES = 256 * 1024;
 const UNKNOWN =
-  "This is no drive that the app can read. It reads GPX, the CSV of Torque, Car Scanner and OBD Fusion, " +
+  "This is no drive that the app can read. It reads GPX, the CSV of Torque, Car Scanner, OBD Fusion and " +
+  "OBD Auto Doctor, " +
   `and its own, which has a header row with a ${TIME_COLUMN} column.`;
 
 /** The text of a `{ size, readBytes(offset, length) }` file. `pause` is awaited between its pieces. */
@@ -37,59 +40,59 @@ export const readText = async ({ size, readBytes }, pause) => {
   return text;
 };
 
-const readOwn = (text, { namedMs }) => ({
-  rows: readDriveCsv(text),
-  originMs: namedMs === null ? null : momentOf(namedMs),
-  zones: [],
-  notes: [],
-});
-
-/** `{ app, read(text, options) }` for a file's text. `app` is null for the app's own CSV. */
-const recognise = (text) => {
-  const head = text.slice(0, HEAD_LENGTH);
-  if (isGpx(head)) return { app: "GPX", read: readGpx };
-  if (findHeader(head, TIME_COLUMN)) return { app: null, read: readOwn };
-  for (const format of CSV_FORMATS) {
-    const start = findHeader(head, format.key);
-    if (start && (format.sign?.test(head.slice(start.index)) ?? true))
-      return { app: format.app, read: (_, options) => readAppCsv(text, format, start, options) };
-  }
-  const translated = TRANSLATED_OBD_FUSION.sign.exec(head);
-  if (translated)
-    return { app: TRANSLATED_OBD_FUSION.app, read: () => Promise.reject(languageError(translated[1])) };
-  checkLines(text);
-  throw new Error(UNKNOWN);
-};
-
-const checkSpan = (rows) => {
-  const [firstS, lastS] = [rows[0].tS, rows[rows.length - 1].tS];
+const checkSpan = (times) => {
+  const [firstS, lastS] = extent(times);
   if (lastS - firstS <= MAX_DRIVE_H * 3600) return;
   throw new Error(
     `${TIME_COLUMN} runs from ${firstS} to ${lastS}, which is more than ${MAX_DRIVE_H} hours. It must be in seconds.`,
   );
 };
 
+const readOwn = async (text, { namedMs, onProgress }) => {
+  const table = createRowTable();
+  for (const share of readDriveRows(text, table)) await onProgress(share);
+  const drives = splitAppended(table).map(({ from, to }) => {
+    checkSpan(table.times().subarray(from, to));
+    return table.inOrder(from, to);
+  });
+  return { drives, originMs: namedMs === null ? null : momentOf(namedMs), zones: [], notes: [] };
+};
+
+/** `{ read(text, options) }` for a file's text, with `isOwn`, or with the `app` if it shows which one wrote it. */
+const recognise = (text) => {
+  const head = text.slice(0, HEAD_LENGTH);
+  if (isGpx(head)) return { app: "GPX", read: readGpx };
+  if (findHeader(head, TIME_COLUMN)) return { isOwn: true, read: readOwn };
+  for (const format of CSV_FORMATS) {
+    const start = findHeader(head, format.key);
+    if (start && (format.sign?.test(head.slice(start.index)) ?? true)) {
+      const read = (_, options) => readAppCsv(text, format, start, options);
+      return { app: format.proof.test(head) && format.app, read };
+    }
+  }
+  const translated = TRANSLATED_OBD_FUSION.sign.exec(head);
+  if (translated) {
+    const read = () => Promise.reject(unknownNamesError("time", translated[1]));
+    return { app: TRANSLATED_OBD_FUSION.app, read };
+  }
+  checkLines(text);
+  throw new Error(UNKNOWN);
+};
+
 /**
- * Reads any drive file, whichever app wrote it. An error names that app and the cause. `onProgress(share)` is awaited
- * between steps.
+ * Reads any drive file, whichever app wrote it. An error names the cause, and that app where the file shows it.
+ * `onProgress(share)` is awaited between steps.
  *
  * @param {{ name: string, size: number, readBytes: Function }} file
  * @returns {Promise<import("../shapes/driveLog.js").DriveLog>}
  */
 export const readLog = async (file, { fuelType, onProgress = () => {} }) => {
   const text = await readText(file, () => onProgress(0));
-  const { app, read } = recognise(text);
+  const { app, isOwn = false, read } = recognise(text);
+  const named = { namedMs: wallTimeInName(file.name), namedDayMs: dayInName(file.name) };
   try {
-    const { rows, afterHeader, ...log } = await read(text, {
-      namedMs: wallTimeInName(file.name),
-      fuelType,
-      onProgress,
-    });
-    const drives = splitAppended(rows, afterHeader);
-    drives.forEach(app ? dropMisscaledSpeeds : checkSpan);
-    return { app, drives, ...log };
+    return { isOwn, ...(await read(text, { ...named, fuelType, onProgress })) };
   } catch (error) {
-    if (app) error.message = `Read as ${app}. ${error.message}`;
-    throw error;
+    throw errorOfKind("badLog", app ? `Read as ${app}. ${error.message}` : error.message);
   }
 };

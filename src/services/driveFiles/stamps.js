@@ -1,23 +1,8 @@
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { isExists } from "date-fns/isExists";
+import { monthsOf } from "./months.js";
 
 // A wall time is what a clock showed, as the milliseconds that the same reading would be in UTC.
-
-/** How Android abbreviates each month in the languages of western and central Europe, Turkish and Russian. */
-const MONTHS = [
-  /^(jan|jän|ene|gen|sty|oca|tammi|янв)/i,
-  /^(f[eé]v|feb|lut|şub|helmi|фев)/i,
-  /^(m[aä]r(?!ras)|mrt|mrz|maa|мар)/i,
-  /^(a[pbv]r|kwi|nis|huhti|апр)/i,
-  /^(ma[yijg]|mei|touko|ма[йя])/i,
-  /^(jun|juin|giu|cze|haz|kesä|июн)/i,
-  /^(jul|juil|lug|lip|tem|heinä|июл)/i,
-  /^(aug|ago|aoû|sie|ağu|elo|авг)/i,
-  /^(se[pt]|wrz|eyl|syys|сен)/i,
-  /^(o[ckut]t|paź|eki|loka|окт)/i,
-  /^(nov|lis|kas|marras|ноя)/i,
-  /^(d[eéi][cz]|des|gru|ara|joulu|дек)/i,
-];
 
 /** Hours east of UTC. Letters that mean several zones, such as CST, IST and BST, are left out. */
 const ZONES = {
@@ -28,12 +13,18 @@ const OFFSET = /([+-])(\d\d):?([0-5]\d)$/;
 const MAX_OFFSET_MIN = 14 * 60;
 
 const TIME_OF_DAY = /(?:^|[ T])(\d\d?):([0-5]\d):([0-5]\d)(?:[.,](\d+))?(?:\s?([ap])\.? ?m\.?)?$/i;
-const DATE_PARTS = /^(\d{1,4})([-/. ])([^-/. ]{1,12})\.?[-/. ](\d{1,4}),?$/;
+const DATE_PARTS = /^(\d{1,4})([-/. ])(.{1,20}?)\.?[-/. ](\d{1,4}),?$/;
 const JAVA_DATE = /^\S+ (\w{3}) (\d\d?) (\d\d:\d\d:\d\d) (\S+) (\d{4})$/;
 const IN_NAME = /(\d{4})-?(\d\d)-?(\d\d)[ _T-](\d\d)[-.:_]?([0-5]\d)(?:[-.:_]?([0-5]\d))?/;
+const DAY_IN_NAME = /(\d{4})-(\d\d)-(\d\d)/;
 const YEARS = { first: 1990, last: 2100 };
 
-const monthOf = (word) => MONTHS.findIndex((month) => month.test(word)) + 1;
+/** Three Croatian words mean the month after in Polish or Czech, which more people speak. */
+const monthOf = (word, monthBeside) => {
+  const months = monthsOf(word);
+  const beside = months.length > 1 && monthBeside?.(word);
+  return months.includes(beside) ? beside : Math.max(...months);
+};
 
 const midnightOf = (year, month, day) =>
   year >= YEARS.first && year <= YEARS.last && isExists(Number(year), month - 1, Number(day))
@@ -41,14 +32,15 @@ const midnightOf = (year, month, day) =>
     : null;
 
 /** Between numbers that could each be the month, points put the day first. Slashes and dashes leave it open. */
-const readDate = (text, { nearMs, order }) => {
+const readDate = (text, { nearMs, order, dayFirstMarks = ".", monthBeside }) => {
   const [, first, mark, middle, last] = DATE_PARTS.exec(text.trim()) ?? [];
   if (!first) return null;
   if (first.length === 4) return midnightOf(first, middle, last);
   const year = last.length === 2 ? `20${last}` : last;
-  if (/\D/.test(middle)) return midnightOf(year, monthOf(middle), first);
+  if (/\D/.test(middle)) return midnightOf(year, monthOf(middle, monthBeside), first);
   const [dayFirst, monthFirst] = [midnightOf(year, middle, first), midnightOf(year, first, middle)];
-  if (mark === "." || !dayFirst || !monthFirst || dayFirst === monthFirst) return dayFirst ?? monthFirst;
+  if (dayFirstMarks.includes(mark) || !dayFirst || !monthFirst || dayFirst === monthFirst)
+    return dayFirst ?? monthFirst;
   const near = [monthFirst, dayFirst].find((ms) => Math.abs(ms - nearMs) < 2 * millisecondsInDay);
   return near ?? { dayFirst, monthFirst }[order] ?? null;
 };
@@ -66,7 +58,7 @@ export const readTimeOfDay = (cell) => {
 
 /**
  * Gives what reads a date and time as a wall time, or null. A date that is open to two readings is the one near
- * `nearMs`, else by `order`: "dayFirst" or "monthFirst".
+ * `nearMs`, else by `order`: "dayFirst" or "monthFirst". `monthBeside(word)` may tell what a month's name means.
  */
 export const createStampReader = (hints = {}) => {
   let [dateText, midnightMs] = ["", null];
@@ -104,9 +96,22 @@ export const wallTimeInName = (name) => {
   return midnightMs ? midnightMs + (hours * 3600 + minutes * 60 + Number(seconds)) * 1000 : null;
 };
 
-/** The moment at which a clock showed `wallMs`. With no offset, it is the phone's own clock. */
-export const momentOf = (wallMs, utcOffsetMin) => {
-  if (utcOffsetMin !== undefined) return wallMs - utcOffsetMin * millisecondsInMinute;
-  const inPhoneZone = (nearMs) => wallMs + new Date(nearMs).getTimezoneOffset() * millisecondsInMinute;
-  return inPhoneZone(inPhoneZone(wallMs));
+/** The wall time of midnight on the day in a name such as "2017-07-05_commute.csv", or null. */
+export const dayInName = (name) => {
+  const [, year, month, day] = DAY_IN_NAME.exec(name) ?? [];
+  return year ? midnightOf(year, month, day) : null;
 };
+
+/** The minutes east of UTC of the phone's clock at a moment. */
+export const phoneOffsetAt = (ms) => 0 - new Date(ms).getTimezoneOffset();
+
+/** The same, when it showed `wallMs`. Of an hour that it showed twice, the first that is not before `notBeforeMs`. */
+export const phoneOffsetFor = (wallMs, notBeforeMs = -Infinity) => {
+  const momentBy = (offsetMin) => wallMs - offsetMin * millisecondsInMinute;
+  const offsets = [wallMs - millisecondsInDay, wallMs + millisecondsInDay].map(phoneOffsetAt);
+  const fitting = offsets.filter((offsetMin) => phoneOffsetAt(momentBy(offsetMin)) === offsetMin);
+  return fitting.find((offsetMin) => momentBy(offsetMin) >= notBeforeMs) ?? fitting[0] ?? offsets[0];
+};
+
+/** The moment at which the phone's clock showed `wallMs`. */
+export const momentOf = (wallMs) => wallMs - phoneOffsetFor(wallMs) * millisecondsInMinute;

@@ -1,9 +1,8 @@
 import { DRIVING_KMH } from "../analysis/motion.js";
-import { channelsOf } from "../shapes/channels.js";
+import { ANSWER_CHANNELS } from "../shapes/channels.js";
 import { createOutbox, createSession, takeSample, takeStop, takeTime } from "./session.js";
 
 const SAMPLES_PER_PAUSE = 1000;
-const FROM_THE_CAR = channelsOf("engine").filter((name) => name !== "voltageV");
 
 /** Tells the session of one second, as a receiver and an adapter would have. */
 const tell = (session, outbox, sample, t) => {
@@ -13,7 +12,8 @@ const tell = (session, outbox, sample, t) => {
   if (lat !== undefined) takeSample(session, outbox, { t, fixOffsetS, lat, lon, accuracyM, gpsSpeedKmh });
   // A drive that was exported without positions has only its speeds to show that the car is travelling.
   else if (gpsSpeedKmh !== null) wheelSpeedKmh ??= gpsSpeedKmh >= DRIVING_KMH ? gpsSpeedKmh : 0;
-  const hasAnswered = wheelSpeedKmh !== undefined || FROM_THE_CAR.some((name) => sample[name] !== undefined);
+  const hasAnswered =
+    wheelSpeedKmh !== undefined || ANSWER_CHANNELS.some((name) => sample[name] !== undefined);
   if (hasAnswered) takeSample(session, outbox, { t, wheelSpeedKmh, hasAnswered });
   if (session.end) takeTime(session, outbox);
 };

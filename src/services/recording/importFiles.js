@@ -1,3 +1,4 @@
+import { explainError } from "../../utils/errors.js";
 import { readLog } from "../driveFiles/readLog.js";
 import { recordingsIn, storeRecordings } from "./importLog.js";
 
@@ -38,12 +39,12 @@ export const importFiles = async (storage, files, { vehicle, autoEndMin, keepsRo
           recordings: await recordingsIn(log, { savedMs, autoEndMin, pause: () => whileReading(1) }),
         };
       };
-      const found = await open(read).catch((error) => void (result.problem = error.message));
+      const found = await open(read).catch((error) => void (result.problem = explainError(error)));
       // If the reading was stopped, this throws again, and the file is not blamed.
       await report(READING_SHARE);
       results.push(result);
       if (!found) continue;
-      Object.assign(result, { app: found.log.app, notes: found.log.notes });
+      result.notes = found.log.notes;
       const pause = (share) => report(READING_SHARE + share * (1 - READING_SHARE));
       await storeRecordings(storage, { ...found, result }, { vehicle, keepsRoute, pause }).catch((error) => {
         if (!result.tripIds.length) results.pop();

@@ -1,6 +1,8 @@
 import { millisecondsInHour } from "date-fns/constants";
 import { onPhoneClock } from "../../utils/calendar.js";
 import { MAX_DRIVE_H, checkLogged } from "../driveFiles/limits.js";
+import { fillSparseTrack } from "../driveFiles/sparseTrack.js";
+import { dropMisscaledSpeeds } from "../driveFiles/speedCheck.js";
 import { toSeconds } from "../driveFiles/toSeconds.js";
 import { toColumns } from "../shapes/channels.js";
 import { packedWithoutPositions } from "../storage/packing/packedWithoutPositions.js";
@@ -25,6 +27,24 @@ const originsOf = ({ originMs }, drives, savedMs) => {
   return origins.map((ms) => ms + (originMs ?? Math.floor(savedMs / 1000) * 1000 - lengthMs));
 };
 
+/** A sample a second for each drive that has any. A coarse log is filled in, and noted in `log.notes`. */
+const samplesIn = (log) => {
+  const drives = [];
+  let loggedS = 0;
+  for (const drive of log.drives) {
+    const logged = [...drive];
+    const isTrack =
+      !log.isOwn && logged.every(({ lat, wheelSpeedKmh }) => lat && wheelSpeedKmh === undefined);
+    const rows = isTrack ? fillSparseTrack(logged) : logged;
+    if (rows !== logged) log.notes.push({ kind: "sparse" });
+    if (!log.isOwn) dropMisscaledSpeeds(rows);
+    const samples = toSeconds(rows);
+    checkLogged((loggedS += samples.length));
+    if (samples.length) drives.push(samples);
+  }
+  return drives;
+};
+
 /**
  * The recordings in a log, each `{ samples, originMs, isDated, endedBy, hasMoved }`. Past a limit it throws, before
  * anything is stored.
@@ -32,9 +52,8 @@ const originsOf = ({ originMs }, drives, savedMs) => {
  * @param {import("../shapes/driveLog.js").DriveLog} log
  */
 export const recordingsIn = async (log, { savedMs, autoEndMin, pause }) => {
-  const drives = log.drives.map(toSeconds).filter((samples) => samples.length);
+  const drives = samplesIn(log);
   if (!drives.length) return [];
-  checkLogged(drives.reduce((seconds, samples) => seconds + samples.length, 0));
   const origins = originsOf(log, drives, savedMs);
   const recordings = [];
   for (const [i, drive] of drives.entries()) {
@@ -61,7 +80,7 @@ export const storeRecordings = async (
   { vehicle, keepsRoute, pause },
 ) => {
   // The app names its own CSV by the trip's start, which comes after the wait that is trimmed off.
-  let shiftMs = log.app || log.originMs === null ? 0 : null;
+  let shiftMs = log.isOwn && log.originMs !== null ? null : 0;
   for (const [i, { isDated, endedBy, hasMoved, ...recording }] of recordings.entries()) {
     const wait = () => pause?.(i / recordings.length);
     await wait();
@@ -76,7 +95,7 @@ export const storeRecordings = async (
     const trip = figuresOf({ originMs }, analysis);
     const isHere =
       (isDated && (await isTimeTaken(storage, vehicle.id, trip))) ||
-      (await isRecordingHere(storage, samples, trip, { undatedOnly: isDated && log.app }));
+      (await isRecordingHere(storage, samples, trip, { undatedOnly: isDated && !log.isOwn }));
     if (isHere) {
       result.alreadyHere++;
       continue;

@@ -4,8 +4,6 @@ import { countOf } from "../../utils/format.js";
 const NAMED_FILES = 3;
 
 const NOTES = {
-  appFuel: (_, app) =>
-    `The litres are ${app}'s own sum, since the file has no fuel or air flow from the car.`,
   sparse: () => "Its points lie far apart, so stops and the Driving Score are rough.",
   undated: () =>
     "The file gives no date for a drive, so one was made up. To set it, delete the trip and import it again from a " +
@@ -34,12 +32,12 @@ const leftOut = ({ tooShort, ...counts }) => [
  * What was left out of a file and why, and what to know about the rest, as sentences.
  * @param {import("../shapes/driveLog.js").FileResult} result
  */
-export const remarksOn = ({ app, problem, tripIds, alreadyHere, tooShort, notes }) => {
+export const remarksOn = ({ problem, tripIds, alreadyHere, tooShort, notes }) => {
   if (problem) return [problem];
   return [
     ...leftOut({ alreadyHere, tooShort }),
     !tripIds.length && !alreadyHere && !tooShort && "The car does not drive anywhere in this file.",
-    ...(tripIds.length ? notes.map((note) => NOTES[note.kind](note, app)) : []),
+    ...(tripIds.length ? notes.map((note) => NOTES[note.kind](note)) : []),
   ].filter(Boolean);
 };
 

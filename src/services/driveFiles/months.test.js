@@ -1,0 +1,40 @@
+import { read } from "../../../test/readLogs.js";
+
+const HEADER = "GPS Time,Device Time,Speed (OBD)(km/h)\n";
+const monthRead = async (date, more = "") => {
+  const { originMs } = await read(`${HEADER}-,${date} 14:41:15.556,50\n${more}`);
+  return new Date(originMs).getMonth();
+};
+const MONTHS = Array.from({ length: 12 }, (_, month) => month);
+
+it.each("el fr de-AT pl cs fi hu bg uk ca pt-BR tr he ar-MA hi th vi ja ko".split(" "))(
+  "reads each month of a Torque log from a phone in %s",
+  async (language) => {
+    const format = new Intl.DateTimeFormat(language, { month: "short", calendar: "gregory" });
+    const dates = MONTHS.map((month) => `05-${format.format(new Date(2021, month, 15))}-2021`);
+    expect(await Promise.all(dates.map((date) => monthRead(date)))).toEqual(MONTHS);
+  },
+);
+
+it.each([
+  ["28-Mrz-2019", 2],
+  ["28-Μάι-2019", 4],
+  ["28-ΙΟΥΛ-2019", 6],
+  ["28-сен-2019", 8],
+  ["28-marraskuuta-2019", 10],
+  ["28-de febr.-2019", 1],
+  ["28/03/2019", 2],
+])("reads %s, as older phones and spreadsheets write it", async (date, month) =>
+  expect(await monthRead(date)).toBe(month),
+);
+
+it.each([
+  ["Oct", 9],
+  ["Nov", 10],
+])("tells Croatian from Polish by a GPS Time in %s", async (english, month) => {
+  const later = `Fri ${english} 05 14:42:00 CST 2021,05-lis-2021 14:42:00.000,50\n`;
+  expect(await monthRead("05-lis-2021", later)).toBe(month);
+});
+
+it("refuses a word that is no month", () =>
+  expect(monthRead("05-xyz-2021")).rejects.toThrow('Line 2: "05-xyz-2021 14:41:15.556" is no date'));
