@@ -30,6 +30,10 @@ export const totalLessons = (trips) => {
 
 export const DAY_MS = 86_400_000;
 
+/** A trip that was only measured has no charts to draw. */
+const reportOf = ({ report, stretches, breakdown }) =>
+  report ?? { stretches, breakdown, timeline: {}, steady: { bins: [] } };
+
 /** Measured trips as a vehicle's history, a day apart from day 1, with the car that they and the fill-ups teach. */
 export const historyOf = (measured, { vehicle = {}, fillUps } = {}) => {
   const trips = measured.map((trip, i) => ({ ...trip, id: `trip ${i}`, startedAt: (i + 1) * DAY_MS }));
@@ -44,7 +48,8 @@ export const historyOf = (measured, { vehicle = {}, fillUps } = {}) => {
       trip,
       car,
       earlier: trips.slice(0, i).reverse(),
-      stretches: (trip.report ?? trip).stretches,
+      report: reportOf(trip),
+      phases: trip.phases,
     }),
   );
   return { car, trips, explanations, last: explanations.at(-1) };

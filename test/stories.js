@@ -6,7 +6,7 @@ import { historyOf } from "./series.js";
 
 /** The loaded report of the last of one vehicle's analysed trips. */
 export const reportOfLast = (analyses, { vehicle, fillUps, endedBy = "stop" } = {}) => {
-  const measured = analyses.map((each) => ({ ...each, ...each.figures, stretches: each.report.stretches }));
+  const measured = analyses.map((each) => ({ ...each, ...each.figures }));
   const { figures, report, signals } = analyses.at(-1);
   return {
     trip: { ...PETROL_CAR, ...vehicle, ...figures, endedBy },

@@ -1,9 +1,9 @@
 import { PART_LABELS } from "../../src/constants/phases.js";
-import { correctCurve } from "../../src/services/analysis/steady/tripCurve.js";
 import { pick } from "../../src/services/storage/sql.js";
 import { TRIP_FIGURES } from "../../src/services/storage/tripRows.js";
 import { paragraph } from "../../src/services/wording/amounts.js";
-import { describeGear, describeStanding } from "../../src/services/wording/steady.js";
+import { fuelInBrief } from "../../src/services/wording/figures.js";
+import { describeGear, bestSpeedInBrief } from "../../src/services/wording/steady.js";
 import { storyOf } from "../../src/services/wording/storyOf.js";
 
 const LABEL_WIDTH = 24;
@@ -17,32 +17,33 @@ const textsOf = (findings) => findings.map(({ lead, text }) => paragraph(lead, t
 
 const usualJson = (usual) =>
   usual && {
-    ...pick(usual, ["differenceLPer100", "restLPer100"]),
+    ...pick(usual, ["tripIds", "differenceLPer100", "restLPer100"]),
     causes: usual.causes.map((cause) => pick(cause, ["kind", "lPer100"])),
   };
 
 /** A loaded report, as `--json` prints it. Its litres are true to the pump. */
 export const tripJson = (file, stored, format) => {
-  const { trip, phases, report, route, explanation } = stored;
-  const { fuel, added } = explanation;
+  const { trip, route, explanation } = stored;
+  const { fuel, charts } = explanation;
   const story = storyOf(stored, format);
-  const corrected = (fuelL) => fuelL && fuelL * (fuel.correction ?? 1);
-  const isEstimated = fuel.basis === "estimated";
+  const isEstimated = fuel.source === null;
   return {
     file,
     ...pick(trip, ["id", "vehicleId", "title", "state", ...TRIP_FIGURES]),
     startedAt: new Date(trip.startedAt),
     endedAt: new Date(trip.endedAt),
     endedBy: trip.endedBy === "stop" ? "stop" : "parked",
+    standing: explanation.standing,
     fuelUsedL: fuel.measuredL,
     lPer100: isEstimated ? null : fuel.lPer100,
-    gapFuelL: corrected(trip.gapFuelL),
-    styleCostL: added.styleCostL,
+    gapFuelL: charts.gapFuelL,
+    styleCostL: explanation.styleCostL,
     estimatedFuelL: isEstimated ? fuel.totalL : null,
     estimateRangeL: isEstimated ? fuel.rangeL : null,
+    wholeFuelL: fuel.totalL,
     cost: fuel.cost,
-    phases: phases.map((phase) => ({ ...phase, fuelL: corrected(phase.fuelL) })),
-    steadyBins: steadyBinsOf(correctCurve(report.steady, fuel.correction)),
+    phases: charts.phases,
+    steadyBins: steadyBinsOf(charts.steady),
     usual: usualJson(explanation.usual),
     stretches: explanation.stretches.map((stretch) => pick(stretch, ["fromS", "toS", "kind", "fuelL"])),
     hasRoute: Boolean(route),
@@ -54,22 +55,19 @@ export const tripJson = (file, stored, format) => {
 };
 
 /** As the app shows it: a range where speeds tie. */
-export const bestSpeedText = (curve, format) => describeStanding({ curve }, format);
+export const bestSpeedText = (curve, format) => bestSpeedInBrief({ curve }, format);
 
-const row = (label, text) => `  ${label.padEnd(LABEL_WIDTH)}${text}`;
+const row = (label, text) => `  ${label.padEnd(LABEL_WIDTH - 1)} ${text}`;
 const bullet = (text) => `  - ${text}`;
 const section = (title, lines) => (lines.length ? ["", title, ...lines] : []);
 
-const figureRows = ({ trip, report: { steady } }, { total: [total], score: [score] }, format) => {
+const figureRows = ({ trip, explanation }, { total: [total], score: [score] }, format) => {
+  const fuel = fuelInBrief(total, format);
   const about = (write) => (value) => (total.estimated ? `about ${write(value)}` : write(value));
   return [
     ["Distance", trip.distanceKm, format.distance],
     ["Duration", trip.durationS, format.duration],
-    [
-      total.measuredShare > 0 && total.measuredShare < 1 ? "Fuel, where measured" : "Fuel used",
-      total.fuelL,
-      about(format.fuel),
-    ],
+    [fuel?.label, fuel, () => fuel.figure],
     ["Consumption", total.lPer100, about(format.consumption)],
     ["Cost", total.cost, format.money],
     ["Driving Score", score.score, (points) => `${points} of 100`],
@@ -78,7 +76,7 @@ const figureRows = ({ trip, report: { steady } }, { total: [total], score: [scor
     [score.knowsEngine ? "Idling" : "Time stopped", trip.idleS, format.duration],
     ["Top speed", trip.maxSpeedKmh, format.speed],
     ["Climb", trip.climbM, format.height],
-    ["Best steady speed", trip.bestSteadyKmh, () => bestSpeedText(steady, format)],
+    ["Best steady speed", trip.bestSteadyKmh, () => bestSpeedText(explanation.charts.steady, format)],
   ].flatMap(([label, value, show]) => (value === null ? [] : row(label, show(value))));
 };
 
@@ -123,7 +121,7 @@ export const steadyText = (title, curve, format) =>
 
 /** A loaded report, for a person to read. It tells the screen's story in the screen's order. */
 export const tripText = (file, stored, format) => {
-  const { trip, report } = stored;
+  const { trip, explanation } = stored;
   const story = storyOf(stored, format);
   const [[answer], [phases]] = [story.answer, story.phases];
   const mode = trip.mode === "adapter" ? "with an adapter" : "phone only";
@@ -139,7 +137,7 @@ export const tripText = (file, stored, format) => {
     ...section(phases.title, sliceRows(phases, format)),
     ...section("The charts", bullets(...story.timeline, phases, ...story.hills, ...story.comparison)),
     ...section("In plain words", bullets(...story.cause, ...story.aside, ...story.score)),
-    ...steadyText("Steady speeds", correctCurve(report.steady, stored.explanation.fuel.correction), format),
+    ...steadyText("Steady speeds", explanation.charts.steady, format),
     ...section("Engine", bullets(...story.engine)),
     ...section(
       "About these figures",

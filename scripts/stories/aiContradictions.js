@@ -29,7 +29,7 @@ export const AI_RULES = {
 
   "the AI Report has another total, or other causes": ({ ai, story }) =>
     same(
-      ai.sections.addedFuel.filter(({ title }) => title !== "Your usual"),
+      ai.sections.addedFuel.filter(({ title }) => title !== "Recent trips"),
       [...story.total, ...(story.owner.length ? story.cause : story.answer)],
     ),
 

@@ -1,21 +1,18 @@
 // Reads a Trip Report as its driver would, from its words, and names each place where it disagrees with itself.
 import { max, sum } from "d3-array";
 import { PART_LABELS } from "../../src/constants/phases.js";
-import { verdictOf } from "../../src/services/analysis/findings/usualFindings.js";
 import { FAST_KMH } from "../../src/services/analysis/measuring/causeRules.js";
+import { fuelInBrief } from "../../src/services/wording/figures.js";
 import { storyOf } from "../../src/services/wording/storyOf.js";
 import { FORMATS } from "../../src/utils/format.js";
 import { AI_RULES, readAiReport } from "./aiContradictions.js";
+import { allOf, numberIn, rowsOf, said } from "./reading.js";
+import { VERDICT_RULES } from "./verdictContradictions.js";
 
 const FIGURE =
   /[€$£-]?\d[\d,.]*\+?(?: (?:L\/100 km|km\/L|mpg|km\/h|mph|L\/h|gal\/h|km|mi|L|gal|m|ft|°[CF])\b)?/g;
 const DRIVER_TOPICS = ["cause", "owner", "change", "stretch", "nextStep"];
 const LONG_DESCENT_M = 200;
-
-const said = ({ title, lead, text }) => [title, lead, text].filter(Boolean).join(" ");
-const allOf = (story, topics = Object.keys(story)) => topics.flatMap((topic) => story[topic]);
-const rowsOf = ({ steps }) => steps.flatMap(({ chart }) => chart.groups.flatMap(({ rows }) => rows));
-const numberIn = (text) => Number(text.replace("−", "-").match(/-?\d[\d.]*/)[0]);
 
 /** The first amount of fuel in a sentence, as its litres, gallons or percent. */
 const amountIn = (text) => Number(text.match(/(?:added|save) (?:about|an estimated) ([\d.]+)/)?.[1]);
@@ -61,11 +58,6 @@ const RULES = {
       )
       .map(said),
 
-  "the next step and the answer disagree about the driver": ({ story }) =>
-    /own driving was as usual/.test(story.answer[0].text)
-      ? story.nextStep.filter((step) => /than usual/.test(said(step))).map(said)
-      : [],
-
   "a count or a wait is not the tile's": ({ story, stored: { trip } }) =>
     story.cause
       .filter(
@@ -96,7 +88,7 @@ const RULES = {
     [...story.stretch, ...story.change]
       .filter(
         ({ topKmh, fromKmh }) =>
-          Number(format.speed.number(topKmh ?? fromKmh ?? 0)) > format.speed.number(trip.maxSpeedKmh),
+          format.speed.round(topKmh ?? fromKmh ?? 0) > format.speed.round(trip.maxSpeedKmh),
       )
       .map(said),
 
@@ -129,29 +121,6 @@ const RULES = {
       : [];
   },
 
-  "the list, the answer and the comparison give different verdicts": ({ story, stored }) => {
-    const listed = verdictOf(stored.trip, stored.explanation)?.trend;
-    const { title } = story.answer[0];
-    const { metric, value, average } = story.comparison[0];
-    const told = /more fuel than usual|times your usual/.test(title)
-      ? "worse"
-      : /less fuel than usual/.test(title)
-        ? "better"
-        : null;
-    const isAtOdds = told
-      ? told !== listed || (metric === "lPer100" && value > average !== (told === "worse"))
-      : /your usual fuel/.test(title) && listed !== "same";
-    return isAtOdds ? [`${listed} against "${title}"`] : [];
-  },
-
-  "a partly measured trip gets a verdict, or passes for whole": ({ story, stored: { trip, explanation } }) =>
-    explanation.fuel.basis === "partial" &&
-    (verdictOf(trip, explanation) ||
-      !story.comparison[0].whyNot ||
-      (story.phases[0].basis === "fuel" && story.phases[0].isWhole))
-      ? [said(story.answer[0])]
-      : [],
-
   "the donut's total is not the tile's": ({
     story: {
       phases: [phases],
@@ -161,6 +130,22 @@ const RULES = {
     phases.basis === "fuel" && Math.abs(phases.total - total.fuelL) > 1e-4
       ? [`${phases.total} against ${total.fuelL}`]
       : [],
+
+  "a cost stands beside other litres than its own, or is not the whole trip's": ({
+    story,
+    stored,
+    format,
+  }) => {
+    const [total] = story.total;
+    if (total.cost === null) return [];
+    const costL = total.cost / stored.explanation.fuel.pricePerL;
+    const beside = [fuelInBrief(total, format).figure, total.text.match(/[\d.]+ (L|gal)(?=\.)/g).pop()];
+    const isWhole = total.measuredShare === null || total.measuredShare === 1 || costL > total.fuelL;
+    return beside.filter((litres) => !isWhole || numberIn(litres) !== format.fuel.round(costL));
+  },
+
+  "a part of the trip passes for the whole": ({ story: { total, phases } }) =>
+    phases[0].basis === "fuel" && phases[0].isWhole && total[0].measuredShare < 1 ? [said(total[0])] : [],
 
   "estimated litres are shown for a car that is not known": ({ story, stored: { explanation } }) =>
     explanation.fuel.showsLitres
@@ -178,7 +163,7 @@ export const contradictionsIn = (stored, tell = storyOf) => {
   return Object.values(FORMATS).flatMap((format) => {
     const story = tell(stored, format);
     const ai = readAiReport(stored, format);
-    const broken = Object.entries({ ...RULES, ...AI_RULES }).flatMap(([rule, find]) =>
+    const broken = Object.entries({ ...RULES, ...VERDICT_RULES, ...AI_RULES }).flatMap(([rule, find]) =>
       find({ story, ai, stored, format }).map((text) => `${rule}: ${text}`),
     );
     const changed = claimsOf(story)

@@ -1,4 +1,4 @@
-import { loadReport } from "../../src/services/trips/loadReport.js";
+import { loadPage, loadReport } from "../../src/services/trips/loadReport.js";
 import { writeAiReport } from "./aiContradictions.js";
 
 const FIRST_DAY_MS = new Date(2024, 0, 1, 8).getTime();
@@ -7,7 +7,7 @@ const DAY_MS = 86_400_000;
 /**
  * Makes `drives` a new vehicle's trips, a day apart, and loads each report as the app would show it after the last.
  * `store(drive, { vehicle, originMs })` stores one drive and gives the ids of its trips. Each report has its `drive`,
- * and the `aiReport` that was written on its own day, before the later drives taught the app more of the car.
+ * the list's `rows`, and the `aiReport` that was written on its own day, before later drives taught more of the car.
  */
 export const loadReportsOf = async (storage, details, drives, store) => {
   const vehicle = await storage.vehicles.add({ name: "Car", ...details });
@@ -18,7 +18,8 @@ export const loadReportsOf = async (storage, details, drives, store) => {
       trips.push({ tripId, drive, aiReport: await writeAiReport(storage, tripId) });
   }
   storage.connection.announce();
+  const rows = await loadPage(storage, { vehicleId: vehicle.id, limit: trips.length });
   return Promise.all(
-    trips.map(async ({ tripId, ...rest }) => ({ ...(await loadReport(storage, tripId)), ...rest })),
+    trips.map(async ({ tripId, ...rest }) => ({ ...(await loadReport(storage, tripId)), ...rest, rows })),
   );
 };

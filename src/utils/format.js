@@ -8,14 +8,15 @@ const DATES = { day: "d MMM", date: "d MMM yyyy", time: "HH:mm" };
 const US_DATES = { day: "MMM d", date: "MMM d, yyyy", time: "h:mm a" };
 
 const createQuantity = ({ unit, convert, digits, most }) => {
+  const fixed = (value) => value.toFixed(digits(Math.abs(value)));
   const number = (metric) => {
     const value = metric == null ? NaN : convert(metric);
     if (value >= most) return `${most}+`;
     if (!Number.isFinite(value)) return UNKNOWN;
-    return value.toFixed(digits(Math.abs(value))).replace(/^-(?=[0.]+$)/, "");
+    return fixed(value).replace(/^-(?=[0.]+$)/, "");
   };
   const text = (metric) => (metric == null ? UNKNOWN : `${number(metric)} ${unit}`);
-  return Object.assign(text, { unit, convert, number });
+  return Object.assign(text, { unit, convert, number, round: (metric) => Number(fixed(convert(metric))) });
 };
 
 /** "45 s", "12 min", "1 h 5 min". */
@@ -57,8 +58,8 @@ const createMoney = (currency) => {
 };
 
 /**
- * Turns metric values into the driver's units. Each quantity is a function with three extras:
- * `speed(100)` is "62 mph", `speed.number(100)` "62", `speed.convert(100)` 62.137 and `speed.unit` "mph".
+ * Turns metric values into the driver's units. Each quantity is a function with extras: `speed(100)` is "62 mph",
+ * `speed.number(100)` "62", `speed.round(100)` 62, `speed.convert(100)` 62.137 and `speed.unit` "mph".
  *
  * Money is labelled, never converted. `money` drops the cents from 100 up ("€0.84", "€1,250"), `money.round`
  * from 1 up ("€38"), and `money.exact` never. `price` takes the price of a litre: "€1.80/L", "$3.46/gal".

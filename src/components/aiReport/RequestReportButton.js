@@ -67,8 +67,8 @@ export const RequestReportButton = ({ trip, title, failure }) => {
         onClose={() => setAsking(false)}
       >
         <AppText>
-          It goes to our server, which passes the trip&apos;s figures to {MODEL_VENDOR}&apos;s language model
-          to be worded.
+          The summary has readings for every second of the trip. It goes to our server, which passes the
+          trip&apos;s figures to {MODEL_VENDOR}&apos;s language model to be worded.
         </AppText>
         {limit ? <Callout {...limit} /> : null}
         <Button title="See exactly what is sent" kind="secondary" onPress={() => choose("AiPayload")} />

@@ -34,9 +34,13 @@ export const HeroCard = ({ trip, explanation, answer }) => {
         <AppText variant="secondary" maxFontSizeMultiplier={1.3}>
           {lead.isScore ? "out of 100" : lead.unit}
         </AppText>
-        {lead.isPartial ? (
-          <AppText variant="caption" tone="warning" maxFontSizeMultiplier={1.1}>
-            part of the way
+        {lead.isPartial || lead.isEstimate ? (
+          <AppText
+            variant="caption"
+            tone={lead.isPartial ? "warning" : undefined}
+            maxFontSizeMultiplier={1.1}
+          >
+            {lead.isPartial ? "part of the way" : "estimate"}
           </AppText>
         ) : null}
       </ScoreRing>

@@ -1,4 +1,4 @@
-import { measuredShareOf } from "../../services/analysis/findings/addedFindings.js";
+import { shareOfWay } from "../../services/analysis/standing.js";
 import { AiReportCard } from "../aiReport/AiReportCard.js";
 import { HeroCard } from "./HeroCard.js";
 import { RouteCard } from "./RouteCard.js";
@@ -21,7 +21,7 @@ export const LastKnownFigures = ({ stored: { trip, route } }) => (
     <HeroCard trip={trip} answer={trip.cannotRemake ? CANNOT_BE_MADE : BEING_MADE} />
     <TripTiles
       trip={trip}
-      total={{ fuelL: trip.fuelUsedL, measuredShare: measuredShareOf(trip), cost: null }}
+      total={{ fuelL: trip.fuelUsedL, measuredShare: shareOfWay(trip.fuelShare), cost: null }}
       score={{ styleCostL: trip.styleCostL, knowsEngine: trip.mode === "adapter" }}
     />
     {route ? <RouteCard trip={trip} route={route} stretches={[]} /> : null}

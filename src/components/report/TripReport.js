@@ -3,6 +3,7 @@ import { DISCLAIMERS } from "../../constants/disclaimers.js";
 import { SPACE } from "../../constants/theme.js";
 import { AppText } from "../AppText.js";
 import { ErrorBoundary } from "../ErrorBoundary.js";
+import { TripFuelQuestion } from "../vehicles/TripFuelQuestion.js";
 import { LastKnownFigures } from "./LastKnownFigures.js";
 import { TripActions } from "./TripActions.js";
 import { TripStory } from "./TripStory.js";
@@ -10,6 +11,7 @@ import { TripStory } from "./TripStory.js";
 /** `stored` is what `loadReport` gives. A report that cannot be drawn can still be exported or deleted. */
 export const TripReport = ({ stored }) => (
   <View style={{ gap: SPACE.medium }}>
+    <TripFuelQuestion trip={stored.trip} />
     <ErrorBoundary>
       {stored.report ? <TripStory stored={stored} /> : <LastKnownFigures stored={stored} />}
     </ErrorBoundary>

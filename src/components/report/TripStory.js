@@ -49,7 +49,7 @@ export const TripStory = ({ stored }) => {
       <TripByline trip={trip} />
       <HeroCard trip={trip} explanation={explanation} answer={answer} />
       <TripTiles trip={trip} total={story.total[0]} score={score} />
-      <Captions findings={limits("correction")} />
+      <Captions findings={limits("caption")} />
       {steps ? <WhyCard steps={steps} /> : null}
       {nextStep ? <NextStepCard nextStep={nextStep} onStretch={marks.onStretch} /> : null}
       <Warnings findings={[...limits("warning"), ...story.hint]} />
@@ -59,7 +59,7 @@ export const TripStory = ({ stored }) => {
       <ComparisonCard finding={story.comparison[0]} />
       <StoryCard findings={[...(story.cause.length ? story.cause : story.total), ...story.aside]} />
       <ScoreCard finding={score} styleCost={story.score[1]} />
-      <TripSteadyCard trip={trip} report={report} fuel={explanation.fuel} />
+      <TripSteadyCard trip={trip} report={report} explanation={explanation} />
       <EngineCard findings={story.engine} />
       {route ? <RouteCard trip={trip} route={route} {...marks} /> : null}
       <AiReportCard trip={trip} />

@@ -1,15 +1,12 @@
 import { useFormat } from "../../hooks/useFormat.js";
+import { fuelInBrief } from "../../services/wording/figures.js";
 import { TileGrid } from "../TileGrid.js";
 import { idleLabelOf } from "../trips/tripWords.js";
 
-const fuelTile = ({ fuelL, measuredShare, estimated }, { styleCostL }, format) => {
-  const icon = "gas-station";
-  if (fuelL === null) return { icon, figure: format.fuel(styleCostL), label: "Style cost (estimate)" };
-  if (measuredShare === null)
-    return { icon, figure: `about ${format.fuel(fuelL)}`, label: "Fuel (estimate)" };
-  const label = measuredShare === 1 ? "Fuel used" : `Fuel over ${format.percent(measuredShare)} of the way`;
-  return { icon, figure: format.fuel(fuelL), label: estimated ? `${label} (estimate)` : label };
-};
+const fuelTile = (total, { styleCostL }, format) => ({
+  icon: "gas-station",
+  ...(fuelInBrief(total, format) ?? { figure: format.fuel(styleCostL), label: "Style cost (estimate)" }),
+});
 
 /** The cost takes the place of a figure that a chart's sentence also gives. */
 const costTile = ({ cost, isCostEstimated }, trip, format) => {

@@ -5,6 +5,8 @@ import { SettingsButton } from "../record/SettingsButton.js";
 export const Warnings = ({ findings }) =>
   findings.map(({ kind, title, text, caveat }) => (
     <Callout key={kind} tone="warning" title={title} message={caveat ? `${text} ${caveat}` : text}>
-      {kind === "gaps" ? <SettingsButton title="Open battery settings" kind="plain" /> : null}
+      {kind === "gaps" || kind === "interrupted" ? (
+        <SettingsButton title="Open battery settings" kind="plain" />
+      ) : null}
     </Callout>
   ));

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useFormat } from "../../hooks/useFormat.js";
-import { describeStanding } from "../../services/wording/steady.js";
+import { bestSpeedInBrief } from "../../services/wording/steady.js";
 import { Icon } from "../Icon.js";
 import { InfoRow } from "../InfoRow.js";
 import { Touchable } from "../Touchable.js";
@@ -9,7 +9,7 @@ import { Touchable } from "../Touchable.js";
 export const CurveLink = ({ title, vehicleId, from: { data, error }, guard = (onPress) => onPress }) => {
   const navigation = useNavigation();
   const format = useFormat();
-  const detail = data ? describeStanding(data, format) : error ? "Could not be loaded" : "…";
+  const detail = data ? bestSpeedInBrief(data, format) : error ? "Could not be loaded" : "…";
   return (
     <Touchable
       aria-label={`${title}: ${detail}`}

@@ -1,6 +1,5 @@
 import { useFormat } from "../../hooks/useFormat.js";
 import { useVehicleCurve } from "../../hooks/useVehicleCurve.js";
-import { correctCurve } from "../../services/analysis/steady/tripCurve.js";
 import { paragraph } from "../../services/wording/amounts.js";
 import {
   LIMITS_FIRST,
@@ -21,12 +20,12 @@ const CarLink = ({ vehicleId }) => (
   <CurveLink title="Over all this car's trips" vehicleId={vehicleId} from={useVehicleCurve(vehicleId)} />
 );
 
-const TripCurveCard = ({ trip, report, fuel }) => {
+const TripCurveCard = ({ trip, explanation: { fuel, shares, charts } }) => {
   const format = useFormat();
-  const curve = correctCurve(report.steady, fuel.correction);
+  const curve = charts.steady;
   const takeaway = paragraph(
     describeTripBest(curve, { isMixed: trip.mixed }, format),
-    describeBeaten(curve, { lPer100: fuel.lPer100, isHybrid: report.electricShare !== null }),
+    describeBeaten(curve, { lPer100: fuel.lPer100, isHybrid: shares.electricWay !== null }),
     LIMITS_FIRST,
   );
   return (
@@ -37,13 +36,13 @@ const TripCurveCard = ({ trip, report, fuel }) => {
   );
 };
 
-/** `fuel` is that of the trip's explanation. */
-export const TripSteadyCard = ({ trip, report, fuel }) => {
+export const TripSteadyCard = ({ trip, report, explanation }) => {
+  const { steady } = explanation.charts;
   if (trip.mode === "phone") return <NoteCard title={TITLE} takeaway={NO_FUEL_REASONS.phone} />;
-  if (report.steady.bestKmh !== null) return <TripCurveCard trip={trip} report={report} fuel={fuel} />;
+  if (steady.bestKmh !== null) return <TripCurveCard trip={trip} explanation={explanation} />;
   return (
     <NoteCard title={TITLE} takeaway={NO_FUEL_REASONS[report.fuel.missing]}>
-      {report.fuel.missing ? null : <SteadyProgress curve={report.steady} />}
+      {report.fuel.missing ? null : <SteadyProgress curve={steady} />}
       <CarLink vehicleId={trip.vehicleId} />
     </NoteCard>
   );

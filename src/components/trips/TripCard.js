@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useIsCramped } from "../../hooks/useIsCramped.js";
-import { verdictOf } from "../../services/analysis/findings/usualFindings.js";
 import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
 import { RowBadge } from "../Icon.js";
@@ -18,7 +17,7 @@ const TripRow = ({ trip, showVehicle, onOpen }) => {
   const cramped = useIsCramped();
   const unfinished = UNFINISHED[trip.state];
   const lead = unfinished ? null : leadFigureOf(trip, trip.explanation, format);
-  const trend = lead && trip.explanation && verdictOf(trip, trip.explanation)?.trend;
+  const trend = lead && trip.explanation?.usual?.trend;
   const when = whenOf(trip, format);
   const vehicle = showVehicle ? trip.vehicleName : null;
   const detail = unfinished
@@ -59,7 +58,7 @@ const TripRow = ({ trip, showVehicle, onOpen }) => {
           <AppText variant="figure" tone={lead.isPartial ? "secondary" : undefined}>
             {lead.figure}
           </AppText>
-          <AppText variant="caption">{lead.unit}</AppText>
+          <AppText variant="caption">{lead.isEstimate ? `${lead.unit}, est.` : lead.unit}</AppText>
           {trend ? <TrendBadge trend={trend} /> : null}
           {lead.isPartial ? (
             <AppText variant="caption" tone="warning">

@@ -1,4 +1,5 @@
 import { format as datePattern, isThisYear, isToday, isYesterday } from "date-fns";
+import { isIncomplete } from "../../services/analysis/standing.js";
 import { onPhoneClock } from "../../utils/calendar.js";
 
 /** Shaped like the quantities of `FORMATS`, so that charts treat a score and a consumption alike. */
@@ -49,15 +50,18 @@ export const quantityOf = (metric, format) => (metric === "lPer100" ? format.con
  */
 export const leadFigureOf = (trip, explanation, format) => {
   const isScore = trip.lPer100 === null;
-  const isPartial = !isScore && explanation?.fuel.basis === "partial";
+  const isPartial = Boolean(explanation) && isIncomplete(explanation);
+  const isEstimate = !isScore && Boolean(explanation?.fuel.isEstimate);
   const quantity = quantityOf(isScore ? "drivingScore" : "lPer100", format);
   const value = isScore ? trip.drivingScore : (explanation?.fuel.lPer100 ?? trip.lPer100);
+  const told = isEstimate ? `An estimated ${quantity(value)}` : quantity(value);
   return {
     isScore,
     isPartial,
+    isEstimate,
     figure: quantity.number(value),
     unit: isScore ? "score" : quantity.unit,
-    spoken: isPartial ? `${quantity(value)} for part of the way` : quantity(value),
+    spoken: isPartial ? `${told} for part of the way` : told,
   };
 };
 

@@ -1,4 +1,4 @@
-import { findingsOf } from "../analysis/findings/findingsOf.js";
+import { limitFindings } from "../analysis/findings/limitFindings.js";
 import { wordFinding } from "../wording/wordFinding.js";
 import { draftOf } from "./drafts.js";
 import { outlineOf } from "./outline.js";
@@ -29,12 +29,11 @@ const reword = (finding, written, format) => {
  * @returns {ShownReport}
  */
 export const currentReportOf = (sections, stored, format) => {
-  const findings = findingsOf(stored);
-  const { metric, average, earlier } = findings.find(({ topic }) => topic === "comparison");
-  const outline = outlineOf(stored, metric ? { metric, average, tripCount: earlier.length } : null);
+  const { recent } = stored.explanation;
+  const outline = outlineOf(stored, recent && { ...recent, tripCount: recent.earlier.length });
   return {
     sections: mapSections(outline, (finding, section) => reword(finding, sections[section], format)),
-    limits: findings.filter(({ topic }) => topic === "limit").map((limit) => wordFinding(limit, format)),
+    limits: limitFindings(stored).map((limit) => wordFinding(limit, format)),
   };
 };
 

@@ -97,7 +97,6 @@ test("only listed fields are sent, rounded and within the schema's range", () =>
   const unlisted = { lat: [48.1], title: "Home", startedAt: 1, displacementL: 1.6 };
   const payload = buildPayload({
     trip: { ...unlisted, fuelType: "diesel", massClass: "large" },
-    earlier: [],
     phases: [{ ...unlisted, phase: "cruise", seconds: 1, fuelL: 0.123456 }],
     series: {
       ...unlisted,
@@ -124,8 +123,8 @@ test("the full view is the whole payload, in short lines", async () => {
 });
 
 test("the words name only what the payload holds", async () => {
-  const earlier = [{ distanceKm: 5, drivingScore: 80, lPer100: null }];
-  const { payload } = await simulatePayload({ durationS: 610, phone: true, earlier });
+  const recent = { metric: "drivingScore", averageAsMeasured: 80, earlier: [{}] };
+  const { payload } = await simulatePayload({ durationS: 610, phone: true, recent });
   expect(describePayload(payload, FORMATS.metric)).toEqual([
     expect.stringMatching(/^For each second of \d+ min, counted from the start: speed, slope\.$/),
     "The time spent in each driving phase.",

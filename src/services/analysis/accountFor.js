@@ -1,12 +1,9 @@
 import { dot } from "../../utils/matrix.js";
 import { litresOf, rangeOf } from "../car/estimate.js";
 import { priceAt } from "../car/pump.js";
-import { ESTIMATE } from "../car/tanks.js";
 import { CAUSE_OWNERS } from "./measuring/causeRules.js";
+import { appraise, hasCauses } from "./standing.js";
 
-/** Fuel that was measured over less of the distance than this is partial. */
-const WHOLE_FUEL_SHARE = 0.9;
-export const SHORTEST_CONSUMPTION_KM = 1;
 /** A cause under this is rounding. */
 export const SMALLEST_L = 0.0005;
 /** When the model gives more than this times what was burnt, as on a hybrid's battery, the causes shrink with it. */
@@ -15,22 +12,9 @@ const KINDS = Object.keys(CAUSE_OWNERS);
 
 export const costOf = (fuelL, { pricePerL }) => (pricePerL === null ? null : fuelL * pricePerL);
 
-/** The trip's litres, true to the pump. Fuel that was measured nearly all the way stands as it is. */
-export const litresFor = ({ km, measured, unmeasured }, car) => {
-  const correction = car.corrections[measured?.source ?? ESTIMATE] ?? null;
-  const measuredL = measured && measured.fuelL * (correction ?? 1);
-  const basis = !measured ? "estimated" : measured.km >= WHOLE_FUEL_SHARE * km ? "measured" : "partial";
-  const estimatedL = basis === "measured" ? null : unmeasured ? litresOf(car, unmeasured) : 0;
-  const totalL = (measuredL ?? 0) + (estimatedL ?? 0);
-  let lPer100 = km >= SHORTEST_CONSUMPTION_KM ? (100 * totalL) / km : null;
-  if (measured) lPer100 = measured.lPer100 === null ? null : measured.lPer100 * (correction ?? 1);
-  return { basis, totalL, measuredL, estimatedL, lPer100, correction };
-};
-
-/** The distance that `fuel.totalL` was burnt over, and what the model gives for that same driving. */
-export const coveredKm = (sums, { basis }) => (basis === "measured" ? sums.measured.km : sums.km);
-export const modelledFor = ({ driven, unmeasured }, car, { basis }) =>
-  Math.max(0, litresOf(car, driven) - (basis === "measured" && unmeasured ? litresOf(car, unmeasured) : 0));
+/** What the model gives for the driving that `fuel.totalL` covers. */
+export const modelledFor = ({ driven, unmeasured }, car, { totalL, measuredL }) =>
+  Math.max(0, litresOf(car, driven) - (unmeasured && totalL === measuredL ? litresOf(car, unmeasured) : 0));
 
 /**
  * Litres by cause, and the `steadyL` and `restL` beside them. Only a descent saves fuel, and what adds fuel never
@@ -59,45 +43,40 @@ export const splitLitres = (sums, car, fuel) => {
   return { byKind, steadyL, driverL, restL: totalL - explainedL };
 };
 
-const rangeFor = ({ km, measured, unmeasured }, car, { basis, measuredL }) => {
-  if (basis === "measured") return null;
+const rangeFor = ({ km, measured, unmeasured }, car, { totalL, measuredL }) => {
+  if (totalL === measuredL) return null;
   const range = unmeasured ? rangeOf(car, unmeasured, km - (measured?.km ?? 0)) : [0, 0];
   return range.map((litres) => litres + (measuredL ?? 0));
 };
 
+const causesIn = (byKind, { measures }, fuel) =>
+  KINDS.filter((kind) => byKind[kind])
+    .map((kind) => ({
+      kind,
+      owner: CAUSE_OWNERS[kind],
+      fuelL: byKind[kind],
+      share: byKind[kind] / fuel.totalL,
+      cost: costOf(byKind[kind], fuel),
+      measure: measures[kind],
+    }))
+    .sort((a, b) => b.fuelL - a.fuelL);
+
 /**
  * The parts of an `Explanation` that need no other trip.
- * @returns {{ fuel: import("../shapes/explanation.js").Fuel, added: import("../shapes/explanation.js").Added }}
+ * @returns {import("../shapes/explanation.js").Account}
  */
 export const accountFor = ({ startedAt, sums }, car) => {
-  const fuel = litresFor(sums, car);
+  const appraisal = appraise(sums, car);
+  const { standing, fuel } = appraisal;
   fuel.rangeL = rangeFor(sums, car, fuel);
-  fuel.showsLitres = fuel.basis === "measured" || car.known.level !== "class";
   fuel.pricePerL = priceAt(car, startedAt);
   fuel.cost = costOf(fuel.totalL, fuel);
-
-  const { byKind, steadyL, driverL, restL } = splitLitres(sums, car, fuel);
-  const shareOf = (fuelL) => fuel.totalL && fuelL / fuel.totalL;
-  const causes = KINDS.filter((kind) => byKind[kind]).map((kind) => ({
-    kind,
-    owner: CAUSE_OWNERS[kind],
-    fuelL: byKind[kind],
-    share: shareOf(byKind[kind]),
-    cost: costOf(byKind[kind], fuel),
-    measure: sums.measures[kind],
-  }));
+  const { byKind, steadyL, restL } = splitLitres(sums, car, fuel);
   return {
+    standing,
     fuel,
-    added: {
-      steadyL,
-      causes: causes.sort((a, b) => b.fuelL - a.fuelL),
-      restL,
-      driver: {
-        fuelL: driverL,
-        share: shareOf(driverL),
-        lPer100: driverL && (100 * driverL) / coveredKm(sums, fuel),
-      },
-      styleCostL: byKind.uneven,
-    },
+    shares: sums.shares,
+    added: hasCauses(appraisal) ? { steadyL, causes: causesIn(byKind, sums, fuel), restL } : null,
+    styleCostL: byKind.uneven,
   };
 };

@@ -3,17 +3,11 @@ import { cleanRecording } from "./cleaning/cleanRecording.js";
 import { measureSeries } from "./measureSeries.js";
 import { electricalSignals } from "./measuring/engineHealth.js";
 import { buildRoute } from "./route.js";
-import { clamp, sumOver } from "./series.js";
+import { clamp } from "./series.js";
 import { measureSteady } from "./steady/tripCurve.js";
 
 /** A trip shorter than this is analysed too quickly to be felt, so pausing would only slow it down. */
 const PAUSE_FROM_S = 1800;
-
-/** The share of the distance that a hybrid covered with its engine stopped. */
-const electricShare = ({ speedKmh, rpm }, { fuelType }) =>
-  fuelType === "hybrid"
-    ? sumOver(speedKmh.filter((_, t) => rpm[t] === 0)) / Math.max(1, sumOver(speedKmh))
-    : null;
 
 /**
  * Turns a trip's samples into everything that its report shows, or null when the trip is too short to keep.
@@ -27,7 +21,12 @@ export const analyseTrip = async ({ samples, vehicle, faultCodes = [] }, options
   if (!trip) return null;
 
   const { startT, engine, track, alongM, fuel, gaps, carried } = trip;
-  const measured = await measureSeries(trip.series, vehicle, { gapKm: gaps.km, source: fuel.source, pause });
+  const measured = await measureSeries(trip.series, vehicle, {
+    gapKm: gaps.km,
+    carriedS: carried?.gapS,
+    source: fuel.source,
+    pause,
+  });
   const { totals, breakdown, deductions, stretches, engineChecks, startCoolantC, perSecond } = measured;
   const series = { ...trip.series, accelMs2: perSecond.accelMs2, phase: perSecond.phase };
   await pause();
@@ -47,7 +46,6 @@ export const analyseTrip = async ({ samples, vehicle, faultCodes = [] }, options
     signals: [...electricalSignals(engine, codes), ...measured.signals],
     report: {
       ...{ breakdown, deductions, stretches, engineChecks, fuel, startCoolantC, timeline, gaps, carried },
-      electricShare: electricShare(series, vehicle),
       elevation: buildElevation(trip.heightNodes),
       steady: steady.curve,
     },

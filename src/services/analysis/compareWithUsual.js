@@ -1,9 +1,10 @@
 import { mean, sum } from "d3-array";
 import { median } from "../../utils/median.js";
-import { coveredKm, litresFor, modelledFor, splitLitres } from "./accountFor.js";
+import { modelledFor, splitLitres } from "./accountFor.js";
 import { CAUSE_OWNERS } from "./measuring/causeRules.js";
+import { appraise, areComparable, isComparable } from "./standing.js";
 
-const BASELINE_TRIPS = 5;
+export const COMPARED_TRIPS = 5;
 /**
  * Smaller differences, as shares of the usual consumption, are the ordinary scatter of traffic and weather. Each
  * lies where a whole percent is rounded up, so that two trips that show the same figure get the same verdict.
@@ -18,17 +19,27 @@ const OWNERS = { ...CAUSE_OWNERS, pace: "road" };
 export const trendOf = (difference, band) =>
   Math.abs(difference) <= band ? "same" : difference < 0 ? "better" : "worse";
 
+/**
+ * The litres of each cause are scaled to the trip's consumption, which may be that of a little less than the whole way.
+ * @returns {import("../shapes/explanation.js").Appraisal & Partial<import("../shapes/explanation.js").TripParts>}
+ */
 const priceParts = (sums, car) => {
-  const fuel = litresFor(sums, car);
-  const { byKind, steadyL } = splitLitres(sums, car, fuel);
-  const km = coveredKm(sums, fuel);
+  const appraisal = appraise(sums, car);
+  if (!isComparable(appraisal)) return { ...appraisal, car };
+  const { standing, fuel } = appraisal;
+  const { km, measures } = sums;
+  const { byKind: litres, steadyL } = splitLitres(sums, car, fuel);
+  litres.pace = steadyL;
+  const scale = (fuel.lPer100 * km) / (100 * fuel.totalL);
+  for (const kind in litres) litres[kind] *= scale;
   return {
     car,
+    standing,
+    fuel,
     km,
-    basis: fuel.basis,
-    measures: sums.measures,
-    lPer100: fuel.lPer100,
-    litres: { ...byKind, pace: steadyL },
+    measures,
+    litres,
+    chances: { speed: sums.fastRoadKm, waiting: measures.waiting.seconds + sums.switchedOffS },
     overModel: fuel.totalL / modelledFor(sums, car, fuel),
   };
 };
@@ -36,7 +47,6 @@ const priceParts = (sums, car) => {
 /** The rows of a list share most of their earlier trips, so each is priced once. */
 const priced = new WeakMap();
 
-/** A trip's consumption and its parts. */
 const partsOf = ({ sums }, car) => {
   if (priced.get(sums)?.car !== car) priced.set(sums, priceParts(sums, car));
   return priced.get(sums);
@@ -61,10 +71,34 @@ const usualMeasure = (kind, baseline, km) => {
   return measure;
 };
 
+const per100 = (trips, amountOf) => {
+  let [amount, km] = [0, 0];
+  for (const trip of trips) {
+    amount += amountOf(trip);
+    km += trip.km;
+  }
+  return (100 * amount) / km;
+};
+
+/**
+ * How much more one cause added on a trip than on `others`, and whose doing that is. High speed takes a fast road, and
+ * waiting a long halt. A fall is the road's if it comes mostly from having had fewer such chances:
+ * expected = the others' litres × own chances / their chances, and the driver earned only what lies below that.
+ */
+export const differenceIn = (kind, own, others) => {
+  const ownLPer100 = (100 * own.litres[kind]) / own.km;
+  const usualLPer100 = per100(others, ({ litres }) => litres[kind]);
+  const lPer100 = ownLPer100 - usualLPer100;
+  if (!(lPer100 < 0 && kind in own.chances)) return { lPer100, owner: OWNERS[kind] };
+  const chancesOf = ({ chances }) => chances[kind];
+  const expectedLPer100 = (usualLPer100 * per100([own], chancesOf)) / per100(others, chancesOf);
+  return { lPer100, owner: expectedLPer100 - ownLPer100 >= -lPer100 / 2 ? "driver" : "road" };
+};
+
 /** `trips` are measured ones, newest first. A battery makes a hybrid's trips scatter too far to tell. */
 const findLastingRest = (trips, car) => {
   if (car.family === "hybrid") return null;
-  const ratios = trips.map((trip) => partsOf(trip, car).overModel);
+  const ratios = trips.map(({ overModel }) => overModel);
   // Most trips end here, without a median.
   if (Math.min(...ratios.slice(0, LASTING_REST.trips)) < (1 + LASTING_REST.share) * Math.min(...ratios))
     return null;
@@ -77,54 +111,36 @@ const findLastingRest = (trips, car) => {
 };
 
 /**
- * The trip against up to five of the `earlier` ones whose fuel is known in the same way, weighted by distance.
+ * The trip against up to five of the `earlier` ones that it can be compared with, weighted by distance.
  * @returns {import("../shapes/explanation.js").Usual | null}
  */
-export const compareWithUsual = (trip, earlier, car, fuel) => {
-  if (fuel.basis === "partial" || fuel.lPer100 === null) return null;
-  const alike = [];
-  let skippedCount = 0;
-  for (const other of earlier) {
-    const its = other.sums && partsOf(other, car);
-    if (its?.basis === fuel.basis && its.lPer100 !== null) alike.push(other);
-    else if (its && its.basis !== fuel.basis && alike.length < BASELINE_TRIPS) skippedCount++;
-  }
+export const compareWithUsual = (trip, earlier, car) => {
+  const own = partsOf(trip, car);
+  const alike = earlier.filter((other) => areComparable(own, partsOf(other, car)));
   if (!alike.length) return null;
 
-  const own = partsOf(trip, car);
-  const baseline = alike.slice(0, BASELINE_TRIPS).map((other) => partsOf(other, car));
-  const usualKm = sum(baseline, ({ km }) => km);
-  const usualLPer100 = sum(baseline, ({ lPer100, km }) => lPer100 * km) / usualKm;
-  const differenceLPer100 = own.lPer100 - usualLPer100;
+  const parts = alike.map((other) => partsOf(other, car));
+  const baseline = parts.slice(0, COMPARED_TRIPS);
+  const usualLPer100 = per100(baseline, ({ fuel, km }) => (fuel.lPer100 * km) / 100);
+  const differenceLPer100 = own.fuel.lPer100 - usualLPer100;
   const causes = Object.keys(OWNERS).map((kind) => {
-    const lPer100 =
-      100 *
-      (own.litres[kind] / own.km -
-        baseline.reduce((total, other) => total + other.litres[kind], 0) / usualKm);
+    const { lPer100, owner } = differenceIn(kind, own, baseline);
     return {
       kind,
-      owner: OWNERS[kind],
+      owner,
       lPer100,
       measure: own.measures[kind],
       usualMeasure: usualMeasure(kind, baseline, own.km),
     };
   });
   return {
-    basis: fuel.basis,
-    tripCount: baseline.length,
-    earlier: baseline.map(({ km, lPer100 }, i) => {
-      const { id, startedAt, drivingScore } = alike[i];
-      return { id, startedAt, drivingScore, km, lPer100 };
-    }),
-    skippedCount,
+    tripIds: alike.slice(0, COMPARED_TRIPS).map(({ id }) => id),
     usualLPer100,
-    lPer100: own.lPer100,
     differenceLPer100,
-    differenceShare: usualLPer100 && differenceLPer100 / usualLPer100,
     trend: trendOf(differenceLPer100, DEAD_BAND.trip * usualLPer100),
     causes: causes.sort((a, b) => Math.abs(b.lPer100) - Math.abs(a.lPer100)),
     restLPer100: differenceLPer100 - sum(causes, ({ lPer100 }) => lPer100),
-    history: [own, ...baseline].map(({ km, litres }) => ({ km, litres })),
-    lastingRest: fuel.basis === "measured" ? findLastingRest([trip, ...alike], car) : null,
+    history: [own, ...baseline].map(({ km, litres, chances }) => ({ km, litres, chances })),
+    lastingRest: own.fuel.source === null ? null : findLastingRest([own, ...parts], car),
   };
 };

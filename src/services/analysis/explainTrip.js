@@ -1,8 +1,10 @@
 import { dot } from "../../utils/matrix.js";
 import { SMALLEST_L, accountFor, costOf } from "./accountFor.js";
 import { compareWithUsual } from "./compareWithUsual.js";
+import { compareWithRecent } from "./compareWithRecent.js";
 import { MAX_STRETCHES } from "./measuring/stretches.js";
 import { clamp } from "./series.js";
+import { correctCurve } from "./steady/tripCurve.js";
 
 /** Enough to find five that compare, and to see a rest that lasts. */
 export const EARLIER_TRIPS = 12;
@@ -58,17 +60,33 @@ const pickStretches = (candidates, { fuel, added }) => {
   return picked.slice(0, MAX_STRETCHES);
 };
 
+/** Every stored figure that rests on measured fuel, times the pump's correction. */
+const correctCharts = ({ trip, report, phases }, { correction }) => {
+  const corrected = (fuel) => fuel && fuel * (correction ?? 1);
+  const withLitres = (total) => ({ ...total, fuelL: corrected(total.fuelL) });
+  return {
+    timeline: { ...report.timeline, fuelRateLh: report.timeline.fuelRateLh?.map(corrected) ?? null },
+    breakdown: report.breakdown.map(withLitres),
+    phases: phases.map(withLitres),
+    gapFuelL: corrected(trip.gapFuelL),
+    steady: correctCurve(report.steady, correction),
+  };
+};
+
 /**
- * Why a trip took the fuel that it did, by the car as it is known now. The trip and the `earlier` ones, which are
- * of its vehicle and mode and newest first, each have `startedAt` and `sums`. `stretches` are its report's.
+ * What a trip's figures are worth and why it took the fuel that it did, by the car as it is known now. The trip and
+ * the `earlier` ones, which are of its vehicle and mode and newest first, each have `startedAt` and `sums`. Given the
+ * trip's stored `report` and `phases`, it also gives what only an opened report shows.
  * @returns {import("../shapes/explanation.js").Explanation}
  */
-export const explainTrip = ({ trip, earlier = [], car, stretches = [] }) => {
+export const explainTrip = ({ trip, earlier = [], car, report, phases }) => {
   const account = accountFor(trip, car);
   return {
     ...account,
-    usual: compareWithUsual(trip, earlier, car, account.fuel),
-    changes: findChanges(trip.sums, car, account),
-    stretches: pickStretches(stretches, account),
+    usual: compareWithUsual(trip, earlier, car),
+    changes: account.added ? findChanges(trip.sums, car, account) : [],
+    stretches: account.added && report ? pickStretches(report.stretches, account) : [],
+    recent: report ? compareWithRecent(trip, earlier, car) : null,
+    charts: report ? correctCharts({ trip, report, phases }, account.fuel) : null,
   };
 };

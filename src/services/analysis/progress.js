@@ -1,9 +1,10 @@
-import { range } from "d3-array";
+import { greatest, range, rollups, sum } from "d3-array";
 import { daysInWeek } from "date-fns/constants";
 import { dayOf, firstOfMonth, mondayOf } from "../../utils/calendar.js";
 import { priceAt } from "../car/pump.js";
-import { SHORTEST_CONSUMPTION_KM, coveredKm, litresFor, splitLitres } from "./accountFor.js";
+import { splitLitres } from "./accountFor.js";
 import { DEAD_BAND, trendOf } from "./compareWithUsual.js";
+import { SHORTEST_CONSUMPTION_KM, appraise, hasCauses, isComparable, showsEstimates } from "./standing.js";
 
 /** They also cover all of last month. */
 export const CHARTED_WEEKS = 12;
@@ -14,22 +15,28 @@ const COMPARED_WEEKS = 4;
 /** The Monday of the earliest of the `count` weeks that end with today's. */
 export const firstDayOf = (count, today) => mondayOf(today) - (count - 1) * daysInWeek;
 
-const entryOf = ({ startedAt, utcOffsetMin, distanceKm, sums }, car, today) => {
-  // After a flight west, a trip's own date can be tomorrow's.
-  const day = Math.min(today, dayOf(startedAt, utcOffsetMin));
+const entryOf = ({ startedAt, distanceKm, sums }, day, car) => {
   if (!sums) return { day, km: distanceKm ?? 0, isPending: true };
-  const fuel = litresFor(sums, car);
-  const { totalL, measuredL } = fuel;
+  const appraisal = appraise(sums, car);
+  const { totalL, estimatedL, source } = appraisal.fuel;
   return {
     day,
     km: sums.km,
-    fuelKm: coveredKm(sums, fuel),
     totalL,
-    measuredL: measuredL && sums.measured.source !== "pressure" ? measuredL : 0,
-    driverL: splitLitres(sums, car, fuel).driverL,
+    estimatedL,
+    source,
+    isComparable: isComparable(appraisal),
+    driverL: hasCauses(appraisal) ? splitLitres(sums, car, appraisal.fuel).driverL : 0,
     cost: totalL * priceAt(car, startedAt),
   };
 };
+
+/** After a flight west, a trip's own date can be tomorrow's. A later one comes from a wrong clock, and is in no week yet. */
+const entriesOf = (trips, car, today) =>
+  trips.flatMap((trip) => {
+    const day = dayOf(trip.startedAt, trip.utcOffsetMin);
+    return day > today + 1 ? [] : entryOf(trip, Math.min(today, day), car);
+  });
 
 /** @returns {import("../shapes/progress.js").Period} */
 const periodOf = (entries, isPriced, fromDay, toDay = Infinity) => {
@@ -43,10 +50,10 @@ const periodOf = (entries, isPriced, fromDay, toDay = Infinity) => {
       period.pendingCount++;
       continue;
     }
-    period.measuredL += entry.measuredL;
-    period.estimatedL += entry.totalL - entry.measuredL;
+    period.measuredL += entry.totalL - entry.estimatedL;
+    period.estimatedL += entry.estimatedL;
     period.cost += entry.cost;
-    fuelKm += entry.fuelKm;
+    fuelKm += entry.km;
     driverL += entry.driverL;
   }
   const per100 = (litres) => (fuelKm >= SHORTEST_CONSUMPTION_KM ? (100 * litres) / fuelKm : null);
@@ -61,14 +68,30 @@ const periodOf = (entries, isPriced, fromDay, toDay = Infinity) => {
 const isEnough = ({ tripCount, pendingCount, km, lPer100 }) =>
   tripCount - pendingCount >= ENOUGH.trips && km >= ENOUGH.km && lPer100 > 0;
 
-/** The driver's part is judged in litres for the distance. As a share, it would shrink whenever traffic got worse. */
-const courseOf = (lately, before) => ({
-  driver: trendOf(lately.driverLPer100 - before.driverLPer100, DEAD_BAND.part * before.lPer100),
-  fuel: trendOf(lately.lPer100 - before.lPer100, DEAD_BAND.trip * before.lPer100),
-  fuelShare: lately.lPer100 / before.lPer100 - 1,
-});
+/**
+ * The course is a verdict, so it rests on the trips that can be compared, and of those on the fuel source that
+ * covers most of the latest. The driver's part is judged in litres for the distance. As a share, it would shrink
+ * whenever traffic got worse.
+ */
+const courseOf = (entries, beforeDay, latelyDay) => {
+  const comparable = entries.filter((entry) => entry.isComparable);
+  const kmBySource = rollups(
+    comparable.filter(({ day }) => day >= latelyDay),
+    (some) => sum(some, ({ km }) => km),
+    ({ source }) => source,
+  );
+  const [source] = greatest(kmBySource, ([, km]) => km) ?? [];
+  const alike = comparable.filter((entry) => entry.source === source);
+  const [lately, before] = [periodOf(alike, false, latelyDay), periodOf(alike, false, beforeDay, latelyDay)];
+  if (!isEnough(lately) || !isEnough(before)) return null;
+  return {
+    driver: trendOf(lately.driverLPer100 - before.driverLPer100, DEAD_BAND.part * before.lPer100),
+    fuel: trendOf(lately.lPer100 - before.lPer100, DEAD_BAND.trip * before.lPer100),
+    fuelShare: lately.lPer100 / before.lPer100 - 1,
+  };
+};
 
-const judge = (weeks, between) => {
+const judge = (weeks, entries, between) => {
   const starts = weeks
     .filter(({ lPer100 }) => lPer100 !== null)
     .map(({ fromDay }) => fromDay)
@@ -77,8 +100,7 @@ const judge = (weeks, between) => {
   const latest = starts.findIndex((fromDay) => isEnough(between(fromDay)));
   const lately = between(starts.at(latest));
   const earlier = latest < 0 ? [] : starts.slice(latest + 1, latest + 1 + COMPARED_WEEKS);
-  const before = earlier.length > 0 && between(earlier.at(-1), lately.fromDay);
-  return { lately, course: before && isEnough(before) ? courseOf(lately, before) : null };
+  return { lately, course: earlier.length ? courseOf(entries, earlier.at(-1), lately.fromDay) : null };
 };
 
 /**
@@ -87,7 +109,7 @@ const judge = (weeks, between) => {
  * @returns {import("../shapes/progress.js").Progress}
  */
 export const progressOf = ({ trips, car, today, weekCount = CHARTED_WEEKS }) => {
-  const entries = trips.map((trip) => entryOf(trip, car, today));
+  const entries = entriesOf(trips, car, today);
   const between = (fromDay, toDay) => periodOf(entries, car.prices.length > 0, fromDay, toDay);
   const withBefore = (startOf) => ({
     now: between(startOf(today)),
@@ -99,10 +121,10 @@ export const progressOf = ({ trips, car, today, weekCount = CHARTED_WEEKS }) => 
   const first = all.findIndex(({ tripCount }) => tripCount > 0);
   const weeks = first < 0 ? [] : all.slice(first);
   return {
-    showsLitres: car.known.level !== "class",
+    showsLitres: showsEstimates(car),
     weeks,
     week: withBefore(mondayOf),
     month: withBefore(firstOfMonth),
-    ...judge(weeks, between),
+    ...judge(weeks, entries, between),
   };
 };

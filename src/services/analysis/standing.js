@@ -65,7 +65,7 @@ export const isIncomplete = ({ standing }) => standing === "partial" || standing
 export const hasCauses = ({ standing }) => standing === "whole" || standing === "partial";
 
 /** Only such a trip gets a verdict, or counts in another's. */
-export const isComparable = ({ standing, fuel }) => standing === "whole" && fuel.lPer100 !== null;
+export const isComparable = ({ standing, fuel }) => standing === "whole" && fuel.lPer100 > 0;
 
 /** Two sources can read the same drive differently, which is no difference between trips. */
 export const areComparable = (one, other) =>

@@ -1,9 +1,14 @@
 import { EARLIER_TRIPS, explainTrip } from "../analysis/explainTrip.js";
+import { learnCar } from "../car/learnCar.js";
 import { figuresOf } from "../storage/reportRepository.js";
 import { loadCar } from "./loadCar.js";
 import { analyseAgain, remakeIfStale, remakeReport } from "./reanalyse.js";
 
 const isCurrent = ({ sums }) => sums;
+
+/** A trip on which the car named another fuel may be another car's, so nothing known of its vehicle applies to it. */
+const carOf = (storage, trip) =>
+  trip.fuelInDoubt ? learnCar({ vehicle: trip }) : loadCar(storage, trip.vehicleId);
 
 /** What is stored of a trip, with the `earlier` ones that a complete trip is compared with. Null if it is gone. */
 const readWithEarlier = async (storage, tripId) => {
@@ -63,16 +68,10 @@ export const loadReport = async (storage, tripId, { pause, onWait } = {}) => {
   }
   if (!stored) return null;
   const { earlier, ...parts } = stored;
-  const { trip, report } = parts;
-  if (!report) return parts;
-  const car = await loadCar(storage, trip.vehicleId);
+  if (!parts.report) return parts;
+  const car = await carOf(storage, parts.trip);
   // One that is still stale is left out, so that versions never mix.
-  const explanation = explainTrip({
-    trip,
-    earlier: earlier.filter(isCurrent),
-    car,
-    stretches: report.stretches,
-  });
+  const explanation = explainTrip({ ...parts, earlier: earlier.filter(isCurrent), car });
   return { ...parts, car, explanation };
 };
 
@@ -87,9 +86,7 @@ export const loadPage = async (storage, options) => {
   for (const [index, trip] of trips.entries()) {
     const earlier = earlierOfEach[index];
     const isReady = isCurrent(trip) && earlier.every(isCurrent);
-    const explanation = isReady
-      ? explainTrip({ trip, earlier, car: await loadCar(storage, trip.vehicleId) })
-      : null;
+    const explanation = isReady ? explainTrip({ trip, earlier, car: await carOf(storage, trip) }) : null;
     rows.push({ ...trip, explanation });
   }
   return rows;

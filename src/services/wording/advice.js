@@ -93,6 +93,11 @@ const smallPartInWords = ({ driver, progress }, format) => {
 };
 
 export const wordNothingToChange = (finding, format) => {
+  if (finding.isBlamed)
+    return {
+      title: "Little to gain",
+      text: "Your own part was so little fuel that no change would save more than a trifle.",
+    };
   const { today, course } = finding.progress ?? {};
   return {
     title: [today, course].includes("better") ? "Keep it up" : "Nothing to change",

@@ -31,7 +31,7 @@ export const AI_REPORT_WORDING = {
     return { title, text: paragraph(`You scored ${format.count(finding.score, "point")}.`, text) };
   },
   recentAverage: ({ metric, average, tripCount }, { consumption, count }) => ({
-    title: "Your usual",
+    title: "Recent trips",
     text: `Your average over ${count(tripCount, "earlier trip")} is ${
       metric === "lPer100" ? consumption(average) : count(Math.round(average), "point")
     }.`,

@@ -40,13 +40,26 @@ const AS_USUAL = {
   ],
 };
 
+/** What can make a car burn more than the driving explains, and less. */
+const RESTS = {
+  plain: [
+    "A headwind, a load or air conditioning can do that.",
+    "A tailwind, mild weather or a lighter load can do that.",
+  ],
+  hybrid: [
+    "Charging the battery can do that, as can a headwind or a load.",
+    "Drawing on the battery can do that, as can a tailwind or mild weather.",
+  ],
+};
+
+const restInWords = ({ share }, { isHybrid }) => RESTS[isHybrid ? "hybrid" : "plain"][share > 0 ? 0 : 1];
+
 /** The headline has named the main reasons, so only a measure of one is worth another sentence. */
-const reasonInWords = (reason, { main }, format) => {
+const reasonInWords = (reason, finding, format) => {
+  const { main } = finding;
   if (!main.includes(reason.cause) || reason.evidence) return differenceInWords(reason, format);
   if (reason.cause !== "rest") return null;
-  return reason.share > 0
-    ? "A headwind, a load or air conditioning can do that."
-    : "A tailwind, mild weather or a lighter load can do that.";
+  return main.length === 1 ? restInWords(reason, finding) : differenceInWords(reason, format);
 };
 
 const offsetInWords = (offset, format) =>
@@ -63,9 +76,11 @@ const verdictInWords = ({ trend, share, estimated, main, reasons }, format) => {
   return HEADLINES[main.length](estimated ? `An estimated ${percent}` : percent, ...names)[way];
 };
 
-const ownDriving = ({ driver: { share, isUsual } }, format) => {
+/** Blame is given only together with something to do about it. */
+const ownDriving = ({ driver: { share, isUsual }, hasAdvice }, format) => {
   if (isUsual) return "Your own driving was as usual.";
   if (share === 0) return "In all, your own driving came out as usual.";
+  if (share > 0 && !hasAdvice) return "Your own part came to very little fuel.";
   const size = format.percent(Math.abs(share));
   return share > 0 ? `Your own driving added ${size}.` : `Your own driving saved ${size}.`;
 };
@@ -78,16 +93,25 @@ const LEADING = {
   crawling: "Crawling traffic added the most fuel.",
   hills: "Hills added the most fuel.",
   cold: "A cold engine added the most fuel.",
+  rest: "Something that the driving does not show added the most fuel.",
 };
 
 const causeInWords = (cause, format) => cause && wordCause(cause, format).text;
 
-/** The driver's part is left unsaid where it would only repeat the leading cause, or seem to outdo it. */
-const leadingAndOwn = ({ leading, driver }, format) => {
+/** The driver's part is left unsaid where it would only repeat the leading cause, seem to outdo it, or lead nowhere. */
+const leadingAndOwn = (finding, format) => {
+  const { leading, larger, driver, hasAdvice } = finding;
   const isNews =
     leading.owner === "driver" ? driver.causes.length > 1 : driver.share < Math.abs(leading.share);
-  return paragraph(causeInWords(leading, format), isNews && wordOwner(driver, format).text);
+  return paragraph(
+    causeInWords(leading, format),
+    leading.cause === "rest" && restInWords(leading, finding),
+    causeInWords(larger, format),
+    isNews && hasAdvice && wordOwner(driver, format).text,
+  );
 };
+
+const recordedWayInWords = (share, format) => `Only ${format.percent(share)} of the way was recorded.`;
 
 /** The hero's answer: `title` is its headline. */
 export const ANSWERS = {
@@ -103,7 +127,7 @@ export const ANSWERS = {
   farMore: ({ leading }, format) => ({
     title: "Several times your usual fuel.",
     text: paragraph(
-      "The trips before it used too little to compare cause by cause.",
+      "That is too far from your other trips to compare cause by cause.",
       causeInWords(leading, format),
     ),
   }),
@@ -115,19 +139,27 @@ export const ANSWERS = {
     title: `The road fell ${format.height(finding.dropM)}, and that did some of the work.`,
     text: leadingAndOwn(finding, format),
   }),
-  littleAdded: () => ({
+  littleAdded: ({ larger }, format) => ({
     title: "Nothing added much fuel.",
-    text: "The driving was close to the steadiest way of covering this distance.",
+    text: paragraph(
+      "The driving was close to the steadiest way of covering this distance.",
+      causeInWords(larger, format),
+    ),
   }),
-  partlyMeasured: ({ measuredShare, wholeTripL }, format) => ({
-    title: `Fuel was measured for only ${format.percent(measuredShare)} of the way.`,
+  partlyMeasured: ({ knownShare, hasReadings, wholeTripL }, format) => ({
+    title: hasReadings
+      ? `Fuel was measured for only ${format.percent(knownShare)} of the way.`
+      : recordedWayInWords(knownShare, format),
     text: paragraph(
       "So this trip is not compared with your others.",
       wholeTripL !== null && `The whole trip took an estimated ${format.fuel(wholeTripL)}.`,
     ),
   }),
-  mostlyMissing: ({ recordedS, durationS }, format) => ({
-    title: `Only ${format.duration(recordedS)} of this ${format.duration(durationS)} trip was recorded.`,
+  mostlyMissing: ({ recordedS, durationS, recordedWay }, format) => ({
+    title:
+      2 * recordedS < durationS
+        ? `Only ${format.duration(recordedS)} of this ${format.duration(durationS)} trip was recorded.`
+        : recordedWayInWords(recordedWay, format),
     text: "That is too little to say where the fuel went.",
   }),
   hardlyAnyFuel: ({ electricShare }, format) =>

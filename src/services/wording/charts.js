@@ -45,19 +45,28 @@ const hillsInWords = ({ shape, ending, climbM, endM, riseM }, { height }) => {
 export const wordHills = (finding, format) => ({ title: "Elevation", text: hillsInWords(finding, format) });
 
 const WHY_NOT_COMPARED = {
-  first: "There is no earlier trip like this one with this car yet. The next will be compared with it.",
+  first: "There is no earlier trip like this one with this car yet.",
+  inDoubt: "This may have been another car, so it is not compared with this one's trips.",
   partial: "Only part of this trip could be measured, so it is not compared with others.",
   short: "This trip is too short to compare with others.",
 };
 
-const averageInWords = ({ metric, value, average, earlier, skippedCount }, format) => {
+/** Without this, the bars would seem to argue with the answer. */
+const unlikeInWords = ({ unlikeCount, hasUsual }) =>
+  hasUsual
+    ? `Your usual leaves out ${unlikeCount} of them, whose fuel cannot be compared with this trip's.`
+    : "That is no verdict, since their fuel cannot be compared with this trip's.";
+
+const averageInWords = (finding, format) => {
+  const { metric, value, average, earlier, skippedCount, unlikeCount } = finding;
   const trips = format.count(earlier.length, "earlier trip");
   return paragraph(
     metric === "lPer100"
       ? `This trip took ${format.consumption(value)}, against ${format.consumption(average)} over ${trips}.`
       : `You scored ${Math.round(value)}, against ${Math.round(average)} over ${trips}. The score rates how you drove, not the fuel.`,
     skippedCount > 0 &&
-      `That leaves out ${format.count(skippedCount, "trip")} whose fuel was not known in the same way.`,
+      `That leaves out ${format.count(skippedCount, "trip")} with no figure for the whole way.`,
+    metric === "lPer100" && unlikeCount > 0 && unlikeInWords(finding),
   );
 };
 

@@ -25,6 +25,20 @@ export const wordFuelTotal = (finding, format) => {
   };
 };
 
+/**
+ * The trip's litres as a `figure` and its `label`, or null where it has none to show. Beside a cost they are the
+ * whole trip's, as that is.
+ */
+export const fuelInBrief = ({ fuelL, measuredShare, estimated, wholeTripL, cost }, format) => {
+  if (fuelL === null) return null;
+  if (measuredShare === null) return { figure: `about ${format.fuel(fuelL)}`, label: "Fuel (estimate)" };
+  const share = format.percent(measuredShare);
+  if (cost !== null && wholeTripL !== null)
+    return { figure: `about ${format.fuel(wholeTripL)}`, label: `Fuel, read for ${share} of the way` };
+  const label = measuredShare === 1 ? "Fuel used" : `Fuel over ${share} of the way`;
+  return { figure: format.fuel(fuelL), label: estimated ? `${label} (estimate)` : label };
+};
+
 const LOST_TO = {
   harsh: ({ harshCount }, points, format) =>
     `You lost ${points} to ${format.count(harshCount, "harsh move")}.`,

@@ -15,7 +15,12 @@ const coveredInWords = ({ mixed, measuredShare }, format) => {
     : `The car gave no fuel data for part of the way, so the measured fuel covers ${share} of the distance.`;
 };
 
-const READINGS = { engine: "fuel rate", airflow: "air flow", pressure: "intake pressure" };
+const READINGS = {
+  engine: "fuel rate",
+  airflow: "air flow",
+  pressure: "intake pressure",
+  otherApp: "logged fuel rate",
+};
 
 const DISBELIEVED = {
   stuck: (reading) => `The car's ${reading} reading did not follow the driving, so it was not used.`,
@@ -70,6 +75,10 @@ export const LIMITS = {
       "If it was not a tunnel or a garage, the phone's battery saving may have paused recording.",
     ),
   }),
+  interrupted: ({ km }, format) => ({
+    title: "Recording was interrupted",
+    text: `The phone moved ${format.distance(km)} meanwhile. That is not counted, since it may have been a walk.`,
+  }),
   carried: ({ km, seconds }, format) => ({
     title: "A ferry or a tow is left out",
     text: `The car moved ${format.distance(km)} in ${format.duration(seconds)} without its engine driving it. That is not counted as driving.`,
@@ -99,6 +108,10 @@ export const LIMITS = {
   fromPressure: () => ({
     title: "Fuel is estimated",
     text: "The fuel is estimated from the engine's size, speed and air pressure. That is good for comparing trips, but may differ from the pump.",
+  }),
+  fromOtherApp: () => ({
+    title: "Fuel is another app's figure",
+    text: "The fuel is the other app's own sum, not a reading from the car. It is only as good as that app's settings.",
   }),
   blend: ({ share }, format) => ({
     title: "Ethanol blend",

@@ -91,7 +91,7 @@ export const describeGear = ({ kmh, lowRpm, highRpm, savedShare, highShare }, fo
 };
 
 /** The car's answer in a few words, or why there is none. */
-export const describeStanding = ({ curve, missingFuel }, format) => {
+export const bestSpeedInBrief = ({ curve, missingFuel }, format) => {
   if (missingFuel) return missingFuel === "phone" ? "Needs a trip with an adapter" : "No fuel figures so far";
   if (curve.bestKmh === null) return NOT_ENOUGH;
   const { figure, unit } = bestSpeed(curve, format);

@@ -31,17 +31,20 @@ const groupsOf = (steps, { sizeOf, write, sentenceOf }) =>
 
 /** A chart spans at least this share of the fuel, so that a small step looks small. */
 const LEAST_SPAN_SHARE = 0.1;
-const ESTIMATED = "Estimated from your speed and the hills.";
+const captionFor = (source) => (source === null ? "Estimated from your speed and the hills." : "");
 
 /** The chart from the usual figure to this trip's. Its steps are percents, which add up in every unit system. */
-export const wordStepsFromUsual = ({ trend, share, estimated, tripCount, consumption, steps }, format) => {
+export const wordStepsFromUsual = (
+  { trend, share, estimated, source, tripCount, consumption, steps },
+  format,
+) => {
   const percentsOf = (step) => Math.round(step.share * 100);
   const write = (percents) => format.percent(percents / 100);
   const figureOf = (lPer100) =>
     estimated ? `about ${format.consumption(lPer100)}` : format.consumption(lPer100);
   return {
     title: trend === "same" ? "Against your usual trip" : "Why this trip differed",
-    text: estimated ? ESTIMATED : "",
+    text: captionFor(source),
     caveat:
       "Usual is the average of those earlier trips, scaled to this trip's distance. The percentages are of the fuel burnt.",
     chart: {
@@ -64,13 +67,13 @@ export const wordStepsFromUsual = ({ trend, share, estimated, tripCount, consump
 };
 
 /** Litres as they are written, which is how a reader adds them up. */
-const asWritten = (fuelL, { fuel }) => (Math.sign(fuelL) * fuel.number(Math.abs(fuelL))) / fuel.convert(1);
+const asWritten = (fuelL, { fuel }) => fuel.round(fuelL) / fuel.convert(1);
 
 /**
  * The same chart from steady driving: in litres, or in percents of the trip's fuel while litres are held back.
  * Steady driving is what the steps leave, so it takes up their rounding and the causes too small to name.
  */
-export const wordStepsFromSteady = ({ to, steps }, format) => {
+export const wordStepsFromSteady = ({ source, to, steps }, format) => {
   const [sizeOf, write, rounded] =
     to.fuelL === null
       ? [({ share }) => Math.round(share * 100), (percents) => format.percent(percents / 100), Math.round]
@@ -79,7 +82,7 @@ export const wordStepsFromSteady = ({ to, steps }, format) => {
   const steady = rounded(sizeOf(to)) - sum(groups, ({ rows }) => rounded(sum(rows, ({ size }) => size)));
   return {
     title: "What added fuel",
-    text: to.estimated ? ESTIMATED : "",
+    text: captionFor(source),
     chart: {
       from: { label: "Steady driving", figure: write(Math.max(0, steady)) },
       to: {

@@ -167,7 +167,15 @@ describe("a later trip says why it differed", () => {
     expect(onBattery.answer[0].title).toBe("The battery did most of the work.");
     expect([...onBattery.cause, ...onBattery.nextStep]).toEqual([]);
     const onFuel = await afterFive(electric, withFuel(OPEN_ROAD), { vehicle });
-    expect(onFuel.answer[0].title).toBe("Several times your usual fuel.");
+    expect(said(onFuel.answer)).not.toMatch(/usual/);
+    expect(onFuel.comparison[0].text).toMatch(/over 5 earlier trips\. That is no verdict/);
+  });
+
+  test("a trip that is far from its usual gets no percentage", async () => {
+    const story = await afterFive(withFuel(hop(60, 120)), withFuel([...steady(0, 1800), ...hop(60, 120)]));
+    expect(said(story.answer)).toMatch(
+      /^Several times your usual fuel\. .* Long waits with the engine running/,
+    );
   });
 });
 

@@ -1,43 +1,34 @@
 import { greatest, sum } from "d3-array";
 import { amountOf, isNoticeable, wholePercent } from "./amounts.js";
-import { canNameCauses, endHeightM, knowsEngine } from "./tripFacts.js";
+import { endHeightM, knowsEngine } from "./tripFacts.js";
 
 /** With no cause this large, the news is that nothing added much. */
 const LEADING_SHARE = 0.05;
 /** A trip that ends this far down was a descent, whatever else happened on it. */
 const DESCENT_M = 100;
 
-/** The share of the way that has measured fuel, in whole percents and never 0. */
-export const measuredShareOf = ({ fuelShare }) =>
-  fuelShare === null ? null : Math.max(0.01, wholePercent(fuelShare));
-
-/** The trip's litres: measured, or else estimated where they may be shown. */
+/** The trip's litres: measured, or else estimated where they may be shown. The cost is the whole trip's. */
 export const fuelTotal = (stored) => {
-  const {
-    trip,
-    report,
-    explanation: { fuel },
-  } = stored;
+  const { fuel } = stored.explanation;
   const whole = amountOf(fuel.totalL, stored);
-  const isMeasured = fuel.measuredL !== null;
-  const fuelL = isMeasured ? fuel.measuredL : whole.fuelL;
+  const fuelL = fuel.measuredL ?? whole.fuelL;
   return {
     kind: "fuelTotal",
     topic: "total",
     fuelL,
     lPer100: fuelL === null ? null : fuel.lPer100,
+    measuredShare: fuel.source === null ? null : fuel.knownShare,
+    estimated: fuel.isEstimate,
+    wholeTripL: whole.fuelL === fuelL ? null : whole.fuelL,
     cost: whole.cost,
     isCostEstimated: whole.estimated,
-    measuredShare: isMeasured ? measuredShareOf(trip) : null,
-    estimated: !isMeasured || report.fuel?.source === "pressure",
-    wholeTripL: fuel.basis === "partial" ? whole.fuelL : null,
   };
 };
 
 /** What added fuel to steady driving, the largest first. Only hills can take some away. */
 export const causesOf = (stored) => {
   const { fuel, added } = stored.explanation;
-  if (!canNameCauses(stored)) return [];
+  if (!added) return [];
   return added.causes
     .filter(({ fuelL }) => isNoticeable(fuelL, fuel))
     .map(({ kind, owner, fuelL, measure }) => ({
@@ -59,7 +50,7 @@ const totalOf = (causes, stored) => ({
 
 /** What the driver's causes added together, and the road's. */
 export const ownersOf = (causes, stored) =>
-  canNameCauses(stored)
+  stored.explanation.added
     ? ["driver", "road"].map((owner) => {
         const owned = causes.filter((cause) => cause.owner === owner && cause.share > 0);
         return {
@@ -72,27 +63,44 @@ export const ownersOf = (causes, stored) =>
       })
     : [];
 
-/** From steady driving to this trip. */
-export const stepsFromSteady = (causes, stored) => {
+/** The causes, and what they leave unexplained: the bars from steady driving to this trip. */
+export const barsOf = (causes, stored) => {
   const { fuel, added } = stored.explanation;
-  const rest = { cause: "rest", owner: null, ...amountOf(added.restL, stored) };
-  const steps = [...causes, ...(isNoticeable(added.restL, fuel) ? [rest] : [])];
-  return {
-    kind: "stepsFromSteady",
-    topic: "steps",
-    to: amountOf(fuel.totalL, stored),
-    steps: steps.map((step) => ({ ...step, share: wholePercent(step.share) })),
-  };
+  return added && isNoticeable(added.restL, fuel)
+    ? [...causes, { cause: "rest", owner: null, ...amountOf(added.restL, stored) }]
+    : causes;
+};
+
+export const stepsFromSteady = (bars, stored) => ({
+  kind: "stepsFromSteady",
+  topic: "steps",
+  source: stored.explanation.fuel.source,
+  to: amountOf(stored.explanation.fuel.totalL, stored),
+  steps: bars.map((bar) => ({ ...bar, share: wholePercent(bar.share) })),
+});
+
+/** The chart's largest bar of either sign, if it is large enough that no answer may pass it over. */
+export const largestOf = (bars) => {
+  const largest = greatest(bars, ({ share }) => Math.abs(share));
+  return Math.abs(largest?.share) >= LEADING_SHARE ? largest : null;
 };
 
 /** The answer for a trip with nothing to compare it with: what mattered most on it. */
-export const overSteady = (causes, [driver], { report }) => {
-  const downhill = causes.find(({ share }) => share < 0);
+export const overSteady = (bars, [driver], { report }) => {
+  const answer = (kind, leading, figures) => {
+    const largest = largestOf(bars);
+    return {
+      kind,
+      topic: "answer",
+      leading,
+      larger: largest === leading ? null : largest,
+      driver,
+      ...figures,
+    };
+  };
+  const downhill = bars.find(({ cause, share }) => cause === "hills" && share < 0);
   const dropM = -endHeightM(report);
-  if (dropM >= DESCENT_M && downhill)
-    return { kind: "descent", topic: "answer", dropM, leading: downhill, driver };
-  const leading = greatest(causes, ({ share }) => share);
-  return leading?.share >= LEADING_SHARE
-    ? { kind: "leadingCause", topic: "answer", leading, driver }
-    : { kind: "littleAdded", topic: "answer" };
+  if (dropM >= DESCENT_M && downhill) return answer("descent", downhill, { dropM });
+  const leading = largestOf(bars.filter(({ share }) => share > 0));
+  return answer(leading ? "leadingCause" : "littleAdded", leading);
 };

@@ -20,13 +20,13 @@ export const isNoticeableShare = (share) => share >= LEAST.share;
 export const isNoticeable = (fuelL, { totalL }) =>
   Math.abs(fuelL) > Math.max(LEAST.fuelL, LEAST.share * totalL);
 
-const costOf = (fuelL, { pricePerL }) =>
+const noticeableCost = (fuelL, { pricePerL }) =>
   Math.abs(fuelL * pricePerL) > LEAST.cost ? fuelL * pricePerL : null;
 
 /** @returns {import("../../shapes/findings.js").Amount} */
-export const amountOf = (fuelL, { explanation: { fuel }, report }) => ({
+export const amountOf = (fuelL, { explanation: { fuel } }) => ({
   fuelL: fuel.showsLitres ? fuelL : null,
   share: fuelL / fuel.totalL,
-  cost: fuel.showsLitres ? costOf(fuelL, fuel) : null,
-  estimated: fuel.basis !== "measured" || report.fuel?.source === "pressure",
+  cost: fuel.showsLitres ? noticeableCost(fuelL, fuel) : null,
+  estimated: fuel.estimatedL > 0,
 });

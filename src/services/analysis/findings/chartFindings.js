@@ -1,21 +1,17 @@
 import { max, maxIndex, sum } from "d3-array";
 import { SECONDS_PER_HOUR } from "../motion.js";
-import { measuredShareOf } from "./addedFindings.js";
+import { isIncomplete } from "../standing.js";
 import { isNoticeableShare } from "./amounts.js";
 import { endHeightM, secondsIn } from "./tripFacts.js";
-import { verdictOf } from "./usualFindings.js";
 
 const LEVEL_M = 10;
 /** A consumption is quoted for a phase only over this distance. */
 const FAR_ENOUGH_KM = 0.5;
 const STANDING_PARTS = ["idle", "stopped", "engineOff"];
 
-const corrected = (values, { correction }) => values.map((value) => value && value * (correction ?? 1));
-
-/** Each chart's finding holds the figures that are drawn, true to the pump, so its sentence quotes the same ones. */
-const timeline = ({ trip, report, explanation: { fuel } }) => {
-  const drawn = { ...report.timeline };
-  if (drawn.fuelRateLh) drawn.fuelRateLh = corrected(drawn.fuelRateLh, fuel);
+/** Each chart's finding holds the figures that are drawn, so its sentence quotes the same ones. */
+const timeline = ({ trip, report, explanation }) => {
+  const drawn = explanation.charts.timeline;
   const peak = maxIndex(drawn.fuelRateLh ?? []);
   const movingS = Math.max(1, trip.durationS - secondsIn(report, ...STANDING_PARTS));
   return {
@@ -35,9 +31,9 @@ const consumptionIn = (totals, ...parts) => {
   return km >= FAR_ENOUGH_KM ? (sum(chosen, ({ fuelL }) => fuelL) / km) * 100 : null;
 };
 
-const phases = ({ trip, report, explanation: { fuel } }) => {
+const phases = ({ explanation: { fuel, charts } }) => {
   const basis = fuel.measuredL > 0 ? "fuel" : "time";
-  const totals = report.breakdown.map((total) => ({ ...total, fuelL: total.fuelL * (fuel.correction ?? 1) }));
+  const totals = charts.breakdown;
   const sizeOf = ({ fuelL, seconds }) => (basis === "fuel" ? fuelL : seconds);
   const total = sum(totals, sizeOf);
   return {
@@ -45,7 +41,7 @@ const phases = ({ trip, report, explanation: { fuel } }) => {
     topic: "phases",
     basis,
     total,
-    isWhole: basis === "time" || measuredShareOf(trip) === 1,
+    isWhole: basis === "time" || fuel.knownShare === 1,
     slices: totals
       .map((each) => ({ part: each.part, size: sizeOf(each), share: sizeOf(each) / total }))
       .filter(({ share }) => isNoticeableShare(share))
@@ -72,27 +68,19 @@ const shapeOfRoad = ({ trip: { climbM, gapS }, report }) => {
   return { shape: isHilly ? "hilly" : "even", ending, ...figures };
 };
 
-/** Measured fuel is compared as consumption, and a trip without it by its score. */
-const comparison = ({ trip, explanation }) => {
-  const { fuel, usual } = explanation;
+const whyNotCompared = ({ trip, explanation }) => {
+  if (trip.fuelInDoubt) return "inDoubt";
+  if (isIncomplete(explanation)) return "partial";
+  return explanation.fuel.lPer100 === null ? "short" : "first";
+};
+
+const comparison = (stored) => {
+  const { recent, usual } = stored.explanation;
   const finding = { kind: "comparison", topic: "comparison" };
-  const verdict = verdictOf(trip, explanation);
-  if (!verdict) {
-    const isUnfit = Boolean(usual) || fuel.basis === "partial";
-    return { ...finding, whyNot: isUnfit ? "partial" : fuel.lPer100 === null ? "short" : "first" };
-  }
-  const metric = usual.basis === "measured" ? "lPer100" : "drivingScore";
-  const scored =
-    sum(usual.earlier, ({ drivingScore, km }) => drivingScore * km) / sum(usual.earlier, ({ km }) => km);
-  return {
-    ...finding,
-    metric,
-    verdict,
-    value: metric === "lPer100" ? usual.lPer100 : trip.drivingScore,
-    average: metric === "lPer100" ? usual.usualLPer100 : scored,
-    earlier: usual.earlier.map((other) => ({ startedAt: other.startedAt, value: other[metric] })),
-    skippedCount: usual.skippedCount,
-  };
+  if (!recent) return { ...finding, whyNot: whyNotCompared(stored) };
+  const { metric, value, average, earlier, skippedCount } = recent;
+  const unlikeCount = earlier.filter(({ id }) => !usual?.tripIds.includes(id)).length;
+  return { ...finding, metric, value, average, earlier, skippedCount, unlikeCount, hasUsual: usual !== null };
 };
 
 export const chartFindings = (stored) => [

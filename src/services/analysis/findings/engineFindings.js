@@ -11,13 +11,13 @@ export const scoreOf = ({ trip, report, explanation }) => ({
   harshCount: trip.harshCount,
   idleS: trip.idleS,
   knowsEngine: knowsEngine(report),
-  styleCostL: explanation.added.styleCostL,
+  styleCostL: explanation.styleCostL,
 });
 
 /** A trip whose tile shows estimated litres in place of the style cost has that under its score. */
-export const styleCostOf = ({ explanation: { fuel, added } }) =>
-  fuel.basis === "estimated" && fuel.showsLitres && isNoticeable(added.styleCostL, fuel)
-    ? [{ kind: "styleCost", topic: "score", fuelL: added.styleCostL }]
+export const styleCostOf = ({ explanation: { fuel, styleCostL } }) =>
+  fuel.source === null && fuel.showsLitres && isNoticeable(styleCostL, fuel)
+    ? [{ kind: "styleCost", topic: "score", fuelL: styleCostL }]
     : [];
 
 /** The signals first, since they may need acting on, then how the engine warmed up. */
@@ -29,8 +29,12 @@ export const engineFindings = ({ trip: { coldStart, warmupS }, report, signals }
 ];
 
 /** What else the engine told of the fuel. */
-export const asidesOf = ({ report: { electricShare, fuel } }) =>
+export const asidesOf = ({ report: { fuel }, explanation: { shares } }) =>
   [
-    electricShare >= NOTABLE_ELECTRIC_SHARE && { kind: "battery", topic: "aside", share: electricShare },
+    shares.electricWay >= NOTABLE_ELECTRIC_SHARE && {
+      kind: "battery",
+      topic: "aside",
+      share: shares.electricWay,
+    },
     fuel?.ceilingL > 0 && { kind: "ceiling", topic: "aside", fuelL: fuel.ceilingL },
   ].filter(Boolean);

@@ -1,33 +1,60 @@
-import { causesOf, fuelTotal, overSteady, ownersOf, stepsFromSteady } from "./addedFindings.js";
-import { changesOf, nextStepOf, stretchesOf } from "./adviceFindings.js";
+import {
+  barsOf,
+  causesOf,
+  fuelTotal,
+  largestOf,
+  overSteady,
+  ownersOf,
+  stepsFromSteady,
+} from "./addedFindings.js";
+import { blamedBy, changesOf, nextStepOf, stretchesOf } from "./adviceFindings.js";
 import { chartFindings } from "./chartFindings.js";
 import { asidesOf, engineFindings, scoreOf, styleCostOf } from "./engineFindings.js";
 import { limitFindings } from "./limitFindings.js";
-import { canNameCauses, drivenTimeOf, isMostlyGap, ranOnBattery } from "./tripFacts.js";
+import { drivenTimeOf } from "./tripFacts.js";
 import { againstUsual, lastingRest, stepsFromUsual, verdictOf } from "./usualFindings.js";
 
-/** The first of these that applies is the report's answer. */
-const answerOf = ({ total, verdict, usualSteps, causes, owners }, stored) => {
-  const { trip, explanation } = stored;
-  const answer = (kind, figures) => ({ kind, topic: "answer", ...figures });
-  const { gapS, durationS } = drivenTimeOf(stored);
-  if (isMostlyGap({ gapS, durationS }))
-    return answer("mostlyMissing", { recordedS: durationS - gapS, durationS: trip.durationS });
-  if (explanation.fuel.basis === "partial")
-    return answer("partlyMeasured", { measuredShare: total.measuredShare, wholeTripL: total.wholeTripL });
-  if (ranOnBattery(stored))
-    return answer("hardlyAnyFuel", { electricShare: stored.report.electricShare ?? null });
-  if (usualSteps) return againstUsual(verdict, usualSteps);
-  if (verdict) return answer("farMore", { leading: causes[0] ?? null });
-  return overSteady(causes, owners, stored);
+const answer = (kind, figures) => ({ kind, topic: "answer", ...figures });
+
+/** By the trip's standing. */
+const ANSWERS = {
+  mostlyMissing: (_found, stored) => {
+    const { gapS, durationS } = drivenTimeOf(stored);
+    const { recordedWay } = stored.explanation.shares;
+    return answer("mostlyMissing", { recordedS: durationS - gapS, durationS, recordedWay });
+  },
+  partial: ({ total }, { explanation: { fuel } }) =>
+    answer("partlyMeasured", {
+      knownShare: fuel.knownShare,
+      hasReadings: fuel.source !== null,
+      wholeTripL: total.wholeTripL,
+    }),
+  battery: (_found, { explanation }) =>
+    answer("hardlyAnyFuel", { electricShare: explanation.shares.electricWay }),
+  whole: ({ verdict, usualSteps, bars, owners }, stored) => {
+    const isHybrid = stored.explanation.shares.electricWay !== null;
+    if (usualSteps) return { ...againstUsual(verdict, usualSteps), isHybrid };
+    if (verdict) return answer("farMore", { leading: largestOf(bars) });
+    return { ...overSteady(bars, owners, stored), isHybrid };
+  },
 };
 
-const stepsOf = ({ total, verdict, usualSteps, causes }, stored) => {
-  if (!canNameCauses(stored)) return [];
-  if (!usualSteps) return [stepsFromSteady(causes, stored)];
-  const { usualLPer100, lPer100, tripCount } = stored.explanation.usual;
-  const consumption = total.lPer100 === null ? null : { usualLPer100, lPer100 };
-  return [{ kind: "stepsFromUsual", topic: "steps", ...verdict, tripCount, consumption, steps: usualSteps }];
+const stepsOf = ({ total, verdict, usualSteps, bars }, stored) => {
+  const { added, fuel, usual } = stored.explanation;
+  if (!added) return [];
+  if (!usualSteps) return [stepsFromSteady(bars, stored)];
+  return [
+    {
+      kind: "stepsFromUsual",
+      topic: "steps",
+      ...verdict,
+      source: fuel.source,
+      tripCount: usual.tripIds.length,
+      consumption:
+        total.lPer100 === null ? null : { usualLPer100: usual.usualLPer100, lPer100: total.lPer100 },
+      steps: usualSteps,
+    },
+  ];
 };
 
 /**
@@ -36,19 +63,21 @@ const stepsOf = ({ total, verdict, usualSteps, causes }, stored) => {
  * @returns {import("../../shapes/findings.js").Finding[]}
  */
 export const drivingFindingsOf = (stored) => {
-  const { trip, explanation } = stored;
+  const { explanation } = stored;
   const total = fuelTotal(stored);
-  const verdict = verdictOf(trip, explanation);
+  const verdict = verdictOf(explanation);
   const usualSteps = verdict?.share == null ? null : stepsFromUsual(explanation.usual);
   const causes = causesOf(stored);
   const owners = ownersOf(causes, stored);
-  const changes = changesOf(causes, usualSteps, stored);
-  const stretches = stretchesOf(causes, stored);
-  const found = { total, verdict, usualSteps, causes, owners, changes, stretches };
+  const found = { total, verdict, usualSteps, causes, bars: barsOf(causes, stored), owners };
+  const told = ANSWERS[explanation.standing](found, stored);
+  const blamed = blamedBy(told, usualSteps);
+  const changes = changesOf({ causes, usualSteps, blamed }, stored);
+  const stretches = stretchesOf(causes, changes, stored);
   return [
-    answerOf(found, stored),
+    { ...told, hasAdvice: changes.length > 0 },
     ...stepsOf(found, stored),
-    ...nextStepOf(found, stored),
+    ...nextStepOf({ changes, stretches, owners, usualSteps, blamed }, stored),
     ...(usualSteps ? lastingRest(explanation) : []),
     ...stretches,
     total,

@@ -1,4 +1,4 @@
-import { measuredShareOf } from "./addedFindings.js";
+import { isIncomplete } from "../standing.js";
 import { wholePercent } from "./amounts.js";
 import { drivenTimeOf } from "./tripFacts.js";
 
@@ -6,7 +6,10 @@ import { drivenTimeOf } from "./tripFacts.js";
 const NOTABLE_GAP_S = 30;
 const NOTABLE_GAP_KM = 0.1;
 
-/** A `warning` is about this trip. A `footnote` holds for every trip that is recorded in the same way. */
+/**
+ * A `warning` is about this trip. A `caption` goes with its litres, and a `footnote` holds for every trip that is
+ * recorded in the same way.
+ */
 const limit = (kind, weight, figures) => ({ kind, topic: "limit", weight, ...figures });
 
 const ending = ({ trip }) => trip.endedBy === "interrupted" && limit("cutShort", "warning");
@@ -20,15 +23,15 @@ const gaps = (stored) => {
   );
 };
 
+const interrupted = ({ report: { gaps } }) =>
+  gaps.uncountedKm > 0 && limit("interrupted", "warning", { km: gaps.uncountedKm });
+
 const carried = ({ report }) => report.carried && limit("carried", "warning", report.carried);
 
-const coverage = ({ trip, explanation: { fuel } }) =>
-  fuel.measuredL !== null &&
-  (trip.mixed || fuel.basis === "partial") &&
-  limit("coverage", "warning", {
-    mixed: trip.mixed,
-    measuredShare: measuredShareOf(trip),
-  });
+const coverage = ({ trip: { mixed }, explanation }) =>
+  explanation.fuel.source !== null &&
+  (mixed || (isIncomplete(explanation) && explanation.fuel.knownShare < 1)) &&
+  limit("coverage", "warning", { mixed, measuredShare: explanation.fuel.knownShare });
 
 const rejected = ({ report: { fuel } }) =>
   fuel.rejected.length > 0 && limit("rejected", "warning", { ...fuel.rejected[0], usedInstead: fuel.source });
@@ -42,20 +45,37 @@ const estimate = ({ report: { fuel }, explanation }) =>
     rangeL: explanation.fuel.showsLitres ? explanation.fuel.rangeL : null,
   });
 
-const pressure = ({ report: { fuel } }) => fuel.source === "pressure" && limit("fromPressure", "footnote");
+const pressure = ({ explanation: { fuel } }) =>
+  fuel.source === "pressure" && limit("fromPressure", "footnote");
+
+const otherApp = ({ explanation: { fuel } }) =>
+  fuel.source === "otherApp" && limit("fromOtherApp", "caption");
 
 const blend = ({ report: { fuel } }) =>
   fuel.ethanolPct > 0 && limit("blend", "footnote", { share: fuel.ethanolPct / 100 });
 
 const correction = ({ explanation: { fuel } }) =>
   fuel.correction !== null &&
-  limit("corrected", "correction", {
+  limit("corrected", "caption", {
     share: wholePercent(fuel.correction - 1),
-    estimated: fuel.measuredL === null,
+    estimated: fuel.isEstimate,
   });
 
 /** How far to trust the figures. */
 export const limitFindings = (stored) =>
-  [ending, gaps, carried, coverage, rejected, diesel, estimate, pressure, blend, correction]
+  [
+    ending,
+    gaps,
+    interrupted,
+    carried,
+    coverage,
+    rejected,
+    diesel,
+    estimate,
+    pressure,
+    otherApp,
+    blend,
+    correction,
+  ]
     .map((find) => find(stored))
     .filter(Boolean);

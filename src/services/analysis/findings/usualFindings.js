@@ -1,8 +1,7 @@
 import { sum } from "d3-array";
 import { wholePercent, wholePercents } from "./amounts.js";
-import { isMostlyGap } from "./tripFacts.js";
 
-/** Against a usual figure this many times smaller, as after trips on a battery, percentages say nothing. */
+/** Against a usual figure this many times smaller, as after a long descent, percentages say nothing. */
 const FAR_MORE_TIMES = 3;
 /** A cause is "mostly" the reason from this share of the difference. */
 const MOSTLY_SHARE = 0.5;
@@ -48,17 +47,15 @@ const evidenceOf = ({ kind, lPer100, measure, usualMeasure }) => {
   return null;
 };
 
-/**
- * Whether the trip took more fuel than usual, or null where nothing can be said. `share` is null where the two are
- * too far apart for one. The list's arrow and the report's answer both come from here.
- */
-export const verdictOf = (trip, { usual }) => {
-  if (!usual || isMostlyGap(trip)) return null;
-  const isFarMore = usual.trend === "worse" && usual.lPer100 > FAR_MORE_TIMES * usual.usualLPer100;
+/** The usual's verdict as it is told, or null with none. `share` is null where the two are too far apart for one. */
+export const verdictOf = ({ fuel, usual }) => {
+  if (!usual) return null;
+  const { trend, usualLPer100, differenceLPer100 } = usual;
+  const isFarMore = fuel.lPer100 > FAR_MORE_TIMES * usualLPer100;
   return {
-    trend: usual.trend,
-    share: isFarMore ? null : wholePercent(usual.differenceShare),
-    estimated: usual.basis === "estimated",
+    trend,
+    share: isFarMore ? null : wholePercent(differenceLPer100 / usualLPer100),
+    estimated: fuel.isEstimate,
   };
 };
 
@@ -69,42 +66,43 @@ export const stepsFromUsual = ({ causes, restLPer100, usualLPer100 }) => {
     { cause: "rest", owner: null, evidence: null },
   ];
   const sizes = [...causes.map(({ lPer100 }) => lPer100), restLPer100];
-  const shares = wholePercents(sizes.map((lPer100) => (usualLPer100 ? lPer100 / usualLPer100 : 0)));
+  const shares = wholePercents(sizes.map((lPer100) => lPer100 / usualLPer100));
   return steps
     .map((step, i) => ({ ...step, share: shares[i] }))
     .filter(({ share }) => share !== 0)
     .sort((a, b) => Math.abs(b.share) - Math.abs(a.share));
 };
 
+export const isDrivers = ({ owner }) => owner === "driver";
+
 export const isTelling = ({ share }) => Math.abs(share) >= TELLING_SHARE;
 
 /**
- * The `reasons` worth a sentence, and of those the `main` one or two that make up most of the difference. Where the
- * driver's figure would outdo the verdict's, `offset` is what pushed back. A trip that came out as usual has the
- * two that cancelled.
+ * The `reasons` worth a sentence, and of those the `main` one or two that make up most of the difference. `offset` is
+ * what pushed back, where it is the chart's largest bar or the driver's figure would outdo the verdict's. A trip that
+ * came out as usual has the two that cancelled.
  */
 const reasonsOf = (steps, { trend, share }) => {
   const towards = (sign) => steps.filter((step) => isTelling(step) && step.share * sign > 0);
   if (trend === "same")
     return { main: [], reasons: [1, -1].flatMap((sign) => towards(sign).slice(0, 1)), offset: null };
-  const pushing = towards(share).slice(0, MOST_REASONS);
+  const [pushing, [against = null]] = [towards(share), towards(-share)];
   const partOf = (some) => sum(some, (step) => step.share) / share;
   const largest = pushing.slice(0, 1);
-  if (partOf(largest) >= MOSTLY_SHARE) {
-    const isOutdone = partOf(largest) > 1 && largest[0].owner === "driver";
-    return { main: [largest[0].cause], reasons: largest, offset: (isOutdone && towards(-share)[0]) || null };
-  }
-  const named = towards(share)
-    .filter(({ owner }) => owner)
-    .slice(0, MOST_REASONS);
-  return partOf(named) >= MOSTLY_SHARE
-    ? { main: named.map(({ cause }) => cause), reasons: named, offset: null }
-    : { main: [], reasons: pushing, offset: null };
+  // A cause with a name says more than the rest does, so the rest is told only where it is the largest.
+  const pair = pushing.filter((step, rank) => step.owner || rank === 0).slice(0, MOST_REASONS);
+  const main = [largest, pair].find((some) => partOf(some) >= MOSTLY_SHARE);
+  const isOutdone = partOf(largest) > 1 && isDrivers(largest[0]);
+  return {
+    main: main?.map(({ cause }) => cause) ?? [],
+    reasons: main ?? pushing.slice(0, MOST_REASONS),
+    offset: isOutdone || against === steps[0] ? against : null,
+  };
 };
 
 /** The answer to "why did this trip differ?" */
 export const againstUsual = (verdict, steps) => {
-  const own = steps.filter(({ owner }) => owner === "driver");
+  const own = steps.filter(isDrivers);
   const share = wholePercent(sum(own, (step) => step.share));
   return {
     kind: "againstUsual",

@@ -1,0 +1,35 @@
+import { sum } from "d3-array";
+import { COMPARED_TRIPS } from "./compareWithUsual.js";
+import { appraise, isIncomplete } from "./standing.js";
+
+/**
+ * The comparison bar: the trip's consumption, or its score where no fuel was measured, beside that of the five trips
+ * before it, weighted by distance. Unlike the usual it gives no verdict, so it passes over only those that have no such
+ * figure for the whole way.
+ * @returns {import("../shapes/explanation.js").Recent | null}
+ */
+export const compareWithRecent = (trip, earlier, car) => {
+  const metric = trip.sums.measured ? "lPer100" : "drivingScore";
+  const barOf = ({ id, startedAt, drivingScore, sums }) => {
+    const appraisal = appraise(sums, car);
+    const [value, asMeasured] =
+      metric === "lPer100" ? [appraisal.fuel.lPer100, sums.measured?.lPer100] : [drivingScore, drivingScore];
+    return isIncomplete(appraisal) || asMeasured == null
+      ? null
+      : { id, startedAt, km: sums.km, value, asMeasured };
+  };
+  const own = barOf(trip);
+  const all = own ? earlier.map(barOf) : [];
+  const bars = all.filter(Boolean).slice(0, COMPARED_TRIPS);
+  if (!bars.length) return null;
+  const meanOf = (name) => sum(bars, (bar) => bar[name] * bar.km) / sum(bars, ({ km }) => km);
+  const reach = Math.max(COMPARED_TRIPS, all.indexOf(bars.at(-1)));
+  return {
+    metric,
+    value: own.value,
+    average: meanOf("value"),
+    averageAsMeasured: meanOf("asMeasured"),
+    earlier: bars.map(({ id, startedAt, value }) => ({ id, startedAt, value })),
+    skippedCount: all.slice(0, reach).filter((bar) => !bar).length,
+  };
+};
