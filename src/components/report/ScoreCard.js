@@ -28,7 +28,7 @@ export const ScoreCard = ({ finding: { title, text, score, deductions, knowsEngi
     <View style={styles.deductions}>
       <Deduction title="Harsh moves" points={deductions.harsh} />
       <Deduction title={idleLabelOf(knowsEngine)} points={deductions.idle} />
-      <Deduction title="Uneven speed" points={deductions.uneven} />
+      <Deduction title="Speed" points={deductions.uneven + deductions.fast} />
     </View>
     {styleCost ? <Sentence variant="secondary" text={styleCost.text} /> : null}
   </NoteCard>

@@ -24,7 +24,7 @@
  * @typedef {object} Report What the screens need of one trip, at a size that does not grow with it.
  * A `part` is how a second was driven, as `analysis/measuring/phases.js` names it: a finer phase, or a gap.
  * @property {{ part: string, seconds: number, fuelL: number | null }[]} breakdown
- * @property {{ harsh: number, idle: number, uneven: number }} deductions The points that the score lost.
+ * @property {{ harsh: number, idle: number, uneven: number, fast: number }} deductions The points that the score lost.
  * @property {import("./analysis.js").CandidateStretch[]} stretches
  * @property {{ skipped: "unread" | "hybrid" } | { warmUp: string, idle: string }} engineChecks Each is "signal",
  *   "fine" or "unknown".
@@ -32,7 +32,6 @@
  * @property {number | null} startCoolantC
  * @property {Timeline} timeline
  * @property {object} gaps With `carried`, as in `CleanTrip`.
- * @property {number | null} electricShare Of a hybrid's distance.
  * @property {{ stepKm: number, heightM: (number | null)[] } | null} elevation Heights count from the start.
  * @property {import("./steady.js").SteadyCurve} steady As measured, before the pump.
  */

@@ -47,6 +47,7 @@ const LOST_TO = {
       ? `You lost ${points} to ${format.duration(idleS)} of idling.`
       : `You lost ${points} to ${format.duration(idleS)} of standing still.`,
   uneven: (finding, points) => `You lost ${points} to uneven speed on the faster roads.`,
+  fast: (finding, points) => `You lost ${points} to very high speed.`,
 };
 
 /** The score is no measure of fuel, so a perfect one is never worded as praise for the trip. */
@@ -58,7 +59,8 @@ export const wordScore = (finding, format) => {
   return {
     title: "Driving Score",
     text:
-      paragraph(...losses) || "No points were lost. The score does not count high speed, hills or traffic.",
+      paragraph(...losses) ||
+      "No points were lost. The score rates how you drove, and is no measure of fuel.",
   };
 };
 
