@@ -1,5 +1,5 @@
 import { lossInWords } from "../../services/storage/transfer/losses.js";
-import { importSummary } from "../../services/wording/imports.js";
+import { importSummary, mergeRemarks } from "../../services/wording/imports.js";
 import { explainError } from "../../utils/errors.js";
 import { countOf } from "../../utils/format.js";
 
@@ -7,11 +7,20 @@ const MAX_NAMED_TRIPS = 5;
 
 const sentences = (...each) => each.filter(Boolean).join(" ");
 
-const addedInWords = ({ trips, vehicles, fillUps, replaced, alreadyHere }) =>
+const currencyInWords = ({ currency, hasTakenCurrency, pricesLeftOut }) => {
+  if (hasTakenCurrency) return `Your currency is now ${currency}, as in the export.`;
+  return (
+    pricesLeftOut &&
+    `${countOf(pricesLeftOut, "price was", "prices were")} left out, since the export is in ${currency} and this phone ` +
+      `is not. If both are the same money, choose ${currency} in Settings and import it again.`
+  );
+};
+
+const addedInWords = ({ trips, vehicles, fillUps, ...rest }) =>
   sentences(
     `Added ${countOf(trips, "trip")}${fillUps ? `, ${countOf(fillUps, "fill-up")}` : ""} and ${countOf(vehicles, "vehicle")}.`,
-    replaced && `${countOf(replaced, "trip was", "trips were")} replaced by a longer copy.`,
-    alreadyHere && `${countOf(alreadyHere, "trip was", "trips were")} already here.`,
+    ...mergeRemarks(rest, "trip"),
+    currencyInWords(rest),
   );
 
 const importOutcome = ({ added, stopped, error }) => {

@@ -1,10 +1,4 @@
-const TITLES_FROM_HOUR = [
-  [22, "Night drive"],
-  [17, "Evening drive"],
-  [12, "Afternoon drive"],
-  [5, "Morning drive"],
-  [0, "Night drive"],
-];
+import { TITLES_FROM_HOUR } from "../../constants/tripTitles.js";
 
 /** By the phone's local time at Start. */
 export const defaultTripTitle = (startMs) =>

@@ -1,11 +1,12 @@
 import { format as formatTime } from "date-fns/format";
-import { setPreferences } from "../../stores/preferenceStore.js";
+import { setPreferences, usePreferenceStore } from "../../stores/preferenceStore.js";
 import { setTransfer } from "../../stores/transferStore.js";
 import { yieldToScreen } from "../device/appState.js";
 import { readChosenFiles, removeSharedCopies, shareFile } from "../device/files.js";
 import { exportData } from "../storage/transfer/exportData.js";
 import { importData } from "../storage/transfer/importData.js";
 import { tripToCsv } from "../storage/transfer/tripCsv.js";
+import { keepsRoute } from "./routes.js";
 import { storage } from "./storage.js";
 
 const STOPPED = new Error("Stopped.");
@@ -40,12 +41,15 @@ export const runTransfer = (task, work) => {
     });
 };
 
+const chosenCurrency = () => usePreferenceStore.getState().currency;
+const setCurrency = (currency) => setPreferences({ currency });
+
 export const exportEverything = ({ withRoutes }) =>
   runTransfer("export", async (onProgress) => {
     const name = `fuel-trips-${formatTime(Date.now(), "yyyy-MM-dd")}.jsonl`;
     let saved;
     await shareFile({ name, mimeType: "application/octet-stream" }, async (write) => {
-      saved = await exportData(storage, { write, withRoutes, onProgress });
+      saved = await exportData(storage, { write, withRoutes, currency: chosenCurrency(), onProgress });
     });
     await setPreferences({ lastExportAt: Date.now() });
     // A database that is full or will not open takes nothing from the file that was made.
@@ -54,11 +58,11 @@ export const exportEverything = ({ withRoutes }) =>
   });
 
 export const importFromFile = () =>
-  runTransfer("import", async (onProgress) => ({
-    added: await readChosenFiles(([{ open }]) => open((file) => importData(storage, file, { onProgress })), {
-      multiple: false,
-    }),
-  }));
+  runTransfer("import", async (onProgress) => {
+    const read = (file) =>
+      importData(storage, file, { onProgress, keepsRoute, currency: chosenCurrency(), setCurrency });
+    return { added: await readChosenFiles(([{ open }]) => open(read), { multiple: false }) };
+  });
 
 /** Resolves once nothing more will be read or written. */
 export const stopTransfer = async () => {

@@ -89,7 +89,7 @@ export const newTripRow = (
  */
 export const putTrip = async (db, { trip, faultCodes, packed }) => {
   const row = {
-    ...pick(trip, [...TRIP_FACTS, ...TRIP_FIGURES, "startedAt", "endedAt"]),
+    ...pick(trip, [...TRIP_FACTS, ...TRIP_FIGURES, "startedAt", "endedAt", "inExport", "awaitsRoute"]),
     faultCodes: JSON.stringify(faultCodes),
   };
   const before = await findSamples(db, trip.id);

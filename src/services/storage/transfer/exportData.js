@@ -31,7 +31,10 @@ const standInFor = (trip) => ({
   ...{ tankL: null, adapterId: null, supportedPids: [], archived: false },
 });
 
-const writeEverything = async (storage, { write, withRoutes = true, onProgress, isLastChance }) => {
+const writeEverything = async (
+  storage,
+  { write, withRoutes = true, currency = null, onProgress, isLastChance },
+) => {
   const saved = { tripIds: [], losses: [] };
   const vehicleIds = new Set();
   let checksum = 0;
@@ -44,7 +47,7 @@ const writeEverything = async (storage, { write, withRoutes = true, onProgress, 
 
   const { keys, isAll } = await listTrips(storage);
   if (!isAll) saved.losses.push({ title: "Some trips", lost: "all" });
-  writeLine({ format: FORMAT_NAME, version: FORMAT_VERSION });
+  writeLine({ format: FORMAT_NAME, version: FORMAT_VERSION, currency });
 
   for (const [kind, { label, schema, list }] of Object.entries(ROW_KINDS)) {
     for (const stored of await list(storage).catch(() => [null])) {
@@ -81,8 +84,8 @@ const writeEverything = async (storage, { write, withRoutes = true, onProgress, 
 
 /**
  * Gives `write` all that can be read, one line of JSON at a time, so that memory does not grow with the history.
- * It takes `{ write, withRoutes, onProgress }`. `onProgress(share)` is awaited between trips, and stops the export by
- * throwing.
+ * It takes `{ write, withRoutes, currency, onProgress }`. `onProgress(share)` is awaited between trips, and stops the
+ * export by throwing.
  *
  * @returns {Promise<Saved>}
  */

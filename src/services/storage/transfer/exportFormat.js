@@ -9,7 +9,7 @@ import { amount, figure, flag, id, orNull, text, time } from "./fields.js";
 
 export const FORMAT_NAME = "fuel-consumption-analyzer";
 /** Raised whenever an older app could not read the file. Every earlier version must stay importable. */
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 
 export const addToChecksum = (checksum, line) => CRC32.str(line, checksum);
 

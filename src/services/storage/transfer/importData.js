@@ -1,52 +1,85 @@
+import { holdsMoney, listRows, mergeRows } from "./mergeRows.js";
 import { mergeTrip } from "./mergeTrip.js";
 import { readExport } from "./readExport.js";
 import { ROW_KINDS } from "./rowKinds.js";
 
 const CHECKING_SHARE = 0.4;
+const COUNTS_OF_OUTCOMES = { added: "trips", extended: "extended", alreadyHere: "alreadyHere" };
+const COUNTS_OF_ROUTES = { restored: "routesRestored", notKept: "routesNotKept" };
 
-/** @typedef {{ vehicles: number, fillUps: number, trips: number, replaced: number, alreadyHere: number }} Added */
+/**
+ * @typedef {object} Added
+ * @property {number} vehicles
+ * @property {number} fillUps
+ * @property {number} trips
+ * @property {number} extended Trips that were here in part.
+ * @property {number} alreadyHere
+ * @property {number} routesRestored
+ * @property {number} routesNotKept
+ * @property {number} pricesLeftOut Since this phone's are in another currency.
+ * @property {string} [currency] The file's, where it differs from the phone's and the file holds prices.
+ * @property {boolean} [hasTakenCurrency] The phone had no prices, so that currency is its own from here on.
+ */
 
-/** Gives the id that the row has here, and whether it is new. There is only ever one demo car. */
-const mergeRow = async (db, { table, insert }, row) => {
-  const here =
-    (row.demo && (await db.getFirstAsync("SELECT id FROM vehicles WHERE demo"))) ||
-    (await db.getFirstAsync(`SELECT id FROM ${table} WHERE id = ?`, [row.id]));
-  if (!here) await insert(db, row);
-  return { id: here?.id ?? row.id, isNew: !here };
+/** Reads the whole file, and gives its currency, its rows, and the id of each vehicle's last trip. */
+const survey = async (file, onProgress) => {
+  const byId = Object.fromEntries(Object.keys(ROW_KINDS).map((kind) => [kind, new Map()]));
+  const lastTripIds = new Map();
+  const { currency } = await readExport(file, {
+    onRow: (kind, row) => void byId[kind].set(row.id, row),
+    onTrip: ({ id, vehicleId }, _recordOf, share) => {
+      lastTripIds.set(vehicleId, id);
+      return onProgress?.(share * CHECKING_SHARE);
+    },
+  });
+  const rows = Object.fromEntries(Object.entries(byId).map(([kind, each]) => [kind, [...each.values()]]));
+  return { currency, rows, lastTripIds };
+};
+
+const storeRows = async (storage, { currency, rows, lastTripIds }, options) => {
+  const here = await listRows(storage);
+  const keepers = new Map();
+  for (const [vehicleId, id] of lastTripIds) keepers.set(vehicleId, (await storage.trips.get(id))?.vehicleId);
+
+  const isForeign = currency !== null && currency !== options.currency && holdsMoney(rows);
+  const hasTakenCurrency = isForeign && !holdsMoney(here);
+  // First, so that no price is ever stored under another sign.
+  if (hasTakenCurrency) await options.setCurrency?.(currency);
+  const { vehicleIds, counts } = await storage.connection.transaction((db) =>
+    mergeRows(db, rows, here, { keepers, takesMoney: !isForeign || hasTakenCurrency }),
+  );
+  return { vehicleIds, counts: { ...counts, ...(isForeign && { currency, hasTakenCurrency }) } };
 };
 
 /**
  * Adds what an export holds and this phone lacks. No report is taken from it: each is made again.
  *
  * The file is checked to its end first, so a bad one changes nothing. Each trip is then one transaction: an import
- * that is cut off leaves whole trips, and running it again finishes it. `onProgress(share, added)` is awaited between
- * steps, and stops the import by throwing. `added` is undefined until something has been stored.
+ * that is cut off leaves whole trips, and running it again finishes it.
  *
+ * @param {object} [options]
+ * @param {(share: number, added?: Added) => unknown} [options.onProgress] Awaited between steps, and stops the import by
+ *   throwing. `added` is undefined until something has been stored.
+ * @param {(startedAt: number) => boolean} [options.keepsRoute]
+ * @param {string} [options.currency] The phone's, which `options.setCurrency(code)` changes.
  * @returns {Promise<Added>}
  */
-export const importData = async (storage, file, { onProgress } = {}) => {
-  await readExport(file, { onTrip: (_, share) => onProgress?.(share * CHECKING_SHARE) });
-
+export const importData = async (storage, file, { onProgress, keepsRoute, ...options } = {}) => {
+  const surveyed = await survey(file, onProgress);
   const { connection } = storage;
-  const added = { vehicles: 0, fillUps: 0, trips: 0, replaced: 0, alreadyHere: 0 };
-  const vehicleIds = new Map();
-  const underItsVehicle = (row) => ({ ...row, vehicleId: vehicleIds.get(row.vehicleId) });
   try {
+    const { vehicleIds, counts } = await storeRows(storage, surveyed, options);
+    const added = { ...counts, trips: 0, extended: 0, alreadyHere: 0, routesRestored: 0, routesNotKept: 0 };
+    await onProgress?.(CHECKING_SHARE, { ...added });
     await readExport(file, {
-      onRow: async (kind, row) => {
-        const { id, isNew } = await connection.transaction((db) =>
-          mergeRow(db, ROW_KINDS[kind], underItsVehicle(row)),
+      onTrip: async ({ vehicleId }, recordOf, share) => {
+        const record = recordOf();
+        record.trip.vehicleId = vehicleIds.get(vehicleId);
+        const { outcome, route } = await connection.transaction((db) =>
+          mergeTrip(db, record, { keepsRoute }),
         );
-        if (kind === "vehicle") vehicleIds.set(row.id, id);
-        if (!isNew || row.demo) return;
-        added[ROW_KINDS[kind].table]++;
-        await onProgress?.(CHECKING_SHARE, { ...added });
-      },
-      onTrip: async (recordOf, share) => {
-        const { trip, ...rest } = recordOf();
-        added[
-          await connection.transaction((db) => mergeTrip(db, { ...rest, trip: underItsVehicle(trip) }))
-        ]++;
+        added[COUNTS_OF_OUTCOMES[outcome]]++;
+        if (route) added[COUNTS_OF_ROUTES[route]]++;
         await onProgress?.(CHECKING_SHARE + share * (1 - CHECKING_SHARE), { ...added });
       },
     });

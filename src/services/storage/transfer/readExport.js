@@ -2,9 +2,11 @@ import { z } from "zod";
 import { inspectPacked } from "../packing/packSamples.js";
 import { openCheckedLines } from "./checkedLines.js";
 import { FORMAT_VERSION, tripRecordSchema } from "./exportFormat.js";
+import { orNull } from "./fields.js";
 import { ROW_KINDS } from "./rowKinds.js";
 import { readVersion1 } from "./version1.js";
 
+/** Version 3 only adds fields, and lets an odometer reading be null. */
 const readVersion2 = async (lines, _header, { onRow, onTrip }) => {
   for (let line = await lines.next(); line; line = await lines.next()) {
     const kind = Object.keys(ROW_KINDS).find((name) => line[name]);
@@ -22,13 +24,14 @@ const readVersion2 = async (lines, _header, { onRow, onTrip }) => {
   }
 };
 
-const READERS = { 1: readVersion1, 2: readVersion2 };
+const READERS = { 1: readVersion1, 2: readVersion2, 3: readVersion2 };
 const headerSchema = z.looseObject({ version: z.int().min(1) });
+const currencySchema = z.object({ currency: orNull(z.string().regex(/^[A-Z]{3}$/)) });
 
 /**
  * Reads an export of any version to its end, and throws, in a driver's words, at the first thing that could not be
- * stored. It awaits `onRow(kind, row)` for each of `ROW_KINDS`, and `onTrip(recordOf, shareRead)` for each trip.
- * `recordOf()` gives its `TripRecord`, which takes time for version 1.
+ * stored. It awaits `onRow(kind, row)` for each of `ROW_KINDS`, and `onTrip(facts, recordOf, shareRead)` for each
+ * trip. `recordOf()` gives its `TripRecord`, which takes time for version 1. It gives the file's `{ currency }`.
  */
 export const readExport = async (file, { onRow, onTrip }) => {
   const lines = await openCheckedLines(file);
@@ -39,19 +42,26 @@ export const readExport = async (file, { onRow, onTrip }) => {
     );
   }
 
-  const vehicleIds = new Set();
+  const { currency } = lines.checked(currencySchema, header);
+
+  const [vehicleIds, counts] = [new Set(), {}];
   const requireVehicle = (what, { vehicleId }) => {
     if (!vehicleIds.has(vehicleId)) throw lines.damaged(`${what} belongs to no vehicle`);
   };
   await READERS[header.version](lines, header, {
     onRow: (kind, row) => {
+      const { plural, maxCount } = ROW_KINDS[kind];
+      counts[kind] = (counts[kind] ?? 0) + 1;
+      if (counts[kind] > maxCount)
+        throw new Error(`This export has more ${plural} than the ${maxCount} that one can hold.`);
       if (kind === "vehicle") vehicleIds.add(row.id);
       else requireVehicle("it", row);
       return onRow?.(kind, row);
     },
     onTrip: (trip, recordOf) => {
       requireVehicle("its trip", trip);
-      return onTrip(recordOf, lines.shareRead());
+      return onTrip(trip, recordOf, lines.shareRead());
     },
   });
+  return { currency };
 };

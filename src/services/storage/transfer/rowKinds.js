@@ -1,25 +1,38 @@
 import { insertFillUp } from "../fillUpRepository.js";
+import { pairFillUps } from "../merging/sameFillUp.js";
+import { pairVehicles } from "../merging/sameVehicle.js";
 import { insertVehicle } from "../vehicleRepository.js";
 import { vehicleSchema } from "./exportFormat.js";
 import { fillUpSchema } from "./fillUpSchema.js";
 
 /**
- * The lines of an export other than trips, each written as `{ [kind]: row }`, in this order. A row has an `id`, by
- * which an import knows one that its `table` already holds, and all but a vehicle have a `vehicleId`.
+ * The lines of an export other than trips, each written as `{ [kind]: row }`, in this order. A row has an `id`, and all
+ * but a vehicle have a `vehicleId`. `pair` knows the rows that were entered on both phones, under other ids. Such a row
+ * takes those `optional` fields that were left empty here. Its `money` is in the file's currency.
  */
 export const ROW_KINDS = {
   vehicle: {
     label: "A vehicle",
+    plural: "vehicles",
     table: "vehicles",
+    maxCount: 1000,
     schema: vehicleSchema,
     list: (storage) => storage.vehicles.list(),
     insert: insertVehicle,
+    pair: pairVehicles,
+    optional: ["tankL"],
+    money: "pricePerL",
   },
   fillUp: {
     label: "A fill-up",
+    plural: "fill-ups",
     table: "fillUps",
+    maxCount: 100_000,
     schema: fillUpSchema,
     list: (storage) => storage.fillUps.list(),
     insert: insertFillUp,
+    pair: pairFillUps,
+    optional: ["odometerKm", "follows", "confirmed", "agreedFactor"],
+    money: "cost",
   },
 };

@@ -9,7 +9,16 @@ import { pick } from "../sql.js";
 import { TRIP_FIGURES } from "../tripRows.js";
 import { importData } from "./importData.js";
 
-const NOTHING = { vehicles: 0, fillUps: 0, trips: 0, replaced: 0, alreadyHere: 0 };
+const NOTHING = {
+  vehicles: 0,
+  fillUps: 0,
+  trips: 0,
+  extended: 0,
+  alreadyHere: 0,
+  routesRestored: 0,
+  routesNotKept: 0,
+  pricesLeftOut: 0,
+};
 
 const importInto = (storage, text, options) => importData(storage, asFile(text), options);
 
@@ -156,7 +165,7 @@ describe("an import", () => {
     const [storage, reference] = [newStorage(), newStorage()];
     await importInto(storage, shortened(150));
     expect((await shown(storage)).trips[0].trip.durationS).toBeLessThanOrEqual(150);
-    expect(await importInto(storage, small)).toEqual({ ...NOTHING, replaced: 1, alreadyHere: 1 });
+    expect(await importInto(storage, small)).toEqual({ ...NOTHING, extended: 1, alreadyHere: 1 });
     expect(await importInto(storage, shortened(150))).toEqual({ ...NOTHING, alreadyHere: 2 });
     await importInto(reference, small);
     const [{ trip, ...replaced }] = (await shown(storage)).trips;

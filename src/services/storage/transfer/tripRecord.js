@@ -1,5 +1,5 @@
 import { parseJson } from "../../../utils/json.js";
-import { inspectPacked } from "../packing/packSamples.js";
+import { extentOf } from "../packing/extentOf.js";
 import { readPacked } from "../storedSamples.js";
 import { readTrips } from "../tripRows.js";
 import { aiReportSchema, faultCodesSchema, lastFiguresSchema, tripFactsSchema } from "./exportFormat.js";
@@ -8,16 +8,6 @@ import { aiReportSchema, faultCodesSchema, lastFiguresSchema, tripFactsSchema } 
 const AI_REPORTS = `
   SELECT id, createdAt, model, sectionsJson FROM aiReports
   WHERE trip = ? AND status NOT IN ('pending', 'refunded') ORDER BY createdAt`;
-
-/** How many samples `packed` holds and its last second, or null if it is damaged or empty. */
-export const extentOf = (packed) => {
-  try {
-    const extent = inspectPacked(packed);
-    return extent.count > 0 ? extent : null;
-  } catch {
-    return null;
-  }
-};
 
 /** The parts of a recording that pass their checksums, and what was `lost`. */
 const soundParts = (packed) => {

@@ -1,0 +1,38 @@
+import { group, least } from "d3-array";
+import { millisecondsInDay } from "date-fns/constants";
+
+/** One entry may be rounded, or converted from gallons and miles. */
+const SAME_LITRES = 0.5;
+const SAME_KM = 2;
+
+const dayKey = ({ atMs }) => Math.floor(atMs / millisecondsInDay);
+const odometerKey = ({ odometerKm }) => (odometerKm === null ? NaN : Math.floor(odometerKm / SAME_KM));
+
+/** The odometer tells better than the date, since a receipt may be entered days later. */
+const isSameFillUp = (a, b) =>
+  a.vehicleId === b.vehicleId &&
+  Math.abs(a.litres - b.litres) <= SAME_LITRES &&
+  (a.odometerKm === null || b.odometerKm === null
+    ? Math.abs(a.atMs - b.atMs) < millisecondsInDay / 2
+    : Math.abs(a.odometerKm - b.odometerKm) <= SAME_KM);
+
+/**
+ * Which of the fill-ups `here` each arriving one is, as a map between them. Each is taken once, since two like payments
+ * in one list are both real.
+ */
+export const pairFillUps = (arriving, here) => {
+  const indexes = [dayKey, odometerKey].map((keyOf) => ({ keyOf, byKey: group(here, keyOf) }));
+  const [pairs, taken] = [new Map(), new Set()];
+  for (const fillUp of arriving) {
+    const near = indexes.flatMap(({ keyOf, byKey }) => {
+      const key = keyOf(fillUp);
+      return Number.isNaN(key) ? [] : [key - 1, key, key + 1].flatMap((each) => byKey.get(each) ?? []);
+    });
+    const alike = near.filter((other) => !taken.has(other) && isSameFillUp(fillUp, other));
+    const same = least(alike, (other) => Math.abs(other.atMs - fillUp.atMs));
+    if (!same) continue;
+    pairs.set(fillUp, same);
+    taken.add(same);
+  }
+  return pairs;
+};

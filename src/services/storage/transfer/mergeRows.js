@@ -1,0 +1,79 @@
+import { group, index } from "d3-array";
+import { freeName } from "../merging/sameVehicle.js";
+import { pick, updateRow } from "../sql.js";
+import { ROW_KINDS } from "./rowKinds.js";
+
+/** @typedef {Record<keyof typeof ROW_KINDS, object[]>} Rows */
+
+const isEmpty = (value) => value === null || value === false;
+
+/** @returns {Promise<Rows>} */
+export const listRows = async (storage) => {
+  const rows = {};
+  for (const [kind, { list }] of Object.entries(ROW_KINDS)) rows[kind] = await list(storage);
+  return rows;
+};
+
+/** Whether the driver has typed any price. The demo's are in whatever currency is set. */
+export const holdsMoney = (rows) => {
+  const demoIds = new Set(rows.vehicle.filter(({ demo }) => demo).map(({ id }) => id));
+  return Object.entries(ROW_KINDS).some(([kind, { money }]) =>
+    rows[kind].some((row) => row[money] != null && !demoIds.has(row.vehicleId ?? row.id)),
+  );
+};
+
+/** The row that each arriving one is here: by its id, else by the kind's own rule. */
+const findHere = ({ pair }, arriving, here, evidence) => {
+  const [byId, arrivingIds] = [index(here, ({ id }) => id), new Set(arriving.map(({ id }) => id))];
+  const strangers = arriving.filter(({ id }) => !byId.has(id));
+  const pairs = pair(
+    strangers,
+    here.filter(({ id }) => !arrivingIds.has(id)),
+    evidence,
+  );
+  return (row) => byId.get(row.id) ?? pairs.get(row);
+};
+
+/**
+ * Stores the `arriving` rows that are not `here`, inside a transaction. Gives the id that each of the file's vehicles has
+ * on this phone, and the counts of what was added. Without `takesMoney`, prices are left out.
+ *
+ * @param {Rows} arriving
+ * @param {Rows} here
+ * @param {{ keepers: Map<string, string>, takesMoney: boolean }} options
+ */
+export const mergeRows = async (db, arriving, here, { keepers, takesMoney }) => {
+  const [vehicleIds, counts] = [new Map(), { vehicles: 0, fillUps: 0, pricesLeftOut: 0 }];
+  const [theirs, ours] = [arriving, here].map(({ fillUp }) => group(fillUp, ({ vehicleId }) => vehicleId));
+  const evidence = {
+    fillUpsOf: ({ id }) => ours.get(id) ?? theirs.get(id) ?? [],
+    keeperOf: ({ id }) => keepers.get(id),
+  };
+  const namesTaken = here.vehicle.map(({ name }) => name);
+  let demoCar = here.vehicle.find(({ demo }) => demo);
+
+  for (const [kind, { table, insert, optional, money, ...rules }] of Object.entries(ROW_KINDS)) {
+    const rows = arriving[kind].map((row) => ({ ...row, vehicleId: vehicleIds.get(row.vehicleId) }));
+    const sameAs = findHere(rules, rows, here[kind], evidence);
+    for (const row of rows) {
+      const same = (row.demo && demoCar) || sameAs(row);
+      if (kind === "vehicle") vehicleIds.set(row.id, (same ?? row).id);
+      if (!takesMoney && row[money] !== null && (same?.[money] ?? null) === null) {
+        row[money] = null;
+        counts.pricesLeftOut++;
+      }
+      if (same) {
+        // What was cleared here on the row with this very id stays cleared. A price may have been left out before.
+        const fields = [money, ...(same.id === row.id ? [] : optional)];
+        const gained = fields.filter((name) => isEmpty(same[name]) && !isEmpty(row[name]));
+        if (gained.length) await updateRow(db, table, same.id, pick(row, gained));
+        continue;
+      }
+      if (row.demo) demoCar = row;
+      else counts[table]++;
+      if (kind === "vehicle" && !row.demo) row.name = freeName(row.name, namesTaken);
+      await insert(db, row);
+    }
+  }
+  return { vehicleIds, counts };
+};
