@@ -4,7 +4,7 @@ import { SECONDS_PER_HOUR, STANDING_KMH } from "./motion.js";
  * @typedef {object} Burner How a car turns air into fuel.
  * @property {{ family: string, airFuelRatio: number, densityGPerL: number }} fuel
  * @property {number | null} displacementL
- * @property {number} litresPerCounted Litres of its fuel for each that the engine's own rate counts.
+ * @property {number} [litresPerCounted] Litres of its fuel for each that the engine's own rate counts.
  */
 
 /** Air in g/s is rpm / 120 × litres × efficiency × kPa × molar mass / (gas constant × kelvin). */
@@ -61,7 +61,7 @@ export const FUEL_SOURCES = [
     name: "engine",
     channel: "fuelRateLh",
     flicker: 0.11,
-    toLh: (values, burner) => values.fuelRateLh * burner.litresPerCounted,
+    toLh: (values, { litresPerCounted = 1 }) => values.fuelRateLh * litresPerCounted,
   },
   {
     name: "airflow",
