@@ -1,0 +1,34 @@
+import { addTo } from "../../utils/matrix.js";
+import { noTerms } from "./terms.js";
+
+/** @returns {import("../shapes/car.js").Driving} */
+export const noDriving = () => ({ km: 0, waitingKm: 0, measuredL: {}, terms: noTerms() });
+
+/** Adds a `share` of `part` to `total`, in place. */
+export const addDriving = (total, part, share = 1) => {
+  total.km += share * part.km;
+  total.waitingKm += share * part.waitingKm;
+  for (const source in part.measuredL)
+    total.measuredL[source] = (total.measuredL[source] ?? 0) + share * part.measuredL[source];
+  addTo(total.terms, part.terms, share);
+  return total;
+};
+
+export const sumDriving = (parts) =>
+  parts.length === 1 ? parts[0] : parts.reduce((total, part) => addDriving(total, part), noDriving());
+
+const drivingOf = ({ sums, distanceKm }) => ({
+  km: sums?.km ?? 0,
+  waitingKm: sums ? 0 : distanceKm,
+  measuredL: sums?.measured ? { [sums.measured.source]: sums.measured.fuelL } : {},
+  terms: sums?.unmeasured ?? [],
+});
+
+/** What `trips` drove between two moments. One that was under way at either is divided by its time. */
+export const drivingWithin = (trips, fromMs, toMs) =>
+  trips.reduce((total, trip) => {
+    const sharedMs = Math.min(toMs, trip.endedAt) - Math.max(fromMs, trip.startedAt);
+    return sharedMs > 0
+      ? addDriving(total, drivingOf(trip), sharedMs / (trip.endedAt - trip.startedAt))
+      : total;
+  }, noDriving());
