@@ -1,4 +1,4 @@
-import { FUEL_TYPES } from "../../constants/vehicles.js";
+import { FUEL_TYPES, countedDensityGPerL } from "../../constants/vehicles.js";
 import { PIDS, isMeasurement } from "./pids.js";
 
 const SCALE_PIDS = ["4F", "50"];
@@ -42,7 +42,7 @@ export const createValueReader = (supportedPids, fuelType) => {
       if (value > 0) hasFlowed.add(pid);
       else if (engineRuns && !hasFlowed.has(pid)) return null;
     }
-    if (inGramsPerS) return (value * 3600) / FUEL_TYPES[fuelType].densityGPerL;
+    if (inGramsPerS) return (value * 3600) / countedDensityGPerL(FUEL_TYPES[fuelType]);
     return scaledBy ? value * (factors[field] ?? 1) : value;
   };
 

@@ -1,4 +1,5 @@
 import { KMH_PER_MS, MAX_BRIDGE_S } from "../analysis/motion.js";
+import { ANSWER_CHANNELS } from "../shapes/channels.js";
 
 // What the adapter's readings so far say about the car.
 
@@ -6,8 +7,6 @@ import { KMH_PER_MS, MAX_BRIDGE_S } from "../analysis/motion.js";
 const SILENCE_S = 10;
 /** Silence that nothing was awake to notice by now may have been the app's, and not the car's. */
 const NOTICED_WITHIN_S = 60;
-/** An adapter measures these by itself, also with the ignition off. */
-const NOT_FROM_THE_CAR = ["t", "voltageV"];
 
 export const createEngineTrack = () => ({
   hasAnswered: false,
@@ -22,9 +21,7 @@ export const createEngineTrack = () => ({
 export const followReading = (track, sample) => {
   const { t, wheelSpeedKmh } = sample;
   if (t < track.answeredT) return;
-  const isAnswer = Object.keys(sample).some(
-    (field) => sample[field] != null && !NOT_FROM_THE_CAR.includes(field),
-  );
+  const isAnswer = sample.hasAnswered || ANSWER_CHANNELS.some((name) => sample[name] != null);
   if (isAnswer) Object.assign(track, { hasAnswered: true, answeredT: t, lost: false });
   if (wheelSpeedKmh == null) return;
   if (track.wheelT !== null && t - track.wheelT <= MAX_BRIDGE_S) {

@@ -1,4 +1,4 @@
-import { FUEL_TYPES } from "../../constants/vehicles.js";
+import { FUEL_TYPES, countedDensityGPerL } from "../../constants/vehicles.js";
 import { HEX_BYTES, LIST_PIDS } from "../obd/pids.js";
 
 const within = (value, most) => Math.max(0, Math.min(most, Math.round(value)));
@@ -59,7 +59,7 @@ export const createControlUnit = (car) => {
   const unit = {
     lambdaScale: lambda > DEFAULT_LAMBDA_SCALE ? WIDE_LAMBDA_SCALE : DEFAULT_LAMBDA_SCALE,
     mapScaleKpa: mapKpa > 255 ? Math.ceil(mapKpa / 10) * 10 : 255,
-    densityGPerL: FUEL_TYPES[car.fuelType ?? "petrol"].densityGPerL,
+    densityGPerL: countedDensityGPerL(FUEL_TYPES[car.fuelType ?? "petrol"]),
   };
   const fixed = {};
   if (lambda > DEFAULT_LAMBDA_SCALE || mapKpa > 255) {
