@@ -1,5 +1,4 @@
 import { max } from "d3-array";
-import { SHORTEST_TRIP } from "../analysis/cleaning/cleanRecording.js";
 import { MAX_BRIDGE_S, ROAD_KMH, STANDING_KMH } from "../analysis/motion.js";
 
 export const NEVER_MOVED_S = 45 * 60;
@@ -10,8 +9,6 @@ const TUNNEL_S = 30 * 60;
 /** A queue that creeps on keeps the watch going, for up to this much longer. */
 const LONGEST_CREEP_S = 60 * 60;
 export const STEPS_TO_LEAVE = 30;
-/** The live figures are rougher than those that decide whether a trip is kept. */
-const DISCARD_MARGIN = 1.25;
 
 /** The last second in which the car was travelling, or undefined if it has yet to move. */
 export const lastTravelT = ({ gps, engine }) => max([gps.travelT, engine.travelT]);
@@ -23,11 +20,6 @@ export const lastSpeed = ({ gps, engine }) =>
     : { t: gps.last?.t ?? null, kmh: gps.speedKmh };
 
 export const distanceSoFarM = ({ gps, engine }) => Math.max(gps.distanceM, engine.distanceM);
-
-/** Discarding cannot be undone, so such a trip is given all the time in which another could reopen. */
-export const mightBeDiscarded = (session, margin = DISCARD_MARGIN) =>
-  distanceSoFarM(session) < SHORTEST_TRIP.metres * margin ||
-  lastTravelT(session) - session.firstTravelT < SHORTEST_TRIP.seconds * margin;
 
 const hasDriverLeft = (session) => {
   const { gps, steps } = session;
@@ -62,8 +54,7 @@ const byMotion = (session) => {
 
   const ignitionT = isIgnitionOff(session) ? session.engine.answeredT + IGNITION_OFF_S : Infinity;
   const parkedT = Math.min(travelT + session.autoEndS, ignitionT);
-  const watch = watchAfter(session, parkedT);
-  return { ...watch, endT: mightBeDiscarded(session) ? watch.closeT : parkedT, endedBy: "parked" };
+  return { ...watchAfter(session, parkedT), endT: parkedT, endedBy: "parked" };
 };
 
 /**

@@ -41,7 +41,7 @@ describe("a gap at the end of a trip counts", () => {
   test("but the walk out of a garage does not", async () => {
     const road = await begin();
     await road.leg();
-    await road.keep(12, 15);
+    await road.keep(8, 22);
     await road.silence(240, 3);
     expect((await parked(road)).distanceKm).toBeCloseTo(2.3, 1);
   });

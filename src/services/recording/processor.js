@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
 import { analyseStored } from "../trips/reanalyse.js";
-import { NEVER_MOVED_S } from "./endRule.js";
+import { whyDiscarded } from "./whyDiscarded.js";
 
 /**
  * Takes trips from `processing` to `complete`, `failed` or discarded. It has a queue of its own, so
@@ -16,20 +16,14 @@ export const createProcessor = ({ storage, pause, log, onChange }) => {
     if (trip?.state !== "processing") return;
     const analysis = await analyseStored(storage, trip, pause);
 
-    const outcome = (notice) => ({
-      tripId,
-      isCurrent,
-      analysis,
-      revision: trip.revision,
-      notice,
-    });
     if (!isCurrent()) return;
-    if (analysis)
-      await storage.recording.complete(outcome(trip.endedBy === "interrupted" ? "interrupted" : "complete"));
-    else
-      await storage.recording.discard(
-        outcome(trip.endedBy === "parked" && trip.endT === NEVER_MOVED_S ? "neverMoved" : "discarded"),
-      );
+    if (analysis) {
+      const notice = trip.endedBy === "interrupted" ? "interrupted" : "complete";
+      await storage.recording.complete({ tripId, isCurrent, analysis, revision: trip.revision, notice });
+    } else {
+      const notice = whyDiscarded(trip, await storage.samples.read(tripId, { toT: trip.endT ?? undefined }));
+      await storage.recording.discard({ tripId, isCurrent, notice });
+    }
   };
 
   const markFailed = async (tripId, isCurrent, error) => {

@@ -3,11 +3,11 @@ import { readClock } from "./tripClock.js";
 
 /** Sends every trip that nothing is working on, apart from those that wait for Retry, to be analysed. */
 export const finishLeftovers = async ({ storage, processor }, activeTripId) => {
-  for (const { id, state } of await storage.trips.unfinished()) {
+  for (const { id, state, endedBy } of await storage.trips.unfinished()) {
     if (state === "failed" || processor.isBusyWith(id)) continue;
     if (state === "recording") {
       if (id === activeTripId) continue;
-      await storage.trips.setState(id, { state: "processing", endedBy: "interrupted" });
+      await storage.trips.setState(id, { state: "processing", endedBy: endedBy ?? "interrupted" });
     }
     processor.process(id);
   }

@@ -1,13 +1,5 @@
 import { MAX_BRIDGE_S } from "../analysis/motion.js";
-import {
-  RESUME_WITHIN_S,
-  STEPS_TO_LEAVE,
-  WATCH_S,
-  judgeEnd,
-  lastTravelT,
-  mightBeDiscarded,
-  truthOf,
-} from "./endRule.js";
+import { RESUME_WITHIN_S, STEPS_TO_LEAVE, WATCH_S, judgeEnd, lastTravelT, truthOf } from "./endRule.js";
 import { createEngineTrack, followReading, forgetLink, noticeSilence } from "./engineTrack.js";
 import { createGpsTrack, followFix } from "./gpsTrack.js";
 import { provenMetres } from "./pace.js";
@@ -25,8 +17,6 @@ const LATE_FIXES_S = 30;
 const LONGEST_PAUSE_S = 10;
 /** Android can hold fixes back for minutes. */
 const BUNCHED_FIXES_S = 5 * 60;
-/** They are waited for until a trip is this many times too long to be discarded. */
-const UNHEARD_MARGIN = 2;
 /** A phone that turns up this near to where it was lost shows that the car stayed there. */
 const SAME_PLACE_M = 100;
 
@@ -129,8 +119,7 @@ const areFixesFlowing = ({ fixArrivedT, time }) =>
   fixArrivedT !== null && time.nowT - fixArrivedT < FIXES_FLOW_S;
 
 const endByClock = (session, outbox, plan, t) => {
-  const waitS = mightBeDiscarded(session, UNHEARD_MARGIN) ? BUNCHED_FIXES_S : 0;
-  if (plan.isOverdue || (t > plan.endT + waitS && !areFixesFlowing(session))) end(session, outbox, plan);
+  if (plan.isOverdue || (t > plan.endT && !areFixesFlowing(session))) end(session, outbox, plan);
 };
 
 const takeReading = (session, outbox, sample) => {

@@ -7,7 +7,8 @@
  * @property {boolean} fuelInDoubt The car named another fuel than its vehicle's, and `fuelType` is the car's word. It
  *   may be another car, so the trip teaches the vehicle nothing and is compared with no other until the driver answers.
  * @property {string} title
- * @property {"recording" | "processing" | "complete" | "failed"} state
+ * @property {"recording" | "processing" | "complete" | "failed"} state One that was found too short is "recording"
+ *   again, with its `endT`, for as long as it may reopen.
  * @property {boolean} demo
  * @property {boolean} imported It came from another app's file.
  * @property {boolean} damaged Some of it was lost to damage in the database's file.

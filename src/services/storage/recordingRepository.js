@@ -7,16 +7,42 @@ import { TRIP_KEY, updateTrip } from "./sql.js";
 import { eraseTrips, packIfFinished } from "./storedSamples.js";
 import { reviseTrips } from "./tripRows.js";
 
+/** The notices that tell what came of a trip's end. */
+const OUTCOMES = "'complete', 'interrupted', 'failed', 'discarded', 'neverMoved', 'unseen'";
+
 const addNotice = (db, kind, tripId) =>
   kind && db.runAsync(`INSERT OR IGNORE INTO notices (kind, trip) VALUES (?, ${TRIP_KEY})`, [kind, tripId]);
 
 /** A trip that ends again or reopens makes its earlier report stale, and takes back the news of it. */
 const changeState = async (db, tripId, changes) => {
   await reviseTrips(db, { ...changes, inExport: false }, `key = ${TRIP_KEY}`, [tripId]);
-  await db.runAsync(
-    `DELETE FROM notices WHERE trip = ${TRIP_KEY} AND kind IN ('complete', 'interrupted', 'failed')`,
-    [tripId],
+  await db.runAsync(`DELETE FROM notices WHERE trip = ${TRIP_KEY} AND kind IN (${OUTCOMES})`, [tripId]);
+};
+
+const isOpen = async (db, tripId) =>
+  Boolean(await db.getFirstAsync(`SELECT 1 FROM recording WHERE trip = ${TRIP_KEY}`, [tripId]));
+
+/** The news of it stays. */
+const eraseDiscarded = async (db, tripId) => {
+  await db.runAsync(`UPDATE notices SET trip = NULL WHERE trip = ${TRIP_KEY}`, [tripId]);
+  await eraseTrips(db, `key = ${TRIP_KEY}`, [tripId]);
+};
+
+/** Erasing cannot be undone, so a trip that may still reopen is only put out of sight, as if it were recording. */
+const discard = async (db, tripId, notice) => {
+  if (!(await updateTrip(db, tripId, { state: "recording" })).changes) return;
+  await db.runAsync(`DELETE FROM notices WHERE trip = ${TRIP_KEY}`, [tripId]);
+  await addNotice(db, notice, tripId);
+  if (!(await isOpen(db, tripId))) await eraseDiscarded(db, tripId);
+};
+
+/** A trip that can no longer reopen is packed, or erased if it was discarded meanwhile. */
+const putAway = async (connection, tripId) => {
+  const trip = await connection.run((db) =>
+    db.getFirstAsync(`SELECT state FROM trips WHERE key = ${TRIP_KEY}`, [tripId]),
   );
+  if (trip?.state === "recording") await connection.overwrite((db) => eraseDiscarded(db, tripId));
+  else await connection.transaction((db) => packIfFinished(db, tripId));
 };
 
 const writeSession = async (db, session) => {
@@ -58,22 +84,18 @@ export const createRecordingRepository = (connection) => ({
     return null;
   },
 
-  isOpen: (tripId) =>
-    connection.run(async (db) =>
-      Boolean(await db.getFirstAsync(`SELECT 1 FROM recording WHERE trip = ${TRIP_KEY}`, [tripId])),
-    ),
+  isOpen: (tripId) => connection.run((db) => isOpen(db, tripId)),
 
   /**
    * Takes `{ session, samples, namedFuelType, tripChanges, notices }`, which are stored together or not at all. False,
-   * with nothing stored, when the trip or its route has been deleted meanwhile. A closed session's trip is then packed.
+   * with nothing stored, when the trip or its route has been deleted meanwhile.
    */
   commit: async (step) => {
     const { session, tripChanges, notices } = step;
     const write = connection[tripChanges || notices.length ? "change" : "transaction"];
     const exists = await write((db) => writeStep(db, step));
-    // Unpacked samples are as safe, so a failure here is left to the next refresh of the reports.
-    if (session.closed)
-      await connection.transaction((db) => packIfFinished(db, session.tripId)).catch(() => {});
+    // A failure here is left to the next refresh of the reports, or the next wake-up.
+    if (exists && session.closed) await putAway(connection, session.tripId).catch(() => {});
     return exists;
   },
 
@@ -95,8 +117,7 @@ export const createRecordingRepository = (connection) => ({
 
   discard: ({ tripId, notice, isCurrent }) =>
     connection.overwrite(async (db) => {
-      if (isCurrent() && (await eraseTrips(db, `key = ${TRIP_KEY}`, [tripId])))
-        await addNotice(db, notice, null);
+      if (isCurrent()) await discard(db, tripId, notice);
     }),
 
   /** Oldest first. Each is handed out once. Taking them is not announced, so a subscriber may call this. */

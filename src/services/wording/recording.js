@@ -87,6 +87,9 @@ export const TRIP_NOTICES = {
     message: (format) =>
       `Trip discarded: it was under ${format.height(SHORTEST_TRIP.metres)} or under a minute.`,
   },
+  unseen: {
+    message: () => "Trip discarded: recording was interrupted, as the app was closed or had no location.",
+  },
   neverMoved: { message: () => "Trip discarded: the car never moved." },
   repaired: { message: () => "Some stored data was damaged. All that could be read was kept." },
   locationLost: { message: () => "Location was turned off during the trip." },

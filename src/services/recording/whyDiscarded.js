@@ -1,0 +1,23 @@
+import { max, pairs } from "d3-array";
+import { SHORTEST_TRIP } from "../analysis/cleaning/cleanRecording.js";
+import { isUsablePosition } from "../analysis/motion.js";
+import { NEVER_MOVED_S } from "./endRule.js";
+
+/** The longest time from Start to the end in which neither a position nor the wheels told of the car. */
+const longestUnseenS = ({ t, lat, lon, accuracyM, wheelSpeedKmh }, endT) => {
+  const seen = t.filter(
+    (_, i) =>
+      wheelSpeedKmh[i] !== null || isUsablePosition({ lat: lat[i], lon: lon[i], accuracyM: accuracyM[i] }),
+  );
+  return max(pairs([0, ...seen, endT ?? 0], (from, to) => to - from));
+};
+
+/**
+ * The notice for a recording in which the analysis found no trip. It is called short only if a whole trip cannot have
+ * gone unseen in it.
+ * @returns {"unseen" | "neverMoved" | "discarded"}
+ */
+export const whyDiscarded = ({ endedBy, endT }, samples) => {
+  if (endedBy === "interrupted" || longestUnseenS(samples, endT) >= SHORTEST_TRIP.seconds) return "unseen";
+  return endedBy === "parked" && endT === NEVER_MOVED_S ? "neverMoved" : "discarded";
+};
