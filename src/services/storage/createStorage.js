@@ -2,6 +2,7 @@ import { createAiReportRepository } from "./aiReportRepository.js";
 import { createConnection } from "./connection.js";
 import { createDemoRepository } from "./demoRepository.js";
 import { createFillUpRepository } from "./fillUpRepository.js";
+import { createImportRepository } from "./merging/importRepository.js";
 import { createPrivacyRepository } from "./privacyRepository.js";
 import { createRecordingRepository } from "./recordingRepository.js";
 import { createReportRepository } from "./reportRepository.js";
@@ -19,6 +20,7 @@ const repositoriesOn = (connection, tools) => ({
   recording: createRecordingRepository(connection, tools),
   aiReports: createAiReportRepository(connection, tools),
   demo: createDemoRepository(connection),
+  imports: createImportRepository(connection, tools),
   privacy: createPrivacyRepository(connection, tools),
 });
 

@@ -143,7 +143,7 @@ test("an earlier export mends a trip whose recording was lost", async () => {
   await exportData(newStorage(bytes), { write: (piece) => (text += piece) });
   const page = pagesOf(bytes).findLast(({ name }) => name === "recordings");
   const storage = newStorage(zeroed(bytes, page));
-  expect(await importData(storage, asFile(text))).toMatchObject({ trips: 0, replaced: 1, alreadyHere: 5 });
+  expect(await importData(storage, asFile(text))).toMatchObject({ trips: 0, extended: 1, alreadyHere: 5 });
   expect((await exportOf(storage)).losses).toEqual([]);
 });
 
