@@ -3,6 +3,7 @@ import { explainTrip } from "../src/services/analysis/explainTrip.js";
 import { measureSeries } from "../src/services/analysis/measureSeries.js";
 import { learnCar } from "../src/services/car/learnCar.js";
 import { PETROL_CAR, change } from "./drives.js";
+import { legsOf } from "./fillUps.js";
 
 export const repeat = (count, speeds) => Array(count).fill(speeds).flat();
 
@@ -41,6 +42,7 @@ export const historyOf = (measured, { vehicle = {}, fillUps } = {}) => {
     vehicle: { ...PETROL_CAR, ...vehicle },
     lessons: totalLessons(trips),
     fillUps,
+    legs: legsOf(fillUps, trips),
     recent: trips,
   });
   const explanations = trips.map((trip, i) =>

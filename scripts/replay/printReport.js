@@ -6,7 +6,7 @@ import { fuelInBrief } from "../../src/services/wording/figures.js";
 import { describeGear, bestSpeedInBrief } from "../../src/services/wording/steady.js";
 import { storyOf } from "../../src/services/wording/storyOf.js";
 
-const LABEL_WIDTH = 24;
+const LABEL_WIDTH = 27;
 const BAR_WIDTH = 30;
 const ENDINGS = { stop: "stopped", parked: "ended by itself", interrupted: "cut short" };
 

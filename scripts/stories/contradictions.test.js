@@ -101,7 +101,12 @@ describe("the search finds a contradiction that is put in", () => {
       samples: samplesFromDrive(simulateDrive({ seed, haste, durationS: 1500 })),
     }));
     stored = (
-      await loadReportsOf(scratch.storage, { fuelType: "petrol", massClass: "medium" }, drives, store)
+      await loadReportsOf(
+        scratch.storage,
+        { fuelType: "petrol", massClass: "medium", pricePerL: 1.8 },
+        drives,
+        store,
+      )
     ).pop();
   });
   const reword = (topic, from, to) => (story) =>
@@ -115,6 +120,24 @@ describe("the search finds a contradiction that is put in", () => {
     ["do not add up", (story) => (story.steps[0].chart.groups[0].rows[0].figure = "+77%")],
     ["ranks or prices the changes otherwise", reword("change", /save about \d/, "save about 9")],
     ["another total, or other causes", reword("total", /used \d/, "used 9")],
+    [
+      "skips its chart's largest bar",
+      ({ steps: [{ steps, chart }] }) => {
+        steps.push({ share: 0.7 });
+        chart.groups[0].rows.push({ cause: "rest", figure: "+70%", text: "" });
+      },
+    ],
+    ["blame stands above", (story) => (story.nextStep[0].title = "Nothing to change")],
+    [
+      "never at stake",
+      (story) => {
+        story.steps[0].chart.groups[0].rows.push({ cause: "waiting", size: -4, figure: "−4%", text: "" });
+        story.nextStep[0].title = "Keep it up";
+      },
+    ],
+    ["opens another stretch", (story) => (story.nextStep[0].stretch = { number: 3 })],
+    ["the list and the report", (story) => (story.answer[0].title = "The battery did most of the work.")],
+    ["beside other litres", (story) => (story.total[0].cost *= 2)],
     ["the name of a phase", (story) => (story.cause[0].title = "Climbing")],
   ])("%s", (rule, spoil) => {
     const tell = (...given) => {

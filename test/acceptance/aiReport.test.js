@@ -61,6 +61,7 @@ test("acceptance check 8: with 5 credits a report renders, the balance is 4, and
   await see("5 credits left");
   await press("Get AI Report");
   await see("Sends a summary without location, VIN or times. Uses 1 credit.");
+  await see(/^The summary has readings for every second of the trip\./);
   await see(/passes the trip's figures to Anthropic's language model/);
   await press("Send and use 1 credit");
 

@@ -20,8 +20,8 @@ export const trendOf = (difference, band) =>
   Math.abs(difference) <= band ? "same" : difference < 0 ? "better" : "worse";
 
 /**
- * The litres of each cause are scaled to the trip's consumption, which may be that of a little less than the whole way.
- * @returns {import("../shapes/explanation.js").Appraisal & Partial<import("../shapes/explanation.js").TripParts>}
+ * A trip's appraisal and, if it is comparable, its `TripParts`. Their litres are scaled to its consumption, which may
+ * be that of a little less than the whole way.
  */
 const priceParts = (sums, car) => {
   const appraisal = appraise(sums, car);

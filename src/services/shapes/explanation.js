@@ -1,35 +1,63 @@
 /**
- * @typedef {object} Explanation What `explainTrip` makes of a trip, its car and the trips before it.
- * All litres are true to the pump. Every `cost` is null without a price.
+ * @typedef {"whole" | "partial" | "mostlyMissing" | "battery"} Standing What a trip's figures are worth. Only a
+ * "whole" trip has a verdict, and only it and a "partial" one have causes. "battery" also covers any trip that burnt
+ * next to nothing.
+ */
+
+/** @typedef {{ standing: Standing, fuel: Fuel }} Appraisal What `appraise` decides. Its `fuel` has no range or price. */
+
+/**
+ * @typedef {object} Account What needs no other trip.
+ * @property {Standing} standing
  * @property {Fuel} fuel
- * @property {Added} added
- * @property {Usual | null} usual Null with no earlier trip to compare, under 1 km, or with partly measured fuel.
+ * @property {import("./analysis.js").TripSums["shares"]} shares
+ * @property {Added | null} added Null where the standing allows no causes.
+ * @property {number} styleCostL What uneven speed added, whatever the standing.
+ */
+
+/**
+ * @typedef {Account & Explained} Explanation What `explainTrip` makes of a trip, its car and the trips before it.
+ * All litres are true to the pump. Every `cost` is null without a price.
+ *
+ * @typedef {object} Explained The last three are empty unless the trip's report was given.
+ * @property {Usual | null} usual Null for a trip that gets no verdict.
  * @property {Change[]} changes Largest saving first.
  * @property {Stretch[]} stretches Up to three, costliest first.
+ * @property {Recent | null} recent Null with no bar to draw.
+ * @property {Charts | null} charts
  */
 
 /**
  * @typedef {object} Fuel
- * @property {"measured" | "partial" | "estimated"} basis "partial": measured over under 90% of the distance.
- * @property {number} totalL The whole trip: `measuredL` and `estimatedL` together.
- * @property {number | null} measuredL
- * @property {number | null} estimatedL For what was not measured. Null when the basis is "measured".
- * @property {[number, number] | null} rangeL Holds the true `totalL` nine times in ten. Null likewise.
+ * @property {import("./cleanTrip.js").FuelSource | null} source Null where all of it is the model's.
+ * @property {number} knownShare Of the way, in whole percents: what has a fuel rate or, with no source, was recorded.
+ * @property {number} totalL The whole trip's: `measuredL`, and the model's litres for the rest of the way.
+ * @property {number | null} measuredL What the source gave.
+ * @property {boolean} isEstimate There is no source, or one that only estimates.
+ * @property {number} estimatedL The part of `totalL` that comes from the model or from such a source.
+ * @property {[number, number] | null} rangeL Holds the true `totalL` nine times in ten. Null if the model has no part.
  * @property {number | null} lPer100 Of the measured part if there is one, else estimated. Null under 1 km.
  * @property {boolean} showsLitres False while `totalL` rests on an estimate for a car that is not known yet.
- * @property {number | null} correction The pump's factor, by which the report's measured rates and phases are
- * still to be multiplied. Null when no tank corrects this trip.
+ * @property {number | null} correction The pump's factor, which every figure here already holds. Null when no tank
+ * corrects this trip.
  * @property {number | null} pricePerL
  * @property {number | null} cost Of `totalL`.
+ */
+
+/**
+ * @typedef {object} Charts The stored figures of the same names, true to the pump.
+ * @property {import("./report.js").Timeline} timeline
+ * @property {import("./report.js").Report["breakdown"]} breakdown
+ * @property {import("./report.js").PhaseTotal[]} phases
+ * @property {number} gapFuelL
+ * @property {import("./steady.js").SteadyCurve} steady
  */
 
 /**
  * @typedef {object} Added `steadyL`, the causes and `restL` add up to the trip's `totalL`.
  * @property {number} steadyL The same distance at the roads' own pace, level, warm and without a stop.
  * @property {Cause[]} causes Largest first; those of no size are left out. Only "hills" can be negative.
- * @property {number} restL What the driving does not explain, of either sign. 0 for an estimate.
- * @property {{ fuelL: number, share: number, lPer100: number }} driver The driver's causes together.
- * @property {number} styleCostL The "uneven" cause, or 0.
+ * @property {number} restL What the driving does not explain, of either sign. 0 for the model's estimate.
  */
 
 /**
@@ -43,30 +71,40 @@
  */
 
 /**
- * @typedef {object} Usual The trip against up to five before it. More fuel is positive, and the causes and the
- * rest add up to the difference.
- * @property {"measured" | "estimated"} basis
- * @property {number} tripCount
- * @property {{ id: string, startedAt: number, drivingScore: number, km: number, lPer100: number }[]} earlier
- * Those trips, newest first.
- * @property {number} skippedCount Trips passed over, since their fuel was not known in the same way.
+ * @typedef {object} Usual The trip against up to five comparable ones before it. More fuel is positive, and the causes
+ * and the rest add up to the difference.
+ * @property {string[]} tripIds Those trips, newest first.
  * @property {number} usualLPer100
- * @property {number} lPer100
  * @property {number} differenceLPer100
- * @property {number} differenceShare Of `usualLPer100`.
- * @property {"better" | "same" | "worse"} trend
+ * @property {"better" | "same" | "worse"} trend The verdict.
  * @property {Difference[]} causes Every kind, and "pace" (slower or faster roads), by size whatever the sign.
  * @property {number} restLPer100
- * @property {{ km: number, litres: Object<string, number> }[]} history Litres by cause: this trip's, then the
- * earlier ones'.
+ * @property {TripParts[]} history This trip's, then the earlier ones'.
  * @property {{ tripCount: number, share: number } | null} lastingRest The latest trips, this one included, each
  * burnt more than the driving explains, by about this share over the trips before them.
  */
 
 /**
+ * @typedef {object} TripParts
+ * @property {number} km
+ * @property {Object<string, number>} litres By cause, and for "pace".
+ * @property {{ speed: number, waiting: number }} chances Kilometres of fast road, and seconds of long waits.
+ */
+
+/**
+ * @typedef {object} Recent The comparison bar, which gives no verdict.
+ * @property {"lPer100" | "drivingScore"} metric
+ * @property {number} value This trip's.
+ * @property {number} average Of the `earlier` ones, weighted by distance.
+ * @property {number} averageAsMeasured The same before the pump, for the AI payload.
+ * @property {{ id: string, startedAt: number, value: number }[]} earlier Newest first.
+ * @property {number} skippedCount Trips passed over, since they have no such figure for the whole way.
+ */
+
+/**
  * @typedef {object} Difference
- * @property {string} kind
- * @property {"driver" | "road"} owner
+ * @property {Cause["kind"] | "pace"} kind
+ * @property {"driver" | "road"} owner A fall in one of the driver's causes is the road's if less was at stake.
  * @property {number} lPer100
  * @property {import("./analysis.js").Measure} measure This trip's.
  * @property {import("./analysis.js").Measure} usualMeasure The earlier trips', over this trip's distance.

@@ -1,8 +1,54 @@
 /**
- * @typedef {object} Finding One thing that a report says, as metric figures. Its other fields depend on its kind,
- * and nothing in it depends on the driver's units. `findingsOf` gives them ranked: by topic in the order below,
- * and within a topic by what matters most.
- * @property {string} kind Chooses the wording.
+ * @typedef {object} Finding One thing that a report says, as metric figures that do not depend on the driver's units.
+ * `findingsOf` gives them ranked: by topic in the order below, and within a topic by what matters most. Its `kind`
+ * chooses the wording, and says which other fields it has. "Amount" stands for the fields of an `Amount`.
+ *
+ * | Topic      | Kind            | Fields                                                                             |
+ * | ---------- | --------------- | ---------------------------------------------------------------------------------- |
+ * | answer     | all             | hasAdvice: a change is advised                                                     |
+ * |            | againstUsual    | Verdict; main: causes for the headline; reasons, offset: Step; driver; isHybrid    |
+ * |            | farMore         | leading: Bar                                                                       |
+ * |            | leadingCause    | leading: Bar; larger: a Bar that outweighs it; driver: the "owner"; isHybrid       |
+ * |            | descent         | The same, and dropM                                                                |
+ * |            | littleAdded     | The same, with no leading Bar                                                      |
+ * |            | partlyMeasured  | knownShare, hasReadings, wholeTripL                                                |
+ * |            | mostlyMissing   | recordedS, durationS, recordedWay                                                  |
+ * |            | hardlyAnyFuel   | electricShare                                                                      |
+ * | steps      | stepsFromUsual  | Verdict; source; tripCount; consumption: { usualLPer100, lPer100 }; steps: Step[]  |
+ * |            | stepsFromSteady | source; to: Amount; steps: Bar[]                                                   |
+ * | nextStep   | nextStep        | Those of the first "change", and its "stretch" if it has one                       |
+ * |            | nothingToChange | driver: the "owner"; progress: Knack; isBlamed: the answer blames the driver       |
+ * | hint       | lastingRest     | tripCount, share                                                                   |
+ * | stretch    | stretch         | Amount; those of a `CandidateStretch`; cause; number, from 1; knowsEngine          |
+ * | total      | fuelTotal       | fuelL and lPer100, of the measuredShare if that is not null; estimated;            |
+ * |            |                 | wholeTripL, where it differs; cost, of the whole trip; isCostEstimated             |
+ * | cause      | cause           | Amount; cause; owner; measure; knowsEngine                                         |
+ * | owner      | owner           | Amount; owner; causes: their kinds                                                 |
+ * | change     | change          | Amount; those of a `Change`, with its kind as change; progress; knowsEngine        |
+ * | aside      | battery         | share, of the distance                                                             |
+ * |            | ceiling         | fuelL                                                                              |
+ * | score      | score           | score, deductions, harshCount, idleS, knowsEngine, styleCostL                      |
+ * |            | styleCost       | fuelL                                                                              |
+ * | engine     | signal          | signal, value                                                                      |
+ * |            | warmUp          | coldStart, warmupS, startC                                                         |
+ * | timeline   | timeline        | timeline; topKmh; movingKmh; peak: { atS, fuelRateLh }                             |
+ * | phases     | phases          | basis: "fuel" or "time"; total; isWhole; slices; cruisingLPer100; gainingLPer100   |
+ * | hills      | hills           | shape, ending, climbM, endM, riseM                                                 |
+ * | comparison | comparison      | whyNot; or those of a `Recent`, hasUsual, and unlikeCount: bars not in the usual   |
+ * | limit      | all             | weight: "warning", "caption" or "footnote"                                         |
+ * |            | gaps            | gapS, km, atStart, atEnd                                                           |
+ * |            | interrupted     | km, which is not counted                                                           |
+ * |            | carried         | km, seconds                                                                        |
+ * |            | coverage        | mixed, measuredShare                                                               |
+ * |            | rejected        | source, why, partly, usedInstead                                                   |
+ * |            | noFuel          | why, rangeL                                                                        |
+ * |            | blend           | share, of ethanol                                                                  |
+ * |            | corrected       | share, estimated                                                                   |
+ * |            | the others      | cutShort, looksDiesel, fromPressure and fromOtherApp have none                     |
+ *
+ * The AI Report adds four with no topic of their own: "scored" (a "score"), "recentAverage" (metric, average,
+ * tripCount), "engineChecks" (the report's) and "causesUnknown".
+ * @property {string} kind
  * @property {Topic} topic Where it belongs.
  */
 
@@ -11,6 +57,10 @@
  * "score" | "engine" | "timeline" | "phases" | "hills" | "comparison" | "limit"} Topic
  * Every report has one "answer", one "total", a "score" and one finding for each chart.
  */
+
+/** @typedef {{ trend: "better" | "same" | "worse", share: number | null, estimated: boolean }} Verdict */
+
+/** @typedef {{ today: Verdict["trend"], course: Verdict["trend"] } | null} Knack How the driver did at some causes. */
 
 /**
  * @typedef {object} Amount Some fuel, as a finding may quote it.
@@ -21,11 +71,14 @@
  */
 
 /**
- * @typedef {object} Step One bar on the way from the usual fuel, or from steady driving, to this trip's.
+ * @typedef {object} Step One bar on the way from the usual fuel to this trip's.
  * @property {string} cause A cause's kind, "pace", or "rest" for what the driving does not explain.
  * @property {"driver" | "road" | null} owner
- * @property {number} share Of the usual fuel, or of this trip's, in whole percents that add up. More is positive.
+ * @property {number} share Of the usual fuel, in whole percents that add up. More is positive.
+ * @property {{ name: string, value: number, usual: number } | null} evidence The measure that shows the difference.
  */
+
+/** @typedef {Amount & Pick<Step, "cause" | "owner">} Bar One on the way from steady driving: a "cause", or the rest. */
 
 /**
  * @typedef {object} Words What `wordFinding` makes of a finding.
@@ -33,6 +86,8 @@
  * @property {string} [lead] Sentences that go before the text.
  * @property {string} text Whole sentences.
  * @property {string} [caveat]
+ * @property {string} [figure] A stretch's amount, for its button.
+ * @property {object} [chart] The labelled bars of the "steps".
  */
 
 /** @typedef {Object<Topic, (Finding & Words)[]>} Story Every topic's findings with their words, in rank. */

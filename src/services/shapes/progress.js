@@ -5,7 +5,7 @@
  * @property {{ now: Period, before: Period }} week
  * @property {{ now: Period, before: Period }} month
  * @property {Period | null} lately The latest weeks that hold enough driving to judge, or else all of them.
- * @property {Course | null} course Null until `lately` has enough driving before it too.
+ * @property {Course | null} course Null until `lately` and the weeks before it have enough such driving.
  */
 
 /**
@@ -15,14 +15,14 @@
  * @property {number} pendingCount Trips whose report is being made again. They add only their distance.
  * @property {number} km
  * @property {number} measuredL
- * @property {number} estimatedL From the car's model, or from air pressure.
+ * @property {number} estimatedL From the car's model, or from a source that only estimates.
  * @property {number | null} cost Null without a price.
  * @property {number | null} lPer100 Null under 1 km, like `driverLPer100`.
- * @property {number | null} driverLPer100 What the driver's own causes added.
+ * @property {number | null} driverLPer100 What the driver's own causes added, on the trips that have causes.
  */
 
 /**
- * @typedef {object} Course `lately` against the weeks before it.
+ * @typedef {object} Course `lately` against the weeks before it, by their comparable trips of one fuel source.
  * @property {"better" | "same" | "worse"} driver
  * @property {"better" | "same" | "worse"} fuel
  * @property {number} fuelShare The change in consumption. More fuel is positive.

@@ -21,7 +21,8 @@
  */
 
 /**
- * @typedef {object} Report What the screens need of one trip, at a size that does not grow with it.
+ * @typedef {object} Report What the screens need of one trip, at a size that does not grow with it. Its fuel is as
+ * measured: what is shown comes from the `charts` of its explanation.
  * A `part` is how a second was driven, as `analysis/measuring/phases.js` names it: a finer phase, or a gap.
  * @property {{ part: string, seconds: number, fuelL: number | null }[]} breakdown
  * @property {{ harsh: number, idle: number, uneven: number, fast: number }} deductions The points that the score lost.
@@ -33,7 +34,7 @@
  * @property {Timeline} timeline
  * @property {object} gaps With `carried`, as in `CleanTrip`.
  * @property {{ stepKm: number, heightM: (number | null)[] } | null} elevation Heights count from the start.
- * @property {import("./steady.js").SteadyCurve} steady As measured, before the pump.
+ * @property {import("./steady.js").SteadyCurve} steady
  */
 
 /**

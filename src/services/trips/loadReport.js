@@ -7,8 +7,7 @@ import { analyseAgain, remakeIfStale, remakeReport } from "./reanalyse.js";
 const isCurrent = ({ sums }) => sums;
 
 /** A trip on which the car named another fuel may be another car's, so nothing known of its vehicle applies to it. */
-const carOf = (storage, trip) =>
-  trip.fuelInDoubt ? learnCar({ vehicle: trip }) : loadCar(storage, trip.vehicleId);
+const carOf = (trip, vehiclesCar) => (trip.fuelInDoubt ? learnCar({ vehicle: trip }) : vehiclesCar);
 
 /** What is stored of a trip, with the `earlier` ones that a complete trip is compared with. Null if it is gone. */
 const readWithEarlier = async (storage, tripId) => {
@@ -69,7 +68,7 @@ export const loadReport = async (storage, tripId, { pause, onWait } = {}) => {
   if (!stored) return null;
   const { earlier, ...parts } = stored;
   if (!parts.report) return parts;
-  const car = await carOf(storage, parts.trip);
+  const car = carOf(parts.trip, await loadCar(storage, parts.trip.vehicleId));
   // One that is still stale is left out, so that versions never mix.
   const explanation = explainTrip({ ...parts, earlier: earlier.filter(isCurrent), car });
   return { ...parts, car, explanation };
@@ -82,12 +81,15 @@ export const loadReport = async (storage, tripId, { pause, onWait } = {}) => {
 export const loadPage = async (storage, options) => {
   const trips = await storage.trips.page(options);
   const earlierOfEach = await storage.trips.earlier(trips, EARLIER_TRIPS);
-  const rows = [];
-  for (const [index, trip] of trips.entries()) {
+  const cars = new Map();
+  for (const { vehicleId } of trips.filter(isCurrent))
+    if (!cars.has(vehicleId)) cars.set(vehicleId, await loadCar(storage, vehicleId));
+  return trips.map((trip, index) => {
     const earlier = earlierOfEach[index];
     const isReady = isCurrent(trip) && earlier.every(isCurrent);
-    const explanation = isReady ? explainTrip({ trip, earlier, car: await carOf(storage, trip) }) : null;
-    rows.push({ ...trip, explanation });
-  }
-  return rows;
+    const explanation = isReady
+      ? explainTrip({ trip, earlier, car: carOf(trip, cars.get(trip.vehicleId)) })
+      : null;
+    return { ...trip, explanation };
+  });
 };

@@ -96,7 +96,7 @@ export const wordNothingToChange = (finding, format) => {
   if (finding.isBlamed)
     return {
       title: "Little to gain",
-      text: "Your own part was so little fuel that no change would save more than a trifle.",
+      text: "Your own part was so little fuel that no change would save much.",
     };
   const { today, course } = finding.progress ?? {};
   return {

@@ -1,3 +1,4 @@
+import { sort } from "d3-array";
 import { paragraph } from "./amounts.js";
 import { wordCause, wordOwner } from "./causes.js";
 import { differenceInWords } from "./differences.js";
@@ -72,7 +73,8 @@ const verdictInWords = ({ trend, share, estimated, main, reasons }, format) => {
   if (trend === "same") return AS_USUAL[reasons.length === 2 ? "cancelled" : "plain"][estimated ? 1 : 0];
   const percent = format.percent(Math.abs(share));
   const way = share > 0 ? 0 : 1;
-  const names = main.map((cause) => REASON_NAMES[cause][way]);
+  // The rest's name is a clause, which would swallow a name that followed it.
+  const names = sort(main, (cause) => cause === "rest").map((cause) => REASON_NAMES[cause][way]);
   return HEADLINES[main.length](estimated ? `An estimated ${percent}` : percent, ...names)[way];
 };
 

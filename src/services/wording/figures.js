@@ -34,7 +34,7 @@ export const fuelInBrief = ({ fuelL, measuredShare, estimated, wholeTripL, cost 
   if (measuredShare === null) return { figure: `about ${format.fuel(fuelL)}`, label: "Fuel (estimate)" };
   const share = format.percent(measuredShare);
   if (cost !== null && wholeTripL !== null)
-    return { figure: `about ${format.fuel(wholeTripL)}`, label: `Fuel, read for ${share} of the way` };
+    return { figure: `about ${format.fuel(wholeTripL)}`, label: `Fuel in all, ${share} measured` };
   const label = measuredShare === 1 ? "Fuel used" : `Fuel over ${share} of the way`;
   return { figure: format.fuel(fuelL), label: estimated ? `${label} (estimate)` : label };
 };

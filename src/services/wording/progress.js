@@ -31,12 +31,17 @@ export const courseInWords = (course, format) => {
   return COURSES[course.driver][course.fuel](share > 1 ? "over 100%" : format.percent(share));
 };
 
+/** Less than this would be written as nothing. */
+const LEAST_L = 0.005;
+
+const hasEstimate = ({ estimatedL }) => estimatedL >= LEAST_L;
+
 /** A period's figures as text. `fuel` and `cost` are null where they may not be shown, or are not known. */
 export const figuresOfPeriod = ({ km, measuredL, estimatedL, cost }, showsLitres, format) => ({
   distance: format.distance(km),
   fuel: showsLitres ? format.fuel(measuredL + estimatedL) : null,
   cost: showsLitres && cost !== null ? format.money(cost) : null,
-  isEstimate: estimatedL > 0,
+  isEstimate: hasEstimate({ estimatedL }),
 });
 
 /** "84.0 km · about 5.90 L · €10.62". */
@@ -51,7 +56,7 @@ export const periodInBrief = (period, showsLitres, format) => {
 };
 
 const sourcesInWords = ({ measuredL, estimatedL }, format) => {
-  if (!estimatedL) return measuredL > 0 && "All of the fuel was measured.";
+  if (!hasEstimate({ estimatedL })) return measuredL > 0 && "All of the fuel was measured.";
   if (!measuredL) return "All of the fuel is estimated.";
   return `${format.fuel(measuredL)} was measured, and ${format.fuel(estimatedL)} is estimated.`;
 };
@@ -80,7 +85,7 @@ export const latelyInWords = ({ lately, showsLitres }, format) => {
   const { number, unit } = format.consumption;
   const since = `${unit} since ${format.day(noonOf(lately.fromDay))}`;
   const basis = lately.measuredL ? "partly estimated" : "estimated";
-  return { figure: number(lately.lPer100), unit: lately.estimatedL ? `${since}, ${basis}` : since };
+  return { figure: number(lately.lPer100), unit: hasEstimate(lately) ? `${since}, ${basis}` : since };
 };
 
 export const OWN_PART =

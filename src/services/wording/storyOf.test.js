@@ -259,6 +259,7 @@ describe("what is missing is said", () => {
 
   test.each([
     [{ gaps: { km: 0.6, atStart: false, atEnd: true } }, /The end of this trip was not recorded.* 0\.6 km/],
+    [{ gaps: { km: 0, uncountedKm: 0.4 } }, /^Recording was interrupted .* 0\.4 km .* not counted/],
     [
       { carried: { km: 28, seconds: 3600, gapS: 0 } },
       /ferry or a tow .* 28\.0 km in 1 h .* not counted as driving/,

@@ -1,0 +1,60 @@
+import { openScratchStorage } from "../../../scripts/lib/nodeStorage.js";
+import { DAY_MS } from "../../../test/series.js";
+import { FORMATS } from "../../utils/format.js";
+import { toColumns } from "../shapes/channels.js";
+import { samplesFromDrive } from "../simulation/driveSamples.js";
+import { simulateDrive } from "../simulation/simulateDrive.js";
+import { storyOf } from "../wording/storyOf.js";
+import { loadPage, loadReport } from "./loadReport.js";
+import { takeIn } from "./takeIn.js";
+
+let storage, dispose, vehicle;
+beforeEach(async () => {
+  ({ storage, dispose } = openScratchStorage());
+  vehicle = await storage.vehicles.add({
+    name: "Golf",
+    fuelType: "petrol",
+    massClass: "medium",
+    pricePerL: 2,
+  });
+});
+afterEach(() => dispose());
+
+const drive = (day, { alter = (sample) => sample, ...details } = {}) =>
+  takeIn(storage, {
+    vehicle: { ...vehicle, ...details },
+    samples: toColumns(samplesFromDrive(simulateDrive({ seed: day, durationS: 300 })).map(alter)),
+    originMs: day * DAY_MS,
+    title: `Day ${day}`,
+  });
+
+test("a demo trip is in no real trip's usual, even on the same vehicle", async () => {
+  const [real, demo, last] = [await drive(1), await drive(2, { demo: true }), await drive(3)];
+  const usuals = (await loadPage(storage)).map(({ id, explanation }) => [id, explanation.usual?.tripIds]);
+  expect(usuals).toEqual([
+    [last, [real]],
+    [demo, undefined],
+    [real, undefined],
+  ]);
+});
+
+test("a report says when its fuel is another app's own sum", async () => {
+  const id = await drive(1, {
+    alter: ({ fuelRateLh, mafGs, mapKpa, ...sample }) => ({ ...sample, otherAppFuelLh: fuelRateLh }),
+  });
+  const { total, limit } = storyOf(await loadReport(storage, id), FORMATS.metric);
+  expect(total[0].text).toMatch(/^The trip used an estimated/);
+  expect(limit).toMatchObject([
+    { weight: "caption", text: expect.stringMatching(/the other app's own sum/) },
+  ]);
+});
+
+test("a trip on which the car named another fuel is not priced or compared as its vehicle's", async () => {
+  await drive(1);
+  const id = await drive(2);
+  await storage.connection.change((db) => db.runAsync("UPDATE trips SET fuelInDoubt = 1 WHERE id = ?", [id]));
+  const stored = await loadReport(storage, id);
+  for (const { fuel, usual } of [stored.explanation, (await loadPage(storage))[0].explanation])
+    expect([fuel.cost, usual]).toEqual([null, null]);
+  expect(storyOf(stored, FORMATS.metric).comparison[0].text).toMatch(/may have been another car/);
+});

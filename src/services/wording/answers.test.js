@@ -1,0 +1,133 @@
+import { change, drive, hop, steady, withEngine } from "../../../test/drives.js";
+import { SURGING, repeat } from "../../../test/series.js";
+import { storyOfLast } from "../../../test/stories.js";
+import { FORMATS } from "../../utils/format.js";
+import { againstUsual } from "../analysis/findings/usualFindings.js";
+import { wordFinding } from "./wordFinding.js";
+
+const said = ({ title, lead, text }) => [title, lead, text].filter(Boolean).join(" ");
+const groupOf = ({ steps }, owner) => steps[0].chart.groups.find((group) => group.owner === owner).rows;
+
+const withFuel = (speeds, readings = () => ({})) =>
+  drive(
+    speeds,
+    withEngine(({ t, gpsSpeedKmh: kmh }) => {
+      const workLh = kmh / 80 + (kmh / 68) ** 3 + (((speeds[t + 1] ?? kmh) - kmh) * kmh) / 26;
+      const engine = { rpm: kmh ? 1800 : 800, fuelRateLh: Math.max(0, 1 + workLh), coolantC: 90 };
+      return { ...engine, ...readings(engine, kmh) };
+    }),
+  );
+const afterThree = (usual, last) => storyOfLast([usual, usual, usual, last]);
+const fastRoad = (kmh, seconds) => [0, ...change(0, kmh, 45), ...steady(kmh, seconds), ...change(kmh, 0, 45)];
+
+describe("the answer names its chart's largest bar", () => {
+  const answerFor = (shares, others) => {
+    const steps = Object.entries(shares).map(([cause, share]) => ({
+      cause,
+      owner: cause === "rest" ? null : "road",
+      share,
+    }));
+    const share = steps.reduce((total, step) => total + step.share, 0);
+    const answer = againstUsual({ trend: share > 0 ? "worse" : "better", share }, steps);
+    return said(wordFinding({ ...answer, ...others }, FORMATS.metric));
+  };
+
+  test("when that is what the driving does not explain", () => {
+    expect(answerFor({ rest: 0.27, stops: 0.25, hills: 0.08 })).toMatch(
+      /^60% more fuel than usual, mostly from more stop-and-go and something .* burnt 27% more than the driving/,
+    );
+  });
+
+  test("when it pushed the other way", () => {
+    expect(answerFor({ pace: -0.18, stops: 0.15, cold: 0.12 })).toMatch(
+      /^9% more .* These roads take less fuel than your usual ones\. That made up for some of it\.$/,
+    );
+  });
+
+  test("and on a hybrid names the battery first", () => {
+    expect(answerFor({ rest: 0.4 }, { isHybrid: true })).toMatch(
+      /not show\. Charging the battery can do that/,
+    );
+  });
+
+  test("on a first trip too", async () => {
+    const speeds = [...hop(50, 100), ...steady(0, 20), ...hop(50, 100)];
+    const charging = withFuel(speeds, ({ fuelRateLh }) => ({ fuelRateLh: 2 * fuelRateLh }));
+    const story = await storyOfLast([charging], { vehicle: { fuelType: "hybrid" } });
+    expect(groupOf(story, null)[0].size).toBeGreaterThan(groupOf(story, "road")[0].size);
+    expect(story.answer[0].title).toBe("Something that the driving does not show added the most fuel.");
+  });
+});
+
+describe("blame", () => {
+  const dips = (count, seconds) =>
+    withFuel([
+      ...change(0, 60, 15),
+      ...repeat(count, [...change(60, 35, 6), ...change(35, 60, 10), ...steady(60, 10)]),
+      ...steady(60, seconds - 26 * count),
+      ...change(60, 0, 15),
+    ]);
+
+  test("comes with advice, also where the saving is a small share of the trip", async () => {
+    const story = await afterThree(dips(0, 1800), dips(4, 1800));
+    expect(story.answer[0].text).toMatch(/Your own driving added [23]%\./);
+    expect(story.nextStep[0]).toMatchObject({ title: "Lift off earlier" });
+    expect(story.nextStep[0].share).toBeLessThan(0.02);
+  });
+
+  test("is not given for a cent's worth", async () => {
+    const story = await afterThree(dips(0, 120), dips(2, 120));
+    expect(groupOf(story, "driver")[0].size).toBeGreaterThan(9);
+    expect(story.answer[0].text).toMatch(/Your own part came to very little fuel\./);
+    expect(story.nextStep[0].title).toBe("Little to gain");
+  });
+});
+
+describe("praise is only for what was at stake", () => {
+  const WAITING = [...hop(60, 300), ...steady(0, 600), ...hop(60, 300)];
+  const switchedOff = (_, kmh) => !kmh && { rpm: 0, fuelRateLh: 0 };
+
+  test.each([
+    ["a town trip after motorways", "road", "speed", withFuel(fastRoad(130, 400)), withFuel(hop(50, 900))],
+    [
+      "half as much motorway, driven as fast",
+      "road",
+      "speed",
+      withFuel(fastRoad(130, 400)),
+      withFuel([...fastRoad(130, 200), ...hop(50, 500)]),
+    ],
+    [
+      "the same motorway, slower",
+      "driver",
+      "speed",
+      withFuel(fastRoad(130, 400)),
+      withFuel(fastRoad(100, 520)),
+    ],
+    ["no wait", "road", "waiting", withFuel(WAITING), withFuel(repeat(2, hop(60, 300)))],
+    [
+      "the same wait with the engine off",
+      "driver",
+      "waiting",
+      withFuel(WAITING),
+      withFuel(WAITING, switchedOff),
+    ],
+  ])("%s is the %s's doing", async (_, owner, cause, usual, last) => {
+    const story = await afterThree(usual, last);
+    expect(groupOf(story, owner).find((row) => row.cause === cause).size).toBeLessThan(-5);
+    expect(/own driving saved/.test(story.answer[0].text)).toBe(owner === "driver");
+    expect(story.nextStep[0].title === "Keep it up").toBe(owner === "driver");
+  });
+
+  test("three town trips after three on the motorway are no improvement", async () => {
+    const [fast, town] = [withFuel(fastRoad(130, 400)), withFuel(hop(50, 900))];
+    const { nextStep } = await storyOfLast([fast, fast, fast, town, town, town]);
+    expect(said(nextStep[0])).toMatch(/^Nothing to change [^.]+\.$/);
+  });
+});
+
+test("the next step's moment is stretch A, though another cause has a costlier one", async () => {
+  const spells = [SURGING.slice(0, 135), steady(50, 200), SURGING.slice(15, 135), change(50, 0, 15)].flat();
+  const { nextStep, stretch } = await storyOfLast([withFuel([...spells, ...fastRoad(130, 400)])]);
+  expect(nextStep[0]).toMatchObject({ change: "smooth", stretch: { number: 1, cause: "uneven" } });
+  expect(stretch[1].fuelL).toBeGreaterThan(stretch[0].fuelL);
+});
