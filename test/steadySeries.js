@@ -1,3 +1,4 @@
+import { accelerations } from "../src/services/analysis/series.js";
 import { measureSteady } from "../src/services/analysis/steady/tripCurve.js";
 
 const PETROL = { fuelType: "petrol", massClass: "medium" };
@@ -17,7 +18,7 @@ const seriesOf = (legs) => {
       values.push(null);
     }
   }
-  return series;
+  return { ...series, accelMs2: accelerations(series.speedKmh) };
 };
 
 /** Legs from `{ kmh: lPer100 }`. */

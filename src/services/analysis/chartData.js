@@ -1,4 +1,3 @@
-import { maxIndex } from "d3-array";
 import { NODE_M } from "./cleaning/height.js";
 import { bridge, meanOver, roundTo } from "./series.js";
 
@@ -9,17 +8,42 @@ const ELEVATION_POINTS = 120;
 export const commonest = (values, from, to) => {
   const counts = {};
   let best = values[from];
-  for (let i = from; i < to; i++) {
-    counts[values[i]] = (counts[values[i]] ?? 0) + 1;
-    if (counts[values[i]] > counts[best]) best = values[i];
+  for (let i = from; i < to;) {
+    const start = i;
+    const value = values[i];
+    while (++i < to && values[i] === value);
+    if (i - start > (to - from) / 2) return value;
+    counts[value] = (counts[value] ?? 0) + i - start;
+    if (counts[value] > counts[best]) best = value;
   }
   return best;
 };
 
-const inSteps = (length, step, summarise) =>
-  Array.from({ length: Math.ceil(length / step) }, (_, i) =>
-    summarise(i * step, Math.min(length, (i + 1) * step)),
-  );
+const inSteps = (length, step, summarise) => {
+  const steps = [];
+  for (let from = 0; from < length; from += step)
+    steps.push(summarise(from, from + step < length ? from + step : length));
+  return steps;
+};
+
+/** The mean of each step, and `peakT`, the second of the highest value, or -1. */
+const meansAndPeak = (values, stepS, scale) => {
+  let peak = -Infinity;
+  const means = inSteps(values.length, stepS, (from, to) => {
+    let sum = 0;
+    let count = to - from;
+    for (let t = from; t < to; t++) {
+      const value = values[t];
+      if (value === null) count--;
+      else {
+        sum += value;
+        if (value > peak) peak = value;
+      }
+    }
+    return count ? Math.round((sum / count) * scale) / scale : null;
+  });
+  return { means, peakT: values.indexOf(peak) };
+};
 
 /**
  * Each step is the mean of its seconds, except that the step which holds the trip's peak shows that peak.
@@ -28,13 +52,11 @@ const inSteps = (length, step, summarise) =>
 export const buildTimeline = ({ speedKmh, fuelRateLh }, part, hasFuel) => {
   const stepS = Math.ceil(part.length / TIMELINE_POINTS);
   const trace = (values, scale) => {
-    const steps = inSteps(part.length, stepS, (from, to) => roundTo(meanOver(values, from, to), scale));
-    const peakT = maxIndex(values);
-    if (peakT < 0) return { steps, peakT };
+    const { means, peakT } = meansAndPeak(values, stepS, scale);
     const peak = values[peakT];
     const peakStep = Math.floor(peakT / stepS);
     // Rounding could lift a mean above the peak.
-    return { steps: steps.map((mean, step) => (step === peakStep || mean > peak ? peak : mean)), peakT };
+    return { steps: means.map((mean, step) => (step === peakStep || mean > peak ? peak : mean)), peakT };
   };
   const fuel = hasFuel ? trace(fuelRateLh, 10) : null;
   return {

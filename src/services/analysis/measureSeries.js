@@ -1,39 +1,40 @@
+import { sum } from "d3-array";
 import { classCar } from "../car/classCar.js";
 import { litresOf } from "../car/estimate.js";
-import { totalClimbM } from "./measuring/climb.js";
-import { engineChecks, engineSignals, measureWarmUp } from "./measuring/engineHealth.js";
-import { accelerations, classify, findStandstills, findStops, totalByPart } from "./measuring/phases.js";
+import { measureClimb } from "./measuring/climb.js";
+import { checkEngine, measureWarmUp } from "./measuring/engineHealth.js";
+import { classify, findRuns, findStops, totalByPart } from "./measuring/phases.js";
 import { findHarshEvents, scoreDriving } from "./measuring/score.js";
 import { sumTrip } from "./measuring/sumTrip.js";
 import { SECONDS_PER_HOUR } from "./motion.js";
+import { knownRuns, overlap, without } from "./runs.js";
+import { accelerations, sumOver } from "./series.js";
 import { SHORTEST_CONSUMPTION_KM } from "./standing.js";
 import { sumDriving } from "./sumDriving.js";
 
-const measureDistance = ({ speedKmh, fuelRateLh }, gapKm) => {
+const measureDistance = (speedKmh, { known, fuelled }, breakdown, gapKm) => {
   let sumKmh = 0;
   let maxSpeedKmh = 0;
-  let fuelledKmh = 0;
-  let fuelledLh = 0;
-  let allLh = null;
-  for (let t = 0; t < speedKmh.length; t++) {
-    const kmh = speedKmh[t];
-    const lh = fuelRateLh[t];
-    if (lh !== null) allLh += lh;
-    if (kmh === null) continue;
-    sumKmh += kmh;
-    if (kmh > maxSpeedKmh) maxSpeedKmh = kmh;
-    if (lh === null) continue;
-    fuelledKmh += kmh;
-    fuelledLh += lh;
+  for (const { from, to } of known) {
+    for (let t = from; t < to; t++) {
+      const kmh = speedKmh[t];
+      sumKmh += kmh;
+      if (kmh > maxSpeedKmh) maxSpeedKmh = kmh;
+    }
   }
   const distanceKm = sumKmh / SECONDS_PER_HOUR + gapKm;
-  const fuelledKm = fuelledKmh / SECONDS_PER_HOUR;
+  const hasFuel = breakdown.some(({ fuelL }) => fuelL !== null);
+  const unfuelledKmh = hasFuel
+    ? sum(without(known, fuelled), ({ from, to }) => sumOver(speedKmh, from, to))
+    : sumKmh;
+  const fuelledKm = Math.max(0, sumKmh - unfuelledKmh) / SECONDS_PER_HOUR;
+  const fuelledL = sum(breakdown, ({ part, fuelL }) => (part === "gap" ? 0 : fuelL));
   return {
     distanceKm,
     maxSpeedKmh,
-    fuelUsedL: allLh === null ? null : allLh / SECONDS_PER_HOUR,
-    fuelShare: allLh === null ? null : distanceKm && fuelledKm / distanceKm,
-    lPer100: fuelledKm >= SHORTEST_CONSUMPTION_KM ? (fuelledLh / fuelledKmh) * 100 : null,
+    fuelUsedL: hasFuel ? sum(breakdown, ({ fuelL }) => fuelL) : null,
+    fuelShare: hasFuel ? distanceKm && fuelledKm / distanceKm : null,
+    lPer100: fuelledKm >= SHORTEST_CONSUMPTION_KM ? (fuelledL / fuelledKm) * 100 : null,
   };
 };
 
@@ -52,33 +53,36 @@ export const measureSeries = async (
   vehicle,
   { gapKm = 0, carriedS = 0, source = "engine", pause = () => {} } = {},
 ) => {
-  const { speedKmh, gradePct, coolantC } = series;
-  const distance = measureDistance(series, gapKm);
-  const hasFuel = distance.fuelUsedL !== null;
+  const { speedKmh, fuelRateLh, coolantC } = series;
+  const runs = findRuns(speedKmh);
+  const { standstills } = runs;
+  const withFuel = knownRuns(fuelRateLh);
+  runs.fuelled = overlap(runs.known, withFuel);
   const accelMs2 = accelerations(speedKmh);
-  const standstills = findStandstills(speedKmh);
   await pause();
-  const { part, phase } = classify(series, accelMs2, standstills);
+  const part = classify(series, accelMs2, runs);
   await pause();
-  const { breakdown, phases } = totalByPart(part, series, hasFuel);
+  const { breakdown, phases, phase } = totalByPart(part, series, withFuel.length > 0);
+  const distance = measureDistance(speedKmh, runs, breakdown, gapKm);
   const events = { stops: findStops(speedKmh, standstills), harsh: findHarshEvents(speedKmh, accelMs2) };
   await pause();
   const totalOf = (name) => breakdown.find((total) => total.part === name) ?? { seconds: 0, fuelL: 0 };
   const gap = totalOf("gap");
   const idleS = totalOf("idle").seconds + totalOf("stopped").seconds;
-  const { deductions, drivingScore } = scoreDriving(speedKmh, {
+  const { deductions, drivingScore } = scoreDriving(speedKmh, runs, {
     harshCount: events.harsh.length,
     idleShare: idleS && idleS / (speedKmh.length - gap.seconds),
   });
   await pause();
   const warmUp = measureWarmUp(coolantC);
-  const signals = engineSignals(series, part, vehicle);
-  const climbM = totalClimbM(speedKmh, gradePct);
+  const { signals, engineChecks } = checkEngine(series, { standstills, warmUp }, vehicle);
+  const { climbM, riseM } = measureClimb(series, runs.known);
   await pause();
   const stopCount = events.stops.length;
   const { sums, lessons, stretches } = await sumTrip(
     series,
-    { ...distance, gapKm, source, standstills, warmUp, climbM, stopCount },
+    runs,
+    { ...distance, gapKm, source, warmUp, climbM, riseM, stopCount },
     pause,
   );
 
@@ -105,7 +109,7 @@ export const measureSeries = async (
     lessons,
     stretches,
     signals,
-    engineChecks: engineChecks(series, { part, warmUp, signals }, vehicle),
+    engineChecks,
     events,
     perSecond: { accelMs2, phase, part },
   };

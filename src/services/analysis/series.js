@@ -1,11 +1,14 @@
+import { KMH_PER_MS } from "../../constants/physics.js";
 import { CHANNELS } from "../shapes/channels.js";
+import { knownRuns } from "./runs.js";
 
-/** Tools for arrays that hold one value a step, and null where it is unknown. */
+// Tools for arrays that hold one value a step, and null where it is unknown. The phone's engine has no JIT, so a loop
+// over a trip's seconds reads its length once, and calls and allocates as little as it can.
 
 export const unknowns = (length) => new Array(length).fill(null);
 
 export const hasReadings = (values = []) => {
-  for (let i = 0; i < values.length; i++) if (values[i] !== null) return true;
+  for (let i = 0, { length } = values; i < length; i++) if (values[i] !== null) return true;
   return false;
 };
 
@@ -19,7 +22,7 @@ export const perSecond = (samples, name) => {
   const { t, [name]: column } = samples;
   const firstT = t[0];
   const values = unknowns(t[t.length - 1] - firstT + 1);
-  for (let i = 0; i < t.length; i++) {
+  for (let i = 0, { length } = t; i < length; i++) {
     const value = column[i];
     if (value !== null && value >= min && value <= max) values[t[i] - firstT] = value;
   }
@@ -41,55 +44,81 @@ export const runsOf = (length, test) => {
 
 export const sumOver = (values, from = 0, to = values.length) => {
   let total = 0;
-  for (let i = from; i < to; i++) if (values[i] !== null) total += values[i];
+  for (let i = from; i < to; i++) total += values[i] ?? 0;
   return total;
 };
 
 export const meanOver = (values, from, to) => {
-  let count = 0;
-  for (let i = from; i < to; i++) if (values[i] !== null) count++;
-  return count ? sumOver(values, from, to) / count : null;
+  let total = 0;
+  let count = to - from;
+  for (let i = from; i < to; i++) {
+    const value = values[i];
+    if (value === null) count--;
+    else total += value;
+  }
+  return count ? total / count : null;
 };
 
-/** Calls `fill(before, after)` with the known indexes around each hole of at most `maxHole` values. */
-const forEachHole = (values, maxHole, fill) => {
-  let before = -1;
-  for (let i = 0; i < values.length; i++) {
-    if (values[i] === null) continue;
-    if (before >= 0 && i - before > 1 && i - before - 1 <= maxHole) fill(before, i);
-    before = i;
+/** Fills the hole between two known values with a straight line. Where `isSwitch(a, b)`, each side keeps its value. */
+export const fillBetween = (values, before, after, isSwitch) => {
+  const first = values[before];
+  const last = values[after];
+  const switches = first === last || isSwitch?.(first, last);
+  for (let i = before + 1; i < after; i++) {
+    const share = (i - before) / (after - before);
+    values[i] = switches ? (share <= 0.5 ? first : last) : first + (last - first) * share;
+  }
+};
+
+/** Fills each hole of at most `maxHole` values, in place. */
+export const bridge = (values, maxHole, isSwitch) => {
+  const { length } = values;
+  for (let from = values.indexOf(null), to; from >= 0; from = values.indexOf(null, to)) {
+    for (to = from + 1; to < length && values[to] === null;) to++;
+    if (from > 0 && to < length && to - from <= maxHole) fillBetween(values, from - 1, to, isSwitch);
   }
   return values;
 };
 
-/** Fills short holes with a straight line, in place. Where `isSwitch(a, b)`, each side keeps its value instead. */
-export const bridge = (values, maxHole, isSwitch) =>
-  forEachHole(values, maxHole, (before, after) => {
-    const first = values[before];
-    const last = values[after];
-    const switches = isSwitch?.(first, last);
-    for (let i = before + 1; i < after; i++) {
-      const share = (i - before) / (after - before);
-      values[i] = switches ? (share <= 0.5 ? first : last) : first + (last - first) * share;
-    }
-  });
-
 /**
- * The mean of `half` values on each side. The window narrows evenly towards a hole or an end,
- * so a ramp stays where it is and nothing leaks across a hole.
+ * The mean of `half` values on each side, within each of the `runs`. The window narrows evenly towards a run's ends,
+ * so a ramp stays where it is and nothing leaks across a hole. Values outside the runs are kept.
  */
-export const movingMean = (values, half) => {
-  const means = unknowns(values.length);
-  const sums = new Float64Array(values.length + 1);
-  for (let from = 0; from < values.length; from++) {
-    let to = from;
-    for (; to < values.length && values[to] !== null; to++) sums[to + 1] = sums[to] + values[to];
-    for (let i = from; i < to; i++) {
-      let reach = i - from < half ? i - from : half;
-      if (to - 1 - i < reach) reach = to - 1 - i;
-      means[i] = (sums[i + reach + 1] - sums[i - reach]) / (2 * reach + 1);
+export const movingMean = (values, half, runs = knownRuns(values)) => {
+  const means = values.slice();
+  for (const { from, to } of runs) {
+    const reach = Math.min(half, (to - from - 1) >> 1);
+    const width = 2 * reach + 1;
+    let sum = values[from];
+    for (let k = 1; k <= reach; k++) {
+      sum += values[from + 2 * k - 1] + values[from + 2 * k];
+      means[from + k] = sum / (2 * k + 1);
     }
-    from = to;
+    for (let next = from + width; next < to; next++) {
+      sum += values[next] - values[next - width];
+      means[next - reach] = sum / width;
+    }
+    for (let k = reach - 1; k > 0; k--) {
+      sum -= values[to - 2 * k - 3] + values[to - 2 * k - 2];
+      means[to - 1 - k] = sum / (2 * k + 1);
+    }
   }
   return means;
+};
+
+/** In m/s²: the change of speed across each second's two neighbours, or across the one that it has. */
+export const accelerations = (speedKmh) => {
+  const accelMs2 = unknowns(speedKmh.length);
+  const perMs2 = 2 * KMH_PER_MS;
+  for (const { from, to } of knownRuns(speedKmh)) {
+    let before = speedKmh[from];
+    let now = before;
+    for (let t = from; t < to; t++) {
+      const next = speedKmh[t + 1] ?? now;
+      accelMs2[t] = (next - before) / perMs2;
+      before = now;
+      now = next;
+    }
+  }
+  return accelMs2;
 };

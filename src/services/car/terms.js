@@ -25,10 +25,11 @@ export const TERM = Object.fromEntries(TERM_NAMES.map((name, i) => [name, i]));
 /** Road load is rollingN + dragN × (m/s)². */
 export const REFERENCE_BODY = { massKg: 1701, rollingN: 160, dragN: 0.508 };
 const { massKg, rollingN, dragN } = REFERENCE_BODY;
-const ROLLING_KW = rollingN / 1000;
-const DRAG_KW = dragN / 1000;
-const SPEEDING_KW = (ROTATING_MASS * massKg) / 1000;
-const SLOPE_KW = (massKg * GRAVITY_MS2) / 100_000;
+/** kW for each km/h, (km/h)³, km/h × m/s² and km/h × per cent of grade. */
+const ROLLING_KW = rollingN / 1000 / KMH_PER_MS;
+const DRAG_KW = dragN / 1000 / KMH_PER_MS ** 3;
+export const SPEEDING_KW = (ROTATING_MASS * massKg) / 1000 / KMH_PER_MS;
+export const SLOPE_KW = (massKg * GRAVITY_MS2) / 100_000 / KMH_PER_MS;
 export const STRAIN_KW = 20;
 /** The throttle closes gradually: pulling fades into coasting over this much power below zero. */
 const LIFT_OFF_KW = 2;
@@ -40,44 +41,60 @@ const WARM_UP_S = 300;
 export const coldness = (coolantC) => (coolantC < FULLY_WARM_C ? (FULLY_WARM_C - coolantC) / 100 : 0);
 
 /** How much of its starting coldness an engine has left after so many seconds. */
-export const freshness = (seconds) => Math.exp(-seconds / WARM_UP_S);
+const freshness = (seconds) => Math.exp(-seconds / WARM_UP_S);
 
-export const noTerms = () => TERM_NAMES.map(() => 0);
+/** Its sum over a run of seconds, which is a geometric series. */
+export const freshnessOver = ({ from, to }) => (freshness(from) - freshness(to)) / (1 - freshness(1));
 
-/** Two parts of the power below, on their own. */
-export const speedingKw = (kmh, accelMs2) => (SPEEDING_KW * accelMs2 * kmh) / KMH_PER_MS;
-export const slopeKw = (kmh, gradePct) => (SLOPE_KW * gradePct * kmh) / KMH_PER_MS;
+const NO_TERMS = TERM_NAMES.map(() => 0);
+export const noTerms = () => NO_TERMS.slice();
 
 /**
- * Adds one second of moving to `terms`, and gives the power at the wheels in kW:
+ * Adds some `runs` of seconds on the move to `terms`. The drive's three series hold one value a second, and a road
+ * without `gradePct` is level. `powerKw` receives each second's power at the wheels:
  * P = (1.03·m·a + m·g·grade + rollingN + dragN·v²)·v / 1000.
  */
-export const addMoving = (terms, kmh, accelMs2, gradePct) => {
-  const ms = kmh / KMH_PER_MS;
-  const rolling = ROLLING_KW * ms;
-  const drag = DRAG_KW * ms * ms * ms;
-  const speeding = SPEEDING_KW * accelMs2 * ms;
-  const slope = SLOPE_KW * gradePct * ms;
-  const kw = rolling + drag + speeding + slope;
-  let pulling = 1;
-  // Literal indexes: this runs three times for every second of a trip, on an engine with no JIT.
-  if (kw > 0) terms[6] += (kw * kw) / (STRAIN_KW * STRAIN_KW);
-  else {
-    pulling = kw > -LIFT_OFF_KW ? 1 + kw / LIFT_OFF_KW : 0;
-    terms[7] += 1 - pulling;
-    terms[8] -= kw;
+export const addMoving = (terms, { kmh, accelMs2, gradePct }, runs, powerKw) => {
+  // The sums are local, since this runs three times over every trip, on an engine with no JIT.
+  let [pulling, speed, cube, speeding, slope] = [0, 0, 0, 0, 0];
+  let [seconds, strain, braking] = [0, 0, 0];
+  for (const { from, to } of runs) {
+    seconds += to - from;
+    for (let t = from; t < to; t++) {
+      const v = kmh[t];
+      const squared = v * v;
+      const accel = accelMs2[t];
+      const grade = gradePct?.[t] ?? 0;
+      const kw = (ROLLING_KW + DRAG_KW * squared + SPEEDING_KW * accel + SLOPE_KW * grade) * v;
+      if (powerKw) powerKw[t] = kw;
+      let pulled = v;
+      if (kw > 0) {
+        strain += kw * kw;
+        pulling++;
+      } else {
+        braking -= kw;
+        if (kw <= -LIFT_OFF_KW) continue;
+        const share = 1 + kw / LIFT_OFF_KW;
+        pulling += share;
+        pulled *= share;
+      }
+      speed += pulled;
+      cube += pulled * squared;
+      speeding += pulled * accel;
+      slope += pulled * grade;
+    }
   }
-  terms[1] += pulling;
-  terms[2] += pulling * rolling;
-  terms[3] += pulling * drag;
-  terms[4] += pulling * speeding;
-  terms[5] += pulling * slope;
-  return kw;
-};
-
-/** The terms of a steady speed on a level road with a warm engine. Their price is L/h. */
-export const steadyTerms = (kmh) => {
-  const terms = noTerms();
-  addMoving(terms, kmh, 0, 0);
+  terms[TERM.pulling] += pulling;
+  terms[TERM.rolling] += ROLLING_KW * speed;
+  terms[TERM.drag] += DRAG_KW * cube;
+  terms[TERM.speeding] += SPEEDING_KW * speeding;
+  terms[TERM.slope] += SLOPE_KW * slope;
+  terms[TERM.strain] += strain / STRAIN_KW ** 2;
+  terms[TERM.coasting] += seconds - pulling;
+  terms[TERM.braking] += braking;
   return terms;
 };
+
+/** The terms of one second at a speed, on a level road with a warm engine. Their price is L/h. */
+export const steadyTerms = (kmh, accelMs2 = 0) =>
+  addMoving(noTerms(), { kmh: [kmh], accelMs2: [accelMs2] }, [{ from: 0, to: 1 }]);

@@ -1,7 +1,8 @@
 import { classCar } from "../../car/classCar.js";
 import { REFERENCE_BODY, TERM, addMoving, noTerms } from "../../car/terms.js";
-import { KMH_PER_MS, STANDING_KMH } from "../motion.js";
-import { unknowns } from "../series.js";
+import { STANDING_KMH } from "../motion.js";
+import { knownRuns } from "../runs.js";
+import { accelerations, unknowns } from "../series.js";
 
 const TYPICAL_IDLE_RPM = 700;
 const PULLING_KW = 5;
@@ -27,7 +28,13 @@ export const measureWork = ({ speedKmh, gradePct }, rpm, vehicle) => {
   );
   const bodyShare = car.massKg / REFERENCE_BODY.massKg;
   const turningShare = car.family === "diesel" ? DIESEL_TURNING : 1;
-  const terms = noTerms();
+  const powerKw = Array(speedKmh.length).fill(0);
+  addMoving(
+    noTerms(),
+    { kmh: speedKmh, accelMs2: accelerations(speedKmh), gradePct },
+    knownRuns(speedKmh),
+    powerKw,
+  );
   const effort = new Uint8Array(speedKmh.length);
   const expectedLh = unknowns(speedKmh.length);
   const leastLh = unknowns(speedKmh.length);
@@ -35,8 +42,7 @@ export const measureWork = ({ speedKmh, gradePct }, rpm, vehicle) => {
   for (let t = 0; t < speedKmh.length; t++) {
     const kmh = speedKmh[t];
     if (kmh === null) continue;
-    const accelMs2 = ((speedKmh[t + 1] ?? kmh) - (speedKmh[t - 1] ?? kmh)) / (2 * KMH_PER_MS);
-    const kw = bodyShare * addMoving(terms, kmh, accelMs2, gradePct[t] ?? 0);
+    const kw = bodyShare * powerKw[t];
     if (kmh < STANDING_KMH) effort[t] = EFFORT.standing;
     else effort[t] = kw <= 0 ? EFFORT.coasting : kw < PULLING_KW ? EFFORT.gentle : EFFORT.pulling;
     if (rpm[t] === 0) continue;

@@ -1,7 +1,8 @@
 import { addTo } from "../../../utils/matrix.js";
-import { TERM, addMoving, noTerms, steadyTerms } from "../../car/terms.js";
+import { noTerms, steadyTerms } from "../../car/terms.js";
 import { STANDING_KMH } from "../motion.js";
-import { runsOf } from "../series.js";
+import { secondsIn, splitAt, without } from "../runs.js";
+import { sumOver } from "../series.js";
 import {
   CRAWL_KMH,
   FAST_KMH,
@@ -15,89 +16,69 @@ import { standingTerm } from "./drivenTerms.js";
 
 /** The road's own pace is the highest held speed in a step of this length and the steps on both sides. */
 const PACE_STEP_S = 10;
+/** The steady terms of each whole km/h, kept once they have been worked out. */
+const TERMS_AT = [];
 
-/** 1 for each moving second of a crawl. Standing in the queue does not end one. */
-export const markCrawling = (speedKmh) => {
-  const crawling = new Uint8Array(speedKmh.length);
-  for (const { from, to } of runsOf(
-    speedKmh.length,
-    (t) => speedKmh[t] !== null && speedKmh[t] < CRAWL_KMH,
-  )) {
-    let movingS = 0;
-    for (let t = from; t < to; t++) movingS += crawling[t] = speedKmh[t] >= STANDING_KMH ? 1 : 0;
-    if (movingS < SHORTEST_CRAWL_S) crawling.fill(0, from, to);
-  }
-  return crawling;
-};
-
-/** The drive with its speed evened out, on the road as it was. `powerKw` is each second's power. */
-export const sumEven = (speedKmh, even, gradePct) => {
-  const terms = noTerms();
-  const powerKw = new Float64Array(speedKmh.length);
-  for (let t = 0; t < speedKmh.length; t++)
-    if (speedKmh[t] >= STANDING_KMH)
-      powerKw[t] = addMoving(terms, even.kmh[t], even.accelMs2[t], gradePct[t] ?? 0);
-  return { terms, powerKw };
-};
-
-/** The evened drive on a level road, its crawls apart from the rest. */
-export const sumLevel = (speedKmh, even, crawling) => {
-  const level = { flowing: noTerms(), crawling: noTerms() };
-  for (let t = 0; t < speedKmh.length; t++)
-    if (speedKmh[t] >= STANDING_KMH)
-      addMoving(crawling[t] ? level.crawling : level.flowing, even.kmh[t], even.accelMs2[t], 0);
-  return level;
+/** The `legs` divided into those `crawling` and those `flowing`. Standing in the queue does not end a crawl. */
+export const findCrawls = (speedKmh, { known, legs }) => {
+  const crawling = splitAt(CRAWL_KMH, speedKmh, known)
+    .below.filter(({ from, to }) => to - from >= SHORTEST_CRAWL_S)
+    .map((slow) => splitAt(STANDING_KMH, speedKmh, [slow]).above)
+    .filter((moving) => secondsIn(moving) >= SHORTEST_CRAWL_S)
+    .flat();
+  return { crawling, flowing: without(legs, crawling) };
 };
 
 /** The terms for covering some distance at a steady speed. Distances here are in km/h times seconds. */
-const covering = (distance, kmh, terms = noTerms()) => addTo(terms, steadyTerms(kmh), distance / kmh);
+const covering = (distance, kmh, terms = noTerms()) =>
+  addTo(terms, (TERMS_AT[kmh] ??= steadyTerms(kmh)), distance / kmh);
 
-const distanceByPace = (speedKmh, { kmh: evenKmh, heldKmh }, crawling) => {
+/** The distance of the `flowing` runs at each whole km/h of the road's own pace. */
+const distanceByPace = ({ kmh, heldKmh }, flowing) => {
   const tops = [];
-  for (let t = 0; t < speedKmh.length; t++) {
-    const step = Math.floor(t / PACE_STEP_S);
-    if (!(tops[step] >= heldKmh[t])) tops[step] = heldKmh[t] ?? 0;
+  for (let from = 0, { length } = kmh; from < length; from += PACE_STEP_S) {
+    let top = CRAWL_KMH;
+    for (let t = from, to = from + PACE_STEP_S; t < to; t++) if (heldKmh[t] > top) top = heldKmh[t];
+    tops.push(top);
   }
-  const paces = tops.map((top, step) =>
-    Math.round(Math.min(FAST_KMH, Math.max(CRAWL_KMH, top, tops[step - 1] ?? 0, tops[step + 1] ?? 0))),
-  );
-  const byPace = new Map();
-  const crawl = { distance: 0, seconds: 0 };
-  for (let t = 0; t < speedKmh.length; t++) {
-    if (!(speedKmh[t] >= STANDING_KMH)) continue;
-    const kmh = evenKmh[t];
-    if (crawling[t]) {
-      crawl.distance += kmh;
-      crawl.seconds++;
-      continue;
+  const byPace = [];
+  const add = (pace, distance) => (byPace[pace] = (byPace[pace] ?? 0) + distance);
+  for (const { from, to } of flowing) {
+    for (let t = from, step = Math.floor(from / PACE_STEP_S); t < to; step++) {
+      let distance = 0;
+      for (const end = Math.min(to, (step + 1) * PACE_STEP_S); t < end; t++)
+        if (heldKmh[t] > FAST_KMH) add(Math.round(heldKmh[t]), kmh[t]);
+        else distance += kmh[t];
+      const top = Math.max(tops[step], tops[step - 1] ?? 0, tops[step + 1] ?? 0);
+      add(top < FAST_KMH ? Math.round(top) : FAST_KMH, distance);
     }
-    const pace = heldKmh[t] > FAST_KMH ? Math.round(heldKmh[t]) : paces[Math.floor(t / PACE_STEP_S)];
-    byPace.set(pace, (byPace.get(pace) ?? 0) + kmh);
   }
-  return { byPace, crawl };
+  return byPace;
 };
 
 /**
  * The same distance held steadily at the road's own pace. `speed` is what the part above `FAST_KMH` adds to that,
  * and `eased` what easing off takes away.
  */
-export const sumSteady = (speedKmh, even, crawling) => {
-  const { byPace, crawl } = distanceByPace(speedKmh, even, crawling);
+export const sumSteady = (even, { flowing, crawling }) => {
   const [held, speed, eased] = [noTerms(), noTerms(), noTerms()];
   const flow = { distance: 0, seconds: 0 };
   const fast = { distance: 0, seconds: 0, easedS: 0 };
-  for (const [kmh, distance] of byPace) {
-    covering(distance, kmh, held);
+  distanceByPace(even, flowing).forEach((distance, kmh) => {
     flow.distance += distance;
     flow.seconds += distance / Math.min(kmh, FAST_KMH);
-    if (kmh <= FAST_KMH) continue;
-    covering(-distance, FAST_KMH, covering(distance, kmh, speed));
-    covering(-distance, easedKmh(kmh), covering(distance, kmh, eased));
+    covering(distance, kmh, kmh > FAST_KMH ? speed : held);
+    if (kmh <= FAST_KMH) return;
+    covering(-distance, easedKmh(kmh), eased);
     fast.distance += distance;
     fast.seconds += distance / kmh;
     fast.easedS += distance / easedKmh(kmh);
-  }
-  return { held, speed, eased, flow, fast, crawl, uncrawled: covering(crawl.distance, TOWN_KMH) };
+  });
+  // So far `speed` holds all of the fast driving.
+  for (const terms of [held, eased]) addTo(terms, speed);
+  covering(-fast.distance, FAST_KMH, speed);
+  const crawled = sumOver(crawling.map(({ from, to }) => sumOver(even.kmh, from, to)));
+  return { held, speed, eased, flow, fast, uncrawled: covering(crawled, TOWN_KMH) };
 };
 
 /** The first second of a standstill that is the driver's own wait, and the first after it. */
@@ -106,11 +87,11 @@ const waitWithin = ({ from, to }, length) => {
   return { from: from + (to === length ? SETTLING_S : LONGEST_LIGHT_S), to };
 };
 
-/** The long waits: their terms, and 1 in `waiting` for each of their seconds. `stoodS` is the rest of the stops. */
+/** The long waits: their terms, and their seconds in `waitingT`. `stoodS` is the rest of the stops. */
 export const sumWaiting = (series, standstills) => {
   const { length } = series.speedKmh;
   const terms = noTerms();
-  const waiting = new Uint8Array(length);
+  const waitingT = [];
   let stoodS = 0;
   for (const standstill of standstills) {
     const { from, to } = waitWithin(standstill, length);
@@ -119,8 +100,8 @@ export const sumWaiting = (series, standstills) => {
       const term = standingTerm(series, t);
       if (term === null) continue;
       terms[term]++;
-      waiting[t] = 1;
+      waitingT.push(t);
     }
   }
-  return { terms, waiting, seconds: terms[TERM.idling] + terms[TERM.standing], stoodS };
+  return { terms, waitingT, stoodS };
 };

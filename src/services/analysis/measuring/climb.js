@@ -1,23 +1,24 @@
 import { KMH_PER_MS } from "../motion.js";
+import { knownRuns, overlap } from "../runs.js";
 
 /** A rise counts once it is this tall, and ends once the road has dropped by as much. */
 const SMALLEST_HILL_M = 5;
+const RISE_M_PER_KMH_PCT = 1 / (100 * KMH_PER_MS);
 
-/** Metres climbed, or null without any height. */
-export const totalClimbM = (speedKmh, gradePct) => {
-  let known = false;
-  let climbM = 0;
-  let heightM = 0;
-  let footM = 0;
-  let topM = 0;
-  for (let t = 0; t < speedKmh.length; t++) {
-    if (speedKmh[t] === null || gradePct[t] === null) continue;
-    known = true;
-    heightM += (speedKmh[t] / KMH_PER_MS) * (gradePct[t] / 100);
-    if (heightM > topM) topM = heightM;
-    if (heightM >= footM && topM - heightM < SMALLEST_HILL_M) continue;
-    if (topM - footM >= SMALLEST_HILL_M) climbM += topM - footM;
-    footM = topM = heightM;
+/** The metres climbed, and `riseM` from the start to the end, over the runs of `known` speed. Null without any height. */
+export const measureClimb = ({ speedKmh, gradePct }, known) => {
+  const runs = overlap(known, knownRuns(gradePct));
+  if (!runs.length) return { climbM: null, riseM: null };
+  let [climbM, heightM, footM, topM] = [0, 0, 0, 0];
+  for (const { from, to } of runs) {
+    for (let t = from; t < to; t++) {
+      heightM += speedKmh[t] * gradePct[t] * RISE_M_PER_KMH_PCT;
+      if (heightM > topM) topM = heightM;
+      else if (heightM < footM || topM - heightM >= SMALLEST_HILL_M) {
+        if (topM - footM >= SMALLEST_HILL_M) climbM += topM - footM;
+        footM = topM = heightM;
+      }
+    }
   }
-  return known ? climbM + (topM - footM >= SMALLEST_HILL_M ? topM - footM : 0) : null;
+  return { climbM: climbM + (topM - footM >= SMALLEST_HILL_M ? topM - footM : 0), riseM: heightM };
 };

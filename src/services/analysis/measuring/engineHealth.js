@@ -1,7 +1,8 @@
 import { FUEL_TYPES } from "../../../constants/vehicles.js";
 import { median } from "../../../utils/median.js";
 import { DRIVING_KMH } from "../motion.js";
-import { runsOf } from "../series.js";
+import { overlap, secondsIn, splitAt } from "../runs.js";
+import { hasReadings, runsOf } from "../series.js";
 
 const COLD_C = 40;
 export const WARM_C = 70;
@@ -51,51 +52,57 @@ const slowWarmUp = ({ speedKmh, coolantC }, fuelType) => {
 
 const typical = (values, { from, to }) => median(values.slice(from, to));
 
-const warmIdleTest =
-  ({ rpm, coolantC }, part) =>
-  (t) =>
-    part[t] === "idle" && coolantC[t] >= WARM_C && rpm[t] !== null;
+/** The runs in which the car stood with a warm engine that is known to have turned faster than `aboveRpm`. */
+const warmIdles = ({ rpm, coolantC }, standstills, aboveRpm) =>
+  standstills.flatMap(({ from, to }) =>
+    runsOf(to - from, (i) => rpm[from + i] > aboveRpm && coolantC[from + i] >= WARM_C).map((run) => ({
+      from: from + run.from,
+      to: from + run.to,
+    })),
+  );
 
-const highIdle = (series, part) => {
-  const { rpm } = series;
-  const isWarmIdle = warmIdleTest(series, part);
-  const seconds = (runs) => runs.reduce((sum, { from, to }) => sum + to - from, 0);
-  const high = runsOf(part.length, (t) => rpm[t] > HIGH_IDLE.rpm && isWarmIdle(t));
-  const sustained = high.find(({ from, to }) => to - from >= HIGH_IDLE.forS);
-  if (!sustained || seconds(high) < HIGH_IDLE.share * seconds(runsOf(part.length, isWarmIdle))) return null;
-  return { kind: "high_idle_rpm", t: sustained.from, value: typical(rpm, sustained).toFixed(0) };
+const isSustained = ({ from, to }) => to - from >= HIGH_IDLE.forS;
+
+const highIdle = (series, idles) => {
+  const high = warmIdles(series, idles, HIGH_IDLE.rpm);
+  const sustained = high.find(isSustained);
+  if (!sustained || secondsIn(high) < HIGH_IDLE.share * secondsIn(idles)) return null;
+  return { kind: "high_idle_rpm", t: sustained.from, value: typical(series.rpm, sustained).toFixed(0) };
 };
 
-/** A hybrid runs its engine to its own plan, so neither its idle nor its warm-up means anything is wrong. */
-export const engineSignals = (series, part, { fuelType }) =>
-  fuelType === "hybrid" ? [] : [slowWarmUp(series, fuelType), highIdle(series, part)].filter(Boolean);
-
 /**
- * What the lack of a signal means. `warmUp` and `idle` are each "signal", "fine", or "unknown" where the readings
- * could not have shown one. Where neither is looked at, `skipped` says why.
+ * The engine's `signals`, and in `engineChecks` what the lack of one means. `warmUp` and `idle` are each "signal",
+ * "fine", or "unknown" where the readings could not have shown one. Where neither is looked at, `skipped` says why:
+ * a hybrid runs its engine to its own plan, so neither its idle nor its warm-up means anything is wrong.
  */
-export const engineChecks = (series, { part, warmUp, signals }, { fuelType }) => {
+export const checkEngine = (series, { standstills, warmUp }, { fuelType }) => {
   const { speedKmh, rpm } = series;
-  if (warmUp.firstT === null && rpm.every((value) => value === null)) return { skipped: "unread" };
-  if (fuelType === "hybrid") return { skipped: "hybrid" };
-  const outcome = (kind, isFine) =>
-    signals.some((signal) => signal.kind === kind) ? "signal" : isFine ? "fine" : "unknown";
+  const skip = (skipped) => ({ signals: [], engineChecks: { skipped } });
+  if (warmUp.firstT === null && !hasReadings(rpm)) return skip("unread");
+  if (fuelType === "hybrid") return skip("hybrid");
+  const idles = warmIdles(series, standstills, 0);
+  const [slow, high] = [slowWarmUp(series, fuelType), highIdle(series, idles)];
   const drivenColdS = speedKmh
     .slice(0, warmUp.warmupS ?? 0)
     .filter((kmh) => kmh === null || kmh >= DRIVING_KMH).length;
   const warmedInTime =
     warmUp.coldStart && warmUp.warmupS !== null && drivenColdS < SLOW_WARM_UP_S[FUEL_TYPES[fuelType].family];
-  const idledLow = runsOf(part.length, warmIdleTest(series, part)).some(
-    (run) => run.to - run.from >= HIGH_IDLE.forS && typical(rpm, run) <= HIGH_IDLE.rpm,
-  );
-  return { warmUp: outcome("coolant_slow", warmedInTime), idle: outcome("high_idle_rpm", idledLow) };
+  const idledLow = idles.some((run) => isSustained(run) && typical(rpm, run) <= HIGH_IDLE.rpm);
+  const outcome = (signal, isFine) => (signal ? "signal" : isFine ? "fine" : "unknown");
+  return {
+    signals: [slow, high].filter(Boolean),
+    engineChecks: { warmUp: outcome(slow, warmedInTime), idle: outcome(high, idledLow) },
+  };
 };
 
 export const electricalSignals = ({ voltageV, rpm }, faultCodes) => {
-  const low = runsOf(
-    rpm.length,
-    (t) => rpm[t] > 0 && voltageV[t] !== null && voltageV[t] < LOW_VOLTAGE.volts,
-  ).find(({ from, to }) => to - from >= LOW_VOLTAGE.forS);
+  const { below } = splitAt(LOW_VOLTAGE.volts, voltageV);
+  const low =
+    below.length &&
+    overlap(
+      below,
+      runsOf(rpm.length, (t) => rpm[t] > 0),
+    ).find(({ from, to }) => to - from >= LOW_VOLTAGE.forS);
   const codes = [...new Set(faultCodes.map(({ code }) => code))].sort();
   return [
     codes.length && { kind: "dtc_present", t: faultCodes[0].t, value: codes.join(", ") },

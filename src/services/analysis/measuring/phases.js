@@ -1,11 +1,12 @@
 import { PART_LABELS, PHASES } from "../../../constants/phases.js";
 import { DRIVING_KMH, KMH_PER_MS, SECONDS_PER_HOUR, STANDING_KMH, isEngineRunning } from "../motion.js";
-import { runsOf, unknowns } from "../series.js";
+import { knownRuns, splitAt } from "../runs.js";
+import { unknowns } from "../series.js";
+import { cruiseTest } from "./cruise.js";
 
 const STANDSTILL_S = 3;
 const PULL_AWAY = { fromKmh: 5, toKmh: 30, accelMs2: 0.5 };
 const CLIMB_GRADE_PCT = 3;
-const CRUISE = { windowS: 10, rangeShare: 0.1 };
 
 const PHASE_OF_PART = {
   idle: "idle",
@@ -19,63 +20,41 @@ const PHASE_OF_PART = {
   gap: null,
 };
 
-/** The change of speed across each second's two neighbours, or across the one that it has. */
-export const accelerations = (speedKmh) =>
-  speedKmh.map((kmh, t) => {
-    if (kmh === null) return null;
-    return ((speedKmh[t + 1] ?? kmh) - (speedKmh[t - 1] ?? kmh)) / (2 * KMH_PER_MS);
-  });
-
-export const findStandstills = (speedKmh) =>
-  runsOf(speedKmh.length, (t) => speedKmh[t] !== null && speedKmh[t] < STANDING_KMH).filter(
-    ({ from, to }) => to - from >= STANDSTILL_S,
-  );
+/** The runs in which the speed is `known`: `legs` on the move, and `stands`, of which the longer are `standstills`. */
+export const findRuns = (speedKmh) => {
+  const known = knownRuns(speedKmh);
+  const { below: stands, above: legs } = splitAt(STANDING_KMH, speedKmh, known);
+  return { known, legs, stands, standstills: stands.filter(({ from, to }) => to - from >= STANDSTILL_S) };
+};
 
 /** The standstills that follow real driving and are followed by more: creeping up a queue makes no new stop. */
 export const findStops = (speedKmh, standstills) => {
   const stops = [];
   let t = 0;
-  let armed = false;
-  for (const standstill of standstills) {
-    for (; t < standstill.from; t++) if (speedKmh[t] > DRIVING_KMH) armed = true;
-    if (armed) stops.push(standstill.from);
-    armed = false;
+  for (const { from } of standstills) {
+    while (t < from && !(speedKmh[t] > DRIVING_KMH)) t++;
+    if (t < from) stops.push(from);
+    t = from;
   }
   let lastDriven = speedKmh.length - 1;
   while (lastDriven >= 0 && !(speedKmh[lastDriven] > DRIVING_KMH)) lastDriven--;
   return stops.filter((second) => second < lastDriven);
 };
 
-const markPullAways = (part, speedKmh) => {
-  let start = null;
-  for (let t = 0; t < speedKmh.length; t++) {
-    if (speedKmh[t] === null) start = null;
-    else if (speedKmh[t] < PULL_AWAY.fromKmh) start = t;
-    else if (start !== null && speedKmh[t] >= PULL_AWAY.toKmh) {
-      const meanMs2 = (speedKmh[t] - speedKmh[start]) / KMH_PER_MS / (t - start);
-      if (meanMs2 > PULL_AWAY.accelMs2) part.fill("pullaway", start, t + 1);
-      start = null;
+const markPullAways = (part, speedKmh, known) => {
+  const { fromKmh, toKmh } = PULL_AWAY;
+  for (const { from, to } of known) {
+    let start = null;
+    for (let t = from; t < to; t++) {
+      const kmh = speedKmh[t];
+      if (kmh < fromKmh) start = t;
+      else if (start !== null && kmh >= toKmh) {
+        const meanMs2 = (kmh - speedKmh[start]) / KMH_PER_MS / (t - start);
+        if (meanMs2 > PULL_AWAY.accelMs2) part.fill("pullaway", start, t + 1);
+        start = null;
+      }
     }
   }
-};
-
-const isCruising = (speedKmh, t) => {
-  const from = t - CRUISE.windowS / 2;
-  let low = Infinity;
-  let high = 0;
-  let sum = 0;
-  let count = 0;
-  for (let i = from < 0 ? 0 : from; i < from + CRUISE.windowS; i++) {
-    const kmh = speedKmh[i];
-    if (kmh == null) continue;
-    if (kmh < low) low = kmh;
-    if (kmh > high) high = kmh;
-    sum += kmh;
-    count++;
-  }
-  return (
-    count * 2 >= CRUISE.windowS && low >= STANDING_KMH && high - low <= (CRUISE.rangeShare * sum) / count
-  );
 };
 
 const standingPart = (rpm, fuelRateLh) => {
@@ -83,36 +62,58 @@ const standingPart = (rpm, fuelRateLh) => {
   return running === null ? "stopped" : running ? "idle" : "engineOff";
 };
 
-/** Each second's part, as the driver sees it, and its phase. */
-export const classify = ({ speedKmh, gradePct, fuelRateLh, rpm }, accelMs2, standstills) => {
-  const part = unknowns(speedKmh.length);
-  markPullAways(part, speedKmh);
+/** Each second's part, as the driver sees it. */
+export const classify = ({ speedKmh, gradePct, fuelRateLh, rpm }, accelMs2, { known, standstills }) => {
+  const part = Array(speedKmh.length).fill("gap");
+  for (const { from, to } of known) part.fill(null, from, to);
+  markPullAways(part, speedKmh, known);
   for (const { from, to } of standstills)
     for (let t = from; t < to; t++) part[t] = standingPart(rpm[t], fuelRateLh[t]);
-  for (let t = 0; t < part.length; t++) {
+  const isCruising = cruiseTest(speedKmh);
+  for (let t = 0, { length } = part; t < length; t++) {
     if (part[t] !== null) continue;
-    if (speedKmh[t] === null) part[t] = "gap";
-    else if (gradePct[t] > CLIMB_GRADE_PCT && speedKmh[t] >= STANDING_KMH) part[t] = "climb";
-    else if (isCruising(speedKmh, t)) part[t] = "cruise";
+    if (gradePct[t] > CLIMB_GRADE_PCT && speedKmh[t] >= STANDING_KMH) part[t] = "climb";
+    else if (isCruising(t)) part[t] = "cruise";
     else
       part[t] =
         accelMs2[t] > 0 || (accelMs2[t] === 0 && part[t - 1] === "speedingUp") ? "speedingUp" : "slowingDown";
   }
-  return { part, phase: part.map((name) => PHASE_OF_PART[name]) };
+  return part;
 };
 
-/** Seconds and fuel by part, for the parts that occurred, and by phase, for all five. `fuelledKm` is the distance that a part's fuel covered. */
-export const totalByPart = (part, { speedKmh, fuelRateLh }, hasFuel) => {
+/** Each part's sums, and each second's `phase`. */
+const sumByPart = (part, { speedKmh, fuelRateLh }) => {
+  const { length } = part;
+  const phase = unknowns(length);
   const byPart = Object.fromEntries(
-    Object.keys(PART_LABELS).map((name) => [name, { seconds: 0, sumLh: 0, sumKmh: 0 }]),
+    Object.keys(PART_LABELS).map((name) => [name, { seconds: 0, sumLh: 0, fuelledKmh: 0 }]),
   );
-  for (let t = 0; t < part.length; t++) {
-    const total = byPart[part[t]];
-    total.seconds++;
-    if (fuelRateLh[t] === null) continue;
-    total.sumLh += fuelRateLh[t];
-    total.sumKmh += speedKmh[t] ?? 0;
+  for (let t = 0; t < length;) {
+    const from = t;
+    const name = part[t];
+    let sumLh = 0;
+    let fuelledKmh = 0;
+    for (; part[t] === name; t++) {
+      const lh = fuelRateLh[t];
+      if (lh === null) continue;
+      sumLh += lh;
+      fuelledKmh += speedKmh[t];
+    }
+    const total = byPart[name];
+    total.seconds += t - from;
+    total.sumLh += sumLh;
+    total.fuelledKmh += fuelledKmh;
+    phase.fill(PHASE_OF_PART[name], from, t);
   }
+  return { byPart, phase };
+};
+
+/**
+ * Seconds and fuel by part, for the parts that occurred, and by phase, for all five, with each second's `phase`.
+ * `fuelledKm` is the distance that a part's fuel covered.
+ */
+export const totalByPart = (part, series, hasFuel) => {
+  const { byPart, phase } = sumByPart(part, series);
   const add = (names) => ({
     seconds: names.reduce((sum, name) => sum + byPart[name].seconds, 0),
     fuelL: hasFuel ? names.reduce((sum, name) => sum + byPart[name].sumLh, 0) / SECONDS_PER_HOUR : null,
@@ -121,7 +122,11 @@ export const totalByPart = (part, { speedKmh, fuelRateLh }, hasFuel) => {
   return {
     breakdown: names
       .filter((name) => byPart[name].seconds)
-      .map((name) => ({ part: name, ...add([name]), fuelledKm: byPart[name].sumKmh / SECONDS_PER_HOUR })),
-    phases: PHASES.map((phase) => ({ phase, ...add(names.filter((name) => PHASE_OF_PART[name] === phase)) })),
+      .map((name) => ({ part: name, ...add([name]), fuelledKm: byPart[name].fuelledKmh / SECONDS_PER_HOUR })),
+    phases: PHASES.map((each) => ({
+      phase: each,
+      ...add(names.filter((name) => PHASE_OF_PART[name] === each)),
+    })),
+    phase,
   };
 };

@@ -1,4 +1,5 @@
-import { KMH_PER_MS, STANDING_KMH } from "../motion.js";
+import { KMH_PER_MS } from "../motion.js";
+import { secondsIn } from "../runs.js";
 import { clamp, movingMean } from "../series.js";
 
 const HARSH_MS2 = 3;
@@ -18,9 +19,11 @@ const SPEED_POINTS = 20;
 export const findHarshEvents = (speedKmh, accelMs2) => {
   const events = [];
   let lastT = -Infinity;
-  for (let t = 1; t < speedKmh.length - 1; t++) {
-    const braking = accelMs2[t] < 0;
-    if (!((braking ? -accelMs2[t] : accelMs2[t]) > HARSH_MS2)) continue;
+  const hardBraking = -HARSH_MS2;
+  for (let t = 1, end = speedKmh.length - 1; t < end; t++) {
+    const accel = accelMs2[t];
+    if (accel <= HARSH_MS2 && accel >= hardBraking) continue;
+    const braking = accel < 0;
     const steps = [t - 1, t + 1].map((other) => Math.abs((speedKmh[other] ?? speedKmh[t]) - speedKmh[t]));
     if (Math.min(...steps) < HARSH_EACH_SECOND_KMH) continue;
     if (t - lastT > SAME_EVENT_S || events[events.length - 1].braking !== braking)
@@ -30,38 +33,36 @@ export const findHarshEvents = (speedKmh, accelMs2) => {
   return events;
 };
 
-/** Points for how far the speed typically strays from its own 30 s mean on faster roads. */
-const unevenPoints = (speedKmh) => {
-  const meanKmh = movingMean(speedKmh, UNEVEN.halfWindowS);
-  let seconds = 0;
-  let strayKmh = 0;
-  for (let t = 0; t < speedKmh.length; t++) {
-    if (!(meanKmh[t] > UNEVEN.aboveKmh)) continue;
-    seconds++;
-    strayKmh += Math.abs(speedKmh[t] - meanKmh[t]);
+/**
+ * `uneven`: for how far the speed typically strays from its own 30 s mean on faster roads.
+ * `fast` = 20 × mean(((km/h − 120) / 40)²) / 0.5 over the moving seconds, so a little over the mark costs next to none.
+ * The two share the spec's points for speeding.
+ */
+const speedPoints = (speedKmh, { known, legs }) => {
+  const meanKmh = movingMean(speedKmh, UNEVEN.halfWindowS, known);
+  const [unevenKmh, fastKmh] = [UNEVEN.aboveKmh, FAST.aboveKmh];
+  let [seconds, strayKmh, excess] = [0, 0, 0];
+  for (const { from, to } of known) {
+    for (let t = from; t < to; t++) {
+      const kmh = speedKmh[t];
+      const mean = meanKmh[t];
+      if (kmh > fastKmh) excess += (kmh - fastKmh) ** 2;
+      if (mean <= unevenKmh) continue;
+      seconds++;
+      strayKmh += kmh > mean ? kmh - mean : mean - kmh;
+    }
   }
-  if (!seconds) return 0;
-  const points = clamp((strayKmh / seconds - UNEVEN.freeKmh) * UNEVEN.pointsPerKmh, 0, SPEED_POINTS);
-  return Math.round(points * Math.min(1, seconds / UNEVEN.fullWeightS));
+  const fullExcess = FAST.share * secondsIn(legs) * (FAST.allAtKmh - fastKmh) ** 2;
+  const fast = excess && Math.round(SPEED_POINTS * Math.min(1, excess / fullExcess));
+  const wobble =
+    seconds && clamp((strayKmh / seconds - UNEVEN.freeKmh) * UNEVEN.pointsPerKmh, 0, SPEED_POINTS);
+  const uneven = Math.round(wobble * Math.min(1, seconds / UNEVEN.fullWeightS));
+  return { uneven: Math.min(SPEED_POINTS - fast, uneven), fast };
 };
 
-/** points = 20 × mean(((km/h − 120) / 40)²) / 0.5, over the moving seconds. A little over the mark costs next to none. */
-const fastPoints = (speedKmh) => {
-  let movingS = 0;
-  let excess = 0;
-  for (let t = 0; t < speedKmh.length; t++) {
-    const kmh = speedKmh[t];
-    if (kmh >= STANDING_KMH) movingS++;
-    if (kmh > FAST.aboveKmh) excess += ((kmh - FAST.aboveKmh) / (FAST.allAtKmh - FAST.aboveKmh)) ** 2;
-  }
-  return excess && Math.round(SPEED_POINTS * Math.min(1, excess / (FAST.share * movingS)));
-};
-
-/** High speed and uneven speed share the spec's points for speeding. */
-export const scoreDriving = (speedKmh, { harshCount, idleShare }) => {
+export const scoreDriving = (speedKmh, runs, { harshCount, idleShare }) => {
   const harsh = Math.min(HARSH.maxPoints, harshCount * HARSH.pointsEach);
   const idle = Math.min(IDLE.maxPoints, Math.floor(idleShare / IDLE.sharePerPoint + 1e-9));
-  const fast = fastPoints(speedKmh);
-  const uneven = Math.min(SPEED_POINTS - fast, unevenPoints(speedKmh));
+  const { uneven, fast } = speedPoints(speedKmh, runs);
   return { deductions: { harsh, idle, uneven, fast }, drivingScore: 100 - harsh - idle - uneven - fast };
 };

@@ -1,22 +1,23 @@
-import { STANDING_KMH } from "../motion.js";
-import { movingMean, runsOf, sumOver } from "../series.js";
+import { accelerations, movingMean } from "../series.js";
 
 const HALF_WINDOW_S = 15;
 
 /**
- * The drive with each stop-to-stop leg evened out. `kmh` keeps the leg's distance and time, so it runs a little
- * above `heldKmh`, the speed that was really held around each second. `speedKmh` tells where the legs are.
- * A crawl is left as it was, since its waves are the traffic's.
+ * The drive with each of its `legs` evened out. `kmh` keeps the leg's distance and time, so it runs a little above
+ * `heldKmh`, the speed that was really held around each second.
  */
-export const smoothDrive = (speedKmh, drivenKmh, crawling) => {
-  const [kmh, heldKmh] = [drivenKmh.slice(), drivenKmh.slice()];
-  for (const { from, to } of runsOf(speedKmh.length, (t) => speedKmh[t] >= STANDING_KMH && !crawling[t])) {
-    const leg = movingMean(drivenKmh.slice(from, to), HALF_WINDOW_S);
-    const scale = sumOver(drivenKmh, from, to) / sumOver(leg);
+export const smoothDrive = (drivenKmh, legs) => {
+  const heldKmh = movingMean(drivenKmh, HALF_WINDOW_S, legs);
+  const kmh = heldKmh.slice();
+  for (const { from, to } of legs) {
+    let driven = 0;
+    let held = 0;
     for (let t = from; t < to; t++) {
-      heldKmh[t] = leg[t - from];
-      kmh[t] = heldKmh[t] * scale;
+      driven += drivenKmh[t];
+      held += heldKmh[t];
     }
+    const scale = driven / held;
+    for (let t = from; t < to; t++) kmh[t] *= scale;
   }
-  return { kmh, heldKmh };
+  return { kmh, heldKmh, accelMs2: accelerations(kmh) };
 };

@@ -1,11 +1,11 @@
 import { addTo, scaled } from "../../../utils/matrix.js";
-import { TERM, noTerms } from "../../car/terms.js";
-import { KMH_PER_MS, SECONDS_PER_HOUR } from "../motion.js";
-import { movingMean, roundTo } from "../series.js";
-import { markCrawling, sumEven, sumLevel, sumSteady, sumWaiting } from "./causeTerms.js";
-import { sumDriven, teach } from "./drivenTerms.js";
+import { TERM, addMoving, noTerms } from "../../car/terms.js";
+import { SECONDS_PER_HOUR } from "../motion.js";
+import { secondsIn, without } from "../runs.js";
+import { accelerations, movingMean, roundTo } from "../series.js";
+import { findCrawls, sumSteady, sumWaiting } from "./causeTerms.js";
+import { findWarming, sumDriven, teach } from "./drivenTerms.js";
 import { WARM_C } from "./engineHealth.js";
-import { accelerations } from "./phases.js";
 import { smoothDrive } from "./smoothDrive.js";
 import { countSlowdowns, findStretches } from "./stretches.js";
 
@@ -18,12 +18,6 @@ const only = (terms, names) =>
   names.reduce((kept, name) => Object.assign(kept, { [TERM[name]]: terms[TERM[name]] }), noTerms());
 const stored = (terms) => terms.map((seconds) => roundTo(seconds / SECONDS_PER_HOUR, STORED_SCALE) + 0);
 const meanKmh = (distance, seconds) => (seconds ? roundTo(distance / seconds, 10) : null);
-
-const totalRiseM = ({ speedKmh, gradePct }) => {
-  let riseM = 0;
-  for (let t = 0; t < speedKmh.length; t++) riseM += (speedKmh[t] * gradePct[t]) / (100 * KMH_PER_MS);
-  return riseM;
-};
 
 /** A gap's distance is taken to be driven like the rest of the trip, unless its fuel was measured. */
 const gapTerms = ({ speedKmh, fuelRateLh }, moving, { distanceKm, gapKm }) => {
@@ -42,28 +36,31 @@ const gapTerms = ({ speedKmh, fuelRateLh }, moving, { distanceKm, gapKm }) => {
  * waits, let the crawls flow, take out the stops, and hold the speed to `FAST_KMH`. Each cause is the difference
  * between two steps, so no fuel is counted twice. `trip` holds what was measured of it so far.
  */
-export const sumTrip = async (series, trip, pause) => {
+export const sumTrip = async (series, runs, trip, pause) => {
   const { speedKmh } = series;
   // Noise in the speed would read as ceaseless speeding up and braking.
-  const kmh = movingMean(speedKmh, 1);
+  const kmh = movingMean(speedKmh, 1, runs.known);
   const gradePct = movingMean(series.gradePct, GRADE_HALF_S);
   const accelMs2 = accelerations(kmh);
   await pause();
-  const trueCoolantFromT = trip.warmUp.firstT ?? 0;
-  const driven = sumDriven(series, { kmh, accelMs2, gradePct }, trueCoolantFromT);
+  const drivenRuns = { ...runs, ...findWarming(series.coolantC, runs.known, trip.warmUp.firstT) };
+  const driven = sumDriven(series, { kmh, accelMs2, gradePct }, drivenRuns);
   await pause();
-  const lessons = teach(series, driven, { source: trip.source, trueCoolantFromT });
+  const lessons = teach(series, driven, drivenRuns, trip.source);
   await pause();
-  const crawling = markCrawling(speedKmh);
-  const even = smoothDrive(speedKmh, kmh, crawling);
-  even.accelMs2 = accelerations(even.kmh);
+  // A crawl is left as it was, since its waves are the traffic's.
+  const { flowing, crawling } = findCrawls(speedKmh, runs);
+  const even = smoothDrive(kmh, flowing);
   await pause();
-  const evened = sumEven(speedKmh, even, gradePct);
+  const evenKw = Array(kmh.length).fill(0);
+  const evened = addMoving(noTerms(), { ...even, gradePct }, runs.legs, evenKw);
+  const level = {
+    flowing: addMoving(noTerms(), even, flowing),
+    crawling: addMoving(noTerms(), even, crawling),
+  };
   await pause();
-  const level = sumLevel(speedKmh, even, crawling);
-  await pause();
-  const { held, speed, eased, uncrawled, flow, fast, crawl } = sumSteady(speedKmh, even, crawling);
-  const waits = sumWaiting(series, trip.standstills);
+  const { held, speed, eased, uncrawled, flow, fast } = sumSteady(even, { flowing, crawling });
+  const waits = sumWaiting(series, runs.standstills);
   await pause();
 
   const all = addTo([...driven.measured], driven.unmeasured);
@@ -73,12 +70,12 @@ export const sumTrip = async (series, trip, pause) => {
   const gap = gapTerms(series, moving, trip);
   const unmeasured = addTo(gap.unmeasured, driven.unmeasured);
   const causes = {
-    uneven: minus(moving, evened.terms),
+    uneven: minus(moving, evened),
     speed,
     waiting: waits.terms,
     stops: minus(addTo(standing, level.flowing), waits.terms, held),
     crawling: minus(level.crawling, uncrawled),
-    hills: minus(evened.terms, level.flowing, level.crawling),
+    hills: minus(evened, level.flowing, level.crawling),
     cold,
   };
   const { startC, warmupS } = trip.warmUp;
@@ -99,14 +96,14 @@ export const sumTrip = async (series, trip, pause) => {
     eased: stored(eased),
     easing: { kmh: meanKmh(fast.distance, fast.easedS), addedS: Math.round(fast.easedS - fast.seconds) },
     measures: {
-      uneven: { slowdowns: countSlowdowns(kmh.map((now, t) => (crawling[t] ? null : now))) },
+      uneven: { slowdowns: countSlowdowns(kmh, without(runs.known, crawling)) },
       speed: { seconds: Math.round(fast.seconds), kmh: meanKmh(fast.distance, fast.seconds) },
-      waiting: { seconds: waits.seconds },
+      waiting: { seconds: waits.waitingT.length },
       stops: { count: trip.stopCount, seconds: waits.stoodS },
-      crawling: { seconds: crawl.seconds },
+      crawling: { seconds: secondsIn(crawling) },
       hills: {
         climbM: roundTo(trip.climbM, 10),
-        riseM: trip.climbM === null ? null : roundTo(totalRiseM(series), 10) + 0,
+        riseM: trip.riseM && roundTo(trip.riseM, 10) + 0,
       },
       cold: {
         startC,
@@ -120,8 +117,8 @@ export const sumTrip = async (series, trip, pause) => {
     speedKmh,
     heldKmh: even.heldKmh,
     drivenKw: driven.powerKw,
-    evenKw: evened.powerKw,
-    waiting: waits.waiting,
+    evenKw,
+    waitingT: waits.waitingT,
   });
   return { sums, lessons, stretches };
 };

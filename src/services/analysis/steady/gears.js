@@ -1,6 +1,7 @@
 import { greatest, groups, max, rollups, sum } from "d3-array";
 import { quadratic } from "../../../utils/matrix.js";
 import { dayVariance, steadyShares } from "../../car/yardstick.js";
+import { sumBlocks } from "./steadyBlocks.js";
 import { BAND_DEVIATIONS, EXTRAS, secondVariance } from "./steadyRules.js";
 
 /** A gear is a ratio of rpm to km/h. Ratios are counted in bands this far apart, and a gear spans three. */
@@ -19,16 +20,8 @@ const MEANS = ["kmh", "rpm", "fuel", ...EXTRAS];
 
 const bandOf = ({ rpm, kmh }) => Math.round(Math.log(rpm / kmh) / Math.log(BAND_STEP));
 
-const sumBand = (blocks) => {
-  const band = { fromKmh: blocks[0].fromKmh, band: bandOf(blocks[0]), seconds: 0, trips: 1, weight: 0 };
-  for (const name of MEANS) band[name] = 0;
-  for (const block of blocks) {
-    band.seconds += block.seconds;
-    band.weight += block.weight;
-    for (const name of MEANS) band[name] += block.weight * block[name];
-  }
-  return band;
-};
+const sumBand = (blocks) =>
+  Object.assign(sumBlocks(blocks), { fromKmh: blocks[0].fromKmh, band: bandOf(blocks[0]), trips: 1 });
 
 /** A trip's blocks that were driven in one gear, summed by bin and band. */
 export const sumGears = (blocks) =>
@@ -42,7 +35,7 @@ export const sumGears = (blocks) =>
 const fullestGear = (bands) => {
   const around = ({ band }) => bands.filter((other) => Math.abs(other.band - band) <= 1);
   const own = greatest(bands.map(around), (near) => sum(near, (band) => band.seconds)) ?? [];
-  const total = (name) => sum(own, (band) => band[name]);
+  const total = (name) => own.reduce((all, band) => all + band[name], 0);
   return {
     ...Object.fromEntries(MEANS.map((name) => [name, total(name) / total("weight")])),
     seconds: total("seconds"),
@@ -70,6 +63,7 @@ const measureSaving = (low, high, { levelOf, covariance, noise }) => {
 
 /** What the lower of a bin's two usual engine speeds saves, or null unless that is clear. */
 const compareGears = (bands, costs) => {
+  if (bands.length < 2 || sum(bands, (band) => band.seconds) < 2 * LEAST_GEAR_S) return null;
   const first = fullestGear(bands);
   const second = fullestGear(first.others);
   if (second.seconds < LEAST_GEAR_S || Math.abs(first.kmh - second.kmh) > SAME_SPEED_KMH) return null;

@@ -1,5 +1,5 @@
 import { max, sum } from "d3-array";
-import { addTo, dot, scaled, solve, times } from "../../../utils/matrix.js";
+import { addTo, dot, scaled, solve, symmetric, times } from "../../../utils/matrix.js";
 import { steadyTerms } from "../../car/terms.js";
 import { steadyShares, yardstickLh } from "../../car/yardstick.js";
 
@@ -32,34 +32,39 @@ const modelAt = ({ kmh, seconds }, car) => {
 };
 
 /**
- * The covariance of the true levels at two speeds, before the bins are seen. With the model's terms x, covariance S
+ * The covariance of the true levels at two speeds, before the bins are seen, for any `gear` spread.
+ * With the model's terms x, covariance S
  * and level m, the shares s of which the engine's is e, and δ = 1 within one bin:
  * k(a, b) = xₐᵀ·S·x_b + mₐ·m_b·(size² + shape²·sₐ·s_b + gear²·eₐ·e_b·(exp(−(Δv / 15 km/h)²) + δ) + δ·own²).
  */
-const priorOf = (points, { size, shape, gear }) =>
-  points.map((a, i) =>
-    points.map((b, j) => {
-      const isSameBin = Number(i === j);
-      const wave = Math.exp(-(((a.kmh - b.kmh) / GEAR_WAVE_KMH) ** 2));
-      const gears = gear ** 2 * a.shares[0] * b.shares[0] * (wave + isSameBin);
-      const strays = size ** 2 + shape ** 2 * dot(a.shares, b.shares) + gears + isSameBin * a.ownSpread ** 2;
-      return dot(a.terms, b.doubt) + a.level * b.level * strays;
-    }),
-  );
+const priorsOf = (points, { size, shape }) => {
+  const shared = symmetric(points.length, (i, j) => {
+    const a = points[i];
+    const b = points[j];
+    const strays = size ** 2 + shape ** 2 * dot(a.shares, b.shares) + (i === j ? a.ownSpread ** 2 : 0);
+    return dot(a.terms, b.doubt) + a.level * b.level * strays;
+  });
+  const gears = symmetric(points.length, (i, j) => {
+    const a = points[i];
+    const b = points[j];
+    const wave = Math.exp(-(((a.kmh - b.kmh) / GEAR_WAVE_KMH) ** 2));
+    return a.level * b.level * a.shares[0] * b.shares[0] * (i === j ? wave + 1 : wave);
+  });
+  return (gear) => shared.map((row, i) => addTo(row.slice(), gears[i], gear ** 2));
+};
 
 /**
  * A Gaussian process. With the prior K, the readings' offsets y from the model, their errors E, and C = K + E:
  * levels = m + K·C⁻¹·y, covariance = K − K·C⁻¹·K, and evidence = −(yᵀ·C⁻¹·y + ln |C|) / 2, which is the log of how
- * likely the readings are with these `spreads`.
+ * likely the readings are with this prior.
  */
-const fitWith = (spreads, { points, offsets, errors }) => {
-  const prior = priorOf(points, spreads);
-  const { inverse, logDeterminant } = solve(prior.map((row, i) => addTo([...row], errors[i])));
+const fitWith = (prior, { points, offsets, errors }) => {
+  const { inverse, logDeterminant } = solve(prior.map((row, i) => addTo(row.slice(), errors[i])));
   const gains = prior.map((row) => times(inverse, row));
   return {
     evidence: -(dot(offsets, times(inverse, offsets)) + logDeterminant) / 2,
     levels: gains.map((gain, i) => points[i].level + dot(gain, offsets)),
-    covariance: prior.map((row, i) => row.map((value, j) => value - dot(gains[i], prior[j]))),
+    covariance: symmetric(prior.length, (i, j) => prior[i][j] - dot(gains[i], prior[j])),
   };
 };
 
@@ -71,20 +76,21 @@ const fitWith = (spreads, { points, offsets, errors }) => {
 export const fitLevels = (readings, errorCovariance, car) => {
   const points = readings.map((reading) => modelAt(reading, car));
   const offsets = readings.map(({ level }, i) => level - points[i].level);
-  const errors = readings.map((a) => readings.map((b) => errorCovariance(a, b)));
-  const spreads = car.family === "hybrid" ? HYBRID_SPREADS : MODEL_SPREADS;
+  const errors = symmetric(readings.length, (i, j) => errorCovariance(readings[i], readings[j]));
+  const priorWith = priorsOf(points, car.family === "hybrid" ? HYBRID_SPREADS : MODEL_SPREADS);
   const fits = GEARBOXES.map(({ spread, odds }) => ({
     odds,
-    ...fitWith({ ...spreads, gear: spread }, { points, offsets, errors }),
+    ...fitWith(priorWith(spread), { points, offsets, errors }),
   }));
 
   // Each gearbox counts by odds × exp(evidence), and their disagreement adds to the covariance.
   const likeliest = max(fits, (fit) => fit.evidence);
-  const oddsOf = (fit) => fit.odds * Math.exp(fit.evidence - likeliest);
-  const blend = (valueOf) => sum(fits, (fit) => oddsOf(fit) * valueOf(fit)) / sum(fits, oddsOf);
+  const odds = fits.map((fit) => fit.odds * Math.exp(fit.evidence - likeliest));
+  const shares = scaled(odds, 1 / sum(odds));
+  const blend = (valueOf) => dot(shares, fits.map(valueOf));
   const levels = readings.map((_, i) => blend((fit) => fit.levels[i]));
-  const covariance = levels.map((a, i) =>
-    levels.map((b, j) => blend((fit) => fit.covariance[i][j] + (fit.levels[i] - a) * (fit.levels[j] - b))),
+  const covariance = symmetric(levels.length, (i, j) =>
+    blend((fit) => fit.covariance[i][j] + (fit.levels[i] - levels[i]) * (fit.levels[j] - levels[j])),
   );
   return { levels, covariance };
 };

@@ -1,6 +1,7 @@
-import { FULLY_WARM_C, coldness, slopeKw, speedingKw } from "../../car/terms.js";
+import { range } from "d3-array";
+import { FULLY_WARM_C, SLOPE_KW, SPEEDING_KW, coldness } from "../../car/terms.js";
 import { yardstickLh } from "../../car/yardstick.js";
-import { KMH_PER_MS, SECONDS_PER_HOUR } from "../motion.js";
+import { SECONDS_PER_HOUR } from "../motion.js";
 import { BIN_KMH, EXTRAS, SLOWEST_KMH, TOP_KMH } from "./steadyRules.js";
 
 /** Long enough for whole km/h and late readings to average out. */
@@ -20,86 +21,131 @@ const ONE_GEAR_SPAN = 1.1;
 /** What a block holds the mean of, besides its `rpm`. */
 export const BLOCK_MEANS = ["kmh", "fuel", ...EXTRAS];
 
-/** With a = (v₊₁ − v₋₁) / 2, a block's sum is its change in kinetic energy, so rounded speeds do little harm. */
-const powerToSpeedUp = (speedKmh) =>
-  speedKmh.map((kmh, t) =>
-    speedingKw(kmh, ((speedKmh[t + 1] ?? kmh) - (speedKmh[t - 1] ?? kmh)) / (2 * KMH_PER_MS)),
-  );
+/** Some blocks' total `seconds` and `weight`, and the sum of each of their means times its weight. */
+export const sumBlocks = (blocks) => {
+  const sums = { seconds: 0, weight: 0, kmh: 0, rpm: 0, fuel: 0, speeding: 0, slope: 0, cold: 0 };
+  blocks.forEach(({ seconds, weight, kmh, rpm, fuel, speeding, slope, cold }) => {
+    sums.seconds += seconds;
+    sums.weight += weight;
+    sums.kmh += weight * kmh;
+    sums.rpm += weight * rpm;
+    sums.fuel += weight * fuel;
+    sums.speeding += weight * speeding;
+    sums.slope += weight * slope;
+    sums.cold += weight * cold;
+  });
+  return sums;
+};
 
-/** The seconds by which the fuel readings trail the speed: the lag with the highest Σ Δfuel(t) · Δpower(t − lag). */
-const findLagS = (power, fuelRateLh) => {
-  const matches = Array(2 * MAX_LAG_S + 1).fill(0);
-  for (let t = MAX_LAG_S + 2; t < fuelRateLh.length - MAX_LAG_S; t += 2) {
-    if (fuelRateLh[t] === null || fuelRateLh[t - 2] === null) continue;
-    const change = fuelRateLh[t] - fuelRateLh[t - 2];
-    for (let lag = -MAX_LAG_S; lag <= MAX_LAG_S; lag++) {
-      matches[lag + MAX_LAG_S] += change * (power[t - lag] - power[t - lag - 2]);
-    }
+/**
+ * The seconds by which the fuel readings trail the speed: the lag with the highest Σ Δfuel(t) · Δpower(t − lag), over
+ * steps of 2 s. Summed by parts, that is −Σ Δ²fuel(t) · power(t − lag).
+ */
+const findLagS = ({ speedKmh, accelMs2, fuelRateLh }) => {
+  const [firstT, endT] = [MAX_LAG_S + 2, fuelRateLh.length - MAX_LAG_S];
+  const bends = [];
+  for (let t = firstT, before = 0; t < endT + 2; t += 2) {
+    const now = fuelRateLh[t];
+    const earlier = fuelRateLh[t - 2];
+    const change = t >= endT || now === null || earlier === null ? 0 : now - earlier;
+    bends.push(before - change);
+    before = change;
   }
+  const power = speedKmh.map((kmh, t) => kmh * accelMs2[t]);
+  const matches = range(-MAX_LAG_S, MAX_LAG_S + 1).map((lagS) => {
+    let match = 0;
+    for (let i = 0, t = firstT - 2 - lagS, { length } = bends; i < length; i++, t += 2)
+      match += bends[i] * power[t];
+    return match;
+  });
   const best = Math.max(...matches);
   return best > matches[MAX_LAG_S] ? matches.indexOf(best) - MAX_LAG_S : 0;
 };
 
-const openBlock = (fromKmh, t, km) => ({
-  fromKmh,
-  endT: t + BLOCK_S,
-  stretch: Math.floor(km / STRETCH_KM),
-  seconds: 0,
-  kmh: 0,
-  fuel: 0,
-  speeding: 0,
-  slope: 0,
-  cold: 0,
-  rpm: 0,
-  lowRatio: Infinity,
-  topRatio: 0,
-});
+/** Each block's seconds: those of warm cruising on fuel that lie in one bin and within `BLOCK_S` of the first. */
+const findBlocks = ({ speedKmh, fuelRateLh, coolantC, phase }, lagS) => {
+  const blocks = [];
+  const fuelCutS = new Map();
+  let [seconds, endT, lowKmh, highKmh, distance] = [[], 0, 0, 0, 0];
+  for (let t = 0, { length } = speedKmh; t < length; t++) {
+    const kmh = speedKmh[t];
+    distance += kmh;
+    if (phase[t] !== "cruise") continue;
+    const rateLh = fuelRateLh[t + lagS];
+    if (rateLh == null || (coolantC[t] ?? COLDEST_C) < COLDEST_C) continue;
+    if (t < endT && kmh >= lowKmh && kmh < highKmh && rateLh >= FUEL_CUT_LH) seconds.push(t);
+    else if (kmh >= SLOWEST_KMH && kmh < TOP_KMH) {
+      const fromKmh = Math.floor(kmh / BIN_KMH) * BIN_KMH;
+      if (rateLh < FUEL_CUT_LH) {
+        fuelCutS.set(fromKmh, (fuelCutS.get(fromKmh) ?? 0) + 1);
+        continue;
+      }
+      seconds = [t];
+      endT = t + BLOCK_S;
+      lowKmh = fromKmh;
+      highKmh = fromKmh + BIN_KMH;
+      blocks.push({ fromKmh, stretch: Math.floor(distance / SECONDS_PER_HOUR / STRETCH_KM), seconds });
+    }
+  }
+  return { blocks, fuelCutS };
+};
 
-/** Turns a block's sums into means. weight = seconds / (1 + (correction / LARGE_CORRECTION)²). */
-const closeBlock = (block) => {
-  for (const name of BLOCK_MEANS) block[name] /= block.seconds;
-  block.rpm /= block.seconds;
-  block.weight = block.seconds / (1 + ((block.speeding + block.slope) / LARGE_CORRECTION) ** 2);
-  block.isInOneGear = block.topRatio < ONE_GEAR_SPAN * block.lowRatio;
-  return block;
+/**
+ * With a = (v₊₁ − v₋₁) / 2, a block's `speeding` is its change in kinetic energy, so rounded speeds do little harm.
+ * weight = seconds / (1 + (correction / LARGE_CORRECTION)²).
+ */
+const measureBlock = ({ fromKmh, stretch, seconds }, series, lagS) => {
+  const { speedKmh, accelMs2, gradePct, fuelRateLh, rpm, coolantC } = series;
+  const count = seconds.length;
+  let sumKmh = 0;
+  let fuel = 0;
+  let speeding = 0;
+  let slope = 0;
+  let cold = 0;
+  let sumRpm = 0;
+  let lowRatio = Infinity;
+  let topRatio = 0;
+  for (let i = 0; i < count; i++) {
+    const t = seconds[i];
+    const kmh = speedKmh[t];
+    const unitLh = yardstickLh(kmh);
+    sumKmh += kmh;
+    fuel += fuelRateLh[t + lagS] / unitLh;
+    speeding += (kmh * accelMs2[t]) / unitLh;
+    slope += (kmh * gradePct[t]) / unitLh;
+    if (coolantC[t] < FULLY_WARM_C && coolantC[t] !== null) cold += coldness(coolantC[t]) / unitLh;
+    sumRpm += rpm[t];
+    // An unknown rpm gives a ratio of 0, which is in no gear.
+    const ratio = rpm[t] / kmh;
+    if (ratio < lowRatio) lowRatio = ratio;
+    if (ratio > topRatio) topRatio = ratio;
+  }
+  speeding *= SPEEDING_KW / count;
+  slope *= SLOPE_KW / count;
+  return {
+    fromKmh,
+    stretch,
+    seconds: count,
+    kmh: sumKmh / count,
+    fuel: fuel / count,
+    speeding,
+    slope,
+    cold: cold / count,
+    rpm: sumRpm / count,
+    weight: count / (1 + ((speeding + slope) / LARGE_CORRECTION) ** 2),
+    isInOneGear: topRatio < ONE_GEAR_SPAN * lowRatio,
+  };
 };
 
 /**
  * Cuts a trip's cruising into blocks that each lie in one bin. A block holds means over its seconds, with fuel and
  * its extras divided by the yardstick's rate. `electricS` maps a bin to its seconds on the battery.
  */
-export const cutBlocks = ({ speedKmh, gradePct, fuelRateLh, rpm, coolantC, phase }, isHybrid) => {
-  const power = powerToSpeedUp(speedKmh);
-  const lagS = findLagS(power, fuelRateLh);
-  const blocks = [];
-  const electricS = new Map();
-  let block = null;
-  let km = 0;
-  for (let t = 0; t < speedKmh.length; t++) {
-    const kmh = speedKmh[t];
-    const rateLh = fuelRateLh[t + lagS] ?? null;
-    km += kmh / SECONDS_PER_HOUR;
-    if (phase[t] !== "cruise" || rateLh === null || kmh < SLOWEST_KMH || kmh >= TOP_KMH) continue;
-    const celsius = coolantC[t] ?? FULLY_WARM_C;
-    if (celsius < COLDEST_C) continue;
-    const fromKmh = Math.floor(kmh / BIN_KMH) * BIN_KMH;
-    if (rateLh < FUEL_CUT_LH) {
-      if (isHybrid) electricS.set(fromKmh, (electricS.get(fromKmh) ?? 0) + 1);
-      continue;
-    }
-    if (block?.fromKmh !== fromKmh || t >= block.endT) blocks.push((block = openBlock(fromKmh, t, km)));
-    const unitLh = yardstickLh(kmh);
-    block.seconds++;
-    block.kmh += kmh;
-    block.fuel += rateLh / unitLh;
-    block.speeding += power[t] / unitLh;
-    block.slope += slopeKw(kmh, gradePct[t] ?? 0) / unitLh;
-    block.cold += coldness(celsius) / unitLh;
-    // An unknown rpm gives a ratio of 0, which is in no gear.
-    const ratio = (rpm[t] ?? 0) / kmh;
-    block.rpm += ratio * kmh;
-    if (ratio < block.lowRatio) block.lowRatio = ratio;
-    if (ratio > block.topRatio) block.topRatio = ratio;
-  }
-  return { blocks: blocks.map(closeBlock), electricS };
+export const cutBlocks = (series, isHybrid) => {
+  const lagS = findLagS(series);
+  const { blocks, fuelCutS } = findBlocks(series, lagS);
+  return {
+    blocks: blocks.map((block) => measureBlock(block, series, lagS)),
+    electricS: isHybrid ? fuelCutS : new Map(),
+  };
 };

@@ -82,6 +82,11 @@ const missingSeconds = (sums) => {
   return NEEDED_S - sum(fullest.slice(0, MIN_BINS));
 };
 
+const NO_BEST = { bestKmh: null, tie: null, edge: null };
+
+/** The curve of a trip with no measured fuel. */
+export const noCurve = () => ({ ...NO_BEST, bins: [], thinBins: [], missingS: NEEDED_S, gear: null });
+
 /**
  * The curve from the `lessons` of one trip or of many, and the `car` that they taught.
  * @returns {import("../../shapes/steady.js").SteadyCurve}
@@ -104,7 +109,7 @@ export const steadyCurve = (lessons, car) => {
   const rivals = bins.filter((bin) => !bin.electric);
   const answered = bins.length >= MIN_BINS && rivals.length >= MIN_RIVALS;
   return {
-    ...(answered ? pickBest(rivals, tie) : { bestKmh: null, tie: null, edge: null }),
+    ...(answered ? pickBest(rivals, tie) : NO_BEST),
     bins,
     thinBins: sums
       .filter((bin) => timeOf(bin) < MIN_BIN_S)

@@ -1,5 +1,3 @@
-import { rollups } from "d3-array";
-
 // Each table names the sums in a vector, with the power of fuel in each, by which the pump's factor scales it.
 
 /** One speed bin. Every sum adds up over trips. */
@@ -50,20 +48,16 @@ export const toSteadyLessons = (rows, source) =>
 /** The rows of one kind among some lessons, slowest first, with each fuel source put right by the pump. */
 export const readSteadyLessons = (lessons, kind, corrections) => {
   const { keys, powers } = KINDS[kind];
-  const vectors = Object.keys(lessons)
-    .filter((name) => name.startsWith(`${kind}.`))
-    .map((name) => {
-      const [, source, ...place] = name.split(".");
-      return { place: place.map(Number), factor: corrections[source] ?? 1, values: lessons[name] };
-    });
-  const pool = (own) => {
-    const row = Object.fromEntries(keys.map((key, i) => [key, own[0].place[i]]));
-    Object.entries(powers).forEach(([name, power], i) => {
-      row[name] = own.reduce((total, { values, factor }) => total + values[i] * factor ** power, 0);
-    });
-    return row;
-  };
-  return rollups(vectors, pool, ({ place }) => place.join())
-    .map(([, row]) => row)
-    .sort((a, b) => a.fromKmh - b.fromKmh);
+  const [sums, exponents] = [Object.keys(powers), Object.values(powers)];
+  const rows = new Map();
+  for (const name of Object.keys(lessons)) {
+    if (!name.startsWith(`${kind}.`)) continue;
+    const [, source, ...place] = name.split(".");
+    const factor = corrections[source] ?? 1;
+    const row = rows.get(place.join()) ?? Object.fromEntries(keys.map((key, i) => [key, Number(place[i])]));
+    const values = lessons[name];
+    sums.forEach((sum, i) => (row[sum] = (row[sum] ?? 0) + values[i] * factor ** exponents[i]));
+    rows.set(place.join(), row);
+  }
+  return [...rows.values()].sort((a, b) => a.fromKmh - b.fromKmh);
 };

@@ -1,7 +1,9 @@
-import { learnCar } from "../../car/learnCar.js";
+import { classCar } from "../../car/classCar.js";
+import { fitCar } from "../../car/fitCar.js";
+import { readLessons } from "../../car/lessons.js";
 import { sumGears } from "./gears.js";
 import { cutBlocks } from "./steadyBlocks.js";
-import { steadyCurve } from "./steadyCurve.js";
+import { noCurve, steadyCurve } from "./steadyCurve.js";
 import { toSteadyLessons } from "./steadyLessons.js";
 import { sumBins } from "./tripSums.js";
 
@@ -10,7 +12,9 @@ import { sumBins } from "./tripSums.js";
  * model, so that the curve rests on the car as this trip alone shows it.
  */
 export const measureSteady = (series, vehicle, { taught, source }) => {
-  const car = learnCar({ vehicle, lessons: taught });
+  if (source === null) return { lessons: {}, curve: noCurve() };
+  const typical = classCar(vehicle);
+  const car = { ...fitCar(typical, readLessons(taught)), family: typical.family, corrections: {} };
   const isHybrid = car.family === "hybrid";
   const { blocks, electricS } = cutBlocks(series, isHybrid);
   // A hybrid's engine speed is not the driver's to choose.

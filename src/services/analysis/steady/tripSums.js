@@ -1,20 +1,14 @@
-import { group, groups, sum, union } from "d3-array";
+import { group, groups, union } from "d3-array";
 import { dayVariance } from "../../car/yardstick.js";
 import { fitExtraCosts } from "./extraCosts.js";
-import { BLOCK_MEANS, BLOCK_S } from "./steadyBlocks.js";
-import { EXTRAS, PRODUCT_NAMES, secondVariance } from "./steadyRules.js";
+import { BLOCK_MEANS, BLOCK_S, sumBlocks } from "./steadyBlocks.js";
+import { PRODUCT_NAMES, secondVariance } from "./steadyRules.js";
 
 /** However long it takes, one stretch tells no more than this many unrelated seconds would. */
 const STRETCH_WORTH_S = 40;
 
-const FACTORS = [...EXTRAS, "fuel"];
-
 const average = (parts) => {
-  const mean = { weight: 0, kmh: 0, fuel: 0, speeding: 0, slope: 0, cold: 0 };
-  for (const part of parts) {
-    mean.weight += part.weight;
-    for (const name of BLOCK_MEANS) mean[name] += part.weight * part[name];
-  }
+  const mean = sumBlocks(parts);
   for (const name of BLOCK_MEANS) mean[name] /= mean.weight;
   return mean;
 };
@@ -32,17 +26,23 @@ const toStretch = ([, blocks]) => {
  */
 const sumProducts = (blocks, centre) => {
   const variance = secondVariance(centre.kmh);
-  const weights = blocks.map(({ weight, seconds }) => (weight * seconds) / (BLOCK_S * variance));
-  const offsets = FACTORS.map((name) => blocks.map((block) => block[name] - centre[name]));
-  const products = {};
-  PRODUCT_NAMES.forEach((row, i) =>
-    row.forEach((name, j) => {
-      products[name] ??= weights.reduce(
-        (total, weight, n) => total + weight * offsets[i][n] * offsets[j][n],
-        0,
-      );
-    }),
-  );
+  const products = Object.fromEntries(PRODUCT_NAMES.flat().map((name) => [name, 0]));
+  for (const block of blocks) {
+    const weight = (block.weight * block.seconds) / (BLOCK_S * variance);
+    const speeding = block.speeding - centre.speeding;
+    const slope = block.slope - centre.slope;
+    const cold = block.cold - centre.cold;
+    const fuel = block.fuel - centre.fuel;
+    products.speedingSq += weight * speeding * speeding;
+    products.speedingSlope += weight * speeding * slope;
+    products.speedingCold += weight * speeding * cold;
+    products.speedingFuel += weight * speeding * fuel;
+    products.slopeSq += weight * slope * slope;
+    products.slopeCold += weight * slope * cold;
+    products.slopeFuel += weight * slope * fuel;
+    products.coldSq += weight * cold * cold;
+    products.coldFuel += weight * cold * fuel;
+  }
   return products;
 };
 
@@ -53,10 +53,10 @@ const sumBin = ({ blocks, centre, products }, levelOf) => {
   const variance = secondVariance(mean.kmh);
   const weight = 1 / (variance / mean.weight + dayVariance(mean.kmh));
   const scatter = (parts, level) =>
-    sum(parts, (part) => part.weight * (levelOf(part) - level) ** 2) / variance;
+    parts.reduce((total, part) => total + part.weight * (levelOf(part) - level) ** 2, 0) / variance;
   const level = levelOf(mean);
   return {
-    seconds: sum(blocks, (block) => block.seconds),
+    seconds: centre.seconds,
     blocks: blocks.length,
     stretches: stretches.length,
     trips: 1,
