@@ -14,8 +14,8 @@ export const tornWrites = async (storage, tripId) => {
   if (!session) return [];
   const { lastStoredT, end } = session;
   const { t } = await storage.samples.read(tripId, { fromT: lastStoredT });
-  const isRecording = (await storage.trips.get(tripId)).state === "recording";
-  return (lastStoredT > 0 && !t.length) || isRecording === Boolean(end) ? ["a kill tore a write apart"] : [];
+  const hasEnded = (await storage.trips.get(tripId)).endT !== null;
+  return (lastStoredT > 0 && !t.length) || hasEnded !== Boolean(end) ? ["a kill tore a write apart"] : [];
 };
 
 const faultsOf = (tests) => Object.keys(tests).filter((fault) => tests[fault]);

@@ -105,7 +105,7 @@ export const appState = {
 };
 
 export const clock = {
-  now: () => phone.clock.now(),
+  now: () => phone.clock.now() + phone.settings.clockAheadS * 1000,
   timersRun: () => phone.clock.timersRun(),
   setTimer: (callback, delayMs) => {
     const { launches } = phone;

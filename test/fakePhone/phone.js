@@ -16,6 +16,8 @@ const SETTINGS = {
   batteryOptimised: false,
   batterySaver: false,
   receiverBehindS: 0,
+  /** How far the system clock is set from true time, which the receiver keeps. */
+  clockAheadS: 0,
 };
 const HOME = { lat: 48.137154, lon: 11.576124 };
 const GENTLE_KMH_PER_S = 5;

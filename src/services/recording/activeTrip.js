@@ -1,7 +1,7 @@
 import { contradicts } from "../../utils/fuelWord.js";
 import { MAX_BRIDGE_S } from "../analysis/motion.js";
 import { lastSpeed } from "./endRule.js";
-import { noticeDisconnection } from "./engineTrack.js";
+import { isUnderWay, noticeDisconnection } from "./engineTrack.js";
 import { takeArrivals } from "./intake.js";
 import { createLatestValues, liveFigures } from "./liveStatus.js";
 import { createOutbox, takeLostSight, takeSteps, takeStop, takeTime } from "./session.js";
@@ -13,6 +13,10 @@ const NO_ADAPTER_NOTICES = { off: "bluetoothOff", denied: "bluetoothDenied" };
 
 /** What the next runtime must know although no sample comes with it. */
 const sampleFreeStateOf = ({ engine, end }) => `${engine.lost} ${end?.passedT}`;
+
+/** Only prompt fixes or, in a tunnel, the readings of a car under way can show that the clock has leapt. */
+const wasKeepingTime = ({ time, newestFixT, engine }) =>
+  time.nowT - newestFixT <= MAX_BRIDGE_S || isUnderWay(engine, time.nowT);
 
 /**
  * A session at work: its adapter, its timer and its writes. `requestStep` asks the recorder for a turn,
@@ -90,13 +94,15 @@ export const createActiveTrip = (
   const advance = async ({ fixes = [], steps, stop }) => {
     const { time, engine } = session;
     steppedAtMs = clock.now();
-    // Only fixes that were keeping time can show that the clock has leapt.
-    const wereFixesPrompt = time.nowT - session.newestFixT <= MAX_BRIDGE_S;
-    readClock(time, steppedAtMs, wereFixesPrompt ? (2 * tickMs) / 1000 : Infinity);
+    readClock(time, steppedAtMs, wasKeepingTime(session) ? (2 * tickMs) / 1000 : Infinity);
     if (fixes.length) locationProblem = null;
     if (steps) takeSteps(session, placeStamp(time, steps.atMs, time.nowT) ?? time.nowT, steps.count);
 
-    await takeArrivals(storage, session, outbox, { fixes, takeReadings: () => takeReadings({ all: stop }) });
+    await takeArrivals(storage, session, outbox, {
+      fixes,
+      readings,
+      takeReadings: () => takeReadings({ all: stop }),
+    });
     // The end cannot be judged without them.
     if (!stop && readings.some(({ atMs }) => isInDoubt(time, atMs))) return;
     if (adapterStatus === "lost") noticeDisconnection(engine, time.nowT);

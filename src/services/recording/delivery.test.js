@@ -199,6 +199,51 @@ describe("a change of the system clock", () => {
     });
   });
 
+  describe.each([false, true])("inside a tunnel (the receiver's stamps follow: %s)", (follows) => {
+    const throughTunnel = async (options, changeS, afterS = 60) => {
+      const road = await begin(options);
+      const shape = { fix: (own) => ({ ...own, atMs: own.atMs - (follows ? 0 : road.clockChangeMs) }) };
+      const tunnel = async () => {
+        await road.keep(50, afterS, { fix: false });
+        road.clockChangeMs = changeS * 1000;
+        await road.keep(50, 120 - afterS, { fix: false });
+      };
+      await drive(road, tunnel, shape);
+      expect(road.status().distanceKm).toBeCloseTo(4.61, 1);
+      const figures = await figuresAfterStop(road);
+      expect(figures.distanceKm).toBeCloseTo(4.61, 1);
+      return figures;
+    };
+
+    test.each([
+      [-3600, 60],
+      [120, 5],
+      [120, 60],
+      [120, 115],
+      [3600, 60],
+    ])("by %i s, %i s in, leaves an adapter trip whole", async (changeS, afterS) => {
+      const figures = await throughTunnel({ adapter: true, frozen: true }, changeS, afterS);
+      expect([Math.abs(figures.durationS - 344) <= 1, figures.gapS]).toEqual([true, 0]);
+    });
+
+    test.each([
+      [30, { adapter: true }],
+      [-120, {}],
+      [-3600, { frozen: true }],
+      [600, { frozen: true }],
+    ])("by %i s keeps the distance, with %j", (changeS, options) => throughTunnel(options, changeS));
+  });
+
+  test("is not the cause when the app slept through part of a tunnel", async () => {
+    const road = await begin({ adapter: true, frozen: true });
+    await drive(road, async () => {
+      await road.keep(50, 30, { fix: false });
+      await road.silence(90, 50);
+      await road.keep(50, 30, { fix: false });
+    });
+    expect(await figuresAfterStop(road)).toMatchObject({ distanceKm: expect.closeTo(5.03, 1), gapS: 90 });
+  });
+
   test("backwards while parked does not put off the end", async () => {
     const road = await begin();
     await road.leg();

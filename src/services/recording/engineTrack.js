@@ -1,4 +1,4 @@
-import { KMH_PER_MS, MAX_BRIDGE_S } from "../analysis/motion.js";
+import { KMH_PER_MS, MAX_BRIDGE_S, ROAD_KMH } from "../analysis/motion.js";
 import { ANSWER_CHANNELS } from "../shapes/channels.js";
 
 // What the adapter's readings so far say about the car.
@@ -30,6 +30,10 @@ export const followReading = (track, sample) => {
   Object.assign(track, { wheelT: t, wheelKmh: wheelSpeedKmh });
   if (wheelSpeedKmh > 0) track.travelT = t;
 };
+
+/** The wheels show the car at road speed at `t`. */
+export const isUnderWay = ({ lost, wheelKmh, wheelT }, t) =>
+  !lost && wheelKmh >= ROAD_KMH && t - wheelT <= MAX_BRIDGE_S;
 
 /** The app was awake at `t`, and listening. */
 export const noticeSilence = (track, t) => {

@@ -1,9 +1,10 @@
-import { extent } from "d3-array";
-import { MAX_BRIDGE_S, isUsablePosition } from "../analysis/motion.js";
+import { extent, sum } from "d3-array";
+import { KMH_PER_MS, MAX_BRIDGE_S, isUsablePosition } from "../analysis/motion.js";
 import { judgeEnd, lastTravelT } from "./endRule.js";
+import { isUnderWay } from "./engineTrack.js";
 import { EVIDENCE_S, reviewTravel } from "./gpsTrack.js";
 import { inOrderOfTime, takeSample } from "./session.js";
-import { followReceiver, leapBetween, placeFix, placeStamp, takeBack } from "./tripClock.js";
+import { followReceiver, leapBetween, leapInTunnel, placeFix, placeStamp, takeBack } from "./tripClock.js";
 
 // Turns what arrived, in any order and at any rate, into samples in order of time.
 
@@ -24,37 +25,50 @@ const fixSample = (fix, exactT) => {
   };
 };
 
-/** If the fixes show that the clock was set forward, takes those seconds out of trip time again. */
-const undoLeap = (session, outbox, samples) => {
+/** The metres that the wheels have counted since the last fix, with the `readings` that are not placed yet. */
+const wheelMetres = ({ engine, wheelMAtFix }, readings) =>
+  engine.distanceM - wheelMAtFix + sum(readings, ({ wheelSpeedKmh }) => wheelSpeedKmh) / KMH_PER_MS;
+
+/** `{ seconds, atT }` if the fixes `before` and `after` show that the clock was changed between them. */
+const findLeap = (session, { leap, readings }, before, after) => {
+  // A restart explains a silence better than a change of the clock does.
+  if (session.restartedAfterT !== null && before.t <= session.restartedAfterT) return null;
+  const carAnsweredMeanwhile = session.engine.answeredT > before.t + MAX_BRIDGE_S;
+  const seconds = carAnsweredMeanwhile ? 0 : leapBetween(session.time, before, after);
+  if (seconds) return { seconds, atT: before.t };
+  if (!(leap?.fromT >= before.t && leap.toT <= after.t + MAX_BRIDGE_S)) return null;
+  return { seconds: leapInTunnel(leap, wheelMetres(session, readings), before, after), atT: leap.fromT };
+};
+
+/** If the fixes show that the clock was changed, puts trip time right again. */
+const undoLeap = (session, outbox, samples, doubt) => {
   let before = session.gps.last;
   for (const after of samples.filter(isUsablePosition)) {
-    const carAnsweredMeanwhile = session.engine.answeredT > before?.t + MAX_BRIDGE_S;
-    // A restart explains a silence better than a change of the clock does.
-    const wasRestarted = session.restartedAfterT !== null && before?.t <= session.restartedAfterT;
-    const leapS = before && !carAnsweredMeanwhile && !wasRestarted ? leapBetween(before, after) : 0;
-    if (leapS) {
-      takeBack(session.time, leapS, before.t);
-      if (session.time.receiverOriginMs !== null) session.time.receiverOriginMs += leapS * 1000;
+    const { seconds, atT } = (before && findLeap(session, doubt, before, after)) ?? {};
+    if (seconds) {
+      takeBack(session.time, seconds, atT);
+      if (session.time.receiverOriginMs !== null) session.time.receiverOriginMs += seconds * 1000;
       const leaptT = after.t;
       for (const sample of [...samples, ...outbox.held])
-        if (sample.t >= leaptT - MAX_BRIDGE_S) sample.t -= leapS;
+        if (sample.t >= leaptT - MAX_BRIDGE_S) sample.t -= seconds;
       return;
     }
     if (!(before?.t >= after.t)) before = after;
   }
 };
 
-const placeFixes = (session, outbox, fixes) => {
+const placeFixes = (session, outbox, fixes, readings) => {
   const stamped = fixes.filter((fix) => Number.isFinite(fix.atMs));
   if (!stamped.length) return [];
-  followReceiver(session.time, stamped, session.newestFixT);
+  const doubt = { leap: session.time.leap, readings };
+  followReceiver(session.time, stamped, session.newestFixT, isUnderWay(session.engine, session.time.nowT));
   const samples = [];
   for (const fix of stamped) {
     const exactT = placeFix(session.time, fix.atMs, session.newestFixT);
     // Android hands over the last known position, however old, when it has no new one.
     if (exactT !== null && exactT >= -0.5) samples.push(fixSample(fix, exactT));
   }
-  undoLeap(session, outbox, samples.sort(inOrderOfTime));
+  undoLeap(session, outbox, samples.sort(inOrderOfTime), doubt);
   if (samples.length) session.fixArrivedT = session.time.nowT;
   return samples;
 };
@@ -102,9 +116,14 @@ const reviewStragglers = async (storage, session, outbox, samples) => {
   return samples.filter(({ t, fixOffsetS }) => !(Math.abs(offsets.get(t) - fixOffsetS) < 0.01));
 };
 
-/** `takeReadings` is called once the fixes have had their say on what time it is. */
-export const takeArrivals = async (storage, session, outbox, { fixes, takeReadings }) => {
-  const fixSamples = await reviewStragglers(storage, session, outbox, placeFixes(session, outbox, fixes));
+/** `takeReadings` takes from the waiting `readings`. It is called once the fixes have had their say on what time it is. */
+export const takeArrivals = async (storage, session, outbox, { fixes, readings, takeReadings }) => {
+  const fixSamples = await reviewStragglers(
+    storage,
+    session,
+    outbox,
+    placeFixes(session, outbox, fixes, readings),
+  );
   for (const sample of [...fixSamples, ...placeReadings(session, takeReadings())].sort(inOrderOfTime)) {
     takeSample(session, outbox, sample);
   }

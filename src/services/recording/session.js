@@ -32,6 +32,8 @@ export const createSession = ({ tripId, originMs, autoEndS, adapterId }) => ({
   lastStoredT: 0,
   newestFixT: null,
   fixArrivedT: null,
+  /** What the wheels had counted at the last usable fix. */
+  wheelMAtFix: 0,
   /** When a fix last came late, or after a pause. */
   unevenT: 0,
   /** `{ t, fix }`: where the app lost sight of the car, by a kill or with location withdrawn, until it is found again. */
@@ -108,6 +110,7 @@ const takeFix = (session, outbox, sample) => {
   let plan = judgeEnd(session);
   if (t <= plan.fixesUntilT) {
     followFix(session.gps, sample);
+    if (session.gps.last?.t === t) session.wheelMAtFix = session.engine.distanceM;
     noticeSilence(session.engine, t);
     plan = reconsider(session, outbox, t);
   }
