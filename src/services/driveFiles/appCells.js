@@ -2,7 +2,7 @@ import { millisecondsInDay } from "date-fns/constants";
 import { FUEL_TYPES } from "../../constants/vehicles.js";
 import { createLabelReader, unknownNamesError } from "./columns.js";
 import { MARK_ROWS, decimalMarkOf } from "./csvNumbers.js";
-import { checkWidth, lineError, plainName, quoted, readCell, rowBatches } from "./csvRows.js";
+import { COMMENT, checkWidth, lineError, plainName, quoted, readCell, rowBatches } from "./csvRows.js";
 import { checkNames } from "./limits.js";
 import { createRowTable } from "./rowTable.js";
 
@@ -17,7 +17,6 @@ import { createRowTable } from "./rowTable.js";
  */
 
 const LONG_COLUMNS = ["pid", "value", "units"];
-const COMMENT = /^\s*(#|```)/;
 const FIGURE = /[1-9]/;
 const FIRST_VALUES = 1000;
 /** In the other channels, zeros before the first other value are no readings. */

@@ -57,7 +57,8 @@ const TELLTALES = {
   mafGs: { what: "air flow", unit: /[([](g\/s|g\/sec|cfm|lb\/min)[)\]]$/i, words: /\bair\b|maf|fuel|flow/i },
 };
 
-const withoutUnit = (label) => label.slice(0, Math.max(0, label.lastIndexOf("("), label.lastIndexOf("[")));
+const withoutUnit = (label) =>
+  label.slice(0, Math.max(0, label.lastIndexOf("("), label.lastIndexOf("["))).trim();
 
 /** Gives what tells of a label such as "Vehicle speed (mph)" its `{ channel, rank, convert }`, if it has any. */
 export const createLabelReader = ({ names, ownUnits }) => {
@@ -93,9 +94,7 @@ export const checkColumns = (columns) => {
   ];
   for (const [channel, { what, unit, words }] of Object.entries(TELLTALES)) {
     if (known.some((column) => column.channel === channel)) continue;
-    const foreign = strange.find(
-      ({ name }) => unit.test(name) && withoutUnit(name).trim() && !words.test(name),
-    );
+    const foreign = strange.find(({ name }) => unit.test(name) && withoutUnit(name) && !words.test(name));
     if (foreign) throw unknownNamesError(what, foreign.name);
   }
   // Latitude and Longitude stay in English when all else is translated.

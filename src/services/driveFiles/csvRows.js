@@ -10,6 +10,9 @@ const QUOTED_LENGTH = 40;
 const MAX_MAGNITUDE = { lat: CHANNELS.lat.max, lon: CHANNELS.lon.max };
 const MAX_OTHER_MAGNITUDE = CHANNELS.acrossM.max;
 
+/** A spreadsheet's #DIV/0! or #N/A is a broken cell, not a comment. */
+export const COMMENT = /^\s*(#(?![A-Z/0]+[!?]?\s*$)|```)/;
+
 export const lineError = (line, cause) => new Error(`Line ${line}: ${cause}.`);
 
 export const quoted = (cell) => `"${cell.trim().slice(0, QUOTED_LENGTH)}"`;
@@ -60,7 +63,7 @@ const countLineEnds = (text) => text.split("\n").length - 1;
 
 /** The first line with a cell whose plain name matches `key`, after any title rows, and the delimiter beside it. */
 export const findHeader = (text, key) => {
-  const name = `(?:${key.replace(/_/g, "[ ()_-]{1,3}")})\\)?`;
+  const name = `(?:${key.replace(/_/g, "[ ()[（_-]{1,3}")})[)\\]）]?`;
   const cell = new RegExp(`^(?:[^\\n]*?([,;\\t|]))?[ "#]*${name}[ "]*(?:([,;\\t|])|$)`, "im");
   const found = cell.exec(text.slice(0, HEAD_LENGTH));
   return found && { index: found.index, delimiter: found[2] ?? found[1] ?? "," };

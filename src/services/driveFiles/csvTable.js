@@ -1,5 +1,6 @@
 import { MARK_ROWS, decimalMarkOf } from "./csvNumbers.js";
 import {
+  COMMENT,
   checkLines,
   checkWidth,
   findHeader,
@@ -8,9 +9,6 @@ import {
   rowBatches,
   withPlainLineEnds,
 } from "./csvRows.js";
-
-/** A spreadsheet's #DIV/0! or #N/A is a broken cell, not a comment. */
-const COMMENT = /^\s*(#(?![A-Z/0]+[!?]?\s*$)|```)/;
 
 const readColumns = ({ cells, line }, key, readHeader) => {
   const names = cells.map(plainName);

@@ -162,6 +162,13 @@ describe("columns", () => {
     ]);
   });
 
+  it("counts a time that a spreadsheet broke, under a header in any brackets", async () => {
+    for (const time of ["Time [sec]", "Time（sec）"]) {
+      const { notes } = await read(`${time},Vehicle speed (km/h)\n0,5\n#DIV/0!,6\n# pause\n2,7\n`);
+      expect(notes).toEqual([{ kind: "untimed", count: 1 }]);
+    }
+  });
+
   it("takes no unit in another script for none, and sees through a wrongly decoded degree", async () => {
     const text = torque("GPS Altitude(фут),Engine Coolant Temperature(Â°F)", `${AT},900,212`);
     expect(await lastRow(text)).toEqual({ tS: expect.closeTo(0.403), wheelSpeedKmh: 50, coolantC: 100 });
