@@ -25,7 +25,9 @@ test("imports into the chosen vehicle, keeps only recent routes, and leaves no c
   ];
   await press("Choose files");
 
-  await screen.findByText(/^Added 2 trips, .* 1 file could not be read\.$/);
+  await screen.findByText(
+    /^Added 2 trips, .* 1 route was left out, as Keep routes .* 1 file could not be read\.$/,
+  );
   expect(screen.getByText(/Import it in Settings, under Privacy/)).toBeTruthy();
   expect(await storage.trips.page()).toMatchObject([
     { vehicleId: van.id, hasRoute: true },

@@ -1,5 +1,6 @@
 import { DRIVING_KMH } from "../analysis/motion.js";
 import { ANSWER_CHANNELS } from "../shapes/channels.js";
+import { lastTravelT } from "./endRule.js";
 import { createOutbox, createSession, takeSample, takeStop, takeTime } from "./session.js";
 
 const SAMPLES_PER_PAUSE = 1000;
@@ -36,9 +37,14 @@ const followTrip = async (samples, from, { autoEndMin, pause }) => {
 export const cutIntoTrips = async (samples, options) => {
   const pieces = [];
   for (let from = 0, to = 1; from < samples.length; from = to++) {
-    const { end, firstTravelT } = await followTrip(samples, from, options);
+    const session = await followTrip(samples, from, options);
+    const { end } = session;
     while (to < samples.length && samples[to].t - samples[from].t <= end.t) to++;
-    pieces.push({ samples: samples.slice(from, to), endedBy: end.by, hasMoved: firstTravelT !== null });
+    pieces.push({
+      samples: samples.slice(from, to),
+      endedBy: end.by,
+      hasMoved: lastTravelT(session) !== undefined,
+    });
   }
   return pieces;
 };

@@ -1,6 +1,6 @@
 import { explainError } from "../../utils/errors.js";
 import { readLog } from "../driveFiles/readLog.js";
-import { recordingsIn, storeRecordings } from "./importLog.js";
+import { asItIsNow, recordingsIn, storeRecordings } from "./importLog.js";
 
 /** How much of a file's progress is its reading. */
 const READING_SHARE = 0.5;
@@ -10,10 +10,37 @@ export const newResult = (name) => ({
   name,
   tripIds: [],
   distanceKm: 0,
+  extended: 0,
   alreadyHere: 0,
+  routesRestored: 0,
+  routesNotKept: 0,
   tooShort: 0,
   notes: [],
 });
+
+const hasFound = ({ tripIds, extended, alreadyHere }) => tripIds.length + extended + alreadyHere > 0;
+
+/** A file's values are read by the vehicle's fuel, so the file is read again if the vehicle is corrected meanwhile. */
+const importFile = async (storage, { name, savedMs, open }, result, { report, autoEndMin, ...options }) => {
+  const whileReading = (share) => report(share * READING_SHARE);
+  const pause = (share) => report(READING_SHARE + share * (1 - READING_SHARE));
+  for (let from = 0; from !== null;) {
+    const vehicle = await asItIsNow(storage, options.vehicle);
+    const read = async (file) => {
+      const log = await readLog({ ...file, name }, { fuelType: vehicle.fuelType, onProgress: whileReading });
+      return {
+        log,
+        recordings: await recordingsIn(log, { savedMs, autoEndMin, pause: () => whileReading(1) }),
+      };
+    };
+    const { problem, ...found } = await open(read).catch((error) => ({ problem: explainError(error) }));
+    // If the reading was stopped, this throws again, and the file is not blamed.
+    await whileReading(1);
+    if (problem) return void (result.problem = problem);
+    if (!from) result.notes = found.log.notes;
+    from = await storeRecordings(storage, { ...found, result, from }, { ...options, vehicle, pause });
+  }
+};
 
 /**
  * Takes in the drives of each file `{ name, savedMs, open(read) }` as trips of `vehicle`. A file that cannot be read
@@ -22,37 +49,22 @@ export const newResult = (name) => ({
  *
  * @returns {Promise<import("../shapes/driveLog.js").FileResult[]>}
  */
-export const importFiles = async (storage, files, { vehicle, autoEndMin, keepsRoute, onProgress }) => {
+export const importFiles = async (storage, files, { onProgress, ...options }) => {
   const results = [];
   try {
-    for (const [i, { name, savedMs, open }] of files.entries()) {
-      const result = newResult(name);
-      const report = (share) => onProgress?.((i + share) / files.length, results);
-      const read = async (file) => {
-        const whileReading = (share) => report(share * READING_SHARE);
-        const log = await readLog(
-          { ...file, name },
-          { fuelType: vehicle.fuelType, onProgress: whileReading },
-        );
-        return {
-          log,
-          recordings: await recordingsIn(log, { savedMs, autoEndMin, pause: () => whileReading(1) }),
-        };
-      };
-      const found = await open(read).catch((error) => void (result.problem = explainError(error)));
-      // If the reading was stopped, this throws again, and the file is not blamed.
-      await report(READING_SHARE);
+    for (const [i, file] of files.entries()) {
+      const result = newResult(file.name);
       results.push(result);
-      if (!found) continue;
-      result.notes = found.log.notes;
-      const pause = (share) => report(READING_SHARE + share * (1 - READING_SHARE));
-      await storeRecordings(storage, { ...found, result }, { vehicle, keepsRoute, pause }).catch((error) => {
-        if (!result.tripIds.length) results.pop();
+      const report = (share) => onProgress?.((i + share) / files.length, results);
+      await importFile(storage, file, result, { ...options, report }).catch((error) => {
+        if (!hasFound(result)) results.pop();
         throw error;
       });
     }
     return results;
   } finally {
-    if (results.some(({ tripIds }) => tripIds.length)) storage.connection.announce();
+    // A trip that was joined leaves its old recording in the database's log. If that cannot be emptied, the next launch does it.
+    const { overwrite, announce } = storage.connection;
+    if (results.some(hasFound)) await overwrite(() => {}).catch(announce);
   }
 };

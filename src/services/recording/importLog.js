@@ -5,9 +5,7 @@ import { fillSparseTrack } from "../driveFiles/sparseTrack.js";
 import { dropMisscaledSpeeds } from "../driveFiles/speedCheck.js";
 import { toSeconds } from "../driveFiles/toSeconds.js";
 import { toColumns } from "../shapes/channels.js";
-import { packedWithoutPositions } from "../storage/packing/packedWithoutPositions.js";
-import { figuresOf } from "../storage/reportRepository.js";
-import { isRecordingHere, isTimeTaken } from "../trips/duplicates.js";
+import { CAR_DETAILS } from "../storage/tripRows.js";
 import { packAndAnalyse } from "../trips/takeIn.js";
 import { cutIntoTrips } from "./cutIntoTrips.js";
 import { defaultTripTitle } from "./tripTitle.js";
@@ -68,15 +66,30 @@ export const recordingsIn = async (log, { savedMs, autoEndMin, pause }) => {
   return recordings;
 };
 
+/** A vehicle that was deleted is noticed when its trip is stored. */
+export const asItIsNow = async (storage, vehicle) => (await storage.vehicles.get(vehicle.id)) ?? vehicle;
+
+const count = (result, { outcome, tripId, addedKm, route }, isDated) => {
+  if (route === "restored") result.routesRestored++;
+  if (route === "notKept") result.routesNotKept++;
+  if (outcome !== "added") return void result[outcome]++;
+  result.tripIds.push(tripId);
+  result.distanceKm += addedKm;
+  if (!isDated && !result.notes.some(({ kind }) => kind === "undated"))
+    result.notes.push({ kind: "undated" });
+};
+
 /**
- * Stores each of a log's `recordings` that is a trip and not here yet, unannounced, and counts it in `result` at once.
- * `keepsRoute(startedAt)` says whether its positions may be stored. `pause(share)` is awaited between steps.
+ * Takes in each of a log's `recordings` that is a trip, from the one at `from` on, unannounced, and counts it in `result`
+ * at once. `keepsRoute(startedAt)` says whether its positions may be stored. `pause(share)` is awaited between steps.
+ *
+ * The log was read for `vehicle`. If that has been corrected, it stops and gives the place to go on from. Else null.
  *
  * @param {import("../shapes/driveLog.js").FileResult} result
  */
 export const storeRecordings = async (
   storage,
-  { log, recordings, result },
+  { log, recordings, result, from = 0 },
   { vehicle, keepsRoute, pause },
 ) => {
   // The app names its own CSV by the trip's start, which comes after the wait that is trimmed off.
@@ -84,31 +97,26 @@ export const storeRecordings = async (
   for (const [i, { isDated, endedBy, hasMoved, ...recording }] of recordings.entries()) {
     const wait = () => pause?.(i / recordings.length);
     await wait();
-    const samples = toColumns(recording.samples);
-    const { packed, analysis } = await packAndAnalyse({ samples, vehicle }, wait);
+    const { packed, analysis } = await packAndAnalyse(
+      { samples: toColumns(recording.samples), vehicle },
+      wait,
+    );
+    if (analysis) shiftMs ??= log.originMs - (recording.originMs + analysis.startT * 1000);
+    if (i < from) continue;
     if (!analysis) {
       if (hasMoved) result.tooShort++;
       continue;
     }
-    shiftMs ??= log.originMs - (recording.originMs + analysis.startT * 1000);
+    const now = await asItIsNow(storage, vehicle);
+    if (CAR_DETAILS.some((name) => now[name] !== vehicle[name])) return i;
+
     const originMs = recording.originMs + shiftMs;
-    const trip = figuresOf({ originMs }, analysis);
-    const isHere =
-      (isDated && (await isTimeTaken(storage, vehicle.id, trip))) ||
-      (await isRecordingHere(storage, samples, trip, { undatedOnly: isDated && !log.isOwn }));
-    if (isHere) {
-      result.alreadyHere++;
-      continue;
-    }
-    const utcOffsetMin = isDated
-      ? log.zones.find(({ untilMs }) => untilMs >= trip.startedAt)?.utcOffsetMin
-      : null;
-    const title = defaultTripTitle(onPhoneClock(trip.startedAt, utcOffsetMin));
+    const startedAt = originMs + analysis.startT * 1000;
+    const utcOffsetMin = isDated ? log.zones.find(({ untilMs }) => untilMs >= startedAt)?.utcOffsetMin : null;
+    const title = defaultTripTitle(onPhoneClock(startedAt, utcOffsetMin));
     const facts = { vehicle, originMs, utcOffsetMin, title, endedBy, imported: true };
-    const kept = analysis.route && keepsRoute(trip.startedAt) ? packed : await packedWithoutPositions(packed);
-    result.tripIds.push(await storage.reports.add({ facts, faultCodes: [], packed: kept, analysis }));
-    result.distanceKm += trip.distanceKm;
-    if (!isDated && !result.notes.some(({ kind }) => kind === "undated"))
-      result.notes.push({ kind: "undated" });
+    const drive = { facts, packed, analysis, hasExactDate: isDated && !log.isOwn };
+    count(result, await storage.imports.addDrive(drive, { keepsRoute, pause: wait }), isDated);
   }
+  return null;
 };

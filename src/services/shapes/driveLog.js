@@ -14,7 +14,10 @@
  * @property {string} name
  * @property {string[]} tripIds Those that were added.
  * @property {number} distanceKm Theirs.
+ * @property {number} extended Drives that were here in part, and were joined with that part.
  * @property {number} alreadyHere
+ * @property {number} routesRestored
+ * @property {number} routesNotKept For their age.
  * @property {number} tooShort
  * @property {ImportNote[]} notes
  * @property {string} [problem] Why the file was refused.

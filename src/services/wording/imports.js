@@ -2,11 +2,12 @@ import { groups, sum } from "d3-array";
 import { countOf } from "../../utils/format.js";
 
 const NAMED_FILES = 3;
+const COUNTS = ["extended", "alreadyHere", "routesRestored", "routesNotKept", "tooShort"];
 
 const NOTES = {
   sparse: () => "Its points lie far apart, so stops and the Driving Score are rough.",
   undated: () =>
-    "The file gives no date for a drive, so one was made up. To set it, delete the trip and import it again from a " +
+    "The file gives no date for a drive, so one was made up. To set it, import the drive again from a " +
     "file of its own, named like 2026-01-31 08-15.csv.",
   untimed: ({ count }) => `${countOf(count, "row")} without a time ${count === 1 ? "was" : "were"} left out.`,
   unknownUnit: ({ label }) => `${label} was left out, since this app does not know its unit.`,
@@ -32,13 +33,13 @@ const leftOut = ({ tooShort, ...counts }) => [
  * What was left out of a file and why, and what to know about the rest, as sentences.
  * @param {import("../shapes/driveLog.js").FileResult} result
  */
-export const remarksOn = ({ problem, tripIds, alreadyHere, tooShort, notes }) => {
+export const remarksOn = ({ problem, tripIds, notes, ...counts }) => {
   if (problem) return [problem];
-  return [
-    ...leftOut({ alreadyHere, tooShort }),
-    !tripIds.length && !alreadyHere && !tooShort && "The car does not drive anywhere in this file.",
-    ...(tripIds.length ? notes.map((note) => NOTES[note.kind](note)) : []),
+  const remarks = [
+    ...leftOut(counts),
+    ...(tripIds.length || counts.extended ? notes.map((note) => NOTES[note.kind](note)) : []),
   ].filter(Boolean);
+  return remarks.length || tripIds.length ? remarks : ["The car does not drive anywhere in this file."];
 };
 
 /** Each remark once, as `{ remark, files, isProblem }`. Those on files that were refused come first. */
@@ -60,12 +61,12 @@ export const importSummary = (results, format) => {
   const total = (of) => sum(results, of);
   const [trips, km] = [total(({ tripIds }) => tripIds.length), total(({ distanceKm }) => distanceKm)];
   const refused = results.filter(({ problem }) => problem).length;
+  const counts = Object.fromEntries(COUNTS.map((name) => [name, total((result) => result[name])]));
   return [
-    trips ? `Added ${countOf(trips, "trip")}, ${format.distance(km)} in all.` : "No trip was added.",
-    ...leftOut({
-      alreadyHere: total(({ alreadyHere }) => alreadyHere),
-      tooShort: total(({ tooShort }) => tooShort),
-    }),
+    trips
+      ? `Added ${countOf(trips, "trip")}, ${format.distance(km)} in all.`
+      : !counts.extended && "No trip was added.",
+    ...leftOut(counts),
     refused && `${countOf(refused, "file")} could not be read.`,
   ]
     .filter(Boolean)
