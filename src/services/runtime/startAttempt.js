@@ -65,13 +65,19 @@ export const createStarter = (recorder) => {
       return current.outcome;
     },
 
-    cancel: () => attempt?.resolve({ refused: null }),
+    /** A trip that is beginning covers the screen, which cancels. So a verdict that is on its way comes first. */
+    cancel: () => {
+      const current = attempt;
+      if (!current) return;
+      current.isCancelled = true;
+      Promise.resolve(current.judging).then(() => current.resolve({ refused: null }));
+    },
 
     addFixes: async (fixes) => {
-      if (!attempt?.deadlineMs) return;
+      if (!attempt?.deadlineMs || attempt.isCancelled) return;
       const arrivedMs = systemClock.now();
       attempt.fixes = [...attempt.fixes, ...fixes.map((fix) => ({ ...fix, arrivedMs }))].slice(-KEPT_FIXES);
-      await judge(attempt).catch(attempt.reject);
+      await (attempt.judging = judge(attempt).catch(attempt.reject));
     },
   };
 };
