@@ -17,8 +17,8 @@ export const LogView = () => {
   return (
     <>
       <AppText tone="secondary">
-        What the app did lately, newest first. It holds the times of trips, also of deleted ones, but no
-        position, name or adapter id. It leaves this phone only if you share it.
+        What the app did lately, newest first, with the seconds since the entry before. It holds no date, time
+        of day, position, name or adapter id, and leaves this phone only if you share it.
       </AppText>
       <Button title="Share the log" icon="share-variant" disabled={!text} onPress={share.run} />
       <ErrorCallout title="The log could not be shared" error={share.error} />

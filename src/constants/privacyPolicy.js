@@ -10,7 +10,7 @@ export const PRIVACY_POLICY = {
       "Trips that you record or import: their times, and position, height, speed and any engine readings for each second, with their fault codes and reports. Files that you import are read on the phone and are not uploaded.",
       "Your vehicles, the identifier of a paired adapter, and any fill-ups and fuel prices that you enter. A fill-up holds its date, amount, odometer reading and cost, and no place.",
       "Your settings, your AI Report credits, the time of your last export, and the time and size of each AI Report request.",
-      "A short log for finding faults: the app's states, permissions, restarts and errors, and an adapter's start-up dialogue. It holds the times of those events, also for trips that you have since deleted, and no position, name or adapter identifier. New entries push out old ones, and you can clear it in Settings.",
+      "A short log for finding faults: the app's states, permissions, restarts and errors, and an adapter's start-up dialogue. It holds the order of those events, but no date, time of day, position, name or adapter identifier. New entries push out old ones, and you can clear it in Settings.",
       "All of this is in the app's private storage, and is kept out of cloud and computer backups.",
     ],
     "What the app asks to use": [

@@ -43,7 +43,7 @@ test("the log tells the story of a trip without its place, names or ids, until D
   expect(log.read()).toBe("");
 });
 
-test("the driver can clear the log, and with it the times of deleted trips", async () => {
+test("the driver can clear the log", async () => {
   await newPhone();
   log.add("Trip ended: stop");
   await renderApp();

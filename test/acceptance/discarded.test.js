@@ -37,6 +37,8 @@ describe.each(SYSTEMS)("on %s", (system) => {
     await app.screen.findByText(
       "Trip discarded: recording was interrupted, as the app was closed or had no location.",
     );
+    const { log } = jest.requireActual("../../src/services/runtime/log.js");
+    expect(log.read()).toContain("Trip picked up long after its last sample");
     await phone.stand(15);
     expect([await app.everyTrip(), phone.tasks.size]).toEqual([[], 0]);
   });

@@ -1,9 +1,15 @@
-import { lightFormat } from "date-fns";
+// The log holds no date and no time of day, so it can never tell when a trip was driven, be that kept or deleted.
+// An entry says only how soon it followed the one before.
 
 export const MAX_LOG_LENGTH = 32_000;
 const MAX_ENTRY_LENGTH = 2000;
 /** An entry's further lines are indented, so a line that is not begins the next entry. */
 const BETWEEN_ENTRIES = /\n(?! )/;
+/** Longer waits are not told, so that they cannot be added up, back from the moment that the log is shared. */
+const LONGEST_TOLD_S = 60;
+const LATER = "[later]";
+/** How release 1.1.0 began an entry. */
+const DATED = /^\d\d-\d\d \d\d:\d\d:\d\d/gm;
 
 // The app logs only fixed words. Errors are worded by others, and may repeat what they were handed.
 const PRIVATE = [
@@ -13,6 +19,11 @@ const PRIVATE = [
   [/(?:\w+:\/)?\/[^\s/]*\/.*/g, "[file]"],
   // Bluetooth addresses on Android, and the ids of adapters on iOS, of vehicles and of trips.
   [/\b[\da-f]{2}(?::[\da-f]{2}){5}\b|\b[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\b/gi, "[id]"],
+  // Dates, times of day and timestamps.
+  [
+    /\b\d{4}-\d\d-\d\d(?:T[\d:.]+)?|(?:\w{3} \w{3} \d\d \d{4} )?(?<![\w:])\d\d?:\d\d:\d\d\b|\b\d{10,}\b/g,
+    "[time]",
+  ],
   // Coordinates, in degrees or as they are stored.
   [/-?\d+\.\d{3,}|(?<![\w:])-?[1-9]\d{6,8}\b/g, "[number]"],
   [/"[^\n]*"|“[^\n]*”/g, "[text]"],
@@ -34,11 +45,18 @@ const describeError = (error) => {
  */
 export const createEventLog = ({ file, clock }) => {
   const latest = new Map();
+  let lastMs = -Infinity;
+
+  const stamp = () => {
+    const waitS = Math.round((clock.now() - lastMs) / 1000);
+    lastMs = clock.now();
+    return waitS >= 0 && waitS <= LONGEST_TOLD_S ? `[+${waitS} s]` : LATER;
+  };
 
   const add = (text) => {
     const lines = text.slice(0, MAX_ENTRY_LENGTH).trim().replace(/\n\s*/g, "\n  ");
     try {
-      const all = `${lightFormat(clock.now(), "MM-dd HH:mm:ss")} ${lines}\n${file.read()}`;
+      const all = `${stamp()} ${lines}\n${file.read().replace(DATED, LATER)}`;
       const whole = all.slice(0, MAX_LOG_LENGTH).split(BETWEEN_ENTRIES).slice(0, -1);
       file.write(`${whole.join("\n")}\n`);
     } catch {

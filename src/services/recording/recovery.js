@@ -1,3 +1,4 @@
+import { RESUME_WITHIN_S } from "./endRule.js";
 import { isSession, takeRestart } from "./session.js";
 import { readClock } from "./tripClock.js";
 
@@ -25,6 +26,8 @@ export const restoreTrip = async ({ storage, clock, log }) => {
   const vehicle = { ...owner, adapterId: session.adapterId ?? owner.adapterId };
   readClock(session.time, clock.now());
   takeRestart(session);
-  log.add(`Trip picked up ${Math.round(session.time.nowT - session.lastStoredT)} s after its last sample`);
+  // A longer time would tell when the trip was driven.
+  const downS = Math.round(session.time.nowT - session.lastStoredT);
+  log.add(`Trip picked up ${downS < RESUME_WITHIN_S ? `${downS} s` : "long"} after its last sample`);
   return { trip, vehicle, session };
 };

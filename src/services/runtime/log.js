@@ -5,7 +5,7 @@ import { logFile, onUncaughtError, systemName } from "../device/diagnostics.js";
 import { shareFile } from "../device/files.js";
 import { createEventLog } from "../log/eventLog.js";
 
-/** Never hand it a position, a name or an id. */
+/** Never hand it a position, a name, an id or a time. */
 export const log = createEventLog({ file: logFile, clock: systemClock });
 
 export const shareLog = () =>
