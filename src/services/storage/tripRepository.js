@@ -1,6 +1,5 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { parseJson } from "../../utils/json.js";
-import { LAST_SECOND } from "./sampleRows.js";
 import { TRIP_KEY, insertRow, pick, updateTrip } from "./sql.js";
 import { eraseTrips, findSamples, writePacked } from "./storedSamples.js";
 import {
@@ -18,9 +17,6 @@ const PAGE_SIZE = 30;
 const FUTURE_FROM_MS = millisecondsInDay;
 const LARGEST = Number.MAX_SAFE_INTEGER;
 const THE_TRIP = `key = ${TRIP_KEY}`;
-
-/** An imported drive whose file gave no date has a made-up one, and no zone. */
-const UNDATED = "(imported AND utcOffsetMin IS NULL)";
 
 const BRIEF = `SELECT key, id, startedAt, utcOffsetMin, mode, distanceKm, durationS, lPer100, fuelShare, drivingScore, ${CURRENT_SUMS}`;
 const withSums = (row) => Object.assign(row, { sums: parseJson(row.sums) });
@@ -132,24 +128,6 @@ export const createTripRepository = (connection, { newId, now }) => ({
       WHERE vehicleId = ? AND startedAt >= ? AND startedAt < ? AND state = 'complete' AND NOT fuelInDoubt
       ORDER BY startedAt`;
     return (await connection.run((db) => db.getAllAsync(sql, [vehicleId, fromMs, toMs]))).map(withSums);
-  },
-
-  /** The driver's own trips that are known to share a moment with this span. */
-  during: ({ startedAt, endedAt }) =>
-    connection.run((db) =>
-      db.getAllAsync(
-        `SELECT vehicleId, startedAt, endedAt, distanceKm FROM trips
-         WHERE startedAt BETWEEN ? AND ? AND endedAt > ? AND NOT demo AND NOT ${UNDATED}`,
-        [startedAt - LAST_SECOND * 1000, endedAt, startedAt],
-      ),
-    ),
-
-  /** The ids of up to `count` trips whose duration and top speed are near these, the nearest first. */
-  mostLike: async ({ durationS, maxSpeedKmh }, { count, undatedOnly }) => {
-    const sql = `SELECT id FROM trips WHERE durationS BETWEEN ? AND ? ${undatedOnly ? `AND ${UNDATED}` : ""}
-      ORDER BY abs(durationS - ?) + abs(maxSpeedKmh - ?) * 10 LIMIT ?`;
-    const values = [durationS / 2, durationS * 2, durationS, maxSpeedKmh, count];
-    return (await connection.run((db) => db.getAllAsync(sql, values))).map(({ id }) => id);
   },
 
   /** Trips that are recording, processing or failed. */

@@ -1,6 +1,6 @@
 import { count } from "d3-array";
 import { DRIVING_KMH, MAX_BRIDGE_S } from "../../analysis/motion.js";
-import { bridge, hasReadings, perSecond } from "../../analysis/series.js";
+import { bridge, hasReadings, movingMean, perSecond } from "../../analysis/series.js";
 import { withoutPositions } from "../../analysis/withoutPositions.js";
 
 // Two recordings are of the same drive if their speeds agree in the seconds that both hold:
@@ -9,10 +9,10 @@ import { withoutPositions } from "../../analysis/withoutPositions.js";
 //
 // It is taken where it is least, since two clocks differ. How small it must be depends on what else they share.
 
-/** One car at one time: any stretch will do, and the speeds may be those of two instruments. */
-export const ONE_CAR = { mismatch: 0.12, shared: 0 };
+/** One car at one time: any stretch will do, and the speeds may be those of two instruments, one of them coarse. */
+export const ONE_CAR = { mismatch: 0.15, shared: 0, smoothingS: 15 };
 /** Otherwise it may be the car behind, or the same road on another day: nearly all of both must be the same readings. */
-export const A_COPY = { mismatch: 0.02, shared: 0.9 };
+export const A_COPY = { mismatch: 0.02, shared: 0.9, smoothingS: 0 };
 
 /** Less driving than this can be alike by chance, or be where one trip ends and the next begins. */
 export const LEAST_SHARED_S = 60;
@@ -65,8 +65,10 @@ const compare = (a, b, atS) => {
  * @param {typeof ONE_CAR} limits
  */
 export const placeInDrive = (a, b, statedS, limits) => {
-  const pairs = a.flatMap((one) =>
-    b.map((other) => {
+  const smoothed = (speeds) => ({ ...speeds, kmh: movingMean(speeds.kmh, limits.smoothingS) });
+  const [ofA, ofB] = [a.map(smoothed), b.map(smoothed)];
+  const pairs = ofA.flatMap((one) =>
+    ofB.map((other) => {
       const drivingS = [one.drivingS, other.drivingS];
       const enoughS = Math.min(LEAST_SHARED_S, Math.min(...drivingS) / 2);
       return { one, other, neededS: Math.max(1, enoughS, limits.shared * Math.max(...drivingS)) };
