@@ -80,10 +80,15 @@ export const pairVehicles = (arriving, here, evidence) => {
   return pairs;
 };
 
-/** The name, with a number if it is one of those that are `taken`. */
-export const freeName = (name, taken) => {
-  let free = name;
-  for (let n = 2; taken.some((other) => isSameName(other, free)); n++)
-    free = `${[...name].slice(0, MAX_NAME_LENGTH - ` (${n})`.length).join("")} (${n})`;
-  return free;
+/** Gives each of the `arriving` vehicles that is new its name, with a number if a vehicle `here` has it. */
+export const createNaming = (here, arriving) => {
+  const taken = [...here, ...arriving].map(({ name }) => name);
+  return ({ name }) => {
+    if (!here.some((vehicle) => isSameName(vehicle.name, name))) return name;
+    let free = name;
+    for (let n = 2; taken.some((other) => isSameName(other, free)); n++)
+      free = `${[...name].slice(0, MAX_NAME_LENGTH - ` (${n})`.length).join("")} (${n})`;
+    taken.push(free);
+    return free;
+  };
 };

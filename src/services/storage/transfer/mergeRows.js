@@ -1,5 +1,5 @@
 import { group, index } from "d3-array";
-import { freeName } from "../merging/sameVehicle.js";
+import { createNaming } from "../merging/sameVehicle.js";
 import { pick, updateRow } from "../sql.js";
 import { ROW_KINDS } from "./rowKinds.js";
 
@@ -49,7 +49,7 @@ export const mergeRows = async (db, arriving, here, { keepers, takesMoney }) => 
     fillUpsOf: ({ id }) => ours.get(id) ?? theirs.get(id) ?? [],
     keeperOf: ({ id }) => keepers.get(id),
   };
-  const namesTaken = here.vehicle.map(({ name }) => name);
+  const nameFor = createNaming(here.vehicle, arriving.vehicle);
   let demoCar = here.vehicle.find(({ demo }) => demo);
 
   for (const [kind, { table, insert, optional, money, ...rules }] of Object.entries(ROW_KINDS)) {
@@ -71,7 +71,7 @@ export const mergeRows = async (db, arriving, here, { keepers, takesMoney }) => 
       }
       if (row.demo) demoCar = row;
       else counts[table]++;
-      if (kind === "vehicle" && !row.demo) row.name = freeName(row.name, namesTaken);
+      if (kind === "vehicle" && !row.demo) row.name = nameFor(row);
       await insert(db, row);
     }
   }
