@@ -55,6 +55,7 @@ export const readOptions = (args) => {
       massClass: choice("mass"),
       displacementL: litres.data,
     },
+    units: choice("units"),
     format: FORMATS[choice("units")],
     phone: values.phone,
     json: values.json,

@@ -17,11 +17,14 @@ const isDatabase = (file) =>
     return opening === SQLITE_OPENING || /\.db$/i.test(file);
   });
 
-/** Puts a copy of a database, with its log, or of what an export holds, into scratch storage that is still unused. */
+/**
+ * Puts a copy of a database, with its log, or of what an export holds, into scratch storage that is still unused.
+ * Gives the currency of its prices, if it names one.
+ */
 export const copyIn = async (scratch, file) => {
   try {
     if (!(await isDatabase(file)))
-      return await readFile(file, (opened) => importData(scratch.storage, opened));
+      return (await readFile(file, (opened) => importData(scratch.storage, opened))).currency;
     for (const suffix of ["", "-wal"].filter((each) => fs.existsSync(file + each))) {
       fs.copyFileSync(file + suffix, scratch.file + suffix);
       fs.chmodSync(scratch.file + suffix, 0o600);
@@ -44,10 +47,10 @@ export const openTrips = async (storage, file) => {
 };
 
 /** Names on standard error what could not be read. An export that fails leaves `file` as it was. */
-export const exportTo = async ({ storage, folder }, file, format) => {
+export const exportTo = async ({ storage, folder }, file, format, currency) => {
   const draft = path.join(folder, "export.jsonl");
   try {
-    const { losses } = await writeFile(draft, (write) => exportData(storage, { write }));
+    const { losses } = await writeFile(draft, (write) => exportData(storage, { write, currency }));
     fs.copyFileSync(draft, file);
     for (const loss of losses) console.error(lossInWords(loss, format));
   } catch (error) {
