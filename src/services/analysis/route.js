@@ -29,10 +29,10 @@ const mergePins = (kind, positions, spacingM) => {
 
 /** Positions evenly spaced along the road, and those on both sides of the longest holes in the track. */
 const pickPoints = (positions, from, alongM) => {
-  const along = (position) => alongM[position.second - from];
+  const along = (position) => alongM[position.t - from];
   const holes = [];
   for (let i = 1; i < positions.length; i++) {
-    const seconds = positions[i].second - positions[i - 1].second;
+    const seconds = positions[i].t - positions[i - 1].t;
     if (seconds > MAX_BRIDGE_S + 1) holes.push({ i, seconds });
   }
   holes.sort((a, b) => b.seconds - a.seconds);
@@ -53,7 +53,7 @@ const pickPoints = (positions, from, alongM) => {
  * and `part[i]` is how the road from there on was driven.
  */
 export const buildRoute = ({ positions, positionAt }, from, alongM, { perSecond: { part }, events }) => {
-  const inTrip = positions.filter(({ second }) => second >= from && second < from + part.length);
+  const inTrip = positions.filter(({ t }) => t >= from && t < from + part.length);
   const points = inTrip.length < 2 ? [] : pickPoints(inTrip, from, alongM);
   if (points.length < 2) return null;
 
@@ -62,7 +62,7 @@ export const buildRoute = ({ positions, positionAt }, from, alongM, { perSecond:
   const spacingM = Math.max(PIN_SPACING.minM, PIN_SPACING.share * distanceM(south, west, north, east));
   const located = (seconds) =>
     seconds
-      .filter((t) => Math.abs(positionAt[from + t].second - from - t) <= MAX_BRIDGE_S)
+      .filter((t) => Math.abs(positionAt[from + t].t - from - t) <= MAX_BRIDGE_S)
       .map((t) => positionAt[from + t]);
   // A stretch of road takes the colour of how it was driven, not of the wait at its end.
   const drivenPart = (a, b) => {
@@ -74,8 +74,8 @@ export const buildRoute = ({ positions, positionAt }, from, alongM, { perSecond:
   return {
     lat,
     lon,
-    t: points.map(({ second }) => second - from),
-    part: points.map((point, i) => drivenPart(point.second - from, (points[i + 1] ?? point).second - from)),
+    t: points.map(({ t }) => t - from),
+    part: points.map((point, i) => drivenPart(point.t - from, (points[i + 1] ?? point).t - from)),
     pins: [
       ...mergePins("stop", located(events.stops), spacingM),
       ...mergePins("harsh", located(events.harsh.map(({ t }) => t)), spacingM),

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from "date-fns/constants";
 import { onPhoneClock } from "../../utils/calendar.js";
 import { MAX_DRIVE_H, checkLogged } from "../driveFiles/limits.js";
-import { fillSparseTrack } from "../driveFiles/sparseTrack.js";
+import { isSparse } from "../driveFiles/sparseTrack.js";
 import { dropMisscaledSpeeds } from "../driveFiles/speedCheck.js";
 import { toSeconds } from "../driveFiles/toSeconds.js";
 import { toColumns } from "../shapes/channels.js";
@@ -25,21 +25,17 @@ const originsOf = ({ originMs }, drives, savedMs) => {
   return origins.map((ms) => ms + (originMs ?? Math.floor(savedMs / 1000) * 1000 - lengthMs));
 };
 
-/** A sample a second for each drive that has any. A coarse log is filled in, and noted in `log.notes`. */
+/** A sample a second for each drive that has any. A coarse log is noted in `log.notes`. */
 const samplesIn = (log) => {
   const drives = [];
   let loggedS = 0;
-  for (const drive of log.drives) {
-    const logged = [...drive];
-    const isTrack =
-      !log.isOwn && logged.every(({ lat, wheelSpeedKmh }) => lat && wheelSpeedKmh === undefined);
-    const rows = isTrack ? fillSparseTrack(logged) : logged;
-    if (rows !== logged) log.notes.push({ kind: "sparse" });
-    if (!log.isOwn) dropMisscaledSpeeds(rows);
+  for (const rows of log.drives) {
     const samples = toSeconds(rows);
     checkLogged((loggedS += samples.length));
+    if (!log.isOwn) dropMisscaledSpeeds(samples);
     if (samples.length) drives.push(samples);
   }
+  if (drives.some(isSparse)) log.notes.push({ kind: "sparse" });
   return drives;
 };
 

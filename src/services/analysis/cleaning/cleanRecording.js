@@ -34,7 +34,7 @@ const leaveOut = (carried, track, engine) => {
 /** The straight line across the gaps before and after the trip, in which the phone may have been walked. */
 const uncountedKm = (gaps, span) =>
   totalKm(
-    gaps.filter(({ from, to, metres }) => metres >= ELSEWHERE_M && !(from > span?.from && to < span.to)),
+    gaps.filter(({ from, to, metres }) => metres >= ELSEWHERE_M && !(from > span.from && to < span.to)),
   );
 
 /** Whether the trip's first or last driving was unseen: a gap, with no distance to speak of beyond it. */
@@ -58,22 +58,11 @@ const followCar = async ({ samples, vehicle }, pause) => {
   const carried = findCarried(track, wholeEngine, vehicle);
   leaveOut(carried, track, wholeEngine);
   await pause?.();
-  const motion = mergeSpeeds(wholeEngine.wheelSpeedKmh, track.speedKmh);
+  const motion = mergeSpeeds(wholeEngine.wheelSpeedKmh, track.speedKmh, samples);
   await pause?.();
   const allGaps = findGaps(motion.speedKmh, track.holes);
   const span = findTrip({ ...motion, gaps: allGaps }, wholeEngine);
   return { positions, wholeEngine, track, carried, motion, allGaps, span };
-};
-
-/**
- * Why `cleanRecording` found no trip. "interrupted": the phone moved `km` in gaps that could not be counted.
- * @returns {Promise<{ kind: "tooShort" } | { kind: "interrupted", km: number }>}
- */
-export const whyNoTrip = async (recording) => {
-  if (!recording.samples.t.length) return { kind: "tooShort" };
-  const { allGaps, span } = await followCar(recording);
-  const km = uncountedKm(allGaps, span);
-  return km ? { kind: "interrupted", km } : { kind: "tooShort" };
 };
 
 /**

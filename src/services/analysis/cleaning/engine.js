@@ -23,17 +23,9 @@ const dropLeaps = (leap) => (values) => {
   }
 };
 
-const dropWheelSpikes = (values) => {
-  const readings = [];
-  for (let t = 0; t < values.length; t++)
-    if (values[t] !== null) readings.push({ timeS: t, speedKmh: values[t] });
-  values.fill(null);
-  for (const { timeS, speedKmh } of dropSpikes(readings)) values[timeS] = speedKmh;
-};
-
 /** How each channel's holes are bridged, where not by a slope over `MAX_BRIDGE_S`, and what is dropped first. */
 const CARE = {
-  wheelSpeedKmh: { holeS: WHEEL_HOLE_S, drop: dropWheelSpikes },
+  wheelSpeedKmh: { holeS: WHEEL_HOLE_S, drop: dropSpikes },
   rpm: { isSwitch: isEither((rpm) => rpm === 0) },
   fuelRateLh: { drop: dropLeaps(60) },
   otherAppFuelLh: { drop: dropLeaps(60) },

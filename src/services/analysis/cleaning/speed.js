@@ -1,84 +1,131 @@
-import { least } from "d3-array";
+import { least, quantileSorted, range } from "d3-array";
 import { median } from "../../../utils/median.js";
-import { MAX_BRIDGE_S } from "../motion.js";
-import { bridge, hasReadings, runsOf } from "../series.js";
+import { DRIVING_KMH, MAX_BRIDGE_S, STANDING_KMH } from "../motion.js";
+import { bridge, hasReadings, perSecond, runsOf } from "../series.js";
+import { isLogsOwnStep } from "./longSteps.js";
 
-const CALIBRATION = { minKmh: 25, minSeconds: 30, minRatio: 0.8, maxRatio: 1.25 };
-/** The two sources are compared on at most this many seconds, spread over the trip. */
-const COMPARED_SECONDS = 1500;
-const GPS_LAGS_S = [0, 1, 2, 3, -1, -2];
-/** A car that says 0 while GPS says this for this long has stopped updating its speed. */
-const STUCK = { gpsKmh: 25, seconds: 8 };
-/** The step between the two sources at a switch fades at this rate, far below a harsh event. */
+/** The two speeds are compared on so many seconds, spread over the trip. */
+const COMPARED = { fewest: 5, most: 400 };
+const PHONE_LAGS_S = [0, 1, 2, 3, -1, -2];
+/** Tyres put a speedometer out by less than this. */
+const TYRE_RATIO = 1.25;
+/** The middle half of the ratios of two sound speeds lie within this of each other. */
+const STEADY_RATIO = 1.06;
+/** Two speeds that are this far apart, beyond what tyres explain, are at odds. After so long, one of them is faulty. */
+const AT_ODDS = { kmh: 15, seconds: 8, unmeasuredSeconds: 120 };
+/** The step between the two speeds at a switch fades at this rate, far below a harsh event. */
 const FADE_KMH_PER_S = 1;
 
-/** GPS speed moved in time to where it best matches the wheels. Phones filter it, which delays it. */
-const inStepWith = (wheel, gps) => {
-  const stride = Math.ceil(wheel.length / COMPARED_SECONDS);
-  const mismatchKmh = (lagS) => {
-    let sum = 0;
-    let count = 0;
-    for (let t = 0; t < wheel.length; t += stride) {
-      if (wheel[t] === null || gps[t + lagS] == null) continue;
-      sum += (wheel[t] - gps[t + lagS]) ** 2;
-      count++;
+const isByTyres = (scale) => scale <= TYRE_RATIO && scale >= 1 / TYRE_RATIO;
+const areAtOdds = (a, b) => Math.abs(a - b) > Math.max(AT_ODDS.kmh, (TYRE_RATIO - 1) * Math.min(a, b));
+
+/** Wheels that keep to one speed while the phone contradicts them have stopped updating. */
+const dropStuck = (wheel, phone, isMeasured) => {
+  const lined = bridge(wheel.slice(), MAX_BRIDGE_S);
+  for (const { from, to } of runsOf(wheel.length, (t) => lined[t] !== null && lined[t] === lined[t + 1])) {
+    if (to - from < AT_ODDS.seconds) continue;
+    let proof = 0;
+    for (let t = from; t <= to; t++) {
+      if (phone[t] === null || phone[t] === lined[t] || !areAtOdds(phone[t], lined[t])) continue;
+      if (isMeasured(t)) proof += 1 / AT_ODDS.seconds;
+      else if (phone[t] > lined[t]) proof += 1 / AT_ODDS.unmeasuredSeconds;
     }
-    return count ? sum / count : Infinity;
-  };
-  const lagS = least(GPS_LAGS_S, mismatchKmh);
-  return gps.map((kmh, t) => (kmh === null ? null : (gps[t + lagS] ?? kmh)));
+    if (proof >= 1) wheel.fill(null, from, to + 1);
+  }
 };
 
-/** GPS speed over wheel speed. Tyre size and wear put a speedometer out by a few percent. */
-const wheelRatio = (wheel, gps) => {
-  const ratios = [];
-  const stride = Math.ceil(wheel.length / COMPARED_SECONDS);
-  for (let t = 0; t < wheel.length; t += stride)
-    if (wheel[t] !== null && gps[t] >= CALIBRATION.minKmh) ratios.push(gps[t] / Math.max(1, wheel[t]));
-  return ratios.length * stride < CALIBRATION.minSeconds ? 1 : median(ratios);
+/** Some seconds in which the phone is at driving pace and the wheels turn. */
+const secondsToCompare = (wheel, phone) => {
+  const both = [];
+  for (let t = 0; t < wheel.length; t++) if (wheel[t] > 0 && phone[t] >= DRIVING_KMH) both.push(t);
+  return range(0, both.length, Math.ceil(both.length / COMPARED.most)).map((i) => both[i]);
+};
+
+const ratioQuartiles = (wheel, phone, seconds) => {
+  const ratios = seconds.map((t) => phone[t] / wheel[t]).sort((a, b) => a - b);
+  return [0.25, 0.5, 0.75].map((share) => quantileSorted(ratios, share));
+};
+
+/**
+ * The phone's speed over the wheels'. Measured speeds give it from their faster half, where rounding and lag matter
+ * least. Positions alone give it only if it is steady, or clearly more than tyres explain.
+ */
+const scaleOf = (wheel, phone, seconds, isMeasured) => {
+  const measured = seconds.filter(isMeasured);
+  if (measured.length >= COMPARED.fewest) {
+    const middleKmh = median(measured, (t) => wheel[t]);
+    return ratioQuartiles(
+      wheel,
+      phone,
+      measured.filter((t) => wheel[t] >= middleKmh),
+    )[1];
+  }
+  if (seconds.length < COMPARED.fewest) return 1;
+  const [low, scale, high] = ratioQuartiles(wheel, phone, seconds);
+  return high / low < (isByTyres(scale) ? STEADY_RATIO : TYRE_RATIO) ? scale : 1;
+};
+
+/** The phone's speed moved in time to where it best matches the wheels. Phones filter it, which delays it. */
+const inStepWith = (wheel, phone, seconds) => {
+  const lagS = least(PHONE_LAGS_S, (lag) =>
+    seconds.reduce((sum, t) => sum + (wheel[t] - (phone[t + lag] ?? phone[t])) ** 2, 0),
+  );
+  return lagS ? phone.map((kmh, t) => (kmh === null ? null : (phone[t + lagS] ?? kmh))) : phone;
 };
 
 const faded = (stepKmh, seconds) =>
   Math.sign(stepKmh) * Math.max(0, Math.abs(stepKmh) - FADE_KMH_PER_S * seconds);
 
-/** Fills a hole in the wheel speed from GPS, shifted so that it meets the wheels at both ends. */
-const fillFromGps = (wheel, gps, { from, to }) => {
-  const stepAt = (t) => (wheel[t] == null || gps[t] === null ? 0 : wheel[t] - gps[t]);
+/** Fills a hole in the wheel speed from the phone's, shifted so that it meets the wheels at each sound end. */
+const fillFromPhone = (wheel, phone, { from, to }) => {
+  const stepAt = (t) =>
+    wheel[t] == null || phone[t] === null || areAtOdds(wheel[t], phone[t]) ? 0 : wheel[t] - phone[t];
   const [stepIn, stepOut] = [stepAt(from - 1), stepAt(to)];
   const span = to - from + 1;
   for (let t = from; t < to; t++) {
-    if (gps[t] === null) continue;
+    if (phone[t] === null) continue;
     const share = (t - from + 1) / span;
     const shift =
       span <= MAX_BRIDGE_S
         ? stepIn + (stepOut - stepIn) * share
         : faded(stepIn, t - from + 1) + faded(stepOut, to - t);
-    wheel[t] = Math.max(0, gps[t] + shift);
+    wheel[t] = Math.max(0, phone[t] + shift);
+  }
+};
+
+/** Draws a line across each step of a log that is seldom written, where nothing else gave a speed. */
+const bridgeOwnSteps = (speedKmh, t) => {
+  for (let i = 1; i < t.length; i++) {
+    const to = t[i] - t[0];
+    if (speedKmh[to - 1] !== null || !isLogsOwnStep(t, i)) continue;
+    const from = t[i - 1] - t[0];
+    bridge(speedKmh.slice(from, to + 1), Infinity).forEach((kmh, k) => (speedKmh[from + k] = kmh));
   }
 };
 
 /**
- * One speed a second, null in a gap. GPS is the ruler; the wheels, scaled to it, give the second-by-second
- * shape, since they neither lag behind the fuel nor drift at a standstill.
+ * One `speedKmh` a second, null in a gap, and the `wheelKmh` that was believed. The phone is the ruler; the wheels,
+ * scaled to it, give the second-by-second shape, since they neither lag behind the fuel nor drift at a standstill.
+ * A speed that the receiver measured, and the positions bore out, overrules the wheels much sooner than one worked out
+ * from positions, which may be coarse.
  */
-export const mergeSpeeds = (wheelKmh, phoneKmh) => {
-  const fromWheels = new Uint8Array(phoneKmh.length);
-  const phoneOnly = { speedKmh: phoneKmh, fromWheels };
-  if (!hasReadings(wheelKmh)) return phoneOnly;
-  const wheel = wheelKmh.slice();
-  const gps = inStepWith(wheel, phoneKmh);
-  const ratio = wheelRatio(wheel, gps);
-  if (ratio < CALIBRATION.minRatio || ratio > CALIBRATION.maxRatio) return phoneOnly;
+export const mergeSpeeds = (readKmh, phoneKmh, samples) => {
+  if (!hasReadings(readKmh)) return { speedKmh: phoneKmh, wheelKmh: readKmh };
+  const receiverKmh = bridge(perSecond(samples, "gpsSpeedKmh"), MAX_BRIDGE_S);
+  const isMeasured = (t) =>
+    receiverKmh[t] >= STANDING_KMH && Math.abs(receiverKmh[t] - phoneKmh[t]) < STANDING_KMH;
+  const wheelKmh = readKmh.slice();
+  dropStuck(wheelKmh, phoneKmh, isMeasured);
+  const seconds = secondsToCompare(wheelKmh, phoneKmh);
+  const scale = scaleOf(wheelKmh, phoneKmh, seconds, isMeasured);
+  if (!isByTyres(scale)) return { speedKmh: phoneKmh, wheelKmh: wheelKmh.fill(null) };
 
-  for (const { from, to } of runsOf(gps.length, (t) => wheel[t] === 0)) {
-    const contradictedS = gps.slice(from, to).filter((kmh) => kmh >= STUCK.gpsKmh).length;
-    if (contradictedS >= STUCK.seconds) wheel.fill(null, from, to);
-  }
-  for (let t = 0; t < wheel.length; t++) {
-    if (wheel[t] === null) continue;
-    wheel[t] *= ratio;
-    fromWheels[t] = 1;
-  }
-  for (const hole of runsOf(wheel.length, (t) => wheel[t] === null)) fillFromGps(wheel, gps, hole);
-  return { speedKmh: bridge(wheel, MAX_BRIDGE_S), fromWheels };
+  const speedKmh = wheelKmh.map((kmh) => kmh && kmh * scale);
+  if (!speedKmh.includes(null)) return { speedKmh, wheelKmh };
+  const phone = inStepWith(speedKmh, phoneKmh, seconds);
+  for (const hole of runsOf(speedKmh.length, (t) => speedKmh[t] === null))
+    if (hole.to - hole.from > MAX_BRIDGE_S || range(hole.from, hole.to).some(isMeasured))
+      fillFromPhone(speedKmh, phone, hole);
+  bridgeOwnSteps(bridge(speedKmh, MAX_BRIDGE_S), samples.t);
+  return { speedKmh, wheelKmh };
 };

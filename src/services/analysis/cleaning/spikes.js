@@ -1,39 +1,53 @@
 import { KMH_PER_MS, MAX_BRIDGE_S } from "../motion.js";
+import { BRISK_MS2 } from "./fixes.js";
 
-const IMPOSSIBLE_MS2 = 12;
-/** No car goes one way this hard and straight back again within so many readings. */
-const REVERSALS = [
-  { accelMs2: 6, readings: 5 },
-  { accelMs2: 2.5, readings: 1 },
-  { accelMs2: IMPOSSIBLE_MS2, readings: 20 },
-];
-/** A lone jump at the edge of the data has no way back to give it away: it must be impossible, and this near. */
-const EDGE_READINGS = 5;
+const LEAP_KMH = BRISK_MS2 * KMH_PER_MS;
+/** No tyre grips like this. */
+const IMPOSSIBLE_KMH = 12 * KMH_PER_MS;
+const LONGEST_SPIKE_READINGS = 20;
 
-const dropReversals = (readings, { accelMs2, readings: longest }) => {
-  const limit = accelMs2 * KMH_PER_MS;
-  const kept = [];
-  let piece = { from: 0, entry: 0 };
-  for (let i = 0; i <= readings.length; i++) {
-    const seconds = i > 0 && i < readings.length ? readings[i].timeS - readings[i - 1].timeS : Infinity;
-    const isEdge = seconds > MAX_BRIDGE_S + 1;
-    const exit = isEdge ? 0 : (readings[i].speedKmh - readings[i - 1].speedKmh) / Math.max(1, seconds);
-    if (isEdge || exit > limit || exit < -limit) {
-      const count = kept.length - piece.from;
+/**
+ * Sets to null the speeds that leap away from those around them and back. The longer they stay away, the harder both
+ * leaps must be: n readings are a spike beyond √n times brisk driving. At the edge of the readings there is no way back
+ * to give a spike away, so the edge counts as a leap if the other one is impossible.
+ */
+export const dropSpikes = (speedKmh) => {
+  let leaps = [];
+  let count = 0;
+  const takeLeap = (t, kmh) => {
+    for (let i = leaps.length - 1; i >= 0 && count - leaps[i].count <= LONGEST_SPIKE_READINGS; i--) {
+      const away = leaps[i];
+      const limitKmh = LEAP_KMH * Math.sqrt(count - away.count);
       const isSpike =
-        count <= longest &&
-        (piece.entry * exit < 0 ||
-          (piece.entry * exit === 0 &&
-            count <= EDGE_READINGS &&
-            Math.abs(piece.entry + exit) > IMPOSSIBLE_MS2 * KMH_PER_MS));
-      if (isSpike) kept.length = piece.from;
+        away.kmh && kmh
+          ? away.kmh * kmh < 0 && Math.min(Math.abs(away.kmh), Math.abs(kmh)) > limitKmh
+          : Math.abs(away.kmh + kmh) > Math.max(IMPOSSIBLE_KMH, 2 * limitKmh);
+      if (!isSpike) continue;
+      speedKmh.fill(null, away.t, t);
       // The way back from a spike is not the way into another.
-      piece = { from: isSpike && !isEdge ? -Infinity : kept.length, entry: exit };
+      leaps = [];
+      return;
     }
-    if (i < readings.length) kept.push(readings[i]);
-  }
-  return kept;
-};
+    leaps.push({ t, count, kmh });
+  };
 
-/** The `{ timeS, speedKmh }` readings without those that leap away from their neighbours and back. */
-export const dropSpikes = (readings) => REVERSALS.reduce(dropReversals, readings);
+  let lastT = -Infinity;
+  let lastKmh = 0;
+  for (let t = 0, { length } = speedKmh; t < length; t++) {
+    const kmh = speedKmh[t];
+    if (kmh === null) continue;
+    const seconds = t - lastT;
+    if (seconds > MAX_BRIDGE_S + 1) {
+      takeLeap(t, 0);
+      leaps = [{ t, count, kmh: 0 }];
+    } else {
+      const leapKmh = (kmh - lastKmh) / seconds;
+      if (leapKmh > LEAP_KMH || leapKmh < -LEAP_KMH) takeLeap(t, leapKmh);
+    }
+    lastT = t;
+    lastKmh = kmh;
+    count++;
+  }
+  takeLeap(speedKmh.length, 0);
+  return speedKmh;
+};

@@ -1,39 +1,26 @@
 import { CHANNELS } from "../../shapes/channels.js";
 import { KMH_PER_MS, MAX_BRIDGE_S } from "../motion.js";
 import { bridge, hasReadings, perSecond, roundTo, runsOf, sumOver, unknowns } from "../series.js";
-import { believedPositions, metresBetween, positionsBySecond, readFixes } from "./fixes.js";
-import { resampleSpeed, speedReadings } from "./gpsSpeed.js";
-import { dropSpikes } from "./spikes.js";
-import { mendSteps } from "./straySteps.js";
-import { stepsBetween, trackSpeed, trackVelocity } from "./trackSpeed.js";
+import { settleDrift } from "./drift.js";
+import { metresBetween, positionsBySecond, readFixes } from "./fixes.js";
+import { phoneSpeed } from "./gpsSpeed.js";
+import { fillOwnSteps } from "./longSteps.js";
+import { dropStrays } from "./strays.js";
 
 // All that the figures need from the positions is three channels. The rest of the analysis reads only those,
 // so a recording that has them in place of its positions gives the same figures.
 
 const NO_POSITIONS = { positions: [], positionAt: [] };
 
-/** A lone position with no speed, before or after all the speeds, still says where the car began or ended. */
-const anchorEnds = (speedKmh, positions) => {
-  for (const position of [positions[0], positions[positions.length - 1]]) {
-    if (!position) continue;
-    const { second } = position;
-    const around = speedKmh.slice(Math.max(0, second - MAX_BRIDGE_S - 1), second + MAX_BRIDGE_S + 2);
-    if (around.every((kmh) => kmh === null)) speedKmh[second] = 0;
-  }
-  return speedKmh;
-};
-
 /** The straight line across a hole, less what the seconds around it have already counted. */
 const metresAcross = ({ from, to }, speedKmh, positionAt) => {
   const before = positionAt[from - 1];
   const lastTry = Math.min(to + MAX_BRIDGE_S, speedKmh.length - 1);
   let t = to;
-  while (t < lastTry && positionAt[t]?.second < to) t++;
+  while (t < lastTry && positionAt[t]?.t < to) t++;
   const after = positionAt[t];
-  if (!before || before.second >= from || from - before.second > MAX_BRIDGE_S + 1 || after.second < to)
-    return 0;
-  const countedM =
-    (sumOver(speedKmh, before.second, from) + sumOver(speedKmh, to, after.second)) / KMH_PER_MS;
+  if (!before || before.t >= from || from - before.t > MAX_BRIDGE_S + 1 || after.t < to) return 0;
+  const countedM = (sumOver(speedKmh, before.t, from) + sumOver(speedKmh, to, after.t)) / KMH_PER_MS;
   const metres = metresBetween(before, after) - countedM;
   return metres > 0 && (metres / (to - from)) * KMH_PER_MS <= CHANNELS.trackKmh.max ? metres : 0;
 };
@@ -50,16 +37,11 @@ const acrossHoles = (speedKmh, positionAt) => {
   return acrossM;
 };
 
-/** The height of a stray position is as wrong as its place. */
-const rises = (fixes, positionAt) => {
-  const riseM = unknowns(positionAt.length);
-  let firstM = null;
-  for (let i = 0; i < fixes.length; i++) {
-    const { second, lat, altM } = fixes[i];
-    if (altM === null || (lat !== null && positionAt[second] !== fixes[i])) continue;
-    firstM ??= altM;
-    riseM[second] = altM - firstM;
-  }
+const rises = (fixes, length) => {
+  const riseM = unknowns(length);
+  const firstM = fixes.find(({ altM }) => altM !== null)?.altM;
+  for (let i = 0; i < fixes.length; i++)
+    if (fixes[i].altM !== null) riseM[fixes[i].t] = fixes[i].altM - firstM;
   return riseM;
 };
 
@@ -82,30 +64,24 @@ export const followTrack = async (samples, pause) => {
   const length = t[t.length - 1] - t[0] + 1;
   const fixes = readFixes(samples);
   await pause?.();
-  const positions = believedPositions(fixes);
+  const positions = dropStrays(fixes);
   const positionAt = positionsBySecond(positions, length);
   await pause?.();
-  const steps = stepsBetween(positions);
+  const speedKmh = settleDrift(await phoneSpeed(fixes, positions, length, pause), positionAt);
   await pause?.();
-  const velocity = trackVelocity(mendSteps(steps), length);
-  await pause?.();
-  const fromPositionsKmh = trackSpeed(velocity, positions);
-  await pause?.();
-  const readings = dropSpikes(speedReadings(fixes, fromPositionsKmh, positionAt));
-  await pause?.();
-  const speedKmh = anchorEnds(resampleSpeed(readings, positionAt), positions);
   const channels = {
     trackKmh: asChannel("trackKmh", speedKmh, t),
     acrossM: asChannel("acrossM", acrossHoles(speedKmh, positionAt), t),
-    riseM: asChannel("riseM", rises(fixes, positionAt), t),
+    riseM: asChannel("riseM", rises(fixes, length), t),
   };
   return { positions, positionAt, channels };
 };
 
 /** The track's channels as one value a second. Each hole in the speed has the `metres` across it. */
 export const readTrack = (samples) => {
-  const speedKmh = bridge(perSecond(samples, "trackKmh"), MAX_BRIDGE_S);
+  const readKmh = perSecond(samples, "trackKmh");
+  const speedKmh = bridge(readKmh.slice(), MAX_BRIDGE_S);
   const acrossM = perSecond(samples, "acrossM");
   const holes = innerHoles(speedKmh).map((hole) => ({ ...hole, metres: acrossM[hole.to] ?? 0 }));
-  return { speedKmh, holes, riseM: perSecond(samples, "riseM") };
+  return { speedKmh, holes: fillOwnSteps(speedKmh, holes, readKmh), riseM: perSecond(samples, "riseM") };
 };

@@ -37,14 +37,14 @@ export const distanceAlong = (speedKmh, gaps) => {
   return alongM;
 };
 
-const travelSpan = ({ speedKmh, fromWheels, gaps }) => {
+const travelSpan = ({ speedKmh, wheelKmh, gaps }) => {
   const { length } = speedKmh;
   const driving = [
     ...runsOf(length, (t) => speedKmh[t] >= DRIVING_KMH).filter(
       ({ from, to }) =>
         to - from >= DRIVING_FOR.seconds && sumOver(speedKmh, from, to) / KMH_PER_MS >= DRIVING_FOR.metres,
     ),
-    ...runsOf(length, (t) => fromWheels[t] && speedKmh[t] >= STANDING_KMH),
+    ...runsOf(length, (t) => wheelKmh[t] >= STANDING_KMH),
   ];
   // A gap that ends at a red light has driving after it all the same. One that begins at rest may be a walk from the car.
   const lastStartT = max(driving, ({ from }) => from);
