@@ -61,7 +61,7 @@ const planImport = async (log, firstMs, { file, phone, savedMs }) => {
     return result.tripIds;
   };
   const last = recordings.at(-1);
-  const nextMs = last ? last.originMs + (last.samples.at(-1).t + HOUR_S) * 1000 : firstMs;
+  const nextMs = last ? last.originMs + (last.lengthS + HOUR_S) * 1000 : firstMs;
   return { startMs: recordings[0]?.originMs ?? firstMs, nextMs, play };
 };
 

@@ -7,7 +7,8 @@ import { checkNames } from "./limits.js";
 import { createRowTable } from "./rowTable.js";
 
 /**
- * @typedef {object} Column One of a `createRowTable`, with:
+ * @typedef {object} Column
+ * @property {object} stored Its column of the table, which outlives the text and so holds no piece of it.
  * @property {string} name Its name and unit.
  * @property {string} [channel] With `rank` and `convert`, what `createLabelReader` tells of it.
  * @property {boolean} [isFilled] It has a cell that is not empty.
@@ -30,7 +31,7 @@ const createColumns = (format, table) => {
       checkNames(byLabel.size + 1);
       const known = readLabel(name);
       const isAwaited = format.startsAtZero && !CAN_BE_ZERO.includes(known?.channel);
-      byLabel.set(name, Object.assign(table.addColumn(), known, { name, isAwaited, firstValues: [] }));
+      byLabel.set(name, { ...known, name, stored: table.addColumn(), isAwaited, firstValues: [] });
     }
     return byLabel.get(name);
   };
@@ -112,7 +113,7 @@ export const readAppCells = async (text, format, start, { namedMs, fuelType, onP
       if (read === null || (column.isAwaited && !column.hasFigure)) return;
       const value = column.convert(read, fuel);
       if (read && column.firstValues.length < FIRST_VALUES) column.firstValues.push(value);
-      table.addValue(column, value);
+      table.addValue(column.stored, value);
     } catch (error) {
       column.error = error;
     }

@@ -18,9 +18,9 @@ const readInto = (columns, fuelType) => {
     // A repeated header can name the same value in another unit.
     for (const column of usable.filter((each) => each.channel === channel && each.rank === rank)) {
       if (column.error) throw column.error;
-      column.into = into;
+      column.stored.into = into;
       if (into === "lambda" && median(column.firstValues) > LEAST_AIR_FUEL_RATIO)
-        column.divisor = FUEL_TYPES.petrol.airFuelRatio;
+        column.stored.divisor = FUEL_TYPES.petrol.airFuelRatio;
     }
   }
   return columns

@@ -1,15 +1,32 @@
 import { isOnEarth } from "../analysis/motion.js";
 import { createReadingMerger } from "../obd/readingMerger.js";
+import { CHANNEL_NAMES } from "../shapes/channels.js";
+
+/** Copies of one object share their layout. A sample that got its channels one by one takes three times the memory. */
+const BLANK = { ...Object.fromEntries(["t", ...CHANNEL_NAMES].map((name) => [name, undefined])) };
+
+const sampleOf = (reading, fix) => {
+  const sample = { ...BLANK };
+  for (const name in reading) if (name !== "atMs") sample[name] = reading[name];
+  sample.t = reading.atMs / 1000;
+  if (fix?.t !== sample.t) return sample;
+  if (isOnEarth(fix.lat, fix.lon)) {
+    sample.lat = fix.lat;
+    sample.lon = fix.lon;
+    sample.fixOffsetS = fix.fixOffsetS;
+    // With no fix yet, a logger writes 0 for the position and for all that comes with it.
+  } else sample.gpsSpeedKmh = sample.altM = sample.accuracyM = undefined;
+  return sample;
+};
 
 /**
  * One sample `{ t, ...channels }` for each second of a drive's rows, which are in order of time. Values are merged as
  * an adapter's are. A logger repeats its last position, so a second's fix is the one that was new, if any was.
  */
 export const toSeconds = (rows) => {
-  const samples = new Map();
-  const merger = createReadingMerger((reading) => samples.set(reading.atMs / 1000, reading));
-  const fixes = new Map();
-  let lat, lon;
+  const samples = [];
+  let fix, lat, lon;
+  const merger = createReadingMerger((reading) => samples.push(sampleOf(reading, fix)));
   for (const row of rows) {
     const atMs = row.tS * 1000;
     for (const name in row) {
@@ -17,27 +34,15 @@ export const toSeconds = (rows) => {
         merger.add(name, row[name], atMs);
     }
     if (row.lat === undefined && row.lon === undefined) continue;
+    const t = Math.round(row.tS);
+    merger.add("t", t, atMs);
     const isNew = (row.lat ?? lat) !== lat || (row.lon ?? lon) !== lon;
     lat = row.lat ?? lat;
     lon = row.lon ?? lon;
-    const t = Math.round(row.tS);
     const fixOffsetS = row.tS - t + (row.fixOffsetS ?? 0);
-    const rival = fixes.get(t);
-    if (!rival || (isNew && (!rival.isNew || Math.abs(fixOffsetS) < Math.abs(rival.fixOffsetS))))
-      fixes.set(t, { lat, lon, fixOffsetS, isNew });
-    merger.add("t", t, atMs);
+    if (fix?.t !== t || (isNew && (!fix.isNew || Math.abs(fixOffsetS) < Math.abs(fix.fixOffsetS))))
+      fix = { t, lat, lon, fixOffsetS, isNew };
   }
   merger.flush();
-
-  return Array.from(samples, ([t, sample]) => {
-    const fix = fixes.get(t);
-    sample.t = t;
-    if (fix && isOnEarth(fix.lat, fix.lon)) {
-      sample.lat = fix.lat;
-      sample.lon = fix.lon;
-      sample.fixOffsetS = fix.fixOffsetS;
-      // With no fix yet, a logger writes 0 for the position and for all that comes with it.
-    } else if (fix) sample.gpsSpeedKmh = sample.altM = sample.accuracyM = undefined;
-    return sample;
-  });
+  return samples;
 };

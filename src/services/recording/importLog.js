@@ -5,8 +5,9 @@ import { isSparse } from "../driveFiles/sparseTrack.js";
 import { dropMisscaledSpeeds } from "../driveFiles/speedCheck.js";
 import { toSeconds } from "../driveFiles/toSeconds.js";
 import { toColumns } from "../shapes/channels.js";
+import { packSamples } from "../storage/packing/packSamples.js";
 import { CAR_DETAILS } from "../storage/tripRows.js";
-import { packAndAnalyse } from "../trips/takeIn.js";
+import { analysePacked } from "../trips/takeIn.js";
 import { cutIntoTrips } from "./cutIntoTrips.js";
 import { defaultTripTitle } from "./tripTitle.js";
 
@@ -40,7 +41,7 @@ const samplesIn = (log) => {
 };
 
 /**
- * The recordings in a log, each `{ samples, originMs, isDated, endedBy, hasMoved }`. Past a limit it throws, before
+ * The recordings in a log, each `{ packed, originMs, lengthS, isDated, endedBy, hasMoved }`. Past a limit it throws, before
  * anything is stored.
  *
  * @param {import("../shapes/driveLog.js").DriveLog} log
@@ -56,7 +57,14 @@ export const recordingsIn = async (log, { savedMs, autoEndMin, pause }) => {
       if (toS - fromS > MAX_DRIVE_H * 3600) throw new Error(`A drive lasts more than ${MAX_DRIVE_H} hours.`);
       for (const sample of samples) sample.t -= fromS;
       const isDated = i === 0 && log.originMs !== null;
-      recordings.push({ ...ending, samples, originMs: origins[i] + fromS * 1000, isDated });
+      const packed = packSamples(toColumns(samples));
+      recordings.push({
+        ...ending,
+        packed,
+        originMs: origins[i] + fromS * 1000,
+        lengthS: toS - fromS,
+        isDated,
+      });
     }
   }
   return recordings;
@@ -90,13 +98,10 @@ export const storeRecordings = async (
 ) => {
   // The app names its own CSV by the trip's start, which comes after the wait that is trimmed off.
   let shiftMs = log.isOwn && log.originMs !== null ? null : 0;
-  for (const [i, { isDated, endedBy, hasMoved, ...recording }] of recordings.entries()) {
+  for (const [i, { packed, isDated, endedBy, hasMoved, ...recording }] of recordings.entries()) {
     const wait = () => pause?.(i / recordings.length);
     await wait();
-    const { packed, analysis } = await packAndAnalyse(
-      { samples: toColumns(recording.samples), vehicle },
-      wait,
-    );
+    const analysis = await analysePacked({ packed, vehicle }, wait);
     if (analysis) shiftMs ??= log.originMs - (recording.originMs + analysis.startT * 1000);
     if (i < from) continue;
     if (!analysis) {

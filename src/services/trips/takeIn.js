@@ -1,13 +1,9 @@
 import { analyseTrip } from "../analysis/analyseTrip.js";
 import { packSamples, unpackSamples } from "../storage/packing/packSamples.js";
 
-/** A whole recording as it would be stored, and its analysis, which is null if it is too short to keep. */
-export const packAndAnalyse = async ({ samples, faultCodes, vehicle }, pause) => {
-  const packed = packSamples(samples);
-  // The first report is made from what is stored, as every later one will be.
-  const analysis = await analyseTrip({ samples: unpackSamples(packed), faultCodes, vehicle }, { pause });
-  return { packed, analysis };
-};
+/** A first report is made from what is stored, as every later one will be. Null if the trip is too short to keep. */
+export const analysePacked = ({ packed, faultCodes, vehicle }, pause) =>
+  analyseTrip({ samples: unpackSamples(packed), faultCodes, vehicle }, { pause });
 
 /**
  * Stores a whole recording as a complete trip with its report, and gives the trip's id, or null if it is too short to
@@ -17,7 +13,8 @@ export const packAndAnalyse = async ({ samples, faultCodes, vehicle }, pause) =>
  * @param {import("../shapes/channels.js").Recording & object} recording
  */
 export const takeIn = async (storage, { samples, faultCodes = [], ...facts }, pause) => {
-  const { packed, analysis } = await packAndAnalyse({ samples, faultCodes, vehicle: facts.vehicle }, pause);
+  const packed = packSamples(samples);
+  const analysis = await analysePacked({ packed, faultCodes, vehicle: facts.vehicle }, pause);
   return (
     analysis && storage.reports.add({ facts: { endedBy: "stop", ...facts }, faultCodes, packed, analysis })
   );
