@@ -7,6 +7,30 @@ const PARTS = /^([^\d.,-]*(?:[a-z]\.)?)\s*([.,]?\d(?:[\d.,\s'’]*\d)?)(?:[.,][-
 /** Threes, or in India twos before the last three, all with the same separator. */
 const GROUPED = /^[1-9]\d{0,2}([.,\s'’])(?:\d{2,3}\1)*\d{3}$/;
 
+/** The code of the 0 in each script that has keyboards with digits of its own. The other nine follow it. */
+const ZEROS = [
+  0x660, 0x6f0, 0x7c0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xde6, 0xe50, 0xed0,
+  0xf20, 0x1040, 0x17e0, 0x1810, 0xff10,
+];
+/** Arabic and East Asian separators, and the invisible marks that set the direction of text. */
+const SIGNS = {
+  "٫": ".",
+  "٬": "'",
+  "،": ",",
+  "．": ".",
+  "。": ".",
+  "，": ",",
+  "\u061c": "",
+  "\u200e": "",
+  "\u200f": "",
+};
+
+const inLatinDigits = (text) =>
+  text.replace(/[^ -~]/g, (sign) => {
+    const digit = ZEROS.map((zero) => sign.charCodeAt(0) - zero).find((value) => value >= 0 && value <= 9);
+    return digit ?? SIGNS[sign] ?? sign;
+  });
+
 const valueOf = (digits, hasThirdDecimal) => {
   const isThreeDecimals = hasThirdDecimal && /^\d+[.,]\d{3}$/.test(digits);
   if (GROUPED.test(digits) && !isThreeDecimals) return Number(digits.replace(/\D/g, ""));
@@ -18,13 +42,13 @@ const valueOf = (digits, hasThirdDecimal) => {
 const plain = (word) => word.toLowerCase().replace(/[.\s]/g, "");
 
 /**
- * A number as people type it: "41,3", "52 340", "1.234,56", "€70", "1.6 L". Gives `{ value, word }`, where `word`
+ * A number as people type it: "41,3", "52 340", "1.234,56", "€70", "1.6 L", "٤١٫٣". Gives `{ value, word }`, where `word`
  * is the unit or sign beside it ("" for none), or null if it is no number.
  *
  * "12.345" is twelve and a bit for a quantity that `hasThirdDecimal`, as gallons do, and else twelve thousand.
  */
 export const readTypedNumber = (text, { hasThirdDecimal = false } = {}) => {
-  const [, before, digits, after] = (text.length <= MAX_LENGTH && PARTS.exec(text)) || [];
+  const [, before, digits, after] = (text.length <= MAX_LENGTH && PARTS.exec(inLatinDigits(text))) || [];
   const value = digits ? valueOf(digits, hasThirdDecimal) : NaN;
   return Number.isNaN(value) ? null : { value, word: plain(before + after) };
 };
@@ -38,9 +62,10 @@ export const readTypedNumber = (text, { hasThirdDecimal = false } = {}) => {
  * @param {string} rules.otherWord The message for anything else there.
  * @param {string} [rules.missing] The message for empty text. Without it the field is optional.
  * @param {boolean} [rules.hasThirdDecimal]
+ * @param {(value: number, word: string) => number} [rules.meaning] What the number stands for, if not itself.
  * @param {(value: number, word: string) => string | null} rules.problemWith
  */
-export const typedNumber = ({ example, words, otherWord, missing, problemWith, ...reading }) => {
+export const typedNumber = ({ example, words, otherWord, missing, meaning, problemWith, ...reading }) => {
   const problemOf = (number) => {
     if (!number) return `Enter a number, such as ${example}.`;
     const isOwnWord = ["", ...words].some((word) => plain(word) === number.word);
@@ -51,6 +76,7 @@ export const typedNumber = ({ example, words, otherWord, missing, problemWith, .
     .trim()
     .transform((text, context) => {
       const number = readTypedNumber(text, reading);
+      if (number && meaning) number.value = meaning(number.value, number.word);
       const message = text === "" ? missing : problemOf(number);
       if (message) context.addIssue({ code: "custom", message });
       return number?.value ?? null;

@@ -25,6 +25,9 @@ test.each([
   ["70,-", 70, ""],
   ["Kr. 700,-", 700, "kr"],
   ["EUR 70", 70, "eur"],
+  ["142.9p", 142.9, "p"],
+  ["４１．３", 41.3, ""],
+  ["\u200f٥٢٬٣٤٠", 52340, ""],
 ])("reads %p as %p", (text, value, word) => {
   expect(readTypedNumber(text)).toEqual({ value, word });
 });
@@ -40,7 +43,21 @@ test.each(["", "abc", "-5", "1e3", "4 1", "41,3,2", "1.2.3", "1.234.56", "41..3"
 );
 
 test("any amount reads back from the way in which any of these countries writes it", () => {
-  const locales = fc.constantFrom("en-US", "de-DE", "fr-FR", "de-CH", "en-IN", "sv-SE", "pt-BR");
+  const locales = fc.constantFrom(
+    "en-US",
+    "de-DE",
+    "fr-FR",
+    "de-CH",
+    "en-IN",
+    "sv-SE",
+    "pt-BR",
+    "ar-EG",
+    "fa-IR",
+    "bn-BD",
+    "mr-IN",
+    "my-MM",
+    "th-TH-u-nu-thai",
+  );
   fc.assert(
     fc.property(fc.nat(1e9), locales, (cents, locale) => {
       expect(readTypedNumber((cents / 100).toLocaleString(locale)).value).toBe(cents / 100);
