@@ -60,7 +60,7 @@ const readRow = ({ cells, line }, { columns, decimalMark }, driveCount) => {
 };
 
 /**
- * The fill-ups in a CSV text, oldest first, each checked by the app's form. `startsMs[n]` is when the drive after
+ * The fill-ups in a CSV text, oldest first, each checked by the app's form and none confirmed. `startsMs[n]` is when the drive after
  * `n` others starts, and has one entry more than there are drives.
  */
 export const readFillUps = (text, vehicle, startsMs) => {
@@ -68,7 +68,7 @@ export const readFillUps = (text, vehicle, startsMs) => {
   if (table.body.length > MAX_FILL_UPS) throw new Error(`The file holds more than ${MAX_FILL_UPS} fill-ups.`);
   const rows = table.body.map((row) => readRow(row, table, startsMs.length - 1));
   const fillUps = [];
-  const form = fillUpFormSchema({ format: FORMATS.metric, vehicle, others: fillUps, now: () => Infinity });
+  const form = fillUpFormSchema({ format: FORMATS.metric, vehicle, now: () => Infinity });
   for (const { line, afterDrive, typed } of rows.sort((a, b) => a.afterDrive - b.afterDrive)) {
     // Each is entered just before its drive, and after those above it in the file.
     const { data, error } = form.safeParse({

@@ -27,6 +27,12 @@ test("a spreadsheet's spelling gives the same fill-ups", () => {
   ).toEqual(clean());
 });
 
+test("a reading may be left out, and a row that the form would question stands unconfirmed", () => {
+  const fillUps = read(HEADER, "0,40,52000,yes,70", "1,6,,no,", "2,40,412,yes,7000");
+  expect(fillUps.map(({ odometerKm }) => odometerKm)).toEqual([52_000, null, 412]);
+  expect(fillUps.filter(({ confirmed }) => confirmed)).toEqual([]);
+});
+
 test.each([
   [
     ["after_drive,gallons,odometer_km,full", "0,9,100,yes"],
@@ -38,7 +44,7 @@ test.each([
   [[HEADER, "0,40,100,perhaps,70"], "Line 2: full must be yes or no."],
   [[HEADER, "0,lots,100,yes,70"], "Line 2, litres: Enter a number"],
   [[HEADER, "0,-40,100,yes,70"], "Line 2, litres: "],
-  [[HEADER, "0,40,900,yes,70", "1,40,100,yes,70"], "Line 3, odometer_km: The fill-up before this one"],
+  [[HEADER, "0,40,far,yes,70"], "Line 2, odometer_km: Enter a number"],
   [[HEADER, ...Array(MAX_FILL_UPS + 1).fill("0,40,100,yes,70")], "more than 2000 fill-ups"],
 ])("a faulty file is refused with its cause (%#)", (lines, cause) =>
   expect(() => read(...lines)).toThrow(cause),

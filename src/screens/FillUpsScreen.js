@@ -3,6 +3,7 @@ import { AppText } from "../components/AppText.js";
 import { Button, IconButton } from "../components/Button.js";
 import { FigureHeroCard } from "../components/FigureHeroCard.js";
 import { FillUpPage } from "../components/fillUps/FillUpPage.js";
+import { LargeCorrectionButton } from "../components/fillUps/LargeCorrectionButton.js";
 import { Page } from "../components/Page.js";
 import { EmptyState, Loaded } from "../components/StateView.js";
 import { useFormat } from "../hooks/useFormat.js";
@@ -22,8 +23,10 @@ const FillUps = ({ vehicle, car, ...page }) => {
         figure={lPer100 && number(lPer100)}
         unit={`${unit} at the pump`}
         sentence={correctionsInWords(car, format)}
-      />
-      {car.tanks.length > 0 ? (
+      >
+        {car.largeCorrection ? <LargeCorrectionButton {...car.largeCorrection} /> : null}
+      </FigureHeroCard>
+      {car.tanks.some(({ km }) => km) ? (
         <AppText variant="secondary">
           Each tank is in {unit}. The app’s figure is that of the recorded trips, before any correction.
         </AppText>

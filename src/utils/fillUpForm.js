@@ -1,9 +1,13 @@
 import { z } from "zod";
 import { TANK_RANGE_L } from "../constants/vehicles.js";
+import { FOLLOWS } from "../services/shapes/fillUp.js";
+import { litrePriceScale } from "./regions.js";
 import { textOf, typedNumber, typedQuantity } from "./typedNumber.js";
 import { UNIT_WORDS } from "./units.js";
 
 const MAX_ODOMETER_KM = 5_000_000;
+/** A trip meter shows less than this, and few odometers do. */
+const TRIP_METER_KM = 2000;
 /** A tank costs millions in some currencies. */
 const MAX_MONEY = 1e9;
 /** The filler neck holds a little more than the tank's stated size. */
@@ -28,83 +32,113 @@ const odometerField = (format) =>
   typedQuantity(format.distance, {
     noun: "reading",
     example: 52_340,
-    missing: "Enter the odometer's total reading.",
     problemWith: (km) => (km > MAX_ODOMETER_KM ? `Enter at most ${format.odometer(MAX_ODOMETER_KM)}.` : null),
   });
 
 /** Optional. Nothing paid tells no price, so 0 gives null too. `per` is what may follow the currency, as in "€/L". */
-const moneyField = ({ money: { currency } }, { per = [], ...rules }) => {
+const moneyField = ({ money: { currency } }, { cents = [], per = [], problemWith, ...rules }) => {
   const noun = currency.name.split(" ").at(-1);
-  const signs = [currency.code, currency.symbol, currency.symbolNative, noun, `${noun}s`];
+  const signs = [currency.code, currency.symbol, currency.symbolNative, noun, `${noun}s`, ...cents];
   return typedNumber({
     ...rules,
     words: [...signs, ...per.flatMap((unit) => ["", ...signs].map((sign) => `${sign}/${unit}`))],
     otherWord: `Enter it in ${currency.code}, or change the currency in Settings.`,
-    problemWith: (value) => (value > MAX_MONEY ? "That is too much. Check the amount." : null),
+    problemWith: (value) =>
+      value > MAX_MONEY ? "That is too much. Check the amount." : problemWith?.(value),
   }).transform((value) => value || null);
 };
 
+const scaleOf = ({ money }) => litrePriceScale(money.currency.code);
+
 const costField = (format) =>
-  moneyField(format, { example: 70, hasThirdDecimal: format.money.currency.decimals > 2 });
+  moneyField(format, {
+    example: 70,
+    hasThirdDecimal: format.money.currency.decimals > 2 && scaleOf(format) !== "thousands",
+  });
 
 /** The price of a litre that the typed amount and total come to, or null. */
 export const typedPricePerL = ({ litres, cost }, format) =>
   costField(format).safeParse(cost).data / amountField(format).safeParse(litres).data || null;
 
-const odometerProblem = ({ atMs, odometerKm }, others, format) => {
-  const clash = (fillUp, side) =>
-    `The fill-up ${side} this one, on ${format.date(fillUp.atMs)}, was at ${format.odometer(fillUp.odometerKm)}. Check the reading and the date, or correct that fill-up.`;
-  // Compared as shown, since a reading that is being edited has been rounded.
-  const shown = (km) => Math.round(format.distance.convert(km));
-  const before = others.filter((other) => other.atMs <= atMs).at(-1);
-  const after = others.find((other) => other.atMs > atMs);
-  if (before && shown(odometerKm) < shown(before.odometerKm)) return clash(before, "before");
-  return after && shown(odometerKm) > shown(after.odometerKm) ? clash(after, "after") : null;
-};
-
 /**
  * The fill-up form's rules. They take `litres`, `odometerKm` and `cost` as text in the units of `format`, with
- * `full` and `atMs`, and give a fill-up's fields. `others` are the vehicle's other fill-ups, oldest first.
+ * `full`, `follows` and `atMs`, and give a fill-up's fields. They refuse only what cannot be right.
  */
-export const fillUpFormSchema = ({ format, vehicle, others, now = Date.now }) =>
-  z
-    .object({
-      litres: amountField(format, vehicle.tankL),
-      odometerKm: odometerField(format),
-      cost: costField(format),
-      full: z.boolean(),
-      atMs: z
-        .number("Choose a date.")
-        .min(EARLIEST_MS, "Choose a date from the year 2000 on.")
-        .refine((atMs) => atMs <= now(), "Choose a date and time that have passed."),
-    })
-    .superRefine(
-      (fillUp, context) => {
-        const message = odometerProblem(fillUp, others, format);
-        if (message) context.addIssue({ code: "custom", path: ["odometerKm"], message });
-      },
-      { when: ({ issues }) => !issues.some(({ path }) => ["odometerKm", "atMs"].includes(path[0])) },
-    );
+export const fillUpFormSchema = ({ format, vehicle, now = Date.now }) =>
+  z.object({
+    litres: amountField(format, vehicle.tankL),
+    odometerKm: odometerField(format),
+    cost: costField(format),
+    full: z.boolean(),
+    follows: z.enum(FOLLOWS).nullable().default(null),
+    atMs: z
+      .number("Choose a date.")
+      .min(EARLIEST_MS, "Choose a date from the year 2000 on.")
+      .refine((atMs) => atMs <= now(), "Choose a date and time that have passed."),
+  });
 
 /** The form's values for `fillUp`, or for a new one at `nowMs`. */
 export const fillUpFormValues = (fillUp, format, nowMs) => ({
   litres: textOf(fillUp && format.fuel.convert(fillUp.litres), 3),
-  odometerKm: textOf(fillUp && format.distance.convert(fillUp.odometerKm), 1),
+  odometerKm: textOf(fillUp?.odometerKm && format.distance.convert(fillUp.odometerKm), 1),
   cost: textOf(fillUp?.cost, format.money.currency.decimals),
   full: fillUp?.full ?? true,
+  follows: fillUp?.follows ?? null,
   atMs: fillUp?.atMs ?? nowMs,
 });
 
-/** Pumps show a price to a tenth of a cent, where the currency has cents. */
-const priceDecimals = ({ money }) => (money.currency.decimals > 0 ? 3 : 1);
+/** The last of `others`, which are oldest first, that has an odometer reading from no later than `atMs`. */
+export const readingBefore = (others, atMs) =>
+  others.filter((other) => other.odometerKm !== null && other.atMs <= atMs).at(-1) ?? null;
 
-/** Typed text, for a litre or a gallon, to the price of a litre or to null. */
-export const priceField = (format) =>
-  moneyField(format, {
-    example: 1.8,
+/** What a litre costs nearly everywhere, by `litrePriceScale`. */
+const USUAL_PRICES = { units: [0.3, 3.3], thousands: [100, 200_000] };
+/** A price this many times beyond the usual ones is refused. */
+const IMPOSSIBLE_PRICE = 3;
+
+const isUsualPrice = (perL, format, slack = 1) => {
+  const [low, high] = USUAL_PRICES[scaleOf(format)] ?? [0, Infinity];
+  return perL >= low / slack && perL <= high * slack;
+};
+
+/** What looks wrong in a vehicle's first reading or first price, which nothing else can be held against. */
+export const firstDoubts = ({ odometerKm, follows, cost, litres }, others, format) =>
+  [
+    odometerKm !== null &&
+      odometerKm < TRIP_METER_KM &&
+      !follows &&
+      others.every((other) => other.odometerKm === null) &&
+      "tripMeter",
+    cost && !isUsualPrice(cost / litres, format) && others.every((other) => !other.cost) && "firstPrice",
+  ].filter(Boolean);
+
+/** Pumps show a price to a tenth of a cent, where a litre is cheap enough for that to matter. */
+const priceDecimals = (format) =>
+  format.money.currency.decimals > 0 && scaleOf(format) !== "thousands" ? 3 : 1;
+const CENT_WORDS = ["p", "pence", "c", "ct", "¢", "cent", "cents"];
+/** No litre costs so many euros, pounds or dollars, and none so few cents. */
+const LEAST_CENTS = 20;
+
+/** Typed text, for a litre or a gallon and as a forecourt shows it, to the price of a litre or to null. */
+export const priceField = (format) => {
+  const perL = (price) => price * format.fuel.convert(1);
+  const hasCents = scaleOf(format) === "units";
+  const example = scaleOf(format) === "thousands" ? 12_500 : 1.8;
+  return moneyField(format, {
+    example,
     hasThirdDecimal: priceDecimals(format) === 3,
+    cents: hasCents ? CENT_WORDS : [],
     per: UNIT_WORDS[format.fuel.unit].typed,
-  }).transform((price) => price && price * format.fuel.convert(1));
+    meaning: (price, word) =>
+      hasCents && (perL(price) >= LEAST_CENTS || CENT_WORDS.includes(word.split("/")[0]))
+        ? price / 100
+        : price,
+    problemWith: (price) =>
+      !price || isUsualPrice(perL(price), format, IMPOSSIBLE_PRICE)
+        ? null
+        : `That would be ${format.price(perL(price))}. Enter the price as the pump shows it.`,
+  }).transform((price) => price && perL(price));
+};
 
 export const priceText = (pricePerL, format) =>
   textOf(pricePerL && pricePerL / format.fuel.convert(1), priceDecimals(format));

@@ -26,3 +26,15 @@ export const currencyOf = (code) => ({
 export const CURRENCY_CODES = [
   ...new Set(Object.values(countries).flatMap(({ currency }) => currency.slice(0, 1))),
 ].sort();
+
+/** Currencies in which a litre costs a few units, and forecourts often show cents: 142.9 for £1.429. */
+const LITRE_IN_UNITS = "AUD CAD CHF EUR FKP GBP GIP NZD SGD USD".split(" ");
+/** Those in which it costs a thousand or so, and 12.500 is never twelve and a half. */
+const LITRE_IN_THOUSANDS =
+  "ARS BIF CDF CLP COP GNF IDR IQD IRR KHR KRW LAK LBP MGA MMK MNT MWK NGN PYG RWF SDG SOS SSP TZS UGX UZS VND".split(
+    " ",
+  );
+
+/** "units" or "thousands" where the size of a litre's price settles how a typed one is meant, and else null. */
+export const litrePriceScale = (code) =>
+  LITRE_IN_UNITS.includes(code) ? "units" : LITRE_IN_THOUSANDS.includes(code) ? "thousands" : null;

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useFormat } from "../../hooks/useFormat.js";
-import { ODD_PRICE, fillUpInBrief, whyNoCorrection } from "../../services/wording/pump.js";
+import { fillUpInBrief, notesOn } from "../../services/wording/pump.js";
 import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
 import { FigureRow } from "../FigureRow.js";
@@ -8,9 +8,6 @@ import { Icon } from "../Icon.js";
 import { InfoRow } from "../InfoRow.js";
 import { withUnitsAttached } from "../report/Sentence.js";
 import { Touchable } from "../Touchable.js";
-
-/** The reasons that may be the driver's to put right. */
-const SUSPECT = ["odometer", "implausible", "disagrees"];
 
 const figuresOf = ({ pumpLPer100, appLPer100, recordedShare }, { consumption, percent }) => [
   { label: "Pump", figure: consumption.number(pumpLPer100) },
@@ -22,10 +19,9 @@ const figuresOf = ({ pumpLPer100, appLPer100, recordedShare }, { consumption, pe
 export const FillUpCard = ({ row }) => {
   const navigation = useNavigation();
   const format = useFormat();
-  const { fillUp, tank, hasOddPrice } = row;
+  const { fillUp, tank } = row;
   const date = format.date(fillUp.atMs);
   const detail = fillUpInBrief(fillUp, format);
-  const note = whyNoCorrection(row);
   return (
     <Card shape="row">
       <Touchable
@@ -42,17 +38,12 @@ export const FillUpCard = ({ row }) => {
           <Icon name="pencil-outline" size={20} tone="secondary" />
         </InfoRow>
       </Touchable>
-      {tank ? <FigureRow figures={figuresOf(tank, format)} /> : null}
-      {note ? (
-        <AppText variant="secondary" tone={SUSPECT.includes(tank?.unused) ? "warning" : undefined}>
-          {note}
+      {tank?.km ? <FigureRow figures={figuresOf(tank, format)} /> : null}
+      {notesOn(row).map(({ text, isWarning }) => (
+        <AppText key={text} variant="secondary" tone={isWarning ? "warning" : undefined}>
+          {text}
         </AppText>
-      ) : null}
-      {hasOddPrice ? (
-        <AppText variant="secondary" tone="warning">
-          {ODD_PRICE}
-        </AppText>
-      ) : null}
+      ))}
     </Card>
   );
 };

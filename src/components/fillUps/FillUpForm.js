@@ -4,18 +4,26 @@ import { useWatch } from "react-hook-form";
 import { useAction } from "../../hooks/useAction.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { priceAt, pricesOf } from "../../services/car/pump.js";
+import { priceAt, readPrices } from "../../services/car/prices.js";
 import { systemClock } from "../../services/device/clock.js";
 import { storage } from "../../services/runtime/storage.js";
-import { priceHint } from "../../services/wording/pump.js";
+import { previewFillUp } from "../../services/trips/loadFillUps.js";
+import { priceHint, questionsAbout } from "../../services/wording/pump.js";
 import { announce } from "../../stores/noticeStore.js";
-import { fillUpFormSchema, fillUpFormValues, typedPricePerL } from "../../utils/fillUpForm.js";
+import {
+  fillUpFormSchema,
+  fillUpFormValues,
+  firstDoubts,
+  readingBefore,
+  typedPricePerL,
+} from "../../utils/fillUpForm.js";
 import { UNIT_WORDS } from "../../utils/units.js";
 import { Button } from "../Button.js";
 import { ErrorCallout } from "../Callout.js";
 import { ConfirmModal } from "../ConfirmModal.js";
 import { ChosenField, DiscardModal, TypedField } from "../DraftFields.js";
 import { SegmentedControl } from "../SegmentedControl.js";
+import { FollowsField } from "./FollowsField.js";
 import { MomentField } from "./MomentField.js";
 
 const LEVELS = [
@@ -34,15 +42,30 @@ export const FillUpForm = ({ vehicle, fillUps, fillUpId }) => {
   const format = useFormat();
   const draft = useDraft(
     fillUpFormValues(fillUp, format, openedMs),
-    fillUpFormSchema({ format, vehicle, others, now: systemClock.now }),
+    fillUpFormSchema({ format, vehicle, now: systemClock.now }),
   );
+  const [asked, setAsked] = useState({ questions: [] });
 
+  const store = async (fields, changes, confirmed) => {
+    if (fillUp) await storage.fillUps.update(fillUp.id, { ...changes, confirmed });
+    else await storage.fillUps.add({ ...fields, confirmed, vehicleId: vehicle.id });
+    announce("Fill-up saved");
+    draft.finish();
+  };
   const save = useAction(() =>
     draft.submit(async (fields, changes) => {
-      if (!fillUp) await storage.fillUps.add({ ...fields, vehicleId: vehicle.id });
-      else if (draft.isDirty) await storage.fillUps.update(fillUp.id, changes);
-      announce("Fill-up saved");
-      draft.finish();
+      if (fillUp?.confirmed && !draft.isDirty) return store(fields, changes, true);
+      const entry = fillUp
+        ? { ...fillUp, ...changes, confirmed: false }
+        : { ...fields, id: "new", vehicleId: vehicle.id };
+      const questions = questionsAbout(
+        await previewFillUp(storage, entry, others),
+        { before: readingBefore(others, entry.atMs), doubts: firstDoubts(entry, others, format) },
+        format,
+      );
+      if (!questions.length) return store(fields, changes, false);
+      setAsked({ questions, confirm: () => store(fields, changes, true) });
+      draft.ask("check");
     }),
   );
   const remove = async () => {
@@ -50,9 +73,9 @@ export const FillUpForm = ({ vehicle, fillUps, fillUpId }) => {
     announce("Fill-up deleted");
     draft.finish();
   };
-  const pricePerL = typedPricePerL(useWatch({ control: draft.control }), format);
-  const lastPerL = priceAt({ prices: pricesOf(others, vehicle) }, fillUp?.atMs ?? openedMs);
-  const last = fillUp ? null : others.at(-1);
+  const typed = useWatch({ control: draft.control });
+  const lastPerL = priceAt(readPrices(others, vehicle.pricePerL), typed.atMs);
+  const last = readingBefore(others, typed.atMs);
 
   return (
     <>
@@ -68,7 +91,7 @@ export const FillUpForm = ({ vehicle, fillUps, fillUpId }) => {
         draft={draft}
         name="odometerKm"
         next="cost"
-        label={`Odometer in ${UNIT_WORDS[format.distance.unit].name}`}
+        label={`Odometer in ${UNIT_WORDS[format.distance.unit].name} (optional)`}
         hint={last && `Last time: ${format.odometer(last.odometerKm)}`}
         inputMode="decimal"
       />
@@ -76,7 +99,7 @@ export const FillUpForm = ({ vehicle, fillUps, fillUpId }) => {
         draft={draft}
         name="cost"
         label={`Total paid in ${format.money.currency.code} (optional)`}
-        hint={priceHint(pricePerL, lastPerL, format)}
+        hint={priceHint(typedPricePerL(typed, format), lastPerL, format)}
         inputMode="decimal"
         returnKeyType="done"
       />
@@ -88,6 +111,7 @@ export const FillUpForm = ({ vehicle, fillUps, fillUpId }) => {
         label="Date and time"
         latestMs={endOfDay(openedMs).getTime()}
       />
+      {others.length ? <ChosenField draft={draft} as={FollowsField} name="follows" /> : null}
       <ErrorCallout title="The fill-up was not saved" error={save.error} />
       <Button title="Save" busy={save.busy} disabled={draft.finished} onPress={save.run} />
       {fillUp ? (
@@ -103,6 +127,14 @@ export const FillUpForm = ({ vehicle, fillUps, fillUpId }) => {
           />
         </>
       ) : null}
+      <ConfirmModal
+        {...draft.sheet("check")}
+        title="Is this right?"
+        message={asked.questions.join("\n\n")}
+        confirmTitle="Save as it is"
+        cancelTitle="Change it"
+        onConfirm={asked.confirm}
+      />
       <DiscardModal draft={draft} />
     </>
   );

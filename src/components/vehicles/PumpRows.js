@@ -25,14 +25,21 @@ export const PumpRows = ({ vehicleId, guard = (onPress) => onPress }) => {
   const { data, error } = useStored(load);
   const { car, last } = data ?? {};
   const known = car && knownInWords(car.known, format);
-  const detail = last ? `Last on ${format.date(last.atMs)}` : data ? "None yet" : "…";
+  const isAsking = car?.largeCorrection?.isAgreed === false;
+  const lastOn = last ? `Last on ${format.date(last.atMs)}` : data ? "None yet" : "…";
+  const detail = isAsking ? "A correction waits for your answer" : lastOn;
   return (
     <>
       <Touchable
         aria-label={`Fill-ups: ${detail}`}
         onPress={guard(() => navigation.navigate("FillUps", { vehicleId }))}
       >
-        <InfoRow icon="gas-station" tone={last ? undefined : "secondary"} title="Fill-ups" detail={detail}>
+        <InfoRow
+          icon="gas-station"
+          tone={isAsking ? "warning" : last ? undefined : "secondary"}
+          title="Fill-ups"
+          detail={detail}
+        >
           <Icon name="chevron-right" tone="secondary" />
         </InfoRow>
       </Touchable>

@@ -1,6 +1,6 @@
 import { dot } from "../../utils/matrix.js";
 import { litresOf, rangeOf } from "../car/estimate.js";
-import { priceAt } from "../car/pump.js";
+import { priceAt } from "../car/prices.js";
 import { CAUSE_OWNERS } from "./measuring/causeRules.js";
 import { appraise, hasCauses } from "./standing.js";
 

@@ -1,7 +1,7 @@
 import { greatest, range, rollups, sum } from "d3-array";
 import { daysInWeek } from "date-fns/constants";
 import { dayOf, firstOfMonth, mondayOf } from "../../utils/calendar.js";
-import { priceAt } from "../car/pump.js";
+import { priceAt } from "../car/prices.js";
 import { splitLitres } from "./accountFor.js";
 import { DEAD_BAND, trendOf } from "./compareWithUsual.js";
 import { SHORTEST_CONSUMPTION_KM, appraise, hasCauses, isComparable, showsEstimates } from "./standing.js";

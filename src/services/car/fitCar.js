@@ -1,5 +1,5 @@
 import { SECONDS_PER_HOUR } from "../../constants/physics.js";
-import { addTo, invert, quadratic, scaled, times } from "../../utils/matrix.js";
+import { addTo, dot, invert, quadratic, scaled, times } from "../../utils/matrix.js";
 import { TRIP_SPREAD, sizeOver } from "./lessons.js";
 import { STRAIN_KW, TERM, TERM_NAMES } from "./terms.js";
 
@@ -90,16 +90,18 @@ export const fitCar = (typical, { tally, fit, trips }) => {
 
 /**
  * The fit after the pump has shown that driving with these `terms` takes `factor` times its litres, to within
- * `spread`. That settles the car's size for such driving, and leaves how the fuel divides as uncertain as it was.
+ * `spread`. That settles the car's size for such driving, and leaves how the fuel divides as uncertain as it was:
+ * with g = covariance × terms and v = terms·g, the covariance gains g·gᵀ × ((spread × litres)² − v) / v².
  */
-export const scaleFit = (fit, { terms, litres, factor, spread }) => {
+export const scaleFit = (fit, { terms, factor, spread }) => {
   const gain = times(fit.covariance, terms);
-  const variance = quadratic(fit.covariance, terms) + (spread * litres) ** 2;
+  const before = dot(terms, gain);
+  const after = (spread * dot(terms, fit.coefficients)) ** 2;
   return {
     ...fit,
     coefficients: scaled(fit.coefficients, factor),
     covariance: fit.covariance.map((row, i) =>
-      scaled(addTo([...row], gain, -gain[i] / variance), factor ** 2),
+      scaled(addTo([...row], gain, (gain[i] * (after - before)) / before ** 2), factor ** 2),
     ),
   };
 };

@@ -4,7 +4,8 @@ import { classCar } from "./classCar.js";
 import { RANGE_DEVIATIONS, spreadOf } from "./estimate.js";
 import { fitCar, scaleFit } from "./fitCar.js";
 import { readLessons } from "./lessons.js";
-import { pricesOf, readPump } from "./pump.js";
+import { readPrices } from "./prices.js";
+import { SUSPECT_VERDICTS, readPump } from "./pump.js";
 import { TYPICAL_KM, TYPICAL_TERMS } from "./typicalTrip.js";
 
 /** Less measured driving than this leaves the car as good as unknown. */
@@ -26,8 +27,7 @@ const nextLesson = (tally, tankCount) => {
   return tankCount < WELL_KNOWN.tanks ? "moreFillUps" : null;
 };
 
-const howKnown = (fit, tally, tanks) => {
-  const tankCount = tanks.filter(({ unused }) => !unused).length;
+const howKnown = (fit, tally, tankCount) => {
   const isTaught = tally.km >= LEAST_MEASURED_KM || tankCount > 0;
   const isKnown = tally.trips >= WELL_KNOWN.trips || tankCount >= WELL_KNOWN.tanks;
   return {
@@ -40,9 +40,9 @@ const howKnown = (fit, tally, tanks) => {
   };
 };
 
-/** Only tanks whose odometer can be believed count, and trips are spread over a week at least, for its weekend. */
+/** By the odometer, else by the trips. Those are spread over a week at least, for its weekend. */
 const yearlyKm = (tanks, trips) => {
-  const sound = tanks.filter(({ unused }) => !unused);
+  const sound = tanks.filter(({ km }) => km);
   const odometerMs = sum(sound, ({ fromMs, toMs }) => toMs - fromMs);
   if (odometerMs >= LEAST_SPAN.odometerMs) return (sum(sound, ({ km }) => km) * YEAR_MS) / odometerMs;
   const lastMs = trips[trips.length - 1]?.startedAt;
@@ -53,27 +53,38 @@ const yearlyKm = (tanks, trips) => {
   return (sum(recent, ({ sums }) => sums.km) * YEAR_MS) / drivenMs;
 };
 
+/** The `prices` and `doubts` of a car. An entry that is in doubt, or lies in a tank that is, prices nothing. */
+const priceFillUps = (fillUps, { pricePerL }, { tanks, doubts }) => {
+  const suspect = new Set(
+    tanks.flatMap(({ verdict, fillUpIds }) => (SUSPECT_VERDICTS.includes(verdict) ? fillUpIds : [])),
+  );
+  const { prices, odd } = readPrices(fillUps, pricePerL, ({ id }) => suspect.has(id) || doubts.has(id));
+  return { prices, doubts: Object.fromEntries([...odd.map((id) => [id, "price"]), ...doubts]) };
+};
+
 /**
- * The class's model, taught by the vehicle's `lessons` and put right by the pump. `fillUps` and `recent` trips
- * are oldest first. The trips reach back to `pumpFromMs(fillUps)`, and `RECENT_MS` from the latest.
+ * The class's model, taught by the vehicle's `lessons` and put right by the pump. `legs[i]` is the `Driving` between
+ * `fillUps[i − 1]` and `fillUps[i]`. They are oldest first, and so are the `recent` trips of the last `RECENT_MS`.
  * @returns {import("../shapes/car.js").Car}
  */
-export const learnCar = ({ vehicle, lessons = {}, fillUps = [], recent = [] }) => {
+export const learnCar = ({ vehicle, lessons = {}, fillUps = [], legs = [], recent = [] }) => {
   const typical = classCar(vehicle);
   const taught = readLessons(lessons);
-  const uncorrected = fitCar(typical, taught);
-  const { tanks, corrections, scaling } = readPump(fillUps, recent, uncorrected.coefficients);
-  let fit = uncorrected;
-  if (scaling) fit = scaleFit(uncorrected, scaling);
-  else if (Object.keys(corrections).length) fit = fitCar(typical, readLessons(lessons, corrections));
+  let fit = fitCar(typical, taught);
+  const pump = readPump({ fillUps, legs, tankL: vehicle.tankL, fit, teacher: taught.teacher });
+  const { tanks, corrections, largeCorrection, scaling } = pump;
+  const isCorrected = Object.keys(corrections).length > 0;
+  if (scaling) fit = scaleFit(fit, scaling);
+  else if (isCorrected) fit = fitCar(typical, readLessons(lessons, corrections));
+  const used = largeCorrection?.isAgreed === false ? [] : tanks.filter(({ isUsed }) => isUsed);
   return {
     ...fit,
     family: typical.family,
-    uncorrected: uncorrected.coefficients,
     corrections,
+    largeCorrection,
     tanks,
-    prices: pricesOf(fillUps, vehicle),
-    kmPerYear: yearlyKm(tanks, recent),
-    known: howKnown(fit, taught.tally, tanks),
+    ...priceFillUps(fillUps, vehicle, pump),
+    kmPerYear: yearlyKm(used, recent),
+    known: howKnown(fit, taught.tally, isCorrected ? used.filter(({ appLPer100 }) => appLPer100).length : 0),
   };
 };

@@ -1,3 +1,4 @@
+import { greatest } from "d3-array";
 import { addSquare, addTo, dot, emptyTriangle, fromTriangle, quadratic } from "../../utils/matrix.js";
 import { TERM_NAMES, noTerms } from "./terms.js";
 import { YARDSTICK } from "./yardstick.js";
@@ -65,13 +66,19 @@ const pool = (lessons, kind, corrections) => {
   return pooled;
 };
 
+/** The source that taught most. The last of a source's sums grows by about one with each trip. */
+const teacherOf = (lessons) => {
+  const names = Object.keys(lessons).filter((name) => name.startsWith("trips."));
+  return greatest(names, (name) => lessons[name].at(-1)).split(".")[1];
+};
+
 /** A vehicle's totals, unpacked. */
 export const readLessons = (lessons, corrections = {}) => {
   const tally = Object.fromEntries(TALLY_NAMES.map((name, i) => [name, lessons.tally?.[i] ?? 0]));
   tally.trips = Math.round(tally.trips);
   // Totals from which every trip has been taken again hold only rounding errors.
   const [fit, trips] = ["fit", "trips"].map((kind) => pool(tally.trips ? lessons : {}, kind, corrections));
-  return { tally, fit, trips };
+  return { tally, fit, trips, teacher: tally.trips ? teacherOf(lessons) : null };
 };
 
 /** A car's fuel over the `trips` that taught it, as a multiple of the yardstick's. */

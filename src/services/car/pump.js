@@ -1,85 +1,145 @@
-import { bisector, sum } from "d3-array";
-import { addTo } from "../../utils/matrix.js";
-import { median } from "../../utils/median.js";
-import { litresOf } from "./estimate.js";
-import { ESTIMATE, FORGOTTEN_FACTOR, cutTanks, judgeTanks, tanksBySource } from "./tanks.js";
-import { noTerms } from "./terms.js";
+import { greatest, sum } from "d3-array";
+import { addTo, dot, quadratic } from "../../utils/matrix.js";
+import { RANGE_DEVIATIONS, litresOf } from "./estimate.js";
+import { readStops } from "./stops.js";
+import { modelTanks } from "./tankEvidence.js";
+import { ESTIMATE, cutTanks } from "./tanks.js";
+import { SURE, foresee, weighEvidence } from "./weighEvidence.js";
 
 /** Enough to outvote a mistake, and few enough to follow a sensor that drifts. */
 const JUDGED_TANKS = 8;
-/** What one tank's ratio is off by: the level at which the pump stops, and the driving that was not recorded. */
-const TANK_SPREAD = 0.05;
+/** A tank is worth this much of the next one. */
+const AGEING = 0.9;
+/** How far the car may have changed since a tank that is too old to be judged with the others. */
+const DRIFT_SPREAD = 0.1;
+/** A tank speaks for each source that gave this much of its fuel. */
+const SOURCE_SHARE = 0.25;
+/** A source is corrected once its tanks leave no more than this of the variance that there was without them. */
+const MOST_VARIANCE_LEFT = 0.5;
+/** An odometer in the other unit looks just like a sensor that is this far out, or further. */
+const LARGE_CORRECTION = 4 / 3;
 
-const judgedFillUps = (fillUps) => {
-  const fulls = fillUps.filter(({ full }) => full).slice(-JUDGED_TANKS - 1);
-  return fulls.length > 1 ? fillUps.slice(fillUps.indexOf(fulls[0])) : [];
+/** The latest tanks, and those that tell most. So tanks with nothing recorded push out none that had. */
+const chooseTanks = (tanks) => {
+  const worth = tanks.map(({ km, driving }, i) => ({
+    i,
+    worth: Math.min(1, driving.km / (km ?? 2 * driving.km) || 0) * AGEING ** (tanks.length - i),
+  }));
+  const telling = worth.filter(({ worth }) => worth > 0).sort((a, b) => b.worth - a.worth);
+  const chosen = new Set(telling.slice(0, JUDGED_TANKS).map(({ i }) => i));
+  return tanks.filter((_, i) => chosen.has(i) || i >= tanks.length - JUDGED_TANKS);
 };
 
-/** From when on the pump needs the vehicle's trips, or null if it needs none. */
-export const pumpFromMs = (fillUps) => judgedFillUps(fillUps)[0]?.atMs ?? null;
+const speaksFor = ({ shares }, source) => shares[source] >= SOURCE_SHARE;
 
-/** factor = Σ pump litres / Σ (pump litres / ratio), so each tank counts by its size. */
-const factorOf = (tanks) =>
-  sum(tanks, ({ litres }) => litres) / sum(tanks, ({ litres, ratio }) => litres / ratio);
-
-/** The latest tanks, the `corrections` that they agree on, and in `scaling` what they say of the model. */
-export const readPump = (fillUps, trips, uncorrected) => {
-  const tanks = cutTanks(judgedFillUps(fillUps), trips, uncorrected);
-  const bySource = tanksBySource(tanks);
-  const corrections = Object.fromEntries(bySource.map(([source, own]) => [source, factorOf(own)]));
-  const estimated = new Map(bySource).get(ESTIMATE);
-  const terms = estimated?.reduce((total, tank) => addTo(total, tank.estimatedTerms), noTerms());
-  return {
-    tanks: judgeTanks(tanks, (tank) => bySource.some(([, own]) => own.includes(tank))),
-    corrections,
-    scaling: estimated && {
-      terms,
-      litres: litresOf({ coefficients: uncorrected }, terms),
-      factor: corrections[ESTIMATE],
-      spread: TANK_SPREAD / Math.sqrt(estimated.length),
-    },
-  };
-};
-
-/** A slipped or dropped digit puts a price out by more than this factor, and no station does. */
-const PRICE_AGREEMENT = 2;
-/** A price is held against so many before it and after it. */
-const PRICE_NEIGHBOURS = 2;
+/** For each of the model's sources, `isSettled` if some tank is sound, and its `factor` and `spread` if they tell enough. */
+const correctSources = (model, evidence, { stands, chanceOf, spreadOf }) =>
+  model.sources.map((_, source) => {
+    const speakers = evidence.flatMap((piece, i) => (speaksFor(piece, source) ? i : []));
+    const believed = speakers.filter((i) => stands.isSound[i]);
+    if (!believed.length || chanceOf(speakers) < SURE) return { isSettled: false };
+    const none = model.sources.map(() => 0);
+    const theirs = model.loadsOf(believed.reduce((total, i) => addTo(total, evidence[i].shares), [...none]));
+    const varianceLeft = quadratic(stands.covariance, theirs) / quadratic(stands.prior, theirs);
+    if (varianceLeft > MOST_VARIANCE_LEFT) return { isSettled: true };
+    const own = model.loadsOf(none.map((_, i) => Number(i === source)));
+    return {
+      isSettled: true,
+      factor: Math.exp(dot(own, stands.mean)),
+      spread: spreadOf(own, RANGE_DEVIATIONS),
+    };
+  });
 
 const factorBetween = (a, b) => Math.max(a / b, b / a);
 
-export const pricesAgree = (a, b) => factorBetween(a, b) <= PRICE_AGREEMENT;
-
-/**
- * The prices paid, oldest first. Of several, each needs a neighbour or the one typed for the vehicle to agree with
- * it. With none, the typed one holds for all time.
- */
-export const pricesOf = (fillUps, { pricePerL }) => {
-  const typed = pricePerL ? [{ atMs: 0, perL: pricePerL }] : [];
-  const paid = fillUps
-    .filter(({ cost, litres }) => cost > 0 && litres > 0)
-    .map(({ atMs, cost, litres }) => ({ atMs, perL: cost / litres }));
-  const believed = paid.filter((price, i) => {
-    const near = paid.slice(Math.max(0, i - PRICE_NEIGHBOURS), i + PRICE_NEIGHBOURS + 1).concat(typed);
-    return paid.length === 1 || near.some((other) => other !== price && pricesAgree(other.perL, price.perL));
-  });
-  return believed.length ? believed : typed;
+/** @returns {import("../shapes/car.js").Car["largeCorrection"]} */
+const findLarge = (corrections, fillUps, teacher) => {
+  const measured = Object.entries(corrections).filter(([source]) => source !== ESTIMATE || teacher);
+  const [, factor = 1] = greatest(measured, ([, factor]) => factorBetween(factor, 1)) ?? [];
+  if (factorBetween(factor, 1) <= LARGE_CORRECTION) return null;
+  const agreed = fillUps.find(
+    ({ agreedFactor }) => agreedFactor && factorBetween(factor, agreedFactor) <= LARGE_CORRECTION,
+  );
+  return { factor, isAgreed: Boolean(agreed), fillUpId: (agreed ?? fillUps[fillUps.length - 1]).id };
 };
 
-const paidBy = bisector((price) => price.atMs).right;
+/** @returns {import("../shapes/car.js").Tank["verdict"]} */
+const verdictOn = ({ km, driving }, { isBelieved, isSure, sources }) => {
+  const counts = isBelieved && sources.some(({ factor }) => factor);
+  if (driving.waitingKm && !(counts && isSure)) return "waiting";
+  if (km === null) return counts ? "counts" : "noOdometer";
+  if (!sources.length) return "tooShort";
+  if (isBelieved && isSure) return counts ? "counts" : "tooLittleRecorded";
+  if (!sources.some(({ isSettled }) => isSettled)) return "implausible";
+  return isBelieved ? "disputed" : "disagrees";
+};
 
-/** The price at the last fill-up before a moment, else at the first after it. Null with no price. */
-export const priceAt = ({ prices }, atMs) => prices[Math.max(0, paidBy(prices, atMs) - 1)]?.perL ?? null;
+/** The verdicts that suggest a missed or mistyped fill-up. */
+export const SUSPECT_VERDICTS = ["implausible", "disputed", "disagrees"];
+
+/** @returns {import("../shapes/car.js").Tank} */
+const describe = (tank, fit, judgement) => {
+  const { fillUpIds, fromMs, toMs, km, litres, driving } = tank;
+  const appL = litresOf(fit, driving.terms) + sum(Object.values(driving.measuredL));
+  const verdict = verdictOn(tank, judgement);
+  return {
+    ...{ fillUpIds, fromMs, toMs, km, litres, verdict },
+    pumpLPer100: km && (100 * litres) / km,
+    appLPer100: driving.km ? (100 * appL) / driving.km : null,
+    recordedShare: km && (driving.km + driving.waitingKm) / km,
+    isUsed: judgement.isFitted && judgement.isBelieved && verdict !== "implausible",
+  };
+};
 
 /**
- * The latest tanks' consumption at the pump, without those that look missed or mistyped. Null with none. A tank
- * with too little recorded can only be held against the others.
+ * What the fill-ups say of a car whose model, before any correction, is `fit`: the `tanks`, `doubts`, `corrections`
+ * and `largeCorrection` of a `Car`, and in `scaling` what `scaleFit` needs if estimates are corrected.
  */
-export const pumpConsumption = ({ tanks }) => {
-  const candidates = tanks.filter(({ unused }) => !unused || unused === "tooLittleRecorded");
-  const typical = median(candidates, ({ pumpLPer100 }) => pumpLPer100);
-  const sound = candidates.filter(
-    ({ unused, pumpLPer100 }) => !unused || factorBetween(pumpLPer100, typical) < FORGOTTEN_FACTOR,
+export const readPump = ({ fillUps, legs, tankL, fit, teacher }) => {
+  const { stops, doubts } = readStops(fillUps, legs);
+  const tanks = cutTanks(stops, tankL);
+  if (!tanks.length) return { tanks, doubts, corrections: {}, largeCorrection: null };
+
+  const chosen = chooseTanks(tanks);
+  const model = modelTanks(tanks, chosen, { fit, teacher });
+  const pieces = new Map(tanks.map((tank) => [tank, model.evidenceOf(tank)]));
+  const evidence = chosen.flatMap((tank) => pieces.get(tank) ?? []);
+  const weighed = weighEvidence(model.unknowns, evidence);
+  const bySource = correctSources(model, evidence, weighed);
+
+  const judge = (piece) => {
+    if (!piece) return { isFitted: false, isBelieved: false, sources: [] };
+    const sources = bySource.filter((_, source) => speaksFor(piece, source));
+    const i = evidence.indexOf(piece);
+    if (i >= 0)
+      return {
+        isFitted: true,
+        isBelieved: weighed.stands.isSound[i],
+        isSure: weighed.chanceOf([i]) >= SURE,
+        sources,
+      };
+    const { sound, wrong } = foresee(weighed.stands, {
+      ...piece,
+      variance: piece.variance + DRIFT_SPREAD ** 2,
+    });
+    return { isFitted: false, isBelieved: sound > wrong, isSure: true, sources };
+  };
+  const corrections = Object.fromEntries(
+    bySource.flatMap(({ factor }, i) => (factor ? [[model.sources[i], factor]] : [])),
   );
-  return sound.length ? (100 * sum(sound, ({ litres }) => litres)) / sum(sound, ({ km }) => km) : null;
+  const largeCorrection = findLarge(corrections, fillUps, teacher);
+  const applied = largeCorrection?.isAgreed === false ? {} : corrections;
+  return {
+    tanks: tanks.map((tank) => describe(tank, fit, judge(pieces.get(tank)))),
+    doubts,
+    corrections: applied,
+    largeCorrection,
+    scaling: applied[ESTIMATE] && { ...bySource[0], terms: model.estimatedTerms },
+  };
+};
+
+/** The consumption at the pump over the tanks that are used, or null with none. */
+export const pumpConsumption = ({ tanks }) => {
+  const used = tanks.filter(({ isUsed, km }) => isUsed && km);
+  return used.length ? (100 * sum(used, ({ litres }) => litres)) / sum(used, ({ km }) => km) : null;
 };

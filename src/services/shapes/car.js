@@ -2,12 +2,15 @@
  * @typedef {object} Car All that is known of one vehicle's fuel use. `learnCar` makes it.
  * @property {"petrol" | "diesel" | "hybrid"} family
  * @property {number[]} coefficients Litres for each of the model's terms, true to the pump.
- * @property {number[]} uncorrected The same before the pump had its say.
  * @property {number[][]} covariance Of the coefficients.
  * @property {number} tripSpread How far one trip strays from the model, as a standard deviation of its logarithm.
  * @property {Object<string, number>} corrections The pump's factor by fuel source, and for `estimate`.
  * A source that no tank has corrected is absent.
- * @property {Tank[]} tanks Those that the corrections were judged on, oldest first.
+ * @property {{ factor: number, isAgreed: boolean, fillUpId: string } | null} largeCorrection One so large that it
+ * needs the driver's word, which is kept on that fill-up. Until it is agreed, `corrections` is empty.
+ * @property {Tank[]} tanks Oldest first.
+ * @property {Object<string, "twice" | "odometer" | "price">} doubts By fill-up id: it repeats another and is left out,
+ * or its reading or its price is.
  * @property {{ atMs: number, perL: number }[]} prices Oldest first.
  * @property {number | null} kmPerYear By the odometer, else by the recent trips.
  * @property {Known} known
@@ -25,22 +28,28 @@
  */
 
 /**
- * @typedef {object} Tank From one full fill-up to the next, partial ones included.
- * @property {string} fillUpId The full fill-up that ends it.
+ * @typedef {object} Tank From one full fill-up to the next, partial ones included, or a long run of partial ones.
+ * @property {string[]} fillUpIds Those whose fuel it holds. The last ends it.
  * @property {number} fromMs
  * @property {number} toMs
- * @property {number} km By the odometer.
+ * @property {number | null} km By the odometer.
  * @property {number} litres
  * @property {number | null} pumpLPer100
  * @property {number | null} appLPer100 Of its recorded trips, before any correction. Null with none.
- * @property {number} recordedShare Of `km`.
- * @property {string[]} sources The fuel sources, or "estimate", behind a good part of the app's figure.
- * @property {number | null} ratio The pump's fuel over the app's.
- * @property {number[]} estimatedTerms Of its driving that had no measured fuel.
- * @property {"tooShort" | "tooLittleRecorded" | "odometer" | "implausible" | "disagrees" | null} unused
- * Why it corrects nothing. "odometer": more was recorded than the odometer shows. "implausible": too far from the
- * app's figure for any sensor. "disagrees": too far from the other tanks. The last two suggest a missing or
- * mistyped fill-up.
+ * @property {number | null} recordedShare Of `km`.
+ * @property {boolean} isUsed It is among the tanks that were fitted, and is believed.
+ * @property {"counts" | "tooShort" | "tooLittleRecorded" | "noOdometer" | "waiting" | "implausible" | "disputed" |
+ * "disagrees"} verdict "waiting": its trips' reports are being made again. The last three suggest a missed or
+ * mistyped fill-up. "implausible": it is far from the app's figure, and no other tank settles it. "disputed": it
+ * stands, though others disagree. "disagrees": others stand against it.
+ */
+
+/**
+ * @typedef {object} Driving Recorded trips, or parts of them, added up before any correction.
+ * @property {number} km
+ * @property {number} waitingKm Of further trips, whose reports wait to be made again.
+ * @property {Object<string, number>} measuredL By fuel source.
+ * @property {import("./analysis.js").Terms} terms Of what had no measured fuel.
  */
 
 export {};

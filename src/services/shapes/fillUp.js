@@ -13,4 +13,12 @@
  * @property {number | null} agreedFactor A large correction of a sensor that the driver agreed to at this fill-up.
  */
 
+/**
+ * @typedef {object} FillUpRow A fill-up, and what the car makes of it.
+ * @property {FillUp} fillUp
+ * @property {import("./car.js").Tank | null} tank The one that it ends.
+ * @property {boolean} isInTank Its fuel counts in a tank.
+ * @property {"twice" | "odometer" | "price" | null} doubt
+ */
+
 export const FOLLOWS = ["missed", "newOdometer"];

@@ -1,3 +1,4 @@
+import { readCarStamp, readLegs } from "./drivingTotals.js";
 import { requireIntact } from "./repair/damage.js";
 import { insertRow, pick, updateRow } from "./sql.js";
 
@@ -27,6 +28,19 @@ export const createFillUpRepository = (connection, { newId }) => ({
 
   /** Those of every vehicle. */
   list: () => connection.run((db) => readFillUps(db, "true", [])),
+
+  /** For each of a vehicle's `fillUps`, oldest first, the driving that was recorded since the one before. */
+  legs: (vehicleId, fillUps, options) =>
+    connection.run((db) =>
+      readLegs(
+        db,
+        vehicleId,
+        fillUps.map(({ atMs }) => atMs),
+        options,
+      ),
+    ),
+
+  carStamp: (vehicleId) => connection.run((db) => readCarStamp(db, vehicleId)),
 
   /** Takes a fill-up without an id, and gives it with one. */
   add: async (fields) => {

@@ -1,37 +1,43 @@
 import { RECENT_MS, learnCar } from "../car/learnCar.js";
-import { pumpFromMs } from "../car/pump.js";
 
-/** For each storage, the promise of each vehicle's car. */
+/** For each storage, `{ stamp, car }` by vehicle, where `car` is a promise. */
 const caches = new WeakMap();
 
-const cacheOf = (storage) => {
-  if (!caches.has(storage)) caches.set(storage, { changeCount: null, cars: null });
-  const cache = caches.get(storage);
-  const changeCount = storage.connection.countChanges();
-  if (cache.changeCount !== changeCount) Object.assign(cache, { changeCount, cars: new Map() });
-  return cache.cars;
+/** The latest trip is the one that a list begins with, so one that is dated in the future is left out. */
+const readRecent = async (storage, vehicleId) => {
+  const [latest] = await storage.trips.page({ vehicleId, limit: 1 });
+  if (!latest) return [];
+  const { startedAt } = latest;
+  return storage.trips.between({ vehicleId, fromMs: startedAt - RECENT_MS, toMs: startedAt + 1 });
 };
 
-const readCar = async (storage, vehicleId) => {
+/** The car as it is stored, or as it would be with `draft` for its fill-ups. Null if the vehicle is gone. */
+export const readCar = async (storage, vehicleId, draft) => {
   const vehicle = await storage.vehicles.get(vehicleId);
   if (!vehicle) return null;
-  const fillUps = await storage.fillUps.ofVehicle(vehicleId);
-  const [latest] = await storage.trips.page({ vehicleId, limit: 1 });
-  const fromMs = Math.min((latest?.startedAt ?? 0) - RECENT_MS, pumpFromMs(fillUps) ?? Infinity);
-  const recent = await storage.trips.between({ vehicleId, fromMs });
-  return learnCar({ vehicle, lessons: await storage.reports.readLessons(vehicleId), fillUps, recent });
+  const fillUps = draft ?? (await storage.fillUps.ofVehicle(vehicleId));
+  return learnCar({
+    vehicle,
+    fillUps,
+    legs: await storage.fillUps.legs(vehicleId, fillUps, { isDraft: Boolean(draft) }),
+    lessons: await storage.reports.readLessons(vehicleId),
+    recent: await readRecent(storage, vehicleId),
+  });
 };
 
 /**
- * What is known of a vehicle's fuel use, or null if it is gone. It is worked out once after each change to storage.
+ * What is known of a vehicle's fuel use, or null if it is gone. It is worked out again only when the vehicle, its
+ * fill-ups or its trips' figures have changed.
  * @returns {Promise<import("../shapes/car.js").Car | null>}
  */
-export const loadCar = (storage, vehicleId) => {
-  const cars = cacheOf(storage);
-  if (!cars.has(vehicleId)) {
-    const reading = readCar(storage, vehicleId);
-    cars.set(vehicleId, reading);
-    reading.catch(() => cars.delete(vehicleId));
+export const loadCar = async (storage, vehicleId) => {
+  if (!caches.has(storage)) caches.set(storage, new Map());
+  const cars = caches.get(storage);
+  const stamp = await storage.fillUps.carStamp(vehicleId);
+  if (stamp === null || cars.get(vehicleId)?.stamp !== stamp) {
+    const car = readCar(storage, vehicleId);
+    cars.set(vehicleId, { stamp, car });
+    car.catch(() => cars.delete(vehicleId));
   }
-  return cars.get(vehicleId);
+  return cars.get(vehicleId).car;
 };

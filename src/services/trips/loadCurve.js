@@ -1,5 +1,5 @@
 import { steadyCurve } from "../analysis/steady/steadyCurve.js";
-import { priceAt } from "../car/pump.js";
+import { priceAt } from "../car/prices.js";
 import { loadCar } from "./loadCar.js";
 
 /**

@@ -1,5 +1,7 @@
+import { UNIT_WORDS } from "../../utils/units.js";
 import { wholePercent } from "../analysis/findings/amounts.js";
-import { pricesAgree } from "../car/pump.js";
+import { pricesAgree } from "../car/prices.js";
+import { SUSPECT_VERDICTS } from "../car/pump.js";
 import { ESTIMATE } from "../car/tanks.js";
 import { paragraph } from "./amounts.js";
 
@@ -36,6 +38,7 @@ const FIGURES_FROM = {
   engine: "The engine's own figures",
   airflow: "Figures from the air flow",
   pressure: "Figures from the air pressure",
+  otherApp: "Figures from another app's log",
   [ESTIMATE]: "Estimates",
 };
 
@@ -47,8 +50,18 @@ const correctionInWords = (figures, share, format) => {
     : `${figures} are lowered by ${size} to match the pump.`;
 };
 
+const largeInWords = ({ factor }, format) => {
+  const size = format.percent(Math.abs(wholePercent(factor - 1)));
+  const [distance, fuel] = [format.distance, format.fuel].map(({ unit }) => UNIT_WORDS[unit].name);
+  return paragraph(
+    `Your fill-ups would ${factor > 1 ? "raise" : "lower"} the app's figures by ${size}, which is more than a sensor is usually out.`,
+    `Did you enter them in ${distance} and ${fuel}?`,
+  );
+};
+
 /** What the fill-ups do to the car's figures. Their sources are told apart only where they are corrected apart. */
-export const correctionsInWords = ({ corrections, tanks }, format) => {
+export const correctionsInWords = ({ corrections, largeCorrection, tanks }, format) => {
+  if (largeCorrection?.isAgreed === false) return largeInWords(largeCorrection, format);
   const shares = Object.entries(corrections).map(([source, factor]) => [source, wholePercent(factor - 1)]);
   if (shares.length > 1 && shares.every(([, share]) => share === shares[0][1]))
     return correctionInWords("The app's figures", shares[0][1], format);
@@ -61,29 +74,70 @@ export const correctionsInWords = ({ corrections, tanks }, format) => {
     : "Record your trips and fill the tank to the top. From the second full fill-up on, the pump corrects the app's figures.";
 };
 
-const CHECK_ENTRIES = "Was a fill-up missed or mistyped?";
-const UNUSED = {
+const VERDICTS = {
   tooShort: "Too little fuel or distance to correct anything.",
-  tooLittleRecorded: "Too little of this tank was recorded to correct anything.",
-  odometer:
-    "More was recorded than the odometer shows, so it corrects nothing. Check the readings and dates.",
-  implausible: `Too far from the app's figure, so it corrects nothing. ${CHECK_ENTRIES}`,
-  disagrees: `It disagrees with the other tanks, so it corrects nothing. ${CHECK_ENTRIES}`,
+  tooLittleRecorded: "Too little has been recorded so far to correct the app's figures.",
+  noOdometer: "With no odometer reading at each end, this tank corrects nothing.",
+  waiting: "Its trips' reports are being brought up to date.",
+  implausible: "It is far from the app's figure, so it waits for another tank to agree.",
+  disputed: "The tanks disagree. This one stands until more of them settle it.",
+  disagrees: "It disagrees with the other tanks, so it corrects nothing.",
+};
+const DOUBTS = {
+  twice: "It repeats the fill-up before, so it is left out. Delete it, or open it and save it as right.",
+  odometer: "Its odometer reading does not fit the other fill-ups or the trips, so that is left out.",
+  price: "Its price is far from the others, so it prices no trip. Check the amount and the total.",
+};
+
+const withoutTank = ({ fillUp: { full, follows }, isInTank }) => {
+  if (isInTank) return "It counts towards the next tank.";
+  if (!full) return "A partial fill-up counts towards the next full one, or in a long run of partial ones.";
+  return follows === "missed"
+    ? "One was missed before it, so a new tank starts here."
+    : "A tank starts here.";
+};
+
+const isSuspect = (tank) => SUSPECT_VERDICTS.includes(tank?.verdict);
+
+/**
+ * What a row of the list has to say, each `{ text, isWarning }`. A tank that counts says nothing.
+ * @param {import("../shapes/fillUp.js").FillUpRow} row
+ */
+export const notesOn = (row) => {
+  const { fillUp, tank, doubt } = row;
+  const isWarning = isSuspect(tank) && !fillUp.confirmed;
+  const ofTank = tank ? VERDICTS[tank.verdict] : !doubt && withoutTank(row);
+  return [
+    { text: DOUBTS[doubt], isWarning: !fillUp.confirmed },
+    { text: ofTank && paragraph(ofTank, isWarning && "Was a fill-up missed or mistyped?"), isWarning },
+  ].filter(({ text }) => text);
+};
+
+const QUESTIONS = {
+  twice: () => "The fill-up before has the same amount. Is this one entered twice?",
+  odometer: ({ fillUp, before }, { odometer, date }) =>
+    paragraph(
+      `${odometer(fillUp.odometerKm)} does not fit the other fill-ups or the recorded trips.`,
+      before && `On ${date(before.atMs)} the odometer read ${odometer(before.odometerKm)}.`,
+    ),
+  tripMeter: ({ fillUp }, { odometer }) =>
+    `${odometer(fillUp.odometerKm)} looks like the trip meter. The app needs the odometer's total.`,
+  price: ({ fillUp }, { price }) =>
+    `${price(fillUp.cost / fillUp.litres)} is far from the other prices. If you paid in another currency, leave the total empty.`,
+  firstPrice: ({ fillUp }, { price }) =>
+    `That comes to ${price(fillUp.cost / fillUp.litres)}. Enter the total that you paid, not the price on the sign.`,
+  tank: ({ tank }, { fuel, odometer, consumption }) =>
+    `${fuel(tank.litres)} over ${odometer(tank.km)} is ${consumption(tank.pumpLPer100)}, which is unusual for this car. Did you miss a fill-up?`,
 };
 
 /**
- * Why a fill-up corrects nothing, or null if it ends a tank that does.
- * @param {{ fillUp: import("../shapes/fillUp.js").FillUp, tank: import("../shapes/car.js").Tank | null }} row
+ * What to ask before the fill-up of this `row` is saved. `before` is the one with the last reading, and `doubts` are
+ * the form's own.
  */
-export const whyNoCorrection = ({ fillUp, tank }) => {
-  if (tank) return UNUSED[tank.unused] ?? null;
-  return fillUp.full
-    ? "The first full fill-up starts the first tank."
-    : "A partial fill-up counts towards the next full one.";
-};
-
-export const ODD_PRICE =
-  "Its price is far from the others, so it prices no trip. Check the amount and the total.";
+export const questionsAbout = (row, { before, doubts }, format) =>
+  [...doubts, row.doubt, isSuspect(row.tank) && "tank"]
+    .filter(Boolean)
+    .map((kind) => QUESTIONS[kind]({ ...row, before }, format));
 
 /** Under the total as it is typed. `lastPerL` is the price that was paid before, if any. */
 export const priceHint = (perL, lastPerL, format) => {
@@ -98,7 +152,7 @@ export const fillUpInBrief = ({ litres, cost, odometerKm }, format) =>
   [
     format.fuel(litres),
     cost && `${format.money.exact(cost)} (${format.price(cost / litres)})`,
-    format.odometer(odometerKm),
+    odometerKm !== null && format.odometer(odometerKm),
   ]
     .filter(Boolean)
     .join(" · ");

@@ -2,6 +2,22 @@ import { PAD } from "../sql.js";
 
 const KEPT = "vehicleId, id, atMs, litres, odometerKm, full, cost";
 
+/** A trigger that forgets what was worked out over the time, `from` one column `to` another, of a row that changes. */
+const forgetting = (table, event, [from, to]) => {
+  const rows = { INSERT: ["new"], DELETE: ["old"] }[event] ?? ["old", "new"];
+  const forget = (row) => `
+    DELETE FROM carStamps WHERE vehicleId = ${row}.vehicleId;
+    DELETE FROM drivingTotals WHERE vehicleId = ${row}.vehicleId AND toMs >= ${row}.${from} AND fromMs <= ${row}.${to};`;
+  return `CREATE TRIGGER carsFollow_${table}_${event.split(" ")[0]} AFTER ${event} ON ${table}
+    BEGIN ${rows.map(forget).join("")} END`;
+};
+const TRIP_EVENTS = [
+  "INSERT",
+  "DELETE",
+  "UPDATE OF vehicleId, state, startedAt, endedAt, analysisVersion, failedVersion",
+];
+const FILL_UP_EVENTS = ["INSERT", "DELETE", "UPDATE"];
+
 // The table is made again, since SQLite cannot drop the odometer's NOT NULL.
 export const FILL_UP_MARKS = `
   CREATE TABLE newFillUps (
@@ -20,4 +36,25 @@ export const FILL_UP_MARKS = `
   INSERT INTO newFillUps (${KEPT}) SELECT ${KEPT} FROM fillUps ORDER BY rowid;
   DROP TABLE fillUps;
   ALTER TABLE newFillUps RENAME TO fillUps;
-  CREATE INDEX fillUpsByVehicle ON fillUps (vehicleId)`;
+  CREATE INDEX fillUpsByVehicle ON fillUps (vehicleId);
+
+  -- What a vehicle recorded from one moment to another, added up.
+  CREATE TABLE drivingTotals (
+    vehicleId TEXT NOT NULL REFERENCES vehicles (id) ON DELETE CASCADE,
+    analysisVersion INTEGER NOT NULL,
+    ${PAD},
+    fromMs INTEGER NOT NULL,
+    toMs INTEGER NOT NULL,
+    json TEXT NOT NULL
+  );
+
+  -- A random number, which goes when anything changes that the vehicle's car is learned from.
+  CREATE TABLE carStamps (
+    vehicleId TEXT NOT NULL UNIQUE REFERENCES vehicles (id) ON DELETE CASCADE,
+    stamp INTEGER NOT NULL
+  );
+  CREATE TRIGGER carsFollow_vehicles_UPDATE AFTER UPDATE ON vehicles BEGIN
+    DELETE FROM carStamps WHERE vehicleId = old.id;
+  END;
+  ${TRIP_EVENTS.map((event) => forgetting("trips", event, ["startedAt", "endedAt"])).join(";")};
+  ${FILL_UP_EVENTS.map((event) => forgetting("fillUps", event, ["atMs", "atMs"])).join(";")}`;

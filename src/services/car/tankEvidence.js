@@ -1,0 +1,98 @@
+import { sum } from "d3-array";
+import { addTo, quadratic, scaled } from "../../utils/matrix.js";
+import { addDriving, noDriving } from "./driving.js";
+import { litresOf } from "./estimate.js";
+import { ESTIMATE } from "./tanks.js";
+import { TYPICAL_KM, TYPICAL_TERMS } from "./typicalTrip.js";
+
+// What a tank says. The unknowns are the logarithm θ of each source's correction, and δ, by which the driving that
+// was not recorded is thirstier than the driving that was. With shares w of the app's litres, and u unrecorded:
+//
+//   ln(pump litres / app litres) = Σ w·θ + u²·δ + noise
+//
+// A few forgotten trips are like the others, and only a small recorded part is a selection, hence the square.
+// A tank with nothing recorded has u = 1, and so says what the car uses on average.
+
+/** How far a source is from the pump in one `car`, and from that in one `tank`. */
+const SENSOR_SPREADS = { car: 0.12, tank: 0.025 };
+const MODEL_SPREADS = { car: 0.2, tank: 0.045 };
+const spreadsOf = (source) => (["engine", "airflow"].includes(source) ? SENSOR_SPREADS : MODEL_SPREADS);
+/** θ of a car that is known by its class alone. Real cars burn more than on a test bench. */
+const OF_CLASS = { mean: 0.2, spread: 0.22 };
+
+/** The spread of δ for a `car` and in one `tank`, and how far the typical trip is from a driver's own. */
+const UNRECORDED_SPREADS = { car: 0.1, tank: 0.08, typical: 0.25 };
+/** The typical trip counts as so much recorded driving. */
+const TYPICAL_WORTH_KM = 30;
+/** With no odometer all driving counts as recorded, and is trusted as if this share were not. */
+const UNREAD_SHARE = 0.6;
+/** A tank whose level leaves more of it open than this tells nothing. */
+const MOST_LEVEL_SHARE = 0.12;
+
+/** Forgetting only ever lowers the pump's figure: a full fill-up halves it, and a partial one takes a part. */
+const FORGOTTEN = [
+  { chance: 0.05, shift: -Math.LN2, spread: 0.2 },
+  { chance: 0.04, shift: -0.3, spread: 0.18 },
+];
+/** Where a reading is lacking, nothing shows forgotten trips, or a fill-up whose date put it in the wrong tank. */
+const SURPLUS = { chance: 0.3, shift: 0.45, spread: 0.35 };
+/** A reading that is too high shows as unrecorded driving that burnt nothing. */
+const highReading = (unrecorded) => ({ chance: 0.03, shift: Math.log(1 - unrecorded), spread: 0 });
+
+const mistakesIn = ({ km, mayHoldMisdated, isConfirmed }, unrecorded) => {
+  if (km === null || mayHoldMisdated) return [...FORGOTTEN, SURPLUS];
+  return isConfirmed ? [] : [...FORGOTTEN, highReading(unrecorded)];
+};
+
+/**
+ * The `unknowns` of a car, and `evidenceOf(tank)`, which is null for one that tells nothing. The `latest` of its
+ * `tanks` give its usual driving. `fit` is its model before any correction, and `teacher` the source that taught it most, if any.
+ */
+export const modelTanks = (tanks, latest, { fit, teacher }) => {
+  const typical = { ...noDriving(), km: TYPICAL_KM, terms: TYPICAL_TERMS };
+  const usual = addDriving(noDriving(), typical, TYPICAL_WORTH_KM / TYPICAL_KM);
+  for (const { driving } of latest) addDriving(usual, driving);
+  const measured = tanks.flatMap(({ driving }) => Object.keys(driving.measuredL));
+  const sources = [...new Set([ESTIMATE, teacher ?? ESTIMATE, ...measured])];
+  const litresBySource = ({ measuredL, terms }) =>
+    sources.map((source) => (source === ESTIMATE ? litresOf(fit, terms) : (measuredL[source] ?? 0)));
+  const usualL = litresBySource(usual);
+
+  /** An estimate shares the error of the source that taught the model. */
+  const loadsOf = (shares, unrecorded = 0) => [
+    ...shares.map((share, i) => share + (sources[i] === teacher ? shares[0] : 0)),
+    unrecorded,
+  ];
+
+  const evidenceOf = (tank) => {
+    const { km, litres, levelL, driving } = tank;
+    // Unrecorded driving is far likelier than measured fuel that is wrong, so only an odometer can show the latter.
+    if (km === null && (sources.length > 1 || driving.waitingKm)) return null;
+    const unrecorded = km === null ? 0 : 1 - driving.km / km;
+    const own = litresBySource(driving);
+    const parts =
+      unrecorded > 0 ? addTo(own, usualL, (unrecorded * km) / usual.km) : scaled(own, 1 / (1 - unrecorded));
+    const appL = sum(parts);
+    const levelShare = levelL / Math.max(litres, appL);
+    if (!appL || levelShare > MOST_LEVEL_SHARE) return null;
+    const shares = scaled(parts, 1 / appL);
+    const open = km === null ? UNREAD_SHARE : Math.max(0, unrecorded);
+    const tankSpread = sum(shares, (share, i) => share * spreadsOf(sources[i]).tank);
+    return {
+      shares,
+      loads: loadsOf(shares, open ** 2),
+      value: Math.log(litres / appL),
+      variance: levelShare ** 2 + tankSpread ** 2 + (open * UNRECORDED_SPREADS.tank) ** 2,
+      mistakes: mistakesIn(tank, unrecorded),
+    };
+  };
+
+  const modelSpread = Math.sqrt(quadratic(fit.covariance, TYPICAL_TERMS)) / litresOf(fit, TYPICAL_TERMS);
+  const typicalVariance = (UNRECORDED_SPREADS.typical ** 2 * TYPICAL_WORTH_KM) / usual.km;
+  const unknowns = [
+    teacher ? { mean: 0, spread: modelSpread } : OF_CLASS,
+    ...sources.slice(1).map((source) => ({ mean: 0, spread: spreadsOf(source).car })),
+    { mean: 0, spread: Math.sqrt(UNRECORDED_SPREADS.car ** 2 + typicalVariance) },
+  ];
+  return { sources, unknowns, loadsOf, evidenceOf, estimatedTerms: usual.terms };
+};

@@ -1,0 +1,108 @@
+import { sum } from "d3-array";
+import { addTo, dot, quadratic, times } from "../../utils/matrix.js";
+
+// A Kalman filter that follows several accounts of which evidence is sound. Each piece says
+//
+//   value = loads · unknowns + noise of the given variance,
+//
+// or else is wrong, and then says nothing. An account's chance is the product of how well it foresaw each piece.
+
+/**
+ * @typedef {object} Evidence
+ * @property {number[]} loads
+ * @property {number} value
+ * @property {number} variance
+ * @property {{ chance: number, shift: number, spread: number }[]} mistakes How it can be wrong, and by how much.
+ */
+
+/**
+ * @typedef {object} Account
+ * @property {number} chance
+ * @property {number[]} mean Of the unknowns.
+ * @property {number[][]} covariance
+ * @property {number[][]} prior The covariance that it began with.
+ * @property {boolean[]} isSound For each piece of evidence.
+ */
+
+/** One prior in ten is this many times too narrow, so that evidence which agrees is believed wherever it lies. */
+const WIDE = { chance: 0.1, factor: 3 };
+/** A slipped digit can put a value anywhere: a Cauchy distribution of this scale. */
+const SLIP = { chance: 0.05, spread: 0.3 };
+const KEPT = { accounts: 12, ofBest: 0.002 };
+/** A piece that is sound with a chance between these two is in doubt. */
+const POSSIBLE = 0.1;
+export const SURE = 0.8;
+
+const normal = (offset, variance) =>
+  Math.exp(-(offset * offset) / (2 * variance)) / Math.sqrt(2 * Math.PI * variance);
+
+/** How likely `account` makes the piece's value if the piece is `sound`, and if it is `wrong`. */
+export const foresee = ({ mean, covariance }, { loads, value, variance: noise, mistakes }) => {
+  const offset = value - dot(loads, mean);
+  const gain = times(covariance, loads);
+  const variance = dot(loads, gain) + noise;
+  let soundChance = 1 - SLIP.chance;
+  let wrong = SLIP.chance / (Math.PI * SLIP.spread * (1 + (offset / SLIP.spread) ** 2));
+  for (const { chance, shift, spread } of mistakes) {
+    soundChance -= chance;
+    wrong += chance * normal(offset - shift, variance + spread * spread);
+  }
+  return { sound: soundChance * normal(offset, variance), wrong, offset, gain, variance };
+};
+
+const learn = ({ mean, covariance }, { offset, gain, variance }) => ({
+  mean: addTo([...mean], gain, offset / variance),
+  covariance: covariance.map((row, i) => addTo([...row], gain, -gain[i] / variance)),
+});
+
+const takeIn = (accounts, piece) => {
+  const branches = [];
+  for (const account of accounts) {
+    const seen = foresee(account, piece);
+    branches.push({ account, seen, chance: account.chance * seen.sound });
+    branches.push({ account, chance: account.chance * seen.wrong });
+  }
+  branches.sort((a, b) => b.chance - a.chance);
+  const kept = branches.filter(
+    ({ chance }, i) => i < KEPT.accounts && chance > KEPT.ofBest * branches[0].chance,
+  );
+  const total = sum(kept, ({ chance }) => chance);
+  return kept.map(({ account, seen, chance }) => {
+    const { mean, covariance } = seen ? learn(account, seen) : account;
+    const isSound = [...account.isSound, Boolean(seen)];
+    return { chance: chance / total, mean, covariance, prior: account.prior, isSound };
+  });
+};
+
+/**
+ * Weighs `evidence`, oldest first, about independent `unknowns`, each `{ mean, spread }`. The likeliest account
+ * `stands`, unless a rival that believes as many pieces believes an earlier one.
+ * @param {Evidence[]} evidence
+ */
+export const weighEvidence = (unknowns, evidence) => {
+  const start = (chance, factor) => {
+    const prior = unknowns.map(({ spread }, i) =>
+      unknowns.map((_, j) => (i === j ? (factor * spread) ** 2 : 0)),
+    );
+    return { chance, mean: unknowns.map(({ mean }) => mean), covariance: prior, prior, isSound: [] };
+  };
+  const accounts = evidence.reduce(takeIn, [start(1 - WIDE.chance, 1), start(WIDE.chance, WIDE.factor)]);
+  /** That any of these pieces is sound. */
+  const chanceOf = (pieces) =>
+    sum(accounts, ({ chance, isSound }) => (pieces.some((i) => isSound[i]) ? chance : 0));
+  const rivals = evidence.flatMap((_, i) =>
+    chanceOf([i]) > POSSIBLE ? accounts.find(({ isSound }) => isSound[i]) : [],
+  );
+  const countOf = ({ isSound }) => sum(isSound);
+  const stands = rivals.find((rival) => countOf(rival) === countOf(accounts[0])) ?? accounts[0];
+  return {
+    /** @type {Account} */
+    stands,
+    chanceOf,
+    /** The standard deviation of `loads · unknowns`, widened so that `deviations` of it reach every rival account. */
+    spreadOf: (loads, deviations) => {
+      const apart = rivals.map(({ mean }) => Math.abs(dot(loads, mean) - dot(loads, stands.mean)));
+      return Math.sqrt(quadratic(stands.covariance, loads) + (Math.max(0, ...apart) / deviations) ** 2);
+    },
+  };
+};
