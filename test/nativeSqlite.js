@@ -56,6 +56,7 @@ export default {
   NativeStatement,
   defaultDatabaseDirectory: path.join(globalThis.phoneFolder, "SQLite"),
   ensureDatabasePathExistsAsync: async (file) => void fs.mkdirSync(path.dirname(file), { recursive: true }),
+  backupDatabaseAsync: (destination, _name, source) => source.db.backup(destination.file),
   // As on a phone: only the main file goes, and a missing one is an error.
   deleteDatabaseAsync: async (file) => fs.rmSync(file),
 };

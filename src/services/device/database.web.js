@@ -1,6 +1,7 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import { backupDatabaseAsync, deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 const NAME = "trips.db";
+const SPARE = "spare.db";
 
 /** Here, finalizing a statement that failed throws "Error finalizing statement" in place of the cause. */
 const keepCauses = (db) => {
@@ -14,7 +15,15 @@ const keepCauses = (db) => {
   return db;
 };
 
+const open = (name) => openDatabaseAsync(name).then(keepCauses);
+
+const removeSpare = () => Promise.all([SPARE, `${SPARE}-journal`].map((name) => deleteDatabaseAsync(name)));
+
+/** @type {import("../storage/connection.js").Driver} */
 export const databaseDriver = {
-  open: () => openDatabaseAsync(NAME).then(keepCauses),
-  remove: () => deleteDatabaseAsync(NAME),
+  open: () => removeSpare().then(() => open(NAME)),
+  remove: () => removeSpare().then(() => deleteDatabaseAsync(NAME)),
+  openSpare: () => open(SPARE),
+  copySpare: (sourceDatabase, destDatabase) => backupDatabaseAsync({ sourceDatabase, destDatabase }),
+  removeSpare,
 };

@@ -1,8 +1,8 @@
 import pLimit from "p-limit";
 import { OWED, emptyLog, payOwed } from "./erasing.js";
-import { migrate } from "./migrate.js";
 import { isDamage } from "./repair/damage.js";
-import { repair } from "./repair/repair.js";
+import { createRepairer } from "./repair/repairer.js";
+import { upgrade } from "./repair/upgrade.js";
 import { readWithoutWriting } from "./repair/withoutWriting.js";
 import { inTransaction } from "./sql.js";
 
@@ -15,36 +15,49 @@ const PRAGMAS = `
   PRAGMA foreign_keys = OFF;`;
 
 /**
+ * @typedef {object} Driver
+ * @property {() => Promise<object>} open Gives expo-sqlite's async database, or one shaped like it. It removes any spare
+ *   that a kill left.
+ * @property {() => Promise<void>} remove Removes every file, the spare too.
+ * @property {() => Promise<object>} openSpare Opens a second database beside the first, for a repair to build in.
+ * @property {(spare: object, db: object) => Promise<void>} copySpare Writes it over the first, all or nothing.
+ * @property {() => Promise<void>} removeSpare
+ */
+
+/**
  * One connection behind one queue, opened on first use. A job gets the database to itself, so it must not call back
  * into the connection. One that meets a damaged page is run again, once all that can be read has been salvaged.
  *
- * `driver` is `{ open(), remove() }`; `open` gives expo-sqlite's async database, or one shaped like it.
+ * @param {Driver} driver
  */
-export const createConnection = (driver) => {
+export const createConnection = (driver, { now }) => {
   const queue = pLimit(1);
   const listeners = new Set();
   let database = null;
   let changeCount = 0;
-  let isBeyondRepair = false;
+  let repairer = null;
+
+  const announcer = (news) => (result) => {
+    changeCount++;
+    listeners.forEach((listener) => listener(news));
+    return result;
+  };
+  const announce = announcer({ isErasure: false });
+  const announceErasure = announcer({ isErasure: true });
 
   const pastDamage = async (db, job) => {
     try {
       return await job(db);
     } catch (error) {
-      if (!isDamage(error) || isBeyondRepair) throw error;
-      // Each attempt reads the whole file, so one that did not help is not repeated until the file is opened again.
-      isBeyondRepair = true;
-      await repair(db);
-      const result = await job(db);
-      isBeyondRepair = false;
-      return result;
+      if (!isDamage(error)) throw error;
+      return repairer.repairAndRetry(db, job);
     }
   };
 
   const prepare = async (db) => {
     // A kill can come between a deletion and the emptying of the log. A full disk must not keep the file shut for it.
     await emptyLog(db).catch(() => {});
-    await migrate(db);
+    await upgrade(db);
     // Android can start a new runtime for any fix, and a trip must not wait for the whole history.
     if (!(await db.getFirstAsync("SELECT 1 FROM recording"))) await payOwed(db, OWED.file | OWED.indexes);
     await db.execAsync("PRAGMA foreign_keys = ON");
@@ -52,7 +65,7 @@ export const createConnection = (driver) => {
 
   const open = async () => {
     const opened = await driver.open();
-    isBeyondRepair = false;
+    repairer = createRepairer(driver, { now, onRepaired: announce });
     try {
       await opened.execAsync(PRAGMAS);
       await pastDamage(opened, prepare);
@@ -68,14 +81,6 @@ export const createConnection = (driver) => {
     database = null;
     await closing?.closeAsync();
   };
-
-  const announcer = (news) => (result) => {
-    changeCount++;
-    listeners.forEach((listener) => listener(news));
-    return result;
-  };
-  const announce = announcer({ isErasure: false });
-  const announceErasure = announcer({ isErasure: true });
 
   const run = (job) => queue(async () => pastDamage((database ??= await open()), job));
   const transaction = (job) => run((db) => inTransaction(db, job));

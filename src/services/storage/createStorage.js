@@ -25,7 +25,7 @@ const repositoriesOn = (connection, tools) => ({
 });
 
 export const createStorage = ({ driver, newId, now = Date.now, log }) => {
-  const connection = createConnection(driver);
+  const connection = createConnection(driver, { now });
   const tools = { newId, now };
   return {
     ...repositoriesOn(connection, tools),

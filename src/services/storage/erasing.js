@@ -13,6 +13,8 @@ export const OWED = { file: 1, indexes: 2 };
 
 const readOwed = async (db) => (await db.getFirstAsync("PRAGMA application_id")).application_id;
 
+export const isOwed = async (db, debt) => Boolean((await readOwed(db)) & debt);
+
 export const owe = async (db, debt) => db.execAsync(`PRAGMA application_id = ${(await readOwed(db)) | debt}`);
 
 export const emptyLog = (db) => db.execAsync("PRAGMA wal_checkpoint(TRUNCATE)");

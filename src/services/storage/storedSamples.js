@@ -1,7 +1,8 @@
 import { bisectLeft, bisectRight } from "d3-array";
 import { OWED, eraseRows, owe } from "./erasing.js";
 import { forgetOldRows, readOldSamples } from "./migrations/version4.js";
-import { packSamples, unpackSamples } from "./packing/packSamples.js";
+import { inspectPacked, packSamples, unpackSamples } from "./packing/packSamples.js";
+import { unnoticedDamage } from "./repair/damage.js";
 import { LIVE_ROWS, keysOf, readSampleRows } from "./sampleRows.js";
 import { TRIP_KEY } from "./sql.js";
 
@@ -12,7 +13,7 @@ import { TRIP_KEY } from "./sql.js";
 export const LOST = { channels: "", positions: null };
 
 export const findSamples = (db, tripId) =>
-  db.getFirstAsync(`SELECT key, storedAs FROM trips WHERE key = ${TRIP_KEY}`, [tripId]);
+  db.getFirstAsync(`SELECT key, storedAs, damaged FROM trips WHERE key = ${TRIP_KEY}`, [tripId]);
 
 /** @returns {Promise<import("./packing/packSamples.js").PackedSamples>} */
 export const readPacked = async (db, trip) => {
@@ -20,6 +21,24 @@ export const readPacked = async (db, trip) => {
   return (
     (await db.getFirstAsync("SELECT channels, positions FROM recordings WHERE trip = ?", [trip.key])) ?? LOST
   );
+};
+
+/** Whether both parts pass their checksums. */
+export const isWhole = (packed) => {
+  try {
+    return Boolean(inspectPacked(packed));
+  } catch {
+    return false;
+  }
+};
+
+/** SQLite has no check on the last page of a long row. A repair marks the trip, and tells the driver. */
+const unpackOrRepair = (packed, { damaged }) => {
+  try {
+    return unpackSamples(packed);
+  } catch (error) {
+    throw damaged || isWhole(packed) ? error : unnoticedDamage("A recording");
+  }
 };
 
 const cut = (samples, { fromT = 0, toT = Infinity }) => {
@@ -31,7 +50,7 @@ const cut = (samples, { fromT = 0, toT = Infinity }) => {
 export const readSamples = async (db, trip, span = {}) => {
   if (trip.storedAs === "live") return readSampleRows(db, LIVE_ROWS, trip.key, span);
   if (trip.storedAs === "old") return cut(await readOldSamples(db, trip.key), span);
-  return cut(unpackSamples(await readPacked(db, trip)), span);
+  return cut(unpackOrRepair(await readPacked(db, trip), trip), span);
 };
 
 export const hasPositions = async (db, { key, storedAs }) => {

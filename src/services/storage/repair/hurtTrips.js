@@ -1,16 +1,16 @@
 import { range } from "d3-array";
 import { SECOND_BITS, keysOf } from "../sampleRows.js";
-import { hasTable, insertRow } from "../sql.js";
+import { hasTable } from "../sql.js";
+import { isWhole, readPacked } from "../storedSamples.js";
 import { unlessDamaged } from "./damage.js";
+import { copyOf } from "./readableRows.js";
 
-// Which trips a damaged table costs something. It is asked before the table is made again, while its indexes still
-// tell what it held, and works on database 4 too.
+// Which trips a damaged table costs something. It is asked of the damaged file, whose indexes still tell what the
+// table held, and works on database 4 too.
 
 const RECOVERED_TITLE = "Recovered trip";
-const UNKNOWN_CAR = { fuelType: "petrol", massClass: "medium" };
-/** What the driver typed. */
-const TYPED_TABLES = ["vehicles", "fillUps"];
-const SAMPLE_TABLES = ["samples", "oldSamples"];
+export const UNKNOWN_CAR = { fuelType: "petrol", massClass: "medium" };
+export const SAMPLE_TABLES = ["samples", "oldSamples"];
 const SERIES_TABLES = ["series", "oldSeries"];
 
 const isVersion4 = async (db) => !(await hasTable(db, "recordings"));
@@ -31,11 +31,17 @@ const standInTrips = async (db) => {
   const lost = await rowsOf(
     db,
     `SELECT key, vehicleId, startedAt FROM trips INDEXED BY tripsByVehicle
-     WHERE key NOT IN (SELECT place FROM readable WHERE length(state))`,
+     WHERE key NOT IN (SELECT place FROM ${copyOf("trips")} WHERE length(state))`,
   );
   const isOld = await isVersion4(db);
   // Only database 4 has whole ids in an index.
   const ids = isOld ? await rowsOf(db, "SELECT key, id FROM trips INDEXED BY sqlite_autoindex_trips_1") : [];
+  const doubts = (await hasTable(db, "tripsInDoubt"))
+    ? await rowsOf(
+        db,
+        "SELECT key, fuelType, fuelInDoubt FROM trips INDEXED BY tripsInDoubt WHERE fuelInDoubt",
+      )
+    : [];
   const rows = [];
   for (const { key, vehicleId, startedAt } of lost) {
     const sql =
@@ -48,6 +54,7 @@ const standInTrips = async (db) => {
         id,
         vehicleId,
         ...car,
+        ...doubts.find((each) => each.key === key),
         title: RECOVERED_TITLE,
         state: "failed",
         originMs: startedAt,
@@ -63,19 +70,24 @@ const tripsOfLostAiReports = async (db) => {
   const sql = (await isVersion4(db))
     ? `SELECT key FROM aiReports INDEXED BY aiReportsByTrip JOIN trips ON trips.id = tripId`
     : "SELECT trip AS key FROM aiReports INDEXED BY aiReportsByTrip";
-  const rows = await rowsOf(db, `${sql} WHERE aiReports.rowid NOT IN (SELECT place FROM readable)`);
+  const rows = await rowsOf(
+    db,
+    `${sql} WHERE aiReports.rowid NOT IN (SELECT place FROM ${copyOf("aiReports")})`,
+  );
   return rows.map(({ key }) => key);
 };
 
-const tripsOfLostRecordings = async (db) => {
-  const sql = "SELECT key FROM trips WHERE storedAs = 'packed' AND key NOT IN (SELECT place FROM readable)";
-  return (await rowsOf(db, sql)).map(({ key }) => key);
-};
-
-const tripsOfLostSamples = async (db, holes) => {
+const tripsOfLostSamples = async (db, table, holes) => {
   const [{ lastKey = 0 } = {}] = await rowsOf(db, "SELECT max(key) AS lastKey FROM trips");
+  const storedAs = table === "samples" ? "live" : "old";
+  const elsewhere = (await isVersion4(db))
+    ? []
+    : await rowsOf(db, "SELECT key FROM trips WHERE length(storedAs) AND storedAs != ?", [storedAs]);
   const tripOf = (rowid) => Math.floor(rowid / 2 ** SECOND_BITS);
-  return holes.flatMap(({ from, to }) => range(tripOf(from), Math.min(tripOf(to - 1), lastKey) + 1));
+  const spared = new Set(elsewhere.map(({ key }) => key));
+  return holes
+    .flatMap(({ from, to }) => range(tripOf(from), Math.min(tripOf(to - 1), lastKey) + 1))
+    .filter((key) => !spared.has(key));
 };
 
 /** Release 1.0.0 kept the hills of a trip without a route only in its series. */
@@ -83,34 +95,32 @@ const tripsOfLostSeries = async (db, table) => {
   const [routes, ofThem] =
     table === "series" ? ["routes", "state = 'complete'"] : ["oldRoutes", "storedAs = 'old'"];
   const sql = `SELECT key FROM trips
-    WHERE ${ofThem} AND key NOT IN (SELECT place FROM readable) AND key NOT IN (SELECT trip FROM ${routes})`;
+    WHERE ${ofThem} AND key NOT IN (SELECT place FROM ${copyOf(table)}) AND key NOT IN (SELECT trip FROM ${routes})`;
   return (await rowsOf(db, sql)).map(({ key }) => key);
 };
 
 /**
- * Call once `temp.readable` holds what is left of `table`, whose rowids in `holes` could not be read. Gives the `keys`
- * of the trips that lose something, and `putBack()`, for when the table has been made again.
+ * Call once the copy of `table` holds what is left of it, but for the rowids in `holes`. Gives the `keys`
+ * of the trips that lose something, and the `standIns` to add to the table.
  */
 export const findHurtTrips = async (db, table, holes) => {
   const standIns = table === "trips" ? await standInTrips(db) : [];
   const keys = [
     ...standIns.map(({ key }) => key),
     ...(table === "aiReports" ? await tripsOfLostAiReports(db) : []),
-    ...(table === "recordings" ? await tripsOfLostRecordings(db) : []),
     ...(SERIES_TABLES.includes(table) ? await tripsOfLostSeries(db, table) : []),
-    ...(SAMPLE_TABLES.includes(table) ? await tripsOfLostSamples(db, holes) : []),
+    ...(SAMPLE_TABLES.includes(table) ? await tripsOfLostSamples(db, table, holes) : []),
   ];
-  const putBack = async () => {
-    for (const row of standIns) await insertRow(db, table, row);
-  };
-  return { keys, putBack };
+  return { keys, standIns };
 };
 
-/** In today's schema: marks those trips, for the export to name, and tells the driver of any loss. */
-export const markHurtTrips = async (db, keys, tables) => {
-  await db.runAsync("UPDATE trips SET damaged = 1 WHERE key IN (SELECT value FROM json_each(?))", [
-    JSON.stringify(keys),
-  ]);
-  if (keys.length || tables.some(({ name }) => TYPED_TABLES.includes(name)))
-    await db.execAsync("INSERT INTO notices (kind) VALUES ('repaired')");
+/** In today's schema: the keys of the trips that are not marked yet, though their recording is gone or fails its checksum. */
+export const findLostRecordings = async (db) => {
+  const keys = [];
+  for (const trip of await db.getAllAsync(
+    "SELECT key, storedAs FROM trips WHERE storedAs = 'packed' AND NOT damaged",
+  )) {
+    if (!isWhole(await readPacked(db, trip))) keys.push(trip.key);
+  }
+  return keys;
 };

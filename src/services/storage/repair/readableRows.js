@@ -20,20 +20,24 @@ const skipDamage = async (db, select, damaged) => {
   return good;
 };
 
-/** Fills `temp.readable` with the rows of a table that can still be read. Gives the holes, `{ from, to }` in rowids. */
+/** The temporary table for what is left of `table`. Each row has its old rowid as `place`. */
+export const copyOf = (table) => `temp.readable_${table}`;
+
+/** Fills a table's copy with the rows that can still be read. Gives the holes, `{ from, to }` in rowids. */
 export const copyReadableRows = async (db, { name, sql }) => {
+  const copy = copyOf(name);
   await db.execAsync(`
-    DROP TABLE IF EXISTS temp.readable;
-    CREATE TEMP TABLE readable AS SELECT 0 AS place, * FROM main.${name} LIMIT 0`);
+    DROP TABLE IF EXISTS ${copy};
+    CREATE TABLE ${copy} AS SELECT 0 AS place, * FROM main.${name} LIMIT 0`);
   // Only version 4 has such tables. There is no way to step over a page in one.
-  if (sql.includes("WITHOUT ROWID")) return [];
+  if (sql.includes("WITHOUT ROWID")) return [{ from: 0, to: LAST_ROWID }];
 
   const holes = [];
   for (let [from, count] = [0, MOST_ROWS_AT_ONCE]; from < LAST_ROWID;) {
-    const copied = await unlessDamaged(db.runAsync(`INSERT INTO readable ${rowsFrom(name)}`, [from, count]));
+    const copied = await unlessDamaged(db.runAsync(`INSERT INTO ${copy} ${rowsFrom(name)}`, [from, count]));
     if (copied?.changes < count) break;
     if (copied) {
-      from = (await db.getFirstAsync("SELECT place FROM readable ORDER BY rowid DESC LIMIT 1")).place + 1;
+      from = (await db.getFirstAsync(`SELECT place FROM ${copy} ORDER BY rowid DESC LIMIT 1`)).place + 1;
       count = Math.min(MOST_ROWS_AT_ONCE, count * 2);
     } else if (count > 1) count /= 2;
     else {

@@ -1,82 +1,64 @@
-import { OWED, emptyLog, owe, payOwed } from "../erasing.js";
+import { OWED, emptyLog, payOwed } from "../erasing.js";
 import { migrate } from "../migrate.js";
-import { SECOND_BITS } from "../sampleRows.js";
-import { hasTable, inTransaction } from "../sql.js";
-import { unlessDamaged } from "./damage.js";
-import { findHurtTrips, markHurtTrips } from "./hurtTrips.js";
-import { copyOrphanedRows } from "./orphanedRows.js";
-import { copyReadableRows } from "./readableRows.js";
+import { inTransaction } from "../sql.js";
+import { findLostRecordings } from "./hurtTrips.js";
+import { mendReferences } from "./mendReferences.js";
+import { salvageInto } from "./salvage.js";
 
-// SQLite can neither delete the rows on a damaged page nor drop their table. So the table is struck from the schema
-// and made again from its readable rows, and writing the file afresh then leaves the old pages behind.
+// SQLite can neither delete the rows on a damaged page nor drop their table. So a whole new database is built in a
+// spare file, with its marks and its notice, and then takes the place of the old one in a single transaction. Until
+// that commits the old file holds what it held, and the next job that meets the damage starts again.
 
-const LOST_VEHICLES = `
-  INSERT INTO vehicles (id, name, fuelType, massClass, displacementL, demo, createdAt)
-  SELECT vehicleId, 'Recovered vehicle', fuelType, massClass, displacementL, demo, max(originMs) FROM trips
-  WHERE vehicleId NOT IN (SELECT id FROM vehicles) GROUP BY vehicleId`;
+/** Sums over trips, which the spare starts without: triggers keep them right, and none fires for a lost row. */
+const TOTALS = ["lessonTotals", "drivingTotals", "carStamps"];
+const VERSION_4_RESULTS = ["series", "routes", "phaseTotals", "engineSignals", "steadySums"];
+/** Their rows are made again. The driver is told of a loss from any other table. */
+const CACHES = [...TOTALS, "reports", ...VERSION_4_RESULTS, "oldSeries", "oldReports", "oldRoutes"];
 
-const isSound = async (db, table) =>
-  (await unlessDamaged(db.getFirstAsync(`PRAGMA integrity_check(${table})`)))?.integrity_check === "ok";
+// A spare that is cut off is never read, so it need not outlast a power cut.
+const SPARE_PRAGMAS = `
+  PRAGMA auto_vacuum = FULL;
+  PRAGMA synchronous = OFF;
+  PRAGMA secure_delete = ON;
+  PRAGMA foreign_keys = OFF`;
 
-/** Gives the keys of the trips that lose something by it. */
-const remakeTable = async (db, table, { isAlone }) => {
-  const { name } = table;
-  const holes = await copyReadableRows(db, table);
-  const areFilled = holes.length > 0 && isAlone && (await copyOrphanedRows(db, table));
-  const hurt = await findHurtTrips(db, name, areFilled ? [] : holes);
-  const parts = await db.getAllAsync(
-    "SELECT sql FROM sqlite_schema WHERE tbl_name = ? AND sql NOT NULL ORDER BY type != 'table'",
-    [name],
-  );
-  const columns = (await db.getAllAsync(`PRAGMA table_info(${name})`)).map((column) => column.name);
-  await inTransaction(db, async () => {
-    await db.execAsync(`
-      PRAGMA writable_schema = ON;
-      DELETE FROM sqlite_schema WHERE tbl_name = '${name}';
-      PRAGMA writable_schema = RESET;
-      -- One of SQLite's own tables can only be made while this is on.
-      PRAGMA writable_schema = ON`);
-    await db.execAsync(parts.map(({ sql }) => sql).join(";"));
-    await db.execAsync(`INSERT OR IGNORE INTO ${name} (${columns}) SELECT ${columns} FROM readable`);
-    await hurt.putBack();
-    await owe(db, OWED.file);
-  }).finally(() => db.execAsync("PRAGMA writable_schema = RESET"));
-  await db.execAsync("DROP TABLE readable");
-  return hurt.keys;
-};
-
-/** Trips outlive their vehicle's row. What belonged to a lost trip goes, since nothing could delete it later. */
-const mendReferences = async (db) => {
-  await db.execAsync(LOST_VEHICLES);
-  for (const { table, rowid } of await db.getAllAsync("PRAGMA foreign_key_check")) {
-    if (rowid !== null) await db.runAsync(`DELETE FROM ${table} WHERE rowid = ?`, [rowid]);
-  }
-  await db.execAsync(`DELETE FROM samples WHERE key >> ${SECOND_BITS} NOT IN (SELECT key FROM trips)`);
-  if (await hasTable(db, "lessonTotals")) await db.execAsync("DELETE FROM lessonTotals");
-  await owe(db, OWED.file);
-};
-
-/** Leaves a sound file of today's version, with every row that could be read. It takes as long as the file is. */
-export const repair = async (db) => {
-  const { foreign_keys: hadForeignKeys } = await db.getFirstAsync("PRAGMA foreign_keys");
-  await db.execAsync("PRAGMA foreign_keys = OFF");
+const withSpare = async (driver, work) => {
+  const spare = await driver.openSpare();
   try {
-    // Damage to a page that holds no rows, such as the map of pages, needs no more than this.
-    await unlessDamaged(db.execAsync("VACUUM"));
-    const unsound = [];
-    for (const table of await db.getAllAsync("SELECT name, sql FROM sqlite_schema WHERE type = 'table'")) {
-      if (!(await isSound(db, table.name))) unsound.push(table);
-    }
-    const hurtKeys = [];
-    for (const table of unsound)
-      hurtKeys.push(...(await remakeTable(db, table, { isAlone: unsound.length === 1 })));
-    await payOwed(db, OWED.file);
-    await inTransaction(db, mendReferences);
-    await payOwed(db, OWED.file);
-    await migrate(db);
-    await inTransaction(db, () => markHurtTrips(db, hurtKeys, unsound));
-    await emptyLog(db);
+    await spare.execAsync(SPARE_PRAGMAS);
+    return await work(spare);
   } finally {
-    await db.execAsync(`PRAGMA foreign_keys = ${hadForeignKeys}`);
+    await spare.closeAsync();
   }
+};
+
+const markLosses = async (spare, { hurtKeys, tablesWithLosses }) => {
+  const isAnyMended = await mendReferences(spare);
+  const keys = [...hurtKeys, ...(await findLostRecordings(spare))];
+  await spare.runAsync("UPDATE trips SET damaged = 1 WHERE key IN (SELECT value FROM json_each(?))", [
+    JSON.stringify(keys),
+  ]);
+  if (keys.length || isAnyMended || tablesWithLosses.some((name) => !CACHES.includes(name)))
+    await spare.execAsync("INSERT INTO notices (kind) VALUES ('repaired')");
+};
+
+/**
+ * Leaves a sound file of today's version with every row that could be read, or else the file as it was. It takes as
+ * long as the file is, and room for two more copies.
+ */
+export const repair = async (db, driver) => {
+  try {
+    await driver.removeSpare();
+    const salvaged = await salvageInto((work) => withSpare(driver, work), db, { leftEmpty: TOTALS });
+    await withSpare(driver, async (spare) => {
+      await migrate(spare);
+      await inTransaction(spare, () => markLosses(spare, salvaged));
+      await payOwed(spare, OWED.file);
+      await driver.copySpare(spare, db);
+    });
+  } finally {
+    await driver.removeSpare();
+  }
+  // The repair stands on a full disk too, and the next launch empties the log.
+  await emptyLog(db).catch(() => {});
 };

@@ -1,0 +1,20 @@
+import { kindOfError } from "../../../utils/errors.js";
+import { migrate, readVersion } from "../migrate.js";
+import { unnoticedDamage } from "./damage.js";
+import { listUnsoundTables } from "./salvage.js";
+
+/** Release 1.1.0 wrote this, and its repair could be cut off with a vehicle still missing. */
+const MAY_BE_HALF_REPAIRED = 6;
+
+/** Migrates the file, unless it must be repaired first. */
+export const upgrade = async (db) => {
+  if (
+    (await readVersion(db)) === MAY_BE_HALF_REPAIRED &&
+    (await db.getFirstAsync("PRAGMA foreign_key_check"))
+  )
+    throw unnoticedDamage("A reference");
+  await migrate(db).catch(async (error) => {
+    // To a migration that copies it, a zeroed row is only a constraint that fails.
+    throw !kindOfError(error) && (await listUnsoundTables(db)).length ? unnoticedDamage("A row") : error;
+  });
+};
