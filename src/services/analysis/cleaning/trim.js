@@ -1,5 +1,12 @@
 import { max, min } from "d3-array";
-import { DRIVING_KMH, KMH_PER_MS, STANDING_KMH, isEngineRunning, wasDrivenAcross } from "../motion.js";
+import {
+  BEYOND_A_CAR_PARK_M,
+  DRIVING_KMH,
+  KMH_PER_MS,
+  STANDING_KMH,
+  isEngineRunning,
+  wasDrivenAcross,
+} from "../motion.js";
 import { runsOf, sumOver } from "../series.js";
 import { innerHoles } from "./track.js";
 
@@ -7,8 +14,6 @@ import { innerHoles } from "./track.js";
 const DRIVING_FOR = { seconds: 5, metres: 40 };
 /** Getting out of a parking space or into one. Anything slow for longer may be the driver on foot. */
 const MANOEUVRE_S = 30;
-/** Further than a driver who has tapped Start walks to the car. */
-const BEYOND_A_CAR_PARK_M = 300;
 
 /**
  * The runs without a speed that have one on both sides, each with its length in `metres`: its share of the
