@@ -1,6 +1,6 @@
 import { sum } from "d3-array";
-import { COMPARED_TRIPS } from "./compareWithUsual.js";
-import { appraise, isIncomplete } from "./standing.js";
+import { COMPARED_TRIPS, appraisalOf } from "./findUsual.js";
+import { isIncomplete } from "./standing.js";
 
 /**
  * The comparison bar: the trip's consumption, or its score where no fuel was measured, beside that of the five trips
@@ -10,8 +10,9 @@ import { appraise, isIncomplete } from "./standing.js";
  */
 export const compareWithRecent = (trip, earlier, car) => {
   const metric = trip.sums.measured ? "lPer100" : "drivingScore";
-  const barOf = ({ id, startedAt, drivingScore, sums }) => {
-    const appraisal = appraise(sums, car);
+  const barOf = (each) => {
+    const { id, startedAt, drivingScore, sums } = each;
+    const appraisal = appraisalOf(each, car);
     const [value, asMeasured] =
       metric === "lPer100" ? [appraisal.fuel.lPer100, sums.measured?.lPer100] : [drivingScore, drivingScore];
     return isIncomplete(appraisal) || asMeasured == null

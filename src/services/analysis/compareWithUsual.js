@@ -1,55 +1,32 @@
 import { mean, sum } from "d3-array";
 import { median } from "../../utils/median.js";
 import { modelledFor, splitLitres } from "./accountFor.js";
+import { COMPARED_TRIPS, alikeAmong, appraisalOf, findUsual } from "./findUsual.js";
 import { CAUSE_OWNERS } from "./measuring/causeRules.js";
-import { appraise, areComparable, isComparable } from "./standing.js";
 
-export const COMPARED_TRIPS = 5;
-/**
- * Smaller differences, as shares of the usual consumption, are the ordinary scatter of traffic and weather. Each
- * lies where a whole percent is rounded up, so that two trips that show the same figure get the same verdict.
- */
-export const DEAD_BAND = { trip: 0.025, part: 0.015 };
 /** So many trips in a row must each be this far above what the driving explains, against so many before them. */
 const LASTING_REST = { trips: 3, share: 0.06, against: 3 };
 /** These are levels. Every other measure is an amount, which grows with the distance. */
 const LEVELS = ["kmh", "startC"];
 const OWNERS = { ...CAUSE_OWNERS, pace: "road" };
 
-export const trendOf = (difference, band) =>
-  Math.abs(difference) <= band ? "same" : difference < 0 ? "better" : "worse";
-
 /**
- * A trip's appraisal and, if it is comparable, its `TripParts`. Their litres are scaled to its consumption, which may
- * be that of a little less than the whole way.
+ * The litres are scaled to the trip's consumption, which may be that of a little less than the whole way.
+ * @returns {import("../shapes/explanation.js").TripParts}
  */
-const priceParts = (sums, car) => {
-  const appraisal = appraise(sums, car);
-  if (!isComparable(appraisal)) return { ...appraisal, car };
-  const { standing, fuel } = appraisal;
-  const { km, measures } = sums;
-  const { byKind: litres, steadyL } = splitLitres(sums, car, fuel);
+const partsOf = (trip, car) => {
+  const { km, measures, fastRoadKm, switchedOffS } = trip.sums;
+  const { fuel } = appraisalOf(trip, car);
+  const { byKind: litres, steadyL } = splitLitres(trip.sums, car, fuel);
   litres.pace = steadyL;
   const scale = (fuel.lPer100 * km) / (100 * fuel.totalL);
   for (const kind in litres) litres[kind] *= scale;
   return {
-    car,
-    standing,
-    fuel,
     km,
     measures,
     litres,
-    chances: { speed: sums.fastRoadKm, waiting: measures.waiting.seconds + sums.switchedOffS },
-    overModel: fuel.totalL / modelledFor(sums, car, fuel),
+    chances: { speed: fastRoadKm, waiting: measures.waiting.seconds + switchedOffS },
   };
-};
-
-/** The rows of a list share most of their earlier trips, so each is priced once. */
-const priced = new WeakMap();
-
-const partsOf = ({ sums }, car) => {
-  if (priced.get(sums)?.car !== car) priced.set(sums, priceParts(sums, car));
-  return priced.get(sums);
 };
 
 /** The earlier trips' measure of one cause. A warm-up happens once a trip, so its seconds are not scaled. */
@@ -98,7 +75,10 @@ export const differenceIn = (kind, own, others) => {
 /** `trips` are measured ones, newest first. A battery makes a hybrid's trips scatter too far to tell. */
 const findLastingRest = (trips, car) => {
   if (car.family === "hybrid") return null;
-  const ratios = trips.map(({ overModel }) => overModel);
+  const ratios = trips.map((trip) => {
+    const { fuel } = appraisalOf(trip, car);
+    return fuel.totalL / modelledFor(trip.sums, car, fuel);
+  });
   // Most trips end here, without a median.
   if (Math.min(...ratios.slice(0, LASTING_REST.trips)) < (1 + LASTING_REST.share) * Math.min(...ratios))
     return null;
@@ -111,18 +91,16 @@ const findLastingRest = (trips, car) => {
 };
 
 /**
- * The trip against up to five of the `earlier` ones that it can be compared with, weighted by distance.
+ * The trip's usual among the `earlier` ones, with the difference from it split into causes.
  * @returns {import("../shapes/explanation.js").Usual | null}
  */
 export const compareWithUsual = (trip, earlier, car) => {
-  const own = partsOf(trip, car);
-  const alike = earlier.filter((other) => areComparable(own, partsOf(other, car)));
-  if (!alike.length) return null;
+  const alike = alikeAmong(trip, earlier, car);
+  const usual = findUsual(trip, alike, car);
+  if (!usual) return null;
 
-  const parts = alike.map((other) => partsOf(other, car));
-  const baseline = parts.slice(0, COMPARED_TRIPS);
-  const usualLPer100 = per100(baseline, ({ fuel, km }) => (fuel.lPer100 * km) / 100);
-  const differenceLPer100 = own.fuel.lPer100 - usualLPer100;
+  const history = [trip, ...alike.slice(0, COMPARED_TRIPS)].map((each) => partsOf(each, car));
+  const [own, ...baseline] = history;
   const causes = Object.keys(OWNERS).map((kind) => {
     const { lPer100, owner } = differenceIn(kind, own, baseline);
     return {
@@ -134,13 +112,10 @@ export const compareWithUsual = (trip, earlier, car) => {
     };
   });
   return {
-    tripIds: alike.slice(0, COMPARED_TRIPS).map(({ id }) => id),
-    usualLPer100,
-    differenceLPer100,
-    trend: trendOf(differenceLPer100, DEAD_BAND.trip * usualLPer100),
+    ...usual,
     causes: causes.sort((a, b) => Math.abs(b.lPer100) - Math.abs(a.lPer100)),
-    restLPer100: differenceLPer100 - sum(causes, ({ lPer100 }) => lPer100),
-    history: [own, ...baseline].map(({ km, litres, chances }) => ({ km, litres, chances })),
-    lastingRest: own.fuel.source === null ? null : findLastingRest([own, ...parts], car),
+    restLPer100: usual.differenceLPer100 - sum(causes, ({ lPer100 }) => lPer100),
+    history,
+    lastingRest: appraisalOf(trip, car).fuel.source === null ? null : findLastingRest([trip, ...alike], car),
   };
 };

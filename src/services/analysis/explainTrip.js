@@ -2,6 +2,7 @@ import { dot } from "../../utils/matrix.js";
 import { SMALLEST_L, accountFor, costOf } from "./accountFor.js";
 import { compareWithUsual } from "./compareWithUsual.js";
 import { compareWithRecent } from "./compareWithRecent.js";
+import { alikeAmong, appraisalOf, findUsual } from "./findUsual.js";
 import { MAX_STRETCHES } from "./measuring/stretches.js";
 import { clamp } from "./series.js";
 import { correctCurve } from "./steady/tripCurve.js";
@@ -90,3 +91,12 @@ export const explainTrip = ({ trip, earlier = [], car, report, phases }) => {
     charts: report ? correctCharts({ trip, report, phases }, account.fuel) : null,
   };
 };
+
+/**
+ * As much of that as a row of the list shows.
+ * @returns {import("../shapes/explanation.js").ExplanationInBrief}
+ */
+export const explainInBrief = ({ trip, earlier, car }) => ({
+  ...appraisalOf(trip, car),
+  usual: findUsual(trip, alikeAmong(trip, earlier, car), car),
+});

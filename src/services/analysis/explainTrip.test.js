@@ -3,7 +3,7 @@ import { analyse, change, expectWithin, hop, steady } from "../../../test/drives
 import { SURGING, explain, historyOf, measure, repeat } from "../../../test/series.js";
 import { samplesFromDrive } from "../simulation/driveSamples.js";
 import { simulateCommute } from "../simulation/simulateCommute.js";
-import { DEAD_BAND } from "./compareWithUsual.js";
+import { DEAD_BAND } from "./findUsual.js";
 
 const causesOf = ({ added }) => Object.fromEntries(added.causes.map(({ kind, fuelL }) => [kind, fuelL]));
 

@@ -3,7 +3,7 @@ import { daysInWeek } from "date-fns/constants";
 import { dayOf, firstOfMonth, mondayOf } from "../../utils/calendar.js";
 import { priceAt } from "../car/prices.js";
 import { splitLitres } from "./accountFor.js";
-import { DEAD_BAND, trendOf } from "./compareWithUsual.js";
+import { DEAD_BAND, trendOf } from "./findUsual.js";
 import { SHORTEST_CONSUMPTION_KM, appraise, hasCauses, isComparable, showsEstimates } from "./standing.js";
 
 /** They also cover all of last month. */

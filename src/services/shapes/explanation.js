@@ -71,12 +71,19 @@
  */
 
 /**
- * @typedef {object} Usual The trip against up to five comparable ones before it. More fuel is positive, and the causes
- * and the rest add up to the difference.
+ * @typedef {object} UsualInBrief The trip against up to five comparable ones before it. More fuel is positive.
  * @property {string[]} tripIds Those trips, newest first.
  * @property {number} usualLPer100
  * @property {number} differenceLPer100
  * @property {"better" | "same" | "worse"} trend The verdict.
+ */
+
+/** @typedef {Appraisal & { usual: UsualInBrief | null }} ExplanationInBrief What a row of the list is given. */
+
+/**
+ * @typedef {UsualInBrief & Differences} Usual
+ *
+ * @typedef {object} Differences The causes and the rest add up to the difference.
  * @property {Difference[]} causes Every kind, and "pace" (slower or faster roads), by size whatever the sign.
  * @property {number} restLPer100
  * @property {TripParts[]} history This trip's, then the earlier ones'.
@@ -87,6 +94,7 @@
 /**
  * @typedef {object} TripParts
  * @property {number} km
+ * @property {Object<string, import("./analysis.js").Measure>} measures
  * @property {Object<string, number>} litres By cause, and for "pace".
  * @property {{ speed: number, waiting: number }} chances Kilometres of fast road, and seconds of long waits.
  */

@@ -14,10 +14,14 @@ const openDemo = async (options) => loadReport(storage, await addDemoWeek(storag
 test("each unusual day of the week is put down to what happened on it, and no other day differs", async () => {
   await addDemoWeek(storage, { phone: false });
   const trips = await loadPage(storage);
-  const worse = trips.filter(({ explanation }) => explanation.usual?.trend === "worse");
+  const worse = await Promise.all(
+    trips
+      .filter(({ explanation }) => explanation.usual?.trend === "worse")
+      .map(({ id }) => loadReport(storage, id)),
+  );
   expect(trips).toHaveLength(14);
   expect(
-    Object.fromEntries(worse.map((trip) => [trip.title, trip.explanation.usual.causes[0].kind])),
+    Object.fromEntries(worse.map(({ trip, explanation }) => [trip.title, explanation.usual.causes[0].kind])),
   ).toEqual({
     "Thursday morning": "cold",
     "Friday evening": expect.stringMatching(/speed|uneven/),

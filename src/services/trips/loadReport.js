@@ -1,4 +1,4 @@
-import { EARLIER_TRIPS, explainTrip } from "../analysis/explainTrip.js";
+import { EARLIER_TRIPS, explainInBrief, explainTrip } from "../analysis/explainTrip.js";
 import { learnCar } from "../car/learnCar.js";
 import { figuresOf } from "../storage/reportRepository.js";
 import { loadCar } from "./loadCar.js";
@@ -75,7 +75,7 @@ export const loadReport = async (storage, tripId, { pause, onWait } = {}) => {
 };
 
 /**
- * `storage.trips.page`, with each trip's `explanation`. That is null while the trip, or one that it is compared with,
+ * `storage.trips.page`, with each trip's `explanation` in brief. That is null while the trip, or one that it is compared with,
  * waits for its report.
  */
 export const loadPage = async (storage, options) => {
@@ -88,7 +88,7 @@ export const loadPage = async (storage, options) => {
     const earlier = earlierOfEach[index];
     const isReady = isCurrent(trip) && earlier.every(isCurrent);
     const explanation = isReady
-      ? explainTrip({ trip, earlier, car: carOf(trip, cars.get(trip.vehicleId)) })
+      ? explainInBrief({ trip, earlier, car: carOf(trip, cars.get(trip.vehicleId)) })
       : null;
     return { ...trip, explanation };
   });
