@@ -3,6 +3,7 @@ import { pick } from "../src/services/storage/sql.js";
 import { TRIP_FIGURES } from "../src/services/storage/tripRows.js";
 import { loadCurve } from "../src/services/trips/loadCurve.js";
 import { loadReport } from "../src/services/trips/loadReport.js";
+import { createFormat } from "../src/utils/format.js";
 import { openScratchStorage } from "./lib/nodeStorage.js";
 import { USAGE, readOptions } from "./replay/options.js";
 import { playFiles } from "./replay/playFiles.js";
@@ -64,12 +65,12 @@ const print = async (storage, { vehicleId, sources }, { format, ...options }) =>
 };
 
 const replay = async (scratch, options) => {
-  if (options.open) await copyIn(scratch, options.open);
+  const currency = options.open && (await copyIn(scratch, options.open));
   const loading = (options.open ? openFile : playFiles)(scratch, options);
   // As in the app, what can be read of a database that will not open can still be exported.
   await (options.open ? Promise.allSettled([loading]) : loading);
-  if (options.exportTo) await exportTo(scratch, options.exportTo, options.format);
-  return print(scratch.storage, await loading, options);
+  if (options.exportTo) await exportTo(scratch, options.exportTo, options.format, currency);
+  return print(scratch.storage, await loading, { ...options, format: createFormat(options.units, currency) });
 };
 
 const scratch = openScratchStorage();

@@ -62,9 +62,9 @@ const unusableValues = (result) => {
 };
 
 const expectCoherent = ({ fuel, added, usual, changes, stretches }) => {
-  expect(
-    unusableValues({ fuel, added, changes, stretches, usual: usual && { ...usual, earlier: null } }),
-  ).toEqual([]);
+  expect(unusableValues({ fuel, added, changes, stretches, usual })).toEqual([]);
+  if (fuel.rangeL) expectWithin(fuel.totalL, fuel.rangeL[0] - 1e-9, fuel.rangeL[1] + 1e-9);
+  if (!added) return expect([usual, ...changes, ...stretches]).toEqual([null]);
   expect(added.steadyL + sum(added.causes, ({ fuelL }) => fuelL) + added.restL).toBeCloseTo(fuel.totalL, 6);
   expect(sum(added.causes, ({ fuelL }) => Math.max(0, fuelL))).toBeLessThanOrEqual(fuel.totalL + 1e-9);
   expect(added.steadyL).toBeGreaterThanOrEqual(-1e-9);
@@ -76,7 +76,6 @@ const expectCoherent = ({ fuel, added, usual, changes, stretches }) => {
       Math.abs(fuelL) + 1e-9,
     );
   }
-  if (fuel.rangeL) expectWithin(fuel.totalL, fuel.rangeL[0] - 1e-9, fuel.rangeL[1] + 1e-9);
   if (usual)
     expect(usual).toMatchObject({
       differenceLPer100: expect.closeTo(0, 6),
