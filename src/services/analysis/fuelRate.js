@@ -1,3 +1,4 @@
+import { channelsOf } from "../shapes/channels.js";
 import { SECONDS_PER_HOUR, STANDING_KMH } from "./motion.js";
 
 /**
@@ -21,6 +22,12 @@ const OPEN_LOOP_STATUS = 4;
 const FUEL_CUT_MAX_LOAD_PCT = 25;
 const FUEL_CUT_MIN_RPM = 1100;
 
+/** A flow grows with the revs at once. Pressure need not, so it may lie flat for longer. */
+const FLOW = { risesAfter: { pullingS: 10, revs: 1.2 } };
+const RATE = { ...FLOW, flicker: 0.11 };
+const ESTIMATE = { isEstimate: true, agreesWithin: 1.6 };
+const MOMENT_NAMES = [...channelsOf("engine"), "speedKmh"];
+
 /** L/h = g/s × 3600 / (air-fuel ratio × g/L), at the exact mix. */
 export const airToFuelLh = (airGs, { airFuelRatio, densityGPerL }) =>
   (airGs * SECONDS_PER_HOUR) / (airFuelRatio * densityGPerL);
@@ -30,58 +37,82 @@ export const isBurning = (lambda) =>
   lambda >= RICHEST_SPARK_LAMBDA &&
   (lambda < SHUT_LAMBDA.from || (lambda > SHUT_LAMBDA.scaleTop && lambda < SHUT_LAMBDA.unburnable));
 
-const isFuelCut = ({ speedKmh, rpm, lambda, fuelStatus, engineLoadPct }) =>
-  rpm > FUEL_CUT_MIN_RPM &&
-  (speedKmh == null || speedKmh >= STANDING_KMH) &&
-  ((lambda >= SHUT_LAMBDA.from && !isBurning(lambda)) ||
-    (fuelStatus === OPEN_LOOP_STATUS && engineLoadPct != null && engineLoadPct <= FUEL_CUT_MAX_LOAD_PCT));
-
-const burn = (airGs, values, { fuel }) => {
-  const { lambda } = values;
-  const exactMixLh = airToFuelLh(airGs, fuel);
+const burn = (airGs, { speedKmh, rpm, lambda, fuelStatus, engineLoadPct }, { fuel }) => {
+  const lhPerGs = airToFuelLh(1, fuel);
   // A diesel takes in more air than it burns, so air alone says nothing of its fuel.
-  if (fuel.family === "diesel") return lambda >= RICHEST_DIESEL_LAMBDA ? exactMixLh / lambda : null;
-  if (isFuelCut(values)) return 0;
-  return lambda != null && isBurning(lambda) ? exactMixLh / lambda : exactMixLh;
+  if (fuel.family === "diesel")
+    return airGs.map((gs, t) =>
+      gs !== null && lambda[t] >= RICHEST_DIESEL_LAMBDA ? (gs * lhPerGs) / lambda[t] : null,
+    );
+  return airGs.map((gs, t) => {
+    if (gs === null) return null;
+    const burns = lambda[t] !== null && isBurning(lambda[t]);
+    const looksCut =
+      (!burns && lambda[t] >= SHUT_LAMBDA.from) ||
+      (fuelStatus[t] === OPEN_LOOP_STATUS && (engineLoadPct[t] ?? Infinity) <= FUEL_CUT_MAX_LOAD_PCT);
+    if (looksCut && rpm[t] > FUEL_CUT_MIN_RPM && (speedKmh[t] ?? STANDING_KMH) >= STANDING_KMH) return 0;
+    return burns ? (gs * lhPerGs) / lambda[t] : gs * lhPerGs;
+  });
 };
 
-const fromPressure = (values, burner) => {
-  const { rpm, mapKpa, intakeC } = values;
-  if (rpm == null || !burner.displacementL) return null;
-  const kelvin = (intakeC ?? TYPICAL_INTAKE_C) + ZERO_C_IN_KELVIN;
-  return burn((rpm * burner.displacementL * mapKpa * AIR_PER_INTAKE) / kelvin, values, burner);
-};
+const airFromPressure = ({ rpm, mapKpa, intakeC }, { displacementL }) =>
+  mapKpa.map((kpa, t) => {
+    if (kpa === null || rpm[t] === null || !displacementL) return null;
+    return (
+      (rpm[t] * displacementL * kpa * AIR_PER_INTAKE) / ((intakeC[t] ?? TYPICAL_INTAKE_C) + ZERO_C_IN_KELVIN)
+    );
+  });
+
+const timesEach = (values, factor) =>
+  factor === 1 ? values.slice() : values.map((value) => value && value * factor);
 
 /**
- * Best first. Each turns its `channel`, which must be present, into L/h or null. A sensor that is stuck can still
- * flicker by `flicker`. A sound source is within a factor of `agreesWithin` of a sound one above it.
+ * Best first. Each turns the series of its `channel` into a new one of L/h. A sensor that is stuck can still flicker by
+ * `flicker`. A sound one `risesAfter` so many seconds of pulling at so many times the revs, and is within a factor of
+ * `agreesWithin` of a sound one above it.
  */
 export const FUEL_SOURCES = [
   {
     name: "engine",
     channel: "fuelRateLh",
-    flicker: 0.11,
-    toLh: (values, { litresPerCounted = 1 }) => values.fuelRateLh * litresPerCounted,
+    ...RATE,
+    toLh: ({ fuelRateLh }, { litresPerCounted = 1 }) => timesEach(fuelRateLh, litresPerCounted),
   },
   {
     name: "airflow",
     channel: "mafGs",
+    ...FLOW,
     flicker: 0.2,
     agreesWithin: 1.25,
-    toLh: (values, burner) => burn(values.mafGs, values, burner),
+    toLh: (series, burner) => burn(series.mafGs, series, burner),
   },
-  { name: "pressure", channel: "mapKpa", flicker: 2, agreesWithin: 1.6, toLh: fromPressure },
+  {
+    name: "pressure",
+    channel: "mapKpa",
+    risesAfter: { pullingS: 30, revs: 1.3 },
+    flicker: 2,
+    ...ESTIMATE,
+    toLh: (series, burner) => burn(airFromPressure(series, burner), series, burner),
+  },
   {
     name: "otherApp",
     channel: "otherAppFuelLh",
-    flicker: 0.11,
-    agreesWithin: 1.6,
-    toLh: (values) => values.otherAppFuelLh,
+    ...RATE,
+    ...ESTIMATE,
+    toLh: ({ otherAppFuelLh }) => otherAppFuelLh.slice(),
   },
 ];
 
-/** One source's L/h from one moment's values, or null. */
+/** One source's L/h in each second, from the series of the engine's channels and `speedKmh`. */
+export const ratesFrom = (source, series, burner) => {
+  const { rpm } = series;
+  const rates = source.toLh(series, burner);
+  for (let t = rpm.indexOf(0); t >= 0; t = rpm.indexOf(0, t + 1)) rates[t] &&= 0;
+  return rates;
+};
+
+/** The same from one moment's values. */
 export const rateFrom = (source, values, burner) => {
-  const lh = values[source.channel] == null ? null : source.toLh(values, burner);
-  return lh !== null && values.rpm === 0 ? 0 : lh;
+  const series = Object.fromEntries(MOMENT_NAMES.map((name) => [name, [values[name] ?? null]]));
+  return ratesFrom(source, series, burner)[0];
 };

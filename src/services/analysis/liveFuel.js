@@ -1,7 +1,7 @@
 import { channelsOf, toColumns } from "../shapes/channels.js";
 import { dropDeadRpm, readChannel } from "./cleaning/engine.js";
 import { judgeMixture } from "./cleaning/mixture.js";
-import { judgeSource, settleOdds, sourcesOf } from "./cleaning/sources.js";
+import { judgeSources } from "./cleaning/sources.js";
 import { isFlat } from "./cleaning/stuck.js";
 import { measureWork } from "./cleaning/work.js";
 import { FUEL_SOURCES, rateFrom } from "./fuelRate.js";
@@ -21,13 +21,10 @@ const judge = (rows, vehicle) => {
   const speedKmh = engine.wheelSpeedKmh;
   const work = measureWork({ speedKmh, gradePct: unknowns(speedKmh.length) }, engine.rpm, vehicle);
   const mixture = judgeMixture(engine, work, vehicle);
-  const alone = sourcesOf(engine, vehicle).map((source) =>
-    judgeSource(source, engine, work, mixture, vehicle),
-  );
   return {
     mixture,
     usesRpm: hasReadings(engine.rpm) || !speedKmh.some((kmh) => kmh > 0),
-    verdicts: settleOdds(alone, work),
+    verdicts: judgeSources(engine, work, mixture, vehicle),
   };
 };
 
@@ -58,7 +55,9 @@ export const createLiveFuel = () => {
   };
 
   const isBelieved = (source, values) =>
-    !judged.rejected.includes(source) && !isFlat(values[source.channel], stuckAt.get(source), source);
+    values[source.channel] != null &&
+    !judged.rejected.includes(source) &&
+    !isFlat(values[source.channel], stuckAt.get(source), source);
 
   return {
     /** One second's engine readings. The phone's speed stands in for the wheels'. */
@@ -84,10 +83,11 @@ export const createLiveFuel = () => {
         rpm: judged.usesRpm ? values.rpm : null,
         lambda: judged.usesLambda ? values.lambda : null,
       };
-      const rates = FUEL_SOURCES.filter((source) => isBelieved(source, values)).map((source) =>
-        rateFrom(source, moment, judged.burner),
-      );
-      return rates.find((lh) => lh !== null) ?? null;
+      for (const source of FUEL_SOURCES) {
+        const lh = isBelieved(source, values) ? rateFrom(source, moment, judged.burner) : null;
+        if (lh !== null) return lh;
+      }
+      return null;
     },
   };
 };

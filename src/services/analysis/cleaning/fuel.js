@@ -1,8 +1,10 @@
 import { airToFuelLh } from "../fuelRate.js";
 import { MAX_BRIDGE_S, SECONDS_PER_HOUR } from "../motion.js";
+import { knownRuns, secondsIn, without } from "../runs.js";
 import { bridge, hasReadings, roundTo, sumOver, unknowns } from "../series.js";
 import { judgeMixture } from "./mixture.js";
-import { SHORTEST_FUEL_S, judgeSource, settleOdds, sourcesOf } from "./sources.js";
+import { judgeSources } from "./sources.js";
+import { SHORTEST_FUEL_S } from "./stuck.js";
 import { measureWork } from "./work.js";
 
 /** A car that answered for less than this has not shown what it can report. */
@@ -36,31 +38,31 @@ const ceilingL = ({ mafGs, rpm }, { fuel }) => {
 
 /** Each second's rate from the best source that has one, and the verdict that gave the most seconds. */
 const mergeRates = (verdicts, length) => {
-  const merged = unknowns(length);
-  let [main, mainS, totalS] = [null, 0, 0];
-  for (const verdict of verdicts) {
-    const { rates } = verdict;
-    let seconds = 0;
-    for (let t = 0; rates && t < length; t++) {
-      if (merged[t] !== null || rates[t] === null) continue;
-      merged[t] = rates[t];
-      seconds++;
-    }
-    totalS += seconds;
-    if (seconds > mainS) [main, mainS] = [verdict, seconds];
+  const [best, ...others] = verdicts.filter(({ rates }) => rates);
+  const merged = best?.rates ?? [];
+  let [main, mainS] = [best, secondsIn(knownRuns(merged))];
+  for (const verdict of others) {
+    const added = without(knownRuns(verdict.rates), knownRuns(merged));
+    for (const { from, to } of added) for (let t = from; t < to; t++) merged[t] = verdict.rates[t];
+    if (secondsIn(added) > mainS) [main, mainS] = [verdict, secondsIn(added)];
   }
-  return totalS >= SHORTEST_FUEL_S ? { merged, main } : { merged: unknowns(length), main: null };
+  return secondsIn(knownRuns(merged)) >= SHORTEST_FUEL_S
+    ? { merged, main }
+    : { merged: unknowns(length), main: null };
 };
 
 /** Rounds in place, passing each remainder on, so that a steady rate does not lose the same amount every second. */
 const inHundredths = (ratesLh) => {
+  const { length } = ratesLh;
+  const { round } = Math;
   let owedLh = 0;
-  for (let t = 0; t < ratesLh.length; t++) {
+  for (let t = 0; t < length; t++) {
     const lh = ratesLh[t];
     if (!lh) continue;
-    const storedLh = Math.round((lh + owedLh) * 100) / 100;
-    ratesLh[t] = storedLh > 0 ? storedLh : 0;
-    owedLh += lh - ratesLh[t];
+    const dueLh = lh + owedLh;
+    const storedLh = dueLh > 0 ? round(dueLh * 100) / 100 : 0;
+    ratesLh[t] = storedLh;
+    owedLh = dueLh - storedLh;
   }
   return ratesLh;
 };
@@ -75,13 +77,9 @@ export const measureFuel = async (engine, motion, vehicle, pause) => {
   const work = measureWork(motion, engine.rpm, vehicle);
   await pause?.();
   const mixture = judgeMixture(engine, work, vehicle);
-  const alone = [];
-  for (const source of sourcesOf(engine, vehicle)) {
-    await pause?.();
-    alone.push(judgeSource(source, engine, work, mixture, vehicle));
-  }
   await pause?.();
-  const verdicts = settleOdds(alone, work);
+  const verdicts = judgeSources(engine, work, mixture, vehicle);
+  await pause?.();
   const { merged, main } = mergeRates(verdicts, length);
   const missing = main ? null : whyMissing(verdicts, engine, mixture.burner);
   // What is wrong with a source that was not needed is no news to the driver.

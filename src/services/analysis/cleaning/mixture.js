@@ -2,7 +2,7 @@ import { FUEL_TYPES, ethanolBlend, litresPerFamilyLitre } from "../../../constan
 import { median } from "../../../utils/median.js";
 import { RICHEST_DIESEL_LAMBDA, airToFuelLh, isBurning } from "../fuelRate.js";
 import { hasReadings, unknowns } from "../series.js";
-import { EFFORT, meanAt } from "./work.js";
+import { sumAt } from "./work.js";
 
 // What the engine burns, and whether its lambda can be believed. A mis-scaled lambda looks right now and then,
 // so it is judged once for the trip.
@@ -18,47 +18,45 @@ const DIESEL_LAMBDA = { above: RICHEST_DIESEL_LAMBDA + 0.05, share: 0.8, leastSp
 /** A diesel has no throttle: even at idle its manifold is at the air's pressure, and it breathes far more. */
 const UNTHROTTLED = { idleKpa: { least: 85, most: 130 }, boost: 1.15, airPerNeed: 2.5, leastS: 10 };
 
-const tallyLambda = ({ lambda, rpm }, { effort }) => {
-  const counts = { exact: 0, burning: 0, lean: 0, dieselLike: 0, idle: 0, exactIdle: 0 };
-  let [readings, least, most] = [0, Infinity, 0];
-  for (let t = 0; t < lambda.length; t++) {
+const tallyLambda = ({ lambda, rpm }, { secondsAt }) => {
+  let [readings, exact, burning, lean, saturated, least, most] = [0, 0, 0, 0, 0, Infinity, 0];
+  for (let t = 0, { length } = lambda, leanAbove = DIESEL_LAMBDA.above; t < length; t++) {
     const value = lambda[t];
     if (value === null || rpm[t] === 0) continue;
     readings++;
     if (value < least) least = value;
     if (value > most) most = value;
-    if (isExact(value)) counts.exact++;
-    if (effort[t] === EFFORT.standing) {
-      counts.idle++;
-      if (isExact(value)) counts.exactIdle++;
-    }
-    if (isBurning(value)) counts.burning++;
-    if (value <= DIESEL_LAMBDA.above) continue;
-    counts.lean++;
-    if (!isSaturated(value)) counts.dieselLike++;
+    if (isExact(value)) exact++;
+    else if (isBurning(value)) burning++;
+    if (value <= leanAbove) continue;
+    lean++;
+    if (isSaturated(value)) saturated++;
   }
-  const has = (name, share) => readings > 0 && counts[name] >= share * readings;
-  const findsExact =
-    has("exact", SPARK_SHARES.exact) ||
-    counts.exactIdle >= Math.max(IDLES_EXACT.leastS, IDLES_EXACT.share * counts.idle);
+  const has = (count, share) => readings > 0 && count >= share * readings;
+  const idlesExact = () => {
+    const idle = secondsAt.standing.map((t) => lambda[t]).filter((value) => value !== null);
+    return idle.filter(isExact).length >= Math.max(IDLES_EXACT.leastS, IDLES_EXACT.share * idle.length);
+  };
+  const findsExact = has(exact, SPARK_SHARES.exact) || idlesExact();
   return {
-    fitsSpark: findsExact && has("burning", SPARK_SHARES.burning),
-    fitsDiesel: has("dieselLike", DIESEL_LAMBDA.share),
-    showsDiesel: !findsExact && has("lean", DIESEL_LAMBDA.share) && most >= DIESEL_LAMBDA.leastSpread * least,
+    fitsSpark: findsExact && has(exact + burning, SPARK_SHARES.burning),
+    fitsDiesel: has(lean - saturated, DIESEL_LAMBDA.share),
+    showsDiesel: !findsExact && has(lean, DIESEL_LAMBDA.share) && most >= DIESEL_LAMBDA.leastSpread * least,
   };
 };
 
 const breathesLikeDiesel = ({ mapKpa, mafGs }, work) => {
-  const mean = (effort, values) => meanAt(effort, values, work, UNTHROTTLED.leastS);
-  const unloaded = mean(EFFORT.standing, mapKpa) === null ? EFFORT.coasting : EFFORT.standing;
-  const idleKpa = mean(unloaded, mapKpa);
+  const unloaded = ["standing", "coasting"]
+    .map((effort) => sumAt(effort, work, [mapKpa, mafGs]))
+    .find(({ seconds }) => seconds >= UNTHROTTLED.leastS);
+  if (!unloaded) return false;
+  const idleKpa = unloaded.a / unloaded.seconds;
   return (
     idleKpa >= UNTHROTTLED.idleKpa.least &&
     idleKpa <= UNTHROTTLED.idleKpa.most &&
     mapKpa.some((kpa) => kpa >= UNTHROTTLED.boost * idleKpa) &&
     // A petrol engine that throttles with its valves, or whose sensor reads high, takes in no more air than it burns.
-    airToFuelLh(mean(unloaded, mafGs), FUEL_TYPES.petrol) >
-      UNTHROTTLED.airPerNeed * mean(unloaded, work.expectedLh)
+    airToFuelLh(unloaded.b, FUEL_TYPES.petrol) > UNTHROTTLED.airPerNeed * unloaded.typicalLh
   );
 };
 
@@ -69,7 +67,7 @@ const breathesLikeDiesel = ({ mapKpa, mafGs }, work) => {
 const litresPerCounted = ({ fuelRateLh, mafGs }, work, fuel) => {
   const times = litresPerFamilyLitre(fuel);
   if (times === 1) return 1;
-  const [rateLh, airGs] = [fuelRateLh, mafGs].map((values) => meanAt(EFFORT.pulling, values, work, 1));
+  const { a: rateLh, b: airGs } = sumAt("pulling", work, [fuelRateLh, mafGs]);
   return airGs && rateLh * Math.sqrt(times) > airToFuelLh(airGs, fuel) ? 1 : times;
 };
 

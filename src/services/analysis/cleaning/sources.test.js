@@ -1,5 +1,14 @@
 import { sum } from "d3-array";
-import { analyse, drive, expectWithin, hop, noise, steady, withEngine } from "../../../../test/drives.js";
+import {
+  analyse,
+  change,
+  drive,
+  expectWithin,
+  hop,
+  noise,
+  steady,
+  withEngine,
+} from "../../../../test/drives.js";
 import { cleanRows, engineDrive, judgeRows } from "../../../../test/engines.js";
 
 const NO_RATE = { fuelRateLh: null };
@@ -73,6 +82,17 @@ test.each([0, 0.2, 5])("a rate that sticks at %d half-way is believed until then
   const fuel = await judgeRows(engineDrive(({ t }) => (t > 800 ? { fuelRateLh: stuckLh } : {})));
   expect(fuel).toMatchObject({ source: "engine", rejected: [{ why: "stuck", partly: true }] });
   expectWithin(fuel.share, 0.98, 1.02);
+});
+
+test("air flow that sticks on the motorway is given away by the revs, with no stop to show it", async () => {
+  const speeds = [...steady(110, 200), ...change(110, 60, 25), ...change(60, 110, 40), ...steady(110, 200)];
+  const sticks = withEngine(({ t, gpsSpeedKmh: kmh }) => ({
+    rpm: 24 * kmh,
+    mafGs: t > 100 ? 19 : 21 + (t % 4),
+  }));
+  expect((await analyse(drive(speeds, sticks))).report.fuel.rejected).toEqual([
+    { source: "airflow", why: "stuck", partly: true },
+  ]);
 });
 
 test("a next source that is read every 4 s is enough to judge by, and to stand in", async () => {

@@ -1,67 +1,78 @@
+import { bisectLeft } from "d3-array";
 import { classCar } from "../../car/classCar.js";
 import { REFERENCE_BODY, TERM, addMoving, noTerms } from "../../car/terms.js";
 import { STANDING_KMH } from "../motion.js";
 import { knownRuns } from "../runs.js";
-import { accelerations, unknowns } from "../series.js";
+import { accelerations } from "../series.js";
+
+// The yardstick for an engine's sensors: what a typical car of the class, never this car's history, would be doing.
 
 const TYPICAL_IDLE_RPM = 700;
 const PULLING_KW = 5;
 /** A diesel has no throttle to pump against, so turning costs it less. */
 const DIESEL_TURNING = 0.75;
 
-/** What the car is doing in a second. `gentle` is too little work to expect anything of a sensor. */
-export const EFFORT = { unknown: 0, standing: 1, coasting: 2, gentle: 3, pulling: 4 };
+/** `gentle` is too little work to expect anything of a sensor. */
+export const EFFORTS = ["standing", "coasting", "gentle", "pulling"];
+const WHOLE_TRIP = { from: 0, to: Infinity };
 
-/**
- * The yardstick for an engine's sensors: what a typical car of the class, never this car's history, would be doing.
- * While its engine runs, L/h = idle L/h × rpm / 700 + litres a kWh × kW at the wheels.
- */
+/** Sorts the seconds in which the engine may have run by their effort. */
 export const measureWork = ({ speedKmh, gradePct }, rpm, vehicle) => {
   // A hybrid is judged only while its engine runs, which is then a petrol engine.
   const engineOnly = { ...vehicle, fuelType: vehicle.fuelType === "hybrid" ? "petrol" : vehicle.fuelType };
   const car = classCar(engineOnly);
-  const idleLh = car.coefficients[TERM.idling];
-  // An engine size that was typed too large must not make a sound sensor look low.
-  const leastIdleLh = Math.min(
-    idleLh,
-    classCar({ ...engineOnly, displacementL: null }).coefficients[TERM.idling],
-  );
   const bodyShare = car.massKg / REFERENCE_BODY.massKg;
-  const turningShare = car.family === "diesel" ? DIESEL_TURNING : 1;
+  const known = knownRuns(speedKmh);
   const powerKw = Array(speedKmh.length).fill(0);
-  addMoving(
-    noTerms(),
-    { kmh: speedKmh, accelMs2: accelerations(speedKmh), gradePct },
-    knownRuns(speedKmh),
-    powerKw,
-  );
-  const effort = new Uint8Array(speedKmh.length);
-  const expectedLh = unknowns(speedKmh.length);
-  const leastLh = unknowns(speedKmh.length);
+  addMoving(noTerms(), { kmh: speedKmh, accelMs2: accelerations(speedKmh), gradePct }, known, powerKw);
 
-  for (let t = 0; t < speedKmh.length; t++) {
-    const kmh = speedKmh[t];
-    if (kmh === null) continue;
-    const kw = bodyShare * powerKw[t];
-    if (kmh < STANDING_KMH) effort[t] = EFFORT.standing;
-    else effort[t] = kw <= 0 ? EFFORT.coasting : kw < PULLING_KW ? EFFORT.gentle : EFFORT.pulling;
-    if (rpm[t] === 0) continue;
-    const turning = (turningShare * (rpm[t] ?? TYPICAL_IDLE_RPM)) / TYPICAL_IDLE_RPM;
-    const workLh = kw > 0 ? car.litresPerKwh * kw : 0;
-    expectedLh[t] = idleLh * turning + workLh;
-    leastLh[t] = leastIdleLh * turning + workLh;
+  const [standing, coasting, gentle, pulling] = [[], [], [], []];
+  const pullingKw = PULLING_KW / bodyShare;
+  for (const { from, to } of known) {
+    for (let t = from; t < to; t++) {
+      if (rpm[t] === 0) continue;
+      const kw = powerKw[t];
+      (speedKmh[t] < STANDING_KMH ? standing : kw >= pullingKw ? pulling : kw > 0 ? gentle : coasting).push(
+        t,
+      );
+    }
   }
-  return { effort, expectedLh, leastLh, speedKmh, gradePct };
+  const turningLh = ({ coefficients }) =>
+    (coefficients[TERM.idling] * (car.family === "diesel" ? DIESEL_TURNING : 1)) / TYPICAL_IDLE_RPM;
+  return {
+    secondsAt: { standing, coasting, gentle, pulling },
+    ...{ speedKmh, gradePct, rpm, powerKw },
+    lhPerKw: bodyShare * car.litresPerKwh,
+    lhPerRpm: turningLh(car),
+    // An engine size that was typed too large must not make a sound sensor look low.
+    leastLhPerRpm: Math.min(turningLh(car), turningLh(classCar({ ...engineOnly, displacementL: null }))),
+  };
 };
 
-/** The mean of the values in the seconds of one effort with the engine running, or null under `leastS` of them. */
-export const meanAt = (wanted, values, { effort, expectedLh }, leastS) => {
-  let sum = 0;
-  let count = 0;
-  for (let t = 0; t < values.length; t++) {
-    if (effort[t] !== wanted || values[t] === null || expectedLh[t] === null) continue;
-    sum += values[t];
-    count++;
+/**
+ * Sums over the `seconds` of one effort, within a run, in which two series are both known: `a` and `b` of these, `rpm`
+ * over the `revvedS` that have one, and what a typical car would burn, as `typicalLh` and at the least as `leastLh`:
+ * L/h = idle L/h × rpm / 700 + litres a kWh × kW at the wheels.
+ */
+export const sumAt = (effort, work, [aValues, bValues], { from, to } = WHOLE_TRIP) => {
+  const { rpm, powerKw } = work;
+  const times = work.secondsAt[effort];
+  let [seconds, sumA, sumB, revvedS, revs, kw] = [0, 0, 0, 0, 0, 0];
+  for (let i = bisectLeft(times, from), end = bisectLeft(times, to); i < end; i++) {
+    const t = times[i];
+    const a = aValues[t];
+    const b = bValues[t];
+    if (a === null || b === null) continue;
+    seconds++;
+    sumA += a;
+    sumB += b;
+    kw += powerKw[t];
+    if (rpm[t] === null) continue;
+    revvedS++;
+    revs += rpm[t];
   }
-  return count >= leastS ? sum / count : null;
+  const turned = revs + (seconds - revvedS) * TYPICAL_IDLE_RPM;
+  const workLh = kw > 0 ? kw * work.lhPerKw : 0;
+  const [typicalLh, leastLh] = [work.lhPerRpm, work.leastLhPerRpm].map((lh) => lh * turned + workLh);
+  return { seconds, a: sumA, b: sumB, revvedS, rpm: revs, typicalLh, leastLh };
 };
