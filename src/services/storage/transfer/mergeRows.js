@@ -34,45 +34,54 @@ const findHere = ({ pair }, arriving, here, evidence) => {
   return (row) => byId.get(row.id) ?? pairs.get(row);
 };
 
-/**
- * Stores the `arriving` rows that are not `here`, inside a transaction. Gives the id that each of the file's vehicles has
- * on this phone, and the counts of what was added. Without `takesMoney`, prices are left out.
- *
- * @param {Rows} arriving
- * @param {Rows} here
- * @param {{ keepers: Map<string, string>, takesMoney: boolean }} options
- */
-export const mergeRows = async (db, arriving, here, { keepers, takesMoney }) => {
-  const [vehicleIds, counts] = [new Map(), { vehicles: 0, fillUps: 0, pricesLeftOut: 0 }];
+/** What was cleared here on the row with this very id stays cleared. Its price may have been left out before. */
+const fillIn = async (db, { table, money, optional }, same, row) => {
+  const fields = [money, ...(same.id === row.id ? [] : optional)];
+  const gained = fields.filter((name) => isEmpty(same[name]) && !isEmpty(row[name]));
+  if (gained.length) await updateRow(db, table, same.id, pick(row, gained));
+};
+
+/** @returns {import("../merging/sameVehicle.js").Evidence} */
+const evidenceOf = (arriving, here, keepers) => {
   const [theirs, ours] = [arriving, here].map(({ fillUp }) => group(fillUp, ({ vehicleId }) => vehicleId));
-  const evidence = {
+  return {
     fillUpsOf: ({ id }) => ours.get(id) ?? theirs.get(id) ?? [],
     keeperOf: ({ id }) => keepers.get(id),
   };
+};
+
+/**
+ * Stores the `arriving` rows that are not `here`, inside a transaction. Gives the id that each of the file's vehicles has
+ * on this phone, and the counts of what was added. There is only ever one demo car.
+ *
+ * @param {Rows} arriving
+ * @param {Rows} here
+ * @param {object} options
+ * @param {Map<string, string>} options.keepers For each of the file's vehicles, the one here that has its last trip.
+ * @param {boolean} options.takesMoney If not, prices are left out.
+ */
+export const mergeRows = async (db, arriving, here, { keepers, takesMoney }) => {
+  const [vehicleIds, counts] = [new Map(), { vehicles: 0, fillUps: 0, pricesLeftOut: 0 }];
+  const evidence = evidenceOf(arriving, here, keepers);
   const nameFor = createNaming(here.vehicle, arriving.vehicle);
   let demoCar = here.vehicle.find(({ demo }) => demo);
 
-  for (const [kind, { table, insert, optional, money, ...rules }] of Object.entries(ROW_KINDS)) {
+  for (const [kind, rules] of Object.entries(ROW_KINDS)) {
     const rows = arriving[kind].map((row) => ({ ...row, vehicleId: vehicleIds.get(row.vehicleId) }));
     const sameAs = findHere(rules, rows, here[kind], evidence);
     for (const row of rows) {
       const same = (row.demo && demoCar) || sameAs(row);
       if (kind === "vehicle") vehicleIds.set(row.id, (same ?? row).id);
-      if (!takesMoney && row[money] !== null && (same?.[money] ?? null) === null) {
-        row[money] = null;
+      if (!takesMoney && row[rules.money] !== null && same?.[rules.money] == null) {
+        row[rules.money] = null;
         counts.pricesLeftOut++;
       }
-      if (same) {
-        // What was cleared here on the row with this very id stays cleared. A price may have been left out before.
-        const fields = [money, ...(same.id === row.id ? [] : optional)];
-        const gained = fields.filter((name) => isEmpty(same[name]) && !isEmpty(row[name]));
-        if (gained.length) await updateRow(db, table, same.id, pick(row, gained));
-        continue;
+      if (same) await fillIn(db, rules, same, row);
+      else if (row.demo) await rules.insert(db, (demoCar = row));
+      else {
+        await rules.insert(db, kind === "vehicle" ? { ...row, name: nameFor(row) } : row);
+        counts[rules.table]++;
       }
-      if (row.demo) demoCar = row;
-      else counts[table]++;
-      if (kind === "vehicle" && !row.demo) row.name = nameFor(row);
-      await insert(db, row);
     }
   }
   return { vehicleIds, counts };

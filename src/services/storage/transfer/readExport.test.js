@@ -53,6 +53,16 @@ describe("a bad file changes nothing", () => {
       lastTrip(({ packed }) => (packed.channels += "A")),
       "its samples are not valid",
     ],
+    [
+      "with a sign for a currency",
+      () => rewritten(small, ([header]) => (header.currency = "€")),
+      "line 1: currency is not",
+    ],
+    [
+      "with too many vehicles",
+      () => rewritten(small, (records) => records.splice(1, 0, ...Array(1000).fill(records[1]))),
+      "more vehicles than the 1000",
+    ],
     ["version 1, cut short", () => RELEASED.slice(0, -500), "its end is missing"],
     [
       "version 1, a second twice",
