@@ -57,7 +57,7 @@ export const buildRoute = ({ positions, positionAt }, from, alongM, { perSecond:
   const points = inTrip.length < 2 ? [] : pickPoints(inTrip, from, alongM);
   if (points.length < 2) return null;
 
-  const [lat, lon] = ["lat", "lon"].map((axis) => points.map((point) => place(point)[axis]));
+  const [lat, lon] = ["lat", "lon"].map((axis) => points.map((point) => roundTo(point[axis], DEGREE_SCALE)));
   const [[south, north], [west, east]] = [extent(lat), extent(lon)];
   const spacingM = Math.max(PIN_SPACING.minM, PIN_SPACING.share * distanceM(south, west, north, east));
   const located = (seconds) =>
@@ -66,9 +66,8 @@ export const buildRoute = ({ positions, positionAt }, from, alongM, { perSecond:
       .map((t) => positionAt[from + t]);
   // A stretch of road takes the colour of how it was driven, not of the wait at its end.
   const drivenPart = (a, b) => {
-    const driven = part
-      .slice(a, b)
-      .filter((_, i) => part[a + i] === "gap" || alongM[a + i] > alongM[a + i - 1]);
+    const driven = [];
+    for (let t = a; t < b; t++) if (part[t] === "gap" || alongM[t] > alongM[t - 1]) driven.push(part[t]);
     return driven.length ? commonest(driven, 0, driven.length) : part[a];
   };
   return {

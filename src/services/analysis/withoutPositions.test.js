@@ -77,3 +77,15 @@ describe.each(CASES)("a drive with %s, from %s", (...kind) => {
     expectWithin(again.climbM - figures.climbM, -1.5, 1.5);
   });
 });
+
+test.each([
+  ["every 15 s", (row) => row.t % 15 === 0],
+  ["only on the move", (row) => row.gpsSpeedKmh > 15],
+])("a log that is written %s keeps its figures without its positions", async (_, isWritten) => {
+  const rows = samplesFromDrive(simulateDrive({ seed: 2, durationS: 900 }), { phone: true });
+  const samples = toColumns(rows.filter(isWritten));
+  const whole = await analyseTrip({ samples, vehicle: PETROL_CAR });
+  expect(whole.figures.stopCount).toBeGreaterThan(0);
+  const bare = asStored(await withoutPositions(samples));
+  expect(await analyseTrip({ samples: bare, vehicle: PETROL_CAR })).toEqual({ ...whole, route: null });
+});

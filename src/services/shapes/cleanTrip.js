@@ -1,4 +1,6 @@
 /**
+ * @typedef {import("../analysis/cleaning/fixes.js").Fix} Fix
+ *
  * @typedef {object} Series One believed value a second, null where it is unknown.
  * @property {(number | null)[]} speedKmh Null in a gap.
  * @property {(number | null)[]} gradePct
@@ -25,7 +27,7 @@
  * @property {Record<string, (number | null)[]>} engine Each engine channel, second by second as the series.
  * @property {number[]} alongM How far the car had come at each second.
  * @property {(number | null)[]} heightNodes The road's relative height at even steps along it.
- * @property {{ positions: object[], positionAt: object[], from: number }} track The believed positions, for the
+ * @property {{ positions: Fix[], positionAt: (Fix | null)[], from: number }} track The believed positions, for the
  *   route. They count seconds from the first sample, which is `from` seconds before the series.
  * @property {"adapter" | "phone"} mode
  * @property {boolean} mixed The adapter was lost while the car was moving.

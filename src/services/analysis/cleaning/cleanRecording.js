@@ -1,5 +1,5 @@
 import { ELSEWHERE_M, KMH_PER_MS } from "../motion.js";
-import { roundTo, sumOver } from "../series.js";
+import { sumOver } from "../series.js";
 import { findCarried } from "./carried.js";
 import { readEngine } from "./engine.js";
 import { measureHeight } from "./height.js";
@@ -12,14 +12,16 @@ import { distanceAlong, findGaps, findTrip } from "./trim.js";
 export const SHORTEST_TRIP = { metres: 200, seconds: 60 };
 
 /** Rounds as the AI payload does, so that figures worked out from it come out the same. */
-const rounded = (values, scale) => values.map((value) => roundTo(value, scale));
+const inTenths = (values) => values.map((value) => value && Math.round(value * 10) / 10);
 
 const totalKm = (stretches) => sumOver(stretches.map(({ metres }) => metres)) / 1000;
 const totalS = (stretches) => sumOver(stretches.map(({ from, to }) => to - from));
+const isInside = (span, { from, to }) => from > span.from && to < span.to;
 const inside = (span, stretches) =>
   stretches
-    .filter(({ from, to }) => from > span.from && to < span.to)
+    .filter((stretch) => isInside(span, stretch))
     .map((stretch) => ({ ...stretch, from: stretch.from - span.from, to: stretch.to - span.from }));
+const leadsElsewhere = ({ metres }) => metres >= ELSEWHERE_M;
 
 /** A carried stretch becomes a gap that has no length. */
 const leaveOut = (carried, track, engine) => {
@@ -31,15 +33,9 @@ const leaveOut = (carried, track, engine) => {
   }
 };
 
-/** The straight line across the gaps before and after the trip, in which the phone may have been walked. */
-const uncountedKm = (gaps, span) =>
-  totalKm(
-    gaps.filter(({ from, to, metres }) => metres >= ELSEWHERE_M && !(from > span.from && to < span.to)),
-  );
-
 /** Whether the trip's first or last driving was unseen: a gap, with no distance to speak of beyond it. */
 const describeGaps = (gaps, speedKmh) => {
-  const travelled = gaps.filter(({ metres }) => metres > 0);
+  const travelled = gaps.filter(leadsElsewhere);
   const isShort = (from, to) => sumOver(speedKmh, from, to) / KMH_PER_MS < SHORTEST_TRIP.metres;
   return {
     km: totalKm(gaps),
@@ -48,11 +44,16 @@ const describeGaps = (gaps, speedKmh) => {
   };
 };
 
-/** How the car moved through the whole recording, and the `span` of it that is the trip, if any is. */
-const followCar = async ({ samples, vehicle }, pause) => {
+/**
+ * From raw samples to one believed value a second, cut to the trip itself. `pause` is awaited between steps.
+ * @returns {Promise<import("../../shapes/cleanTrip.js").CleanTrip | null>} Null when the trip is too short to keep.
+ */
+export const cleanRecording = async ({ samples, vehicle }, pause) => {
+  if (!samples.t.length) return null;
   const { channels, ...positions } = await followTrack(samples, pause);
   await pause?.();
   const track = readTrack({ t: samples.t, ...channels });
+  await pause?.();
   const wholeEngine = await readEngine(samples, vehicle, { phoneKmh: track.speedKmh, pause });
   await pause?.();
   const carried = findCarried(track, wholeEngine, vehicle);
@@ -62,23 +63,10 @@ const followCar = async ({ samples, vehicle }, pause) => {
   await pause?.();
   const allGaps = findGaps(motion.speedKmh, track.holes);
   const span = findTrip({ ...motion, gaps: allGaps }, wholeEngine);
-  return { positions, wholeEngine, track, carried, motion, allGaps, span };
-};
-
-/**
- * From raw samples to one believed value a second, cut to the trip itself. `pause` is awaited between steps.
- * @returns {Promise<import("../../shapes/cleanTrip.js").CleanTrip | null>} Null when the trip is too short to keep.
- */
-export const cleanRecording = async ({ samples, vehicle }, pause) => {
-  if (!samples.t.length) return null;
-  const { positions, wholeEngine, track, carried, motion, allGaps, span } = await followCar(
-    { samples, vehicle },
-    pause,
-  );
   if (!span || span.to - span.from < SHORTEST_TRIP.seconds) return null;
 
   const cut = (values) => values.slice(span.from, span.to);
-  const speedKmh = rounded(cut(motion.speedKmh), 10);
+  const speedKmh = inTenths(cut(motion.speedKmh));
   const gaps = inside(span, allGaps);
   const alongM = distanceAlong(speedKmh, gaps);
   if (alongM[alongM.length - 1] < SHORTEST_TRIP.metres) return null;
@@ -87,7 +75,7 @@ export const cleanRecording = async ({ samples, vehicle }, pause) => {
   await pause?.();
   const height = measureHeight(riseM, alongM);
   await pause?.();
-  const road = { speedKmh, gradePct: rounded(height.gradePct, 10) };
+  const road = { speedKmh, gradePct: inTenths(height.gradePct) };
   const { series, ...fromEngine } = await measureEngine(wholeEngine, span, road, vehicle, pause);
   await pause?.();
 
@@ -98,7 +86,10 @@ export const cleanRecording = async ({ samples, vehicle }, pause) => {
     alongM,
     heightNodes: height.nodes,
     track: { ...positions, from: span.from },
-    gaps: { ...describeGaps(gaps, speedKmh), uncountedKm: uncountedKm(allGaps, span) },
+    gaps: {
+      ...describeGaps(gaps, speedKmh),
+      uncountedKm: totalKm(allGaps.filter((gap) => leadsElsewhere(gap) && !isInside(span, gap))),
+    },
     carried: carried.length
       ? { km: totalKm(carried), seconds: totalS(carried), gapS: totalS(inside(span, carried)) }
       : null,

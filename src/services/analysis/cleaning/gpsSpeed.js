@@ -11,8 +11,8 @@ const LEGS = { fewest: 5, most: 40, seconds: 10 };
 const MOST_RATIO = 1.35;
 /** Zeros are false where the track is at driving pace for this share of them, or so many. Jitter at a light is not. */
 const CLEARLY_MOVING = { share: 0.75, fixes: 30 };
-/** The smoothing of positions needs this many beyond each end of a stretch. */
-const MARGIN_FIXES = 10;
+/** Positions are smoothed so many at a time, with a margin on each side. */
+const SMOOTHED = { atOnce: 5000, margin: 10 };
 
 /** Whether the speeds of `{ t, lat, lon, gpsSpeedKmh }` are all out by one factor, as when km/h is written for m/s. */
 export const areMisscaled = (positions) => {
@@ -34,24 +34,30 @@ export const areMisscaled = (positions) => {
   return high / low < MOST_RATIO && (low > MOST_RATIO || high < 1 / MOST_RATIO);
 };
 
-/** `{ t, kmh }` for each placed fix of a run, by the positions alone. */
-const byPositions = (fixes, { from, to }) => {
-  const around = placedOf(fixes.slice(Math.max(0, from - MARGIN_FIXES), to + MARGIN_FIXES));
-  return speedsAlong(around)
-    .map((kmh, i) => ({ t: around[i].t, kmh }))
-    .filter(({ t }) => t >= fixes[from].t && t <= fixes[to - 1].t);
+/** Calls `take(t, kmh)` for each placed fix of a run, with its speed by the positions alone. */
+const followPositions = async (fixes, run, take, pause) => {
+  for (let from = run.from; from < run.to; from += SMOOTHED.atOnce) {
+    if (from > run.from) await pause?.();
+    const to = Math.min(run.to, from + SMOOTHED.atOnce);
+    const around = placedOf(fixes.slice(Math.max(0, from - SMOOTHED.margin), to + SMOOTHED.margin));
+    speedsAlong(around).forEach((kmh, i) => {
+      const { t } = around[i];
+      if (t >= fixes[from].t && t <= fixes[to - 1].t) take(t, kmh);
+    });
+  }
 };
 
 /** Android reports an unknown speed as 0. */
-const areFalseZeros = (fixes, run) => {
+const areFalseZeros = async (fixes, run, pause) => {
   const enough = Math.min(CLEARLY_MOVING.fixes, CLEARLY_MOVING.share * (run.to - run.from));
   // Smoothing only shortens steps, so it is spared where they are too short as they are.
   let longSteps = 0;
   for (let i = Math.max(1, run.from); i < run.to; i++)
     if (fixes[i].stepM * KMH_PER_MS >= DRIVING_KMH * (fixes[i].t - fixes[i - 1].t)) longSteps++;
-  return (
-    longSteps >= enough && byPositions(fixes, run).filter(({ kmh }) => kmh >= DRIVING_KMH).length >= enough
-  );
+  if (longSteps < enough) return false;
+  let moving = 0;
+  await followPositions(fixes, run, (_, kmh) => kmh >= DRIVING_KMH && moving++, pause);
+  return moving >= enough;
 };
 
 /** One speed a second, read off the line between the fixes at their own times. */
@@ -80,11 +86,12 @@ export const phoneSpeed = async (fixes, positions, length, pause) => {
     for (let i = 0; i < fixes.length; i++) atFixKmh[fixes[i].t] = fixes[i].gpsSpeedKmh;
   dropSpikes(atFixKmh);
   for (const run of runsOf(fixes.length, (i) => atFixKmh[fixes[i].t] === 0))
-    if (areFalseZeros(fixes, run)) atFixKmh.fill(null, fixes[run.from].t, fixes[run.to - 1].t + 1);
+    if (await areFalseZeros(fixes, run, pause))
+      atFixKmh.fill(null, fixes[run.from].t, fixes[run.to - 1].t + 1);
   await pause?.();
   for (const run of runsOf(fixes.length, (i) => atFixKmh[fixes[i].t] === null)) {
     if (canBridge(fixes[run.from - 1], fixes[run.to])) continue;
-    for (const { t, kmh } of byPositions(fixes, run)) atFixKmh[t] = kmh;
+    await followPositions(fixes, run, (t, kmh) => (atFixKmh[t] = kmh), pause);
   }
   return resample(fixes, atFixKmh);
 };

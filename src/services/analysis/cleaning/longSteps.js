@@ -7,6 +7,9 @@ import { BRISK_MS2, MAX_SPEED_KMH } from "./fixes.js";
 const AROUND = { steps: 8, times: 3 };
 /** A longer step is a gap to any logger. */
 const LONGEST_STEP_S = 120;
+/** A log with shorter steps than this writes points while the car stands. */
+const LEAST_SPACING_M = 1;
+const FINEST_KMH = 0.02;
 
 /** `sizeOf(k)` for the steps around step `i`, rising. Step k leads from reading k − 1 to reading k. */
 const sizesAround = (i, readingCount, sizeOf) =>
@@ -28,42 +31,37 @@ export const isLogsOwnStep = (t, i) => {
   );
 };
 
-/** A log with shorter steps than this writes points while the car stands. */
-const LEAST_SPACING_M = 1;
-const HALVINGS = 16;
-
 /**
- * The gentlest change of speed, in m/s², with which a step can be driven: enough to stop and start within its metres,
- * (v₀² + v₁²) / 2d, and to make up what it has beyond a line from v₀ to v₁, with time left at a steady speed.
+ * The gentlest change of speed, in m/s², that fits d metres in T seconds. A short step needs (v₀² + v₁²) / 2d, to stop and
+ * start within it. A long one needs 4 / T of the mean speed that it has beyond a line from v₀ to v₁, and gets half as much
+ * again, to leave time at a steady speed.
  */
-const gentlestMs2 = (startMs, endMs, metres, seconds) => {
-  const changing = Math.abs(endMs - startMs) / seconds;
-  const stopping = (startMs ** 2 + endMs ** 2) / (2 * metres) || 0;
-  const catchingUp = changing + (6 * (metres / (seconds - 1) - (startMs + endMs) / 2)) / seconds;
-  return Math.max(changing, Math.min(BRISK_MS2, Math.max(stopping, catchingUp)));
-};
+const neededToCover = (startMs, endMs, metres, seconds) =>
+  Math.max(
+    (startMs ** 2 + endMs ** 2) / (2 * metres),
+    (Math.abs(endMs - startMs) + 6 * (metres / (seconds - 1) - (startMs + endMs) / 2)) / seconds,
+  );
 
 /**
  * Fills a step with the plainest drive that covers its metres: from the speed before to one steady speed, which may be a
- * standstill, and on to the speed after.
+ * standstill, and on to the speed after. With no metres to go by, that is a line.
  */
 const fillStep = (speedKmh, { from, to, metres }) => {
   const [startKmh, endKmh, seconds] = [speedKmh[from - 1], speedKmh[to], to - from + 1];
-  const rate = KMH_PER_MS * gentlestMs2(startKmh / KMH_PER_MS, endKmh / KMH_PER_MS, metres, seconds);
-  let [slowKmh, fastKmh] = [0, MAX_SPEED_KMH];
-  for (let round = 0; round <= HALVINGS; round++) {
-    const steadyKmh = round === HALVINGS ? slowKmh : (slowKmh + fastKmh) / 2;
-    for (let t = from; t < to; t++) {
-      const [since, until] = [rate * (t - from + 1), rate * (to - t)];
-      speedKmh[t] = clamp(
-        clamp(steadyKmh, startKmh - since, startKmh + since),
-        endKmh - until,
-        endKmh + until,
-      );
-    }
-    if (sumOver(speedKmh, from, to) / KMH_PER_MS > metres) fastKmh = steadyKmh;
-    else slowKmh = steadyKmh;
+  const neededMs2 = metres ? neededToCover(startKmh / KMH_PER_MS, endKmh / KMH_PER_MS, metres, seconds) : 0;
+  const rate = Math.max(Math.abs(endKmh - startKmh) / seconds, Math.min(BRISK_MS2, neededMs2) * KMH_PER_MS);
+  const [least, most] = [[], []];
+  for (let s = 1; s < seconds; s++) {
+    least.push(Math.max(0, startKmh - rate * s, endKmh - rate * (seconds - s)));
+    most.push(Math.min(startKmh + rate * s, endKmh + rate * (seconds - s)));
   }
+  let steadyKmh = 0;
+  for (let stepKmh = MAX_SPEED_KMH / 2; stepKmh > FINEST_KMH; stepKmh /= 2) {
+    let sumKmh = 0;
+    for (let s = 0; s < least.length; s++) sumKmh += clamp(steadyKmh + stepKmh, least[s], most[s]);
+    if (sumKmh <= metres * KMH_PER_MS) steadyKmh += stepKmh;
+  }
+  for (let s = 0; s < least.length; s++) speedKmh[from + s] = clamp(steadyKmh, least[s], most[s]);
 };
 
 /**
@@ -74,15 +72,15 @@ export const fillOwnSteps = (speedKmh, holes, readKmh) => {
   if (!holes.length) return holes;
   const t = range(readKmh.length).filter((second) => readKmh[second] !== null);
   const acrossM = new Map(holes.map(({ to, metres }) => [to, metres]));
-  const metresOf = (k) =>
-    sumOver(speedKmh, t[k - 1], acrossM.has(t[k]) ? t[k - 1] + 1 : t[k]) / KMH_PER_MS +
-    (acrossM.get(t[k]) ?? 0);
+  const metresOf = (k) => acrossM.get(t[k]) ?? sumOver(speedKmh, t[k - 1], t[k]) / KMH_PER_MS;
+  const isStand = (i) => {
+    const stepsM = sizesAround(i, t.length, metresOf);
+    return metresOf(i) > 0 && quantileSorted(stepsM, 0.25) >= LEAST_SPACING_M && isUsual(metresOf(i), stepsM);
+  };
   return holes.filter((hole) => {
     const i = bisectLeft(t, hole.to);
-    const stepsM = sizesAround(i, t.length, metresOf);
-    const isStand = quantileSorted(stepsM, 0.25) >= LEAST_SPACING_M && isUsual(hole.metres, stepsM);
-    if (!isStand && !isLogsOwnStep(t, i)) return true;
-    fillStep(speedKmh, hole);
-    return false;
+    const isOwn = isLogsOwnStep(t, i) || isStand(i);
+    if (isOwn) fillStep(speedKmh, hole);
+    return !isOwn;
   });
 };

@@ -122,7 +122,7 @@ export const mergeSpeeds = (readKmh, phoneKmh, samples) => {
 
   const speedKmh = wheelKmh.map((kmh) => kmh && kmh * scale);
   if (!speedKmh.includes(null)) return { speedKmh, wheelKmh };
-  const phone = inStepWith(speedKmh, phoneKmh, seconds);
+  const phone = inStepWith(speedKmh, phoneKmh, seconds.filter(isMeasured));
   for (const hole of runsOf(speedKmh.length, (t) => speedKmh[t] === null))
     if (hole.to - hole.from > MAX_BRIDGE_S || range(hole.from, hole.to).some(isMeasured))
       fillFromPhone(speedKmh, phone, hole);

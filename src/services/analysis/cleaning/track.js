@@ -1,8 +1,10 @@
+import { pairs } from "d3-array";
 import { CHANNELS } from "../../shapes/channels.js";
 import { KMH_PER_MS, MAX_BRIDGE_S } from "../motion.js";
-import { bridge, hasReadings, perSecond, roundTo, runsOf, sumOver, unknowns } from "../series.js";
+import { knownRuns } from "../runs.js";
+import { bridge, hasReadings, perSecond, roundTo, sumOver, unknowns } from "../series.js";
 import { settleDrift } from "./drift.js";
-import { metresBetween, positionsBySecond, readFixes } from "./fixes.js";
+import { MAX_SPEED_KMH, metresBetween, positionsBySecond, readFixes } from "./fixes.js";
 import { phoneSpeed } from "./gpsSpeed.js";
 import { fillOwnSteps } from "./longSteps.js";
 import { dropStrays } from "./strays.js";
@@ -12,7 +14,7 @@ import { dropStrays } from "./strays.js";
 
 const NO_POSITIONS = { positions: [], positionAt: [] };
 
-/** The straight line across a hole, less what the seconds around it have already counted. */
+/** The straight line across a hole, less what the seconds around it have counted. It is 0 only if it is unknown. */
 const metresAcross = ({ from, to }, speedKmh, positionAt) => {
   const before = positionAt[from - 1];
   const lastTry = Math.min(to + MAX_BRIDGE_S, speedKmh.length - 1);
@@ -22,14 +24,11 @@ const metresAcross = ({ from, to }, speedKmh, positionAt) => {
   if (!before || before.t >= from || from - before.t > MAX_BRIDGE_S + 1 || after.t < to) return 0;
   const countedM = (sumOver(speedKmh, before.t, from) + sumOver(speedKmh, to, after.t)) / KMH_PER_MS;
   const metres = metresBetween(before, after) - countedM;
-  return metres > 0 && (metres / (to - from)) * KMH_PER_MS <= CHANNELS.trackKmh.max ? metres : 0;
+  return (metres / (to - from)) * KMH_PER_MS <= MAX_SPEED_KMH ? Math.max(1, metres) : 0;
 };
 
 /** The runs without a speed that have one on both sides. */
-export const innerHoles = (speedKmh) =>
-  runsOf(speedKmh.length, (t) => speedKmh[t] === null).filter(
-    ({ from, to }) => from > 0 && to < speedKmh.length,
-  );
+export const innerHoles = (speedKmh) => pairs(knownRuns(speedKmh), (a, b) => ({ from: a.to, to: b.from }));
 
 const acrossHoles = (speedKmh, positionAt) => {
   const acrossM = unknowns(speedKmh.length);

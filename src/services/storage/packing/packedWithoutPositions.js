@@ -1,6 +1,6 @@
 import { withoutPositions } from "../../analysis/withoutPositions.js";
 import { channelsOf } from "../../shapes/channels.js";
-import { replaceChannels, unpackSamples } from "./packSamples.js";
+import { isDamagedRecording, replaceChannels, unpackSamples } from "./packSamples.js";
 
 /** The engine's channels are most of a recording, and have no part in this. */
 const READ = channelsOf("position", "fix", "track");
@@ -14,7 +14,8 @@ export const packedWithoutPositions = async (packed) => {
   try {
     const samples = await withoutPositions(unpackSamples(packed, READ));
     return { channels: replaceChannels(packed.channels, samples, channelsOf("track")), positions: null };
-  } catch {
+  } catch (error) {
+    if (!isDamagedRecording(error)) throw error;
     // The positions of a damaged recording must go all the same.
     return { ...packed, positions: null };
   }

@@ -1,0 +1,49 @@
+import { NO_FIX, drive, expectWithin, figuresOf, hop, noise, steady } from "../../../../test/drives.js";
+import { movedBy } from "../../../utils/geo.js";
+import { sumOver } from "../series.js";
+
+const town = (kmh) => [...hop(kmh, 70), ...steady(0, 30), ...hop(kmh, 70), ...steady(0, 30), ...hop(kmh, 70)];
+const wheelsAt = (scale) => (sample) => ({ wheelSpeedKmh: Math.round(scale * sample.gpsSpeedKmh) });
+
+const expectTown = async (kmh, edit) => {
+  const figures = await figuresOf(drive(town(kmh), edit));
+  expect(figures).toMatchObject({ gapS: 0, harshCount: 0, stopCount: 2 });
+  expectWithin((3600 * figures.distanceKm) / sumOver(town(kmh)), 0.98, 1.02);
+  expectWithin(figures.maxSpeedKmh / kmh, 0.96, 1.05);
+};
+
+describe.each([14, 22, 80])("at %i km/h, the positions bear out", (kmh) => {
+  test.each([10, 1.609, 1 / 1.609])("the receiver against wheels that are out by %f", (scale) =>
+    expectTown(kmh, wheelsAt(scale)),
+  );
+
+  test("themselves against such wheels, with no word from the receiver", () =>
+    expectTown(kmh, (sample) => ({ ...wheelsAt(1.609)(sample), gpsSpeedKmh: null })));
+
+  test.each([3.6, 1 / 1.609])("the wheels against a receiver that is out by %f", (scale) =>
+    expectTown(kmh, (sample) => ({ ...wheelsAt(1)(sample), gpsSpeedKmh: scale * sample.gpsSpeedKmh })),
+  );
+});
+
+test("wheels that stick at one speed through a red light give way to the phone", () =>
+  expectTown(50, (sample) =>
+    sample.t > 60 && sample.t < 190 ? { wheelSpeedKmh: 50 } : wheelsAt(1)(sample),
+  ));
+
+describe.each([1, 6])("a wheel speed that is read every %i s is not overruled", (askS) => {
+  test.each([
+    [1, 0],
+    [5, 0],
+    [5, null],
+    [15, 0],
+  ])("by a coarse fix every %i s, with a speed of %s", (everyS, gpsSpeedKmh) => {
+    const next = noise(everyS, 80);
+    return expectTown(50, (sample) => {
+      const coarse = sample.t % everyS ? NO_FIX : { ...movedBy(sample, next(), next()), gpsSpeedKmh };
+      return {
+        ...(sample.t % askS === 0 && { ...wheelsAt(1)(sample), rpm: 1500 + (sample.t % 7) }),
+        ...(sample.t > 60 && coarse),
+      };
+    });
+  });
+});
