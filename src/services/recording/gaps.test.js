@@ -1,3 +1,4 @@
+import * as fc from "fast-check";
 import { roadsForTests } from "../../../scripts/lib/recorderRoad.js";
 
 const { begin } = roadsForTests(afterEach);
@@ -44,6 +45,46 @@ describe("a gap at the end of a trip counts", () => {
     await road.keep(8, 22);
     await road.silence(240, 3);
     expect((await parked(road)).distanceKm).toBeCloseTo(2.3, 1);
+  });
+});
+
+describe("the Driving screen and the report agree on the distance", () => {
+  const expectAgreement = async (road) => {
+    const liveKm = road.status().distanceKm;
+    await road.call("stop");
+    expect(Math.abs((await road.trip()).distanceKm - liveKm)).toBeLessThan(0.07);
+  };
+
+  test("whichever stretch of a drive goes unseen", async () => {
+    const unseen = fc.record({
+      fromS: fc.integer({ min: 3, max: 200 }),
+      forS: fc.integer({ min: 8, max: 90 }),
+    });
+    const pace = fc.constantFrom(20, 50, 90);
+    const property = fc.asyncProperty(unseen, pace, fc.boolean(), async ({ fromS, forS }, kmh, adapter) => {
+      const road = await begin({ adapter, frozen: true });
+      for (let t = 0; t < 300; t++) {
+        const inLegS = t < 200 ? t % 100 : 0;
+        const share = Math.max(0, Math.min(1, (inLegS - 25) / 12, (100 - inLegS) / 12));
+        const isUnseen = t >= fromS && t < fromS + forS;
+        await road.keep(share * kmh, 1, isUnseen ? { fix: false, engine: false } : { hold: t % 10 < 9 });
+      }
+      await expectAgreement(road);
+    });
+    await fc.assert(property, { seed: 2, numRuns: 30 });
+  });
+
+  test.each([
+    ["seen", (road) => road.keep(5, 120)],
+    ["unseen", (road) => road.silence(120, 5)],
+  ])("after a walk to the car that was %s", async (_, walk) => {
+    const road = await begin();
+    await road.keep(0, 3);
+    await walk(road);
+    await road.keep(0, 40);
+    await road.leg();
+    expect(road.status().distanceKm).toBeCloseTo(2.25, 1);
+    await expectAgreement(road);
   });
 });
 

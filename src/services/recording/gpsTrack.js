@@ -1,8 +1,10 @@
 import { MAX_SPEED_KMH, metresBetween } from "../analysis/cleaning/fixes.js";
 import {
+  BEYOND_A_CAR_PARK_M,
   DRIVING_KMH,
   KMH_PER_MS,
   MAX_BRIDGE_S,
+  STANDING_KMH,
   isUsablePosition,
   wasDrivenAcross,
 } from "../analysis/motion.js";
@@ -19,8 +21,8 @@ const OUTPACE = { kmh: 5, seconds: 4 };
 const LEG_S = 10;
 /** Where fixes are seconds apart or more, one proves driving if it is this fast and the position bears it out. */
 const LONE_FIX = { afterS: 3, kmh: 20, metres: 15 };
-/** After this much silence, the distance covered can prove driving by itself. */
-const LONG_SILENCE_S = 60;
+/** Fixes further apart than this are not followed on from each other, and the way between can prove driving. */
+const LONG_SILENCE_S = 2 * MAX_BRIDGE_S;
 
 export const createGpsTrack = () => ({
   last: null,
@@ -61,14 +63,21 @@ const isLoneProof = (last, fix) =>
   metresBetween(last, fix) >= LONE_FIX.metres &&
   paceKmh(last, fix) !== null;
 
-const droveAcrossSilence = ({ last, speedKmh }, fix) =>
-  fix.t - last.t >= LONG_SILENCE_S &&
+const droveAcrossSilence = ({ last, speedKmh, travelT }, fix) =>
+  fix.t - last.t > (travelT === last.t ? MAX_BRIDGE_S : LONG_SILENCE_S) &&
+  paceKmh(last, fix) !== null &&
   wasDrivenAcross({
     metres: provenMetres(last, fix),
     seconds: fix.t - last.t,
     beforeKmh: speedKmh,
     afterKmh: fix.gpsSpeedKmh,
   });
+
+/** By the speed where that can be bridged, and else the straight line, as the report will have it. */
+const metresDriven = (last, fix, speedKmh) =>
+  fix.t - last.t > MAX_BRIDGE_S && paceKmh(last, fix) !== null
+    ? metresBetween(last, fix)
+    : (speedKmh / KMH_PER_MS) * (fix.t - last.t);
 
 /** With no speeds, driving shows as two legs in a row that lead somewhere. A stray fix leads out and back. */
 const closeLeg = (track, to) => {
@@ -104,6 +113,9 @@ const followLegs = (track, fix) => {
   startLeg(track, fix);
 };
 
+const wasWalkToCar = ({ travelT, unprovenM }, speedKmh) =>
+  travelT === null && speedKmh !== null && speedKmh < STANDING_KMH && unprovenM < BEYOND_A_CAR_PARK_M;
+
 /** Takes in a sample's fix. One that is unusable, or no newer than the last, changes nothing. */
 export const followFix = (track, sample) => {
   const { t, lat, lon, accuracyM } = sample;
@@ -116,10 +128,11 @@ export const followFix = (track, sample) => {
   if (isFast && last?.lat === lat && last.lon === lon) return;
 
   const speedKmh = speedAt(track, fix);
-  if (last && t - last.t <= 2 * MAX_BRIDGE_S) {
-    if (speedKmh >= CREEP_KMH) track.unprovenM += (speedKmh / KMH_PER_MS) * (t - last.t);
+  if (last && t - last.t <= LONG_SILENCE_S) {
+    const droveAcross = droveAcrossSilence(track, fix);
+    if (droveAcross || speedKmh >= CREEP_KMH) track.unprovenM += metresDriven(last, fix, speedKmh);
     track.fastSinceT = isFast ? (track.fastSinceT ?? t) : null;
-    if (holdsPace(track, fix) || isLoneProof(last, fix)) travelled(track, t);
+    if (droveAcross || holdsPace(track, fix) || isLoneProof(last, fix)) travelled(track, t);
     // Real queues crawl for minutes on end, but touch driving pace on the way. The walk must begin again.
     if (isFast && track.walkFrom) Object.assign(track, { walkFrom: fix, leftT: null });
     followLegs(track, fix);
@@ -136,6 +149,7 @@ export const followFix = (track, sample) => {
     }
     startLeg(track, fix);
   }
+  if (wasWalkToCar(track, speedKmh)) track.unprovenM = 0;
   Object.assign(track, { last: fix, speedKmh });
 };
 

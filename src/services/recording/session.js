@@ -28,7 +28,6 @@ export const createSession = ({ tripId, originMs, autoEndS, adapterId }) => ({
   gps: createGpsTrack(),
   engine: createEngineTrack(),
   steps: { t: null, count: 0 },
-  firstTravelT: null,
   lastStoredT: 0,
   newestFixT: null,
   fixArrivedT: null,
@@ -94,7 +93,6 @@ const isFoundAgain = (session, { t, fix }) => {
 
 /** The trip goes on after all if what was just heard moved its end, or came late and belongs before it. */
 const reconsider = (session, outbox, t) => {
-  session.firstTravelT ??= lastTravelT(session) ?? null;
   if (t > session.killedAfterT) session.killedAfterT = null;
   if (session.unseen && isFoundAgain(session, session.unseen)) session.unseen = null;
   const plan = judgeEnd(session);
