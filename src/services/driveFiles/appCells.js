@@ -119,14 +119,14 @@ export const readAppCells = async (text, format, start, { namedMs, fuelType, onP
     }
   };
 
-  const takeUntimed = (row, times) => {
+  const takeUntimed = (row, time) => {
     if (row.cells.some((cell) => format.timeColumns.includes(plainName(cell)))) {
       header = readHeader(format, row, columns);
       readings.startAgain();
       marks.delete(table.rowCount());
       mark("header");
     } else if (!COMMENT.test(row.cells[0])) {
-      firstUntimed ??= { line: row.line, cell: times[0] };
+      firstUntimed ??= { line: row.line, cell: time };
       untimed++;
     }
   };
@@ -138,9 +138,9 @@ export const readAppCells = async (text, format, start, { namedMs, fuelType, onP
     const reading = longAt && readings.find(cells[longAt[0]], cells[longAt[2]]);
     if (reading && !reading.channel && !wanted.length && cells[longAt[0]] !== "PID" && table.rowCount())
       return;
-    const times = [cells[timeAt[0]] ?? "", cells[timeAt[1]] ?? ""];
-    const stamp = clock(times, cells[0]);
-    if (!stamp) return takeUntimed(row, times);
+    const time = cells[timeAt[0]] ?? "";
+    const stamp = clock(time, timeAt.length > 1 ? (cells[timeAt[1]] ?? "") : "", cells[0]);
+    if (!stamp) return takeUntimed(row, time);
     if (!format.mayWiden) checkWidth(row, width);
     if (stamp.wallMs) midnightMs ??= stamp.wallMs - (stamp.wallMs % millisecondsInDay);
     const clockS = stamp.seconds ?? (stamp.wallMs - midnightMs) / 1000;

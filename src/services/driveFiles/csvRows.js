@@ -65,7 +65,9 @@ const countLineEnds = (text) => text.split("\n").length - 1;
 export const findHeader = (text, key) => {
   const name = `(?:${key.replace(/_/g, "[ ()[（_-]{1,3}")})[)\\]）]?`;
   const cell = new RegExp(`^(?:[^\\n]*?([,;\\t|]))?[ "#]*${name}[ "]*(?:([,;\\t|])|$)`, "im");
-  const found = cell.exec(text.slice(0, HEAD_LENGTH));
+  const head = text.slice(0, HEAD_LENGTH);
+  // The name alone is far quicker to rule out.
+  const found = new RegExp(name, "i").test(head) ? cell.exec(head) : null;
   return found && { index: found.index, delimiter: found[2] ?? found[1] ?? "," };
 };
 
@@ -92,7 +94,8 @@ export function* rowBatches(text, { index, delimiter }, { mayBeCut = false } = {
     const toTheEnd = isLast && !mayBeCut;
     const { data, errors, meta } = parse(batch, delimiter, { toTheEnd });
     let length = toTheEnd ? batch.length : meta.cursor;
-    const hasTallRows = countLineEnds(batch.slice(0, length)) > data.length - (toTheEnd ? 1 : 0);
+    const hasTallRows =
+      batch.includes('"') && countLineEnds(batch.slice(0, length)) > data.length - (toTheEnd ? 1 : 0);
     const soundCount = Math.min(data.length, errors[0]?.row ?? Infinity);
     const rows = [];
     for (let i = 0; i < soundCount; i++) {

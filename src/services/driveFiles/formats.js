@@ -1,6 +1,12 @@
 import { readNumber } from "./csvNumbers.js";
 import { monthsOf } from "./months.js";
-import { createJavaDateReader, createStampReader, phoneOffsetFor, readTimeOfDay } from "./stamps.js";
+import {
+  createJavaDateReader,
+  createStampReader,
+  phoneOffsetFor,
+  readTimeOfDay,
+  zoneOfJavaDate,
+} from "./stamps.js";
 
 /**
  * @typedef {object} Format One way in which an app writes its CSV.
@@ -17,7 +23,8 @@ import { createJavaDateReader, createStampReader, phoneOffsetFor, readTimeOfDay 
  * @property {boolean} [mayWiden] Columns can be added with no new header.
  * @property {boolean} [startsAtZero] 0 stands for "not known yet".
  *
- * @typedef {(times: string[], firstCell: string) => Stamp | null} Clock It is given the rows in the file's order.
+ * @typedef {(time: string, otherTime: string, firstCell: string) => Stamp | null} Clock It is given the cells of the
+ *   `timeColumns`, row by row.
  * @typedef {{ wallMs: number, utcOffsetMin?: number } | { seconds: number }} Stamp `seconds` count from anywhere.
  */
 
@@ -32,7 +39,7 @@ const readSeconds = (cell) => {
 /** A clock that gives no date. */
 const inSeconds = (read) => () => {
   let [lastCell, stamp] = [null, null];
-  return ([cell]) => {
+  return (cell) => {
     if (cell === lastCell) return stamp;
     const seconds = read(cell);
     lastCell = cell;
@@ -109,9 +116,9 @@ const TORQUE = {
     // Some languages have only a number for a month.
     const readDevice = createStampReader({ dayFirstMarks: ".-", monthBeside: gpsMonthsIn(text) });
     const readGps = createJavaDateReader();
-    return ([deviceCell, gpsCell]) => {
-      const [wallMs, byGps] = [readDevice(deviceCell), readGps(gpsCell)];
-      return wallMs === null ? byGps : { wallMs, utcOffsetMin: byGps?.utcOffsetMin };
+    return (deviceCell, gpsCell) => {
+      const wallMs = readDevice(deviceCell);
+      return wallMs === null ? readGps(gpsCell) : { wallMs, utcOffsetMin: zoneOfJavaDate(gpsCell) };
     };
   },
 };
@@ -187,7 +194,7 @@ const OBD_FUSION_SECONDS = {
       return wallMs && { wallMs, utcOffsetMin: phoneOffsetFor(wallMs) };
     };
     let start = startIn(facts.preamble);
-    return ([cell], firstCell) => {
+    return (cell, _, firstCell) => {
       const seconds = readSeconds(cell);
       if (seconds === null) start &&= startIn(firstCell) ?? start;
       else if (!start) return { seconds };
@@ -204,7 +211,7 @@ const OBD_FUSION_STAMPS = {
   timeColumns: ["time"],
   createClock: (facts) => {
     const readStamp = fusionStampReader(facts);
-    return ([cell]) => {
+    return (cell) => {
       const wallMs = readStamp(cell);
       return wallMs === null ? null : { wallMs };
     };

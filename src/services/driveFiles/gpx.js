@@ -84,7 +84,8 @@ export const readGpx = async (text, { onProgress }) => {
   const take = (point) => {
     originMs ??= Math.floor(point.atMs / 1000) * 1000;
     table.addRow((point.atMs - originMs) / 1000);
-    for (const column of columns) if (column.into in point) table.addValue(column, point[column.into]);
+    for (let i = 0; i < columns.length; i++)
+      if (point[columns[i].into] !== undefined) table.addValue(columns[i], point[columns[i].into]);
   };
   const { zones, untimed } = await readPoints(text, take, onProgress);
   if (originMs === null) {

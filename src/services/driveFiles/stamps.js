@@ -79,13 +79,16 @@ export const readZone = (text) => {
   return Math.abs(eastMin) <= MAX_OFFSET_MIN ? eastMin + 0 : undefined;
 };
 
-/** Gives what reads "Wed Feb 23 06:39:25 GMT+08:00 2022" as `{ wallMs, utcOffsetMin }`, or null. */
+/** The minutes east of UTC in "Wed Feb 23 06:39:25 GMT+08:00 2022", if known. */
+export const zoneOfJavaDate = (cell) => readZone(JAVA_DATE.exec(cell.trim())?.[4].toUpperCase() ?? "");
+
+/** Gives what reads such a date as `{ wallMs, utcOffsetMin }`, or null. */
 export const createJavaDateReader = () => {
   const readStamp = createStampReader();
   return (cell) => {
-    const [, month, day, time, zone, year] = JAVA_DATE.exec(cell.trim()) ?? [];
+    const [, month, day, time, , year] = JAVA_DATE.exec(cell.trim()) ?? [];
     const wallMs = year && readStamp(`${day}-${month}-${year} ${time}`);
-    return wallMs ? { wallMs, utcOffsetMin: readZone(zone.toUpperCase()) } : null;
+    return wallMs ? { wallMs, utcOffsetMin: zoneOfJavaDate(cell) } : null;
   };
 };
 

@@ -3,11 +3,10 @@ import { createReadingMerger } from "../obd/readingMerger.js";
 import { CHANNEL_NAMES } from "../shapes/channels.js";
 
 /** Copies of one object share their layout. A sample that got its channels one by one takes three times the memory. */
-const BLANK = { ...Object.fromEntries(["t", ...CHANNEL_NAMES].map((name) => [name, undefined])) };
+const BLANK = { ...Object.fromEntries(["t", "atMs", ...CHANNEL_NAMES].map((name) => [name, undefined])) };
 
 const sampleOf = (reading, fix) => {
-  const sample = { ...BLANK };
-  for (const name in reading) if (name !== "atMs") sample[name] = reading[name];
+  const sample = Object.assign({ ...BLANK }, reading);
   sample.t = reading.atMs / 1000;
   if (fix?.t !== sample.t) return sample;
   if (isOnEarth(fix.lat, fix.lon)) {
