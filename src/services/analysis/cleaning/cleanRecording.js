@@ -1,11 +1,11 @@
 import { ELSEWHERE_M, KMH_PER_MS } from "../motion.js";
-import { sumOver } from "../series.js";
+import { hasReadings, sumOver } from "../series.js";
 import { findCarried } from "./carried.js";
 import { readEngine } from "./engine.js";
 import { measureHeight } from "./height.js";
 import { withoutJumps } from "./heightJumps.js";
 import { measureEngine } from "./measureEngine.js";
-import { mergeSpeeds } from "./speed.js";
+import { measuredPart, mergeSpeeds } from "./speed.js";
 import { followTrack, readTrack } from "./track.js";
 import { distanceAlong, findGaps, findTrip } from "./trim.js";
 
@@ -53,13 +53,19 @@ export const cleanRecording = async ({ samples, vehicle }, pause) => {
   const { channels, ...positions } = await followTrack(samples, pause);
   await pause?.();
   const track = readTrack({ t: samples.t, ...channels });
+  const measuredKmh = measuredPart(track.speedKmh, samples);
   await pause?.();
-  const wholeEngine = await readEngine(samples, vehicle, { phoneKmh: track.speedKmh, pause });
+  const surestKmh = hasReadings(measuredKmh) ? measuredKmh : track.speedKmh;
+  const wholeEngine = await readEngine(samples, vehicle, { phoneKmh: surestKmh, pause });
   await pause?.();
   const carried = findCarried(track, wholeEngine, vehicle);
   leaveOut(carried, track, wholeEngine);
   await pause?.();
-  const motion = mergeSpeeds(wholeEngine.wheelSpeedKmh, track.speedKmh, samples);
+  const motion = mergeSpeeds(wholeEngine.wheelSpeedKmh, {
+    phoneKmh: track.speedKmh,
+    measuredKmh,
+    t: samples.t,
+  });
   await pause?.();
   const allGaps = findGaps(motion.speedKmh, track.holes);
   const span = findTrip({ ...motion, gaps: allGaps }, wholeEngine);

@@ -41,7 +41,7 @@ describe.each([1, 6])("a wheel speed that is read every %i s is not overruled", 
     return expectTown(50, (sample) => {
       const coarse = sample.t % everyS ? NO_FIX : { ...movedBy(sample, next(), next()), gpsSpeedKmh };
       return {
-        ...(sample.t % askS === 0 && { ...wheelsAt(1)(sample), rpm: 1500 + (sample.t % 7) }),
+        ...(sample.t % askS === 0 && wheelsAt(1)(sample)),
         ...(sample.t > 60 && coarse),
       };
     });

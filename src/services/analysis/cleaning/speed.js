@@ -104,16 +104,28 @@ const bridgeOwnSteps = (speedKmh, t) => {
 };
 
 /**
+ * The phone's speed where the receiver measured a movement and the positions bore it out, else null. The rest was worked
+ * out from positions, which may be coarse, and is weak evidence against the car. With no wheel speed it is not needed.
+ */
+export const measuredPart = (phoneKmh, samples) => {
+  if (!hasReadings(samples.wheelSpeedKmh)) return [];
+  const measuredKmh = bridge(perSecond(samples, "gpsSpeedKmh"), MAX_BRIDGE_S);
+  for (let t = 0, { length } = phoneKmh; t < length; t++) {
+    const offKmh = measuredKmh[t] - phoneKmh[t];
+    const agrees = phoneKmh[t] > 0 && measuredKmh[t] > 0 && offKmh < STANDING_KMH && offKmh > -STANDING_KMH;
+    measuredKmh[t] = agrees ? phoneKmh[t] : null;
+  }
+  return measuredKmh;
+};
+
+/**
  * One `speedKmh` a second, null in a gap, and the `wheelKmh` that was believed. The phone is the ruler; the wheels,
  * scaled to it, give the second-by-second shape, since they neither lag behind the fuel nor drift at a standstill.
- * A speed that the receiver measured, and the positions bore out, overrules the wheels much sooner than one worked out
- * from positions, which may be coarse.
+ * `t` are the seconds of the samples.
  */
-export const mergeSpeeds = (readKmh, phoneKmh, samples) => {
+export const mergeSpeeds = (readKmh, { phoneKmh, measuredKmh, t }) => {
   if (!hasReadings(readKmh)) return { speedKmh: phoneKmh, wheelKmh: readKmh };
-  const receiverKmh = bridge(perSecond(samples, "gpsSpeedKmh"), MAX_BRIDGE_S);
-  const isMeasured = (t) =>
-    receiverKmh[t] >= STANDING_KMH && Math.abs(receiverKmh[t] - phoneKmh[t]) < STANDING_KMH;
+  const isMeasured = (second) => measuredKmh[second] !== null;
   const wheelKmh = readKmh.slice();
   dropStuck(wheelKmh, phoneKmh, isMeasured);
   const seconds = secondsToCompare(wheelKmh, phoneKmh);
@@ -126,6 +138,6 @@ export const mergeSpeeds = (readKmh, phoneKmh, samples) => {
   for (const hole of runsOf(speedKmh.length, (t) => speedKmh[t] === null))
     if (hole.to - hole.from > MAX_BRIDGE_S || range(hole.from, hole.to).some(isMeasured))
       fillFromPhone(speedKmh, phone, hole);
-  bridgeOwnSteps(bridge(speedKmh, MAX_BRIDGE_S), samples.t);
+  bridgeOwnSteps(bridge(speedKmh, MAX_BRIDGE_S), t);
   return { speedKmh, wheelKmh };
 };
