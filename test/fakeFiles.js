@@ -4,6 +4,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 import { Platform } from "react-native";
+import { fakeModals } from "./fakeModal.js";
 import "./nativeSqlite.js";
 
 const inPhone = (name) => {
@@ -13,8 +14,19 @@ const inPhone = (name) => {
 };
 const uriOf = (file) => pathToFileURL(file).href;
 
-/** `shared` lists what the share sheet was given. `nextPick` is the content that the driver will choose, or a list of `[name, content]`. */
-export const fakeFiles = (globalThis.fakeFiles ??= { shared: [], nextPick: null });
+/**
+ * `shared` lists what the share sheet was given. Its `text` is read when it is asked for, as the receiving app may do
+ * after the sheet has answered.
+ *
+ * `nextPick` is the content that the driver will choose, or a list of `[name, content, { isPiped }]`. A cloud drive can
+ * give a file through a pipe. `documents` are the driver's own files on Android, by their addresses.
+ */
+export const fakeFiles = (globalThis.fakeFiles ??= { shared: [], nextPick: null, documents: new Map() });
+
+/** iOS shows these from the modal that is up, and dismisses them in its place when that modal closes. */
+const requireNoModal = (what) => {
+  if (Platform.OS === "ios" && fakeModals.up) throw new Error(`${what} was opened over a modal.`);
+};
 
 /** Every file that the app has on the fake phone, by its path within it. */
 export const phoneFileNames = () =>
@@ -36,11 +48,11 @@ class Entry {
     return fileURLToPath(this.uri);
   }
   get exists() {
-    return fs.existsSync(this.path);
+    return fakeFiles.documents.has(this.uri) || (this.uri.startsWith("file:") && fs.existsSync(this.path));
   }
   validatePath() {}
   delete() {
-    fs.rmSync(this.path, { recursive: true });
+    if (!fakeFiles.documents.delete(this.uri)) fs.rmSync(this.path, { recursive: true });
   }
 }
 
@@ -55,12 +67,24 @@ class FileSystemFile extends Entry {
   write(text) {
     fs.writeFileSync(this.path, text);
   }
-  moveSync(folder) {
-    const target = path.join(folder.path, path.basename(this.path));
+  get size() {
+    return fs.statSync(this.path).size;
+  }
+  async bytes() {
+    return new Uint8Array(Buffer.from(fakeFiles.documents.get(this.uri).content));
+  }
+  // Android copies as many bytes as the descriptor's size, which for a pipe is 0.
+  async copy(target) {
+    const { content, isPiped } = fakeFiles.documents.get(this.uri);
+    fs.writeFileSync(target.path, isPiped ? "" : content);
+  }
+  moveSync({ path: target }) {
     fs.renameSync(this.path, target);
     this.uri = uriOf(target);
   }
   open(mode) {
+    // Nothing holds the descriptor behind such a handle, so the next garbage collection closes it.
+    if (this.uri.startsWith("content:")) throw new Error("Bad file descriptor");
     const descriptor = fs.openSync(this.path, mode === "r" ? "r" : fs.constants.O_WRONLY);
     return {
       offset: 0,
@@ -95,28 +119,43 @@ export const nativeFileSystem = {
 
 export const nativeSharing = {
   shareAsync: async (uri, { mimeType }) => {
+    requireNoModal("The share sheet");
     const file = fileURLToPath(uri);
-    fakeFiles.shared.push({ name: path.basename(file), mimeType, text: fs.readFileSync(file, "utf8") });
+    fakeFiles.shared.push({
+      name: path.basename(file),
+      mimeType,
+      get text() {
+        return fs.readFileSync(file, "utf8");
+      },
+    });
   },
 };
 
 export const nativePicker = {
   getDocumentAsync: async ({ copyToCacheDirectory, multiple }) => {
-    const { nextPick } = fakeFiles;
+    requireNoModal("The picker");
+    const { nextPick, documents } = fakeFiles;
     if (nextPick === null) return { canceled: true, assets: null };
+    if (copyToCacheDirectory && Platform.OS === "android") throw new Error("The app is not responding.");
     const chosen = Array.isArray(nextPick) ? nextPick : [["chosen file", nextPick]];
-    const assets = chosen.slice(0, multiple ? undefined : 1).map(([name, content]) => {
+    const assets = chosen.slice(0, multiple ? undefined : 1).map(([name, content, traits]) => {
+      const asset = {
+        name,
+        size: traits?.isPiped ? null : Buffer.byteLength(content),
+        lastModified: Date.now(),
+      };
       const copyInto = (folder) => {
         const file = path.join(inPhone(folder), name);
         fs.writeFileSync(file, content);
         return uriOf(file);
       };
-      const original = Platform.OS === "ios" ? copyInto("tmp/Inbox") : "content://documents/1";
-      return {
-        name,
-        lastModified: Date.now(),
-        uri: copyToCacheDirectory ? copyInto("cache/DocumentPicker") : original,
-      };
+      if (Platform.OS === "ios") {
+        const inInbox = copyInto("tmp/Inbox");
+        return { ...asset, uri: copyToCacheDirectory ? copyInto("cache/DocumentPicker") : inInbox };
+      }
+      const uri = `content://documents/document/${documents.size}`;
+      documents.set(uri, { content, ...traits });
+      return { ...asset, uri };
     });
     return { canceled: false, assets };
   },

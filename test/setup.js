@@ -4,6 +4,7 @@ import "./mocks/bluetooth.js";
 import "./mocks/files.js";
 import "./mocks/location.js";
 import "./mocks/maps.js";
+import "./mocks/modal.js";
 import "./mocks/pickers.js";
 import "./mocks/region.js";
 import "./mocks/store.js";

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from "react-native";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,7 +11,8 @@ import { AppText } from "./AppText.js";
 
 /**
  * A sheet that rises from the bottom. Without `onClose` only its own buttons dismiss it.
- * iOS shows one modal at a time, so open a second sheet or a system dialog from `onHidden`.
+ * iOS shows one modal at a time, and one that closes dismisses whatever it has presented in its own place. So open a
+ * second sheet, the share sheet or a picker from `onHidden`.
  */
 export const SheetModal = ({ visible, title, onClose, onHidden, children }) => {
   const palette = usePalette();
@@ -35,7 +36,8 @@ export const SheetModal = ({ visible, title, onClose, onHidden, children }) => {
       isVisible={visible && !driving}
       aria-label={title}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      // The library reports before iOS has dismissed the modal. React Native reports afterwards, but never on Android.
+      {...{ [Platform.OS === "ios" ? "onDismiss" : "onModalHide"]: onHidden }}
       // The library's own backdrop reads element.ref, which React 19 logs as an error in a browser.
       customBackdrop={
         <View

@@ -53,7 +53,7 @@ const nextShared = async (action) => {
   fakeFiles.shared.length = 0;
   await action();
   await waitFor(() => expect(fakeFiles.shared).toHaveLength(1));
-  return fakeFiles.shared[0];
+  return { ...fakeFiles.shared[0] };
 };
 
 /** Pieces of the positions in their stored form, and the start of the drawn route as text. */
@@ -211,7 +211,7 @@ describe.each(SYSTEMS)("on %s", (system) => {
     await press("Export everything");
     fakeFiles.nextPick = (await nextShared(() => press("With routes"))).text;
     await screen.findByRole("button", { name: "Export everything" });
-    expect(copiesOnPhone()).toHaveLength(system === "android" ? 1 : 0);
+    expect(copiesOnPhone()).toHaveLength(1);
     await phone.wait(600);
     expect(copiesOnPhone()).toEqual([]);
     await press("Back");

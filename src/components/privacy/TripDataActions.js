@@ -1,7 +1,9 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
+import { useAction } from "../../hooks/useAction.js";
 import { storage } from "../../services/runtime/storage.js";
 import { shareTripCsv } from "../../services/runtime/transfer.js";
 import { announce } from "../../stores/noticeStore.js";
+import { explainError } from "../../utils/errors.js";
 import { AppText } from "../AppText.js";
 import { Button } from "../Button.js";
 import { ConfirmModal } from "../ConfirmModal.js";
@@ -15,8 +17,13 @@ const POSITION_CHOICES = [
 export const TripDataActions = ({ trip, hasRoute, style }) => {
   const [question, setQuestion] = useState(null);
   const [withPositions, setWithPositions] = useState(false);
+  const agreed = useRef(false);
+  const share = useAction(() =>
+    shareTripCsv(trip, { withPositions }).catch((error) => announce(explainError(error), "danger")),
+  );
   const close = () => setQuestion(null);
   const askToExport = () => {
+    agreed.current = false;
     setWithPositions(false);
     setQuestion("export");
   };
@@ -31,6 +38,7 @@ export const TripDataActions = ({ trip, hasRoute, style }) => {
         icon="file-delimited-outline"
         kind="secondary"
         style={style}
+        busy={share.busy}
         onPress={askToExport}
       />
       {hasRoute ? (
@@ -47,8 +55,9 @@ export const TripDataActions = ({ trip, hasRoute, style }) => {
         title="Export this trip"
         message="One row a second, with speed, height and any engine readings, for a spreadsheet."
         confirmTitle="Export"
-        onConfirm={() => shareTripCsv(trip, { withPositions })}
+        onConfirm={() => (agreed.current = true)}
         onClose={close}
+        onHidden={() => agreed.current && share.run()}
       >
         {hasRoute ? (
           <SegmentedControl

@@ -5,7 +5,6 @@ import { Platform } from "react-native";
 import { systemClock } from "./clock.js";
 
 const OUTGOING = "Exports";
-/** Android's picker puts its copy here. */
 const INCOMING = "DocumentPicker";
 const RECEIVER_GRACE_MS = 10 * 60_000;
 
@@ -13,16 +12,10 @@ const cacheFolder = (name) => new Directory(Paths.cache, name);
 
 const removeIfPresent = (entry) => entry.exists && entry.delete();
 
-/** Exports that another app may still be reading, each with what cancels its timer. */
-const lent = new Map();
+/** What takes back each shared file, by its name, from its first byte until the receiving app has had its time. */
+const loans = new Map();
 
-const takeBack = (file) => {
-  lent.get(file)?.();
-  lent.delete(file);
-  removeIfPresent(file);
-};
-
-export const removeSharedCopies = () => [...lent.keys()].forEach(takeBack);
+export const removeSharedCopies = () => [...loans.values()].forEach((takeBack) => takeBack());
 
 /** What a kill in the middle of an export or import left behind. */
 export const removeLeftoverCopies = () => {
@@ -41,25 +34,48 @@ export const emptyCache = () => {
   }
 };
 
-/** Offers a file on the share sheet, once `fill(write)` has written its text piece by piece. */
-export const shareFile = async ({ name, mimeType }, fill) => {
-  removeSharedCopies();
+const lend = (name) => {
+  loans.get(name)?.();
   const file = new File(cacheFolder(OUTGOING), name);
+  let cancelTimer;
+  const takeBack = () => {
+    if (!isLent()) return;
+    cancelTimer?.();
+    loans.delete(name);
+    removeIfPresent(file);
+  };
+  const isLent = () => loans.get(name) === takeBack;
+  const takeBackLater = () => {
+    if (isLent()) cancelTimer = systemClock.setTimer(takeBack, RECEIVER_GRACE_MS);
+  };
+  loans.set(name, takeBack);
+  return { file, isLent, takeBack, takeBackLater };
+};
+
+const writeInPieces = async (file, fill) => {
+  file.create({ intermediates: true, overwrite: true });
+  const handle = file.open(FileMode.WriteOnly);
+  const encoder = new TextEncoder();
+  await fill((text) => handle.writeBytes(encoder.encode(text))).finally(() => handle.close());
+};
+
+/**
+ * Offers a file on the share sheet, once `fill(write)` has written its text piece by piece. If shared copies are removed
+ * meanwhile, it may hold what was just deleted, so `fill` is called again. No modal may be up: see `SheetModal`.
+ */
+export const shareFile = async (offer, fill) => {
+  const { file, isLent, takeBack, takeBackLater } = lend(offer.name);
   try {
-    file.create({ intermediates: true, overwrite: true });
-    const handle = file.open(FileMode.WriteOnly);
-    const encoder = new TextEncoder();
-    await fill((text) => handle.writeBytes(encoder.encode(text))).finally(() => handle.close());
-    await shareAsync(file.uri, { mimeType });
-    // Android answers when an app is chosen, which can be before that app has read the file.
-    if (Platform.OS === "android")
-      lent.set(
-        file,
-        systemClock.setTimer(() => takeBack(file), RECEIVER_GRACE_MS),
-      );
-  } finally {
-    if (!lent.has(file)) removeIfPresent(file);
+    await writeInPieces(file, fill);
+    if (!isLent()) return shareFile(offer, fill);
+    await shareAsync(file.uri, { mimeType: offer.mimeType });
+  } catch (error) {
+    takeBack();
+    throw error;
   }
+  // Android answers when an app is chosen, before that app has read the file. iOS also answers when the driver backs
+  // out of one app, with the sheet still open for another.
+  takeBackLater();
 };
 
 const readOpened = async (file, read) => {
@@ -75,29 +91,47 @@ const readOpened = async (file, read) => {
   }
 };
 
+/** iOS hands over a copy in the temporary folder, never the driver's own file. It is moved to where a kill leaves none. */
+const takeOver = (uri, copy) => {
+  new File(uri).moveSync(copy, { overwrite: true });
+  return (read) => readOpened(copy, read);
+};
+
+/**
+ * Android hands over the address of the driver's own file, and a handle on that cannot be relied on: expo-file-system lets
+ * the garbage collector close it, and a cloud drive's may not seek. So each is copied in its turn, off the main thread.
+ */
+const copyWhenOpened = (uri, copy) => async (read) => {
+  const original = new File(uri);
+  try {
+    await original.copy(copy, { overwrite: true });
+    // A pipe has no size, and is copied as empty.
+    if (!copy.size) copy.write(await original.bytes());
+    return await readOpened(copy, read);
+  } finally {
+    removeIfPresent(copy);
+  }
+};
+
 /**
  * Lets the driver choose files, and gives `take` each one's `{ name, savedMs, open(read) }`. `read` is given
  * `{ size, readBytes(offset, length) }`. Null if none is chosen.
  */
 export const readChosenFiles = async (take, { multiple = true } = {}) => {
-  // iOS always hands over a copy, in the temporary folder. A second one in the cache would leave the first behind.
-  const isCopy = Platform.OS === "ios";
-  const { canceled, assets } = await getDocumentAsync({ copyToCacheDirectory: !isCopy, multiple });
+  // The library would copy every file on the main thread, and on iOS leave the system's copy behind.
+  const { canceled, assets } = await getDocumentAsync({ copyToCacheDirectory: false, multiple });
   if (canceled) return null;
-  const files = assets.map(({ uri }) => new File(uri));
+  const openerOf = Platform.OS === "ios" ? takeOver : copyWhenOpened;
   try {
-    if (isCopy) {
-      cacheFolder(INCOMING).create({ idempotent: true });
-      for (const file of files) file.moveSync(cacheFolder(INCOMING), { overwrite: true });
-    }
+    cacheFolder(INCOMING).create({ idempotent: true });
     return await take(
-      assets.map(({ name, lastModified }, i) => ({
+      assets.map(({ uri, name, lastModified }, index) => ({
         name,
         savedMs: lastModified || Date.now(),
-        open: (read) => readOpened(files[i], read),
+        open: openerOf(uri, new File(cacheFolder(INCOMING), String(index))),
       })),
     );
   } finally {
-    files.forEach(removeIfPresent);
+    removeIfPresent(cacheFolder(INCOMING));
   }
 };

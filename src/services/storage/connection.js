@@ -34,11 +34,9 @@ export const createConnection = (driver, { now }) => {
   const queue = pLimit(1);
   const listeners = new Set();
   let database = null;
-  let changeCount = 0;
   let repairer = null;
 
   const announcer = (news) => (result) => {
-    changeCount++;
     listeners.forEach((listener) => listener(news));
     return result;
   };
@@ -102,8 +100,6 @@ export const createConnection = (driver, { now }) => {
         await payOwed(db, OWED.file);
         return result;
       }).then(announceErasure),
-    /** How many changes have been announced, so that what was read before the last can be dropped. */
-    countChanges: () => changeCount,
     subscribe: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
