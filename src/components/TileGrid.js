@@ -3,6 +3,7 @@ import { SPACE } from "../constants/theme.js";
 import { AppText } from "./AppText.js";
 import { Card } from "./Card.js";
 import { RowBadge } from "./Icon.js";
+import { withUnitsAttached } from "./report/Sentence.js";
 
 const BADGE_SIZE = 32;
 
@@ -14,7 +15,7 @@ export const TileGrid = ({ tiles }) => (
         <RowBadge name={icon} tone={tone} size={BADGE_SIZE} />
         <View style={styles.words}>
           <AppText variant="section" role={undefined} maxFontSizeMultiplier={1.6} style={styles.figure}>
-            {figure}
+            {withUnitsAttached(figure)}
           </AppText>
           <AppText variant="caption">{label}</AppText>
         </View>

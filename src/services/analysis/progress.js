@@ -68,39 +68,38 @@ const periodOf = (entries, isPriced, fromDay, toDay = Infinity) => {
 const isEnough = ({ tripCount, pendingCount, km, lPer100 }) =>
   tripCount - pendingCount >= ENOUGH.trips && km >= ENOUGH.km && lPer100 > 0;
 
-/**
- * The course is a verdict, so it rests on the trips that can be compared, and of those on the fuel source that
- * covers most of the latest. The driver's part is judged in litres for the distance. As a share, it would shrink
- * whenever traffic got worse.
- */
-const courseOf = (entries, beforeDay, latelyDay) => {
+/** The trips that a verdict may rest on: the comparable ones, of the fuel source that covers most since that day. */
+const alikeSince = (entries, fromDay) => {
   const comparable = entries.filter((entry) => entry.isComparable);
   const kmBySource = rollups(
-    comparable.filter(({ day }) => day >= latelyDay),
+    comparable.filter(({ day }) => day >= fromDay),
     (some) => sum(some, ({ km }) => km),
     ({ source }) => source,
   );
   const [source] = greatest(kmBySource, ([, km]) => km) ?? [];
-  const alike = comparable.filter((entry) => entry.source === source);
-  const [lately, before] = [periodOf(alike, false, latelyDay), periodOf(alike, false, beforeDay, latelyDay)];
-  if (!isEnough(lately) || !isEnough(before)) return null;
-  return {
-    driver: trendOf(lately.driverLPer100 - before.driverLPer100, DEAD_BAND.part * before.lPer100),
-    fuel: trendOf(lately.lPer100 - before.lPer100, DEAD_BAND.trip * before.lPer100),
-    fuelShare: lately.lPer100 / before.lPer100 - 1,
-  };
+  return comparable.filter((entry) => entry.source === source);
 };
+
+/** The driver's part is judged in litres for the distance. As a share, it would shrink whenever traffic got worse. */
+const courseOf = (lately, before) => ({
+  driver: trendOf(lately.driverLPer100 - before.driverLPer100, DEAD_BAND.part * before.lPer100),
+  fuel: trendOf(lately.lPer100 - before.lPer100, DEAD_BAND.trip * before.lPer100),
+  fuelShare: lately.lPer100 / before.lPer100 - 1,
+});
 
 const judge = (weeks, entries, between) => {
   const starts = weeks
     .filter(({ lPer100 }) => lPer100 !== null)
     .map(({ fromDay }) => fromDay)
     .reverse();
-  if (!starts.length) return { lately: null, course: null };
-  const latest = starts.findIndex((fromDay) => isEnough(between(fromDay)));
-  const lately = between(starts.at(latest));
-  const earlier = latest < 0 ? [] : starts.slice(latest + 1, latest + 1 + COMPARED_WEEKS);
-  return { lately, course: earlier.length ? courseOf(entries, earlier.at(-1), lately.fromDay) : null };
+  for (const [index, fromDay] of starts.entries()) {
+    const alike = alikeSince(entries, fromDay);
+    const lately = periodOf(alike, false, fromDay);
+    if (!isEnough(lately)) continue;
+    const before = periodOf(alike, false, starts[index + COMPARED_WEEKS] ?? starts.at(-1), fromDay);
+    return { lately: between(fromDay), course: isEnough(before) ? courseOf(lately, before) : null };
+  }
+  return { lately: starts.length ? between(starts.at(-1)) : null, course: null };
 };
 
 /**
