@@ -51,6 +51,7 @@ const canBePlayed = ({ isOwn, drives }) => {
 
 /** Another app's file is imported, with its own dates. */
 const planImport = async (log, firstMs, { file, phone, savedMs }) => {
+  if (log.isOwn) log.originMs ??= firstMs;
   if (phone) log.drives = log.drives.map(withoutEngine);
   const recordings = await recordingsIn(log, { savedMs, autoEndMin: DEFAULT_AUTO_END_MIN });
   const play = async (storage, vehicle) => {

@@ -20,7 +20,7 @@ test("imports into the chosen vehicle, keeps only recent routes, and leaves no c
   await press("Van", "radio");
   fakeFiles.nextPick = [
     ["old.gpx", trackOf(40)],
-    ["new.gpx", trackOf(2)],
+    ["cut.gpx", trackOf(2).slice(0, -60)],
     ["all.jsonl", '{"format":"fuel-consumption-analyzer"}'],
   ];
   await press("Choose files");
@@ -34,4 +34,22 @@ test("imports into the chosen vehicle, keeps only recent routes, and leaves no c
     { vehicleId: van.id, hasRoute: false },
   ]);
   expect(phoneFileNames().filter((name) => /\.(gpx|jsonl)$/.test(name))).toEqual([]);
+});
+
+test("says so when the vehicle is deleted while its files are read", async () => {
+  await freshInstall({ onboarded: true });
+  const golf = await addVehicle({ name: "Golf" });
+  await addVehicle({ name: "Van" });
+  await renderApp();
+  await openTab("Trips");
+  await press("Import drives");
+  fakeFiles.nextPick = [["drive.gpx", trackOf(2)]];
+  const { get } = storage.vehicles;
+  jest
+    .spyOn(storage.vehicles, "get")
+    .mockImplementationOnce((id) => get(id).finally(() => storage.vehicles.remove(golf.id)));
+  await press("Choose files");
+
+  await screen.findByText(/^The vehicle was deleted during the import\. No trip was added\./);
+  expect(await storage.trips.page()).toEqual([]);
 });

@@ -6,6 +6,7 @@ import { MAX_LINES, MAX_LINE_LENGTH } from "./limits.js";
 /** A header is looked for in this much of a file. */
 export const HEAD_LENGTH = 2 * MAX_LINE_LENGTH;
 const BATCH_LENGTH = 2 * MAX_LINE_LENGTH;
+const OPENING_LENGTH = 30;
 const QUOTED_LENGTH = 40;
 const MAX_MAGNITUDE = { lat: CHANNELS.lat.max, lon: CHANNELS.lon.max };
 const MAX_OTHER_MAGNITUDE = CHANNELS.acrossM.max;
@@ -61,14 +62,30 @@ export const checkLines = (text) => {
 
 const countLineEnds = (text) => text.split("\n").length - 1;
 
-/** The first line with a cell whose plain name matches `key`, after any title rows, and the delimiter beside it. */
+/** The first line with a cell whose plain name matches `key`, after any title rows: where and how it begins, and its delimiter. */
 export const findHeader = (text, key) => {
   const name = `(?:${key.replace(/_/g, "[ ()[（_-]{1,3}")})[)\\]）]?`;
   const cell = new RegExp(`^(?:[^\\n]*?([,;\\t|]))?[ "#]*${name}[ "]*(?:([,;\\t|])|$)`, "im");
   const head = text.slice(0, HEAD_LENGTH);
   // The name alone is far quicker to rule out.
   const found = new RegExp(name, "i").test(head) ? cell.exec(head) : null;
-  return found && { index: found.index, delimiter: found[2] ?? found[1] ?? "," };
+  if (!found) return null;
+  const { index } = found;
+  const [opening] = head.slice(index, index + Math.max(found[0].length, OPENING_LENGTH)).split("\n");
+  return { index, opening, delimiter: found[2] ?? found[1] ?? "," };
+};
+
+/** A logger that is started again writes its header onto the line that it left unfinished. That much of the line goes. */
+const withoutInnerCuts = (text, { index, opening }) => {
+  const pieces = [];
+  let [from, last] = [0, index];
+  for (let at = index; (at = text.indexOf(opening, at + opening.length)) >= 0; last = at) {
+    const lineEnd = text.slice(last, at).lastIndexOf("\n");
+    if (lineEnd < 0 || text[at - 1] === "\n") continue;
+    pieces.push(text.slice(from, last + lineEnd + 1));
+    from = at;
+  }
+  return from ? [...pieces, text.slice(from)].join("") : text;
 };
 
 const parse = (text, delimiter, { toTheEnd }) =>
@@ -86,7 +103,9 @@ const unendedRow = (rest, delimiter, line) => {
  * a batch is ever held, so blank lines and unwanted cells cost no memory. A logger that is killed leaves its last line
  * unfinished: with `mayBeCut`, such a row `isUnended`, and has only its whole cells.
  */
-export function* rowBatches(text, { index, delimiter }, { mayBeCut = false } = {}) {
+export function* rowBatches(source, start, { mayBeCut = false } = {}) {
+  const { index, delimiter } = start;
+  const text = mayBeCut ? withoutInnerCuts(source, start) : source;
   let line = 1 + countLineEnds(text.slice(0, index));
   for (let from = index; from < text.length;) {
     const batch = text.slice(from, from + BATCH_LENGTH);

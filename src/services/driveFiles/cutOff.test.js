@@ -74,6 +74,23 @@ describe.each(Object.entries(WRITERS))("a log of the form %s", (_format, write) 
     ));
 });
 
+it.each(["torque", "carScannerLong", "carScannerWide", "obdFusionStamps"])(
+  "reads on where %s was started again after a cut",
+  (format) => {
+    const [rows] = fc.sample(anyRows, { seed: 3, numRuns: 1 });
+    const [first, second] = [0, 3_000_000].map((ms) => WRITERS[format](rows, WALL_MS + ms).text);
+    const lastLineAt = first.lastIndexOf("\n", first.length - 2) + 1;
+    return fc.assert(
+      fc.asyncProperty(fc.integer({ min: lastLineAt, max: first.trimEnd().length }), async (length) => {
+        expect(await read(first.slice(0, length) + second)).toEqual(
+          await read(first.slice(0, lastLineAt) + second),
+        );
+      }),
+      { seed: 1, numRuns: 20 },
+    );
+  },
+);
+
 it("reads a log that ends inside a character", async () => {
   const text =
     '"SECONDS";"PID";"VALUE";"UNITS"\n"1";"Vehicle speed";"50";"km/h"\n"2";"Intake air temperature";"9";"℃';
