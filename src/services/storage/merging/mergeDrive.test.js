@@ -85,7 +85,9 @@ describe("a log of 44 minutes", () => {
     expect(await listed(phone.storage)).toMatchObject([
       { distanceKm: about(kmOf(0, LENGTH_S)), fuelUsedL: expect.closeTo(before.fuelUsedL, 2) },
     ]);
-    expect(await phone.storage.samples.readFaultCodes(before.id)).toEqual([{ t: expect.closeTo(905, -1), code: "P0420" }]);
+    expect(await phone.storage.samples.readFaultCodes(before.id)).toEqual([
+      { t: expect.closeTo(905, -1), code: "P0420" },
+    ]);
   });
 
   it("fills the minutes in which the app was closed", async () => {
@@ -207,6 +209,14 @@ describe("a route", () => {
       { hasRoute: true, distanceKm: about(whole.distanceKm), climbM: expect.closeTo(whole.climbM, -1) },
     ]);
   });
+});
+
+test("heights from another level make no step where two recordings meet", async () => {
+  const phone = await phoneWith([[0, 600], { phone: true }]);
+  const higher = DRIVE.map((row) => ({ ...row, altM: row.altM + 12 }));
+  await takeLog(phone, logOf("gpx", [400, 900], higher));
+  const { altM } = await phone.storage.samples.read(phone.tripIds[0]);
+  expect(altM[800]).toBeCloseTo(DRIVE[800].altM, -0.5);
 });
 
 test("a gap that is partly filled is not counted twice in a trip without its route", async () => {
