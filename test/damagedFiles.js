@@ -1,8 +1,9 @@
 // Databases with a zeroed page, and what cuts their repair off.
 import fs from "node:fs";
 import Database from "better-sqlite3";
-import { createNodeDriver, openScratchStorage } from "../scripts/lib/nodeStorage.js";
+import { openScratchStorage } from "../scripts/lib/nodeStorage.js";
 import { refreshReports } from "../src/services/trips/refresh.js";
+import { createQuickDriver } from "./quickDriver.js";
 
 export const RELEASES = Object.fromEntries(
   ["1.0.0", "1.1.0"].map((release) => [release, fs.readFileSync(`test/released/${release}/trips.db`)]),
@@ -45,7 +46,7 @@ export const zeroed = (bytes, ...pages) =>
 
 /** A driver that calls `before(sql)` ahead of each step that can write, in the database or in a repair's spare. */
 export const watchedDriver = (file, before) => {
-  const driver = createNodeDriver(file);
+  const driver = createQuickDriver(file);
   const watched =
     (call, name) =>
     async (...values) => {

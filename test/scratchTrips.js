@@ -4,6 +4,7 @@ import { toColumns } from "../src/services/shapes/channels.js";
 import { samplesFromDrive } from "../src/services/simulation/driveSamples.js";
 import { simulateDrive } from "../src/services/simulation/simulateDrive.js";
 import { takeIn } from "../src/services/trips/takeIn.js";
+import { createQuickDriver } from "./quickDriver.js";
 
 export const DAY_MS = 86_400_000;
 export const MONDAY_MS = Date.UTC(2026, 0, 5, 8);
@@ -13,7 +14,7 @@ afterAll(() => Promise.all(opened.map(({ dispose }) => dispose())));
 
 /** `{ storage, folder, file }` until the test file ends. It starts as the database in `bytes`, or empty. */
 export const newScratch = (bytes) => {
-  const scratch = openScratchStorage();
+  const scratch = openScratchStorage({ createDriver: createQuickDriver });
   if (bytes) fs.writeFileSync(scratch.file, bytes);
   opened.push(scratch);
   return scratch;

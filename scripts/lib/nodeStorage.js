@@ -58,10 +58,10 @@ export const openNodeStorage = (file, options) =>
   createStorage({ driver: createNodeDriver(file), newId: randomUUID, ...options });
 
 /** Storage in a new temporary folder; `dispose` closes it and removes the folder. */
-export const openScratchStorage = (options) => {
+export const openScratchStorage = ({ createDriver = createNodeDriver, ...options } = {}) => {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), "fuel-"));
   const file = path.join(folder, "trips.db");
-  const storage = openNodeStorage(file, options);
+  const storage = openNodeStorage(file, { driver: createDriver(file), ...options });
   const dispose = async () => {
     await storage.connection.close();
     fs.rmSync(folder, { recursive: true });

@@ -1,10 +1,11 @@
 import fs from "node:fs";
 import path from "node:path";
 import Database from "better-sqlite3";
-import { range } from "d3-array";
+import { range, shuffler } from "d3-array";
 import { randomLcg } from "d3-random";
-import { createNodeDriver, openNodeStorage, openScratchStorage } from "../../../scripts/lib/nodeStorage.js";
+import { createNodeDriver, openNodeStorage } from "../../../scripts/lib/nodeStorage.js";
 import { madeAnalysis } from "../../../test/madeAnalysis.js";
+import { newScratch } from "../../../test/scratchTrips.js";
 import { foundIn, tracesOfPacked, tracesOfPlace } from "../../../test/traces.js";
 
 const TRIPS = 60;
@@ -68,19 +69,26 @@ const plantTrips = async (storage, random, { isPacked }) => {
     );
   }
   for (const trip of trips) await storage.trips.rename(trip.id, trip.title);
-  return trips
-    .map((trip) => [random(), trip])
-    .sort(([a], [b]) => a - b)
-    .map(([, trip]) => trip);
+  return trips;
 };
 
-let scratch, storage, trips;
-const plant = async (seed, options) => {
-  scratch = openScratchStorage();
-  storage = scratch.storage;
-  trips = await plantTrips(storage, randomLcg(seed), options);
+const plantHistory = async ({ isPacked }) => {
+  const { storage: planting, file } = newScratch();
+  const planted = await plantTrips(planting, randomLcg(isPacked ? 2 : 1), { isPacked });
+  await planting.connection.close();
+  return { planted, bytes: fs.readFileSync(file) };
 };
-afterEach(() => scratch.dispose());
+
+const histories = {};
+let scratch, storage, trips;
+
+/** Gives the test its own copy of the history, byte for byte, and the trips in an order of its own. */
+const plant = async (seed, options) => {
+  const { planted, bytes } = await (histories[options.isPacked] ??= plantHistory(options));
+  scratch = newScratch(bytes);
+  storage = scratch.storage;
+  trips = shuffler(randomLcg(seed))([...planted]);
+};
 
 const foundOnDisk = (traces) => foundIn(scratch.folder, traces);
 
