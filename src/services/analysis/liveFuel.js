@@ -1,5 +1,5 @@
-import { channelsOf, toColumns } from "../shapes/channels.js";
-import { dropDeadRpm, readChannel } from "./cleaning/engine.js";
+import { toColumns } from "../shapes/channels.js";
+import { readChannels } from "./cleaning/engine.js";
 import { judgeMixture } from "./cleaning/mixture.js";
 import { judgeSources } from "./cleaning/sources.js";
 import { isFlat } from "./cleaning/stuck.js";
@@ -15,9 +15,7 @@ const JUDGE_EVERY_S = 15;
 const isCurrent = (values) => hasReadings(values.slice(-MAX_BRIDGE_S - 1));
 
 const judge = (rows, vehicle) => {
-  const samples = toColumns(rows);
-  const engine = Object.fromEntries(channelsOf("engine").map((name) => [name, readChannel(samples, name)]));
-  dropDeadRpm(engine, vehicle);
+  const engine = readChannels(toColumns(rows), vehicle);
   const speedKmh = engine.wheelSpeedKmh;
   const work = measureWork({ speedKmh, gradePct: unknowns(speedKmh.length) }, engine.rpm, vehicle);
   const mixture = judgeMixture(engine, work, vehicle);

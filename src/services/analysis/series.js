@@ -21,11 +21,11 @@ export const perSecond = (samples, name) => {
   const { min, max } = CHANNELS[name];
   const { t, [name]: column } = samples;
   const firstT = t[0];
-  const values = unknowns(t[t.length - 1] - firstT + 1);
-  for (let i = 0, { length } = t; i < length; i++) {
-    const value = column[i];
-    if (value !== null && value >= min && value <= max) values[t[i] - firstT] = value;
-  }
+  const seconds = t[t.length - 1] - firstT + 1;
+  const measured = column.map((value) => (value !== null && value >= min && value <= max ? value : null));
+  if (seconds === t.length) return measured;
+  const values = unknowns(seconds);
+  for (let i = 0, { length } = t; i < length; i++) values[t[i] - firstT] = measured[i];
   return values;
 };
 
@@ -60,14 +60,13 @@ export const meanOver = (values, from, to) => {
 };
 
 /** Fills the hole between two known values with a straight line. Where `isSwitch(a, b)`, each side keeps its value. */
-export const fillBetween = (values, before, after, isSwitch) => {
+const fillBetween = (values, before, after, isSwitch) => {
   const first = values[before];
   const last = values[after];
-  const switches = first === last || isSwitch?.(first, last);
-  for (let i = before + 1; i < after; i++) {
-    const share = (i - before) / (after - before);
-    values[i] = switches ? (share <= 0.5 ? first : last) : first + (last - first) * share;
-  }
+  const steps = after - before;
+  if (first === last || isSwitch?.(first, last))
+    for (let i = 1; i < steps; i++) values[before + i] = 2 * i <= steps ? first : last;
+  else for (let i = 1; i < steps; i++) values[before + i] = first + (last - first) * (i / steps);
 };
 
 /** Fills each hole of at most `maxHole` values, in place. */

@@ -1,34 +1,37 @@
 import { ANSWER_CHANNELS, channelsOf } from "../../shapes/channels.js";
-import { DRIVING_KMH, MAX_BRIDGE_S } from "../motion.js";
-import { bridge, hasReadings, perSecond, runsOf, unknowns } from "../series.js";
-import { findFrozen } from "./silences.js";
+import { MAX_BRIDGE_S } from "../motion.js";
+import { bridge, hasReadings, perSecond, unknowns } from "../series.js";
+import { findFrozen } from "./frozen.js";
+import { isLogsOwnStep } from "./longSteps.js";
 import { dropSpikes } from "./spikes.js";
 
 /** Temperatures and voltage are read in rotation, so their readings lie further apart. */
 const SLOW_HOLE_S = 60;
 /** Wheel readings further apart than this miss what the driver did, so GPS fills in between them. */
 const WHEEL_HOLE_S = 2;
-const isEither = (test) => (a, b) => test(a) !== test(b);
+const startsOrStops = (rpmBefore, rpmAfter) => (rpmBefore === 0) !== (rpmAfter === 0);
 const always = () => true;
 
 /** A lone reading that stands `leap` above both of its neighbours, a large engine's full throttle, is garbled. */
 const dropLeaps = (leap) => (values) => {
-  let before = null;
-  let suspect = null;
-  for (let t = 0; t < values.length; t++) {
-    if (values[t] === null) continue;
-    if (suspect !== null && values[suspect] - values[t] > leap) values[suspect] = null;
-    suspect = before !== null && values[t] - before > leap ? t : null;
-    before = values[t];
+  const nearest = (t, step) => {
+    while (values[(t += step)] === null);
+    return values[t];
+  };
+  for (let t = 0, { length } = values; t < length; t++) {
+    const value = values[t];
+    if (value > leap && value - nearest(t, -1) > leap && value - nearest(t, 1) > leap) values[t] = null;
   }
 };
 
+const RATE = { drop: dropLeaps(60) };
+
 /** How each channel's holes are bridged, where not by a slope over `MAX_BRIDGE_S`, and what is dropped first. */
 const CARE = {
-  wheelSpeedKmh: { holeS: WHEEL_HOLE_S, drop: dropSpikes },
-  rpm: { isSwitch: isEither((rpm) => rpm === 0) },
-  fuelRateLh: { drop: dropLeaps(60) },
-  otherAppFuelLh: { drop: dropLeaps(60) },
+  wheelSpeedKmh: { drop: dropSpikes },
+  rpm: { isSwitch: startsOrStops },
+  fuelRateLh: RATE,
+  otherAppFuelLh: RATE,
   mafGs: { drop: dropLeaps(200) },
   lambda: { isSwitch: always },
   fuelStatus: { isSwitch: always },
@@ -38,70 +41,102 @@ const CARE = {
   voltageV: { holeS: SLOW_HOLE_S },
 };
 
-const LOST_WHILE_DRIVING_S = 5;
 /** A stopped engine's sensors read less than this. */
 const STOPPED_ENGINE = { mafGs: 2, fuelRateLh: 0.5 };
 const DEAD_RPM_S = 30;
 
 /** An engine that never turns, or that stands while it goes on breathing, is a dead rpm reading. */
-export const dropDeadRpm = ({ rpm, mafGs, fuelRateLh }, { fuelType }) => {
+const dropDeadRpm = ({ rpm, mafGs, fuelRateLh }, { fuelType }) => {
   if (fuelType !== "hybrid" && !rpm.some((value) => value > 0)) rpm.fill(null);
   const [flow, stopped] = hasReadings(mafGs)
     ? [mafGs, STOPPED_ENGINE.mafGs]
     : [fuelRateLh, STOPPED_ENGINE.fuelRateLh];
-  for (const { from, to } of runsOf(rpm.length, (t) => rpm[t] === 0)) {
+  for (let from = rpm.indexOf(0), to; from >= 0; from = rpm.indexOf(0, to)) {
     // Some cars go on giving the last flow that they measured, so only one that changes counts.
     let flowingS = 0;
-    for (let t = from + 1; t < to; t++) if (flow[t] > stopped && flow[t] !== flow[t - 1]) flowingS++;
+    for (to = from + 1; rpm[to] === 0; to++) if (flow[to] > stopped && flow[to] !== flow[to - 1]) flowingS++;
     if (flowingS >= Math.max(DEAD_RPM_S, (to - from) / 4)) rpm.fill(null, from, to);
   }
 };
 
-/** One engine channel as one value a second. */
-export const readChannel = (samples, name) => {
+const lengthOf = ({ t }) => t[t.length - 1] - t[0] + 1;
+
+/** The longest hole that is no silence. It is longer in a log that is only written now and then. */
+const longestHoleS = (samples) => {
   const { t } = samples;
-  if (!hasReadings(samples[name])) return unknowns(t[t.length - 1] - t[0] + 1);
-  const { holeS = MAX_BRIDGE_S, isSwitch, drop } = CARE[name] ?? {};
-  const values = perSecond(samples, name);
-  drop?.(values);
-  return bridge(values, holeS, isSwitch);
+  let stepS = 0;
+  if (lengthOf(samples) > t.length)
+    for (let i = 1; i < t.length; i++)
+      if (t[i] - t[i - 1] > stepS + 1 && isLogsOwnStep(t, i)) stepS = t[i] - t[i - 1];
+  return stepS + MAX_BRIDGE_S;
 };
 
-/**
- * Every engine channel, and in `answered` the seconds in which the car said anything. `phoneKmh`, the phone's own
- * speed in each second, gives away readings that were frozen. Those count as silence.
- */
-export const readEngine = async (samples, vehicle, { phoneKmh = [], pause } = {}) => {
+/** The runs in which the car answered, with no silence longer than `holeS`. */
+const findAnswers = (samples, names, holeS) => {
   const { t } = samples;
-  const engine = { answered: new Uint8Array(t[t.length - 1] - t[0] + 1) };
-  const heard = [];
-  for (const name of channelsOf("engine")) {
-    engine[name] = readChannel(samples, name);
-    if (!hasReadings(samples[name])) continue;
-    if (ANSWER_CHANNELS.includes(name)) heard.push(name);
-    await pause?.();
-  }
-  const answers = heard.map((name) => samples[name]);
-  for (let i = 0; i < t.length; i++) {
+  const columns = names.map((name) => samples[name]);
+  const runs = [];
+  let lastT = -Infinity;
+  const close = () => runs.length && (runs[runs.length - 1].to = lastT + 1 - t[0]);
+  for (let i = 0, rows = columns.length && t.length, count = columns.length; i < rows; i++) {
     let k = 0;
-    while (k < answers.length && answers[k][i] === null) k++;
-    if (k < answers.length) engine.answered[t[i] - t[0]] = 1;
+    while (k < count && columns[k][i] === null) k++;
+    if (k === count) continue;
+    if (t[i] - lastT - 1 > holeS) {
+      close();
+      runs.push({ from: t[i] - t[0] });
+    }
+    lastT = t[i];
   }
-  if (!heard.length) return engine;
-  for (const { from, to } of findFrozen(engine, heard, phoneKmh)) {
-    engine.answered.fill(0, from + 1, to);
-    for (const name of channelsOf("engine")) engine[name].fill(null, from + 1, to);
-  }
+  close();
+  return runs;
+};
+
+const readChannel = (samples, name, holeS) => {
+  const care = CARE[name] ?? {};
+  const values = perSecond(samples, name);
+  care.drop?.(values);
+  return bridge(
+    values,
+    name === "wheelSpeedKmh" ? WHEEL_HOLE_S : Math.max(holeS, care.holeS ?? 0),
+    care.isSwitch,
+  );
+};
+
+/** The channels of `readEngine`, at once, for the few minutes that the driving screen goes by. */
+export const readChannels = (samples, vehicle) => {
+  const engine = {};
+  for (const name of channelsOf("engine"))
+    engine[name] = hasReadings(samples[name])
+      ? readChannel(samples, name, MAX_BRIDGE_S)
+      : unknowns(lengthOf(samples));
   dropDeadRpm(engine, vehicle);
   return engine;
 };
 
-/** Whether the car, having answered, fell silent while it was being driven. */
-export const lostWhileMoving = (answered, speedKmh) =>
-  runsOf(answered.length, (t) => !answered[t]).some(({ from, to }) => {
-    if (from === 0 || to - from <= MAX_BRIDGE_S) return false;
-    const inGap = speedKmh[from] === null && speedKmh[from - 1] >= DRIVING_KMH;
-    return (
-      inGap || speedKmh.slice(from, to).filter((kmh) => kmh >= DRIVING_KMH).length >= LOST_WHILE_DRIVING_S
-    );
-  });
+/**
+ * Every engine channel as one value a second, and 1 in `answered` for the seconds in which the car was answering.
+ * `phoneKmh`, the phone's own speed in each second, gives away readings that were frozen. Those count as silence.
+ */
+export const readEngine = async (samples, vehicle, { phoneKmh = [], pause } = {}) => {
+  const length = lengthOf(samples);
+  const heard = channelsOf("engine").filter((name) => hasReadings(samples[name]));
+  const engine = Object.fromEntries(channelsOf("engine").map((name) => [name, unknowns(length)]));
+  engine.answered = new Uint8Array(length);
+  if (!heard.length) return engine;
+
+  const holeS = longestHoleS(samples);
+  for (const name of heard) {
+    engine[name] = readChannel(samples, name, holeS);
+    await pause?.();
+  }
+  const fromCar = heard.filter((name) => ANSWER_CHANNELS.includes(name));
+  const answers = findAnswers(samples, fromCar, holeS);
+  for (const { from, to } of answers) engine.answered.fill(1, from, to);
+  for (const { from, to } of findFrozen(engine, fromCar, answers, phoneKmh)) {
+    engine.answered.fill(0, from + 1, to);
+    for (const name of heard) engine[name].fill(null, from + 1, to);
+  }
+  dropDeadRpm(engine, vehicle);
+  return engine;
+};

@@ -23,7 +23,7 @@ const whyMissing = (verdicts, { answered, rpm }, { fuel, displacementL }) => {
   const has = (name) => verdicts.some(({ source }) => source.name === name);
   const isDiesel = fuel.family === "diesel";
   if (verdicts.some(({ why }) => why)) return "rejected";
-  if (rpm.filter((value, t) => value !== null || answered[t]).length < SHORTEST_TRIAL_S) return "adapterLost";
+  if (sumOver(answered) < SHORTEST_TRIAL_S) return "adapterLost";
   if (isDiesel && has("airflow")) return "needsLambda";
   return has("pressure") && hasReadings(rpm) && !displacementL && !isDiesel
     ? "needsDisplacement"
