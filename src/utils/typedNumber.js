@@ -25,7 +25,7 @@ const SIGNS = {
   "\u200f": "",
 };
 
-const inLatinDigits = (text) =>
+export const inLatinDigits = (text) =>
   text.replace(/[^ -~]/g, (sign) => {
     const digit = ZEROS.map((zero) => sign.charCodeAt(0) - zero).find((value) => value >= 0 && value <= 9);
     return digit ?? SIGNS[sign] ?? sign;

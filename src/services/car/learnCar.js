@@ -10,7 +10,7 @@ import { TYPICAL_KM, TYPICAL_TERMS } from "./typicalTrip.js";
 
 /** Less measured driving than this leaves the car as good as unknown. */
 const LEAST_MEASURED_KM = 2;
-const WELL_KNOWN = { trips: 5, tanks: 3, townH: 0.25, fastH: 0.1 };
+const WELL_KNOWN = { trips: 5, tanks: 3, margin: 0.15, townH: 0.25, fastH: 0.1 };
 /** The trips of this long tell how far the car goes in a year, until the odometer does. */
 export const RECENT_MS = 56 * millisecondsInDay;
 const LEAST_SPAN = { odometerMs: 28 * millisecondsInDay, tripsMs: 4 * millisecondsInDay };
@@ -18,25 +18,27 @@ const LEAST_RECENT_TRIPS = 5;
 const WEEK_MS = 7 * millisecondsInDay;
 const YEAR_MS = daysInYear * millisecondsInDay;
 
-const nextLesson = (tally, tankCount) => {
+const nextLesson = (tally, tankCount, areTanksEnough) => {
   if (!tally.trips && !tankCount) return "adapterOrFillUps";
   if (tally.trips && tally.trips < WELL_KNOWN.trips) return "moreTrips";
   if (tally.trips && tally.fast < WELL_KNOWN.fastH) return "fastRoads";
   if (tally.trips && tally.town < WELL_KNOWN.townH) return "town";
   if (!tankCount) return "fillUps";
-  return tankCount < WELL_KNOWN.tanks ? "moreFillUps" : null;
+  return areTanksEnough ? null : "moreFillUps";
 };
 
 const howKnown = (fit, tally, tankCount) => {
   const isTaught = tally.km >= LEAST_MEASURED_KM || tankCount > 0;
-  const isKnown = tally.trips >= WELL_KNOWN.trips || tankCount >= WELL_KNOWN.tanks;
+  const margin = Math.sinh(RANGE_DEVIATIONS * spreadOf(fit, TYPICAL_TERMS, TYPICAL_KM));
+  const areTanksEnough = tankCount >= WELL_KNOWN.tanks && margin <= WELL_KNOWN.margin;
+  const isKnown = tally.trips >= WELL_KNOWN.trips || areTanksEnough;
   return {
     level: isKnown ? "known" : isTaught ? "learning" : "class",
     tripCount: tally.trips,
     measuredKm: tally.trips ? tally.km : 0,
     tankCount,
-    margin: Math.sinh(RANGE_DEVIATIONS * spreadOf(fit, TYPICAL_TERMS, TYPICAL_KM)),
-    next: nextLesson(tally, tankCount),
+    margin,
+    next: nextLesson(tally, tankCount, areTanksEnough),
   };
 };
 

@@ -69,7 +69,7 @@ const pool = (lessons, kind, corrections) => {
 /** The source that taught most. The last of a source's sums grows by about one with each trip. */
 const teacherOf = (lessons) => {
   const names = Object.keys(lessons).filter((name) => name.startsWith("trips."));
-  return greatest(names, (name) => lessons[name].at(-1)).split(".")[1];
+  return greatest(names, (name) => lessons[name].at(-1))?.split(".")[1] ?? null;
 };
 
 /** A vehicle's totals, unpacked. */

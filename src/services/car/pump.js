@@ -83,7 +83,12 @@ const describe = (tank, fit, judgement) => {
   const appL = litresOf(fit, driving.terms) + sum(Object.values(driving.measuredL));
   const verdict = verdictOn(tank, judgement);
   return {
-    ...{ fillUpIds, fromMs, toMs, km, litres, verdict },
+    fillUpIds,
+    fromMs,
+    toMs,
+    km,
+    litres,
+    verdict,
     pumpLPer100: km && (100 * litres) / km,
     appLPer100: driving.km ? (100 * appL) / driving.km : null,
     recordedShare: km && (driving.km + driving.waitingKm) / km,

@@ -175,6 +175,14 @@ test.each([
   expect(learned.car.known.level).not.toBe("class");
 });
 
+test("three tanks make a car well known, but not if little of them was recorded", () => {
+  const thin = tanks(3, (n) => ({ litres: 320, odometerKm: 4000 * n }));
+  expect([tanks(3), thin].map((fillUps) => learnFrom(fillUps).car.known.level)).toEqual([
+    "known",
+    "learning",
+  ]);
+});
+
 test("with no odometer, trips that were not recorded never raise a sensor's figures", () => {
   const learned = learnFrom(
     tanks(4, () => ({ odometerKm: null, litres: 38 })),

@@ -20,10 +20,10 @@ const spreadsOf = (source) => (["engine", "airflow"].includes(source) ? SENSOR_S
 /** θ of a car that is known by its class alone. Real cars burn more than on a test bench. */
 const OF_CLASS = { mean: 0.2, spread: 0.22 };
 
-/** The spread of δ for a `car` and in one `tank`, and how far the typical trip is from a driver's own. */
-const UNRECORDED_SPREADS = { car: 0.1, tank: 0.08, typical: 0.25 };
-/** The typical trip counts as so much recorded driving. */
-const TYPICAL_WORTH_KM = 30;
+/** The spread of δ for a `car` and in one `tank`, and how far a `few` trips are from a driver's whole mix. */
+const UNRECORDED_SPREADS = { car: 0.1, tank: 0.08, few: 0.25 };
+/** Less recorded driving than this is made up with the typical trip. */
+const ENOUGH_RECORDED_KM = 30;
 /** With no odometer all driving counts as recorded, and is trusted as if this share were not. */
 const UNREAD_SHARE = 0.6;
 /** A tank whose level leaves more of it open than this tells nothing. */
@@ -45,13 +45,14 @@ const mistakesIn = ({ km, mayHoldMisdated, isConfirmed }, unrecorded) => {
 };
 
 /**
- * The `unknowns` of a car, and `evidenceOf(tank)`, which is null for one that tells nothing. The `latest` of its
- * `tanks` give its usual driving. `fit` is its model before any correction, and `teacher` the source that taught it most, if any.
+ * The `unknowns` of a car, and `evidenceOf(tank)`, which is null for one that tells nothing. The `fitted` among its
+ * `tanks` give its usual driving. `fit` is its model before any correction, and `teacher` the source that taught it
+ * most, if any.
  */
-export const modelTanks = (tanks, latest, { fit, teacher }) => {
-  const typical = { ...noDriving(), km: TYPICAL_KM, terms: TYPICAL_TERMS };
-  const usual = addDriving(noDriving(), typical, TYPICAL_WORTH_KM / TYPICAL_KM);
-  for (const { driving } of latest) addDriving(usual, driving);
+export const modelTanks = (tanks, fitted, { fit, teacher }) => {
+  const usual = fitted.reduce((total, { driving }) => addDriving(total, driving), noDriving());
+  const typicalKm = Math.max(0, ENOUGH_RECORDED_KM - usual.km);
+  addDriving(usual, { ...noDriving(), km: TYPICAL_KM, terms: TYPICAL_TERMS }, typicalKm / TYPICAL_KM);
   const measured = tanks.flatMap(({ driving }) => Object.keys(driving.measuredL));
   const sources = [...new Set([ESTIMATE, teacher ?? ESTIMATE, ...measured])];
   const litresBySource = ({ measuredL, terms }) =>
@@ -88,11 +89,11 @@ export const modelTanks = (tanks, latest, { fit, teacher }) => {
   };
 
   const modelSpread = Math.sqrt(quadratic(fit.covariance, TYPICAL_TERMS)) / litresOf(fit, TYPICAL_TERMS);
-  const typicalVariance = (UNRECORDED_SPREADS.typical ** 2 * TYPICAL_WORTH_KM) / usual.km;
+  const sampleVariance = (UNRECORDED_SPREADS.few ** 2 * ENOUGH_RECORDED_KM) / usual.km;
   const unknowns = [
     teacher ? { mean: 0, spread: modelSpread } : OF_CLASS,
     ...sources.slice(1).map((source) => ({ mean: 0, spread: spreadsOf(source).car })),
-    { mean: 0, spread: Math.sqrt(UNRECORDED_SPREADS.car ** 2 + typicalVariance) },
+    { mean: 0, spread: Math.sqrt(UNRECORDED_SPREADS.car ** 2 + sampleVariance) },
   ];
   return { sources, unknowns, loadsOf, evidenceOf, estimatedTerms: usual.terms };
 };

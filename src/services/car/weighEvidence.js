@@ -55,7 +55,7 @@ const learn = ({ mean, covariance }, { offset, gain, variance }) => ({
   covariance: covariance.map((row, i) => addTo([...row], gain, -gain[i] / variance)),
 });
 
-const takeIn = (accounts, piece) => {
+const branchOn = (accounts, piece) => {
   const branches = [];
   for (const account of accounts) {
     const seen = foresee(account, piece);
@@ -86,7 +86,7 @@ export const weighEvidence = (unknowns, evidence) => {
     );
     return { chance, mean: unknowns.map(({ mean }) => mean), covariance: prior, prior, isSound: [] };
   };
-  const accounts = evidence.reduce(takeIn, [start(1 - WIDE.chance, 1), start(WIDE.chance, WIDE.factor)]);
+  const accounts = evidence.reduce(branchOn, [start(1 - WIDE.chance, 1), start(WIDE.chance, WIDE.factor)]);
   /** That any of these pieces is sound. */
   const chanceOf = (pieces) =>
     sum(accounts, ({ chance, isSound }) => (pieces.some((i) => isSound[i]) ? chance : 0));
