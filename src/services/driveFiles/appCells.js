@@ -1,84 +1,14 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { FUEL_TYPES } from "../../constants/vehicles.js";
-import { createLabelReader, unknownNamesError } from "./columns.js";
+import { createColumns, createReadings, readHeader } from "./appColumns.js";
 import { MARK_ROWS, decimalMarkOf } from "./csvNumbers.js";
 import { COMMENT, checkWidth, lineError, plainName, quoted, readCell, rowBatches } from "./csvRows.js";
-import { checkNames } from "./limits.js";
 import { createRowTable } from "./rowTable.js";
 
-/**
- * @typedef {object} Column
- * @property {object} stored Its column of the table, which outlives the text and so holds no piece of it.
- * @property {string} name Its name and unit.
- * @property {string} [channel] With `rank` and `convert`, what `createLabelReader` tells of it.
- * @property {boolean} [isFilled] It has a cell that is not empty.
- * @property {boolean} [hasFigure] It has more than zeros and words.
- * @property {number[]} firstValues Its first ones besides 0.
- * @property {Error} [error] Of its first cell that is no number. It matters only if the column is chosen.
- */
-
-const LONG_COLUMNS = ["pid", "value", "units"];
 const FIGURE = /[1-9]/;
 const FIRST_VALUES = 1000;
-/** In the other channels, zeros before the first other value are no readings. */
-const CAN_BE_ZERO = ["wheelSpeedKmh", "gpsSpeedKmh", "rpm", "mafGs", "fuelRateLh", "otherAppFuelLh"];
-
-const createColumns = (format, table) => {
-  const readLabel = createLabelReader(format);
-  const byLabel = new Map();
-  const get = (name) => {
-    if (!byLabel.has(name)) {
-      checkNames(byLabel.size + 1);
-      const known = readLabel(name);
-      const isAwaited = format.startsAtZero && !CAN_BE_ZERO.includes(known?.channel);
-      byLabel.set(name, { ...known, name, stored: table.addColumn(), isAwaited, firstValues: [] });
-    }
-    return byLabel.get(name);
-  };
-  return { get, list: () => [...byLabel.values()] };
-};
-
-const readHeader = (format, { cells, line }, columns) => {
-  const names = cells.map(plainName);
-  const timeAt = format.timeColumns.map((name) => names.indexOf(name));
-  if (timeAt.every((index) => index < 0)) throw unknownNamesError("time", cells[0]);
-  const longAt = format.isLong && LONG_COLUMNS.map((name) => names.indexOf(name));
-  if (longAt && longAt.includes(-1)) throw lineError(line, "the header needs PID, VALUE and UNITS");
-  const wanted = cells
-    .map((cell, index) => ({ index, column: columns.get(cell.trim()) }))
-    .filter(({ column }, index) => column.channel && cells.indexOf(cells[index]) === index);
-  const placeAt = wanted.filter(({ column }) => /^(lat|lon)$/.test(column.channel)).map(({ index }) => index);
-  return {
-    ...{ width: cells.length, timeAt, longAt, wanted },
-    numberAt: [...wanted.map(({ index }) => index), ...(longAt ? [longAt[1]] : [])],
-    // A value means nothing without its time, name and unit, and neither does half a position.
-    leastWidth: 1 + Math.max(...timeAt, ...(longAt || []), ...placeAt),
-  };
-};
-
-/** Finds the column of a long file's row, and notices a file in which all the rows of a name stand together. */
-const createReadings = (columns, onNextName) => {
-  const byName = new Map();
-  let [lastName, isSorted] = [null, true];
-  return {
-    // Looking it up twice is quicker than spelling out its label.
-    find(name = "", unit = "") {
-      let known = byName.get(name);
-      if (isSorted && name !== lastName) {
-        isSorted = !known;
-        if (isSorted && lastName !== null) onNextName();
-        lastName = name;
-      }
-      if (known?.unit !== unit)
-        byName.set(name, (known = { unit, column: columns.get(`${name.trim()} (${unit.trim()})`) }));
-      return known.column;
-    },
-    startAgain() {
-      byName.clear();
-      [lastName, isSorted] = [null, true];
-    },
-  };
-};
+/** A file is refused if most of its rows have no time, and at once if they lead by this many. */
+const MOST_UNTIMED_AHEAD = 20_000;
 
 /**
  * Another app's CSV as `{ table, columns, midnightMs, zoneAt, marks, untimed }`. The table has every value that
@@ -90,10 +20,10 @@ const createReadings = (columns, onNextName) => {
 export const readAppCells = async (text, format, start, { namedMs, fuelType, onProgress }) => {
   const clock = format.createClock({ namedMs, text, preamble: text.slice(0, start.index) });
   const [table, zoneAt, marks] = [createRowTable(), [], new Map()];
-  const mark = (kind) =>
-    marks.has(table.rowCount()) || !table.rowCount() || marks.set(table.rowCount(), kind);
   const columns = createColumns(format, table);
-  const readings = createReadings(columns, () => mark("nextName"));
+  const readings = createReadings(columns, () =>
+    marks.set(table.rowCount(), marks.get(table.rowCount()) ?? "nextName"),
+  );
   const fuel = FUEL_TYPES[fuelType];
   let [header, decimalMark, midnightMs, firstUntimed] = [null, null, null, null];
   let [untimed, second] = [0, 0];
@@ -123,8 +53,7 @@ export const readAppCells = async (text, format, start, { namedMs, fuelType, onP
     if (row.cells.some((cell) => format.timeColumns.includes(plainName(cell)))) {
       header = readHeader(format, row, columns);
       readings.startAgain();
-      marks.delete(table.rowCount());
-      mark("header");
+      marks.set(table.rowCount(), "header");
     } else if (!COMMENT.test(row.cells[0])) {
       firstUntimed ??= { line: row.line, cell: time };
       untimed++;
@@ -158,6 +87,7 @@ export const readAppCells = async (text, format, start, { namedMs, fuelType, onP
       .flatMap(({ cells }) => header.numberAt.map((at) => cells[at] ?? ""));
     decimalMark = decimalMarkOf(numbers, start.delimiter) ?? decimalMark;
     for (let i = 0; i < rows.length; i++) take(rows[i]);
+    if (untimed > table.rowCount() + MOST_UNTIMED_AHEAD) break;
     await onProgress(share);
   }
   if (untimed > table.rowCount())

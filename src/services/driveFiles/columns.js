@@ -85,7 +85,7 @@ export const unknownNamesError = (what, label) =>
  * Refuses a file that shows no movement, and one that has a channel only under a foreign name, which would pass for a
  * car that lacks it.
  *
- * @param {import("./appCells.js").Column[]} columns
+ * @param {import("./appColumns.js").Column[]} columns
  */
 export const checkColumns = (columns) => {
   const [known, strange] = [

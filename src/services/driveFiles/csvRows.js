@@ -47,7 +47,11 @@ export const readCell = (cell, { name, channel }, decimalMark, line) => {
 
 export const withPlainLineEnds = (source) => {
   if (source.includes("\0")) throw new Error("The file is not UTF-8 text. Save it as CSV UTF-8.");
-  return source.replace(/^\ufeff/, "").replace(/\r\n?/g, "\n");
+  // What `replace` gives can hold dozens of bytes for each match.
+  return source
+    .replace(/^\ufeff/, "")
+    .split(/\r\n?/)
+    .join("\n");
 };
 
 export const checkLines = (text) => {

@@ -2,6 +2,7 @@ import { parseISO } from "date-fns/parseISO";
 import sax from "sax";
 import { KMH_PER_MS } from "../../constants/physics.js";
 import { lineError, quoted, readCell } from "./csvRows.js";
+import { MAX_LINE_LENGTH } from "./limits.js";
 import { createRowTable } from "./rowTable.js";
 import { readZone } from "./stamps.js";
 
@@ -44,7 +45,7 @@ const readPoints = async (text, take, onProgress) => {
 
   parser.onerror = () => fail("the XML is broken");
   parser.onattribute = () => ++attributeCount > MAX_ATTRIBUTES && fail("an element has too many attributes");
-  parser.ontext = parser.oncdata = (piece) => point && (content += piece);
+  parser.ontext = parser.oncdata = (piece) => point && content.length < MAX_LINE_LENGTH && (content += piece);
   parser.onopentag = ({ name, attributes }) => {
     if (++depth > MAX_DEPTH) fail("the XML is nested too deeply");
     content = "";

@@ -16,7 +16,7 @@ const OTHER_FILES = [
   [/^\s*\{"format":/, "This is an export of all your data. Import it in Settings, under Privacy."],
   [/^PK\x03\x04/, "This is a ZIP archive or a workbook. Unpack it, or save it as CSV, and choose that."],
 ];
-/** The phone's decoder is written in JavaScript, and needs many times the memory of what it is given. */
+/** Decoding and changing line ends need many times the memory of what they are given. */
 const PIECE_BYTES = 256 * 1024;
 const UNKNOWN =
   "This is no drive that the app can read. It reads GPX, the CSV of Torque, Car Scanner, OBD Fusion and " +
@@ -27,15 +27,20 @@ const UNKNOWN =
 export const readText = async ({ size, readBytes }, pause) => {
   const decoder = new TextDecoder();
   const pieces = [];
+  let heldBack = "";
   for (let offset = 0; offset < size; offset += PIECE_BYTES) {
     const bytes = await readBytes(offset, Math.min(PIECE_BYTES, size - offset));
-    pieces.push(decoder.decode(bytes, { stream: offset + PIECE_BYTES < size }));
-    const other = offset === 0 && OTHER_FILES.find(([sign]) => sign.test(pieces[0]));
+    const stream = offset + PIECE_BYTES < size;
+    const piece = heldBack + decoder.decode(bytes, { stream });
+    const other = offset === 0 && OTHER_FILES.find(([sign]) => sign.test(piece));
     if (other) throw new Error(other[1]);
     checkSize(size);
+    // The other half of a Windows line end may begin the next piece.
+    heldBack = stream && piece.endsWith("\r") ? "\r" : "";
+    pieces.push(withPlainLineEnds(heldBack ? piece.slice(0, -1) : piece));
     await pause?.();
   }
-  const text = withPlainLineEnds(pieces.join(""));
+  const text = pieces.join("");
   if (!/\S/.test(text)) throw new Error("Line 1: the file is empty.");
   return text;
 };

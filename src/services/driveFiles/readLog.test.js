@@ -257,6 +257,13 @@ it.each([
   expect(message).toMatch(/^(It has no speed|It holds no speed|Line \d: |This is no drive)/);
 });
 
+it("counts a Windows line end once, wherever the file is divided", async () => {
+  for (const spaces of ["", " ", "  ", "   ", "    "])
+    await expect(read(`t_s,gps_speed_kmh${spaces}\r\n${"0,1\r\n".repeat(53_000)}1,x\r\n`)).rejects.toThrow(
+      "Line 53002:",
+    );
+});
+
 it("counts lines across batches and tall cells", () =>
   expect(read(`t_s,gps_speed_kmh,note\n${'0,1,"a\nb"\n'.repeat(50_000)}1,x,\n`)).rejects.toThrow(
     "Line 100002:",
