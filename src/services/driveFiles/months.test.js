@@ -36,5 +36,10 @@ it.each([
   expect(await monthRead("05-lis-2021", later)).toBe(month);
 });
 
+it("reads a date and time in the digits of another script", async () => {
+  const { originMs } = await read(`${HEADER}-,٠٥-مارس-٢٠٢١ ١٤:٤١:١٥.٥٥٦,50\n`);
+  expect(originMs).toBe(new Date(2021, 2, 5, 14, 41, 15).getTime());
+});
+
 it("refuses a word that is no month", () =>
   expect(monthRead("05-xyz-2021")).rejects.toThrow('Line 2: "05-xyz-2021 14:41:15.556" is no date'));

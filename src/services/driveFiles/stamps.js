@@ -1,5 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { isExists } from "date-fns/isExists";
+import { inLatinDigits } from "../../utils/typedNumber.js";
 import { monthsOf } from "./months.js";
 
 // A wall time is what a clock showed, as the milliseconds that the same reading would be in UTC.
@@ -45,6 +46,8 @@ const readDate = (text, { nearMs, order, dayFirstMarks = ".", monthBeside }) => 
   return near ?? { dayFirst, monthFirst }[order] ?? null;
 };
 
+const findTime = (cell) => TIME_OF_DAY.exec(cell.trim()) ?? TIME_OF_DAY.exec(inLatinDigits(cell).trim());
+
 const msIntoDay = ([, hours, minutes, seconds, fraction, half]) => {
   const hour = half ? (hours % 12) + (half.toLowerCase() === "p" ? 12 : 0) : Number(hours);
   return hour < 24 ? (hour * 3600 + minutes * 60 + Number(`${seconds}.${fraction ?? 0}`)) * 1000 : null;
@@ -52,7 +55,7 @@ const msIntoDay = ([, hours, minutes, seconds, fraction, half]) => {
 
 /** The milliseconds since midnight of "15:49:36.4" or "03:49:36 PM", or null. A date before it is passed over. */
 export const readTimeOfDay = (cell) => {
-  const found = TIME_OF_DAY.exec(cell.trim());
+  const found = findTime(cell);
   return found && msIntoDay(found);
 };
 
@@ -63,7 +66,7 @@ export const readTimeOfDay = (cell) => {
 export const createStampReader = (hints = {}) => {
   let [dateText, midnightMs] = ["", null];
   return (cell) => {
-    const found = TIME_OF_DAY.exec(cell.trim());
+    const found = findTime(cell);
     if (!found) return null;
     const text = found.input.slice(0, found.index);
     if (text !== dateText) [dateText, midnightMs] = [text, readDate(text, hints)];
