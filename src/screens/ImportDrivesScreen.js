@@ -15,7 +15,7 @@ export const ImportDrivesScreen = ({ navigation }) => (
           <EmptyState
             icon="car"
             title="Add the car that you drove"
-            message="Drives from Torque, Car Scanner, OBD Fusion or a GPX file become trips of one of your vehicles."
+            message="Drives from Torque, Car Scanner, OBD Fusion, OBD Auto Doctor or a GPX file become trips of one of your vehicles."
           >
             <Button title="Add a vehicle" icon="plus" onPress={() => navigation.navigate("VehicleForm")} />
           </EmptyState>

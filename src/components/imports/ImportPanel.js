@@ -21,8 +21,8 @@ export const ImportPanel = ({ vehicles }) => {
   return (
     <>
       <AppText>
-        Drives from Torque, Car Scanner, OBD Fusion, a GPX file or this app&apos;s own CSV become trips of
-        this vehicle. The files are read on this phone.
+        Drives from Torque, Car Scanner, OBD Fusion, OBD Auto Doctor, a GPX file or this app&apos;s own CSV
+        become trips of this vehicle. The files are read on this phone.
       </AppText>
       <VehicleChooser
         vehicles={vehicles}
