@@ -12,6 +12,17 @@ const HELD_S = 15;
 /** A jump is taken back by the next if the two cancel to within this share of both together, or this much scatter. */
 const TAKEN_BACK = { share: 0.2, scatters: 5 };
 
+const hasLeap = (riseM) => {
+  const { leastM } = JUMP;
+  for (let t = 0, lastM = null, { length } = riseM; t < length; t++) {
+    const heightM = riseM[t];
+    if (heightM === null) continue;
+    if (lastM !== null && (heightM - lastM > leastM || lastM - heightM > leastM)) return true;
+    lastM = heightM;
+  }
+  return false;
+};
+
 /** Where the height leaps from one fix to the next, as `jumps` of `{ t, jumpM }`, and the usual `scatterM`. */
 const findJumps = (riseM, alongM) => {
   const known = [];
@@ -47,6 +58,7 @@ const findJumps = (riseM, alongM) => {
  * caught up with a hill that it had missed.
  */
 export const withoutJumps = (riseM, alongM) => {
+  if (!hasLeap(riseM)) return riseM;
   const { jumps, scatterM } = findJumps(riseM, alongM);
   const undoes = (jump, other) =>
     other &&
