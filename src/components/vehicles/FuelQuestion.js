@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { FUEL_TYPES } from "../../constants/vehicles.js";
 import { useAction } from "../../hooks/useAction.js";
@@ -18,7 +18,7 @@ const labelOf = (fuelType) => FUEL_TYPES[fuelType].label;
  * Asks what to make of a car that `said` another fuel than its vehicle's, and shows nothing while `said` is null.
  * `note` says what holds until then, and `children` are further answers.
  */
-export const FuelQuestion = ({ vehicle, said, note, children }) => {
+export const FuelQuestion = ({ vehicle, said, note, style, children }) => {
   // The sheet outlives the question while it closes.
   const [sheet, setSheet] = useState(null);
   const [correctTrips, setCorrectTrips] = useState(true);
@@ -30,26 +30,28 @@ export const FuelQuestion = ({ vehicle, said, note, children }) => {
   return (
     <>
       {said ? (
-        <Card title="Which fuel is right?">
+        <Card title="Which fuel is right?" style={style}>
           <AppText>
             The car says {labelOf(said)}, but {vehicle.name} is saved as {labelOf(vehicle.fuelType)}.
           </AppText>
           <AppText variant="secondary">{note}</AppText>
           <ErrorCallout title="Your answer was not saved" error={keep.error} />
-          <View style={{ gap: SPACE.small }}>
+          <View style={styles.answers}>
             <Button
               title={`Change to ${labelOf(said)}`}
               kind="secondary"
+              style={styles.answer}
               onPress={() => setSheet({ said, visible: true })}
             />
             <Button
               title={`Keep ${labelOf(vehicle.fuelType)}`}
               kind="secondary"
+              style={styles.answer}
               busy={keep.busy}
               onPress={keep.run}
             />
-            {children}
           </View>
+          {children}
         </Card>
       ) : null}
       {sheet ? (
@@ -67,3 +69,8 @@ export const FuelQuestion = ({ vehicle, said, note, children }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.small },
+  answer: { flexGrow: 1, maxWidth: "100%" },
+});

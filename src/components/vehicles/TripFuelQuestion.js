@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
+import { SPACE } from "../../constants/theme.js";
 import { useStored } from "../../hooks/useStored.js";
-import { areFuelsAtOdds } from "../../utils/fuelWord.js";
+import { areFuelsAtOdds, contradicts } from "../../utils/fuelWord.js";
 import { Button } from "../Button.js";
 import { FuelQuestion } from "./FuelQuestion.js";
 import { MoveTripModal, useOtherVehicles } from "./MoveTripModal.js";
@@ -20,10 +21,11 @@ const Question = ({ trip }) => {
       {vehicle ? (
         <FuelQuestion
           vehicle={vehicle}
-          said={trip.fuelInDoubt ? fuelType : null}
+          said={trip.fuelInDoubt && contradicts(fuelType, vehicle) ? fuelType : null}
+          style={{ marginBottom: SPACE.small }}
           note="Until you answer, this trip goes by the car's word and changes no other figure."
         >
-          {trip.demo ? null : <Button kind="secondary" {...otherCar} />}
+          {trip.demo ? null : <Button kind="plain" {...otherCar} />}
         </FuelQuestion>
       ) : null}
       <MoveTripModal trip={trip} vehicles={fitting} visible={isMoving} onClose={() => setMoving(false)} />
