@@ -1,9 +1,12 @@
 /**
  * @typedef {object} Trip A stored trip. It also has the `Figures` of its last analysis, null before the first.
  * @property {string} id
+ * @property {number} key Its row in this database, which orders trips that start together.
  * @property {string} vehicleId
  * @property {string} vehicleName
- * @property {string} fuelType With `massClass` and `displacementL`, its own copy of the vehicle's details.
+ * @property {string} fuelType With the next two, its own copy of the vehicle's details.
+ * @property {string} massClass
+ * @property {number | null} displacementL
  * @property {boolean} fuelInDoubt The car named another fuel than its vehicle's, and `fuelType` is the car's word. It
  *   may be another car, so the trip teaches the vehicle nothing and is compared with no other until the driver answers.
  * @property {string} title
@@ -18,6 +21,7 @@
  * @property {number | null} endT The second at which the recording ended. Null means with its last sample.
  * @property {"stop" | "parked" | "interrupted" | null} endedBy
  * @property {number} startedAt With `endedAt`, the trip as the analysis trimmed it.
+ * @property {number | null} endedAt
  * @property {import("./analysis.js").TripSums | null} sums Null while its report waits to be made again.
  * @property {boolean} cannotRemake Its recording is damaged, or today's analysis finds no trip in it.
  * @property {number} revision Counts the changes to what its analysis rests on.
@@ -30,7 +34,7 @@
  * @property {import("./report.js").Route | null} route As last drawn, also where there is no report.
  * @property {import("./report.js").PhaseTotal[]} [phases]
  * @property {import("./report.js").EngineSignal[]} [signals]
- * @property {import("./car.js").Car} [car]
+ * @property {import("./car.js").Car} [car] For a trip whose fuel is in doubt, only what its class tells.
  * @property {import("./explanation.js").Explanation} [explanation]
  */
 
