@@ -158,6 +158,11 @@ test.each([
     /^532,000 km does not fit .* On 4 Mar 2024 the odometer read 52,600 km\.$/,
   ],
   ["a trip meter's reading", ["41", "598"], /^598 km does not fit/],
+  [
+    "a wrong reading and a wrong total at once",
+    ["40", "598", "7200"],
+    /^598 km does not .*€180\.00\/L is far/s,
+  ],
   ["the same fill-up twice", ["40", "52 600"], /Is this one entered twice\?$/],
   ["a mistyped total", ["40", "53 200", "7200"], /^€180\.00\/L is far from the other prices/],
   [
@@ -232,7 +237,7 @@ test("a sensor is corrected by over a third only on the driver's word, which can
   await openVehicles();
   await press("Fill-ups: A correction waits for your answer");
   expect(await screen.findByText(/would raise .* by \d\d%.* in kilometres and litres\?$/)).toBeOnTheScreen();
-  await press("Yes, correct them");
+  await press("Yes, apply it");
   expect(await screen.findByText(/are raised by (5\d|60)% to match the pump/)).toBeOnTheScreen();
   await press("Undo this correction");
   expect(await screen.findByText(/would raise/)).toBeOnTheScreen();

@@ -44,28 +44,26 @@ export const FillUpForm = ({ vehicle, fillUps, fillUpId }) => {
     fillUpFormValues(fillUp, format, openedMs),
     fillUpFormSchema({ format, vehicle, now: systemClock.now }),
   );
-  const [asked, setAsked] = useState({ questions: [] });
+  const [questions, setQuestions] = useState([]);
 
-  const store = async (fields, changes, confirmed) => {
-    if (fillUp) await storage.fillUps.update(fillUp.id, { ...changes, confirmed });
-    else await storage.fillUps.add({ ...fields, confirmed, vehicleId: vehicle.id });
-    announce("Fill-up saved");
-    draft.finish();
-  };
-  const save = useAction(() =>
+  const questionsOn = async (entry) =>
+    questionsAbout(
+      await previewFillUp(storage, { ...entry, confirmed: false }, others),
+      { before: readingBefore(others, entry.atMs), doubts: firstDoubts(entry, others, format) },
+      format,
+    );
+  const save = useAction((confirmed) =>
     draft.submit(async (fields, changes) => {
-      if (fillUp?.confirmed && !draft.isDirty) return store(fields, changes, true);
-      const entry = fillUp
-        ? { ...fillUp, ...changes, confirmed: false }
-        : { ...fields, id: "new", vehicleId: vehicle.id };
-      const questions = questionsAbout(
-        await previewFillUp(storage, entry, others),
-        { before: readingBefore(others, entry.atMs), doubts: firstDoubts(entry, others, format) },
-        format,
-      );
-      if (!questions.length) return store(fields, changes, false);
-      setAsked({ questions, confirm: () => store(fields, changes, true) });
-      draft.ask("check");
+      const entry = fillUp ? { ...fillUp, ...changes } : { ...fields, id: "draft", vehicleId: vehicle.id };
+      const toAsk = confirmed ? [] : await questionsOn(entry);
+      if (toAsk.length) {
+        setQuestions(toAsk);
+        return draft.ask("check");
+      }
+      if (fillUp) await storage.fillUps.update(fillUp.id, { ...changes, confirmed });
+      else await storage.fillUps.add({ ...entry, confirmed });
+      announce("Fill-up saved");
+      draft.finish();
     }),
   );
   const remove = async () => {
@@ -113,7 +111,12 @@ export const FillUpForm = ({ vehicle, fillUps, fillUpId }) => {
       />
       {others.length ? <ChosenField draft={draft} as={FollowsField} name="follows" /> : null}
       <ErrorCallout title="The fill-up was not saved" error={save.error} />
-      <Button title="Save" busy={save.busy} disabled={draft.finished} onPress={save.run} />
+      <Button
+        title="Save"
+        busy={save.busy}
+        disabled={draft.finished}
+        onPress={() => save.run(Boolean(fillUp?.confirmed) && !draft.isDirty)}
+      />
       {fillUp ? (
         <>
           <Button title="Delete fill-up" kind="caution" onPress={() => draft.ask("delete")} />
@@ -127,13 +130,15 @@ export const FillUpForm = ({ vehicle, fillUps, fillUpId }) => {
           />
         </>
       ) : null}
+      {/* The large button is the safe answer. */}
       <ConfirmModal
         {...draft.sheet("check")}
         title="Is this right?"
-        message={asked.questions.join("\n\n")}
-        confirmTitle="Save as it is"
-        cancelTitle="Change it"
-        onConfirm={asked.confirm}
+        message={questions.join("\n\n")}
+        confirmTitle="Change it"
+        cancelTitle="Save as it is"
+        onConfirm={() => {}}
+        onCancel={() => draft.finished || save.run(true)}
       />
       <DiscardModal draft={draft} />
     </>

@@ -10,7 +10,7 @@ const OPTIONS = [
   { value: "newOdometer", label: "New odometer" },
 ];
 const HINTS = {
-  missed: "The fuel since then is not known, so a new tank starts here.",
+  missed: "The fuel in between is not known, so a new tank starts here.",
   newOdometer: "This reading is not held against the earlier ones.",
 };
 

@@ -12,7 +12,7 @@ export const LargeCorrectionButton = ({ factor, isAgreed, fillUpId }) => {
     <>
       <ErrorCallout title="Your answer was not saved" error={answer.error} />
       <Button
-        title={isAgreed ? "Undo this correction" : "Yes, correct them"}
+        title={isAgreed ? "Undo this correction" : "Yes, apply it"}
         kind={isAgreed ? "plain" : "secondary"}
         busy={answer.busy}
         onPress={answer.run}

@@ -10,7 +10,7 @@ import { TYPICAL_KM, TYPICAL_TERMS } from "./typicalTrip.js";
 
 /** Less measured driving than this leaves the car as good as unknown. */
 const LEAST_MEASURED_KM = 2;
-const WELL_KNOWN = { trips: 5, tanks: 3, margin: 0.15, townH: 0.25, fastH: 0.1 };
+const WELL_KNOWN = { trips: 5, tanks: 3, recordedTanks: 2, townH: 0.25, fastH: 0.1 };
 /** The trips of this long tell how far the car goes in a year, until the odometer does. */
 export const RECENT_MS = 56 * millisecondsInDay;
 const LEAST_SPAN = { odometerMs: 28 * millisecondsInDay, tripsMs: 4 * millisecondsInDay };
@@ -27,17 +27,19 @@ const nextLesson = (tally, tankCount, areTanksEnough) => {
   return areTanksEnough ? null : "moreFillUps";
 };
 
-const howKnown = (fit, tally, tankCount) => {
+const howKnown = (fit, tally, tanks) => {
+  const tankCount = tanks.length;
   const isTaught = tally.km >= LEAST_MEASURED_KM || tankCount > 0;
-  const margin = Math.sinh(RANGE_DEVIATIONS * spreadOf(fit, TYPICAL_TERMS, TYPICAL_KM));
-  const areTanksEnough = tankCount >= WELL_KNOWN.tanks && margin <= WELL_KNOWN.margin;
+  const areTanksEnough =
+    tankCount >= WELL_KNOWN.tanks &&
+    sum(tanks, ({ recordedShare }) => recordedShare ?? 1) >= WELL_KNOWN.recordedTanks;
   const isKnown = tally.trips >= WELL_KNOWN.trips || areTanksEnough;
   return {
     level: isKnown ? "known" : isTaught ? "learning" : "class",
     tripCount: tally.trips,
     measuredKm: tally.trips ? tally.km : 0,
     tankCount,
-    margin,
+    margin: Math.sinh(RANGE_DEVIATIONS * spreadOf(fit, TYPICAL_TERMS, TYPICAL_KM)),
     next: nextLesson(tally, tankCount, areTanksEnough),
   };
 };
@@ -55,13 +57,11 @@ const yearlyKm = (tanks, trips) => {
   return (sum(recent, ({ sums }) => sums.km) * YEAR_MS) / drivenMs;
 };
 
-/** The `prices` and `doubts` of a car. An entry that is in doubt, or lies in a tank that is, prices nothing. */
-const priceFillUps = (fillUps, { pricePerL }, { tanks, doubts }) => {
-  const suspect = new Set(
-    tanks.flatMap(({ verdict, fillUpIds }) => (SUSPECT_VERDICTS.includes(verdict) ? fillUpIds : [])),
-  );
-  const { prices, odd } = readPrices(fillUps, pricePerL, ({ id }) => suspect.has(id) || doubts.has(id));
-  return { prices, doubts: Object.fromEntries([...odd.map((id) => [id, "price"]), ...doubts]) };
+/** Tells whether a fill-up is in doubt, or lies in a tank that is. */
+const inDoubt = ({ tanks, doubts }) => {
+  const suspects = tanks.filter(({ verdict }) => SUSPECT_VERDICTS.includes(verdict));
+  const ids = new Set([...doubts.keys(), ...suspects.flatMap(({ fillUpIds }) => fillUpIds)]);
+  return ({ id }) => ids.has(id);
 };
 
 /**
@@ -85,8 +85,9 @@ export const learnCar = ({ vehicle, lessons = {}, fillUps = [], legs = [], recen
     corrections,
     largeCorrection,
     tanks,
-    ...priceFillUps(fillUps, vehicle, pump),
+    doubts: Object.fromEntries(pump.doubts),
+    ...readPrices(fillUps, vehicle.pricePerL, inDoubt(pump)),
     kmPerYear: yearlyKm(used, recent),
-    known: howKnown(fit, taught.tally, isCorrected ? used.filter(({ appLPer100 }) => appLPer100).length : 0),
+    known: howKnown(fit, taught.tally, isCorrected ? used.filter(({ appLPer100 }) => appLPer100) : []),
   };
 };

@@ -1,7 +1,7 @@
 import { bisector } from "d3-array";
 
-/** No station is this far from the others. A slipped digit is, and so are most other currencies. */
-const PRICE_AGREEMENT = 1.6;
+/** Few stations are this far from the others. Swapped digits are, and so are most other currencies. */
+const PRICE_AGREEMENT = 1.35;
 /** A price is held against so many, itself included, which a holiday abroad does not outvote. */
 const PRICES_HELD_AGAINST = 9;
 
@@ -15,21 +15,28 @@ const middleOf = (prices) => {
 };
 
 /**
- * The `prices` of a `Car`, and in `odd` the ids of the fill-ups whose price is too far from those around it.
- * `isInDoubt(fillUp)` leaves one out beforehand. The price typed for the vehicle has a vote, and stands in for none.
+ * The `prices` and `oddPrices` of a `Car`. A fill-up that `isInDoubt` neither prices nor votes, unless it is confirmed.
+ * The price typed for the vehicle has a vote, and stands in where none was paid.
  */
 export const readPrices = (fillUps, typedPerL, isInDoubt = () => false) => {
   const typed = typedPerL ? [typedPerL] : [];
-  const paid = fillUps.filter((fillUp) => fillUp.cost > 0 && (fillUp.confirmed || !isInDoubt(fillUp)));
-  const all = paid.map(({ cost, litres }) => cost / litres);
-  const [prices, odd] = [[], []];
-  paid.forEach(({ id, atMs, confirmed }, i) => {
-    const from = Math.max(0, Math.min(i - (PRICES_HELD_AGAINST - 1) / 2, all.length - PRICES_HELD_AGAINST));
-    const usual = middleOf([...all.slice(from, from + PRICES_HELD_AGAINST), ...typed]);
-    if (confirmed || pricesAgree(all[i], usual)) prices.push({ atMs, perL: all[i] });
-    else odd.push(id);
-  });
-  return { prices: prices.length ? prices : typed.map((perL) => ({ atMs: 0, perL })), odd };
+  const paid = fillUps.filter(({ cost }) => cost > 0);
+  const hasVote = (fillUp) => fillUp.confirmed || !isInDoubt(fillUp);
+  const votes = paid.filter(hasVote).map(({ cost, litres }) => cost / litres);
+  const [prices, oddPrices] = [[], []];
+  let place = 0;
+  for (const fillUp of paid) {
+    const from = Math.max(
+      0,
+      Math.min(place - (PRICES_HELD_AGAINST - 1) / 2, votes.length - PRICES_HELD_AGAINST),
+    );
+    const perL = fillUp.cost / fillUp.litres;
+    const usual = middleOf([...votes.slice(from, from + PRICES_HELD_AGAINST), ...typed]) ?? perL;
+    if (!fillUp.confirmed && !pricesAgree(perL, usual)) oddPrices.push(fillUp.id);
+    else if (hasVote(fillUp)) prices.push({ atMs: fillUp.atMs, perL });
+    if (hasVote(fillUp)) place++;
+  }
+  return { prices: prices.length ? prices : typed.map((perL) => ({ atMs: 0, perL })), oddPrices };
 };
 
 const paidBy = bisector((price) => price.atMs).right;

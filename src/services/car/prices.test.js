@@ -15,7 +15,8 @@ test.each([
   ["two at odds, of which the earlier stands", [1.8, 18], null, [1.8]],
   ["two at odds, and a typed price", [18, 1.8], 1.75, [1.8]],
   ["a lone one, whatever was typed", [1.46], 146, [1.46]],
-  ["a dear motorway station", [1.6, 2.4], null, [1.6, 2.4]],
+  ["a dear motorway station", [1.6, 2.1], null, [1.6, 2.1]],
+  ["23 L typed for 32", [2.5, 1.8, 1.8], null, [1.8, 1.8]],
   ["two paid abroad", [1.8, 1.8, 38, 39, 1.7, 1.7], null, [1.8, 1.8, 1.7, 1.7]],
   ["two paid abroad, as yet the last", [1.8, 1.7, 38, 39], null, [1.8, 1.7]],
 ])("a price far from the others prices nothing: %s", (_, paid, typed, expected) => {
@@ -30,5 +31,10 @@ test.each([
 test("the driver's word lets a far price stand, and no other", () => {
   const fillUps = paying([1.8, 1.8, 1.8, 0.8, 0.8]);
   fillUps[3].confirmed = true;
-  expect(readPrices(fillUps).odd).toEqual([4]);
+  expect(readPrices(fillUps).oddPrices).toEqual([4]);
+});
+
+test("an entry in doubt prices nothing, and is still told that its price is odd", () => {
+  const { prices, oddPrices } = readPrices(paying([1.8, 1.9, 38, 38]), null, ({ id }) => id > 0);
+  expect([prices, oddPrices]).toEqual([[{ atMs: 0, perL: 1.8 }], [2, 3]]);
 });

@@ -9,8 +9,9 @@
  * @property {{ factor: number, isAgreed: boolean, fillUpId: string } | null} largeCorrection One so large that it
  * needs the driver's word, which is kept on that fill-up. Until it is agreed, `corrections` is empty.
  * @property {Tank[]} tanks Oldest first.
- * @property {Object<string, "twice" | "odometer" | "price">} doubts By fill-up id: it repeats another and is left out,
- * or its reading or its price is.
+ * @property {Object<string, "twice" | "odometer">} doubts By fill-up id: it repeats another and is left out,
+ * or its reading is.
+ * @property {string[]} oddPrices The ids of the fill-ups whose price is too far from those around it.
  * @property {{ atMs: number, perL: number }[]} prices Oldest first.
  * @property {number | null} kmPerYear By the odometer, else by the recent trips.
  * @property {Known} known

@@ -18,7 +18,8 @@
  * @property {FillUp} fillUp
  * @property {import("./car.js").Tank | null} tank The one that it ends.
  * @property {boolean} isInTank Its fuel counts in a tank.
- * @property {"twice" | "odometer" | "price" | null} doubt
+ * @property {"twice" | "odometer" | null} doubt
+ * @property {boolean} hasOddPrice
  */
 
 export const FOLLOWS = ["missed", "newOdometer"];

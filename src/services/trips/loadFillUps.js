@@ -3,10 +3,16 @@ import { loadCar, readCar } from "./loadCar.js";
 const PAGE_SIZE = 20;
 
 /** @returns {import("../shapes/fillUp.js").FillUpRow} */
-const rowOf = (fillUp, { tanks, doubts }) => {
+const rowOf = (fillUp, { tanks, doubts, oddPrices }) => {
   const tank = tanks.find(({ fillUpIds }) => fillUpIds.includes(fillUp.id));
   const endsIt = tank?.fillUpIds.at(-1) === fillUp.id;
-  return { fillUp, tank: endsIt ? tank : null, isInTank: Boolean(tank), doubt: doubts[fillUp.id] ?? null };
+  return {
+    fillUp,
+    tank: endsIt ? tank : null,
+    isInTank: Boolean(tank),
+    doubt: doubts[fillUp.id] ?? null,
+    hasOddPrice: oddPrices.includes(fillUp.id),
+  };
 };
 
 /** One page of a vehicle's fill-ups, newest first, as `{ rows, hasOlder, car }`. */

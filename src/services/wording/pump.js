@@ -85,9 +85,10 @@ const VERDICTS = {
 };
 const DOUBTS = {
   twice: "It repeats the fill-up before, so it is left out. Delete it, or open it and save it as right.",
-  odometer: "Its odometer reading does not fit the other fill-ups or the trips, so that is left out.",
-  price: "Its price is far from the others, so it prices no trip. Check the amount and the total.",
+  odometer:
+    "Its odometer reading does not fit the other fill-ups or the trips. Check the reading and the date.",
 };
+const ODD_PRICE = "Its price is far from the others, so it prices no trip. Check the amount and the total.";
 
 const withoutTank = ({ fillUp: { full, follows }, isInTank }) => {
   if (isInTank) return "It counts towards the next tank.";
@@ -104,12 +105,13 @@ const isSuspect = (tank) => SUSPECT_VERDICTS.includes(tank?.verdict);
  * @param {import("../shapes/fillUp.js").FillUpRow} row
  */
 export const notesOn = (row) => {
-  const { fillUp, tank, doubt } = row;
+  const { fillUp, tank, doubt, hasOddPrice } = row;
   const isWarning = isSuspect(tank) && !fillUp.confirmed;
   const ofTank = tank ? VERDICTS[tank.verdict] : !doubt && withoutTank(row);
   return [
     { text: DOUBTS[doubt], isWarning: !fillUp.confirmed },
     { text: ofTank && paragraph(ofTank, isWarning && "Was a fill-up missed or mistyped?"), isWarning },
+    { text: hasOddPrice && ODD_PRICE, isWarning: true },
   ].filter(({ text }) => text);
 };
 
@@ -135,7 +137,7 @@ const QUESTIONS = {
  * the form's own.
  */
 export const questionsAbout = (row, { before, doubts }, format) =>
-  [...doubts, row.doubt, isSuspect(row.tank) && "tank"]
+  [...doubts, row.doubt, isSuspect(row.tank) && "tank", row.hasOddPrice && "price"]
     .filter(Boolean)
     .map((kind) => QUESTIONS[kind]({ ...row, before }, format));
 
