@@ -125,15 +125,18 @@ describe.each([
 
 describe("two tanks that disagree", () => {
   test.each([
-    ["a forgotten partial of 12 L", { litres: 20 }, 2.5],
-    ["23 typed for 32", { litres: 23 }, 2.9],
-    ["52,900 for 52,800", { odometerKm: 52_900 }, 3.2],
-  ])("after %s the earlier stands, the range covers both, and both are marked", (_, mistake, otherL) => {
-    const learned = learnFrom([f(0), f(1), f(2, mistake)]);
-    expectTrip(learned);
-    expectWithin(otherL, 0.95 * learned.rangeL[0], learned.rangeL[1]);
-    expect(learned.verdicts).toEqual(["disputed", "disagrees"]);
-  });
+    ["a forgotten partial of 12 L", { litres: 20 }, 2.5, "disputed"],
+    ["23 typed for 32", { litres: 23 }, 2.9, "disputed"],
+    ["52,900 for 52,800", { odometerKm: 52_900 }, 3.2, "counts"],
+  ])(
+    "after %s the earlier stands, the range covers both, and the later is marked",
+    (_, mistake, otherL, ofEarlier) => {
+      const learned = learnFrom([f(0), f(1), f(2, mistake)]);
+      expectTrip(learned);
+      expectWithin(otherL, 0.95 * learned.rangeL[0], learned.rangeL[1]);
+      expect(learned.verdicts).toEqual([ofEarlier, "disagrees"]);
+    },
+  );
 
   test("a third settles which is wrong, and so does a sensor", () => {
     const mistyped = [f(0), f(1, { litres: 23 }), f(2)];
@@ -143,6 +146,13 @@ describe("two tanks that disagree", () => {
       expect(learned.verdicts.slice(0, 2)).toEqual(["disagrees", "counts"]);
     }
   });
+});
+
+test("a wrong date, which halves one tank and doubles the next, leaves the third to stand", () => {
+  const fillUps = tanks(4, (n) => ({ litres: 17, cost: null, ...(n === 1 && { atMs: f(2.5).atMs }) }));
+  const learned = learnFrom(fillUps);
+  expectTrip(learned, 0.04, 17 / 8);
+  expect(learned.verdicts).toEqual(["disagrees", "disagrees", "counts"]);
 });
 
 test("a lone tank that may hide a forgotten fill-up is marked, and teaches nothing until it is confirmed", () => {

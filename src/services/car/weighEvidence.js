@@ -21,6 +21,7 @@ import { addTo, dot, quadratic, times } from "../../utils/matrix.js";
  * @property {number[]} mean Of the unknowns.
  * @property {number[][]} covariance
  * @property {number[][]} prior The covariance that it began with.
+ * @property {number} paid The factor of its chance that comes from the pieces which it holds wrong.
  * @property {boolean[]} isSound For each piece of evidence.
  */
 
@@ -55,23 +56,37 @@ const learn = ({ mean, covariance }, { offset, gain, variance }) => ({
   covariance: covariance.map((row, i) => addTo([...row], gain, -gain[i] / variance)),
 });
 
-const branchOn = (accounts, piece) => {
-  const branches = [];
-  for (const account of accounts) {
-    const seen = foresee(account, piece);
-    branches.push({ account, seen, chance: account.chance * seen.sound });
-    branches.push({ account, chance: account.chance * seen.wrong });
-  }
-  branches.sort((a, b) => b.chance - a.chance);
-  const kept = branches.filter(
-    ({ chance }, i) => i < KEPT.accounts && chance > KEPT.ofBest * branches[0].chance,
+/** The likeliest of these, in that order, with chances that add up to 1. */
+const likeliest = (options) => {
+  options.sort((a, b) => b.chance - a.chance);
+  const kept = options.filter(
+    ({ chance }, i) => i < KEPT.accounts && chance > KEPT.ofBest * options[0].chance,
   );
   const total = sum(kept, ({ chance }) => chance);
-  return kept.map(({ account, seen, chance }) => {
-    const { mean, covariance } = seen ? learn(account, seen) : account;
-    const isSound = [...account.isSound, Boolean(seen)];
-    return { chance: chance / total, mean, covariance, prior: account.prior, isSound };
+  for (const option of kept) option.chance /= total;
+  return kept;
+};
+
+const branchOn = (accounts, piece) => {
+  const branches = accounts.flatMap((account) => {
+    const seen = foresee(account, piece);
+    return [
+      { account, seen, isSound: true, chance: account.chance * seen.sound },
+      { account, seen, isSound: false, chance: account.chance * seen.wrong },
+    ];
   });
+  return likeliest(branches).map(({ account, seen, isSound, chance }) => {
+    const { mean, covariance } = isSound ? learn(account, seen) : account;
+    const paid = isSound ? account.paid : account.paid * seen.wrong;
+    return { chance, mean, covariance, prior: account.prior, paid, isSound: [...account.isSound, isSound] };
+  });
+};
+
+/** A mistake was judged by the pieces before it. Those after it tell too, such as that it is just half of them. */
+const inHindsight = (account, evidence) => {
+  const wrong = evidence.filter((_, i) => !account.isSound[i]);
+  const due = wrong.reduce((product, piece) => product * foresee(account, piece).wrong, 1);
+  return { ...account, chance: (account.chance * due) / account.paid };
 };
 
 /**
@@ -84,9 +99,10 @@ export const weighEvidence = (unknowns, evidence) => {
     const prior = unknowns.map(({ spread }, i) =>
       unknowns.map((_, j) => (i === j ? (factor * spread) ** 2 : 0)),
     );
-    return { chance, mean: unknowns.map(({ mean }) => mean), covariance: prior, prior, isSound: [] };
+    return { chance, mean: unknowns.map(({ mean }) => mean), covariance: prior, prior, paid: 1, isSound: [] };
   };
-  const accounts = evidence.reduce(branchOn, [start(1 - WIDE.chance, 1), start(WIDE.chance, WIDE.factor)]);
+  const followed = evidence.reduce(branchOn, [start(1 - WIDE.chance, 1), start(WIDE.chance, WIDE.factor)]);
+  const accounts = likeliest(followed.map((account) => inHindsight(account, evidence)));
   /** That any of these pieces is sound. */
   const chanceOf = (pieces) =>
     sum(accounts, ({ chance, isSound }) => (pieces.some((i) => isSound[i]) ? chance : 0));
