@@ -17,7 +17,10 @@ const keepCauses = (db) => {
 
 const open = (name) => openDatabaseAsync(name).then(keepCauses);
 
-const removeSpare = () => Promise.all([SPARE, `${SPARE}-journal`].map((name) => deleteDatabaseAsync(name)));
+const removeSpare = async () => {
+  // The worker sets itself up at its first call, and two at once would fight over its files.
+  for (const name of [SPARE, `${SPARE}-journal`]) await deleteDatabaseAsync(name);
+};
 
 /** @type {import("../storage/connection.js").Driver} */
 export const databaseDriver = {

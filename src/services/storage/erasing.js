@@ -3,7 +3,7 @@
 //
 // - A lasting row starts with `PAD`, which puts its values on pages of its own.
 // - Live samples and the recorder's session are few, and `eraseRows` writes their table afresh.
-// - The indexes of trips hold start times, and are written afresh at the launch after a deletion.
+// - The indexes of trips hold start times and lengths, and are written afresh at the launch after a deletion.
 // - Tables from version 4 have no such layout. While they last, a deletion writes the whole file afresh.
 //
 // The header's application_id says what is owed. It commits together with the deletion, so neither a kill nor a
