@@ -10,6 +10,7 @@ import { DRIVING_KMH, ELSEWHERE_M, KMH_PER_MS, MAX_BRIDGE_S, isOnEarth } from ".
  * @property {number | null} altM
  * @property {number | null} gpsSpeedKmh
  * @property {number} stepM The straight line from the position before, stray or not.
+ * @property {boolean} [followsStrays] A burst of positions before it was not believed.
  */
 
 export const MAX_SPEED_KMH = CHANNELS.gpsSpeedKmh.max;

@@ -1,12 +1,12 @@
-import { quantileSorted } from "d3-array";
-import { DRIVING_KMH, KMH_PER_MS } from "../motion.js";
+import { DRIVING_KMH, ELSEWHERE_M, KMH_PER_MS } from "../motion.js";
 import { runsOf, unknowns } from "../series.js";
 import { canBridge, metresBetween, placedOf } from "./fixes.js";
+import { quartiles } from "./quartiles.js";
 import { dropSpikes } from "./spikes.js";
 import { speedsAlong } from "./trackSpeed.js";
 
-/** Speeds are held against the positions over this many legs, spread over the trip, of this many seconds. */
-const LEGS = { fewest: 5, most: 40, seconds: 10 };
+/** Speeds are held against the positions over legs this long. So many condemn them all, or those of one stretch. */
+const LEGS = { seconds: 10, forAll: 5, forStretch: 2 };
 /** The nearest wrong units, mph and knots, are out by 1.6 and 1.85. */
 const MOST_RATIO = 1.35;
 /** Zeros are false where the track is at driving pace for this share of them, or so many. Jitter at a light is not. */
@@ -14,24 +14,46 @@ const CLEARLY_MOVING = { share: 0.75, fixes: 30 };
 /** Positions are smoothed so many at a time, with a margin on each side. */
 const SMOOTHED = { atOnce: 5000, margin: 10 };
 
-/** Whether the speeds of `{ t, lat, lon, gpsSpeedKmh }` are all out by one factor, as when km/h is written for m/s. */
-export const areMisscaled = (positions) => {
-  const ratios = [];
-  const stride = Math.ceil(positions.length / LEGS.most);
-  for (let from = 0, to = 0; from < positions.length; from = Math.max(to, from + stride)) {
-    let claimedM = 0;
-    for (to = from; to + 1 < positions.length && positions[to].t - positions[from].t < LEGS.seconds; to++) {
-      const [a, b] = [positions[to], positions[to + 1]];
-      claimedM += (((a.gpsSpeedKmh || NaN) + (b.gpsSpeedKmh || NaN)) / 2 / KMH_PER_MS) * (b.t - a.t);
-    }
-    const metres = metresBetween(positions[from], positions[to]);
-    const paceKmh = (metres / (positions[to].t - positions[from].t)) * KMH_PER_MS;
-    if (claimedM && paceKmh >= DRIVING_KMH) ratios.push(claimedM / metres);
+/** The legs of `{ t, lat, lon, gpsSpeedKmh }`, each with its straight line, and what the speeds claim if none is 0. */
+export const legsOf = (positions) => {
+  const legs = [];
+  let from = positions[0];
+  let sum = 0;
+  for (let i = 1, { length } = positions; i < length; i++) {
+    const a = positions[i - 1];
+    const b = positions[i];
+    sum += a.gpsSpeedKmh && b.gpsSpeedKmh ? (a.gpsSpeedKmh + b.gpsSpeedKmh) * (b.t - a.t) : NaN;
+    if (b.t - from.t < LEGS.seconds) continue;
+    legs.push({ fromT: from.t, toT: b.t, metres: metresBetween(from, b), claimedM: sum / 2 / KMH_PER_MS });
+    from = b;
+    sum = 0;
   }
-  if (ratios.length < LEGS.fewest) return false;
-  ratios.sort((a, b) => a - b);
-  const [low, high] = [0.25, 0.75].map((share) => quantileSorted(ratios, share));
+  return legs;
+};
+
+/** Whether the speeds are all out by one factor, as when km/h is written for m/s. */
+export const areMisscaled = (legs) => {
+  const ratios = legs
+    .filter(
+      ({ fromT, toT, metres, claimedM }) => claimedM && metres * KMH_PER_MS >= DRIVING_KMH * (toT - fromT),
+    )
+    .map(({ metres, claimedM }) => claimedM / metres);
+  if (ratios.length < LEGS.forAll) return false;
+  const [low, , high] = quartiles(ratios);
   return high / low < MOST_RATIO && (low > MOST_RATIO || high < 1 / MOST_RATIO);
+};
+
+/** The receiver's speeds by second, without those that claim far more than the positions show. */
+const borneOut = (fixes, legs, length) => {
+  const speedKmh = unknowns(length);
+  if (areMisscaled(legs)) return speedKmh;
+  for (let i = 0; i < fixes.length; i++) speedKmh[fixes[i].t] = fixes[i].gpsSpeedKmh;
+  const isTooFast = (i) => legs[i].claimedM > MOST_RATIO * legs[i].metres + ELSEWHERE_M;
+  // The fault begins and ends somewhere in the legs on either side.
+  for (const { from, to } of runsOf(legs.length, isTooFast))
+    if (to - from >= LEGS.forStretch)
+      speedKmh.fill(null, (legs[from - 1] ?? legs[from]).fromT, (legs[to] ?? legs[to - 1]).toT + 1);
+  return speedKmh;
 };
 
 /** Calls `take(t, kmh)` for each placed fix of a run, with its speed by the positions alone. */
@@ -81,10 +103,7 @@ const resample = (fixes, atFixKmh) => {
  * theirs where it has none for longer than can be bridged.
  */
 export const phoneSpeed = async (fixes, positions, length, pause) => {
-  const atFixKmh = unknowns(length);
-  if (!areMisscaled(positions))
-    for (let i = 0; i < fixes.length; i++) atFixKmh[fixes[i].t] = fixes[i].gpsSpeedKmh;
-  dropSpikes(atFixKmh);
+  const atFixKmh = dropSpikes(borneOut(fixes, legsOf(positions), length));
   for (const run of runsOf(fixes.length, (i) => atFixKmh[fixes[i].t] === 0))
     if (await areFalseZeros(fixes, run, pause))
       atFixKmh.fill(null, fixes[run.from].t, fixes[run.to - 1].t + 1);

@@ -1,7 +1,8 @@
-import { bisectLeft, quantileSorted, range } from "d3-array";
+import { bisectLeft, range } from "d3-array";
 import { KMH_PER_MS, MAX_BRIDGE_S } from "../motion.js";
 import { clamp, sumOver } from "../series.js";
 import { BRISK_MS2, MAX_SPEED_KMH } from "./fixes.js";
+import { quartiles } from "./quartiles.js";
 
 /** A step is held against this many on each side, and may be so many times the upper quartile of them. */
 const AROUND = { steps: 8, times: 3 };
@@ -11,24 +12,21 @@ const LONGEST_STEP_S = 120;
 const LEAST_SPACING_M = 1;
 const FINEST_KMH = 0.02;
 
-/** `sizeOf(k)` for the steps around step `i`, rising. Step k leads from reading k − 1 to reading k. */
-const sizesAround = (i, readingCount, sizeOf) =>
-  range(Math.max(1, i - AROUND.steps), Math.min(readingCount, i + AROUND.steps + 1))
-    .filter((k) => k !== i)
-    .map(sizeOf)
-    .sort((a, b) => a - b);
-
-const isUsual = (size, sizes) =>
-  sizes.length >= AROUND.steps / 2 && size <= AROUND.times * quantileSorted(sizes, 0.75);
+/**
+ * The quartiles of `sizeOf(k)` for the steps around step `i`, or none where there are too few. Step k leads from
+ * reading k − 1 to reading k.
+ */
+const sizesAround = (i, readingCount, sizeOf) => {
+  const around = range(Math.max(1, i - AROUND.steps), Math.min(readingCount, i + AROUND.steps + 1));
+  return around.length > AROUND.steps / 2 ? quartiles(around.filter((k) => k !== i).map(sizeOf)) : [];
+};
 
 /** Whether the step from `t[i - 1]` to `t[i]` is too long to bridge, and yet only how seldom this log is written. */
 export const isLogsOwnStep = (t, i) => {
   const seconds = t[i] - t[i - 1];
   if (!(seconds > MAX_BRIDGE_S + 1 && seconds <= LONGEST_STEP_S)) return false;
-  return isUsual(
-    seconds,
-    sizesAround(i, t.length, (k) => t[k] - t[k - 1]),
-  );
+  const [, , longS] = sizesAround(i, t.length, (k) => t[k] - t[k - 1]);
+  return seconds <= AROUND.times * longS;
 };
 
 /**
@@ -74,8 +72,8 @@ export const fillOwnSteps = (speedKmh, holes, readKmh) => {
   const acrossM = new Map(holes.map(({ to, metres }) => [to, metres]));
   const metresOf = (k) => acrossM.get(t[k]) ?? sumOver(speedKmh, t[k - 1], t[k]) / KMH_PER_MS;
   const isStand = (i) => {
-    const stepsM = sizesAround(i, t.length, metresOf);
-    return metresOf(i) > 0 && quantileSorted(stepsM, 0.25) >= LEAST_SPACING_M && isUsual(metresOf(i), stepsM);
+    const [shortM, , longM] = sizesAround(i, t.length, metresOf);
+    return shortM >= LEAST_SPACING_M && metresOf(i) > 0 && metresOf(i) <= AROUND.times * longM;
   };
   return holes.filter((hole) => {
     const i = bisectLeft(t, hole.to);

@@ -1,8 +1,9 @@
-import { least, quantileSorted, range } from "d3-array";
+import { least, range } from "d3-array";
 import { median } from "../../../utils/median.js";
 import { DRIVING_KMH, MAX_BRIDGE_S, STANDING_KMH } from "../motion.js";
 import { bridge, hasReadings, perSecond, runsOf } from "../series.js";
 import { isLogsOwnStep } from "./longSteps.js";
+import { quartiles } from "./quartiles.js";
 
 /** The two speeds are compared on so many seconds, spread over the trip. */
 const COMPARED = { fewest: 5, most: 400 };
@@ -41,27 +42,22 @@ const secondsToCompare = (wheel, phone) => {
   return range(0, both.length, Math.ceil(both.length / COMPARED.most)).map((i) => both[i]);
 };
 
-const ratioQuartiles = (wheel, phone, seconds) => {
-  const ratios = seconds.map((t) => phone[t] / wheel[t]).sort((a, b) => a - b);
-  return [0.25, 0.5, 0.75].map((share) => quantileSorted(ratios, share));
-};
-
 /**
  * The phone's speed over the wheels'. Measured speeds give it from their faster half, where rounding and lag matter
  * least. Positions alone give it only if it is steady, or clearly more than tyres explain.
  */
 const scaleOf = (wheel, phone, seconds, isMeasured) => {
+  const ratioAt = (t) => phone[t] / wheel[t];
   const measured = seconds.filter(isMeasured);
   if (measured.length >= COMPARED.fewest) {
     const middleKmh = median(measured, (t) => wheel[t]);
-    return ratioQuartiles(
-      wheel,
-      phone,
+    return median(
       measured.filter((t) => wheel[t] >= middleKmh),
-    )[1];
+      ratioAt,
+    );
   }
   if (seconds.length < COMPARED.fewest) return 1;
-  const [low, scale, high] = ratioQuartiles(wheel, phone, seconds);
+  const [low, scale, high] = quartiles(seconds.map(ratioAt));
   return high / low < (isByTyres(scale) ? STEADY_RATIO : TYRE_RATIO) ? scale : 1;
 };
 
@@ -135,9 +131,11 @@ export const mergeSpeeds = (readKmh, { phoneKmh, measuredKmh, t }) => {
   const speedKmh = wheelKmh.map((kmh) => kmh && kmh * scale);
   if (!speedKmh.includes(null)) return { speedKmh, wheelKmh };
   const phone = inStepWith(speedKmh, phoneKmh, seconds.filter(isMeasured));
-  for (const hole of runsOf(speedKmh.length, (t) => speedKmh[t] === null))
-    if (hole.to - hole.from > MAX_BRIDGE_S || range(hole.from, hole.to).some(isMeasured))
-      fillFromPhone(speedKmh, phone, hole);
+  // A short hole is better bridged than filled from a doubtful phone.
+  const isSoundIn = ({ from, to }) =>
+    range(from, to).some(isMeasured) && [from - 1, to].every((end) => !areAtOdds(phone[end], speedKmh[end]));
+  for (const hole of runsOf(speedKmh.length, (second) => speedKmh[second] === null))
+    if (hole.to - hole.from > MAX_BRIDGE_S || isSoundIn(hole)) fillFromPhone(speedKmh, phone, hole);
   bridgeOwnSteps(bridge(speedKmh, MAX_BRIDGE_S), t);
   return { speedKmh, wheelKmh };
 };

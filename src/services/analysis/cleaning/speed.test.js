@@ -51,6 +51,11 @@ describe("a fault in the fixes changes nothing", () => {
     ["a speed of 85 km/h for one fix", during(90, 91, { gpsSpeedKmh: 85 })],
     ["a speed of 180 km/h for three fixes", during(90, 93, { gpsSpeedKmh: 180 })],
     ["a speed of 140 km/h for eight fixes", during(90, 98, { gpsSpeedKmh: 140 })],
+    ["a speed of 130 km/h for a minute", during(93, 153, { gpsSpeedKmh: 130 })],
+    [
+      "no speeds, and a track that shifts 180 m back for 25 s",
+      withoutSpeeds(during(90, 115, (sample) => movedBy(sample, -150, -100))),
+    ],
     [
       "a burst of stray positions with believable speeds",
       during(90, 96, (sample) => ({
@@ -229,6 +234,12 @@ describe("standing still", () => {
       gpsSpeedKmh: Math.abs(speed()) * (sample.t % 13 ? 1 : 6),
     });
     expectOneStop(await figuresOf(drive(WITH_A_LIGHT, atTheLight(drift))));
+  });
+
+  test("a stop survives positions that jitter by 6 m throughout, with no speeds", async () => {
+    const figures = await figuresOf(drive(WITH_A_LIGHT, withoutSpeeds(jitter(1, 6))));
+    expect(figures).toMatchObject({ stopCount: 1, harshCount: 0, gapS: 0 });
+    expectWithin(figures.idleS, 75, 98);
   });
 
   test.each([1, 2, 3])("jitter with iOS's -1 for the speed is no movement (seed %i)", async (seed) => {

@@ -5,6 +5,7 @@ import { canBridge, metresBetween, placedOf, reachM } from "./fixes.js";
 const POSITION_NOISE_M = 30;
 /** So many positions that agree with each other are believed, wherever they are. */
 const SELF_EVIDENT_FIXES = 30;
+const BURST_FIXES = 3;
 
 /** The slower of the steps into and out of a position, since one of them may lead to a stray. */
 const paceKmhAt = (placed, i) => {
@@ -57,6 +58,7 @@ export const dropStrays = (fixes) => {
   const { links, end, isWhole } = longestChain(placed);
   if (isWhole) return placed;
   for (let after = placed.length, before = end; after >= 0; after = before, before = links[before]) {
+    if (placed[after] && after - before > BURST_FIXES) placed[after].followsStrays = true;
     for (let i = before + 1; i < after; i++) {
       placed[i].lat = placed[i].altM = null;
       if (!placed[i].gpsSpeedKmh || canBridge(placed[before], placed[after])) placed[i].gpsSpeedKmh = null;

@@ -1,23 +1,28 @@
+import { range } from "d3-array";
 import { degreesEast, distanceM } from "../../../utils/geo.js";
 import { KMH_PER_MS, MAX_BRIDGE_S } from "../motion.js";
 import { movingMean } from "../series.js";
-import { MAX_SPEED_KMH } from "./fixes.js";
+import { BRISK_MS2, MAX_SPEED_KMH, canBridge } from "./fixes.js";
 
 /** How strongly the velocity of one second holds on to that of the next, where the positions are clean. */
 const STIFFNESS = 0.3;
-/** A step that zigzags by this counts half. The zigzag is averaged over `ZIGZAG_STEPS` on each side. */
-const ZIGZAG_MS = 1.5;
-const ZIGZAG_STEPS = 2;
+/** The zigzag that halves a step's weight, and the most that steady jitter divides it by, so that stops survive. */
+const JITTER = { halvingMs: 1.5, mostDivisor: 10 };
+/** A step is an outlier where the zigzag over a few steps on each side is so many times that over more. */
+const OUTLIER = { fewSteps: 2, moreSteps: 7, times: 2 };
+/** A short step across a burst of strays may be the track shifting. */
+const ACROSS_STRAYS_WEIGHT = 0.01;
 /** Positions alone cannot tell anything slower from a receiver that wanders. */
 const SLOWEST_MS = 1.2;
 
 const stepsBetween = (positions) => {
-  const steps = { seconds: [], northMs: [], eastMs: [] };
+  const steps = { seconds: [], trust: [], northMs: [], eastMs: [] };
   for (let i = 1; i < positions.length; i++) {
     const a = positions[i - 1];
     const b = positions[i];
     const seconds = Math.max(0.5, b.timeS - a.timeS);
     steps.seconds.push(seconds);
+    steps.trust.push(b.followsStrays && canBridge(a, b) ? ACROSS_STRAYS_WEIGHT : 1);
     steps.northMs.push((Math.sign(b.lat - a.lat) * distanceM(a.lat, a.lon, b.lat, a.lon)) / seconds);
     steps.eastMs.push(
       (Math.sign(degreesEast(a.lon, b.lon)) * distanceM(a.lat, a.lon, a.lat, b.lon)) / seconds,
@@ -27,13 +32,21 @@ const stepsBetween = (positions) => {
 };
 
 /**
- * A step weighs seconds / (1 + (z / ZIGZAG_MS)²), where z is how far velocities there lie from the mean of their two
- * neighbours. A ramp or a bend leaves z near 0, and jitter, a stray or a shift of the track does not.
+ * A step's roughness is 1 + (z / halvingMs)², where its zigzag z is how far its velocity lies from the mean of its two
+ * neighbours'. A ramp or a bend leaves z near 0. A step weighs its seconds over the usual roughness around it, which is
+ * the geometric mean, and less again where a stray or a shift of the track makes it far rougher than that.
  */
-const weigh = ({ seconds, northMs, eastMs }) => {
+const weigh = ({ seconds, trust, northMs, eastMs }) => {
   const off = (ms, i) => ms[i] - ((ms[i - 1] ?? ms[i]) + (ms[i + 1] ?? ms[i])) / 2;
-  const zigzags = seconds.map((_, i) => off(northMs, i) ** 2 + off(eastMs, i) ** 2);
-  return movingMean(zigzags, ZIGZAG_STEPS).map((squared, i) => seconds[i] / (1 + squared / ZIGZAG_MS ** 2));
+  const roughness = seconds.map(
+    (_, i) => 1 + (off(northMs, i) ** 2 + off(eastMs, i) ** 2) / JITTER.halvingMs ** 2,
+  );
+  const usual = movingMean(roughness.map(Math.log), OUTLIER.moreSteps).map(Math.exp);
+  return movingMean(roughness, OUTLIER.fewSteps).map(
+    (here, i) =>
+      (seconds[i] * trust[i] * Math.min(1, (OUTLIER.times * usual[i]) / here)) /
+      Math.min(usual[i], JITTER.mostDivisor),
+  );
 };
 
 /** The u that makes Σ weight × (u − value)² + Σ STIFFNESS × (u′ − u)² / seconds between them least. */
@@ -62,6 +75,16 @@ const meet = (aS, aMs, bS, bMs) =>
     ? (aS * aMs + bS * bMs) / (aS + bS)
     : (aS + bS) / (bS / aMs + aS / bMs);
 
+/** Only a position every second can show a harsh event. In and beside a longer step, the higher speed gives way. */
+const calmed = (speedsMs, seconds) => {
+  const isLong = seconds.map((stepS) => Math.round(stepS) > 1);
+  const coarse = range(seconds.length).filter((i) => isLong[i - 1] || isLong[i] || isLong[i + 1]);
+  for (const i of coarse) speedsMs[i + 1] = Math.min(speedsMs[i + 1], speedsMs[i] + BRISK_MS2 * seconds[i]);
+  for (const i of coarse.reverse())
+    speedsMs[i] = Math.min(speedsMs[i], speedsMs[i + 1] + BRISK_MS2 * seconds[i]);
+  return speedsMs;
+};
+
 /**
  * The speed at each of `positions`, from them alone. Velocity is smoothed before its size is taken, so that jitter
  * cancels instead of adding up.
@@ -74,10 +97,12 @@ export const speedsAlong = (positions) => {
   const twice = (ms) => smooth(smooth(ms, weights, seconds), weights, seconds);
   const eastMs = twice(steps.eastMs);
   const pacesMs = twice(steps.northMs).map((ms, i) => Math.hypot(ms, eastMs[i]));
-  return positions.map((_, i) => {
+  const speedsMs = positions.map((_, i) => {
     const a = Math.max(0, i - 1);
     const b = Math.min(i, seconds.length - 1);
-    const ms = meet(seconds[a], pacesMs[a], seconds[b], pacesMs[b]);
-    return ms * KMH_PER_MS > MAX_SPEED_KMH ? null : ms > SLOWEST_MS ? ms * KMH_PER_MS : 0;
+    return meet(seconds[a], pacesMs[a], seconds[b], pacesMs[b]);
   });
+  return calmed(speedsMs, seconds).map((ms) =>
+    ms * KMH_PER_MS > MAX_SPEED_KMH ? null : ms > SLOWEST_MS ? ms * KMH_PER_MS : 0,
+  );
 };
