@@ -91,6 +91,13 @@ it.each(["torque", "carScannerLong", "carScannerWide", "obdFusionStamps"])(
   },
 );
 
+it.each([
+  ["its unit", "SECONDS;PID;VALUE;UNITS\n1;Vehicle speed;50;km/h\n2;Altitude (GPS);300;fe"],
+  ["half its position", "Time (sec),Vehicle speed (km/h),Latitude,Longitude\n1,50,,\n2,,51.5,7"],
+])("leaves out a last row that has lost %s", async (_name, text) =>
+  expect((await read(text)).drives).toEqual([[{ tS: 0, wheelSpeedKmh: 50 }]]),
+);
+
 it("reads a log that ends inside a character", async () => {
   const text =
     '"SECONDS";"PID";"VALUE";"UNITS"\n"1";"Vehicle speed";"50";"km/h"\n"2";"Intake air temperature";"9";"℃';
