@@ -1,11 +1,11 @@
-import { DRIVING_KMH, KMH_PER_MS, STANDING_KMH } from "../motion.js";
+import { DRIVING_KMH, ELSEWHERE_M, KMH_PER_MS, STANDING_KMH } from "../motion.js";
 import { runsOf, sumOver } from "../series.js";
 import { metresBetween } from "./fixes.js";
 
 const SHORTEST_MOVE_S = 4;
 /** A move that is slow, or no longer than this, must be borne out by the positions. */
 const DOUBTFUL_MOVE_S = 20;
-const BORNE_OUT = { share: 0.5, metres: 50 };
+const BORNE_OUT_SHARE = 0.5;
 
 /** A slow round of at least `metres` that ends this near its start was the driver on foot, as at a fuel stop. */
 const ERRAND = { metres: 30, backWithinM: 25, share: 0.3 };
@@ -18,7 +18,7 @@ const isDrift = (speedKmh, { from, to }, positionAt) => {
   const start = positionAt[Math.max(0, from - 1)];
   const last = Math.min(to + 1, speedKmh.length - 1);
   if (start === positionAt[last]) return false;
-  const enoughM = Math.min(BORNE_OUT.metres, BORNE_OUT.share * claimedM);
+  const enoughM = Math.min(ELSEWHERE_M, BORNE_OUT_SHARE * claimedM);
   for (let t = from; t <= last; t++) if (metresBetween(start, positionAt[t]) >= enoughM) return false;
   return true;
 };

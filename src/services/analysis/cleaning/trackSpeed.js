@@ -1,4 +1,3 @@
-import { range } from "d3-array";
 import { degreesEast, distanceM } from "../../../utils/geo.js";
 import { KMH_PER_MS, MAX_BRIDGE_S } from "../motion.js";
 import { movingMean } from "../series.js";
@@ -75,13 +74,20 @@ const meet = (aS, aMs, bS, bMs) =>
     ? (aS * aMs + bS * bMs) / (aS + bS)
     : (aS + bS) / (bS / aMs + aS / bMs);
 
-/** Only a position every second can show a harsh event. In and beside a longer step, the higher speed gives way. */
+const isLong = (stepS) => Math.round(stepS) > 1;
+
+/** Only a position every second can show a harsh event. From a longer step on, speed builds up no more than briskly. */
 const calmed = (speedsMs, seconds) => {
-  const isLong = seconds.map((stepS) => Math.round(stepS) > 1);
-  const coarse = range(seconds.length).filter((i) => isLong[i - 1] || isLong[i] || isLong[i + 1]);
-  for (const i of coarse) speedsMs[i + 1] = Math.min(speedsMs[i + 1], speedsMs[i] + BRISK_MS2 * seconds[i]);
-  for (const i of coarse.reverse())
-    speedsMs[i] = Math.min(speedsMs[i], speedsMs[i + 1] + BRISK_MS2 * seconds[i]);
+  for (const way of [1, -1]) {
+    let isHeld = false;
+    for (let from = way > 0 ? 0 : seconds.length, left = seconds.length; left > 0; from += way, left--) {
+      const step = way > 0 ? from : from - 1;
+      const mostMs = speedsMs[from] + BRISK_MS2 * seconds[step];
+      isHeld =
+        speedsMs[from + way] > mostMs && (isHeld || isLong(seconds[step]) || isLong(seconds[step - way]));
+      if (isHeld) speedsMs[from + way] = mostMs;
+    }
+  }
   return speedsMs;
 };
 
@@ -100,9 +106,8 @@ export const speedsAlong = (positions) => {
   const speedsMs = positions.map((_, i) => {
     const a = Math.max(0, i - 1);
     const b = Math.min(i, seconds.length - 1);
-    return meet(seconds[a], pacesMs[a], seconds[b], pacesMs[b]);
+    const ms = meet(seconds[a], pacesMs[a], seconds[b], pacesMs[b]);
+    return ms > SLOWEST_MS ? ms : 0;
   });
-  return calmed(speedsMs, seconds).map((ms) =>
-    ms * KMH_PER_MS > MAX_SPEED_KMH ? null : ms > SLOWEST_MS ? ms * KMH_PER_MS : 0,
-  );
+  return calmed(speedsMs, seconds).map((ms) => (ms * KMH_PER_MS > MAX_SPEED_KMH ? null : ms * KMH_PER_MS));
 };
