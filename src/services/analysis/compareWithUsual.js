@@ -3,6 +3,7 @@ import { median } from "../../utils/median.js";
 import { modelledFor, splitLitres } from "./accountFor.js";
 import { COMPARED_TRIPS, alikeAmong, appraisalOf, findUsual } from "./findUsual.js";
 import { CAUSE_OWNERS } from "./measuring/causeRules.js";
+import { areFasterRoads } from "./roads.js";
 
 /** So many trips in a row must each be this far above what the driving explains, against so many before them. */
 const LASTING_REST = { trips: 3, share: 0.06, against: 3 };
@@ -61,11 +62,13 @@ const per100 = (trips, amountOf) => {
  * How much more one cause added on a trip than on `others`, and whose doing that is. High speed takes a fast road, and
  * waiting a long halt. A fall is the road's if it comes mostly from having had fewer such chances:
  * expected = the others' litres × own chances / their chances, and the driver earned only what lies below that.
+ * A faster kind of road makes anyone's pace more even.
  */
 export const differenceIn = (kind, own, others) => {
   const ownLPer100 = (100 * own.litres[kind]) / own.km;
   const usualLPer100 = per100(others, ({ litres }) => litres[kind]);
   const lPer100 = ownLPer100 - usualLPer100;
+  if (lPer100 < 0 && kind === "uneven" && areFasterRoads([own], others)) return { lPer100, owner: "road" };
   if (!(lPer100 < 0 && kind in own.chances)) return { lPer100, owner: OWNERS[kind] };
   const chancesOf = ({ chances }) => chances[kind];
   const expectedLPer100 = (usualLPer100 * per100([own], chancesOf)) / per100(others, chancesOf);

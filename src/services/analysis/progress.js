@@ -4,6 +4,7 @@ import { dayOf, firstOfMonth, mondayOf } from "../../utils/calendar.js";
 import { priceAt } from "../car/prices.js";
 import { splitLitres } from "./accountFor.js";
 import { DEAD_BAND, trendOf } from "./findUsual.js";
+import { areFasterRoads } from "./roads.js";
 import { SHORTEST_CONSUMPTION_KM, appraise, hasCauses, isComparable, showsEstimates } from "./standing.js";
 
 /** They also cover all of last month. */
@@ -22,6 +23,7 @@ const entryOf = ({ startedAt, distanceKm, sums }, day, car) => {
   return {
     day,
     km: sums.km,
+    measures: sums.measures,
     totalL,
     estimatedL,
     source,
@@ -38,12 +40,14 @@ const entriesOf = (trips, car, today) =>
     return day > today + 1 ? [] : entryOf(trip, Math.min(today, day), car);
   });
 
+const within = (entries, fromDay, toDay = Infinity) =>
+  entries.filter(({ day }) => day >= fromDay && day < toDay);
+
 /** @returns {import("../shapes/progress.js").Period} */
-const periodOf = (entries, isPriced, fromDay, toDay = Infinity) => {
+const periodOf = (entries, isPriced, fromDay) => {
   const period = { fromDay, tripCount: 0, pendingCount: 0, km: 0, measuredL: 0, estimatedL: 0, cost: 0 };
   let [fuelKm, driverL] = [0, 0];
   for (const entry of entries) {
-    if (entry.day < fromDay || entry.day >= toDay) continue;
     period.tripCount++;
     period.km += entry.km;
     if (entry.isPending) {
@@ -65,14 +69,13 @@ const periodOf = (entries, isPriced, fromDay, toDay = Infinity) => {
   };
 };
 
-const isEnough = ({ tripCount, pendingCount, km, lPer100 }) =>
-  tripCount - pendingCount >= ENOUGH.trips && km >= ENOUGH.km && lPer100 > 0;
+const isEnough = (entries) => entries.length >= ENOUGH.trips && sum(entries, ({ km }) => km) >= ENOUGH.km;
 
 /** The trips that a verdict may rest on: the comparable ones, of the fuel source that covers most since that day. */
 const alikeSince = (entries, fromDay) => {
   const comparable = entries.filter((entry) => entry.isComparable);
   const kmBySource = rollups(
-    comparable.filter(({ day }) => day >= fromDay),
+    within(comparable, fromDay),
     (some) => sum(some, ({ km }) => km),
     ({ source }) => source,
   );
@@ -81,11 +84,17 @@ const alikeSince = (entries, fromDay) => {
 };
 
 /** The driver's part is judged in litres for the distance. As a share, it would shrink whenever traffic got worse. */
-const courseOf = (lately, before) => ({
-  driver: trendOf(lately.driverLPer100 - before.driverLPer100, DEAD_BAND.part * before.lPer100),
-  fuel: trendOf(lately.lPer100 - before.lPer100, DEAD_BAND.trip * before.lPer100),
-  fuelShare: lately.lPer100 / before.lPer100 - 1,
-});
+const courseOf = (latest, earlier) => {
+  const [lately, before] = [periodOf(latest), periodOf(earlier)];
+  return {
+    driver:
+      areFasterRoads(latest, earlier) || areFasterRoads(earlier, latest)
+        ? "otherRoads"
+        : trendOf(lately.driverLPer100 - before.driverLPer100, DEAD_BAND.part * before.lPer100),
+    fuel: trendOf(lately.lPer100 - before.lPer100, DEAD_BAND.trip * before.lPer100),
+    fuelShare: lately.lPer100 / before.lPer100 - 1,
+  };
+};
 
 const judge = (weeks, entries, between) => {
   const starts = weeks
@@ -94,9 +103,9 @@ const judge = (weeks, entries, between) => {
     .reverse();
   for (const [index, fromDay] of starts.entries()) {
     const alike = alikeSince(entries, fromDay);
-    const lately = periodOf(alike, false, fromDay);
+    const lately = within(alike, fromDay);
     if (!isEnough(lately)) continue;
-    const before = periodOf(alike, false, starts[index + COMPARED_WEEKS] ?? starts.at(-1), fromDay);
+    const before = within(alike, starts[index + COMPARED_WEEKS] ?? starts.at(-1), fromDay);
     return { lately: between(fromDay), course: isEnough(before) ? courseOf(lately, before) : null };
   }
   return { lately: starts.length ? between(starts.at(-1)) : null, course: null };
@@ -109,7 +118,8 @@ const judge = (weeks, entries, between) => {
  */
 export const progressOf = ({ trips, car, today, weekCount = CHARTED_WEEKS }) => {
   const entries = entriesOf(trips, car, today);
-  const between = (fromDay, toDay) => periodOf(entries, car.prices.length > 0, fromDay, toDay);
+  const between = (fromDay, toDay) =>
+    periodOf(within(entries, fromDay, toDay), car.prices.length > 0, fromDay);
   const withBefore = (startOf) => ({
     now: between(startOf(today)),
     before: between(startOf(startOf(today) - 1), startOf(today)),

@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { DAY_MS, SURGING, historyOf, measure, repeat } from "../../../test/series.js";
-import { change } from "../../../test/drives.js";
+import { change, hop } from "../../../test/drives.js";
 import { FORMATS } from "../../utils/format.js";
 import { courseInWords } from "../wording/progress.js";
 import { progressOf } from "./progress.js";
@@ -23,6 +23,13 @@ beforeAll(async () => {
     calm: await measure(STEADY),
     hurried: await measure([...STEADY, ...SURGING]),
     calmInJams: await measure([...STEADY, ...JAM]),
+    motorway: await measure(hop(130, 900)),
+    easedMotorway: await measure(hop(105, 1100)),
+    town: await measure([
+      ...change(0, 50, 12),
+      ...repeat(40, [...change(50, 30, 6), ...change(30, 50, 8)]),
+      ...change(50, 0, 12),
+    ]),
     measured: await measure(STEADY, { fuelRateLh: 3.6 }),
     fromPressure: await measure(STEADY, { fuelRateLh: 3.6 }, {}, { source: "pressure" }),
   };
@@ -166,6 +173,21 @@ describe("how it is going", () => {
     ["hurried", "calm", { driver: "better", fuel: "better" }],
   ])("a %s week and then a %s one give %j", (first, second, course) => {
     expect(courseAfter(thrice(first), thrice(second))).toMatchObject(course);
+  });
+
+  test.each([
+    ["motorway", "calm"],
+    ["calm", "motorway"],
+    ["town", "calm"],
+    ["calm", "town"],
+  ])("a %s week and then a %s one say nothing of the driver", (first, second) => {
+    expect(courseInWords(courseAfter(thrice(first), thrice(second)), FORMATS.metric)).toMatch(
+      /^Fuel use is (up|down) \d+% on the weeks before\. The roads ran at another pace, so your own driving is not/,
+    );
+  });
+
+  test("the same motorway, driven less fast, is an improvement", () => {
+    expect(courseAfter(thrice("motorway"), thrice("easedMotorway"))).toMatchObject({ driver: "better" });
   });
 
   test("one trip on Monday is judged together with the week before", () => {

@@ -23,7 +23,7 @@
 
 /**
  * @typedef {object} Course `lately` against the weeks before it, by their comparable trips of one fuel source.
- * @property {"better" | "same" | "worse"} driver
+ * @property {"better" | "same" | "worse" | "otherRoads"} driver The last where the roads were of another pace.
  * @property {"better" | "same" | "worse"} fuel
  * @property {number} fuelShare The change in consumption. More fuel is positive.
  */

@@ -85,6 +85,11 @@ describe("blame", () => {
 
 describe("praise is only for what was at stake", () => {
   const WAITING = [...hop(60, 300), ...steady(0, 600), ...hop(60, 300)];
+  const swinging = (low, top) => [
+    ...change(0, top, 12),
+    ...repeat(40, [...change(top, low, 6), ...change(low, top, 8)]),
+    ...change(top, 0, 12),
+  ];
   const switchedOff = (_, kmh) => !kmh && { rpm: 0, fuelRateLh: 0 };
 
   test.each([
@@ -103,6 +108,14 @@ describe("praise is only for what was at stake", () => {
       withFuel(fastRoad(130, 400)),
       withFuel(fastRoad(100, 520)),
     ],
+    [
+      "an open road after the town",
+      "road",
+      "uneven",
+      withFuel(swinging(30, 50)),
+      withFuel(fastRoad(80, 300)),
+    ],
+    ["the same town, more evenly", "driver", "uneven", withFuel(swinging(30, 50)), withFuel(hop(40, 570))],
     ["no wait", "road", "waiting", withFuel(WAITING), withFuel(repeat(2, hop(60, 300)))],
     [
       "the same wait with the engine off",

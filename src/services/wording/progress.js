@@ -3,6 +3,7 @@ import { paragraph } from "./amounts.js";
 
 const IMPROVING = "You are improving: your own driving costs less than in the weeks before";
 const SLIPPING = "Your own driving costs more than in the weeks before";
+const OTHER_ROADS = "The roads ran at another pace, so your own driving is not compared.";
 
 /** By the driver's trend, then the fuel's. */
 const COURSES = {
@@ -22,11 +23,17 @@ const COURSES = {
     same: () => `${SLIPPING}, though other causes kept fuel use level.`,
     worse: (size) => `${SLIPPING}, and fuel use is up ${size}.`,
   },
+  otherRoads: {
+    better: (size) => `Fuel use is down ${size} on the weeks before. ${OTHER_ROADS}`,
+    same: () => `Fuel use is much as in the weeks before. ${OTHER_ROADS}`,
+    worse: (size) => `Fuel use is up ${size} on the weeks before. ${OTHER_ROADS}`,
+  },
 };
 
 /** The one sentence on how it is going. */
 export const courseInWords = (course, format) => {
-  if (!course) return "After a few trips in each of two weeks, this will say how it is going.";
+  if (!course)
+    return "Once two weeks each have a few trips that can be compared, this will say how it is going.";
   const share = Math.abs(course.fuelShare);
   return COURSES[course.driver][course.fuel](share > 1 ? "over 100%" : format.percent(share));
 };
