@@ -7,7 +7,7 @@ const MENTIONS = {
   uneven: /even pace|smoother|pace was|sped up|Surging|Speeding up only/,
   speed: /high speed|above \d|fast stretches/i,
   waiting: /wait/i,
-  stops: /stop-and-go|clearer run|You had \d+ stop|Your stops|Slowing/,
+  stops: /stop-and-go|clearer run|You had \w+ stop|Your stops|Slowing/,
   crawling: /crawl|traffic/i,
   hills: /hill|climbed|slopes/i,
   cold: /(cold|warmer) engine|engine (started|ran cold)|Warming up/,

@@ -28,7 +28,7 @@ const EVIDENCE = {
   },
   stops: {
     count: ({ value, usual }, { count }) =>
-      `You had ${count(value, "stop")}, against a usual ${Math.round(usual)} for the distance.`,
+      `You had ${value ? count(value, "stop") : "no stops"}, against a usual ${Math.round(usual)} for the distance.`,
     seconds: (evidence, { duration }) => [
       `Your stops lasted ${duration(gap(evidence))} longer than usual.`,
       `Your stops took ${duration(gap(evidence))} less than usual.`,

@@ -146,7 +146,7 @@ describe("a later trip says why it differed", () => {
 
   test("a count from trips of another length is given for this distance", async () => {
     const story = await afterFive(withFuel(LIGHTS), withFuel(hop(50, 1200)));
-    expect(story.answer[0].text).toMatch(/^You had 0 stops, against a usual \d\d for the distance\./);
+    expect(story.answer[0].text).toMatch(/^You had no stops, against a usual \d\d for the distance\./);
   });
 
   test("what the driving does not explain is shown as that, and earns a hint only when it lasts", async () => {
