@@ -7,8 +7,6 @@ import { MAX_STRETCHES } from "./measuring/stretches.js";
 import { clamp } from "./series.js";
 import { correctCurve } from "./steady/tripCurve.js";
 
-/** Enough to find five that compare, and to see a rest that lasts. */
-export const EARLIER_TRIPS = 12;
 /** Bends, junctions and other drivers force some of the changes of speed. */
 const AVOIDABLE_UNEVEN_SHARE = 0.5;
 /** A stretch that cost less of the trip's fuel than this is not worth a mark. */

@@ -1,6 +1,8 @@
-import { appraise, areComparable } from "./standing.js";
+import { appraise, areComparable, isIncomplete } from "./standing.js";
 
 export const COMPARED_TRIPS = 5;
+/** The `near` trips mostly hold five that compare, and show a rest that lasts. Where they don't, the search goes `far`. */
+export const EARLIER_TRIPS = { near: 12, far: 100 };
 /**
  * Smaller differences, as shares of the usual consumption, are the ordinary scatter of traffic and weather. Each
  * lies where a whole percent is rounded up, so that two trips that show the same figure get the same verdict.
@@ -24,6 +26,10 @@ export const alikeAmong = (trip, earlier, car) => {
   const own = appraisalOf(trip, car);
   return earlier.filter((other) => areComparable(own, appraisalOf(other, car)));
 };
+
+/** Whether trips from before the `near` ones could add to the trip's usual, or to its comparison bar. */
+export const looksFurther = (trip, near, car) =>
+  !isIncomplete(appraisalOf(trip, car)) && alikeAmong(trip, near, car).length < COMPARED_TRIPS;
 
 /**
  * The trip against the first five of those `alike`: usual = Σ consumption × km / Σ km.

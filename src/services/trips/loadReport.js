@@ -1,4 +1,5 @@
-import { EARLIER_TRIPS, explainInBrief, explainTrip } from "../analysis/explainTrip.js";
+import { explainInBrief, explainTrip } from "../analysis/explainTrip.js";
+import { EARLIER_TRIPS, looksFurther } from "../analysis/findUsual.js";
 import { learnCar } from "../car/learnCar.js";
 import { figuresOf } from "../storage/reportRepository.js";
 import { loadCar } from "./loadCar.js";
@@ -13,8 +14,29 @@ const carOf = (trip, vehiclesCar) => (trip.fuelInDoubt ? learnCar({ vehicle: tri
 const readWithEarlier = async (storage, tripId) => {
   const stored = await storage.reports.get(tripId);
   if (stored?.trip.state !== "complete") return stored;
-  const [earlier] = await storage.trips.earlier([stored.trip], EARLIER_TRIPS);
+  const [earlier] = await storage.trips.earlier([stored.trip], EARLIER_TRIPS.near);
   return { ...stored, earlier };
+};
+
+/**
+ * Each `{ trip, earlier, car }`, with more earlier trips where the near ones hold too few like it. One that is still
+ * stale is left out, so that versions never mix.
+ */
+const withEnoughEarlier = async (storage, cases) => {
+  const short = cases.filter(
+    ({ trip, earlier, car }) =>
+      earlier.length === EARLIER_TRIPS.near && looksFurther(trip, earlier.filter(isCurrent), car),
+  );
+  const far = short.length
+    ? await storage.trips.earlier(
+        short.map(({ trip }) => trip),
+        EARLIER_TRIPS.far,
+      )
+    : [];
+  return cases.map((each) => ({
+    ...each,
+    earlier: (far[short.indexOf(each)] ?? each.earlier).filter(isCurrent),
+  }));
 };
 
 const lacksReport = (stored) =>
@@ -69,9 +91,8 @@ export const loadReport = async (storage, tripId, { pause, onWait } = {}) => {
   const { earlier, ...parts } = stored;
   if (!parts.report) return parts;
   const car = carOf(parts.trip, await loadCar(storage, parts.trip.vehicleId));
-  // One that is still stale is left out, so that versions never mix.
-  const explanation = explainTrip({ ...parts, earlier: earlier.filter(isCurrent), car });
-  return { ...parts, car, explanation };
+  const [toExplain] = await withEnoughEarlier(storage, [{ ...parts, earlier, car }]);
+  return { ...parts, car, explanation: explainTrip(toExplain) };
 };
 
 /**
@@ -80,16 +101,17 @@ export const loadReport = async (storage, tripId, { pause, onWait } = {}) => {
  */
 export const loadPage = async (storage, options) => {
   const trips = await storage.trips.page(options);
-  const earlierOfEach = await storage.trips.earlier(trips, EARLIER_TRIPS);
+  const earlierOfEach = await storage.trips.earlier(trips, EARLIER_TRIPS.near);
   const cars = new Map();
   for (const { vehicleId } of trips.filter(isCurrent))
     if (!cars.has(vehicleId)) cars.set(vehicleId, await loadCar(storage, vehicleId));
-  return trips.map((trip, index) => {
+  const ready = trips.flatMap((trip, index) => {
     const earlier = earlierOfEach[index];
     const isReady = isCurrent(trip) && earlier.every(isCurrent);
-    const explanation = isReady
-      ? explainInBrief({ trip, earlier, car: carOf(trip, cars.get(trip.vehicleId)) })
-      : null;
-    return { ...trip, explanation };
+    return isReady ? { trip, earlier, car: carOf(trip, cars.get(trip.vehicleId)) } : [];
   });
+  const explanations = new Map(
+    (await withEnoughEarlier(storage, ready)).map((each) => [each.trip, explainInBrief(each)]),
+  );
+  return trips.map((trip) => ({ ...trip, explanation: explanations.get(trip) ?? null }));
 };

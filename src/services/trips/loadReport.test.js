@@ -1,3 +1,4 @@
+import { range } from "d3-array";
 import { openScratchStorage } from "../../../scripts/lib/nodeStorage.js";
 import { DAY_MS } from "../../../test/series.js";
 import { FORMATS } from "../../utils/format.js";
@@ -38,10 +39,26 @@ test("a demo trip is in no real trip's usual, even on the same vehicle", async (
   ]);
 });
 
+const byOtherApp = ({ fuelRateLh, mafGs, mapKpa, ...sample }) => ({ ...sample, otherAppFuelLh: fuelRateLh });
+const fuelEndsEarly = ({ fuelRateLh, mafGs, mapKpa, ...sample }) =>
+  sample.t < 120 ? { ...sample, fuelRateLh, mafGs } : sample;
+
+test.each([
+  ["fuelled by another source", byOtherApp, 0],
+  ["partly measured", fuelEndsEarly, 13],
+])("a trip finds its usual behind 13 that were %s", async (_, alter, skippedCount) => {
+  const whole = [];
+  for (const day of range(1, 7)) whole.unshift(await drive(day));
+  for (const day of range(7, 20)) await drive(day, { alter });
+  const { explanation } = await loadReport(storage, await drive(20));
+  const [row] = await loadPage(storage, { limit: 3 });
+  expect(explanation.usual.tripIds).toEqual(whole.slice(0, 5));
+  expect(explanation.usual).toMatchObject(row.explanation.usual);
+  expect(explanation.recent).toMatchObject({ earlier: { length: 5 }, skippedCount });
+});
+
 test("a report says when its fuel is another app's own sum", async () => {
-  const id = await drive(1, {
-    alter: ({ fuelRateLh, mafGs, mapKpa, ...sample }) => ({ ...sample, otherAppFuelLh: fuelRateLh }),
-  });
+  const id = await drive(1, { alter: byOtherApp });
   const { total, limit } = storyOf(await loadReport(storage, id), FORMATS.metric);
   expect(total[0].text).toMatch(/^The trip used an estimated/);
   expect(limit).toMatchObject([
