@@ -10,8 +10,8 @@ export const commonest = (values, from, to) => {
   let best = values[from];
   for (let i = from; i < to;) {
     const start = i;
-    const value = values[i];
-    while (++i < to && values[i] === value);
+    const value = values[i++];
+    while (i < to && values[i] === value) i++;
     if (i - start > (to - from) / 2) return value;
     counts[value] = (counts[value] ?? 0) + i - start;
     if (counts[value] > counts[best]) best = value;

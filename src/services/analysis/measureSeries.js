@@ -7,7 +7,7 @@ import { classify, findRuns, findStops, totalByPart } from "./measuring/phases.j
 import { findHarshEvents, scoreDriving } from "./measuring/score.js";
 import { sumTrip } from "./measuring/sumTrip.js";
 import { SECONDS_PER_HOUR } from "./motion.js";
-import { knownRuns, overlap, without } from "./runs.js";
+import { without } from "./runs.js";
 import { accelerations, sumOver } from "./series.js";
 import { SHORTEST_CONSUMPTION_KM } from "./standing.js";
 import { sumDriving } from "./sumDriving.js";
@@ -53,16 +53,14 @@ export const measureSeries = async (
   vehicle,
   { gapKm = 0, carriedS = 0, source = "engine", pause = () => {} } = {},
 ) => {
-  const { speedKmh, fuelRateLh, coolantC } = series;
-  const runs = findRuns(speedKmh);
+  const { speedKmh, coolantC } = series;
+  const runs = findRuns(series);
   const { standstills } = runs;
-  const withFuel = knownRuns(fuelRateLh);
-  runs.fuelled = overlap(runs.known, withFuel);
   const accelMs2 = accelerations(speedKmh);
   await pause();
   const part = classify(series, accelMs2, runs);
   await pause();
-  const { breakdown, phases, phase } = totalByPart(part, series, withFuel.length > 0);
+  const { breakdown, phases, phase } = totalByPart(part, series);
   const distance = measureDistance(speedKmh, runs, breakdown, gapKm);
   const events = { stops: findStops(speedKmh, standstills), harsh: findHarshEvents(speedKmh, accelMs2) };
   await pause();

@@ -14,8 +14,9 @@ const always = () => true;
 
 /** A lone reading that stands `leap` above both of its neighbours, a large engine's full throttle, is garbled. */
 const dropLeaps = (leap) => (values) => {
-  const nearest = (t, step) => {
-    while (values[(t += step)] === null);
+  const nearest = (from, step) => {
+    let t = from + step;
+    while (values[t] === null) t += step;
     return values[t];
   };
   for (let t = 0, { length } = values; t < length; t++) {
@@ -75,20 +76,17 @@ const longestHoleS = (samples) => {
 const findAnswers = (samples, names, holeS) => {
   const { t } = samples;
   const columns = names.map((name) => samples[name]);
+  const count = columns.length;
   const runs = [];
-  let lastT = -Infinity;
-  const close = () => runs.length && (runs[runs.length - 1].to = lastT + 1 - t[0]);
-  for (let i = 0, rows = columns.length && t.length, count = columns.length; i < rows; i++) {
+  let run = { to: -Infinity };
+  for (let i = 0, { length } = t, firstT = t[0]; i < length; i++) {
     let k = 0;
     while (k < count && columns[k][i] === null) k++;
     if (k === count) continue;
-    if (t[i] - lastT - 1 > holeS) {
-      close();
-      runs.push({ from: t[i] - t[0] });
-    }
-    lastT = t[i];
+    const second = t[i] - firstT;
+    if (second - run.to > holeS) runs.push((run = { from: second, to: second }));
+    run.to = second + 1;
   }
-  close();
   return runs;
 };
 
@@ -96,11 +94,8 @@ const readChannel = (samples, name, holeS) => {
   const care = CARE[name] ?? {};
   const values = perSecond(samples, name);
   care.drop?.(values);
-  return bridge(
-    values,
-    name === "wheelSpeedKmh" ? WHEEL_HOLE_S : Math.max(holeS, care.holeS ?? 0),
-    care.isSwitch,
-  );
+  const longestS = name === "wheelSpeedKmh" ? WHEEL_HOLE_S : Math.max(holeS, care.holeS ?? 0);
+  return bridge(values, longestS, care.isSwitch);
 };
 
 /** The channels of `readEngine`, at once, for the few minutes that the driving screen goes by. */

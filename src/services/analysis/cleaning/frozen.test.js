@@ -1,6 +1,6 @@
 import { sum } from "d3-array";
 import { analyse, change, drive, hop, steady } from "../../../../test/drives.js";
-import { channelsOf } from "../../shapes/channels.js";
+import { ANSWER_CHANNELS } from "../../shapes/channels.js";
 
 /** Eight legs of 90 s, each after a red light of 60 s. */
 const TOWN = Array(8)
@@ -29,8 +29,7 @@ const only =
 /** The rows with the car's answers repeated from one second until another, or with none there if `isSilent`. */
 const freeze = (rows, [fromT, toT = Infinity], isSilent) => {
   const held = rows.find(({ t }) => t >= fromT);
-  const names = channelsOf("engine").filter((name) => name !== "voltageV");
-  const answers = Object.fromEntries(names.map((name) => [name, isSilent ? null : held[name]]));
+  const answers = Object.fromEntries(ANSWER_CHANNELS.map((name) => [name, isSilent ? null : held[name]]));
   return rows.map((row) => (row.t > held.t && row.t < toT ? { ...row, ...answers } : row));
 };
 

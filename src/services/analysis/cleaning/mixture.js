@@ -67,8 +67,10 @@ const breathesLikeDiesel = ({ mapKpa, mafGs }, work) => {
 const litresPerCounted = ({ fuelRateLh, mafGs }, work, fuel) => {
   const times = litresPerFamilyLitre(fuel);
   if (times === 1) return 1;
-  const { a: rateLh, b: airGs } = sumAt("pulling", work, [fuelRateLh, mafGs]);
-  return airGs && rateLh * Math.sqrt(times) > airToFuelLh(airGs, fuel) ? 1 : times;
+  const both = ["pulling", "gentle", "standing"]
+    .map((effort) => sumAt(effort, work, [fuelRateLh, mafGs]))
+    .find(({ b: airGs }) => airGs > 0);
+  return both && both.a * Math.sqrt(times) > airToFuelLh(both.b, fuel) ? 1 : times;
 };
 
 /**

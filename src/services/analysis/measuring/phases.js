@@ -1,6 +1,6 @@
 import { PART_LABELS, PHASES } from "../../../constants/phases.js";
 import { DRIVING_KMH, KMH_PER_MS, SECONDS_PER_HOUR, STANDING_KMH, isEngineRunning } from "../motion.js";
-import { knownRuns, splitAt } from "../runs.js";
+import { knownRuns, overlap, splitAt } from "../runs.js";
 import { unknowns } from "../series.js";
 import { cruiseTest } from "./cruise.js";
 
@@ -20,11 +20,18 @@ const PHASE_OF_PART = {
   gap: null,
 };
 
-/** The runs in which the speed is `known`: `legs` on the move, and `stands`, of which the longer are `standstills`. */
-export const findRuns = (speedKmh) => {
+/** @typedef {import("../runs.js").Run} Run */
+
+/**
+ * The runs in which the speed is `known`, and those of them that are `fuelled`. They divide into `legs` on the move and
+ * `stands`, of which the longer are `standstills`.
+ * @returns {Record<"known" | "fuelled" | "legs" | "stands" | "standstills", Run[]>}
+ */
+export const findRuns = ({ speedKmh, fuelRateLh }) => {
   const known = knownRuns(speedKmh);
   const { below: stands, above: legs } = splitAt(STANDING_KMH, speedKmh, known);
-  return { known, legs, stands, standstills: stands.filter(({ from, to }) => to - from >= STANDSTILL_S) };
+  const standstills = stands.filter(({ from, to }) => to - from >= STANDSTILL_S);
+  return { known, fuelled: overlap(known, knownRuns(fuelRateLh)), legs, stands, standstills };
 };
 
 /** The standstills that follow real driving and are followed by more: creeping up a queue makes no new stop. */
@@ -85,6 +92,7 @@ export const classify = ({ speedKmh, gradePct, fuelRateLh, rpm }, accelMs2, { kn
 const sumByPart = (part, { speedKmh, fuelRateLh }) => {
   const { length } = part;
   const phase = unknowns(length);
+  let hasFuel = false;
   const byPart = Object.fromEntries(
     Object.keys(PART_LABELS).map((name) => [name, { seconds: 0, sumLh: 0, fuelledKmh: 0 }]),
   );
@@ -96,6 +104,7 @@ const sumByPart = (part, { speedKmh, fuelRateLh }) => {
     for (; part[t] === name; t++) {
       const lh = fuelRateLh[t];
       if (lh === null) continue;
+      hasFuel = true;
       sumLh += lh;
       fuelledKmh += speedKmh[t];
     }
@@ -105,15 +114,15 @@ const sumByPart = (part, { speedKmh, fuelRateLh }) => {
     total.fuelledKmh += fuelledKmh;
     phase.fill(PHASE_OF_PART[name], from, t);
   }
-  return { byPart, phase };
+  return { byPart, phase, hasFuel };
 };
 
 /**
  * Seconds and fuel by part, for the parts that occurred, and by phase, for all five, with each second's `phase`.
  * `fuelledKm` is the distance that a part's fuel covered.
  */
-export const totalByPart = (part, series, hasFuel) => {
-  const { byPart, phase } = sumByPart(part, series);
+export const totalByPart = (part, series) => {
+  const { byPart, phase, hasFuel } = sumByPart(part, series);
   const add = (names) => ({
     seconds: names.reduce((sum, name) => sum + byPart[name].seconds, 0),
     fuelL: hasFuel ? names.reduce((sum, name) => sum + byPart[name].sumLh, 0) / SECONDS_PER_HOUR : null,

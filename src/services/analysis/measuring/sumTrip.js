@@ -34,7 +34,7 @@ const gapTerms = ({ speedKmh, fuelRateLh }, moving, { distanceKm, gapKm }) => {
 /**
  * Takes the drive apart one cause at a time: warm the engine, even out the speed, level the road, end the long
  * waits, let the crawls flow, take out the stops, and hold the speed to `FAST_KMH`. Each cause is the difference
- * between two steps, so no fuel is counted twice. `trip` holds what was measured of it so far.
+ * between two steps, so no fuel is counted twice. `runs` are from `findRuns`, and `trip` holds the figures so far.
  */
 export const sumTrip = async (series, runs, trip, pause) => {
   const { speedKmh } = series;
@@ -54,6 +54,7 @@ export const sumTrip = async (series, runs, trip, pause) => {
   await pause();
   const evenKw = Array(kmh.length).fill(0);
   const evened = addMoving(noTerms(), { ...even, gradePct }, runs.legs, evenKw);
+  await pause();
   const level = {
     flowing: addMoving(noTerms(), even, flowing),
     crawling: addMoving(noTerms(), even, crawling),

@@ -2,16 +2,14 @@ import { bisector, groups, mean, sort, sum } from "d3-array";
 import { DRIVING_KMH, KMH_PER_MS, MAX_BRIDGE_S } from "../../analysis/motion.js";
 import { hasReadings, unknowns } from "../../analysis/series.js";
 import { withoutPositions } from "../../analysis/withoutPositions.js";
-import { channelsOf, toColumns } from "../../shapes/channels.js";
+import { ANSWER_CHANNELS, channelsOf, toColumns } from "../../shapes/channels.js";
 
 // The phone's readings and the car's are joined apart, so that a track from one recording can stand beside the fuel from
 // another. Of each, the fuller recording is taken whole, and the other fills its silences. They are never interleaved.
 
 const hasPlace = (row) => row.lat != null;
 const hasPlaceOrSpeed = (row) => (row.lat ?? row.gpsSpeedKmh ?? row.trackKmh) != null;
-/** An adapter gives the voltage while the car says nothing. */
-const ANSWERS = channelsOf("engine").filter((name) => name !== "voltageV");
-const hasAnswer = (row) => ANSWERS.some((name) => row[name] != null);
+const hasAnswer = (row) => ANSWER_CHANNELS.some((name) => row[name] != null);
 
 /** `signs` say whether a second was recorded, the one that matters most first. */
 const PHONE = { names: channelsOf("position", "fix", "track"), signs: [hasPlace, hasPlaceOrSpeed] };
