@@ -111,6 +111,30 @@ test("fuel for part of the way is not passed off as the trip's", async () => {
   expect(ai.sections.addedFuel[0].text).toMatch(/^Well: The \d\d% of the way that has fuel readings used/);
 });
 
+test("a ferry that took longer than the driving leaves the model its causes to word", async () => {
+  const crossing = steady(20, 3 * SPEEDS.length);
+  const shore = SPEEDS.length + crossing.length;
+  const byFerry = await analyse(
+    drive([...SPEEDS, ...crossing, ...SPEEDS], (sample) =>
+      sample.t >= SPEEDS.length && sample.t < shore
+        ? { wheelSpeedKmh: 0, rpm: 0, fuelRateLh: 0 }
+        : withEngine(() => engineAt({ ...sample, t: sample.t % shore }))(sample),
+    ),
+  );
+  expect(byFerry.figures.gapS).toBeGreaterThan(byFerry.figures.durationS / 2);
+  const { ai, story } = readBoth(await writtenFor(byFerry), [byFerry]);
+  expect(story.change).not.toEqual([]);
+  expect(textsOf(ai.sections.changes)).toEqual(reworded(story.change));
+});
+
+test("a trip that is mostly missing has no causes, whatever the server made of the rest", async () => {
+  const broken = await analyse(WITH_ADAPTER.filter(({ t }) => t < 230 || t > SPEEDS.length - 200));
+  const { ai, story } = readBoth(await writtenFor(broken), [broken]);
+  expect(story.answer[0].kind).toBe("mostlyMissing");
+  expect(ai.sections.addedFuel.map(({ title }) => title)).toEqual(["This trip", story.answer[0].title]);
+  expect(ai.sections.changes).toMatchObject([{ title: "Not known" }]);
+});
+
 test("a hint goes when the car is corrected to a hybrid, and fault codes never appear", async () => {
   const racing = drive(
     SPEEDS,
