@@ -20,8 +20,7 @@ const OTHER_FILES = [
 const PIECE_BYTES = 256 * 1024;
 const UNKNOWN =
   "This is no drive that the app can read. It reads GPX, the CSV of Torque, Car Scanner, OBD Fusion and " +
-  "OBD Auto Doctor, " +
-  `and its own, which has a header row with a ${TIME_COLUMN} column.`;
+  `OBD Auto Doctor, and its own, which has a header row with a ${TIME_COLUMN} column.`;
 
 /** The text of a `{ size, readBytes(offset, length) }` file. `pause` is awaited between its pieces. */
 export const readText = async ({ size, readBytes }, pause) => {
