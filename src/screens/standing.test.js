@@ -32,6 +32,22 @@ test("a commute after a trip that was mostly missed is as usual, in the list and
   expect(screen.getByText("About your usual fuel, by estimate.")).toBeOnTheScreen();
 });
 
+test.each([
+  ["is not blamed for a break in the whole recording", asEver, 0],
+  [
+    "is said to be lost if it stayed silent after such a break",
+    ({ tS, lat, lon, altM, gpsSpeedKmh }) => ({ tS, lat, lon, altM, gpsSpeedKmh }),
+    1,
+  ],
+])("the adapter %s", async (_, afterwards, count) => {
+  await storeCommutes(await addVehicle(), [
+    (each) => (each.tS < 200 ? each : each.tS > 400 ? afterwards(each) : null),
+  ]);
+  await open(/^Day 0\./);
+  expect(screen.getByText(/min not recorded$/)).toBeOnTheScreen();
+  expect(screen.queryAllByText(/The adapter was lost|gave no fuel data/)).toHaveLength(count);
+});
+
 test("a trip on the battery has no arrow, and the next is not held against it", async () => {
   const electric = (each) => (each.tS < 120 ? each : { ...each, rpm: 0, fuelRateLh: 0, mafGs: 0 });
   await storeCommutes(await addVehicle({ fuelType: "hybrid" }), [asEver, electric, asEver]);

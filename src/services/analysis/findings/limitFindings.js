@@ -1,4 +1,4 @@
-import { isIncomplete } from "../standing.js";
+import { isIncomplete, shareOfWay } from "../standing.js";
 import { wholePercent } from "./amounts.js";
 import { drivenTimeOf } from "./tripFacts.js";
 
@@ -28,10 +28,18 @@ const interrupted = ({ report: { gaps } }) =>
 
 const carried = ({ report }) => report.carried && limit("carried", "warning", report.carried);
 
-const coverage = ({ trip: { mixed }, explanation }) =>
-  explanation.fuel.source !== null &&
-  (mixed || (isIncomplete(explanation) && explanation.fuel.knownShare < 1)) &&
-  limit("coverage", "warning", { mixed, measuredShare: explanation.fuel.knownShare });
+/** Fuel that is missing only where nothing at all was recorded is no fault of the adapter or the car. */
+const coverage = (stored) => {
+  const { mixed } = stored.trip;
+  const { fuel, shares } = stored.explanation;
+  const isShort = fuel.knownShare < 1;
+  if (fuel.source === null || (isShort && gaps(stored) && fuel.knownShare >= shareOfWay(shares.recordedWay)))
+    return null;
+  return (
+    (mixed || (isShort && isIncomplete(stored.explanation))) &&
+    limit("coverage", "warning", { mixed, measuredShare: fuel.knownShare })
+  );
+};
 
 const rejected = ({ report: { fuel } }) =>
   fuel.rejected.length > 0 && limit("rejected", "warning", { ...fuel.rejected[0], usedInstead: fuel.source });
