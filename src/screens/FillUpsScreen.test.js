@@ -243,6 +243,15 @@ test("a sensor is corrected by over a third only on the driver's word, which can
   expect(await screen.findByText(/would raise/)).toBeOnTheScreen();
 });
 
+test("a vehicle's price is taken as the forecourt shows it", async () => {
+  await setPreferences({ units: "uk", currency: "GBP" });
+  await openVehicles();
+  await press("Edit Golf");
+  await type("Fuel price in GBP/L (optional)", "142.9");
+  await press("Save");
+  await waitFor(async () => expect((await storage.vehicles.get(vehicle.id)).pricePerL).toBeCloseTo(1.429, 9));
+});
+
 test("a long list comes in pages, and the tank across two pages is whole", async () => {
   for (const day of range(23)) await addFillUp(day, { full: day !== 2, litres: 30 });
   await openVehicles();

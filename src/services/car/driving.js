@@ -14,7 +14,7 @@ export const addDriving = (total, part, share = 1) => {
   return total;
 };
 
-export const sumDriving = (parts) =>
+export const totalDriving = (parts) =>
   parts.length === 1 ? parts[0] : parts.reduce((total, part) => addDriving(total, part), noDriving());
 
 const drivingOf = ({ sums, distanceKm }) => ({

@@ -78,7 +78,7 @@ const verdictOn = ({ km, driving }, { isBelieved, isSure, sources }) => {
 export const SUSPECT_VERDICTS = ["implausible", "disputed", "disagrees"];
 
 /** @returns {import("../shapes/car.js").Tank} */
-const describe = (tank, fit, judgement) => {
+const describeTank = (tank, fit, judgement) => {
   const { fillUpIds, fromMs, toMs, km, litres, driving } = tank;
   const appL = litresOf(fit, driving.terms) + sum(Object.values(driving.measuredL));
   const verdict = verdictOn(tank, judgement);
@@ -135,7 +135,7 @@ export const readPump = ({ fillUps, legs, tankL, fit, teacher }) => {
   const largeCorrection = findLarge(corrections, fillUps, teacher);
   const applied = largeCorrection?.isAgreed === false ? {} : corrections;
   return {
-    tanks: tanks.map((tank) => describe(tank, fit, judge(pieces.get(tank)))),
+    tanks: tanks.map((tank) => describeTank(tank, fit, judge(pieces.get(tank)))),
     doubts,
     corrections: applied,
     largeCorrection,

@@ -1,5 +1,5 @@
 import { groups, pairs, sum } from "d3-array";
-import { sumDriving } from "./driving.js";
+import { totalDriving } from "./driving.js";
 
 /** Stands beside the fuel sources, for litres that the model gave. */
 export const ESTIMATE = "estimate";
@@ -50,7 +50,7 @@ const measure = ([first, ...rest], tankL) => {
     levelL: Math.SQRT2 * (last.full ? LEVEL.fullL : LEVEL.partial * tankL),
     mayHoldMisdated: rest.some(({ mayBeMisdated }) => mayBeMisdated),
     isConfirmed: last.confirmed,
-    driving: sumDriving(rest.map(({ leg }) => leg)),
+    driving: totalDriving(rest.map(({ leg }) => leg)),
   };
 };
 

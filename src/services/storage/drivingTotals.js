@@ -1,6 +1,6 @@
 import { parseJson } from "../../utils/json.js";
 import { ANALYSIS_VERSION } from "../analysis/version.js";
-import { drivingWithin, noDriving, sumDriving } from "../car/driving.js";
+import { drivingWithin, noDriving, totalDriving } from "../car/driving.js";
 import { LAST_SECOND } from "./sampleRows.js";
 import { IS_CURRENT } from "./tripRows.js";
 
@@ -70,7 +70,7 @@ export const readLegs = async (db, vehicleId, momentsMs, { isDraft } = {}) => {
       parts.push(span.driving);
       fromMs = span.toMs;
     }
-    legs.push(sumDriving(parts));
+    legs.push(totalDriving(parts));
   }
   return legs;
 };
