@@ -41,7 +41,8 @@ const unpackOrRepair = (packed, { damaged }) => {
   }
 };
 
-const cut = (samples, { fromT = 0, toT = Infinity }) => {
+/** The samples from second `fromT` up to and with `toT`. */
+export const samplesBetween = (samples, { fromT = 0, toT = Infinity }) => {
   const [from, to] = [bisectLeft(samples.t, fromT), bisectRight(samples.t, toT)];
   return Object.fromEntries(Object.entries(samples).map(([name, all]) => [name, all.slice(from, to)]));
 };
@@ -49,8 +50,8 @@ const cut = (samples, { fromT = 0, toT = Infinity }) => {
 /** @returns {Promise<import("../shapes/channels.js").Samples>} */
 export const readSamples = async (db, trip, span = {}) => {
   if (trip.storedAs === "live") return readSampleRows(db, LIVE_ROWS, trip.key, span);
-  if (trip.storedAs === "old") return cut(await readOldSamples(db, trip.key), span);
-  return cut(unpackOrRepair(await readPacked(db, trip), trip), span);
+  if (trip.storedAs === "old") return samplesBetween(await readOldSamples(db, trip.key), span);
+  return samplesBetween(unpackOrRepair(await readPacked(db, trip), trip), span);
 };
 
 export const hasPositions = async (db, { key, storedAs }) => {

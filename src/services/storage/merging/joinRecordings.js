@@ -1,65 +1,39 @@
 import { bisector, groups, mean, sort, sum } from "d3-array";
+import { FUEL_SOURCES } from "../../analysis/fuelRate.js";
 import { DRIVING_KMH, KMH_PER_MS, MAX_BRIDGE_S } from "../../analysis/motion.js";
 import { hasReadings, unknowns } from "../../analysis/series.js";
 import { withoutPositions } from "../../analysis/withoutPositions.js";
-import { ANSWER_CHANNELS, channelsOf, toColumns } from "../../shapes/channels.js";
+import { ANSWER_CHANNELS, CHANNEL_NAMES, channelsOf, toColumns } from "../../shapes/channels.js";
 
-// The phone's readings and the car's are joined apart, so that a track from one recording can stand beside the fuel from
-// another. Of each, the fuller recording is taken whole, and the other fills its silences. They are never interleaved.
+// A join only adds: what is stored stays, and the arriving recording fills its long silences and goes on beyond its
+// ends. The phone's readings and each of the car's are filled apart, so a track from one can stand beside the other's fuel.
 
-const hasPlace = (row) => row.lat != null;
-const hasPlaceOrSpeed = (row) => (row.lat ?? row.gpsSpeedKmh ?? row.trackKmh) != null;
-const hasAnswer = (row) => ANSWER_CHANNELS.some((name) => row[name] != null);
-
-/** `signs` say whether a second was recorded, the one that matters most first. */
-const PHONE = { names: channelsOf("position", "fix", "track"), signs: [hasPlace, hasPlaceOrSpeed] };
-const CAR = { names: channelsOf("engine"), signs: [hasAnswer] };
+const hasAny = (names) => (row) => names.some((name) => row[name] !== undefined);
+const hasPlace = hasAny(["lat"]);
+const hasPlaceOrSpeed = hasAny(["lat", "gpsSpeedKmh", "trackKmh"]);
+const CAR_SIGNS = [hasAny(ANSWER_CHANNELS), hasAny(FUEL_SOURCES.map(({ channel }) => channel))];
+const PHONE_CHANNELS = channelsOf("position", "fix", "track");
 
 const placeOf = bisector((row) => row.t).left;
-const drivingIn = (rows) => sum(rows, (row) => row.isDriving);
+const spanOf = (rows) => (rows.length ? rows.at(-1).t - rows[0].t : 0);
 
-/** The seconds that have any of these channels, as rows on the common clock. */
-const rowsOf = ({ samples, speeds, atS }, { names }) =>
-  samples.t.flatMap((t, i) => {
-    const known = names.filter((name) => samples[name][i] !== null);
+/** Each second with just the channels that it has, on the common clock. */
+const rowsOf = ({ speeds, atS }, samples) => {
+  const names = CHANNEL_NAMES.filter((name) => hasReadings(samples[name]));
+  return samples.t.map((t, i) => {
     const row = { t: t + atS, isDriving: speeds.some(({ fromT, kmh }) => kmh[t - fromT] >= DRIVING_KMH) };
-    for (const name of known) row[name] = samples[name][i];
-    return known.length ? [row] : [];
+    for (const name of names) if (samples[name][i] !== null) row[name] = samples[name][i];
+    return row;
   });
+};
 
-/** What `other` holds beyond the ends of `base` and in its long silences, each stretch with the row `after` it. */
-const stretchesBeyond = (base, other, sign) => {
-  const held = base.filter(sign);
+/** The `other` rows with this `sign` that lie beyond the ends of `own` or in its long silences, with the row `after` each. */
+const stretchesBeyond = (own, other, sign) => {
+  const held = own.filter(sign);
   const missing = other.filter((row) => sign(row) && held[placeOf(held, row.t)]?.t !== row.t);
   return groups(missing, (row) => placeOf(held, row.t))
-    .filter(([place, rows]) => rows.length > MAX_BRIDGE_S || place === 0 || place === held.length)
+    .filter(([place, rows]) => spanOf(rows) > MAX_BRIDGE_S || place === 0 || place === held.length)
     .map(([place, rows]) => ({ rows, after: held[place] }));
-};
-
-const addsDriving = (base, other, sign) =>
-  stretchesBeyond(base, other, sign).some(({ rows }) => drivingIn(rows) > MAX_BRIDGE_S);
-
-/** Two apps measure height from different levels, and a track from its own start. */
-const levelHeights = (byT, other) => {
-  for (const name of ["altM", "riseM"]) {
-    const offsetM = mean(other, (row) => byT.get(row.t)?.[name] - row[name]) ?? 0;
-    for (const row of other) if (name in row) row[name] += offsetM;
-  }
-};
-
-const joinRows = (one, another, { signs }) => {
-  const lead = signs
-    .map((sign) => drivingIn(one.filter(sign)) - drivingIn(another.filter(sign)))
-    .find(Boolean);
-  const [base, other] = lead < 0 ? [another, one] : [one, another];
-  const byT = new Map(base.map((row) => [row.t, row]));
-  levelHeights(byT, other);
-  for (const { rows, after } of signs.flatMap((sign) => stretchesBeyond(base, other, sign))) {
-    for (const row of rows) byT.set(row.t, row);
-    const filledM = sum(rows, ({ trackKmh = 0, acrossM = 0 }) => trackKmh / KMH_PER_MS + acrossM);
-    if (after?.acrossM) after.acrossM = Math.max(0, after.acrossM - filledM);
-  }
-  return sort(byT.values(), (row) => row.t);
 };
 
 /** The analysis reads either a track or fixes. Beside a route, a track goes on as fixes that have no place. */
@@ -70,44 +44,71 @@ const asFixes = (samples) => {
   return { ...samples, ...fixes, trackKmh: none, acrossM: none, riseM: none };
 };
 
+/** Two apps measure height from different levels, and a track from its own start. */
+const levelHeights = (level, other) => {
+  const byT = new Map(level.map((row) => [row.t, row]));
+  for (const name of ["altM", "riseM"]) {
+    const offsetM = mean(other, (row) => byT.get(row.t)?.[name] - row[name]) ?? 0;
+    for (const row of other) if (name in row) row[name] += offsetM;
+  }
+};
+
+/** Sets these channels of the `rows` in `joined`, which is by second. */
+const put = (joined, rows, names) => {
+  for (const row of rows) {
+    if (!joined.has(row.t)) joined.set(row.t, { t: row.t });
+    const into = joined.get(row.t);
+    for (const name of names) into[name] = row[name];
+  }
+};
+
+const fillPhone = (joined, own, other) => {
+  if (own.some(hasPlace) || !other.some(hasPlace)) levelHeights(own, other);
+  else levelHeights(other, own);
+  for (const sign of [hasPlace, hasPlaceOrSpeed]) {
+    for (const { rows, after } of stretchesBeyond(own, other, sign)) {
+      put(joined, rows, PHONE_CHANNELS);
+      const filledM = sum(rows, ({ trackKmh = 0, acrossM = 0 }) => trackKmh / KMH_PER_MS + acrossM);
+      if (after?.acrossM) after.acrossM = Math.max(0, after.acrossM - filledM);
+    }
+  }
+};
+
+const fillCar = (joined, own, other) => {
+  for (const name of channelsOf("engine"))
+    for (const { rows } of stretchesBeyond(own, other, hasAny([name]))) put(joined, rows, [name]);
+};
+
 /**
  * @typedef {object} Placed One recording of a drive.
  * @property {import("../../shapes/channels.js").Samples} samples
  * @property {import("./sameDrive.js").Speeds[]} speeds
- * @property {number} atS Where its second 0 lies on the clock that all share.
+ * @property {number} atS Where its second 0 lies on the clock that both share.
  */
 
 /**
  * One recording that holds each second of the drive once, as a `Placed`'s `samples` and `atS`. It says whether `arriving`
- * brought readings (`isExtended`) or positions (`gainsRoute`) that the others lack. If not, it took nothing of it.
+ * brought readings (`isExtended`) or positions (`gainsRoute`) of driving that `stored` lacks. If not, it took nothing.
  *
- * @param {Placed[]} stored
+ * @param {Placed} stored
  * @param {Placed} arriving
  */
 export const joinRecordings = async (stored, arriving, { mayHaveRoute }) => {
-  const parts = [...stored, arriving];
-  const hasRoute = mayHaveRoute && parts.some(({ samples }) => hasReadings(samples.lat));
-  const alike = [];
-  for (const { samples, ...part } of parts)
-    alike.push({ ...part, samples: hasRoute ? asFixes(samples) : await withoutPositions(samples) });
+  const hasRoute = mayHaveRoute && [stored, arriving].some(({ samples }) => hasReadings(samples.lat));
+  const read = async (part) =>
+    rowsOf(part, hasRoute ? asFixes(part.samples) : await withoutPositions(part.samples));
+  const [own, other] = [await read(stored), await read(arriving)];
+  const gains = (sign) =>
+    stretchesBeyond(own, other, sign).some(
+      ({ rows }) => spanOf(rows.filter((row) => row.isDriving)) > MAX_BRIDGE_S,
+    );
+  const [gainsRoute, gainsTrack, gainsCar] = [gains(hasPlace), gains(hasPlaceOrSpeed), CAR_SIGNS.some(gains)];
 
-  const [joined, gains] = [new Map(), []];
-  for (const layer of [PHONE, CAR]) {
-    const each = alike.map((part) => rowsOf(part, layer));
-    const arrived = each.pop();
-    const here = each.reduce((one, another) => joinRows(one, another, layer));
-    const gained = layer.signs.filter((sign) => addsDriving(here, arrived, sign));
-    gains.push(...gained);
-    for (const row of gained.length ? joinRows(here, arrived, layer) : here)
-      joined.set(row.t, { ...joined.get(row.t), ...row });
-  }
+  const joined = new Map(own.map((row) => [row.t, row]));
+  if (gainsRoute || gainsTrack) fillPhone(joined, own, other);
+  if (gainsCar) fillCar(joined, own, other);
   const rows = sort(joined.values(), (row) => row.t);
   const atS = rows[0]?.t ?? 0;
   for (const row of rows) row.t -= atS;
-  return {
-    samples: toColumns(rows),
-    atS,
-    isExtended: gains.some((sign) => sign !== hasPlace),
-    gainsRoute: gains.includes(hasPlace),
-  };
+  return { samples: toColumns(rows), atS, isExtended: gainsTrack || gainsCar, gainsRoute };
 };

@@ -1,4 +1,5 @@
-import { greatest, groups, least, sum } from "d3-array";
+import { greatest, groups, least, sort } from "d3-array";
+import { errorOfKind } from "../../../utils/errors.js";
 import { parseJson } from "../../../utils/json.js";
 import { analyseTrip } from "../../analysis/analyseTrip.js";
 import { extentOf } from "../packing/extentOf.js";
@@ -6,7 +7,7 @@ import { packSamples, unpackSamples } from "../packing/packSamples.js";
 import { packedWithoutPositions } from "../packing/packedWithoutPositions.js";
 import { writeAnalysis } from "../reportRepository.js";
 import { updateTrip } from "../sql.js";
-import { eraseTrips } from "../storedSamples.js";
+import { samplesBetween } from "../storedSamples.js";
 import { putTrip } from "../tripRepository.js";
 import { findDrive, findNamesake, isUndated } from "./findDrive.js";
 import { joinRecordings } from "./joinRecordings.js";
@@ -15,6 +16,7 @@ import { joinTitles } from "./joinTitles.js";
 /**
  * @typedef {object} Arrival A drive from an export or a log.
  * @property {object} trip Its row: its facts, its `startedAt` and `endedAt`, and its figures if it has any.
+ *   An export's says if its route was removed on the other phone, as `routeRemoved`.
  * @property {import("../packing/packSamples.js").PackedSamples} packed
  * @property {{ t: number, code: string }[]} faultCodes
  * @property {boolean} hasExactDate If not, it is also looked for at other dates.
@@ -22,18 +24,21 @@ import { joinTitles } from "./joinTitles.js";
  * @typedef {object} Merged
  * @property {"added" | "extended" | "alreadyHere"} outcome
  * @property {string} tripId The trip that holds the drive.
- * @property {number} addedKm
+ * @property {number} [addedKm] Of a trip that was added.
  * @property {"restored" | "notKept" | null} route What became of a route that this phone lacked.
  */
 
-const alreadyHere = ({ id }, route = null) => ({ outcome: "alreadyHere", tripId: id, addedKm: 0, route });
+const alreadyHere = ({ id }, route = null) => ({ outcome: "alreadyHere", tripId: id, route });
 
-/** The recorder is still at work on it. */
-const isUnderWay = ({ state }) => state === "recording" || state === "processing";
+/** Two instruments can differ by this much in distance. A trip that a join would shorten by more is left as it is. */
+const LEAST_KEPT_SHARE = 0.9;
+
+const UNDER_WAY = "A trip of that time is being recorded, or can still reopen. Wait until it is over.";
 
 const add = async (db, { trip, packed, faultCodes }, isKept) => {
   const kept = isKept ? packed : await packedWithoutPositions(packed);
-  await putTrip(db, { trip: { ...trip, awaitsRoute: !kept.positions }, faultCodes, packed: kept });
+  const awaitsRoute = !kept.positions && !trip.routeRemoved;
+  await putTrip(db, { trip: { ...trip, awaitsRoute }, faultCodes, packed: kept });
   const route = packed.positions && !isKept ? "notKept" : null;
   return { outcome: "added", tripId: trip.id, addedKm: trip.distanceKm ?? 0, route };
 };
@@ -58,81 +63,98 @@ const joinFaultCodes = (parts, fromS) => {
   return groups(all, ({ code }) => code).map(([, alike]) => least(alike, ({ t }) => t));
 };
 
-/** Makes the first stored trip the whole drive, on the clock of `dated`, and erases the others. Gives the distance gained. */
+/** Gives the `stored` trip the joined recording, on the clock of `dated`. Gives whether it did. */
 const replaceBy = async (db, { samples, atS }, { stored, arriving, dated, isRemoved, pause }) => {
-  const [{ trip: kept }, ...others] = stored;
-  const parts = [
-    ...stored.map((part) => ({ ...part, faultCodes: parseJson(part.trip.faultCodes) ?? [] })),
-    arriving,
-  ];
+  const { trip: here } = stored;
+  const parts = [{ ...stored, faultCodes: parseJson(here.faultCodes) ?? [] }, arriving];
   const [packed, faultCodes] = [packSamples(samples), joinFaultCodes(parts, atS)];
   const analysis = await analyseTrip(
-    { samples: unpackSamples(packed), faultCodes, vehicle: kept },
+    { samples: unpackSamples(packed), faultCodes, vehicle: here },
     { pause },
   );
+  const isNamesake = here.id === arriving.trip.id;
+  if (!isNamesake && (analysis?.figures.distanceKm ?? 0) < LEAST_KEPT_SHARE * here.distanceKm) return false;
   const trip = {
-    id: kept.id,
+    id: here.id,
     originMs: dated.trip.originMs + (atS - dated.atS) * 1000,
     utcOffsetMin: dated.trip.utcOffsetMin,
     endT: null,
     endedBy: greatest(parts, (part) => part.atS + part.samples.t.at(-1))?.trip.endedBy,
     imported: parts.every((part) => part.trip.imported),
     damaged: Boolean(arriving.trip.damaged),
-    inExport: kept.id === arriving.trip.id && !others.length,
+    inExport: isNamesake,
     awaitsRoute: !packed.positions && !isRemoved,
   };
-  for (const { trip: other } of others) {
-    await db.runAsync("UPDATE aiReports SET trip = ? WHERE trip = ?", [kept.key, other.key]);
-    await eraseTrips(db, "key = ?", [other.key]);
-  }
   await putTrip(db, { trip, faultCodes, packed });
-  if (analysis) await writeAnalysis(db, kept.id, analysis);
-  return Math.max(0, (analysis?.figures.distanceKm ?? 0) - sum(stored, (part) => part.trip.distanceKm));
+  if (analysis) await writeAnalysis(db, here.id, analysis);
+  return true;
 };
 
-/** The first of the `trips` is the one that is kept. */
-const retitle = async (db, trips) => {
-  const title = joinTitles(trips);
-  if (title !== trips[0].title) await updateTrip(db, trips[0].id, { title });
+const retitle = async (db, here, arriving) => {
+  const title = joinTitles([here, arriving]);
+  if (title !== here.title) await updateTrip(db, here.id, { title });
 };
 
-const join = async (db, { stored, arriving }, { isKept, pause }) => {
-  const here = stored[0].trip;
-  const parts = [...stored, arriving];
-  const dated = parts.find(({ trip }) => !isUndated(trip)) ?? stored[0];
-  const isRemoved = stored.some(hadRouteRemoved);
+/** Completes one stored trip, and gives `{ isExtended, route }`. */
+const join = async (db, stored, arriving, { keepsRoute, pause }) => {
+  const dated = isUndated(stored.trip) && !isUndated(arriving.trip) ? arriving : stored;
+  const [isKept, isRemoved] = [keepsRoute(dated.trip.startedAt), hadRouteRemoved(stored)];
   const joined = await joinRecordings(stored, arriving, { mayHaveRoute: isKept && !isRemoved });
-  const isExtended = joined.isExtended || stored.length > 1;
-  const lacksRoute = arriving.hasRoute && !isRemoved && !stored.some(({ hasRoute }) => hasRoute);
-  const route = lacksRoute && !isKept ? "notKept" : lacksRoute && joined.gainsRoute ? "restored" : null;
-  const isChanged = isExtended || joined.gainsRoute || dated !== stored[0];
+  const lacksRoute = arriving.hasRoute && !isRemoved && !stored.hasRoute;
+  const unchanged = { route: lacksRoute && !isKept ? "notKept" : null };
+  if (!joined.isExtended && !joined.gainsRoute && dated === stored) return unchanged;
+  // Packing its recording would end it, and the rest of the drive would be lost.
+  if (stored.trip.isUnderWay) throw errorOfKind("underWay", UNDER_WAY);
+  if (!(await replaceBy(db, joined, { stored, arriving, dated, isRemoved, pause }))) return unchanged;
+  return {
+    isExtended: joined.isExtended,
+    route: lacksRoute && joined.gainsRoute ? "restored" : unchanged.route,
+  };
+};
 
-  const addedKm = isChanged ? await replaceBy(db, joined, { stored, arriving, dated, isRemoved, pause }) : 0;
-  await retitle(
-    db,
-    parts.map(({ trip }) => trip),
-  );
-  return isExtended ? { outcome: "extended", tripId: here.id, addedKm, route } : alreadyHere(here, route);
+/** Trips are never made one. Each takes the arriving drive from its own start up to the next one's, as `[stored, share]`. */
+const shareOut = (stored, arriving) => {
+  const spans = stored.map((part) => {
+    const [fromS, toS] = [part.samples.t[0], part.samples.t.at(-1)].map((t) => part.atS + (t ?? 0));
+    return { part, fromS, toS };
+  });
+  const takers = [];
+  for (const span of sort(spans, ({ fromS }) => fromS)) {
+    const beforeS = takers.at(-1)?.toS;
+    if (beforeS === undefined) takers.push({ ...span, fromS: -Infinity });
+    else if (span.toS > beforeS) takers.push({ ...span, fromS: Math.max(span.fromS, beforeS + 1) });
+  }
+  return takers.map(({ part, fromS }, i) => {
+    const toS = takers[i + 1]?.fromS ?? Infinity;
+    const samples = samplesBetween(arriving.samples, { fromT: fromS, toT: toS - 1 });
+    const faultCodes = arriving.faultCodes.filter(({ t }) => t >= fromS && t < toS);
+    return [part, { ...arriving, samples, faultCodes }];
+  });
 };
 
 /**
  * Stores an arriving drive, inside a transaction, so that each second of driving is here once. Trips that hold a part of
- * it become one with it. `keepsRoute(startedAt)` says whether positions may be stored.
+ * it gain the rest. `keepsRoute(startedAt)` says whether positions may be stored. The trips of `apartIds` are other drives.
  *
  * @param {Arrival} arrival
  * @returns {Promise<Merged>}
  */
-export const mergeDrive = async (db, arrival, { keepsRoute = () => true, pause } = {}) => {
+export const mergeDrive = async (db, arrival, { keepsRoute = () => true, apartIds, pause } = {}) => {
   const { trip, faultCodes } = arrival;
-  const isKept = keepsRoute(trip.startedAt);
   const namesake = await findNamesake(db, trip.id);
   if (namesake && bringsNothing(arrival, namesake)) {
-    await retitle(db, [namesake, trip]);
+    await retitle(db, namesake, trip);
     return alreadyHere(namesake);
   }
-  const found = await findDrive(db, arrival, namesake);
-  if (!found) return add(db, arrival, isKept);
-  const { stored, arriving } = found;
-  if (stored.some((part) => isUnderWay(part.trip))) return alreadyHere(stored[0].trip);
-  return join(db, { stored, arriving: { ...arriving, faultCodes } }, { isKept, pause });
+  const found = await findDrive(db, arrival, { namesake, apartIds });
+  if (!found) return add(db, arrival, keepsRoute(trip.startedAt));
+  const [{ trip: here, isAlongside }] = found.stored;
+  if (isAlongside) return alreadyHere(here);
+
+  const joins = [];
+  for (const [stored, share] of shareOut(found.stored, { ...found.arriving, faultCodes }))
+    joins.push(await join(db, stored, share, { keepsRoute, pause }));
+  await retitle(db, here, trip);
+  const outcome = joins.some(({ isExtended }) => isExtended) ? "extended" : "alreadyHere";
+  return { outcome, tripId: here.id, route: joins.find(({ route }) => route)?.route ?? null };
 };

@@ -5,8 +5,12 @@ import { addAiReport, asFile, exportText } from "../../../../test/exportFiles.js
 import { DAY_MS, MONDAY_MS, addCar, addTrip, newScratch, newStorage } from "../../../../test/scratchTrips.js";
 import { foundIn } from "../../../../test/traces.js";
 import { importFiles } from "../../recording/importFiles.js";
+import { samplesFromDrive } from "../../simulation/driveSamples.js";
 import { simulateDrive } from "../../simulation/simulateDrive.js";
 import { refreshReports } from "../../trips/refresh.js";
+import { readLegs } from "../drivingTotals.js";
+import { pick } from "../sql.js";
+import { samplesBetween } from "../storedSamples.js";
 import { importData } from "../transfer/importData.js";
 
 const LENGTH_S = 44 * 60;
@@ -39,11 +43,14 @@ const phoneWith = async (...recorded) => {
   return { ...scratch, vehicle, tripIds };
 };
 
-const logOf = (format, [fromS, toS], rows = DRIVE) =>
+/** Seconds of the drive as an app logged them every `stepS`, by a clock that is `aheadS`. */
+const logOf = (format, [fromS, toS], rows = DRIVE, { aheadS = 0, stepS = 1 } = {}) =>
   LOOK_ALIKES[format](
-    rows.slice(fromS, toS).map((row) => ({ ...row, tS: row.tS - fromS })),
-    MONDAY_MS + LOGGED_UTC_OFFSET_MIN * 60_000 + fromS * 1000,
+    rows.slice(fromS, toS).flatMap((row, i) => (i % stepS ? [] : { ...row, tS: row.tS - fromS })),
+    MONDAY_MS + LOGGED_UTC_OFFSET_MIN * 60_000 + (fromS + aheadS) * 1000,
   );
+const without = (...names) =>
+  DRIVE.map((row) => ({ ...row, ...Object.fromEntries(names.map((name) => [name, null])) }));
 
 const takeLog = async ({ storage, vehicle }, log, keepsRoute = () => true) =>
   (await importFiles(storage, [chosenFile(log)], { vehicle, autoEndMin: 5, keepsRoute }))[0];
@@ -53,6 +60,8 @@ const listed = async (storage) => {
   await refreshReports(storage);
   return (await storage.trips.page()).reverse();
 };
+
+const drivenKm = async ({ storage }) => sum(await listed(storage), ({ distanceKm }) => distanceKm);
 
 describe("a log of 44 minutes", () => {
   it.each([
@@ -97,15 +106,141 @@ describe("a log of 44 minutes", () => {
     expect(await listed(phone.storage)).toMatchObject([{ distanceKm: about(kmOf(0, LENGTH_S)), gapS: 0 }]);
   });
 
-  it("makes one trip of two, with both names and both AI Reports", async () => {
-    const phone = await phoneWith([[0, 600], { title: "Out" }], [[1500, 2000], { title: "Back" }]);
+  it("is shared between two trips, each of which keeps its name and AI Report", async () => {
+    const phone = await phoneWith([[100, 600], { title: "Out" }], [[1500, 2000], { title: "Back" }]);
     for (const id of phone.tripIds) await addAiReport(phone.storage, id);
     await takeLog(phone, logOf("torque", [0, LENGTH_S]));
     expect(await listed(phone.storage)).toMatchObject([
-      { title: "Back / Out", distanceKm: about(kmOf(0, LENGTH_S)) },
+      { title: "Out", distanceKm: about(kmOf(0, 1500)) },
+      { title: "Back", distanceKm: about(kmOf(1500, LENGTH_S)) },
     ]);
-    expect(await phone.storage.privacy.summary()).toMatchObject({ aiReports: 2 });
+    for (const id of phone.tripIds)
+      expect(await phone.storage.aiReports.get(id)).toMatchObject({ model: "scripted" });
   });
+
+  it("by a wrong clock does not run over a trip that its dates miss", async () => {
+    const phone = await phoneWith([[0, 300]], [[1200, 1500]]);
+    await takeLog(phone, logOf("gpx", [0, 1500], DRIVE, { aheadS: 600 }));
+    expect(await drivenKm(phone)).toEqual(about(kmOf(0, 1500)));
+  });
+});
+
+describe("a join takes nothing away", () => {
+  it("from the readings of a trip, though a longer log has no fuel", async () => {
+    const phone = await phoneWith([[0, 600]]);
+    const [[id], { samples }] = [phone.tripIds, phone.storage];
+    const [[{ fuelUsedL }], before] = [await listed(phone.storage), await samples.read(id)];
+    await takeLog(phone, logOf("torque", [0, 900], without("mafGs", "rpm")));
+    expect(await listed(phone.storage)).toMatchObject([
+      { distanceKm: about(kmOf(0, 900)), fuelUsedL: expect.closeTo(fuelUsedL, 2) },
+    ]);
+    expect(samplesBetween(await samples.read(id), { toT: 599 })).toMatchObject(
+      pick(before, ["lat", "altM", "gpsSpeedKmh", "wheelSpeedKmh", "rpm", "mafGs", "lambda"]),
+    );
+  });
+
+  it("and gives a trip the fuel that its own adapter did not read", async () => {
+    const phone = await phoneWith([[0, 600], { alter: () => without("mafGs", "fuelRateLh").slice(0, 600) }]);
+    await takeLog(phone, logOf("torque", [0, 600]));
+    expect(await listed(phone.storage)).toMatchObject([{ fuelShare: 1 }]);
+  });
+
+  it("from a trip whose recording is lost, if the log has only a piece of it", async () => {
+    const phone = await phoneWith([[0, 900]]);
+    await phone.storage.connection.run((db) => db.runAsync("UPDATE recordings SET channels = ''"));
+    await takeLog(phone, logOf("gpx", [300, 500]));
+    expect(await phone.storage.trips.page()).toMatchObject([{ distanceKm: about(kmOf(0, 900)) }]);
+  });
+
+  it("if the disk is full halfway", async () => {
+    const phone = await phoneWith([[0, 200]], [[400, 600]]);
+    const read = () => Promise.all(phone.tripIds.map((id) => phone.storage.samples.readPacked(id)));
+    const before = [await listed(phone.storage), await read()];
+    await phone.storage.connection.run((db) =>
+      db.execAsync(`CREATE TEMP TRIGGER full BEFORE INSERT ON reports WHEN new.trip = 2
+        BEGIN SELECT raise(ABORT, 'database or disk is full'); END`),
+    );
+    await expect(takeLog(phone, logOf("gpx", [0, 800]))).rejects.toThrow();
+    expect([await listed(phone.storage), await read()]).toEqual(before);
+  });
+
+  it.each(["recording", "complete"])(
+    "from a trip that is %s and can go on, so the log waits",
+    async (state) => {
+      const { storage, vehicle } = await phoneWith();
+      const trip = await storage.trips.begin({ vehicle, originMs: MONDAY_MS, title: "Morning drive" });
+      await storage.recording.open(trip, { tripId: trip.id });
+      await storage.samples.add(trip.id, samplesFromDrive(DRIVE.slice(0, 300)));
+      if (state === "complete") await storage.trips.setState(trip.id, { state, endT: 299 });
+      expect(await takeLog({ storage, vehicle }, logOf("gpx", [0, 290]))).toMatchObject({ alreadyHere: 1 });
+      await expect(takeLog({ storage, vehicle }, logOf("gpx", [0, 600]))).rejects.toMatchObject({
+        kind: "underWay",
+      });
+      expect(await storage.recording.isOpen(trip.id)).toBe(true);
+    },
+  );
+
+  it("from a backup whose trips share their time", async () => {
+    const from = await phoneWith([[0, 400], { title: "One" }], [[200, 600], { title: "Two" }]);
+    const storage = newStorage();
+    expect(await takeExport(storage, await exportText(from.storage))).toMatchObject({ trips: 2 });
+    for (const id of from.tripIds)
+      expect(await storage.samples.readPacked(id)).toEqual(await from.storage.samples.readPacked(id));
+  });
+});
+
+test("what the car has learned from a completed trip is what the whole drive teaches", async () => {
+  const [phone, whole] = [await phoneWith([[0, 300]]), await phoneWith([[0, 900]])];
+  const learned = async ({ storage, vehicle }) => [
+    await storage.reports.readLessons(vehicle.id),
+    await storage.connection.run((db) => readLegs(db, vehicle.id, [0, MONDAY_MS + DAY_MS])),
+  ];
+  await learned(phone);
+  await takeExport(phone.storage, await exportText(whole.storage));
+  expect(await learned(phone)).toEqual(await learned(whole));
+});
+
+describe("one car's driving counts once", () => {
+  // Torque names its zone only beside a position.
+  const NO_PLACES = [DRIVE[0], ...without("lat", "lon", "altM").slice(1)];
+  it.each([
+    ["by a clock that is 10 minutes ahead", "gpx", DRIVE, { aheadS: 600 }],
+    ["by a clock that is 12 minutes behind, with no positions", "torque", NO_PLACES, { aheadS: -720 }],
+    ["with a point every 20 s", "gpx", DRIVE, { stepS: 20 }],
+    ["with a point a minute", "gpx", DRIVE, { stepS: 60 }],
+    ["with a point a minute and a wrong clock", "gpx", DRIVE, { stepS: 60, aheadS: 420 }],
+  ])("from a log %s", async (_name, format, rows, options) => {
+    const [same, longer] = [900, 1201].map((toS) => logOf(format, [0, toS], rows, options));
+    const restAlone = await phoneWith();
+    await takeLog(restAlone, logOf(format, [900, 1201], rows, options));
+    for (const isRouteKept of [true, false]) {
+      const phone = await phoneWith([[0, 900], { phone: true }]);
+      if (!isRouteKept) await phone.storage.privacy.removeRoute(phone.tripIds[0]);
+      expect(await takeLog(phone, same)).toMatchObject({ tripIds: [] });
+      expect(await drivenKm(phone)).toEqual(about(kmOf(0, 900)));
+      expect(await takeLog(phone, longer)).toMatchObject({ tripIds: [], extended: 1 });
+      expect(await drivenKm(phone)).toEqual(about(kmOf(0, 900) + (await drivenKm(restAlone))));
+    }
+  });
+
+  it("when a fine log follows a coarse one", async () => {
+    const [phone, [fine]] = [await phoneWith(), await listed((await phoneWith([[0, 900]])).storage)];
+    await takeLog(phone, logOf("gpx", [0, 900], DRIVE, { stepS: 60, aheadS: 7 }));
+    await takeLog(phone, logOf("torque", [0, 900]));
+    expect(await listed(phone.storage)).toMatchObject([
+      { distanceKm: about(fine.distanceKm), harshCount: fine.harshCount, stopCount: fine.stopCount },
+    ]);
+  });
+
+  it.each([1, 60])(
+    "from a track of every %i s under another vehicle, which changes no trip",
+    async (stepS) => {
+      const phone = await phoneWith([[0, 840]]);
+      const [before, vehicle] = [await listed(phone.storage), await addCar(phone.storage, { name: "Van" })];
+      await takeLog({ ...phone, vehicle }, logOf("gpx", [0, 901], DRIVE, { stepS }));
+      expect(await listed(phone.storage)).toEqual(before);
+    },
+  );
 });
 
 describe("another drive stays apart", () => {
@@ -123,22 +258,18 @@ describe("another drive stays apart", () => {
     expect((await takeLog(phone, logOf("torque", [600, 1200]))).tripIds).toHaveLength(1);
   });
 
-  it("of the car behind", async () => {
+  it("of the car behind, on another phone", async () => {
     const phone = await phoneWith([[0, 900]]);
     const behind = DRIVE.map((row) => {
       const kmh = row.wheelSpeedKmh * (1 + 0.08 * Math.sin(row.tS / 9));
       return { ...row, wheelSpeedKmh: Math.round(kmh), gpsSpeedKmh: kmh };
     });
-    const vehicle = await addCar(phone.storage, { name: "Van" });
-    expect((await takeLog({ ...phone, vehicle }, logOf("torque", [0, 900], behind))).tripIds).toHaveLength(1);
+    const storage = newStorage();
+    await record(storage, await addCar(storage, { name: "Van" }), [0, 900], {
+      alter: () => behind.slice(0, 900),
+    });
+    expect(await takeExport(phone.storage, await exportText(storage))).toMatchObject({ trips: 1 });
   });
-});
-
-test("a coarse track of a recorded trip adds nothing", async () => {
-  const phone = await phoneWith([[0, 900]]);
-  const everyTwentieth = DRIVE.slice(0, 900).filter(({ tS }) => tS % 20 === 0);
-  const log = LOOK_ALIKES.gpx(everyTwentieth, MONDAY_MS + LOGGED_UTC_OFFSET_MIN * 60_000);
-  expect(await takeLog(phone, log)).toMatchObject({ tripIds: [], extended: 0, alreadyHere: 1 });
 });
 
 test("a drive with a made-up date takes the real one from a log or an export, in either order", async () => {
@@ -198,6 +329,14 @@ describe("a route", () => {
     expect(foundIn(phone.folder, [" lat,", '"lat":'])).toEqual([]);
   });
 
+  it("that the driver removed stays removed on the next phone", async () => {
+    const [phone, storage] = [await phoneWith(), newStorage()];
+    await takeExport(phone.storage, withRoutes);
+    await phone.storage.privacy.removeRoute(from.tripIds[0]);
+    for (const text of [await exportText(phone.storage), withRoutes]) await takeExport(storage, text);
+    expect(await listed(storage)).toMatchObject([{ hasRoute: false }]);
+  });
+
   it("stays when a longer recording without one arrives", async () => {
     const [phone, longer] = [
       await phoneWith([[0, 600], { phone: true }]),
@@ -229,7 +368,7 @@ test("a gap that is partly filled is not counted twice in a trip without its rou
   expect(distanceKm).toBeLessThan(1.01 * kmOf(0, 1500));
 });
 
-test("pieces of a drive end as the same trips in any order, from logs or exports, and a second round adds nothing", () => {
+test("pieces of a drive hold all of it once in any order, from logs or exports, and a second round adds nothing", () => {
   const piece = fc.record({
     // No two overlap by less than a minute, which would be one trip after another.
     fromS: fc.nat(4).map((n) => n * 300),
@@ -251,7 +390,6 @@ test("pieces of a drive end as the same trips in any order, from logs or exports
       pieces.some(({ fromS, lengthS }) => tS >= fromS && tS < fromS + lengthS),
     );
     const names = pieces.flatMap(({ source }, i) => (source in LOOK_ALIKES ? [] : `Name ${i}`));
-    const endings = [];
     for (const order of [takers, takers.toReversed(), [...takers.slice(1), takers[0]]]) {
       const phone = await phoneWith();
       for (const take of order) await take(phone);
@@ -261,12 +399,10 @@ test("pieces of a drive end as the same trips in any order, from logs or exports
       );
       expect(trips.flatMap(({ title }) => title.match(/Name \d/g) ?? []).sort()).toEqual(names);
       expect(await phone.storage.privacy.summary()).toMatchObject({ vehicles: 1, aiReports: names.length });
-      endings.push(trips.map(({ title, hasRoute, mode }) => [title, hasRoute, mode]));
       if (order !== takers) continue;
       for (const take of order) await take(phone);
       expect(await listed(phone.storage)).toEqual(trips);
     }
-    expect(endings.slice(1)).toEqual([endings[0], endings[0]]);
   };
   return fc.assert(fc.asyncProperty(fc.array(piece, { minLength: 3, maxLength: 4 }), property), {
     seed: 1,

@@ -43,6 +43,7 @@ export const tripFactsSchema = z.object({
   imported: flag.default(false),
   damaged: flag.default(false),
   fuelInDoubt: flag.default(false),
+  routeRemoved: flag.default(false),
   originMs: time,
   utcOffsetMin: orNull(z.number().min(-DAY_MIN).max(DAY_MIN)),
   endT: orNull(amount),

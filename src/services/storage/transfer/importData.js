@@ -71,13 +71,16 @@ export const importData = async (storage, file, { onProgress, keepsRoute, ...opt
     const { vehicleIds, counts } = await storeRows(storage, surveyed, options);
     const added = { ...counts, trips: 0, extended: 0, alreadyHere: 0, routesRestored: 0, routesNotKept: 0 };
     await onProgress?.(CHECKING_SHARE, { ...added });
+    // What the file holds apart stays apart, so that a backup comes back as it was.
+    const apartIds = new Set();
     await readExport(file, {
       onTrip: async ({ vehicleId }, recordOf, share) => {
         const record = recordOf();
         record.trip.vehicleId = vehicleIds.get(vehicleId);
-        const { outcome, route } = await connection.transaction((db) =>
-          mergeTrip(db, record, { keepsRoute }),
+        const { outcome, tripId, route } = await connection.transaction((db) =>
+          mergeTrip(db, record, { keepsRoute, apartIds }),
         );
+        if (outcome === "added") apartIds.add(tripId);
         added[COUNTS_OF_OUTCOMES[outcome]]++;
         if (route) added[COUNTS_OF_ROUTES[route]]++;
         await onProgress?.(CHECKING_SHARE + share * (1 - CHECKING_SHARE), { ...added });

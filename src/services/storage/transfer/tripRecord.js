@@ -34,6 +34,7 @@ export const readTripRecord = async (storage, key, { isLastChance }) => {
   if (!found || (found.state === "recording" && !isLastChance)) return null;
   const stored = await unlessItFails(async (db) => readPacked(db, await readOwn(db, "key, storedAs")));
   const faultCodes = parseJson((await unlessItFails((db) => readOwn(db, "faultCodes")))?.faultCodes);
+  const { awaitsRoute } = (await unlessItFails((db) => readOwn(db, "awaitsRoute"))) ?? {};
   const reportRows = await unlessItFails((db) => db.getAllAsync(AI_REPORTS, [key]));
   // Reading the rest may have met damage, whose repair marks the trip.
   const trip = await readTrip();
@@ -44,9 +45,11 @@ export const readTripRecord = async (storage, key, { isLastChance }) => {
     (row) => aiReportSchema.safeParse({ ...row, sections: parseJson(row.sectionsJson) }).data ?? [],
   );
   const hasAllAiReports = aiReports.length === reportRows?.length;
+  const damaged = Boolean(trip.damaged || lost);
+  const routeRemoved = !damaged && !packed.positions && awaitsRoute === 0;
   return {
     record: {
-      trip: tripFactsSchema.parse({ ...trip, damaged: Boolean(trip.damaged || lost) }),
+      trip: tripFactsSchema.parse({ ...trip, damaged, routeRemoved }),
       figures: (trip.state === "complete" && lastFiguresSchema.safeParse(trip).data) || null,
       faultCodes: faultCodesSchema.safeParse(faultCodes).data ?? [],
       aiReports,
