@@ -7,6 +7,7 @@ import { copyOf } from "./readableRows.js";
 
 const PAGES_AT_ONCE = 200;
 
+/** SQLite gives its findings only as text, which it never translates. */
 const listOrphans = async (db) => {
   const found = await unlessDamaged(db.getFirstAsync("PRAGMA main.quick_check(10000000)"));
   return (found?.quick_check.match(/\d+(?=: never used)/g) ?? []).map(Number);
@@ -37,7 +38,9 @@ const thoseWithRows = async (db, table, pages) => {
         withRows.push(page);
     }
   } finally {
-    await db.execAsync("ROLLBACK; PRAGMA writable_schema = RESET");
+    // A full disk has ended it already.
+    if (await db.isInTransactionAsync()) await db.execAsync("ROLLBACK");
+    await db.execAsync("PRAGMA writable_schema = RESET");
   }
   return withRows;
 };

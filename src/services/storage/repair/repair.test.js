@@ -152,12 +152,15 @@ test("a zeroed fill-up does not keep database 6 from being upgraded", async () =
   expect(await takeTold(storage)).toEqual(TOLD);
 });
 
-test("a repair that release 1.1.0 left with a vehicle missing is finished", async () => {
-  const { storage, file } = newScratch(RELEASES["1.1.0"]);
-  new Database(file).exec("PRAGMA foreign_keys = OFF; DELETE FROM vehicles WHERE rowid = 1").close();
-  expect((await storage.trips.page()).map(({ vehicleName }) => vehicleName)).toContain("Recovered vehicle");
-  expect(await takeTold(storage)).toEqual(TOLD);
-});
+test.each(Object.keys(RELEASES))(
+  "a repair that left the database of %s without a vehicle is finished",
+  async (release) => {
+    const { storage, file } = newScratch(RELEASES[release]);
+    new Database(file).exec("PRAGMA foreign_keys = OFF; DELETE FROM vehicles WHERE rowid = 1").close();
+    expect((await storage.trips.page()).map(({ vehicleName }) => vehicleName)).toContain("Recovered vehicle");
+    expect(await takeTold(storage)).toEqual(TOLD);
+  },
+);
 
 test("a repair with no room leaves the rest in use, and is tried again after a rest", async () => {
   const { file } = newScratch(zeroed(today, ...pagesIn(today, "fillUps", "leaf")));

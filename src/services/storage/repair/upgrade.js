@@ -3,13 +3,13 @@ import { migrate, readVersion } from "../migrate.js";
 import { unnoticedDamage } from "./damage.js";
 import { listUnsoundTables } from "./salvage.js";
 
-/** Release 1.1.0 wrote this, and its repair could be cut off with a vehicle still missing. */
-const MAY_BE_HALF_REPAIRED = 6;
+/** Release 1.1.0 repaired these versions, and could be cut off with a vehicle still missing. */
+const MAY_BE_HALF_REPAIRED = [4, 6];
 
 /** Migrates the file, unless it must be repaired first. */
 export const upgrade = async (db) => {
   if (
-    (await readVersion(db)) === MAY_BE_HALF_REPAIRED &&
+    MAY_BE_HALF_REPAIRED.includes(await readVersion(db)) &&
     (await db.getFirstAsync("PRAGMA foreign_key_check"))
   )
     throw unnoticedDamage("A reference");
