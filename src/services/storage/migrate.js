@@ -7,7 +7,7 @@ import { PACKED_RECORDINGS } from "./migrations/005-packed-recordings.js";
 import { FILL_UPS } from "./migrations/006-fill-ups.js";
 import { FILL_UP_MARKS } from "./migrations/007-fill-up-marks.js";
 import { FUEL_WORD } from "./migrations/008-fuel-word.js";
-import { TRIP_DATES } from "./migrations/009-trip-dates.js";
+import { MERGING_IMPORTS } from "./migrations/009-merging-imports.js";
 import { dropOldTablesIfDone, shedOldResults } from "./migrations/version4.js";
 import { inTransaction } from "./sql.js";
 
@@ -21,7 +21,7 @@ export const MIGRATIONS = [
   FILL_UPS,
   FILL_UP_MARKS,
   FUEL_WORD,
-  TRIP_DATES,
+  MERGING_IMPORTS,
 ];
 
 export const DATABASE_VERSION = MIGRATIONS.length;
