@@ -13,8 +13,8 @@ import {
 } from "./tripRows.js";
 
 const PAGE_SIZE = 30;
-/** A log that names no zone can be ahead by less. */
-const FUTURE_FROM_MS = millisecondsInDay;
+/** A trip is dated in the future from this far ahead. A log from another time zone can be ahead by less. */
+export const FUTURE_FROM_MS = millisecondsInDay;
 const LARGEST = Number.MAX_SAFE_INTEGER;
 const THE_TRIP = `key = ${TRIP_KEY}`;
 

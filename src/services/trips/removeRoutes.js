@@ -1,8 +1,7 @@
-import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
+import { millisecondsInDay } from "date-fns/constants";
+import { FUTURE_FROM_MS } from "../storage/tripRepository.js";
 
 const MONTH_MS = 30 * millisecondsInDay;
-/** A clock that is set right just after a trip can leave it this far ahead. */
-const CLOCK_SLACK_MS = millisecondsInHour;
 const NO_TIME = { fromMs: 1, toMs: 0 };
 
 /** Each erasure has every screen read again, and holds the database meanwhile. */
@@ -13,7 +12,7 @@ const TRIPS_AT_ONCE = 5;
  * age, so it keeps none.
  */
 const keptSpan = (keepRoutes, nowMs) =>
-  ({ month: { fromMs: nowMs - MONTH_MS, toMs: nowMs + CLOCK_SLACK_MS }, never: NO_TIME })[keepRoutes];
+  ({ month: { fromMs: nowMs - MONTH_MS, toMs: nowMs + FUTURE_FROM_MS }, never: NO_TIME })[keepRoutes];
 
 /** Whether a trip has its route at `nowMs`, by the driver's choice: "always", "month" or "never". */
 export const isRouteKept = (keepRoutes, startedAt, nowMs) => {

@@ -31,15 +31,15 @@ test("after 30 days no position of a trip is in the database, and its report has
   expect(await listExpiredRoutes(storage, "never", MONDAY_MS)).toEqual([young.id]);
 });
 
-test("a trip dated in the future keeps its route no longer than any other, stored or arriving", async () => {
+test("a trip dated in the future loses its route, stored or arriving, but not one from another time zone", async () => {
   const { storage } = newScratch();
   const vehicle = await addCar(storage);
   const ids = [];
-  for (const day of [39, 40.01, 41, 60, 405]) ids.push(await addTrip(storage, vehicle, day));
+  for (const day of [39, 40.5, 42, 60, 405]) ids.push(await addTrip(storage, vehicle, day));
   expect(await listExpiredRoutes(storage, "month", NOW_MS)).toEqual(ids.slice(2));
   expect(await listExpiredRoutes(storage, "always", NOW_MS)).toEqual([]);
   const keptBy = (choice) =>
-    [-31, -1, 0.01, 1, 365].map((days) => isRouteKept(choice, NOW_MS + days * DAY_MS, NOW_MS));
+    [-31, -1, 0.5, 2, 365].map((days) => isRouteKept(choice, NOW_MS + days * DAY_MS, NOW_MS));
   expect(keptBy("month")).toEqual([false, true, true, false, false]);
   expect([keptBy("always").includes(false), keptBy("never").includes(true)]).toEqual([false, false]);
 });
