@@ -1,4 +1,4 @@
-import { appraise, areComparable, isIncomplete } from "./standing.js";
+import { appraise, areComparable, isComparable } from "./standing.js";
 
 export const COMPARED_TRIPS = 5;
 /** The `near` trips mostly hold five that compare, and show a rest that lasts. Where they don't, the search goes `far`. */
@@ -27,9 +27,9 @@ export const alikeAmong = (trip, earlier, car) => {
   return earlier.filter((other) => areComparable(own, appraisalOf(other, car)));
 };
 
-/** Whether trips from before the `near` ones could add to the trip's usual, or to its comparison bar. */
+/** Whether trips from before the `near` ones could add to the trip's usual. */
 export const looksFurther = (trip, near, car) =>
-  !isIncomplete(appraisalOf(trip, car)) && alikeAmong(trip, near, car).length < COMPARED_TRIPS;
+  isComparable(appraisalOf(trip, car)) && alikeAmong(trip, near, car).length < COMPARED_TRIPS;
 
 /**
  * The trip against the first five of those `alike`: usual = Σ consumption × km / Σ km.
