@@ -30,6 +30,21 @@ test("wheels that stick at one speed through a red light give way to the phone",
     sample.t > 60 && sample.t < 190 ? { wheelSpeedKmh: 50 } : wheelsAt(1)(sample),
   ));
 
+test.each([
+  ["for half a minute", ({ t }) => t > 30 && t < 60],
+  ["throughout", () => true],
+])("wheels that read 0 %s give way to fine positions", (_, isStuck) =>
+  expectTown(22, (sample) => ({ ...wheelsAt(isStuck(sample) ? 0 : 1)(sample), gpsSpeedKmh: null })),
+);
+
+test("a running engine's first seconds, before the wheels are read, are no gap", async () => {
+  const rows = drive([...steady(0, 4), ...town(50)], (sample) => ({
+    rpm: 900 + (sample.t % 9),
+    ...(sample.t > 3 && wheelsAt(1)(sample)),
+  }));
+  expect((await figuresOf(rows)).gapS).toBe(0);
+});
+
 describe.each([1, 6])("a wheel speed that is read every %i s is not overruled", (askS) => {
   test.each([
     [1, 0],

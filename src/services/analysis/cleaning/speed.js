@@ -13,23 +13,24 @@ const TYRE_RATIO = 1.25;
 /** The middle half of the ratios of two sound speeds lie within this of each other. */
 const STEADY_RATIO = 1.06;
 /** Two speeds that are this far apart, beyond what tyres explain, are at odds. After so long, one of them is faulty. */
-const AT_ODDS = { kmh: 15, seconds: 8, unmeasuredSeconds: 120 };
+const AT_ODDS = { kmh: 15, seconds: 8, unsureSeconds: 120 };
 /** The step between the two speeds at a switch fades at this rate, far below a harsh event. */
 const FADE_KMH_PER_S = 1;
 
 const isByTyres = (scale) => scale <= TYRE_RATIO && scale >= 1 / TYRE_RATIO;
-const areAtOdds = (a, b) => Math.abs(a - b) > Math.max(AT_ODDS.kmh, (TYRE_RATIO - 1) * Math.min(a, b));
+const areAtOdds = (a, b) =>
+  a !== null && b !== null && Math.abs(a - b) > Math.max(AT_ODDS.kmh, (TYRE_RATIO - 1) * Math.min(a, b));
 
 /** Wheels that keep to one speed while the phone contradicts them have stopped updating. */
-const dropStuck = (wheel, phone, isMeasured) => {
+const dropStuck = (wheel, phone, isSure) => {
   const lined = bridge(wheel.slice(), MAX_BRIDGE_S);
   for (const { from, to } of runsOf(wheel.length, (t) => lined[t] !== null && lined[t] === lined[t + 1])) {
     if (to - from < AT_ODDS.seconds) continue;
     let proof = 0;
     for (let t = from; t <= to; t++) {
-      if (phone[t] === null || phone[t] === lined[t] || !areAtOdds(phone[t], lined[t])) continue;
-      if (isMeasured(t)) proof += 1 / AT_ODDS.seconds;
-      else if (phone[t] > lined[t]) proof += 1 / AT_ODDS.unmeasuredSeconds;
+      if (!areAtOdds(phone[t], lined[t])) continue;
+      if (isSure(t)) proof += 1 / AT_ODDS.seconds;
+      else if (phone[t] > lined[t]) proof += 1 / AT_ODDS.unsureSeconds;
     }
     if (proof >= 1) wheel.fill(null, from, to + 1);
   }
@@ -42,29 +43,30 @@ const secondsToCompare = (wheel, phone) => {
   return range(0, both.length, Math.ceil(both.length / COMPARED.most)).map((i) => both[i]);
 };
 
+/** The phone's speed over the wheels' in these `seconds`: its middle, and how widely it scatters. */
+const ratioIn = (seconds, wheel, phone) => {
+  if (seconds.length < COMPARED.fewest) return { scale: 1, scatter: Infinity };
+  const [low, scale, high] = quartiles(seconds.map((t) => phone[t] / wheel[t]));
+  return { scale, scatter: high / low };
+};
+
 /**
- * The phone's speed over the wheels'. Measured speeds give it from their faster half, where rounding and lag matter
+ * What the wheels must be multiplied by. Measured speeds give it from their faster half, where rounding and lag matter
  * least. Positions alone give it only if it is steady, or clearly more than tyres explain.
  */
-const scaleOf = (wheel, phone, seconds, isMeasured) => {
-  const ratioAt = (t) => phone[t] / wheel[t];
-  const measured = seconds.filter(isMeasured);
-  if (measured.length >= COMPARED.fewest) {
-    const middleKmh = median(measured, (t) => wheel[t]);
-    return median(
-      measured.filter((t) => wheel[t] >= middleKmh),
-      ratioAt,
-    );
-  }
-  if (seconds.length < COMPARED.fewest) return 1;
-  const [low, scale, high] = quartiles(seconds.map(ratioAt));
-  return high / low < (isByTyres(scale) ? STEADY_RATIO : TYRE_RATIO) ? scale : 1;
+const scaleOf = (wheel, phone, measured, byPositions) => {
+  const turning = measured.filter((t) => wheel[t] !== null);
+  const middleKmh = median(turning, (t) => wheel[t]);
+  const faster = turning.filter((t) => wheel[t] >= middleKmh);
+  if (faster.length >= COMPARED.fewest) return ratioIn(faster, wheel, phone).scale;
+  const { scale, scatter } = byPositions;
+  return scatter < (isByTyres(scale) ? STEADY_RATIO : TYRE_RATIO) ? scale : 1;
 };
 
 /** The phone's speed moved in time to where it best matches the wheels. Phones filter it, which delays it. */
-const inStepWith = (wheel, phone, seconds) => {
+const inStepWith = (wheel, phone, seconds, scale) => {
   const lagS = least(PHONE_LAGS_S, (lag) =>
-    seconds.reduce((sum, t) => sum + (wheel[t] - (phone[t + lag] ?? phone[t])) ** 2, 0),
+    seconds.reduce((sum, t) => sum + (scale * wheel[t] - (phone[t + lag] ?? phone[t])) ** 2, 0),
   );
   return lagS ? phone.map((kmh, t) => (kmh === null ? null : (phone[t + lagS] ?? kmh))) : phone;
 };
@@ -120,20 +122,29 @@ export const measuredPart = (phoneKmh, samples) => {
  * `t` are the seconds of the samples.
  */
 export const mergeSpeeds = (readKmh, { phoneKmh, measuredKmh, t }) => {
-  if (!hasReadings(readKmh)) return { speedKmh: phoneKmh, wheelKmh: readKmh };
+  if (!readKmh.some((kmh) => kmh > 0)) return { speedKmh: phoneKmh, wheelKmh: readKmh };
   const isMeasured = (second) => measuredKmh[second] !== null;
+  const seconds = secondsToCompare(readKmh, phoneKmh);
+  const measured = seconds.filter(isMeasured);
+  const byPositions = ratioIn(
+    seconds.filter((second) => !isMeasured(second)),
+    readKmh,
+    phoneKmh,
+  );
   const wheelKmh = readKmh.slice();
-  dropStuck(wheelKmh, phoneKmh, isMeasured);
-  const seconds = secondsToCompare(wheelKmh, phoneKmh);
-  const scale = scaleOf(wheelKmh, phoneKmh, seconds, isMeasured);
+  // Positions that follow the wheels closely elsewhere are not coarse.
+  const arePositionsFine = byPositions.scatter < STEADY_RATIO;
+  dropStuck(wheelKmh, phoneKmh, (second) => isMeasured(second) || (arePositionsFine && phoneKmh[second] > 0));
+  const scale = scaleOf(wheelKmh, phoneKmh, measured, byPositions);
   if (!isByTyres(scale)) return { speedKmh: phoneKmh, wheelKmh: wheelKmh.fill(null) };
 
   const speedKmh = wheelKmh.map((kmh) => kmh && kmh * scale);
   if (!speedKmh.includes(null)) return { speedKmh, wheelKmh };
-  const phone = inStepWith(speedKmh, phoneKmh, seconds.filter(isMeasured));
+  const phone = inStepWith(readKmh, phoneKmh, measured, scale);
   // A short hole is better bridged than filled from a doubtful phone.
   const isSoundIn = ({ from, to }) =>
-    range(from, to).some(isMeasured) && [from - 1, to].every((end) => !areAtOdds(phone[end], speedKmh[end]));
+    (from === 0 || to === speedKmh.length || range(from, to).some(isMeasured)) &&
+    [from - 1, to].every((end) => !areAtOdds(phone[end], speedKmh[end]));
   for (const hole of runsOf(speedKmh.length, (second) => speedKmh[second] === null))
     if (hole.to - hole.from > MAX_BRIDGE_S || isSoundIn(hole)) fillFromPhone(speedKmh, phone, hole);
   bridgeOwnSteps(bridge(speedKmh, MAX_BRIDGE_S), t);
