@@ -60,7 +60,10 @@ export const readClock = (time, nowMs, usualStepS = Infinity) => {
 export const isInDoubt = ({ leap, originMs }, atMs) =>
   Boolean(leap) && secondsSince(originMs, atMs) > leap.fromT + SLACK_S;
 
-/** The trip time of a system stamp: of those that it could mean, a prompt one, else the nearest to `nearT`. Null if it lies in the future. */
+/**
+ * The trip time of a system stamp. Of those that it could mean, it is a prompt one, or else the nearest to `nearT`.
+ * Null if it lies in the future.
+ */
 export const placeStamp = (time, atMs, nearT) => {
   const { originMs, earlier } = time;
   const meanings = [secondsSince(originMs, atMs)];
