@@ -31,15 +31,17 @@ export const createGpsTrack = () => ({
   /** Metres that count once the car proves to be travelling. */
   unprovenM: 0,
   travelT: null,
+  /** Where `travelT` is the end of a silence that was driven, its start. */
+  silentFromT: null,
   fastSinceT: null,
   leg: null,
   drivenLegFrom: null,
   ...SLOW_MOTION,
 });
 
-const travelled = (track, t) => {
+const travelled = (track, t, silentFromT = null) => {
   track.distanceM += track.unprovenM;
-  Object.assign(track, { travelT: t, unprovenM: 0, hasStood: false, walkFrom: null });
+  Object.assign(track, { travelT: t, silentFromT, unprovenM: 0, hasStood: false, walkFrom: null });
 };
 
 /** The receiver's speed, or the positions' where it gives none: null on iOS, a sudden 0 on Android. */
@@ -132,7 +134,8 @@ export const followFix = (track, sample) => {
     const droveAcross = droveAcrossSilence(track, fix);
     if (droveAcross || speedKmh >= CREEP_KMH) track.unprovenM += metresDriven(last, fix, speedKmh);
     track.fastSinceT = isFast ? (track.fastSinceT ?? t) : null;
-    if (droveAcross || holdsPace(track, fix) || isLoneProof(last, fix)) travelled(track, t);
+    if (holdsPace(track, fix) || isLoneProof(last, fix)) travelled(track, t);
+    else if (droveAcross) travelled(track, t, last.t);
     // Real queues crawl for minutes on end, but touch driving pace on the way. The walk must begin again.
     if (isFast && track.walkFrom) Object.assign(track, { walkFrom: fix, leftT: null });
     followLegs(track, fix);
@@ -145,7 +148,8 @@ export const followFix = (track, sample) => {
     });
     if (last && paceKmh(last, fix) !== null) {
       track.unprovenM += metresBetween(last, fix);
-      if (isLoneProof(last, fix) || droveAcrossSilence(track, fix)) travelled(track, t);
+      if (isLoneProof(last, fix)) travelled(track, t);
+      else if (droveAcrossSilence(track, fix)) travelled(track, t, last.t);
     }
     startLeg(track, fix);
   }
@@ -156,9 +160,15 @@ export const followFix = (track, sample) => {
 /** How many seconds around a fix can help to show that the car was travelling at it. */
 export const EVIDENCE_S = 2 * LEG_S + MAX_BRIDGE_S;
 
-/** Fixes that came out of order may show later travel than was known. `samples` holds them and their neighbours. */
+/**
+ * Fixes that came out of order may show later travel than was known, or where in a silence it really ended.
+ * `samples` holds them and their neighbours.
+ */
 export const reviewTravel = (track, samples) => {
   const review = createGpsTrack();
   for (const sample of [...samples].sort((a, b) => a.t - b.t)) followFix(review, sample);
-  if (review.travelT > track.travelT) track.travelT = review.travelT;
+  const fillsSilence =
+    track.silentFromT !== null && review.travelT > track.silentFromT && review.last.t >= track.travelT;
+  if (fillsSilence || review.travelT > track.travelT)
+    Object.assign(track, { travelT: review.travelT, silentFromT: review.silentFromT });
 };
