@@ -61,8 +61,8 @@ const breathesLikeDiesel = ({ mapKpa, mafGs }, work) => {
 };
 
 /**
- * A car that was converted to LPG or E85 goes on counting the petrol that it would have burnt. One that was built for
- * its fuel counts that, which shows in its reporting the ethanol share, or in a rate that fits its air flow better so.
+ * A car that was converted to LPG or E85 goes on counting the petrol that it would have burnt, and one that was built for
+ * its fuel counts that. Its air flow shows which. Without it, an LPG car is taken for converted, and an E85 car for built.
  */
 const litresPerCounted = ({ fuelRateLh, mafGs }, work, fuel) => {
   const times = litresPerFamilyLitre(fuel);
@@ -70,7 +70,10 @@ const litresPerCounted = ({ fuelRateLh, mafGs }, work, fuel) => {
   const both = ["pulling", "gentle", "standing"]
     .map((effort) => sumAt(effort, work, [fuelRateLh, mafGs]))
     .find(({ b: airGs }) => airGs > 0);
-  return both && both.a * Math.sqrt(times) > airToFuelLh(both.b, fuel) ? 1 : times;
+  const countsPetrol = both
+    ? both.a * Math.sqrt(times) <= airToFuelLh(both.b, fuel)
+    : fuel === FUEL_TYPES.lpg;
+  return countsPetrol ? times : 1;
 };
 
 /**

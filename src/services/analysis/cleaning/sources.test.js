@@ -64,7 +64,7 @@ test.each([
   ["lpg", "counts petrol", 1, {}, 1.3],
   ["lpg", "counts LPG", 1.303, {}, 1.3],
   ["lpg", "counts LPG, a little low", 1.2, {}, 1.2],
-  ["e85", "counts petrol, and has no air flow", 1, { mafGs: null, mapKpa: null }, 1.37],
+  ["e85", "counts E85, and has no air flow", 1.385, { mafGs: null, mapKpa: null }, 1.385],
   ["e85", "counts petrol", 1, {}, 1.37],
   ["e85", "counts E85", 1.385, {}, 1.385],
   ["e85", "reports its blend, and has no air flow", 1.385, { mafGs: null, ethanolPct: 80 }, 1.385],
