@@ -19,8 +19,8 @@ const readNamed = async (file, read) => {
 export const readCsvFile = (file, read) => readNamed(file, async (opened) => read(await readText(opened)));
 
 /** Reads any drive file as Import drives does, and gives what `use(log, savedMs)` makes of it. */
-export const readLogFile = (file, fuelType, use) =>
-  readNamed(file, async (opened, { mtimeMs }) => use(await readLog(opened, { fuelType }), mtimeMs));
+export const readLogFile = (file, use) =>
+  readNamed(file, async (opened, { mtimeMs }) => use(await readLog(opened), mtimeMs));
 
 /** The rows of a file that is known to hold one drive in the app's own CSV. */
 export const readDriveFile = (file) => readDriveCsv(fs.readFileSync(file, "utf8"));

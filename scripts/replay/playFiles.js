@@ -1,6 +1,6 @@
 import { newResult } from "../../src/services/recording/importFiles.js";
 import { recordingsIn, storeRecordings } from "../../src/services/recording/importLog.js";
-import { channelsOf } from "../../src/services/shapes/channels.js";
+import { IMPORTED_CHANNELS, channelsOf } from "../../src/services/shapes/channels.js";
 import { DEFAULT_AUTO_END_MIN, playDrive } from "../../src/services/simulation/playDrive.js";
 import { remarksOn } from "../../src/services/wording/imports.js";
 import { readCsvFile, readLogFile } from "./driveFile.js";
@@ -42,10 +42,11 @@ function* withoutEngine(rows) {
   }
 }
 
-/** No adapter can give another app's fuel rate, so the CSV of a trip that has one is imported too. */
+/** The CSV of a trip that holds what no adapter can give, such as another app's fuel rate, is imported too. */
 const canBePlayed = ({ isOwn, drives }) => {
   if (!isOwn) return false;
-  for (const rows of drives) for (const row of rows) if ("otherAppFuelLh" in row) return false;
+  for (const rows of drives)
+    for (const row of rows) if (IMPORTED_CHANNELS.some((name) => name in row)) return false;
   return true;
 };
 
@@ -74,7 +75,7 @@ export const playFiles = async ({ storage }, { files, phone, fillUpFile, ...opti
     const firstMs = plans.at(-1)?.nextMs ?? FIRST_ORIGIN_MS;
     const plan = (log, savedMs) =>
       (canBePlayed(log) ? planPlaying : planImport)(log, firstMs, { file, phone, savedMs });
-    plans.push({ file, ...(await readLogFile(file, options.vehicle.fuelType, plan)) });
+    plans.push({ file, ...(await readLogFile(file, plan)) });
   }
   const startsMs = [...plans.map(({ startMs }) => startMs), plans.at(-1).nextMs];
   const fillUps = fillUpFile

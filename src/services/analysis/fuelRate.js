@@ -1,4 +1,4 @@
-import { channelsOf } from "../shapes/channels.js";
+import { ENGINE_SERIES } from "../shapes/channels.js";
 import { SECONDS_PER_HOUR, STANDING_KMH } from "./motion.js";
 
 /**
@@ -26,7 +26,7 @@ const FUEL_CUT_MIN_RPM = 1100;
 const FLOW = { risesAfter: { pullingS: 10, revs: 1.2 } };
 const RATE = { ...FLOW, flicker: 0.11 };
 const ESTIMATE = { isEstimate: true, agreesWithin: 1.6 };
-const MOMENT_NAMES = [...channelsOf("engine"), "speedKmh"];
+const MOMENT_NAMES = [...ENGINE_SERIES, "speedKmh"];
 
 /** L/h = g/s × 3600 / (air-fuel ratio × g/L), at the exact mix. */
 export const airToFuelLh = (airGs, { airFuelRatio, densityGPerL }) =>

@@ -1,5 +1,4 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { FUEL_TYPES } from "../../constants/vehicles.js";
 import { createColumns, createReadings, readHeader } from "./appColumns.js";
 import { MARK_ROWS, decimalMarkOf } from "./csvNumbers.js";
 import { COMMENT, checkWidth, lineError, plainName, quoted, readCell, rowBatches } from "./csvRows.js";
@@ -17,14 +16,13 @@ const MOST_UNTIMED_AHEAD = 20_000;
  *
  * @param {import("./formats.js").Format} format
  */
-export const readAppCells = async (text, format, start, { namedMs, fuelType, onProgress }) => {
+export const readAppCells = async (text, format, start, { namedMs, onProgress }) => {
   const clock = format.createClock({ namedMs, text, preamble: text.slice(0, start.index) });
   const [table, zoneAt, marks] = [createRowTable(), [], new Map()];
   const columns = createColumns(format, table);
   const readings = createReadings(columns, () =>
     marks.set(table.rowCount(), marks.get(table.rowCount()) ?? "nextName"),
   );
-  const fuel = FUEL_TYPES[fuelType];
   let [header, decimalMark, midnightMs, firstUntimed] = [null, null, null, null];
   let [untimed, second] = [0, 0];
 
@@ -41,7 +39,7 @@ export const readAppCells = async (text, format, start, { namedMs, fuelType, onP
     try {
       const read = readCell(cell, column, decimalMark, line);
       if (read === null || (column.isAwaited && !column.hasFigure)) return;
-      const value = column.convert(read, fuel);
+      const value = column.convert(read);
       if (read && column.firstValues.length < FIRST_VALUES) column.firstValues.push(value);
       table.addValue(column.stored, value);
     } catch (error) {

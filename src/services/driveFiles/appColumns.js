@@ -1,3 +1,4 @@
+import { FLOW_CHANNELS } from "../shapes/channels.js";
 import { createLabelReader, unknownNamesError } from "./columns.js";
 import { lineError, plainName } from "./csvRows.js";
 import { checkNames } from "./limits.js";
@@ -15,7 +16,7 @@ import { checkNames } from "./limits.js";
 
 const LONG_COLUMNS = ["pid", "value", "units"];
 /** In the other channels, zeros before the first other value are no readings. */
-const CAN_BE_ZERO = ["wheelSpeedKmh", "gpsSpeedKmh", "rpm", "mafGs", "fuelRateLh", "otherAppFuelLh"];
+const CAN_BE_ZERO = ["wheelSpeedKmh", "gpsSpeedKmh", "rpm", ...FLOW_CHANNELS];
 
 /** The `Column` of each name in a file. A repeated header finds the same ones. */
 export const createColumns = (format, table) => {

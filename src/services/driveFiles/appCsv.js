@@ -8,18 +8,19 @@ import { checkLines, quoted } from "./csvRows.js";
 
 /** A mixture whose median is above this is an air-to-fuel ratio, and not lambda. */
 const LEAST_AIR_FUEL_RATIO = 9;
+const MIXTURES = ["lambda", "commandedLambda"];
 
 /** Has the best columns read into their channels, and gives a note for each channel that an unknown unit cost. */
-const readInto = (columns, fuelType) => {
+const readInto = (columns) => {
   // A value that the car lacks can be logged as 0 throughout.
   const usable = columns.filter(({ hasFigure }) => hasFigure);
-  const chosen = chooseColumns(usable, fuelType);
-  for (const [into, { channel, rank }] of Object.entries(chosen)) {
+  const chosen = chooseColumns(usable);
+  for (const { channel, rank } of Object.values(chosen)) {
     // A repeated header can name the same value in another unit.
     for (const column of usable.filter((each) => each.channel === channel && each.rank === rank)) {
       if (column.error) throw column.error;
-      column.stored.into = into;
-      if (into === "lambda" && median(column.firstValues) > LEAST_AIR_FUEL_RATIO)
+      column.stored.into = channel;
+      if (MIXTURES.includes(channel) && median(column.firstValues) > LEAST_AIR_FUEL_RATIO)
         column.stored.divisor = FUEL_TYPES.petrol.airFuelRatio;
     }
   }
@@ -42,10 +43,7 @@ export const readAppCsv = async (text, format, start, options) => {
     options,
   );
   checkColumns(columns);
-  const notes = [
-    ...readInto(columns, options.fuelType),
-    ...(untimed ? [{ kind: "untimed", count: untimed }] : []),
-  ];
+  const notes = [...readInto(columns), ...(untimed ? [{ kind: "untimed", count: untimed }] : [])];
 
   const { namedMs, namedDayMs } = options;
   const times = table.times();

@@ -1,10 +1,8 @@
 import { KMH_PER_MS, SECONDS_PER_HOUR } from "../../constants/physics.js";
-import { FUEL_TYPES, countedDensityGPerL } from "../../constants/vehicles.js";
 import { KM_PER_MILE, LITRES_PER_GALLON, METRES_PER_FOOT } from "../../utils/units.js";
 import { plainName, quoted } from "./csvRows.js";
 
-// A format's `names` list, for each channel, what its app calls it, the best first. One entry is no channel:
-// `commandedLambda` stands in for lambda where it can.
+// A format's `names` list, for each channel, what its app calls it, the best first.
 
 const GRAMS_PER_POUND = 453.59237;
 
@@ -16,16 +14,16 @@ const LENGTH = { "|m|meters": same, "ft|feet": times(METRES_PER_FOOT) };
 const ANGLE = { "|deg": same };
 const TEMPERATURE = { "c|deg c": same, "f|deg f": (fahrenheit) => ((fahrenheit - 32) * 5) / 9 };
 const RATIO = { "|lambda|λ": same };
-const byWeight = (gramsPerHour) => (value, fuel) => (value * gramsPerHour) / countedDensityGPerL(fuel);
 const FUEL_FLOW = {
   "l/h|l/hr|l/hour": same,
   "l/m|l/min": times(60),
   "cc/min": times(60 / 1000),
   "gal/h|gal/hr|gal/hour": times(LITRES_PER_GALLON),
   "gal/m|gal/min": times(LITRES_PER_GALLON * 60),
-  "kg/h|kg/hr|kg/hour": byWeight(1000),
-  "g/s|g/sec": byWeight(SECONDS_PER_HOUR),
 };
+const FUEL_WEIGHT = { "kg/h|kg/hr|kg/hour": same, "g/s|g/sec": times(SECONDS_PER_HOUR / 1000) };
+/** The channel that a name is read into when its unit is a weight. */
+const BY_WEIGHT = { fuelRateLh: "fuelRateKgH", otherAppFuelLh: "otherAppFuelKgH" };
 
 /** How a value in each unit becomes one in its channel's. */
 const UNITS = {
@@ -34,9 +32,10 @@ const UNITS = {
   ...{
     fuelRateLh: FUEL_FLOW,
     otherAppFuelLh: FUEL_FLOW,
-    engineLoadPct: { "": same },
-    ethanolPct: { "": same },
+    fuelRateKgH: FUEL_WEIGHT,
+    otherAppFuelKgH: FUEL_WEIGHT,
   },
+  ...{ engineLoadPct: { "": same }, ethanolPct: { "": same } },
   rpm: { "|rpm": same },
   voltageV: { "|v": same },
   mapKpa: { kpa: same, psi: times(6.894757), bar: times(100), "mb|mbar": times(0.1), inhg: times(3.386389) },
@@ -63,12 +62,16 @@ const withoutUnit = (label) =>
 /** Gives what tells of a label such as "Vehicle speed (mph)" its `{ channel, rank, convert }`, if it has any. */
 export const createLabelReader = ({ names, ownUnits }) => {
   const [withUnits, bare] = [new Map(), new Map()];
+  const addUnits = (name, channel, rank) => {
+    for (const [spellings, convert] of Object.entries({ ...UNITS[channel], ...ownUnits?.[channel] }))
+      for (const unit of spellings.split("|"))
+        withUnits.set(plainName(`${name} ${unit}`), { channel, rank, convert });
+  };
   for (const [channel, list] of Object.entries(names)) {
     for (const [rank, name] of list.entries()) {
       bare.set(plainName(name), { channel, rank, convert: null });
-      for (const [spellings, convert] of Object.entries({ ...UNITS[channel], ...ownUnits?.[channel] }))
-        for (const unit of spellings.split("|"))
-          withUnits.set(plainName(`${name} ${unit}`), { channel, rank, convert });
+      addUnits(name, channel, rank);
+      if (channel in BY_WEIGHT) addUnits(name, BY_WEIGHT[channel], rank);
     }
   }
   return (label) =>
@@ -109,12 +112,9 @@ export const checkColumns = (columns) => {
 };
 
 /** The one column to read for each channel, from those that hold values. */
-export const chooseColumns = (columns, fuelType) => {
+export const chooseColumns = (columns) => {
   const best = {};
   for (const column of columns)
     if (!(best[column.channel]?.rank <= column.rank)) best[column.channel] = column;
-  const { commandedLambda, ...chosen } = best;
-  // As with an adapter: a diesel's commanded lambda says nothing about the air that it has to spare.
-  if (commandedLambda && FUEL_TYPES[fuelType].family !== "diesel") chosen.lambda = commandedLambda;
-  return chosen;
+  return best;
 };

@@ -90,12 +90,12 @@ const recognise = (text) => {
  * @param {{ name: string, size: number, readBytes: Function }} file
  * @returns {Promise<import("../shapes/driveLog.js").DriveLog>}
  */
-export const readLog = async (file, { fuelType, onProgress = () => {} }) => {
+export const readLog = async (file, { onProgress = () => {} } = {}) => {
   const text = await readText(file, () => onProgress(0));
   const { app, isOwn = false, read } = recognise(text);
   const named = { namedMs: wallTimeInName(file.name), namedDayMs: dayInName(file.name) };
   try {
-    return { isOwn, ...(await read(text, { ...named, fuelType, onProgress })) };
+    return { isOwn, ...(await read(text, { ...named, onProgress })) };
   } catch (error) {
     throw errorOfKind("badLog", app ? `Read as ${app}. ${error.message}` : error.message);
   }

@@ -38,7 +38,7 @@ describe.each(Object.entries(LOOK_ALIKES))("%s", (format, write) => {
           const isThen = (row) => earlyByMs(row) >= 0 && earlyByMs(row) <= 500;
           const found = Object.assign({}, ...drives[0].filter(isThen));
           for (const channel of format === "gpx" ? ["lat", "lon", "altM"] : Object.keys(values))
-            expect(found[channel]).toBeCloseTo(values[channel], 4);
+            expect(found[channel === "lambda" ? "commandedLambda" : channel]).toBeCloseTo(values[channel], 4);
           expect(found.fuelRateLh).toBeUndefined();
         }
       }),
@@ -109,10 +109,7 @@ describe("columns", () => {
       '"9.2";"Calculated instant fuel rate";"9";"L/h"',
       '"9.2";"Engine fuel rate";"4.16";"kg/hour"',
     );
-    expect(await lastRow(text, { fuelType: "diesel" })).toMatchObject({
-      fuelRateLh: expect.closeTo(5),
-      otherAppFuelLh: 9,
-    });
+    expect(await lastRow(text)).toMatchObject({ fuelRateKgH: 4.16, otherAppFuelLh: 9 });
   });
 
   it("takes a cfm for Torque's only in Torque's file", async () => {
@@ -138,13 +135,12 @@ describe("columns", () => {
     });
   });
 
-  it("takes no commanded mixture for a diesel's", async () => {
+  it("keeps the commanded mixture apart from the measured one", async () => {
     const text = torque(
       "Commanded Equivalence Ratio(lambda),O2 Sensor1 Wide Range Equivalence Ratio(λ)",
       `${AT},1,1.8`,
     );
-    expect((await lastRow(text, { fuelType: "diesel" })).lambda).toBe(1.8);
-    expect((await lastRow(text)).lambda).toBe(1);
+    expect(await lastRow(text)).toMatchObject({ commandedLambda: 1, lambda: 1.8 });
   });
 
   it("takes OBD Fusion's first zeros for no reading, but not a later one", async () => {

@@ -1,6 +1,6 @@
 import { explainError } from "../../utils/errors.js";
 import { readLog } from "../driveFiles/readLog.js";
-import { asItIsNow, recordingsIn, storeRecordings } from "./importLog.js";
+import { recordingsIn, storeRecordings } from "./importLog.js";
 
 /** How much of a file's progress is its reading. */
 const READING_SHARE = 0.5;
@@ -20,26 +20,22 @@ export const newResult = (name) => ({
 
 const hasFound = ({ tripIds, extended, alreadyHere }) => tripIds.length + extended + alreadyHere > 0;
 
-/** A file's values are read by the vehicle's fuel, so the file is read again if the vehicle is corrected meanwhile. */
 const importFile = async (storage, { name, savedMs, open }, result, { report, autoEndMin, ...options }) => {
   const whileReading = (share) => report(share * READING_SHARE);
   const pause = (share) => report(READING_SHARE + share * (1 - READING_SHARE));
-  for (let from = 0; from !== null;) {
-    const vehicle = await asItIsNow(storage, options.vehicle);
-    const read = async (file) => {
-      const log = await readLog({ ...file, name }, { fuelType: vehicle.fuelType, onProgress: whileReading });
-      return {
-        log,
-        recordings: await recordingsIn(log, { savedMs, autoEndMin, pause: () => whileReading(1) }),
-      };
+  const read = async (file) => {
+    const log = await readLog({ ...file, name }, { onProgress: whileReading });
+    return {
+      log,
+      recordings: await recordingsIn(log, { savedMs, autoEndMin, pause: () => whileReading(1) }),
     };
-    const { problem, ...found } = await open(read).catch((error) => ({ problem: explainError(error) }));
-    // If the reading was stopped, this throws again, and the file is not blamed.
-    await whileReading(1);
-    if (problem) return void (result.problem = problem);
-    if (!from) result.notes = found.log.notes;
-    from = await storeRecordings(storage, { ...found, result, from }, { ...options, vehicle, pause });
-  }
+  };
+  const { problem, ...found } = await open(read).catch((error) => ({ problem: explainError(error) }));
+  // If the reading was stopped, this throws again, and the file is not blamed.
+  await whileReading(1);
+  if (problem) return void (result.problem = problem);
+  result.notes = found.log.notes;
+  await storeRecordings(storage, { ...found, result }, { ...options, pause });
 };
 
 /**

@@ -6,6 +6,7 @@ import { writeDriveCsv } from "../driveFiles/driveCsv.js";
 import { playDrive } from "../simulation/playDrive.js";
 import { simulateDrive } from "../simulation/simulateDrive.js";
 import { tripToCsv } from "../storage/transfer/tripCsv.js";
+import { refreshReports } from "../trips/refresh.js";
 import { importSummary } from "../wording/imports.js";
 import { importFiles } from "./importFiles.js";
 
@@ -203,14 +204,15 @@ describe("a vehicle that is changed at any step of an import", () => {
     }
   }
 
-  it("gives each later trip the fuel of the corrected vehicle", async () => {
+  it("gives each trip the fuel of the corrected vehicle", async () => {
     const dieselL = sum(short, ({ mafGs }) => mafGs / 4) / 0.832 / 3600;
     const correct = () => storage.vehicles.update(vehicle.id, { fuelType: "diesel" });
     const counts = new Set();
     for await (const { outcome, before } of changedAtEachStep(correct)) {
       counts.add(before);
       expect(outcome).toMatchObject([{ tripIds: { length: 2 }, alreadyHere: 0 }]);
-      for (const trip of (await trips()).slice(before))
+      if (before) await refreshReports(storage);
+      for (const trip of await trips())
         expect(trip).toMatchObject({ fuelType: "diesel", fuelUsedL: expect.closeTo(dieselL, 2), sums: {} });
     }
     expect([...counts]).toEqual([0, 1]);

@@ -70,8 +70,13 @@ export const recordingsIn = async (log, { savedMs, autoEndMin, pause }) => {
   return recordings;
 };
 
-/** A vehicle that was deleted is noticed when its trip is stored. */
-export const asItIsNow = async (storage, vehicle) => (await storage.vehicles.get(vehicle.id)) ?? vehicle;
+/** Gives `{ analysis, vehicle }`, anew if the vehicle was corrected meanwhile. A deleted one is noticed on storing. */
+const analyseFor = async (storage, vehicle, packed, pause) => {
+  const analysis = await analysePacked({ packed, vehicle }, pause);
+  const now = (await storage.vehicles.get(vehicle.id)) ?? vehicle;
+  const isCorrected = CAR_DETAILS.some((name) => now[name] !== vehicle[name]);
+  return isCorrected ? analyseFor(storage, now, packed, pause) : { analysis, vehicle };
+};
 
 const count = (result, { outcome, tripId, addedKm, route }, isDated) => {
   if (route === "restored") result.routesRestored++;
@@ -84,33 +89,27 @@ const count = (result, { outcome, tripId, addedKm, route }, isDated) => {
 };
 
 /**
- * Takes in each of a log's `recordings` that is a trip, from the one at `from` on, unannounced, and counts it in `result`
+ * Takes in each of a log's `recordings` that is a trip, unannounced, and counts it in `result`
  * at once. `keepsRoute(startedAt)` says whether its positions may be stored. `pause(share)` is awaited between steps.
- *
- * The log was read for `vehicle`. If that has been corrected, it stops and gives the place to go on from. Else null.
  *
  * @param {import("../shapes/driveLog.js").FileResult} result
  */
 export const storeRecordings = async (
   storage,
-  { log, recordings, result, from = 0 },
-  { vehicle, keepsRoute, pause },
+  { log, recordings, result },
+  { vehicle: chosen, keepsRoute, pause },
 ) => {
   // The app names its own CSV by the trip's start, which comes after the wait that is trimmed off.
   let shiftMs = log.isOwn && log.originMs !== null ? null : 0;
   for (const [i, { packed, isDated, endedBy, hasMoved, ...recording }] of recordings.entries()) {
     const wait = () => pause?.(i / recordings.length);
     await wait();
-    const analysis = await analysePacked({ packed, vehicle }, wait);
-    if (analysis) shiftMs ??= log.originMs - (recording.originMs + analysis.startT * 1000);
-    if (i < from) continue;
+    const { analysis, vehicle } = await analyseFor(storage, chosen, packed, wait);
     if (!analysis) {
       if (hasMoved) result.tooShort++;
       continue;
     }
-    const now = await asItIsNow(storage, vehicle);
-    if (CAR_DETAILS.some((name) => now[name] !== vehicle[name])) return i;
-
+    shiftMs ??= log.originMs - (recording.originMs + analysis.startT * 1000);
     const originMs = recording.originMs + shiftMs;
     const startedAt = originMs + analysis.startT * 1000;
     const utcOffsetMin = isDated ? log.zones.find(({ untilMs }) => untilMs >= startedAt)?.utcOffsetMin : null;
@@ -119,5 +118,4 @@ export const storeRecordings = async (
     const drive = { facts, packed, analysis, hasExactDate: isDated && !log.isOwn };
     count(result, await storage.imports.addDrive(drive, { keepsRoute, pause: wait }), isDated);
   }
-  return null;
 };

@@ -49,6 +49,10 @@ export const CHANNELS = {
 
   /** The rate that another app worked out and wrote into its log. */
   otherAppFuelLh: channel("engine", "L/h", 0, 200, 100, "other_app_fuel_lh"),
+  /** A log's values as it gave them, which the analysis reads by the vehicle's fuel into the channels above. */
+  fuelRateKgH: channel("engine", "kg/h", 0, 160, 1000, "fuel_rate_kgh"),
+  otherAppFuelKgH: channel("engine", "kg/h", 0, 160, 1000, "other_app_fuel_kgh"),
+  commandedLambda: channel("engine", "ratio", 0.01, 100, 1000, "commanded_lambda"),
 };
 
 /**
@@ -62,9 +66,20 @@ export const CHANNEL_NAMES = Object.keys(CHANNELS);
 
 export const channelsOf = (...kinds) => CHANNEL_NAMES.filter((name) => kinds.includes(CHANNELS[name].kind));
 
+const READ_BY_FUEL = ["fuelRateKgH", "otherAppFuelKgH", "commandedLambda"];
+
+/** The engine's channels that are left once a recording has been read by its vehicle's fuel. */
+export const ENGINE_SERIES = channelsOf("engine").filter((name) => !READ_BY_FUEL.includes(name));
+
+/** Air or fuel that flows. */
+export const FLOW_CHANNELS = ["mafGs", "fuelRateLh", "fuelRateKgH", "otherAppFuelLh", "otherAppFuelKgH"];
+
+/** What only another app's log can give. */
+export const IMPORTED_CHANNELS = ["otherAppFuelLh", ...READ_BY_FUEL];
+
 /** What the phone and the adapter can give. */
 export const RECORDED_CHANNELS = channelsOf("position", "fix", "engine").filter(
-  (name) => name !== "otherAppFuelLh",
+  (name) => !IMPORTED_CHANNELS.includes(name),
 );
 
 /** The adapter measures the voltage itself, also with the ignition off, so a voltage is no sign that the car answers. */

@@ -1,6 +1,7 @@
-import { ANSWER_CHANNELS, channelsOf } from "../../shapes/channels.js";
+import { ANSWER_CHANNELS, ENGINE_SERIES } from "../../shapes/channels.js";
 import { MAX_BRIDGE_S } from "../motion.js";
 import { bridge, hasReadings, perSecond, unknowns } from "../series.js";
+import { readByFuel } from "./byFuel.js";
 import { findFrozen } from "./frozen.js";
 import { isLogsOwnStep } from "./longSteps.js";
 import { dropSpikes } from "./spikes.js";
@@ -101,7 +102,7 @@ const readChannel = (samples, name, holeS) => {
 /** The channels of `readEngine`, at once, for the few minutes that the driving screen goes by. */
 export const readChannels = (samples, vehicle) => {
   const engine = {};
-  for (const name of channelsOf("engine"))
+  for (const name of ENGINE_SERIES)
     engine[name] = hasReadings(samples[name])
       ? readChannel(samples, name, MAX_BRIDGE_S)
       : unknowns(lengthOf(samples));
@@ -113,10 +114,11 @@ export const readChannels = (samples, vehicle) => {
  * Every engine channel as one value a second, and 1 in `answered` for the seconds in which the car was answering.
  * `phoneKmh`, the phone's own speed in each second, gives away readings that were frozen. Those count as silence.
  */
-export const readEngine = async (samples, vehicle, { phoneKmh = [], pause } = {}) => {
+export const readEngine = async (stored, vehicle, { phoneKmh = [], pause } = {}) => {
+  const samples = readByFuel(stored, vehicle);
   const length = lengthOf(samples);
-  const heard = channelsOf("engine").filter((name) => hasReadings(samples[name]));
-  const engine = Object.fromEntries(channelsOf("engine").map((name) => [name, unknowns(length)]));
+  const heard = ENGINE_SERIES.filter((name) => hasReadings(samples[name]));
+  const engine = Object.fromEntries(ENGINE_SERIES.map((name) => [name, unknowns(length)]));
   engine.answered = new Uint8Array(length);
   if (!heard.length) return engine;
 
