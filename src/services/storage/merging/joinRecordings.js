@@ -1,9 +1,14 @@
 import { bisector, groups, mean, sort, sum } from "d3-array";
-import { FUEL_SOURCES } from "../../analysis/fuelRate.js";
 import { DRIVING_KMH, KMH_PER_MS, MAX_BRIDGE_S } from "../../analysis/motion.js";
 import { hasReadings, unknowns } from "../../analysis/series.js";
 import { withoutPositions } from "../../analysis/withoutPositions.js";
-import { ANSWER_CHANNELS, CHANNEL_NAMES, channelsOf, toColumns } from "../../shapes/channels.js";
+import {
+  ANSWER_CHANNELS,
+  CHANNEL_NAMES,
+  FLOW_CHANNELS,
+  channelsOf,
+  toColumns,
+} from "../../shapes/channels.js";
 
 // A join only adds: what is stored stays, and the arriving recording fills its long silences and goes on beyond its
 // ends. The phone's readings and each of the car's are filled apart, so a track from one can stand beside the other's fuel.
@@ -11,7 +16,7 @@ import { ANSWER_CHANNELS, CHANNEL_NAMES, channelsOf, toColumns } from "../../sha
 const hasAny = (names) => (row) => names.some((name) => row[name] !== undefined);
 const hasPlace = hasAny(["lat"]);
 const hasPlaceOrSpeed = hasAny(["lat", "gpsSpeedKmh", "trackKmh"]);
-const CAR_SIGNS = [hasAny(ANSWER_CHANNELS), hasAny(FUEL_SOURCES.map(({ channel }) => channel))];
+const CAR_SIGNS = [hasAny(ANSWER_CHANNELS), hasAny([...FLOW_CHANNELS, "mapKpa"])];
 const PHONE_CHANNELS = channelsOf("position", "fix", "track");
 
 const placeOf = bisector((row) => row.t).left;
