@@ -160,7 +160,9 @@ describe("a join takes nothing away", () => {
       db.execAsync(`CREATE TEMP TRIGGER full BEFORE INSERT ON reports WHEN new.trip = 2
         BEGIN SELECT raise(ABORT, 'database or disk is full'); END`),
     );
-    await expect(takeLog(phone, logOf("gpx", [0, 800]))).rejects.toThrow();
+    await expect(takeLog(phone, logOf("gpx", [0, 800]))).rejects.toMatchObject({
+      code: "SQLITE_CONSTRAINT_TRIGGER",
+    });
     expect([await listed(phone.storage), await read()]).toEqual(before);
   });
 
