@@ -8,17 +8,16 @@ const RECONNECT_S = 45;
 
 const countFrom = (leastKmh, speedKmh) => speedKmh.filter((kmh) => kmh >= leastKmh).length;
 
-/** It fell silent as it stood, and answered again as it drove on. */
+/** It fell silent as it stood, and answered again as it drove on. Meanwhile the phone may have been walked about. */
 const wasSwitchedOff = ({ from, to }, speedKmh) => {
   const silentKmh = speedKmh.slice(from, to);
   const stoodAt = silentKmh.findIndex((kmh) => kmh !== null && kmh < STANDING_KMH);
-  const movedS = countFrom(STANDING_KMH, silentKmh);
   return (
     to < speedKmh.length &&
     stoodAt >= 0 &&
     stoodAt < OUT_OF_STEP_S &&
-    movedS <= RECONNECT_S &&
-    to - from - movedS > MAX_BRIDGE_S
+    countFrom(DRIVING_KMH, silentKmh) <= RECONNECT_S &&
+    to - from - countFrom(STANDING_KMH, silentKmh) > MAX_BRIDGE_S
   );
 };
 

@@ -45,6 +45,12 @@ test.each([
   expect(await silentBetween(fromT, toT)).toMatchObject({ mixed: true, offS: 0, drivingScore: 80 }),
 );
 
+test("a fuel stop costs no points, though the phone is walked to the till and back", async () => {
+  const walk = [...steady(4, 40), ...steady(0, 100), ...steady(4, 40)];
+  const trip = await silentBetween(STOPS_AT, DRIVES_ON_AT, [...steady(0, 180), ...walk, ...steady(0, 180)]);
+  expect(trip).toMatchObject({ mixed: false, drivingScore: 100, offS: STAND_S - 80 });
+});
+
 test("a silent car that creeps along a queue has its engine on", async () => {
   const queue = Array(9)
     .fill([...steady(0, 29), ...hop(14, 0)])
