@@ -10,6 +10,7 @@ const OPENING_LENGTH = 30;
 const QUOTED_LENGTH = 40;
 const MAX_MAGNITUDE = { lat: CHANNELS.lat.max, lon: CHANNELS.lon.max };
 const MAX_OTHER_MAGNITUDE = CHANNELS.acrossM.max;
+const NUMBER = /[+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?/gi;
 
 /** A spreadsheet's #DIV/0! or #N/A is a broken cell, not a comment. */
 export const COMMENT = /^\s*(#(?![A-Z/0]+[!?]?\s*$)|```)/;
@@ -95,11 +96,20 @@ const withoutInnerCuts = (text, { index, opening }) => {
 const parse = (text, delimiter, { toTheEnd }) =>
   new Papa.Parser({ delimiter, newline: "\n" }).parse(text, 0, !toTheEnd);
 
-/** The whole cells of a line that has no end. Only a closing quotation mark shows that its last cell is one. */
-const unendedRow = (rest, delimiter, line) => {
+/** A row's width, and its last cell with 0 for each number. */
+const formOf = (cells) => `${cells.length} ${cells[cells.length - 1].trim().replace(NUMBER, "0")}`;
+
+/**
+ * A line that has no end is whole if it is like one of the rows `above` it, or as wide and ends in a number. Of any other,
+ * only a closing quotation mark shows that its last cell is whole.
+ */
+const unendedRow = (rest, delimiter, above) => {
   const { data, errors } = parse(rest, delimiter, { toTheEnd: true });
-  const cells = rest.endsWith('"') && !errors.length ? data[0] : data[0].slice(0, -1);
-  return { cells, line, isUnended: true };
+  const [cells] = data;
+  const form = formOf(cells);
+  const isLike = (other) => form === formOf(other) || form === `${other.length} 0`;
+  if (!errors.length && above.some(isLike)) return { cells };
+  return { cells: rest.endsWith('"') && !errors.length ? cells : cells.slice(0, -1), isUnended: true };
 };
 
 /**
@@ -111,6 +121,7 @@ export function* rowBatches(source, start, { mayBeCut = false } = {}) {
   const { index, delimiter } = start;
   const text = mayBeCut ? withoutInnerCuts(source, start) : source;
   let line = 1 + countLineEnds(text.slice(0, index));
+  let above = [];
   for (let from = index; from < text.length;) {
     const batch = text.slice(from, from + BATCH_LENGTH);
     const isLast = from + batch.length === text.length;
@@ -126,9 +137,10 @@ export function* rowBatches(source, start, { mayBeCut = false } = {}) {
       if (cells[0].trim() || cells.some(isFilled)) rows.push({ cells, line });
       line += hasTallRows ? 1 + countLineEnds(cells.join("")) : 1;
     }
+    if (data.length) above = data;
     const rest = isLast ? batch.slice(length) : "";
     if (rest && !rest.trimEnd().includes("\n")) {
-      const row = unendedRow(rest, delimiter, line);
+      const row = { ...unendedRow(rest, delimiter, above), line };
       if (row.cells.some(isFilled)) rows.push(row);
       length = batch.length;
     }

@@ -1,7 +1,9 @@
 import * as fc from "fast-check";
 import { LOOK_ALIKES } from "../../../scripts/lib/lookAlikeLogs.js";
+import { change, drive, figuresOf, steady, withEngine } from "../../../test/drives.js";
 import { read } from "../../../test/readLogs.js";
 import { writeDriveCsv } from "./driveCsv.js";
+import { toSeconds } from "./toSeconds.js";
 
 const WALL_MS = Date.UTC(2021, 5, 1, 8);
 const LINE_END = 10;
@@ -43,7 +45,7 @@ const valuesIn = async (bytes, name) => {
   return { values, notes, originMs };
 };
 
-/** All of the whole lines is read, and nothing that the whole file does not say. */
+/** All of the whole lines is read, and nothing that the whole file does not say, but for a line's last number. */
 const expectDriveUpTo = async ({ name, text }, cutsOf) => {
   const bytes = new TextEncoder().encode(text);
   const whole = await valuesIn(bytes, name);
@@ -52,7 +54,8 @@ const expectDriveUpTo = async ({ name, text }, cutsOf) => {
     const wholeLines = await valuesIn(bytes.subarray(0, bytes.lastIndexOf(LINE_END, length - 1) + 1), name);
     const { values, ...rest } = await valuesIn(bytes.subarray(0, length), name);
     expect(values.slice(0, wholeLines.values.length)).toEqual(wholeLines.values);
-    expect(values.filter((value) => !whole.values.includes(value))).toEqual([]);
+    const unsaid = values.filter((value) => !whole.values.includes(value));
+    expect(unsaid.length).toBeLessThanOrEqual(/\d\s+$/.test(text) ? 1 : 0);
     expect(rest).toEqual({ notes: [], originMs: whole.originMs });
   }
 };
@@ -68,7 +71,16 @@ describe.each(Object.entries(WRITERS))("a log of the form %s", (_format, write) 
       { seed: 1, numRuns: 10 },
     ));
 
-  it("believes nothing that is half written in its last line", () =>
+  it("reads the same without its last line end", () =>
+    fc.assert(
+      fc.asyncProperty(anyRows, async (rows) => {
+        const { name, text } = write(rows, WALL_MS);
+        expect(await read(text.trimEnd(), { name })).toEqual(await read(text, { name }));
+      }),
+      { seed: 1, numRuns: 5 },
+    ));
+
+  it("believes no other cell that is half written in its last line", () =>
     expectDriveUpTo(write(fc.sample(anyRows, { seed: 2, numRuns: 1 })[0], WALL_MS), (from, to) =>
       Array.from({ length: Math.min(70, to - from) }, (_, i) => to - i),
     ));
@@ -93,10 +105,30 @@ it.each(["torque", "carScannerLong", "carScannerWide", "obdFusionStamps"])(
 
 it.each([
   ["its unit", "SECONDS;PID;VALUE;UNITS\n1;Vehicle speed;50;km/h\n2;Altitude (GPS);300;fe"],
-  ["half its position", "Time (sec),Vehicle speed (km/h),Latitude,Longitude\n1,50,,\n2,,51.5,7"],
+  ["half its position", "Time (sec),Latitude,Longitude,Vehicle speed (km/h)\n1,,,50\n2,51.5,7"],
 ])("leaves out a last row that has lost %s", async (_name, text) =>
   expect((await read(text)).drives).toEqual([[{ tS: 0, wheelSpeedKmh: 50 }]]),
 );
+
+describe.each([
+  ["a longitude", "t_s,lat,lon", ["lat", "lon"]],
+  ["a speed", "t_s,gps_speed_kmh", ["gpsSpeedKmh"]],
+  ["a wheel speed", "t_s,maf_gs,obd_speed_kmh", ["mafGs", "wheelSpeedKmh"]],
+])("%s that ends the file and has lost digits", (_name, header, fields) => {
+  const lines = drive([...change(0, 105, 40), ...steady(105, 60)], withEngine({ mafGs: 15 })).map((row) =>
+    [row.t, ...fields.map((field) => row[field].toFixed(6))].join(),
+  );
+  const text = [header, ...lines].join("\n");
+  const tripOf = async (content) => figuresOf(toSeconds((await read(content)).drives[0]));
+
+  it.each([3, 5, 7, 8])("moves no figure, cut by %d", async (cut) => {
+    const { distanceKm, drivingScore } = await tripOf(text);
+    expect(await tripOf(text.slice(0, -cut))).toMatchObject({
+      distanceKm: expect.closeTo(distanceKm, 1),
+      drivingScore,
+    });
+  });
+});
 
 it("reads a log that ends inside a character", async () => {
   const text =
