@@ -10,18 +10,20 @@ const FIRST_VALUES = 1000;
 const MOST_UNTIMED_AHEAD = 20_000;
 
 /**
- * Another app's CSV as `{ table, columns, midnightMs, zoneAt, marks, untimed }`. The table has every value that
+ * Another app's CSV as `{ table, columns, midnightMs, zoneAt, marks, notes }`. The table has every value that
  * a channel could be read from, in the channel's unit, at the seconds that the file's clock showed. These count from
- * the wall time `midnightMs`, or that is null. `untimed` rows had no time.
+ * the wall time `midnightMs`, or that is null.
  *
  * @param {import("./formats.js").Format} format
  */
-export const readAppCells = async (text, format, start, { namedMs, onProgress }) => {
-  const clock = format.createClock({ namedMs, text, preamble: text.slice(0, start.index) });
+export const readAppCells = async (text, format, start, { onProgress, ...named }) => {
+  const notes = [];
+  const onNote = (note) => (notes[0] ??= note);
+  const clock = format.createClock({ ...named, onNote, text, preamble: text.slice(0, start.index) });
   const [table, zoneAt, marks] = [createRowTable(), [], new Map()];
   const columns = createColumns(format, table);
   const readings = createReadings(columns, () =>
-    marks.set(table.rowCount(), marks.get(table.rowCount()) ?? "nextName"),
+    marks.set(table.rowCount(), marks.get(table.rowCount()) ?? "sorted"),
   );
   let [header, decimalMark, midnightMs, firstUntimed] = [null, null, null, null];
   let [untimed, second] = [0, 0];
@@ -94,5 +96,6 @@ export const readAppCells = async (text, format, start, { namedMs, onProgress })
       `${quoted(firstUntimed.cell)} is no date and time that this app can read`,
     );
   if (!table.rowCount()) throw new Error("No rows follow the header.");
-  return { table, columns: columns.list(), midnightMs, zoneAt, marks, untimed };
+  if (untimed) notes.push({ kind: "untimed", count: untimed });
+  return { table, columns: columns.list(), midnightMs, zoneAt, marks, notes };
 };

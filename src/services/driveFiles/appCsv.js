@@ -36,14 +36,14 @@ const readInto = (columns) => {
  */
 export const readAppCsv = async (text, format, start, options) => {
   checkLines(text);
-  const { table, columns, midnightMs, zoneAt, marks, untimed } = await readAppCells(
+  const { table, columns, midnightMs, zoneAt, marks, notes } = await readAppCells(
     text,
     format,
     start,
     options,
   );
   checkColumns(columns);
-  const notes = [...readInto(columns), ...(untimed ? [{ kind: "untimed", count: untimed }] : [])];
+  notes.unshift(...readInto(columns));
 
   const { namedMs, namedDayMs } = options;
   const times = table.times();

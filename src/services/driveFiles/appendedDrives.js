@@ -6,7 +6,7 @@ const FEWEST_SECONDS = 30;
 const runEnds = (times, marks) => {
   const ends = [];
   for (let at = 1; at < times.length; at++)
-    if (times[at] < times[at - 1] - JITTER_S && marks.get(at) !== "nextName") ends.push(at);
+    if (times[at] < times[at - 1] - JITTER_S && marks.get(at) !== "sorted") ends.push(at);
   return [...ends, times.length];
 };
 

@@ -3,8 +3,8 @@ import { JITTER_S } from "./appendedDrives.js";
 import { phoneOffsetAt, phoneOffsetFor } from "./stamps.js";
 
 /**
- * @typedef {Map<number, "header" | "nextName">} Marks The rows that follow a repeated header, and those at which a
- *   file that is sorted by its readings' names begins the same drive again.
+ * @typedef {Map<number, "header" | "sorted">} Marks The rows that follow a repeated header, and those at which a
+ *   file that is sorted goes back to an earlier part of the same drive.
  */
 
 /** A clock that moves on by no more than this was not set meanwhile. */
@@ -45,10 +45,19 @@ const namedZones = (runs, zoneAt) => {
   return zones;
 };
 
-/** The whole days to add to a time of day. It goes on from the reading `before`, or at a "nextName" lies near it. */
+/** The whole days to add to a time of day. It goes on from the reading `before`, or at a "sorted" lies near it. */
 const carriedAt = (clockS, before, mark) => {
   const nearestS = Math.round((before.clockS - clockS) / secondsInDay) * secondsInDay;
-  return mark === "nextName" ? nearestS : Math.max(nearestS, before.carriedS);
+  return mark === "sorted" ? nearestS : Math.max(nearestS, before.carriedS);
+};
+
+/** A sort by the time of day puts the rows after midnight first. Marks the place where those before it follow. */
+const markSortedMidnights = (times, runs, marks) => {
+  for (let i = 1; i < runs.length; i++) {
+    const { from, to } = runs[i];
+    const leadsBack = isSteady(times[runs[i - 1].from] + secondsInDay - times[to - 1]);
+    if (leadsBack && !marks.has(from)) marks.set(from, "sorted");
+  }
 };
 
 /**
@@ -63,6 +72,7 @@ const carriedAt = (clockS, before, mark) => {
  */
 export const placeInTime = (times, { baseMs, zoneAt, wraps, marks }) => {
   const runs = steadyRuns(times, marks);
+  if (wraps) markSortedMidnights(times, runs, marks);
   const named = namedZones(runs, zoneAt);
   const zones = [];
   const momentOf = ({ clockS, offsetMin }) => baseMs + (clockS - offsetMin * 60) * 1000;
@@ -74,14 +84,14 @@ export const placeInTime = (times, { baseMs, zoneAt, wraps, marks }) => {
     if (before && isSteady(clockS - before.clockS)) return before.offsetMin;
     // Once the file's clock has changed and the phone's has not, or the reverse, they stay that far apart.
     const apartMin = before ? before.offsetMin - phoneOffsetAt(momentOf(before)) : 0;
-    const notBeforeMs = before && mark !== "nextName" ? momentOf(before) - JITTER_S * 1000 : undefined;
+    const notBeforeMs = before && mark !== "sorted" ? momentOf(before) - JITTER_S * 1000 : undefined;
     return apartMin + phoneOffsetFor(baseMs + (clockS - apartMin * 60) * 1000, notBeforeMs);
   };
 
   let [first, last, originMs] = [null, null, null];
   for (const [i, { from, to }] of runs.entries()) {
     const mark = marks.get(from);
-    const before = mark === "nextName" ? first : last;
+    const before = mark === "sorted" ? first : last;
     const carriedS = wraps && before ? carriedAt(times[from], before, mark) : 0;
     const offsetMin = offsetAt(times[from] + carriedS, before, mark, i);
     const start = { clockS: times[from] + carriedS, carriedS, offsetMin };

@@ -88,8 +88,9 @@ it("counts the days of a log that has only the time of day", async () => {
 
 describe("a long log that is sorted by PID", () => {
   const pidOf = (line) => line.split(";")[1];
-  const sorted = (text, sign) => {
+  const sorted = (text, sign, isByClock) => {
     const [header, ...lines] = text.trim().split("\r\n");
+    if (isByClock) lines.sort((a, b) => a.split('"')[1] - b.split('"')[1]);
     return [header, ...lines.sort((a, b) => sign * pidOf(a).localeCompare(pidOf(b))), ""].join("\n");
   };
   // The height comes first in the alphabet, and is known only from the second minute.
@@ -118,6 +119,13 @@ describe("a long log that is sorted by PID", () => {
       ),
       { seed: 1, numRuns: 12 },
     ));
+
+  it.each([1, -1])("gives it too when each PID's rows are sorted by their time of day", async (sign) => {
+    const { name, text } = carScannerLong(rows, Date.UTC(2025, 5, 1, 23, 58, 20));
+    expect(bySecond(await read(sorted(text, sign, true), { name }))).toEqual(
+      bySecond(await read(text, { name })),
+    );
+  });
 
   it("is still two drives when another follows it, and so is an unsorted one with no header between", async () => {
     const { text } = carScannerLong(rows, Date.UTC(2025, 5, 1, 8));

@@ -17,12 +17,14 @@ import {
  * @property {Record<string, string[]>} names See columns.js.
  * @property {Record<string, object>} [ownUnits] For a channel, units that only this app means so.
  * @property {string[]} timeColumns Their plain names.
- * @property {(facts: { namedMs: number | null, text: string, preamble: string }) => Clock} createClock
+ * @property {(facts: ClockFacts) => Clock} createClock
  * @property {boolean} [hasTimeOfDay] Its seconds count from midnight.
  * @property {boolean} [isLong] A row is one reading, with its own name and unit.
  * @property {boolean} [mayWiden] Columns can be added with no new header.
  * @property {boolean} [startsAtZero] 0 stands for "not known yet".
  *
+ * @typedef {{ namedMs: number | null, namedDayMs: number | null, text: string, preamble: string,
+ *   onNote: (note: import("../shapes/driveLog.js").ImportNote) => void }} ClockFacts
  * @typedef {(time: string, otherTime: string, firstCell: string) => Stamp | null} Clock It is given the cells of the
  *   `timeColumns`, row by row.
  * @typedef {{ wallMs: number, utcOffsetMin?: number } | { seconds: number }} Stamp `seconds` count from anywhere.
@@ -112,9 +114,14 @@ const TORQUE = {
     ethanolPct: ["Ethanol Fuel %"],
   },
   // Device Time is finer, and runs on without a fix. GPS Time has the zone, and outlives a spreadsheet.
-  createClock: ({ text }) => {
+  createClock: ({ text, namedMs, namedDayMs, onNote }) => {
     // Some languages have only a number for a month.
-    const readDevice = createStampReader({ dayFirstMarks: ".-", monthBeside: gpsMonthsIn(text) });
+    const readDevice = createStampReader({
+      dayFirstMarks: ".-",
+      nearMs: namedMs ?? namedDayMs,
+      monthBeside: gpsMonthsIn(text),
+      onGuess: (word, months) => onNote({ kind: "openMonth", word, months }),
+    });
     const readGps = createJavaDateReader();
     return (deviceCell, gpsCell) => {
       const wallMs = readDevice(deviceCell);

@@ -1,4 +1,5 @@
 import { read } from "../../../test/readLogs.js";
+import { remarksOn } from "../wording/imports.js";
 
 const HEADER = "GPS Time,Device Time,Speed (OBD)(km/h)\n";
 const monthRead = async (date, more = "") => {
@@ -34,6 +35,31 @@ it.each([
 ])("tells Croatian from Polish by a GPS Time in %s", async (english, month) => {
   const later = `Fri ${english} 05 14:42:00 CST 2021,05-lis-2021 14:42:00.000,50\n`;
   expect(await monthRead("05-lis-2021", later)).toBe(month);
+});
+
+describe("a month that is Croatian or Polish, with no GPS Time", () => {
+  const readDates = async (dates, name) => {
+    const { originMs, drives, notes } = await read(HEADER + dates.map((date) => `-,${date},50\n`).join(""), {
+      name,
+    });
+    return { month: new Date(originMs).getMonth(), lastS: drives[0].at(-1).tS, notes };
+  };
+
+  it.each([
+    ["the file's name", ["05-lis-2021 14:41:15"], "2021-10-05.csv", 9, 0],
+    ["a day that only one of them has", ["31-lis-2021 14:41:15"], "log.csv", 9, 0],
+    ["the day before it", ["31-svi-2021 23:59:59", "01-lip-2021 00:00:01"], "log.csv", 4, 2],
+  ])("is settled by %s", async (_, dates, name, month, lastS) =>
+    expect(await readDates(dates, name)).toEqual({ month, lastS, notes: [] }),
+  );
+
+  it("is otherwise said to be a guess", async () => {
+    const { month, notes } = await readDates(["05-lis-2021 14:41:15", "09-lis-2021 14:41:15"]);
+    expect([month, ...remarksOn({ tripIds: ["a"], notes })]).toEqual([
+      10,
+      expect.stringContaining('The month "lis" was read as November, and can also mean October.'),
+    ]);
+  });
 });
 
 it("reads a date and time in the digits of another script", async () => {

@@ -20,29 +20,37 @@ const IN_NAME = /(\d{4})-?(\d\d)-?(\d\d)[ _T-](\d\d)[-.:_]?([0-5]\d)(?:[-.:_]?([
 const DAY_IN_NAME = /(\d{4})-(\d\d)-(\d\d)/;
 const YEARS = { first: 1990, last: 2100 };
 
-/** Three Croatian words mean the month after in Polish or Czech, which more people speak. */
-const monthOf = (word, monthBeside) => {
-  const months = monthsOf(word);
-  const beside = months.length > 1 && monthBeside?.(word);
-  return months.includes(beside) ? beside : Math.max(...months);
-};
-
 const midnightOf = (year, month, day) =>
   year >= YEARS.first && year <= YEARS.last && isExists(Number(year), month - 1, Number(day))
     ? Date.UTC(year, month - 1, day)
     : null;
 
+const isNear = (ms, otherMs) => Math.abs(ms - otherMs) < 2 * millisecondsInDay;
+
+/** Three Croatian words mean the month after in Polish or Czech, which more people speak. That is the guess. */
+const readWordDate = (year, word, day, { nearMs, beforeMs, monthBeside, onGuess }) => {
+  const dayIn = (month) => midnightOf(year, month, day);
+  const months = monthsOf(word).filter(dayIn);
+  if (months.length < 2) return months.length ? dayIn(months[0]) : null;
+  const beside = monthBeside?.(word);
+  const known = months.includes(beside)
+    ? beside
+    : months.find((month) => isNear(dayIn(month), beforeMs) || isNear(dayIn(month), nearMs));
+  if (!known) onGuess?.(word, months);
+  return dayIn(known ?? Math.max(...months));
+};
+
 /** Between numbers that could each be the month, points put the day first. Slashes and dashes leave it open. */
-const readDate = (text, { nearMs, order, dayFirstMarks = ".", monthBeside }) => {
+const readDate = (text, { order, dayFirstMarks = ".", ...hints }) => {
   const [, first, mark, middle, last] = DATE_PARTS.exec(text.trim()) ?? [];
   if (!first) return null;
   if (first.length === 4) return midnightOf(first, middle, last);
   const year = last.length === 2 ? `20${last}` : last;
-  if (/\D/.test(middle)) return midnightOf(year, monthOf(middle, monthBeside), first);
+  if (/\D/.test(middle)) return readWordDate(year, middle, first, hints);
   const [dayFirst, monthFirst] = [midnightOf(year, middle, first), midnightOf(year, first, middle)];
   if (dayFirstMarks.includes(mark) || !dayFirst || !monthFirst || dayFirst === monthFirst)
     return dayFirst ?? monthFirst;
-  const near = [monthFirst, dayFirst].find((ms) => Math.abs(ms - nearMs) < 2 * millisecondsInDay);
+  const near = [monthFirst, dayFirst].find((ms) => isNear(ms, hints.nearMs));
   return near ?? { dayFirst, monthFirst }[order] ?? null;
 };
 
@@ -61,7 +69,8 @@ export const readTimeOfDay = (cell) => {
 
 /**
  * Gives what reads a date and time as a wall time, or null. A date that is open to two readings is the one near
- * `nearMs`, else by `order`: "dayFirst" or "monthFirst". `monthBeside(word)` may tell what a month's name means.
+ * `nearMs`, else by `order`: "dayFirst" or "monthFirst". `monthBeside(word)` may tell what a month's name means, and
+ * `onGuess(word, months)` is told of one that nothing settles.
  */
 export const createStampReader = (hints = {}) => {
   let [dateText, midnightMs] = ["", null];
@@ -69,7 +78,8 @@ export const createStampReader = (hints = {}) => {
     const found = findTime(cell);
     if (!found) return null;
     const text = found.input.slice(0, found.index);
-    if (text !== dateText) [dateText, midnightMs] = [text, readDate(text, hints)];
+    if (text !== dateText)
+      [dateText, midnightMs] = [text, readDate(text, { ...hints, beforeMs: midnightMs })];
     const ms = msIntoDay(found);
     return midnightMs === null || ms === null ? null : midnightMs + ms;
   };

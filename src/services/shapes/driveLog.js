@@ -8,7 +8,7 @@
  * @property {ImportNote[]} notes
  *
  * @typedef {{ kind: "sparse" | "undated" } | { kind: "untimed", count: number }
- *   | { kind: "unknownUnit", label: string }} ImportNote
+ *   | { kind: "unknownUnit", label: string } | { kind: "openMonth", word: string, months: number[] }} ImportNote
  *
  * @typedef {object} FileResult What became of one file.
  * @property {string} name

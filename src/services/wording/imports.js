@@ -1,14 +1,20 @@
 import { groups, sum } from "d3-array";
+import { format as formatDate } from "date-fns/format";
 import { countOf } from "../../utils/format.js";
 
 const NAMED_FILES = 3;
 const COUNTS = ["extended", "alreadyHere", "routesRestored", "routesNotKept", "tooShort"];
+
+const monthName = (month) => formatDate(new Date(2000, month - 1), "MMMM");
 
 const NOTES = {
   sparse: () => "Its points lie far apart, so stops and the Driving Score are rough.",
   undated: () =>
     "The file gives no date for a drive, so one was made up. To set it, import the drive again from a " +
     "file of its own, named like 2026-01-31 08-15.csv.",
+  openMonth: ({ word, months }) =>
+    `The month "${word}" was read as ${monthName(Math.max(...months))}, and can also mean ${monthName(Math.min(...months))}. ` +
+    "To change it, delete the trip and import the file again, with its date in the name, like 2026-01-31.csv.",
   untimed: ({ count }) => `${countOf(count, "row")} without a time ${count === 1 ? "was" : "were"} left out.`,
   unknownUnit: ({ label }) => `${label} was left out, since this app does not know its unit.`,
 };
