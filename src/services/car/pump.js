@@ -1,5 +1,5 @@
 import { greatest, sum } from "d3-array";
-import { addTo, dot, quadratic } from "../../utils/matrix.js";
+import { addTo, quadratic } from "../../utils/matrix.js";
 import { RANGE_DEVIATIONS, litresOf } from "./estimate.js";
 import { readStops } from "./stops.js";
 import { modelTanks } from "./tankEvidence.js";
@@ -33,7 +33,7 @@ const chooseTanks = (tanks) => {
 const speaksFor = ({ shares }, source) => shares[source] >= SOURCE_SHARE;
 
 /** For each of the model's sources, `isSettled` if some tank is sound, and its `factor` and `spread` if they tell enough. */
-const correctSources = (model, evidence, { stands, chanceOf, spreadOf }) =>
+const correctSources = (model, evidence, { stands, chanceOf, meanOf, spreadOf }) =>
   model.sources.map((_, source) => {
     const speakers = evidence.flatMap((piece, i) => (speaksFor(piece, source) ? i : []));
     const believed = speakers.filter((i) => stands.isSound[i]);
@@ -45,7 +45,7 @@ const correctSources = (model, evidence, { stands, chanceOf, spreadOf }) =>
     const own = model.loadsOf(none.map((_, i) => Number(i === source)));
     return {
       isSettled: true,
-      factor: Math.exp(dot(own, stands.mean)),
+      factor: Math.exp(meanOf(own, believed)),
       spread: spreadOf(own, RANGE_DEVIATIONS),
     };
   });

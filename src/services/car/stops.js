@@ -10,7 +10,6 @@ import { SAME_PLACE_KM, checkOdometer } from "./odometer.js";
  * @property {boolean} full
  * @property {boolean} confirmed
  * @property {number | null} odometerKm Null too if it does not fit the others.
- * @property {boolean} [mayBeMisdated] Its reading would fit at another date.
  * @property {number} odometer Readings can be subtracted where this is the same.
  * @property {number} missed How many stops so far follow a fill-up that was missed.
  * @property {import("../shapes/car.js").Driving} leg What was recorded since the stop before.

@@ -34,13 +34,13 @@ const FORGOTTEN = [
   { chance: 0.05, shift: -Math.LN2, spread: 0.2 },
   { chance: 0.04, shift: -0.3, spread: 0.18 },
 ];
-/** Where a reading is lacking, nothing shows forgotten trips, or a fill-up whose date put it in the wrong tank. */
+/** Where a reading is lacking, nothing shows forgotten trips. */
 const SURPLUS = { chance: 0.3, shift: 0.45, spread: 0.35 };
 /** A reading that is too high shows as unrecorded driving that burnt nothing. */
 const highReading = (unrecorded) => ({ chance: 0.03, shift: Math.log(1 - unrecorded), spread: 0 });
 
-const mistakesIn = ({ km, mayHoldMisdated, isConfirmed }, unrecorded) => {
-  if (km === null || mayHoldMisdated) return [...FORGOTTEN, SURPLUS];
+const mistakesIn = ({ km, isConfirmed }, unrecorded) => {
+  if (km === null) return [...FORGOTTEN, SURPLUS];
   return isConfirmed ? [] : [...FORGOTTEN, highReading(unrecorded)];
 };
 

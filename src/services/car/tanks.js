@@ -48,7 +48,6 @@ const measure = ([first, ...rest], tankL) => {
     km: isRead ? last.odometerKm - first.odometerKm : null,
     litres: sum(rest, ({ litres }) => litres),
     levelL: Math.SQRT2 * (last.full ? LEVEL.fullL : LEVEL.partial * tankL),
-    mayHoldMisdated: rest.some(({ mayBeMisdated }) => mayBeMisdated),
     isConfirmed: last.confirmed,
     driving: totalDriving(rest.map(({ leg }) => leg)),
   };

@@ -103,9 +103,9 @@ export const weighEvidence = (unknowns, evidence) => {
   };
   const followed = evidence.reduce(branchOn, [start(1 - WIDE.chance, 1), start(WIDE.chance, WIDE.factor)]);
   const accounts = likeliest(followed.map((account) => inHindsight(account, evidence)));
+  const believing = (pieces) => accounts.filter(({ isSound }) => pieces.some((i) => isSound[i]));
   /** That any of these pieces is sound. */
-  const chanceOf = (pieces) =>
-    sum(accounts, ({ chance, isSound }) => (pieces.some((i) => isSound[i]) ? chance : 0));
+  const chanceOf = (pieces) => sum(believing(pieces), ({ chance }) => chance);
   const rivals = evidence.flatMap((_, i) =>
     chanceOf([i]) > POSSIBLE ? accounts.find(({ isSound }) => isSound[i]) : [],
   );
@@ -115,6 +115,14 @@ export const weighEvidence = (unknowns, evidence) => {
     /** @type {Account} */
     stands,
     chanceOf,
+    /**
+     * `loads · unknowns` as Σ chance·value / Σ chance over the accounts that believe any of these `pieces`, so that a
+     * close call on one of them moves it little. A piece that stands alone is not drawn towards its rivals.
+     */
+    meanOf: (loads, pieces) =>
+      pieces.length === 1
+        ? dot(loads, stands.mean)
+        : sum(believing(pieces), ({ chance, mean }) => chance * dot(loads, mean)) / chanceOf(pieces),
     /** The standard deviation of `loads · unknowns`, widened so that `deviations` of it reach every rival account. */
     spreadOf: (loads, deviations) => {
       const apart = rivals.map(({ mean }) => Math.abs(dot(loads, mean) - dot(loads, stands.mean)));
