@@ -44,7 +44,7 @@ const UnopenedTrips = ({ error, retry }) => {
       <ConfirmModal
         visible={asking}
         title="Start afresh?"
-        message="Every trip and vehicle is erased from this phone. Your credits and settings stay. Save what can be read first: you can import it afterwards, under Settings > Privacy."
+        message="Every trip and vehicle is erased from this phone. Your credits and settings stay. Save what can be read first, and check that the file has arrived. You can import it afterwards, under Settings > Privacy."
         confirmTitle="Erase trips and vehicles"
         destructive
         onConfirm={() => startAfresh().then(retry)}

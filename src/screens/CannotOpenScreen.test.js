@@ -33,12 +33,13 @@ test("from a cut-off file the driver saves what can be read, starts afresh and i
   await screen.findByText(
     /The file holds 6 trips\.\s+Morning drive, Jan \d, 2027, .*: saved without its recording\.$/,
   );
-  fakeFiles.nextPick = fakeFiles.shared[0].text;
 
   await press("Start afresh");
   await press("Erase trips and vehicles");
   await screen.findByText("No trips yet. Start one from Record.");
   expect([useCreditStore.getState().balance, usePreferenceStore.getState().units]).toEqual([12, "us"]);
+  // The receiving app may read the file only now.
+  fakeFiles.nextPick = fakeFiles.shared[0].text;
 
   await openTab("Settings");
   await press("Privacy");

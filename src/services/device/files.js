@@ -17,13 +17,12 @@ const loans = new Map();
 
 export const removeSharedCopies = () => [...loans.values()].forEach((takeBack) => takeBack());
 
-/** What a kill in the middle of an export or import left behind. */
-export const removeLeftoverCopies = () => {
-  removeSharedCopies();
-  [OUTGOING, INCOMING].map(cacheFolder).forEach(removeIfPresent);
-};
+/** What a kill in the middle of an export or import left behind. A launch that is tried again spares what is lent. */
+export const removeLeftoverCopies = () =>
+  (loans.size ? [INCOMING] : [OUTGOING, INCOMING]).map(cacheFolder).forEach(removeIfPresent);
 
 export const emptyCache = () => {
+  removeSharedCopies();
   removeLeftoverCopies();
   for (const entry of Paths.cache.list()) {
     try {

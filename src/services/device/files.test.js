@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 import { fakeFiles, foundOnPhone } from "../../../test/fakeFiles.js";
-import { emptyCache, readChosenFiles, removeLeftoverCopies, removeSharedCopies, shareFile } from "./files.js";
+import { emptyCache, readChosenFiles, removeSharedCopies, shareFile } from "./files.js";
 
 const MINUTE_MS = 60_000;
 const FILE = { name: "trips.csv", mimeType: "text/csv" };
@@ -38,14 +38,11 @@ describe.each(["ios", "android"])("on %s", (system) => {
     expect(fakeFiles.shared.at(-1).text).toBe("Second");
   });
 
-  test.each([removeSharedCopies, removeLeftoverCopies, emptyCache])(
-    "%p takes it back at once",
-    async (remove) => {
-      await share("Secret");
-      remove();
-      expect([foundOnPhone(["Secret"]), jest.getTimerCount()]).toEqual([[], 0]);
-    },
-  );
+  test.each([removeSharedCopies, emptyCache])("%p takes it back at once", async (remove) => {
+    await share("Secret");
+    remove();
+    expect([foundOnPhone(["Secret"]), jest.getTimerCount()]).toEqual([[], 0]);
+  });
 
   test("a trip that is deleted while the file is written is not in it", async () => {
     const trips = ["Deleted", "Kept"];

@@ -107,7 +107,10 @@ export const createConnection = (driver, { now }) => {
     /** For a file that will not open: lends `work` a connection that can only `run` reads. Other jobs wait. */
     withoutWriting: (work) => queue(() => close().then(() => readWithoutWriting(driver, work))),
     close: () => queue(close),
-    /** Removes the files once queued work is done. The next job finds an empty database. */
-    destroy: () => queue(() => close().then(driver.remove)).then(announceErasure),
+    /**
+     * Removes the files once queued work is done. The next job finds an empty database. It is not announced as an
+     * erasure, since an export that is being handed over may be all that is left of the trips.
+     */
+    destroy: () => queue(() => close().then(driver.remove)).then(announce),
   };
 };
