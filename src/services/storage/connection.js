@@ -100,6 +100,8 @@ export const createConnection = (driver, { now }) => {
         await payOwed(db, OWED.file);
         return result;
       }).then(announceErasure),
+    /** Whether damage was met, and the disk had no room to repair it. */
+    lacksRoomToRepair: () => Boolean(repairer?.lacksRoom()),
     subscribe: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);

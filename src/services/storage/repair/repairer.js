@@ -1,3 +1,4 @@
+import { isStorageFull } from "../../../utils/errors.js";
 import { isDamage } from "./damage.js";
 import { repair } from "./repair.js";
 
@@ -11,13 +12,15 @@ const REST_PER_WORK = 10;
 export const createRepairer = (driver, { now, onRepaired }) => {
   let failure = null;
   return {
+    lacksRoom: () => isStorageFull(failure?.error),
+
     repairAndRetry: async (db, job) => {
       const startMs = now();
       if (failure && Math.abs(startMs - failure.atMs) < failure.restMs) throw failure.error;
       let isRepaired = false;
       try {
         await repair(db, driver);
-        isRepaired = true;
+        [isRepaired, failure] = [true, null];
         onRepaired();
         return await job(db);
       } catch (error) {

@@ -82,6 +82,16 @@ const writeEverything = async (
   return saved;
 };
 
+const writeFromAnyFile = async (storage, options) => {
+  const opens = await storage.connection.run(() => true).catch(() => false);
+  if (opens) return writeEverything(storage, options);
+  return storage
+    .withoutWriting((unopened) => writeEverything(unopened, { ...options, isLastChance: true }))
+    .catch((error) => {
+      throw isDamagedFile(error) ? new Error(NOTHING_READABLE) : error;
+    });
+};
+
 /**
  * Gives `write` all that can be read, one line of JSON at a time, so that memory does not grow with the history.
  * It takes `{ write, withRoutes, currency, onProgress }`. `onProgress(share)` is awaited between trips, and stops the
@@ -90,11 +100,8 @@ const writeEverything = async (
  * @returns {Promise<Saved>}
  */
 export const exportData = async (storage, options) => {
-  const opens = await storage.connection.run(() => true).catch(() => false);
-  if (opens) return writeEverything(storage, options);
-  return storage
-    .withoutWriting((unopened) => writeEverything(unopened, { ...options, isLastChance: true }))
-    .catch((error) => {
-      throw isDamagedFile(error) ? new Error(NOTHING_READABLE) : error;
-    });
+  const saved = await writeFromAnyFile(storage, options);
+  if (saved.losses.length && storage.connection.lacksRoomToRepair())
+    saved.losses.unshift({ title: "Storage is full", lost: "untilRepaired" });
+  return saved;
 };
