@@ -21,9 +21,12 @@ const wasSwitchedOff = ({ from, to }, speedKmh) => {
   );
 };
 
-const wasLostOnTheMove = ({ from, to }, speedKmh) =>
-  (speedKmh[from] === null && speedKmh[from - 1] >= DRIVING_KMH) ||
-  countFrom(DRIVING_KMH, speedKmh.slice(from, to)) >= OUT_OF_STEP_S;
+/** A silence that begins with a gap is a break in the whole recording, unless it goes on once the phone is back. */
+const wasLostOnTheMove = ({ from, to }, speedKmh) => {
+  const silentKmh = speedKmh.slice(from, to);
+  const isBreak = silentKmh.slice(0, OUT_OF_STEP_S).includes(null);
+  return countFrom(DRIVING_KMH, silentKmh) >= (isBreak ? RECONNECT_S : OUT_OF_STEP_S);
+};
 
 /**
  * Sorts the silences of a car that had answered. `switchedOff` holds the seconds in which it stood with the ignition

@@ -57,3 +57,14 @@ test("a silent car that creeps along a queue has its engine on", async () => {
     .flat();
   expect((await silentBetween(STOPS_AT, DRIVES_ON_AT, queue)).offS).toBe(0);
 });
+
+test.each([
+  [0, false],
+  [20, false],
+  [100, true],
+])("an adapter that answers %i s after a break in the whole recording: mixed is %s", async (lateS, mixed) => {
+  const rows = drive(ROAD, (row) =>
+    row.t < 60 || row.t >= 160 + lateS ? running(row) : row.t < 160 ? null : {},
+  );
+  expect((await analyse(rows)).figures.mixed).toBe(mixed);
+});
