@@ -1,5 +1,7 @@
+import { FLOW_CHANNELS } from "../shapes/channels.js";
+
 /** Flows are averaged, so that a trip's total uses every reply. */
-const AVERAGED = ["fuelRateLh", "otherAppFuelLh", "mafGs", "mapKpa"];
+const AVERAGED = [...FLOW_CHANNELS, "mapKpa"];
 
 export const secondOf = (atMs) => Math.round(atMs / 1000);
 
