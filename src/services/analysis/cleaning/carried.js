@@ -1,6 +1,7 @@
 import { range, sum } from "d3-array";
 import { DRIVING_KMH, KMH_PER_MS, STANDING_KMH, isEngineRunning } from "../motion.js";
-import { runsOf } from "../series.js";
+import { bridge, runsOf } from "../series.js";
+import { LONGEST_STEP_S } from "./longSteps.js";
 
 /** Coasting with the engine off, or pushing the car, is over sooner than this. */
 const CARRIED_FOR = { seconds: 150, metres: 300 };
@@ -23,7 +24,8 @@ const startsOnTheMove = ({ rpm, wheelSpeedKmh }) =>
 
 /** Whether, in second `t`, the car says that its engine is not moving it. */
 const unpoweredTest = (engine, { fuelType }) => {
-  const { rpm, wheelSpeedKmh, fuelRateLh, mafGs } = engine;
+  const { rpm, fuelRateLh, mafGs } = engine;
+  const wheelSpeedKmh = bridge(engine.wheelSpeedKmh.slice(), LONGEST_STEP_S);
   const isHybrid = fuelType === "hybrid" || startsOnTheMove(engine) >= HYBRID_STARTS;
   const idleRpm = isHybrid ? IDLE_RPM.hybrid : IDLE_RPM.plain;
   const wheelsWork = wheelSpeedKmh.some((kmh) => kmh > 0);

@@ -60,6 +60,14 @@ describe("a ferry between two roads adds no distance", () => {
   });
 });
 
+test.each([5, 30])("nor does one with the engine idling, in a log written every %i s", async (everyS) => {
+  const aboard = during(ROAD.length, FERRY.length, { rpm: 800, mafGs: 2.5, wheelSpeedKmh: 0 });
+  const rows = drive([...ROAD, ...FERRY, ...ROAD], aboard).filter(({ t }) => t % everyS === 0);
+  const { figures, report } = await analyse(rows);
+  expectWithin(figures.distanceKm / (2 * ROAD_KM), 0.96, 1.04);
+  expectWithin(report.carried.km, 4.8, 5.2);
+});
+
 test("a tow at the end is no part of the trip", async () => {
   const { figures, report } = await analyse(drive([...ROAD, ...hop(70, 600)], during(ROAD.length, 700, OFF)));
   expectWithin(figures.durationS, ROAD.length - 2, ROAD.length + 2);

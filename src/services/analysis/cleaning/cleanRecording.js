@@ -1,11 +1,11 @@
 import { ELSEWHERE_M, KMH_PER_MS } from "../motion.js";
-import { hasReadings, sumOver } from "../series.js";
+import { sumOver } from "../series.js";
 import { findCarried } from "./carried.js";
 import { readEngine } from "./engine.js";
 import { measureHeight } from "./height.js";
 import { withoutJumps } from "./heightJumps.js";
 import { measureEngine } from "./measureEngine.js";
-import { measuredPart, mergeSpeeds } from "./speed.js";
+import { measuredPart, mergeSpeeds, surestPart } from "./speed.js";
 import { followTrack, readTrack } from "./track.js";
 import { distanceAlong, findGaps, findTrip } from "./trim.js";
 
@@ -55,7 +55,7 @@ export const cleanRecording = async ({ samples, vehicle }, pause) => {
   const track = readTrack({ t: samples.t, ...channels });
   const measuredKmh = measuredPart(track.speedKmh, samples);
   await pause?.();
-  const surestKmh = hasReadings(measuredKmh) ? measuredKmh : track.speedKmh;
+  const surestKmh = surestPart(track.speedKmh, measuredKmh, samples);
   const wholeEngine = await readEngine(samples, vehicle, { phoneKmh: surestKmh, pause });
   await pause?.();
   const carried = findCarried(track, wholeEngine, vehicle);

@@ -25,6 +25,29 @@ describe.each([14, 22, 80])("at %i km/h, the positions bear out", (kmh) => {
   );
 });
 
+test.each([10, 3.6, 1.609, 1 / 1.609, 0.1])(
+  "so it is at a crawl, with wheels that are out by %f",
+  async (scale) => {
+    const figures = await figuresOf(drive(town(9), wheelsAt(scale)));
+    expectWithin((3600 * figures.distanceKm) / sumOver(town(9)), 0.98, 1.02);
+  },
+);
+
+test.each([
+  [1, 10],
+  [5, 40],
+  [15, 100],
+])("a steady cruise is no frozen adapter to fixes every %i s that are %i m out", async (everyS, outM) => {
+  const [cruise, next] = [hop(90, 500), noise(everyS, outM)];
+  const rows = drive(cruise, (sample) => ({
+    ...wheelsAt(1)(sample),
+    ...(sample.t % everyS ? NO_FIX : { ...movedBy(sample, next(), next()), gpsSpeedKmh: null }),
+  }));
+  const figures = await figuresOf(rows);
+  expect(figures).toMatchObject({ mixed: false, harshCount: 0 });
+  expectWithin((3600 * figures.distanceKm) / sumOver(cruise), 0.98, 1.02);
+});
+
 test("wheels that stick at one speed through a red light give way to the phone", () =>
   expectTown(50, (sample) =>
     sample.t > 60 && sample.t < 190 ? { wheelSpeedKmh: 50 } : wheelsAt(1)(sample),

@@ -1,6 +1,6 @@
 import { distanceM } from "../../../utils/geo.js";
 import { CHANNELS } from "../../shapes/channels.js";
-import { DRIVING_KMH, ELSEWHERE_M, KMH_PER_MS, MAX_BRIDGE_S, isOnEarth } from "../motion.js";
+import { DRIVING_KMH, ELSEWHERE_M, KMH_PER_MS, MAX_BRIDGE_S, ROAD_KMH, isOnEarth } from "../motion.js";
 
 /**
  * @typedef {object} Fix What the receiver gave at one second, with null for what is unknown or not believed.
@@ -35,7 +35,8 @@ const settleRepeats = (first, repeats, next) => {
   const last = repeats[repeats.length - 1];
   const isStale =
     next &&
-    (next.stepM > ELSEWHERE_M + reachM(next.gpsSpeedKmh, next.timeS - last.timeS) ||
+    (first.gpsSpeedKmh >= ROAD_KMH ||
+      next.stepM > ELSEWHERE_M + reachM(next.gpsSpeedKmh, next.timeS - last.timeS) ||
       (canBridge(first, next) && (next.stepM / (next.timeS - first.timeS)) * KMH_PER_MS >= DRIVING_KMH));
   for (const fix of repeats) {
     const isNews = fix.gpsSpeedKmh > 0 && fix.gpsSpeedKmh !== first.gpsSpeedKmh;

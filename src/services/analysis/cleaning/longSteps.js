@@ -7,7 +7,7 @@ import { quartiles } from "./quartiles.js";
 /** A step is held against this many on each side, and may be so many times the upper quartile of them. */
 const AROUND = { steps: 8, times: 3 };
 /** A longer step is a gap to any logger. */
-const LONGEST_STEP_S = 120;
+export const LONGEST_STEP_S = 120;
 /** A log with shorter steps than this writes points while the car stands. */
 const LEAST_SPACING_M = 1;
 const FINEST_KMH = 0.02;
@@ -44,7 +44,7 @@ const neededToCover = (startMs, endMs, metres, seconds) =>
  * Fills a step with the plainest drive that covers its metres: from the speed before to one steady speed, which may be a
  * standstill, and on to the speed after. With no metres to go by, that is a line.
  */
-const fillStep = (speedKmh, { from, to, metres }) => {
+export const fillStep = (speedKmh, { from, to, metres }) => {
   const [startKmh, endKmh, seconds] = [speedKmh[from - 1], speedKmh[to], to - from + 1];
   const neededMs2 = metres ? neededToCover(startKmh / KMH_PER_MS, endKmh / KMH_PER_MS, metres, seconds) : 0;
   const rate = Math.max(Math.abs(endKmh - startKmh) / seconds, Math.min(BRISK_MS2, neededMs2) * KMH_PER_MS);

@@ -63,6 +63,24 @@ test.each([
   expectTown(await figuresOf(rows), town(60), 0.03);
 });
 
+test.each([15, 20, 25])(
+  "wheel speeds every %i s keep the distance of positions that have no speeds",
+  async (everyS) => {
+    const rows = drive(town(47), ({ t, gpsSpeedKmh }) =>
+      t % everyS ? null : { gpsSpeedKmh: null, wheelSpeedKmh: Math.round(gpsSpeedKmh) },
+    );
+    expectTown(await figuresOf(rows), town(47), 0.03);
+  },
+);
+
+test("a fix that is repeated at road speed, in a log written every 30 s, is a tunnel and no stop", async () => {
+  const rows = drive([0, ...change(0, 90, 30), ...steady(90, 600)], everySeconds(30));
+  rows[11] = { ...rows[10], t: rows[11].t };
+  const figures = await figuresOf(rows);
+  expect(figures).toMatchObject({ stopCount: 0, harshCount: 0 });
+  expectWithin(figures.maxSpeedKmh, 89, 92);
+});
+
 describe("a silence is still a gap", () => {
   const ROAD = [0, ...change(0, 60, 15), ...steady(60, 585)];
   const tunnel = (keep) => (sample, metres) =>

@@ -1,8 +1,8 @@
 import { least, range } from "d3-array";
 import { median } from "../../../utils/median.js";
-import { DRIVING_KMH, MAX_BRIDGE_S, STANDING_KMH } from "../motion.js";
-import { bridge, hasReadings, perSecond, runsOf } from "../series.js";
-import { isLogsOwnStep } from "./longSteps.js";
+import { DRIVING_KMH, KMH_PER_MS, MAX_BRIDGE_S, STANDING_KMH } from "../motion.js";
+import { bridge, hasReadings, meanOver, perSecond, runsOf, sumOver } from "../series.js";
+import { LONGEST_STEP_S, fillStep, isLogsOwnStep } from "./longSteps.js";
 import { quartiles } from "./quartiles.js";
 
 /** The two speeds are compared on so many seconds, spread over the trip. */
@@ -14,6 +14,8 @@ const TYRE_RATIO = 1.25;
 const STEADY_RATIO = 1.06;
 /** Two speeds that are this far apart, beyond what tyres explain, are at odds. After so long, one of them is faulty. */
 const AT_ODDS = { kmh: 15, seconds: 8, unsureSeconds: 120 };
+/** The errors of coarse fixes mostly cancel over so many seconds. */
+const COARSE_S = 90;
 /** The step between the two speeds at a switch fades at this rate, far below a harsh event. */
 const FADE_KMH_PER_S = 1;
 
@@ -36,11 +38,13 @@ const dropStuck = (wheel, phone, isSure) => {
   }
 };
 
-/** Some seconds in which the phone is at driving pace and the wheels turn. */
+/** Some seconds in which the wheels turn and the phone moves: at driving pace, unless the trip is mostly a crawl. */
 const secondsToCompare = (wheel, phone) => {
   const both = [];
-  for (let t = 0; t < wheel.length; t++) if (wheel[t] > 0 && phone[t] >= DRIVING_KMH) both.push(t);
-  return range(0, both.length, Math.ceil(both.length / COMPARED.most)).map((i) => both[i]);
+  for (let t = 0; t < wheel.length; t++) if (wheel[t] > 0 && phone[t] >= STANDING_KMH) both.push(t);
+  const moving = range(0, both.length, Math.ceil(both.length / COMPARED.most)).map((i) => both[i]);
+  const driving = moving.filter((t) => phone[t] >= DRIVING_KMH);
+  return 2 * driving.length >= moving.length ? driving : moving;
 };
 
 /** The phone's speed over the wheels' in these `seconds`: its middle, and how widely it scatters. */
@@ -91,13 +95,15 @@ const fillFromPhone = (wheel, phone, { from, to }) => {
   }
 };
 
-/** Draws a line across each step of a log that is seldom written, where nothing else gave a speed. */
-const bridgeOwnSteps = (speedKmh, t) => {
+/** Fills each step of a log that is seldom written, from wheel speed to wheel speed, with the phone's metres if any. */
+const fillWheelSteps = (speedKmh, phone, t) => {
   for (let i = 1; i < t.length; i++) {
     const to = t[i] - t[0];
-    if (speedKmh[to - 1] !== null || !isLogsOwnStep(t, i)) continue;
-    const from = t[i - 1] - t[0];
-    bridge(speedKmh.slice(from, to + 1), Infinity).forEach((kmh, k) => (speedKmh[from + k] = kmh));
+    if (speedKmh[to - 1] !== null || speedKmh[to] === null || !isLogsOwnStep(t, i)) continue;
+    const from = t[i - 1] - t[0] + 1;
+    if (speedKmh[from - 1] === null) continue;
+    const metres = phone.slice(from, to).includes(null) ? 0 : sumOver(phone, from, to) / KMH_PER_MS;
+    fillStep(speedKmh, { from, to, metres });
   }
 };
 
@@ -114,6 +120,25 @@ export const measuredPart = (phoneKmh, samples) => {
     measuredKmh[t] = agrees ? phoneKmh[t] : null;
   }
   return measuredKmh;
+};
+
+/**
+ * The phone's speed as evidence against the car's readings. Worked out from positions, it may waver around a steady
+ * cruise, so against wheels that turn it counts only where it is unbroken and its mean is at odds with them.
+ */
+export const surestPart = (phoneKmh, measuredKmh, samples) => {
+  if (hasReadings(measuredKmh)) return measuredKmh;
+  if (!hasReadings(samples.wheelSpeedKmh)) return phoneKmh;
+  const wheelKmh = bridge(perSecond(samples, "wheelSpeedKmh"), LONGEST_STEP_S);
+  const surestKmh = phoneKmh.slice();
+  for (const start of range(0, phoneKmh.length, COARSE_S)) {
+    const to = Math.min(start + COARSE_S, phoneKmh.length);
+    const from = Math.max(0, to - COARSE_S);
+    const isWhole = !phoneKmh.slice(from, to).includes(null);
+    if (isWhole && areAtOdds(meanOver(wheelKmh, from, to), meanOver(phoneKmh, from, to))) continue;
+    for (let t = start; t < to; t++) if (wheelKmh[t] > 0) surestKmh[t] = null;
+  }
+  return surestKmh;
 };
 
 /**
@@ -136,17 +161,22 @@ export const mergeSpeeds = (readKmh, { phoneKmh, measuredKmh, t }) => {
   const arePositionsFine = byPositions.scatter < STEADY_RATIO;
   dropStuck(wheelKmh, phoneKmh, (second) => isMeasured(second) || (arePositionsFine && phoneKmh[second] > 0));
   const scale = scaleOf(wheelKmh, phoneKmh, measured, byPositions);
-  if (!isByTyres(scale)) return { speedKmh: phoneKmh, wheelKmh: wheelKmh.fill(null) };
+  // Wheels in another unit still tell a crawl from a walk.
+  if (!isByTyres(scale))
+    return {
+      speedKmh: phoneKmh,
+      wheelKmh: phoneKmh.map((kmh, second) => (wheelKmh[second] > 0 ? kmh : null)),
+    };
 
   const speedKmh = wheelKmh.map((kmh) => kmh && kmh * scale);
   if (!speedKmh.includes(null)) return { speedKmh, wheelKmh };
   const phone = inStepWith(readKmh, phoneKmh, measured, scale);
+  fillWheelSteps(speedKmh, phoneKmh, t);
   // A short hole is better bridged than filled from a doubtful phone.
   const isSoundIn = ({ from, to }) =>
     (from === 0 || to === speedKmh.length || range(from, to).some(isMeasured)) &&
     [from - 1, to].every((end) => !areAtOdds(phone[end], speedKmh[end]));
   for (const hole of runsOf(speedKmh.length, (second) => speedKmh[second] === null))
     if (hole.to - hole.from > MAX_BRIDGE_S || isSoundIn(hole)) fillFromPhone(speedKmh, phone, hole);
-  bridgeOwnSteps(bridge(speedKmh, MAX_BRIDGE_S), t);
-  return { speedKmh, wheelKmh };
+  return { speedKmh: bridge(speedKmh, MAX_BRIDGE_S), wheelKmh };
 };
