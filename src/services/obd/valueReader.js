@@ -1,17 +1,20 @@
-import { FUEL_TYPES, countedDensityGPerL } from "../../constants/vehicles.js";
+import { FUEL_TYPES, countedDensityGPerL, litresPerFamilyLitre } from "../../constants/vehicles.js";
 import { PIDS, isMeasurement } from "./pids.js";
 
 const SCALE_PIDS = ["4F", "50"];
 const SCALE_RETRY_MS = 10_000;
+/** The car's word for its fuel. One that names LPG or propane was built for it, and counts that and not petrol. */
+const FUEL_WORD = { pid: "51", lpg: [5, 7, 12, 14] };
 
 /** Turns one car's decoded PID values into sample values, on that car's own scales. */
 export const createValueReader = (supportedPids, fuelType) => {
-  const unreadScales = new Map(
-    SCALE_PIDS.filter((pid) => supportedPids.includes(pid)).map((pid) => [pid, 0]),
-  );
+  const fuel = FUEL_TYPES[fuelType];
+  const scalePids = fuel === FUEL_TYPES.lpg ? [...SCALE_PIDS, FUEL_WORD.pid] : SCALE_PIDS;
+  const unreadScales = new Map(scalePids.filter((pid) => supportedPids.includes(pid)).map((pid) => [pid, 0]));
   const factors = {};
   const hasFlowed = new Set();
   let engineRuns = false;
+  let countsLpg = false;
 
   /** A scale PID that should be asked for now, if any. */
   const scaleDue = (nowMs) => {
@@ -25,8 +28,16 @@ export const createValueReader = (supportedPids, fuelType) => {
 
   const learnScale = (pid, scale) => {
     if (!scale) return;
-    Object.assign(factors, scale);
+    if (pid === FUEL_WORD.pid) countsLpg = FUEL_WORD.lpg.includes(scale);
+    else Object.assign(factors, scale);
     unreadScales.delete(pid);
+  };
+
+  /** An LPG car's rate is kept as the petrol that does the same work, which is what a converted one counts. */
+  const countedLh = (value, inGramsPerS) => {
+    const densityGPerL = countsLpg ? fuel.densityGPerL : countedDensityGPerL(fuel);
+    const lh = inGramsPerS ? (value * 3600) / densityGPerL : value;
+    return countsLpg ? lh / litresPerFamilyLitre(fuel) : lh;
   };
 
   /** Null when the value is no measurement. */
@@ -42,7 +53,7 @@ export const createValueReader = (supportedPids, fuelType) => {
       if (value > 0) hasFlowed.add(pid);
       else if (engineRuns && !hasFlowed.has(pid)) return null;
     }
-    if (inGramsPerS) return (value * 3600) / countedDensityGPerL(FUEL_TYPES[fuelType]);
+    if (field === "fuelRateLh") return countedLh(value, inGramsPerS);
     return scaledBy ? value * (factors[field] ?? 1) : value;
   };
 
