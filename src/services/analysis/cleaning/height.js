@@ -39,13 +39,9 @@ const withoutLeaps = ({ at, heights }, count) => {
   let lastM = heights[0];
   if (at.length) nodes[at[0]] = lastM;
   for (let k = 1, { length } = at; k < length; k++) {
-    const before = heights[k - 1];
-    const own = heights[k];
-    const after = heights[k + 1] ?? own;
-    const height = before < own === own < after ? own : before < own === before < after ? after : before;
-    const stepM = height > lastM ? height - lastM : lastM - height;
-    if (stepM > LEAP_M && stepM > LEAP_M + ((at[k] - at[k - 1]) * NODE_M * STEEPEST_PCT) / 100)
-      offsetM += height - lastM;
+    const height = middleOf(heights[k - 1], heights[k], heights[k + 1] ?? heights[k]);
+    const slopeM = ((at[k] - at[k - 1]) * NODE_M * STEEPEST_PCT) / 100;
+    if (Math.abs(height - lastM) > LEAP_M + slopeM) offsetM += height - lastM;
     lastM = height;
     nodes[at[k]] = height - offsetM;
   }
