@@ -1,6 +1,6 @@
 import { bisectLeft } from "d3-array";
 import { knownRuns } from "../runs.js";
-import { bridge, movingMean, unknowns } from "../series.js";
+import { bridge, clamp, movingMean, unknowns } from "../series.js";
 
 /** Height is kept along the road, one node so many metres, since a standing phone's height wanders. */
 export const NODE_M = 20;
@@ -31,6 +31,8 @@ const averageIntoNodes = (riseM, alongM) => {
   }
   return { at, heights };
 };
+
+const middleOf = (a, b, c) => (a < b ? clamp(c, a, b) : clamp(c, b, a));
 
 /** All `count` nodes. Each height becomes the middle of it and its neighbours, and the leaps that remain are taken out. */
 const withoutLeaps = ({ at, heights }, count) => {
