@@ -16,8 +16,6 @@ export const ROAD_KMH = 30;
 const FASTEST_WALK_KMH = 7;
 /** Two fixes that are nearer than this may be one place. */
 export const ELSEWHERE_M = 50;
-/** Further than a driver who has tapped Start walks to the car. */
-export const BEYOND_A_CAR_PARK_M = 300;
 
 /** Whether the `metres` between two fixes were driven, however long the car also stood in the `seconds` between. */
 export const wasDrivenAcross = ({ metres, seconds, beforeKmh, afterKmh }) =>

@@ -1,6 +1,5 @@
 import { MAX_SPEED_KMH, metresBetween } from "../analysis/cleaning/fixes.js";
 import {
-  BEYOND_A_CAR_PARK_M,
   DRIVING_KMH,
   KMH_PER_MS,
   MAX_BRIDGE_S,
@@ -115,8 +114,8 @@ const followLegs = (track, fix) => {
   startLeg(track, fix);
 };
 
-const wasWalkToCar = ({ travelT, unprovenM }, speedKmh) =>
-  travelT === null && speedKmh !== null && speedKmh < STANDING_KMH && unprovenM < BEYOND_A_CAR_PARK_M;
+const wasWalkToCar = ({ travelT }, speedKmh) =>
+  travelT === null && speedKmh !== null && speedKmh < STANDING_KMH;
 
 /** Takes in a sample's fix. One that is unusable, or no newer than the last, changes nothing. */
 export const followFix = (track, sample) => {

@@ -91,6 +91,10 @@ describe("a fault in the fixes changes nothing", () => {
     expectTheRoad(await figuresOf(samples), { share: 0.025 });
   });
 
+  test.each([1, 2, 3])("positions that jitter by 12 m, with no speeds, add little (seed %i)", async (seed) =>
+    expectTheRoad(await figuresOf(drive(ROAD, withoutSpeeds(jitter(seed, 12)))), { share: 0.03 }),
+  );
+
   const amongStrays = async (seed) => {
     const [shake, stray, chance] = [jitter(seed, 2), jitter(seed + 10, 80), noise(seed + 20)];
     const fault = (sample) => (chance() > 1.75 ? stray(sample) : shake(sample));
@@ -158,8 +162,8 @@ describe("a gap counts towards distance and duration only", () => {
     expect(report.gaps).toMatchObject(ends);
   });
 
-  test("a gap at the start that ends at a red light keeps its distance", async () => {
-    const unseen = [...steady(0, 400), ...hop(40, 39), ...steady(0, 20)];
+  test("a gap at the start that ends at a red light keeps its distance, if it is too far to walk", async () => {
+    const unseen = [...steady(0, 200), ...hop(40, 39), ...steady(0, 20)];
     const { figures, report } = await analyse(
       drive([...unseen, ...ROAD], during(5, unseen.length - 10, null)),
     );

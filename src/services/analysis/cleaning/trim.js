@@ -1,12 +1,5 @@
 import { max, min } from "d3-array";
-import {
-  BEYOND_A_CAR_PARK_M,
-  DRIVING_KMH,
-  KMH_PER_MS,
-  STANDING_KMH,
-  isEngineRunning,
-  wasDrivenAcross,
-} from "../motion.js";
+import { DRIVING_KMH, KMH_PER_MS, STANDING_KMH, isEngineRunning, wasDrivenAcross } from "../motion.js";
 import { runsOf, sumOver } from "../series.js";
 import { innerHoles } from "./track.js";
 
@@ -51,15 +44,8 @@ const travelSpan = ({ speedKmh, wheelKmh, gaps }) => {
     ),
     ...runsOf(length, (t) => wheelKmh[t] >= STANDING_KMH),
   ];
-  // A gap that ends at a red light has driving after it all the same. One that begins at rest may be a walk from the car.
-  const lastStartT = max(driving, ({ from }) => from);
   const drivenGaps = gaps.filter(({ from, to, metres }) =>
-    wasDrivenAcross({
-      metres,
-      seconds: to - from,
-      beforeKmh: speedKmh[from - 1],
-      afterKmh: to <= lastStartT && metres >= BEYOND_A_CAR_PARK_M ? DRIVING_KMH : speedKmh[to],
-    }),
+    wasDrivenAcross({ metres, seconds: to - from, beforeKmh: speedKmh[from - 1], afterKmh: speedKmh[to] }),
   );
   const stretches = [...driving, ...drivenGaps.map(({ from, to }) => ({ from: from - 1, to: to + 1 }))];
   if (!stretches.length) return null;

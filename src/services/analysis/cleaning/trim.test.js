@@ -24,11 +24,14 @@ describe.each([12, 20, 25])("a gap beside driving at %i km/h is counted", (kmh) 
   });
 });
 
-describe("a gap between two standstills that could have been walked", () => {
-  test("is left out of a trip, which tells of it", async () => {
-    const speeds = [...ROAD, ...WALK];
-    const { figures, report } = await analyse(unseen(speeds, ROAD.length + 10, speeds.length - 10));
+test.each([
+  ["before", [...WALK, ...ROAD], 0],
+  ["after", [...ROAD, ...WALK], ROAD.length],
+])(
+  "a gap between two standstills %s the drive, which could have been walked, is only told of",
+  async (_, speeds, fromT) => {
+    const { figures, report } = await analyse(unseen(speeds, fromT + 10, fromT + WALK.length - 10));
     expect(figures.distanceKm).toBeCloseTo(kmOf(ROAD), 2);
     expect(report.gaps.uncountedKm).toBeCloseTo(0.4, 2);
-  });
-});
+  },
+);
