@@ -3,6 +3,7 @@ import { millisecondsInHour } from "date-fns/constants";
 import { drivingWithin } from "../src/services/car/driving.js";
 import { litresOf, rangeOf } from "../src/services/car/estimate.js";
 import { learnCar } from "../src/services/car/learnCar.js";
+import { readLogbook } from "../src/services/car/logbook.js";
 import { steadyTerms } from "../src/services/car/terms.js";
 import { scaled } from "../src/utils/matrix.js";
 
@@ -11,6 +12,8 @@ export const legsOf = (fillUps = [], trips) => {
   const ended = trips.map((trip) => ({ endedAt: trip.startedAt + 1, ...trip }));
   return fillUps.map(({ atMs }, i) => drivingWithin(ended, fillUps[i - 1]?.atMs ?? atMs, atMs));
 };
+
+export const logbookOf = (fillUps, trips, tankL) => readLogbook(fillUps, legsOf(fillUps, trips), tankL);
 
 const HOUR_MS = millisecondsInHour;
 export const TRIPS_A_TANK = 8;
@@ -53,14 +56,16 @@ export const learnFrom = (fillUps, sums = fiftyKm(), { trips, vehicle, lessons }
   const car = learnCar({
     vehicle: { fuelType: "petrol", massClass: "medium", ...vehicle },
     lessons,
-    fillUps: sorted,
-    legs: legsOf(sorted, recent),
+    logbook: logbookOf(sorted, recent, vehicle?.tankL),
     recent,
   });
+  const rows = sorted.map(car.rowOf);
   return {
     car,
+    rows,
     tripL: source ? fuelL * (car.corrections[source] ?? 1) : litresOf(car, sums.driven),
     rangeL: rangeOf(car, sums.driven, sums.km),
-    verdicts: car.tanks.map(({ verdict }) => verdict),
+    verdicts: rows.flatMap(({ tank }) => tank?.verdict ?? []),
+    doubts: Object.fromEntries(rows.flatMap(({ fillUp, doubt }) => (doubt ? [[fillUp.id, doubt]] : []))),
   };
 };

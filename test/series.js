@@ -3,7 +3,7 @@ import { explainTrip } from "../src/services/analysis/explainTrip.js";
 import { measureSeries } from "../src/services/analysis/measureSeries.js";
 import { learnCar } from "../src/services/car/learnCar.js";
 import { PETROL_CAR, change } from "./drives.js";
-import { legsOf } from "./fillUps.js";
+import { logbookOf } from "./fillUps.js";
 
 export const repeat = (count, speeds) => Array(count).fill(speeds).flat();
 
@@ -41,8 +41,7 @@ export const historyOf = (measured, { vehicle = {}, fillUps } = {}) => {
   const car = learnCar({
     vehicle: { ...PETROL_CAR, ...vehicle },
     lessons: totalLessons(trips),
-    fillUps,
-    legs: legsOf(fillUps, trips),
+    logbook: logbookOf(fillUps, trips),
     recent: trips,
   });
   const explanations = trips.map((trip, i) =>

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { TANK_RANGE_L } from "../constants/vehicles.js";
 import { FOLLOWS } from "../services/shapes/fillUp.js";
-import { litrePriceScale } from "./regions.js";
+import { believedPrice, isUsualPrice, litrePriceScale } from "./regions.js";
 import { textOf, typedNumber, typedQuantity } from "./typedNumber.js";
 import { UNIT_WORDS } from "./units.js";
 
@@ -91,16 +91,6 @@ export const fillUpFormValues = (fillUp, format, nowMs) => ({
 export const readingBefore = (others, atMs) =>
   others.filter((other) => other.odometerKm !== null && other.atMs <= atMs).at(-1) ?? null;
 
-/** What a litre costs nearly everywhere, by `litrePriceScale`. */
-const USUAL_PRICES = { units: [0.3, 3.3], thousands: [100, 200_000] };
-/** A price this many times beyond the usual ones is refused. */
-const IMPOSSIBLE_PRICE = 3;
-
-const isUsualPrice = (perL, format, slack = 1) => {
-  const [low, high] = USUAL_PRICES[scaleOf(format)] ?? [0, Infinity];
-  return perL >= low / slack && perL <= high * slack;
-};
-
 /** What looks wrong in a vehicle's first reading or first price, which nothing else can be held against. */
 export const firstDoubts = ({ odometerKm, follows, cost, litres }, others, format) =>
   [
@@ -109,35 +99,33 @@ export const firstDoubts = ({ odometerKm, follows, cost, litres }, others, forma
       !follows &&
       others.every((other) => other.odometerKm === null) &&
       "tripMeter",
-    cost && !isUsualPrice(cost / litres, format) && others.every((other) => !other.cost) && "firstPrice",
+    cost &&
+      !isUsualPrice(cost / litres, format.money.currency.code) &&
+      others.every((other) => !other.cost) &&
+      "firstPrice",
   ].filter(Boolean);
 
 /** Pumps show a price to a tenth of a cent, where a litre is cheap enough for that to matter. */
 const priceDecimals = (format) =>
   format.money.currency.decimals > 0 && scaleOf(format) !== "thousands" ? 3 : 1;
 const CENT_WORDS = ["p", "pence", "c", "ct", "¢", "cent", "cents"];
-/** No litre costs so many euros, pounds or dollars, and none so few cents. */
-const LEAST_CENTS = 20;
 
 /** Typed text, for a litre or a gallon and as a forecourt shows it, to the price of a litre or to null. */
 export const priceField = (format) => {
   const perL = (price) => price * format.fuel.convert(1);
-  const hasCents = scaleOf(format) === "units";
+  const believed = (price) => believedPrice(perL(price), format.money.currency.code);
   const example = scaleOf(format) === "thousands" ? 12_500 : 1.8;
   return moneyField(format, {
     example,
     hasThirdDecimal: priceDecimals(format) === 3,
-    cents: hasCents ? CENT_WORDS : [],
+    cents: scaleOf(format) === "units" ? CENT_WORDS : [],
     per: UNIT_WORDS[format.fuel.unit].typed,
-    meaning: (price, word) =>
-      hasCents && (perL(price) >= LEAST_CENTS || CENT_WORDS.includes(word.split("/")[0]))
-        ? price / 100
-        : price,
+    meaning: (price, word) => (CENT_WORDS.includes(word.split("/")[0]) ? price / 100 : price),
     problemWith: (price) =>
-      !price || isUsualPrice(perL(price), format, IMPOSSIBLE_PRICE)
+      !price || believed(price)
         ? null
         : `That would be ${format.price(perL(price))}. Enter the price as the pump shows it.`,
-  }).transform((price) => price && perL(price));
+  }).transform((price) => price && believed(price));
 };
 
 export const priceText = (pricePerL, format) =>

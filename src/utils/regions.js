@@ -38,3 +38,21 @@ const LITRE_IN_THOUSANDS =
 /** "units" or "thousands" where the size of a litre's price settles how a typed one is meant, and else null. */
 export const litrePriceScale = (code) =>
   LITRE_IN_UNITS.includes(code) ? "units" : LITRE_IN_THOUSANDS.includes(code) ? "thousands" : null;
+
+/** What a litre costs nearly everywhere, by `litrePriceScale`. */
+const USUAL_PRICES = { units: [0.3, 3.3], thousands: [100, 200_000] };
+/** A price this many times beyond the usual ones cannot be right. */
+const IMPOSSIBLE_PRICE = 3;
+/** No litre costs so many euros, pounds or dollars, and none so few cents. */
+const LEAST_CENTS = 20;
+
+export const isUsualPrice = (perL, code, slack = 1) => {
+  const [low, high] = USUAL_PRICES[litrePriceScale(code)] ?? [0, Infinity];
+  return perL >= low / slack && perL <= high * slack;
+};
+
+/** The price of a litre that was typed as `perL`, perhaps in cents. Null for one that cannot be right. */
+export const believedPrice = (perL, code) => {
+  const price = litrePriceScale(code) === "units" && perL >= LEAST_CENTS ? perL / 100 : perL;
+  return price && isUsualPrice(price, code, IMPOSSIBLE_PRICE) ? price : null;
+};

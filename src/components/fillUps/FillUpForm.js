@@ -4,7 +4,7 @@ import { useWatch } from "react-hook-form";
 import { useAction } from "../../hooks/useAction.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { priceAt, readPrices } from "../../services/car/prices.js";
+import { readPrices } from "../../services/car/prices.js";
 import { systemClock } from "../../services/device/clock.js";
 import { storage } from "../../services/runtime/storage.js";
 import { previewFillUp } from "../../services/trips/loadFillUps.js";
@@ -17,6 +17,7 @@ import {
   readingBefore,
   typedPricePerL,
 } from "../../utils/fillUpForm.js";
+import { believedPrice } from "../../utils/regions.js";
 import { UNIT_WORDS } from "../../utils/units.js";
 import { Button } from "../Button.js";
 import { ErrorCallout } from "../Callout.js";
@@ -72,7 +73,11 @@ export const FillUpForm = ({ vehicle, fillUps, fillUpId }) => {
     draft.finish();
   };
   const typed = useWatch({ control: draft.control });
-  const lastPerL = priceAt(readPrices(others, vehicle.pricePerL), typed.atMs);
+  const typedPerL = believedPrice(vehicle.pricePerL, format.money.currency.code);
+  const lastPerL = readPrices(
+    others.filter(({ cost }) => cost),
+    typedPerL,
+  ).priceAt(typed.atMs);
   const last = readingBefore(others, typed.atMs);
 
   return (

@@ -1,6 +1,5 @@
 import { dot } from "../../utils/matrix.js";
 import { litresOf, rangeOf } from "../car/estimate.js";
-import { priceAt } from "../car/prices.js";
 import { CAUSE_OWNERS } from "./measuring/causeRules.js";
 import { appraise, hasCauses } from "./standing.js";
 
@@ -69,7 +68,7 @@ export const accountFor = ({ startedAt, sums }, car) => {
   const appraisal = appraise(sums, car);
   const { standing, fuel } = appraisal;
   fuel.rangeL = rangeFor(sums, car, fuel);
-  fuel.pricePerL = priceAt(car, startedAt);
+  fuel.pricePerL = car.priceAt(startedAt);
   fuel.cost = costOf(fuel.totalL, fuel);
   const { byKind, steadyL, restL } = splitLitres(sums, car, fuel);
   return {

@@ -1,7 +1,6 @@
 import { greatest, range, rollups, sum } from "d3-array";
 import { daysInWeek } from "date-fns/constants";
 import { dayOf, firstOfMonth, mondayOf } from "../../utils/calendar.js";
-import { priceAt } from "../car/prices.js";
 import { splitLitres } from "./accountFor.js";
 import { DEAD_BAND, trendOf } from "./findUsual.js";
 import { areFasterRoads } from "./roads.js";
@@ -29,7 +28,7 @@ const entryOf = ({ startedAt, distanceKm, sums }, day, car) => {
     source,
     isComparable: isComparable(appraisal),
     driverL: hasCauses(appraisal) ? splitLitres(sums, car, appraisal.fuel).driverL : 0,
-    cost: totalL * priceAt(car, startedAt),
+    cost: totalL * car.priceAt(startedAt),
   };
 };
 
@@ -119,7 +118,7 @@ const judge = (weeks, entries, between) => {
 export const progressOf = ({ trips, car, today, weekCount = CHARTED_WEEKS }) => {
   const entries = entriesOf(trips, car, today);
   const between = (fromDay, toDay) =>
-    periodOf(within(entries, fromDay, toDay), car.prices.length > 0, fromDay);
+    periodOf(within(entries, fromDay, toDay), car.priceAt(Infinity) !== null, fromDay);
   const withBefore = (startOf) => ({
     now: between(startOf(today)),
     before: between(startOf(startOf(today) - 1), startOf(today)),

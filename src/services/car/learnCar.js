@@ -4,8 +4,9 @@ import { classCar } from "./classCar.js";
 import { RANGE_DEVIATIONS, spreadOf } from "./estimate.js";
 import { fitCar, scaleFit } from "./fitCar.js";
 import { readLessons } from "./lessons.js";
+import { readLogbook } from "./logbook.js";
 import { readPrices } from "./prices.js";
-import { SUSPECT_VERDICTS, readPump } from "./pump.js";
+import { isSuspect, readPump } from "./pump.js";
 import { TYPICAL_KM, TYPICAL_TERMS } from "./typicalTrip.js";
 
 /** Less measured driving than this leaves the car as good as unknown. */
@@ -57,27 +58,38 @@ const yearlyKm = (tanks, trips) => {
   return (sum(recent, ({ sums }) => sums.km) * YEAR_MS) / drivenMs;
 };
 
-/** Tells whether a fill-up is in doubt, or lies in a tank that is. */
-const inDoubt = ({ tanks, doubts }) => {
-  const suspects = tanks.filter(({ verdict }) => SUSPECT_VERDICTS.includes(verdict));
-  const ids = new Set([...doubts.keys(), ...suspects.flatMap(({ fillUpIds }) => fillUpIds)]);
-  return ({ id }) => ids.has(id);
+/** The `priceAt` and `rowOf` of a `Car`. They judge only the tanks and prices that they are asked about. */
+const judgeFillUps = ({ doubts, tankOf, paid }, describe, typedPerL) => {
+  const tankAround = ({ id }) => (tankOf.has(id) ? describe(tankOf.get(id)) : null);
+  const isInDoubt = (fillUp) => doubts.has(fillUp.id) || isSuspect(tankAround(fillUp));
+  const { priceAt, hasOddPrice } = readPrices(paid, typedPerL, isInDoubt);
+  const rowOf = (fillUp) => {
+    const tank = tankAround(fillUp);
+    return {
+      fillUp,
+      tank: tank?.fillUpIds.at(-1) === fillUp.id ? tank : null,
+      isInTank: Boolean(tank),
+      doubt: doubts.get(fillUp.id) ?? null,
+      hasOddPrice: hasOddPrice(fillUp),
+    };
+  };
+  return { priceAt, rowOf };
 };
 
 /**
- * The class's model, taught by the vehicle's `lessons` and put right by the pump. `legs[i]` is the `Driving` between
- * `fillUps[i − 1]` and `fillUps[i]`. They are oldest first, and so are the `recent` trips of the last `RECENT_MS`.
+ * The class's model, taught by the vehicle's `lessons` and put right by its `logbook`. The `recent` trips are those of
+ * the last `RECENT_MS`, oldest first.
  * @returns {import("../shapes/car.js").Car}
  */
-export const learnCar = ({ vehicle, lessons = {}, fillUps = [], legs = [], recent = [] }) => {
+export const learnCar = ({ vehicle, lessons = {}, logbook = readLogbook(), recent = [] }) => {
   const typical = classCar(vehicle);
   const taught = readLessons(lessons);
   let fit = fitCar(typical, taught);
-  const pump = readPump({ fillUps, legs, tankL: vehicle.tankL, fit, teacher: taught.teacher });
-  const { tanks, corrections, largeCorrection, scaling } = pump;
+  const { describe, corrections, largeCorrection, scaling } = readPump(logbook, fit, taught.teacher);
   const isCorrected = Object.keys(corrections).length > 0;
   if (scaling) fit = scaleFit(fit, scaling);
   else if (isCorrected) fit = fitCar(typical, readLessons(lessons, corrections));
+  const tanks = logbook.fitted.map((tank) => describe(tank));
   const used = largeCorrection?.isAgreed === false ? [] : tanks.filter(({ isUsed }) => isUsed);
   return {
     ...fit,
@@ -85,8 +97,7 @@ export const learnCar = ({ vehicle, lessons = {}, fillUps = [], legs = [], recen
     corrections,
     largeCorrection,
     tanks,
-    doubts: Object.fromEntries(pump.doubts),
-    ...readPrices(fillUps, vehicle.pricePerL, inDoubt(pump)),
+    ...judgeFillUps(logbook, describe, vehicle.pricePerL),
     kmPerYear: yearlyKm(used, recent),
     known: howKnown(fit, taught.tally, isCorrected ? used.filter(({ appLPer100 }) => appLPer100) : []),
   };

@@ -110,8 +110,8 @@ test("sound fill-ups are seldom marked", () => {
       size: 0.9,
       recorded: 0.8,
     });
-    const { car, verdicts } = learnFrom(fillUps, sums, { trips });
-    return verdicts.filter((verdict) => verdict !== "counts").length + Object.keys(car.doubts).length;
+    const { doubts, verdicts } = learnFrom(fillUps, sums, { trips });
+    return verdicts.filter((verdict) => verdict !== "counts").length + Object.keys(doubts).length;
   });
   expect(sum(marked)).toBeLessThan(0.01 * 800);
 });

@@ -1,4 +1,5 @@
 import { bisector } from "d3-array";
+import { remember } from "../../utils/remember.js";
 
 /** Few stations are this far from the others. Swapped digits are, and so are most other currencies. */
 const PRICE_AGREEMENT = 1.35;
@@ -14,32 +15,35 @@ const middleOf = (prices) => {
   return prices.find((price) => price === sorted[Math.floor(middle)] || price === sorted[Math.ceil(middle)]);
 };
 
+const perLitre = ({ cost, litres }) => cost / litres;
+const paidBy = bisector(({ atMs }) => atMs).right;
+
 /**
- * The `prices` and `oddPrices` of a `Car`. A fill-up that `isInDoubt` neither prices nor votes, unless it is confirmed.
- * The price typed for the vehicle has a vote, and stands in where none was paid.
+ * The prices of the fill-ups that were `paid`, oldest first, each judged when it is first asked for. One that
+ * `isInDoubt` neither prices nor votes, unless it is confirmed. The price typed for the vehicle has a vote, and stands
+ * in where none is believed.
  */
-export const readPrices = (fillUps, typedPerL, isInDoubt = () => false) => {
-  const typed = typedPerL ? [typedPerL] : [];
-  const paid = fillUps.filter(({ cost }) => cost > 0);
-  const hasVote = (fillUp) => fillUp.confirmed || !isInDoubt(fillUp);
-  const votes = paid.filter(hasVote).map(({ cost, litres }) => cost / litres);
-  const [prices, oddPrices] = [[], []];
-  let place = 0;
-  for (const fillUp of paid) {
-    const from = Math.max(
-      0,
-      Math.min(place - (PRICES_HELD_AGAINST - 1) / 2, votes.length - PRICES_HELD_AGAINST),
-    );
-    const perL = fillUp.cost / fillUp.litres;
-    const usual = middleOf([...votes.slice(from, from + PRICES_HELD_AGAINST), ...typed]) ?? perL;
-    if (!fillUp.confirmed && !pricesAgree(perL, usual)) oddPrices.push(fillUp.id);
-    else if (hasVote(fillUp)) prices.push({ atMs: fillUp.atMs, perL });
-    if (hasVote(fillUp)) place++;
-  }
-  return { prices: prices.length ? prices : typed.map((perL) => ({ atMs: 0, perL })), oddPrices };
+export const readPrices = (paid, typedPerL = null, isInDoubt = () => false) => {
+  const hasVote = remember((fillUp) => fillUp.confirmed || !isInDoubt(fillUp));
+  const isOdd = remember((i) => {
+    const from = Math.max(0, Math.min(i - (PRICES_HELD_AGAINST - 1) / 2, paid.length - PRICES_HELD_AGAINST));
+    const votes = paid
+      .slice(from, from + PRICES_HELD_AGAINST)
+      .filter(hasVote)
+      .map(perLitre);
+    if (typedPerL) votes.push(typedPerL);
+    return !paid[i].confirmed && votes.length > 0 && !pricesAgree(perLitre(paid[i]), middleOf(votes));
+  });
+  const firstBelieved = (from, step) => {
+    for (let i = from; paid[i]; i += step) if (hasVote(paid[i]) && !isOdd(i)) return perLitre(paid[i]);
+    return null;
+  };
+  const priceAfter = remember(
+    (count) => firstBelieved(count - 1, -1) ?? firstBelieved(count, 1) ?? typedPerL,
+  );
+  return {
+    /** The price at the last fill-up before a moment, else at the first after it. Null with no price. */
+    priceAt: (atMs) => priceAfter(paidBy(paid, atMs)),
+    hasOddPrice: ({ id }) => paid.some((fillUp, i) => fillUp.id === id && isOdd(i)),
+  };
 };
-
-const paidBy = bisector((price) => price.atMs).right;
-
-/** The price at the last fill-up before a moment, else at the first after it. Null with no price. */
-export const priceAt = ({ prices }, atMs) => prices[Math.max(0, paidBy(prices, atMs) - 1)]?.perL ?? null;

@@ -1,15 +1,11 @@
 import { greatest, sum } from "d3-array";
 import { addTo, quadratic } from "../../utils/matrix.js";
+import { remember } from "../../utils/remember.js";
 import { RANGE_DEVIATIONS, litresOf } from "./estimate.js";
-import { readStops } from "./stops.js";
 import { modelTanks } from "./tankEvidence.js";
-import { ESTIMATE, cutTanks } from "./tanks.js";
+import { ESTIMATE } from "./tanks.js";
 import { SURE, foresee, weighEvidence } from "./weighEvidence.js";
 
-/** Enough to outvote a mistake, and few enough to follow a sensor that drifts. */
-const JUDGED_TANKS = 8;
-/** A tank is worth this much of the next one. */
-const AGEING = 0.9;
 /** How far the car may have changed since a tank that is too old to be judged with the others. */
 const DRIFT_SPREAD = 0.1;
 /** A tank speaks for each source that gave this much of its fuel. */
@@ -18,17 +14,6 @@ const SOURCE_SHARE = 0.25;
 const MOST_VARIANCE_LEFT = 0.5;
 /** An odometer in the other unit looks just like a sensor that is this far out, or further. */
 const LARGE_CORRECTION = 4 / 3;
-
-/** The latest tanks, and those that tell most. So tanks with nothing recorded push out none that had. */
-const chooseTanks = (tanks) => {
-  const worth = tanks.map(({ km, driving }, i) => ({
-    i,
-    worth: Math.min(1, driving.km / (km ?? 2 * driving.km) || 0) * AGEING ** (tanks.length - i),
-  }));
-  const telling = worth.filter(({ worth }) => worth > 0).sort((a, b) => b.worth - a.worth);
-  const chosen = new Set(telling.slice(0, JUDGED_TANKS).map(({ i }) => i));
-  return tanks.filter((_, i) => chosen.has(i) || i >= tanks.length - JUDGED_TANKS);
-};
 
 const speaksFor = ({ shares }, source) => shares[source] >= SOURCE_SHARE;
 
@@ -53,14 +38,12 @@ const correctSources = (model, evidence, { stands, chanceOf, meanOf, spreadOf })
 const factorBetween = (a, b) => Math.max(a / b, b / a);
 
 /** @returns {import("../shapes/car.js").Car["largeCorrection"]} */
-const findLarge = (corrections, fillUps, teacher) => {
+const findLarge = (corrections, { agreed, lastId }, teacher) => {
   const measured = Object.entries(corrections).filter(([source]) => source !== ESTIMATE || teacher);
   const [, factor = 1] = greatest(measured, ([, factor]) => factorBetween(factor, 1)) ?? [];
   if (factorBetween(factor, 1) <= LARGE_CORRECTION) return null;
-  const agreed = fillUps.find(
-    ({ agreedFactor }) => agreedFactor && factorBetween(factor, agreedFactor) <= LARGE_CORRECTION,
-  );
-  return { factor, isAgreed: Boolean(agreed), fillUpId: (agreed ?? fillUps[fillUps.length - 1]).id };
+  const word = agreed.find(({ agreedFactor }) => factorBetween(factor, agreedFactor) <= LARGE_CORRECTION);
+  return { factor, isAgreed: Boolean(word), fillUpId: word?.id ?? lastId };
 };
 
 /** @returns {import("../shapes/car.js").Tank["verdict"]} */
@@ -74,8 +57,8 @@ const verdictOn = ({ km, driving }, { isBelieved, isSure, sources }) => {
   return isBelieved ? "disputed" : "disagrees";
 };
 
-/** The verdicts that suggest a missed or mistyped fill-up. */
-export const SUSPECT_VERDICTS = ["implausible", "disputed", "disagrees"];
+/** Its verdict suggests a missed or mistyped fill-up. */
+export const isSuspect = (tank) => ["implausible", "disputed", "disagrees"].includes(tank?.verdict);
 
 /** @returns {import("../shapes/car.js").Tank} */
 const describeTank = (tank, fit, judgement) => {
@@ -97,18 +80,16 @@ const describeTank = (tank, fit, judgement) => {
 };
 
 /**
- * What the fill-ups say of a car whose model, before any correction, is `fit`: the `tanks`, `doubts`, `corrections`
- * and `largeCorrection` of a `Car`, and in `scaling` what `scaleFit` needs if estimates are corrected.
+ * What a `logbook` says of a car whose model, before any correction, is `fit`: the `corrections` and `largeCorrection`
+ * of a `Car`, and in `scaling` what `scaleFit` needs if estimates are corrected. `describe` makes a `Tank` of any of
+ * the logbook's.
  */
-export const readPump = ({ fillUps, legs, tankL, fit, teacher }) => {
-  const { stops, doubts } = readStops(fillUps, legs);
-  const tanks = cutTanks(stops, tankL);
-  if (!tanks.length) return { tanks, doubts, corrections: {}, largeCorrection: null };
+export const readPump = (logbook, fit, teacher) => {
+  if (!logbook.fitted.length) return { corrections: {}, largeCorrection: null };
 
-  const chosen = chooseTanks(tanks);
-  const model = modelTanks(tanks, chosen, { fit, teacher });
-  const pieces = new Map(tanks.map((tank) => [tank, model.evidenceOf(tank)]));
-  const evidence = chosen.flatMap((tank) => pieces.get(tank) ?? []);
+  const model = modelTanks(logbook, fit, teacher);
+  const pieceOf = remember(model.evidenceOf);
+  const evidence = logbook.fitted.flatMap((tank) => pieceOf(tank) ?? []);
   const weighed = weighEvidence(model.unknowns, evidence);
   const bySource = correctSources(model, evidence, weighed);
 
@@ -132,11 +113,10 @@ export const readPump = ({ fillUps, legs, tankL, fit, teacher }) => {
   const corrections = Object.fromEntries(
     bySource.flatMap(({ factor }, i) => (factor ? [[model.sources[i], factor]] : [])),
   );
-  const largeCorrection = findLarge(corrections, fillUps, teacher);
+  const largeCorrection = findLarge(corrections, logbook, teacher);
   const applied = largeCorrection?.isAgreed === false ? {} : corrections;
   return {
-    tanks: tanks.map((tank) => describeTank(tank, fit, judge(pieces.get(tank)))),
-    doubts,
+    describe: remember((tank) => describeTank(tank, fit, judge(pieceOf(tank)))),
     corrections: applied,
     largeCorrection,
     scaling: applied[ESTIMATE] && { ...bySource[0], terms: model.estimatedTerms },

@@ -3,7 +3,6 @@ import { expectWithin, hop } from "../../../test/drives.js";
 import { TRIP_L, beforeTrip, fiftyKm, fillUpAfter, learnFrom, tripsOf } from "../../../test/fillUps.js";
 import { DAY_MS, historyOf, measure, repeat, totalLessons } from "../../../test/series.js";
 import { steadyRate } from "./estimate.js";
-import { priceAt } from "./prices.js";
 import { pumpConsumption } from "./pump.js";
 
 const f = fillUpAfter;
@@ -83,7 +82,7 @@ describe.each([
   ])("%s: the litres are right, and only what is wrong is marked", (_, fillUps, verdicts, doubts) => {
     const learned = learnFrom(fillUps, sums);
     expectTrip(learned);
-    expect([learned.verdicts, learned.car.doubts]).toEqual([verdicts, doubts]);
+    expect([learned.verdicts, learned.doubts]).toEqual([verdicts, doubts]);
   });
 
   test.each([
@@ -97,7 +96,7 @@ describe.each([
     const learned = learnFrom(fillUps, sums);
     expectTrip(learned);
     expect(learned.car.tanks.map(({ km }) => km)).toEqual([400, null, 400, 400]);
-    expect(learned.car.doubts).toEqual(doubts);
+    expect(learned.doubts).toEqual(doubts);
   });
 
   test("a fill-up inside a trip divides it", () => {
@@ -158,7 +157,7 @@ test.each([
   const learned = learnFrom(fillUps, PHONE, { trips: tripsOf(32, PHONE) });
   expectTrip(learned, 0.02, 17 / 8);
   expect(new Set(learned.verdicts)).toEqual(new Set(["counts"]));
-  expect(learned.car.doubts).toEqual({ [`after ${wrong}`]: "odometer" });
+  expect(learned.doubts).toEqual({ [`after ${wrong}`]: "odometer" });
 });
 
 test("a lone tank that may hide a forgotten fill-up is marked, and teaches nothing until it is confirmed", () => {
@@ -277,7 +276,7 @@ test("a forgotten fill-up stays out of the pump's figure, also where no trip was
 
 test("an amount that is marked prices no trip", () => {
   const { car } = learnFrom(tanks(4, (n) => n === 2 && { litres: 23 }));
-  expect(priceAt(car, beforeTrip(20))).toBeCloseTo(1.8, 9);
+  expect(car.priceAt(beforeTrip(20))).toBeCloseTo(1.8, 9);
 });
 
 test("a year's distance comes from the odometer, else from a week of trips", () => {

@@ -45,15 +45,14 @@ const mistakesIn = ({ km, isConfirmed }, unrecorded) => {
 };
 
 /**
- * The `unknowns` of a car, and `evidenceOf(tank)`, which is null for one that tells nothing. The `fitted` among its
- * `tanks` give its usual driving. `fit` is its model before any correction, and `teacher` the source that taught it
+ * The `unknowns` of a car, and `evidenceOf(tank)`, which is null for one that tells nothing. The logbook's `fitted`
+ * tanks give its usual driving. `fit` is its model before any correction, and `teacher` the source that taught it
  * most, if any.
  */
-export const modelTanks = (tanks, fitted, { fit, teacher }) => {
+export const modelTanks = ({ fitted, sources: measured }, fit, teacher) => {
   const usual = fitted.reduce((total, { driving }) => addDriving(total, driving), noDriving());
   const typicalKm = Math.max(0, ENOUGH_RECORDED_KM - usual.km);
   addDriving(usual, { ...noDriving(), km: TYPICAL_KM, terms: TYPICAL_TERMS }, typicalKm / TYPICAL_KM);
-  const measured = tanks.flatMap(({ driving }) => Object.keys(driving.measuredL));
   const sources = [...new Set([ESTIMATE, teacher ?? ESTIMATE, ...measured])];
   const litresBySource = ({ measuredL, terms }) =>
     sources.map((source) => (source === ESTIMATE ? litresOf(fit, terms) : (measuredL[source] ?? 0)));

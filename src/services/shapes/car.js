@@ -8,11 +8,9 @@
  * A source that no tank has corrected is absent.
  * @property {{ factor: number, isAgreed: boolean, fillUpId: string } | null} largeCorrection One so large that it
  * needs the driver's word, which is kept on that fill-up. Until it is agreed, `corrections` is empty.
- * @property {Tank[]} tanks Oldest first.
- * @property {Object<string, "twice" | "odometer">} doubts By fill-up id: it repeats another and is left out,
- * or its reading is.
- * @property {string[]} oddPrices The ids of the fill-ups whose price is too far from those around it.
- * @property {{ atMs: number, perL: number }[]} prices Oldest first.
+ * @property {Tank[]} tanks Those that were fitted, oldest first.
+ * @property {(fillUp: import("./fillUp.js").FillUp) => import("./fillUp.js").FillUpRow} rowOf For any of its fill-ups.
+ * @property {(atMs: number) => number | null} priceAt Of a litre, for a trip at that moment. Null at all or at none.
  * @property {number | null} kmPerYear By the odometer, else by the recent trips.
  * @property {Known} known
  */
@@ -43,6 +41,18 @@
  * "disagrees"} verdict "waiting": its trips' reports are being made again. The last three suggest a missed or
  * mistyped fill-up. "implausible": it is far from the app's figure, and no other tank settles it. "disputed": it
  * stands, though others disagree. "disagrees": others stand against it.
+ */
+
+/**
+ * @typedef {object} Logbook A vehicle's fill-ups, sorted into tanks that have yet to be judged.
+ * @property {Map<string, "twice" | "odometer">} doubts By fill-up id: it repeats another and is left out, or its
+ * reading is.
+ * @property {Map<string, object>} tankOf By fill-up id, the tank of `cutTanks` that holds it.
+ * @property {object[]} fitted The few tanks that can correct the car, oldest first.
+ * @property {string[]} sources Of all the fuel that was measured in its tanks.
+ * @property {import("./fillUp.js").FillUp[]} paid Those with a total.
+ * @property {import("./fillUp.js").FillUp[]} agreed Those with an `agreedFactor`.
+ * @property {string | null} lastId
  */
 
 /**

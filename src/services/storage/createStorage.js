@@ -24,13 +24,15 @@ const repositoriesOn = (connection, tools) => ({
   privacy: createPrivacyRepository(connection, tools),
 });
 
-export const createStorage = ({ driver, newId, now = Date.now, log }) => {
+export const createStorage = ({ driver, newId, now = Date.now, log, currency = () => null }) => {
   const connection = createConnection(driver, { now });
   const tools = { newId, now };
   return {
     ...repositoriesOn(connection, tools),
     /** The device's log, if there is one, for failures that have no caller to tell. */
     log,
+    /** Gives the code of the currency that its prices are in, if that is known. */
+    currency,
     /** For a file that will not open: lends `work` a storage that can only be read. */
     withoutWriting: (work) => connection.withoutWriting((reading) => work(repositoriesOn(reading, tools))),
   };

@@ -75,9 +75,13 @@ export const readLegs = async (db, vehicleId, momentsMs, { isDraft } = {}) => {
   return legs;
 };
 
-/** A number that stays the same until anything changes that the vehicle's car is learned from. Null on a full disk. */
-export const readCarStamp = async (db, vehicleId) => {
-  const read = () => db.getFirstAsync("SELECT stamp FROM carStamps WHERE vehicleId = ?", [vehicleId]);
-  const renew = () => keep(db, "INSERT INTO carStamps VALUES (?, random() >> 11)", [vehicleId]).then(read);
+/**
+ * A number that stays the same until anything changes that the vehicle's `kind`, "car" or "logbook", is worked out
+ * from. Null on a full disk.
+ */
+export const readStamp = async (db, vehicleId, kind) => {
+  const key = [vehicleId, kind];
+  const read = () => db.getFirstAsync("SELECT stamp FROM carStamps WHERE vehicleId = ? AND kind = ?", key);
+  const renew = () => keep(db, "INSERT INTO carStamps VALUES (?, ?, random() >> 11)", key).then(read);
   return ((await read()) ?? (await renew()))?.stamp ?? null;
 };

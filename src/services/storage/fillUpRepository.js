@@ -1,4 +1,4 @@
-import { readCarStamp, readLegs } from "./drivingTotals.js";
+import { readLegs, readStamp } from "./drivingTotals.js";
 import { requireIntact } from "./repair/damage.js";
 import { insertRow, pick, updateRow } from "./sql.js";
 
@@ -40,7 +40,7 @@ export const createFillUpRepository = (connection, { newId }) => ({
       ),
     ),
 
-  carStamp: (vehicleId) => connection.run((db) => readCarStamp(db, vehicleId)),
+  stamp: (vehicleId, kind) => connection.run((db) => readStamp(db, vehicleId, kind)),
 
   /** Takes a fill-up without an id, and gives it with one. */
   add: async (fields) => {

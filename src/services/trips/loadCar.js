@@ -1,7 +1,22 @@
+import { believedPrice } from "../../utils/regions.js";
 import { RECENT_MS, learnCar } from "../car/learnCar.js";
+import { readLogbook } from "../car/logbook.js";
 
-/** For each storage, `{ stamp, car }` by vehicle, where `car` is a promise. */
+/** For each storage, `{ stamp, currency, result }` by kind and vehicle, where `result` is a promise. */
 const caches = new WeakMap();
+
+/** What `read` gave last time, unless the vehicle's stamp of this `kind`, or the `currency`, has changed since. */
+const cached = async (storage, { vehicleId, kind, currency }, read) => {
+  if (!caches.has(storage)) caches.set(storage, new Map());
+  const [cache, key] = [caches.get(storage), `${kind} ${vehicleId}`];
+  const stamp = await storage.fillUps.stamp(vehicleId, kind);
+  const kept = cache.get(key);
+  if (stamp !== null && kept?.stamp === stamp && kept.currency === currency) return kept.result;
+  const result = read();
+  cache.set(key, { stamp, currency, result });
+  result.catch(() => cache.delete(key));
+  return result;
+};
 
 /** The latest trip is the one that a list begins with, so one that is dated in the future is left out. */
 const readRecent = async (storage, vehicleId) => {
@@ -11,33 +26,36 @@ const readRecent = async (storage, vehicleId) => {
   return storage.trips.between({ vehicleId, fromMs: startedAt - RECENT_MS, toMs: startedAt + 1 });
 };
 
-/** The car as it is stored, or as it would be with `draft` for its fill-ups. Null if the vehicle is gone. */
-export const readCar = async (storage, vehicleId, draft) => {
+const logbookOf = async (storage, vehicleId, draft) => {
+  const fillUps = draft ?? (await storage.fillUps.ofVehicle(vehicleId));
+  const legs = await storage.fillUps.legs(vehicleId, fillUps, { isDraft: Boolean(draft) });
+  return readLogbook(fillUps, legs, (await storage.vehicles.get(vehicleId))?.tankL);
+};
+
+const readCar = async (storage, vehicleId, logbook) => {
   const vehicle = await storage.vehicles.get(vehicleId);
   if (!vehicle) return null;
-  const fillUps = draft ?? (await storage.fillUps.ofVehicle(vehicleId));
   return learnCar({
-    vehicle,
-    fillUps,
-    legs: await storage.fillUps.legs(vehicleId, fillUps, { isDraft: Boolean(draft) }),
+    vehicle: { ...vehicle, pricePerL: believedPrice(vehicle.pricePerL, storage.currency()) },
+    logbook,
     lessons: await storage.reports.readLessons(vehicleId),
     recent: await readRecent(storage, vehicleId),
   });
 };
 
+/** The car as it would be with these `fillUps`. Null if the vehicle is gone. */
+export const previewCar = async (storage, vehicleId, fillUps) =>
+  readCar(storage, vehicleId, await logbookOf(storage, vehicleId, fillUps));
+
 /**
  * What is known of a vehicle's fuel use, or null if it is gone. It is worked out again only when the vehicle, its
- * fill-ups or its trips' figures have changed.
+ * fill-ups or its trips' figures have changed. After a trip since the last fill-up, no fill-up is read again.
  * @returns {Promise<import("../shapes/car.js").Car | null>}
  */
-export const loadCar = async (storage, vehicleId) => {
-  if (!caches.has(storage)) caches.set(storage, new Map());
-  const cars = caches.get(storage);
-  const stamp = await storage.fillUps.carStamp(vehicleId);
-  if (stamp === null || cars.get(vehicleId)?.stamp !== stamp) {
-    const car = readCar(storage, vehicleId);
-    cars.set(vehicleId, { stamp, car });
-    car.catch(() => cars.delete(vehicleId));
-  }
-  return cars.get(vehicleId).car;
-};
+export const loadCar = (storage, vehicleId) =>
+  cached(storage, { vehicleId, kind: "car", currency: storage.currency() }, async () => {
+    const logbook = await cached(storage, { vehicleId, kind: "logbook" }, () =>
+      logbookOf(storage, vehicleId),
+    );
+    return readCar(storage, vehicleId, logbook);
+  });

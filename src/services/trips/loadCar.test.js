@@ -86,9 +86,37 @@ test("a car is learned again only when something that it rests on changes, annou
   await storage.fillUps.update(golf.fillUps[1].id, { litres: 36 });
   expect((await golf.tank()).pumpLPer100).toBe(9);
   await storage.vehicles.update(golf.vehicle.id, { pricePerL: 2 });
-  expect((await loadCar(storage, golf.vehicle.id)).prices).toEqual([{ atMs: 0, perL: 2 }]);
+  expect((await loadCar(storage, golf.vehicle.id)).priceAt(0)).toBe(2);
   await storage.connection.destroy();
   expect(await loadCar(storage, golf.vehicle.id)).toBeNull();
+});
+
+test("no fill-up is read again after a trip since the last, but all are after an earlier one", async () => {
+  const storage = newStorage();
+  const { vehicle, tank } = await withTank(storage);
+  const before = await loadCar(storage, vehicle.id);
+  const reads = jest.spyOn(storage.fillUps, "ofVehicle");
+  const tripId = await addTrip(storage, vehicle, 9);
+  expect((await loadCar(storage, vehicle.id)).kmPerYear).not.toBe(before.kmPerYear);
+  await storage.trips.remove(tripId);
+  expect((await loadCar(storage, vehicle.id)).kmPerYear).toBe(before.kmPerYear);
+  expect(reads).not.toHaveBeenCalled();
+
+  await addTrip(storage, vehicle, 8 - 1 / 48);
+  expect((await tank()).recordedShare).toBeCloseTo(8.5 / 8, 9);
+});
+
+test.each([
+  [142.9, "GBP", 1.429],
+  [12.5, "IDR", null],
+])("a vehicle's price that was stored as %d in %s prices a litre at %s", async (pricePerL, code, perL) => {
+  const storage = newStorage();
+  const { id } = await addCar(storage, { pricePerL });
+  const priceIn = async (currency) => {
+    storage.currency = () => currency;
+    return (await loadCar(storage, id)).priceAt(0);
+  };
+  expect([await priceIn("EGP"), await priceIn(code)]).toEqual([pricePerL, perL]);
 });
 
 test("while its reports are made again, a tank stays as much recorded as it was", async () => {

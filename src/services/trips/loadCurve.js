@@ -1,5 +1,4 @@
 import { steadyCurve } from "../analysis/steady/steadyCurve.js";
-import { priceAt } from "../car/prices.js";
 import { loadCar } from "./loadCar.js";
 
 /**
@@ -12,5 +11,5 @@ export const loadCurve = async (storage, vehicleId) => {
   const curve = steadyCurve(await storage.reports.readLessons(vehicleId), car);
   const isEmpty = !curve.bins.length && !curve.thinBins.length;
   const missingFuel = isEmpty ? await storage.reports.readMissingFuel(vehicleId) : null;
-  return { vehicle, curve, missingFuel, pricePerL: priceAt(car, Infinity) };
+  return { vehicle, curve, missingFuel, pricePerL: car.priceAt(Infinity) };
 };

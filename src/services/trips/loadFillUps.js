@@ -1,19 +1,6 @@
-import { loadCar, readCar } from "./loadCar.js";
+import { loadCar, previewCar } from "./loadCar.js";
 
 const PAGE_SIZE = 20;
-
-/** @returns {import("../shapes/fillUp.js").FillUpRow} */
-const rowOf = (fillUp, { tanks, doubts, oddPrices }) => {
-  const tank = tanks.find(({ fillUpIds }) => fillUpIds.includes(fillUp.id));
-  const endsIt = tank?.fillUpIds.at(-1) === fillUp.id;
-  return {
-    fillUp,
-    tank: endsIt ? tank : null,
-    isInTank: Boolean(tank),
-    doubt: doubts[fillUp.id] ?? null,
-    hasOddPrice: oddPrices.includes(fillUp.id),
-  };
-};
 
 /** One page of a vehicle's fill-ups, newest first, as `{ rows, hasOlder, car }`. */
 export const loadFillUps = async (storage, vehicleId, page = 0) => {
@@ -21,14 +8,14 @@ export const loadFillUps = async (storage, vehicleId, page = 0) => {
   if (!car) return { rows: [], hasOlder: false, car };
   const end = Math.max(0, all.length - page * PAGE_SIZE);
   const start = Math.max(0, end - PAGE_SIZE);
-  const rows = all.slice(start, end).map((fillUp) => rowOf(fillUp, car));
+  const rows = all.slice(start, end).map(car.rowOf);
   return { rows: rows.reverse(), hasOlder: start > 0, car };
 };
 
 /** The row that a new or edited `fillUp` would have beside the vehicle's `others`. It stores nothing. */
 export const previewFillUp = async (storage, fillUp, others) => {
   const fillUps = [...others, fillUp].sort((a, b) => a.atMs - b.atMs);
-  const car = await readCar(storage, fillUp.vehicleId, fillUps);
+  const car = await previewCar(storage, fillUp.vehicleId, fillUps);
   if (!car) throw new Error("That vehicle is no longer here.");
-  return rowOf(fillUp, car);
+  return car.rowOf(fillUp);
 };

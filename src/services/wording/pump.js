@@ -1,7 +1,7 @@
 import { UNIT_WORDS } from "../../utils/units.js";
 import { wholePercent } from "../analysis/findings/amounts.js";
 import { pricesAgree } from "../car/prices.js";
-import { SUSPECT_VERDICTS } from "../car/pump.js";
+import { isSuspect } from "../car/pump.js";
 import { ESTIMATE } from "../car/tanks.js";
 import { paragraph } from "./amounts.js";
 
@@ -97,8 +97,6 @@ const withoutTank = ({ fillUp: { full, follows }, isInTank }) => {
     ? "One was missed before it, so a new tank starts here."
     : "A tank starts here.";
 };
-
-const isSuspect = (tank) => SUSPECT_VERDICTS.includes(tank?.verdict);
 
 /**
  * What a row of the list has to say, each `{ text, isWarning }`. A tank that counts says nothing.

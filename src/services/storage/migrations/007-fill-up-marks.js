@@ -2,11 +2,16 @@ import { PAD } from "../sql.js";
 
 const KEPT = "vehicleId, id, atMs, litres, odometerKm, full, cost";
 
+const touchesLogbook = (table, row) =>
+  table === "trips"
+    ? `EXISTS (SELECT 1 FROM fillUps WHERE vehicleId = ${row}.vehicleId AND atMs >= ${row}.startedAt)`
+    : "true";
+
 /** A trigger that forgets what was worked out over the time, `from` one column `to` another, of a row that changes. */
 const forgetting = (table, event, [from, to]) => {
   const rows = { INSERT: ["new"], DELETE: ["old"] }[event] ?? ["old", "new"];
   const forget = (row) => `
-    DELETE FROM carStamps WHERE vehicleId = ${row}.vehicleId;
+    DELETE FROM carStamps WHERE vehicleId = ${row}.vehicleId AND (kind = 'car' OR ${touchesLogbook(table, row)});
     DELETE FROM drivingTotals WHERE vehicleId = ${row}.vehicleId AND toMs >= ${row}.${from} AND fromMs <= ${row}.${to};`;
   return `CREATE TRIGGER carsFollow_${table}_${event.split(" ")[0]} AFTER ${event} ON ${table}
     BEGIN ${rows.map(forget).join("")} END`;
@@ -48,10 +53,12 @@ export const FILL_UP_MARKS = `
     json TEXT NOT NULL
   );
 
-  -- A random number, which goes when anything changes that the vehicle's car is learned from.
+  -- A random number, which goes when anything changes that the vehicle's 'car' or 'logbook' is worked out from.
   CREATE TABLE carStamps (
-    vehicleId TEXT NOT NULL UNIQUE REFERENCES vehicles (id) ON DELETE CASCADE,
-    stamp INTEGER NOT NULL
+    vehicleId TEXT NOT NULL REFERENCES vehicles (id) ON DELETE CASCADE,
+    kind TEXT NOT NULL,
+    stamp INTEGER NOT NULL,
+    UNIQUE (vehicleId, kind)
   );
   CREATE TRIGGER carsFollow_vehicles_UPDATE AFTER UPDATE ON vehicles BEGIN
     DELETE FROM carStamps WHERE vehicleId = old.id;

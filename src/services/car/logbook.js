@@ -1,0 +1,39 @@
+import { readStops } from "./stops.js";
+import { cutTanks } from "./tanks.js";
+
+/** Enough to outvote a mistake, and few enough to follow a sensor that drifts. */
+const FITTED_TANKS = 8;
+/** A tank is worth this much of the next one. */
+const AGEING = 0.9;
+
+/** The latest tanks, and those that tell most. So tanks with nothing recorded push out none that had. */
+const chooseTanks = (tanks) => {
+  const worth = tanks.map(({ km, driving }, i) => ({
+    i,
+    worth: Math.min(1, driving.km / (km ?? 2 * driving.km) || 0) * AGEING ** (tanks.length - i),
+  }));
+  const telling = worth.filter(({ worth }) => worth > 0).sort((a, b) => b.worth - a.worth);
+  const chosen = new Set(telling.slice(0, FITTED_TANKS).map(({ i }) => i));
+  return tanks.filter((_, i) => chosen.has(i) || i >= tanks.length - FITTED_TANKS);
+};
+
+/**
+ * All the work that grows with the number of `fillUps`, which are oldest first. It rests on nothing that a later trip
+ * changes. `legs[i]` is the `Driving` between `fillUps[i − 1]` and `fillUps[i]`.
+ * @returns {import("../shapes/car.js").Logbook}
+ */
+export const readLogbook = (fillUps = [], legs = [], tankL = null) => {
+  const { stops, doubts } = readStops(fillUps, legs);
+  const tanks = cutTanks(stops, tankL);
+  const tankOf = new Map();
+  for (const tank of tanks) for (const id of tank.fillUpIds) tankOf.set(id, tank);
+  return {
+    doubts,
+    tankOf,
+    fitted: chooseTanks(tanks),
+    sources: [...new Set(tanks.flatMap(({ driving }) => Object.keys(driving.measuredL)))],
+    paid: fillUps.filter(({ cost }) => cost > 0),
+    agreed: fillUps.filter(({ agreedFactor }) => agreedFactor),
+    lastId: fillUps.at(-1)?.id ?? null,
+  };
+};
