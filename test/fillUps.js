@@ -15,6 +15,9 @@ export const legsOf = (fillUps = [], trips) => {
 
 export const logbookOf = (fillUps, trips, tankL) => readLogbook(fillUps, legsOf(fillUps, trips), tankL);
 
+/** A car without its functions, which no two share. */
+export const dataOf = (car) => JSON.parse(JSON.stringify(car ?? null));
+
 const HOUR_MS = millisecondsInHour;
 export const TRIPS_A_TANK = 8;
 export const TRIP_L = 4;

@@ -39,6 +39,7 @@ const odometerField = (format) =>
 const moneyField = ({ money: { currency } }, { cents = [], per = [], problemWith, ...rules }) => {
   const noun = currency.name.split(" ").at(-1);
   const signs = [currency.code, currency.symbol, currency.symbolNative, noun, `${noun}s`, ...cents];
+  if (/rupee/i.test(noun)) signs.push("Rs");
   return typedNumber({
     ...rules,
     words: [...signs, ...per.flatMap((unit) => ["", ...signs].map((sign) => `${sign}/${unit}`))],

@@ -93,6 +93,7 @@ test.each([
   ["IDR", "Rp 12.500,-", 12_500],
   ["ARS", "1.250", 1250],
   ["INR", "१०४.९५", 104.95],
+  ["INR", "Rs. 104/-", 104],
   ["JPY", "１７５", 175],
   ["KWD", "0.105", 0.105],
 ])("in %s, a forecourt's %p is %p a litre", (currency, text, perL) => {

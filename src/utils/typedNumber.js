@@ -2,8 +2,8 @@ import { z } from "zod";
 import { UNIT_WORDS } from "./units.js";
 
 const MAX_LENGTH = 40;
-/** A sign or word, the digits with their separators, and another sign or word. "70,-" is a whole price. */
-const PARTS = /^([^\d.,-]*(?:[a-z]\.)?)\s*([.,]?\d(?:[\d.,\s'’]*\d)?)(?:[.,][-–]?)?([^\d]*)$/i;
+/** A sign or word, the digits with their separators, and another sign or word. "70,-" and "70/-" are whole prices. */
+const PARTS = /^([^\d.,-]*(?:[a-z]\.)?)\s*([.,]?\d(?:[\d.,\s'’]*\d)?)(?:[.,][-–]?|\/-)?([^\d]*)$/i;
 /** Threes, or in India twos before the last three, all with the same separator. */
 const GROUPED = /^[1-9]\d{0,2}([.,\s'’])(?:\d{2,3}\1)*\d{3}$/;
 

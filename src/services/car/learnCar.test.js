@@ -1,6 +1,7 @@
 import { range } from "d3-array";
 import { scoreEstimates } from "../../../scripts/lib/estimateScores.js";
 import { PETROL_CAR, analyse, expectWithin, hop, steady } from "../../../test/drives.js";
+import { dataOf } from "../../../test/fillUps.js";
 import { historyOf, measure, repeat, totalLessons } from "../../../test/series.js";
 import { accountFor } from "../analysis/accountFor.js";
 import { samplesFromDrive } from "../simulation/driveSamples.js";
@@ -60,7 +61,7 @@ test("taking a trip's lessons out again leaves the car as it was", async () => {
     Object.entries(lessons).map(([name, values]) => [name, values.map((value) => value * 1e-15)]),
   );
   const [left, untaught] = [residue, {}].map((each) => learnCar({ vehicle: PETROL_CAR, lessons: each }));
-  expect(JSON.stringify(left)).toBe(JSON.stringify(untaught));
+  expect(dataOf(left)).toEqual(dataOf(untaught));
 });
 
 test("the car says how well it is known, and what would teach it more", async () => {

@@ -29,16 +29,16 @@ export const createFillUpRepository = (connection, { newId }) => ({
   /** Those of every vehicle. */
   list: () => connection.run((db) => readFillUps(db, "true", [])),
 
-  /** For each of a vehicle's `fillUps`, oldest first, the driving that was recorded since the one before. */
-  legs: (vehicleId, fillUps, options) =>
-    connection.run((db) =>
-      readLegs(
-        db,
-        vehicleId,
-        fillUps.map(({ atMs }) => atMs),
-        options,
-      ),
-    ),
+  /**
+   * A vehicle's `fillUps`, or a `draft` of them, and for each in `legs` the driving that was recorded since the one
+   * before. One job reads both, so no total is kept for a fill-up that was deleted meanwhile.
+   */
+  withLegs: (vehicleId, draft) =>
+    connection.run(async (db) => {
+      const fillUps = draft ?? (await readFillUps(db, "vehicleId = ?", [vehicleId]));
+      const momentsMs = fillUps.map(({ atMs }) => atMs);
+      return { fillUps, legs: await readLegs(db, vehicleId, momentsMs, { isDraft: Boolean(draft) }) };
+    }),
 
   stamp: (vehicleId, kind) => connection.run((db) => readStamp(db, vehicleId, kind)),
 

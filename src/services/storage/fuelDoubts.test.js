@@ -2,6 +2,7 @@ import fs from "node:fs";
 import { roadsForTests } from "../../../scripts/lib/recorderRoad.js";
 import { pagesOf, zeroed } from "../../../test/damagedFiles.js";
 import { asFile, exportText } from "../../../test/exportFiles.js";
+import { dataOf } from "../../../test/fillUps.js";
 import { addCar, addTrip, newScratch, newStorage } from "../../../test/scratchTrips.js";
 import { loadCar } from "../trips/loadCar.js";
 import { loadReport } from "../trips/loadReport.js";
@@ -62,7 +63,7 @@ test("a trip in doubt changes nothing of the car, its tanks or another trip's us
     await addTrip(storage, vehicle, 1);
     const { explanation } = await loadReport(storage, await addTrip(storage, vehicle, 3));
     const trips = await storage.trips.between({ vehicleId: vehicle.id });
-    return [await loadCar(storage, vehicle.id), explanation.usual.usualLPer100, trips.length];
+    return [dataOf(await loadCar(storage, vehicle.id)), explanation.usual.usualLPer100, trips.length];
   };
   const [doubted, storage] = [await withDoubt(), newStorage()];
   const without = await learned({ storage, vehicle: await addCar(storage) });

@@ -27,8 +27,7 @@ const readRecent = async (storage, vehicleId) => {
 };
 
 const logbookOf = async (storage, vehicleId, draft) => {
-  const fillUps = draft ?? (await storage.fillUps.ofVehicle(vehicleId));
-  const legs = await storage.fillUps.legs(vehicleId, fillUps, { isDraft: Boolean(draft) });
+  const { fillUps, legs } = await storage.fillUps.withLegs(vehicleId, draft);
   return readLogbook(fillUps, legs, (await storage.vehicles.get(vehicleId))?.tankL);
 };
 

@@ -68,7 +68,7 @@ test("the driving between fill-ups follows any change to trips and fill-ups, in 
       await storage.fillUps.ofVehicle(id),
       await storage.trips.page({ vehicleId: id, limit: 999 }),
     ];
-    expect(brief(await storage.fillUps.legs(id, own))).toEqual(brief(legsOf(own, all)));
+    expect(brief((await storage.fillUps.withLegs(id)).legs)).toEqual(brief(legsOf(own, all)));
   }
 });
 
@@ -95,7 +95,7 @@ test("no fill-up is read again after a trip since the last, but all are after an
   const storage = newStorage();
   const { vehicle, tank } = await withTank(storage);
   const before = await loadCar(storage, vehicle.id);
-  const reads = jest.spyOn(storage.fillUps, "ofVehicle");
+  const reads = jest.spyOn(storage.fillUps, "withLegs");
   const tripId = await addTrip(storage, vehicle, 9);
   expect((await loadCar(storage, vehicle.id)).kmPerYear).not.toBe(before.kmPerYear);
   await storage.trips.remove(tripId);
@@ -145,6 +145,8 @@ test("a trip dated a year ahead leaves the year's distance as it was", async () 
   expect((await loadCar(storage, vehicle.id)).kmPerYear).toBeCloseTo(50 * 365.2425, 0);
 });
 
+const bytesOfMs = ({ atMs }) => Buffer.from(atMs.toString(16).padStart(12, "0"), "hex");
+
 test("the totals keep nothing of a deleted trip, a deleted fill-up, or one that was never saved", async () => {
   const { storage, folder } = newScratch();
   const { vehicle, fillUps, tank } = await withTank(storage);
@@ -152,7 +154,6 @@ test("the totals keep nothing of a deleted trip, a deleted fill-up, or one that 
   const draft = { ...fillUps[0], id: "draft", atMs: START_MS + 123_456_789 };
   await previewFillUp(storage, draft, fillUps);
   await tank();
-  const bytesOfMs = ({ atMs }) => Buffer.from(atMs.toString(16).padStart(12, "0"), "hex");
   const traces = [Buffer.from('"km":406.1728'), bytesOfMs(fillUps[1]), bytesOfMs(draft)];
   expect(foundIn(folder, traces)).toEqual(traces.slice(0, 2));
   await storage.trips.remove(tripId);
@@ -160,6 +161,16 @@ test("the totals keep nothing of a deleted trip, a deleted fill-up, or one that 
   expect(foundIn(folder, traces)).toEqual([traces[1]]);
   await storage.fillUps.remove(fillUps[1].id);
   expect(foundIn(folder, traces)).toEqual([]);
+});
+
+test.each(range(4))("a fill-up deleted %d jobs into reading the car leaves no total behind", async (jobs) => {
+  const { storage, folder } = newScratch();
+  const { fillUps, tank } = await withTank(storage);
+  const reading = tank();
+  for (let job = 0; job < jobs; job++) await storage.connection.run(() => {});
+  await Promise.all([reading, storage.fillUps.remove(fillUps[1].id)]);
+  expect(foundIn(folder, [bytesOfMs(fillUps[1])])).toEqual([]);
+  expect(await tank()).toBeUndefined();
 });
 
 test("a trip that a repair loses leaves the totals too", async () => {

@@ -1,4 +1,5 @@
 import { range } from "d3-array";
+import { dataOf } from "../../../test/fillUps.js";
 import { openScratchStorage } from "../../../scripts/lib/nodeStorage.js";
 import { roadsForTests } from "../../../scripts/lib/recorderRoad.js";
 import { toColumns } from "../shapes/channels.js";
@@ -39,8 +40,8 @@ const execute = (sql) => storage.connection.change((db) => db.execAsync(sql));
 const asAfterUpdate = () => execute("UPDATE trips SET analysisVersion = analysisVersion - 1");
 const figuresOf = async (id) => pick(await storage.trips.get(id), TRIP_FIGURES);
 const shown = async (id) => {
-  const { trip, ...parts } = await loadReport(storage, id);
-  return { ...parts, figures: pick(trip, [...TRIP_FIGURES, "startedAt", "endedAt"]) };
+  const { trip, car, ...parts } = await loadReport(storage, id);
+  return { ...parts, car: dataOf(car), figures: pick(trip, [...TRIP_FIGURES, "startedAt", "endedAt"]) };
 };
 
 test("a recording is taken in with its report, and one that is too short is not kept", async () => {
@@ -195,12 +196,12 @@ describe("a trip that is moved", () => {
     });
     const twin = await storage.vehicles.add(van);
     await drive(0);
-    const golfBefore = await loadCar(storage, golf.id);
+    const golfBefore = dataOf(await loadCar(storage, golf.id));
     const id = await drive(1, { alter: byPressure });
-    expect(await loadCar(storage, golf.id)).not.toEqual(golfBefore);
+    expect(dataOf(await loadCar(storage, golf.id))).not.toEqual(golfBefore);
     await storage.trips.move(id, van.id);
     expect(await shown(id)).toEqual(await shown(await drive(1, { alter: byPressure, vehicle: twin })));
-    expect(await loadCar(storage, golf.id)).toEqual(golfBefore);
+    expect(dataOf(await loadCar(storage, golf.id))).toEqual(golfBefore);
   });
 
   test("is never a demo, and never goes to the demo's car", async () => {
