@@ -14,6 +14,8 @@ const NEEDS_REACT_NATIVE = [
 
 module.exports = {
   testTimeout: 120_000,
+  // Each relaunch of the app leaves its modules behind, and a worker that has grown large is too slow to exit.
+  workerIdleMemoryLimit: "400MB",
   globalSetup: "<rootDir>/test/scratchFolder.cjs",
   projects: [
     {
