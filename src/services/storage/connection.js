@@ -8,9 +8,9 @@ import { inTransaction } from "./sql.js";
 
 // auto_vacuum hands a deleted trip's space back, and secure_delete zeroes what it held.
 const PRAGMAS = `
+  PRAGMA synchronous = NORMAL;
   PRAGMA auto_vacuum = FULL;
   PRAGMA journal_mode = WAL;
-  PRAGMA synchronous = NORMAL;
   PRAGMA secure_delete = ON;
   PRAGMA foreign_keys = OFF;`;
 

@@ -17,8 +17,8 @@ const CACHES = [...TOTALS, "reports", ...VERSION_4_RESULTS, "oldSeries", "oldRep
 
 // A spare that is cut off is never read, so it need not outlast a power cut.
 const SPARE_PRAGMAS = `
-  PRAGMA auto_vacuum = FULL;
   PRAGMA synchronous = OFF;
+  PRAGMA auto_vacuum = FULL;
   PRAGMA secure_delete = ON;
   PRAGMA foreign_keys = OFF`;
 
