@@ -6,9 +6,17 @@ const LAST_ROWID = 2 ** 50;
 const rowsFrom = (table, columns = "rowid AS place, *") =>
   `SELECT ${columns} FROM main.${table} NOT INDEXED WHERE rowid >= ? ORDER BY rowid LIMIT ?`;
 
+// The rows in the zeroed part of a page read as rowid 0, with no error. To follow one would go round for ever.
+
+/** The rowid of the first row from `from` on, null if there is none, or undefined if it is damaged. */
+const readPlace = async (db, select, from) => {
+  const row = await unlessDamaged(db.getFirstAsync(select, [from, 1]));
+  return row && (row.place >= from ? row.place : undefined);
+};
+
 /** The first rowid past the damage at `damaged`, found by doubling strides and then halving them. */
 const skipDamage = async (db, select, damaged) => {
-  const canRead = async (rowid) => Boolean(await unlessDamaged(db.getAllAsync(select, [rowid, 1])));
+  const canRead = async (rowid) => (await readPlace(db, select, rowid)) !== undefined;
   let [bad, good] = [damaged, damaged + 1];
   while (good < LAST_ROWID && !(await canRead(good))) [bad, good] = [good, 2 * good - damaged];
   if (good >= LAST_ROWID) return LAST_ROWID;
@@ -23,6 +31,21 @@ const skipDamage = async (db, select, damaged) => {
 /** The temporary table for what is left of `table`. Each row has its old rowid as `place`. */
 export const copyOf = (table) => `temp.readable_${table}`;
 
+/** Copies up to `count` rows, as far as a zeroed one. Null if one is damaged, and else the rowid to go on from. */
+const copySome = async (db, name, from, count) => {
+  const copy = copyOf(name);
+  const copied = await unlessDamaged(db.runAsync(`INSERT INTO ${copy} ${rowsFrom(name)}`, [from, count]));
+  if (!copied) return null;
+  const zeroed = await db.runAsync(
+    `DELETE FROM ${copy} WHERE rowid >= (
+       SELECT min(rowid) FROM ${copy} WHERE rowid > (SELECT max(rowid) FROM ${copy}) - ? AND place < ?)`,
+    [copied.changes, from],
+  );
+  const last = await db.getFirstAsync(`SELECT place FROM ${copy} ORDER BY rowid DESC LIMIT 1`);
+  const isAtEnd = copied.changes < count && !zeroed.changes;
+  return { next: isAtEnd ? LAST_ROWID : Math.max(from, (last?.place ?? 0) + 1), isCut: zeroed.changes > 0 };
+};
+
 /** Fills a table's copy with the rows that can still be read. Gives the holes, `{ from, to }` in rowids. */
 export const copyReadableRows = async (db, { name, sql }) => {
   const copy = copyOf(name);
@@ -33,15 +56,13 @@ export const copyReadableRows = async (db, { name, sql }) => {
   if (sql.includes("WITHOUT ROWID")) return [{ from: 0, to: LAST_ROWID }];
 
   const holes = [];
-  for (let [from, count] = [0, MOST_ROWS_AT_ONCE]; from < LAST_ROWID;) {
-    const copied = await unlessDamaged(db.runAsync(`INSERT INTO ${copy} ${rowsFrom(name)}`, [from, count]));
-    if (copied?.changes < count) break;
-    if (copied) {
-      from = (await db.getFirstAsync(`SELECT place FROM ${copy} ORDER BY rowid DESC LIMIT 1`)).place + 1;
-      count = Math.min(MOST_ROWS_AT_ONCE, count * 2);
-    } else if (count > 1) count /= 2;
-    else {
-      const to = await skipDamage(db, rowsFrom(name), from);
+  for (let [from, count] = [1, MOST_ROWS_AT_ONCE]; from < LAST_ROWID;) {
+    const copied = await copySome(db, name, from, count);
+    if (copied) [from, count] = [copied.next, Math.min(MOST_ROWS_AT_ONCE, count * 2)];
+    if (!copied && count > 1) count /= 2;
+    else if (!copied || copied.isCut) {
+      const select = rowsFrom(name);
+      const to = (copied && (await readPlace(db, select, from))) || (await skipDamage(db, select, from));
       holes.push({ from, to });
       from = to;
     }
@@ -53,12 +74,12 @@ export const copyReadableRows = async (db, { name, sql }) => {
 export const listRowids = async (db, table) => {
   const select = rowsFrom(table, "rowid AS place");
   const found = { rowids: [], isAll: true };
-  for (let from = 0; from < LAST_ROWID;) {
-    const rows = await unlessDamaged(db.getAllAsync(select, [from, 1]));
-    if (rows?.length === 0) break;
-    if (rows) found.rowids.push(rows[0].place);
+  for (let from = 1; from < LAST_ROWID;) {
+    const place = await readPlace(db, select, from);
+    if (place === null) break;
+    if (place) found.rowids.push(place);
     else found.isAll = false;
-    from = rows ? rows[0].place + 1 : await skipDamage(db, select, from);
+    from = place ? place + 1 : await skipDamage(db, select, from);
   }
   return found;
 };

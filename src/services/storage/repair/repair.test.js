@@ -91,6 +91,16 @@ describe("every lost recording is told", () => {
     expect(await takeTold(storage)).toEqual(TOLD);
   });
 
+  test("when a write stopped halfway through a page of samples", async () => {
+    const bytes = RELEASES["1.0.0"];
+    const endOfPage = pagesIn(bytes, "samples", "leaf")[20].pageno * 4096;
+    const storage = newStorage(Buffer.from(bytes).fill(0, endOfPage - 2048, endOfPage));
+    await repairNow(storage);
+    const lost = await listLost(storage, newStorage(bytes));
+    expect(lost).toHaveLength(1);
+    expect([await listMarked(storage), await takeTold(storage)]).toEqual([lost, TOLD]);
+  });
+
   test("when samples are lost together with the page that led to them", async () => {
     const bytes = RELEASES["1.0.0"];
     const pages = [pagesIn(bytes, "samples", "internal")[0], pagesIn(bytes, "samples", "leaf")[20]];
