@@ -38,11 +38,10 @@ export const TRIP_FIGURES = [
 export const IS_CURRENT = `analysisVersion = ${ANALYSIS_VERSION}`;
 export const CURRENT_SUMS = `iif(${IS_CURRENT} AND state = 'complete', sums, NULL) AS sums`;
 
-const SELECT = `
-  SELECT key, ${TRIP_FACTS}, hasRoute, revision, startedAt, endedAt, ${TRIP_FIGURES}, ${CURRENT_SUMS},
-    failedVersion = ${ANALYSIS_VERSION} AS cannotRemake,
-    (SELECT name FROM vehicles WHERE id = vehicleId) AS vehicleName
-  FROM trips`;
+const OWN_COLUMNS = `
+  key, ${TRIP_FACTS}, hasRoute, revision, startedAt, endedAt, ${TRIP_FIGURES}, ${CURRENT_SUMS},
+  failedVersion = ${ANALYSIS_VERSION} AS cannotRemake`;
+const SELECT = `SELECT ${OWN_COLUMNS}, (SELECT name FROM vehicles WHERE id = vehicleId) AS vehicleName FROM trips`;
 
 const FLAGS = ["fuelInDoubt", "demo", "imported", "damaged", "hasRoute", "mixed", "cannotRemake"];
 
@@ -59,6 +58,12 @@ export const readTrips = async (db, clauses, values = []) =>
   (await db.getAllAsync(`${SELECT} ${clauses}`, values)).map(fromRow);
 
 export const readTrip = async (db, id) => (await readTrips(db, `WHERE key = ${TRIP_KEY}`, [id]))[0] ?? null;
+
+/** The trip without its `vehicleName`, for which no index and no other table has to be sound. */
+export const readTripAlone = async (db, key) => {
+  const row = await db.getFirstAsync(`SELECT ${OWN_COLUMNS} FROM trips WHERE key = ?`, [key]);
+  return row && fromRow(row);
+};
 
 /** Changes what the analysis of the matching trips rests on. Their figures stay until the report is made again. */
 export const reviseTrips = (db, changes, condition, values) =>

@@ -43,3 +43,12 @@ test.each(["recordings", "trips"])(
     await storage.connection.close();
   },
 );
+
+test.each(["vehicles", "sqlite_autoindex_vehicles_1"])(
+  "with no room for a repair, a lost page of %s costs the export no trip",
+  async (name) => {
+    const { storage } = withLostPage(name, "leaf");
+    expect((await exportOf(storage)).tripIds).toHaveLength(7);
+    await storage.connection.close();
+  },
+);

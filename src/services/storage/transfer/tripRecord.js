@@ -1,7 +1,7 @@
 import { parseJson } from "../../../utils/json.js";
 import { extentOf } from "../packing/extentOf.js";
 import { readPacked } from "../storedSamples.js";
-import { readTrips } from "../tripRows.js";
+import { readTripAlone } from "../tripRows.js";
 import { aiReportSchema, faultCodesSchema, lastFiguresSchema, tripFactsSchema } from "./exportFormat.js";
 
 /** The finished ones, and those whose status is unreadable. */
@@ -28,7 +28,7 @@ export const readTripRecord = async (storage, key, { isLastChance }) => {
   const unlessItFails = (job) => run(job).catch(() => null);
   // By its key, since the index of ids may be among what is lost.
   const readOwn = (db, columns) => db.getFirstAsync(`SELECT ${columns} FROM trips WHERE key = ?`, [key]);
-  const readTrip = async () => (await run((db) => readTrips(db, "WHERE key = ?", [key])))[0];
+  const readTrip = () => run((db) => readTripAlone(db, key));
 
   const found = await readTrip();
   if (!found || (found.state === "recording" && !isLastChance)) return null;
