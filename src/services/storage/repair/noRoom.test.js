@@ -1,8 +1,11 @@
+import fs from "node:fs";
 import { openNodeStorage } from "../../../../scripts/lib/nodeStorage.js";
 import { RELEASES, diskFull, pagesOf, watchedDriver, zeroed } from "../../../../test/damagedFiles.js";
+import { createQuickDriver } from "../../../../test/quickDriver.js";
 import { newScratch } from "../../../../test/scratchTrips.js";
 import { exportData } from "../transfer/exportData.js";
 import { lossInWords } from "../transfer/losses.js";
+import { unnoticedDamage } from "./damage.js";
 
 const RELEASED = RELEASES["1.1.0"];
 
@@ -52,3 +55,18 @@ test.each(["vehicles", "sqlite_autoindex_vehicles_1"])(
     await storage.connection.close();
   },
 );
+
+test("a repair that fills the disk hands back all the room that it took", async () => {
+  const { file, folder } = newScratch(RELEASED);
+  // What a backup has written stays in the log when it is rolled back.
+  const copySpare = async (_spare, db) => {
+    await db.execAsync(
+      "PRAGMA cache_size = 1; BEGIN; CREATE TABLE part AS SELECT randomblob(500000); ROLLBACK",
+    );
+    throw diskFull();
+  };
+  const { connection } = openNodeStorage(file, { driver: { ...createQuickDriver(file), copySpare } });
+  await expect(connection.run(() => Promise.reject(unnoticedDamage("A page")))).rejects.toThrow("is full");
+  expect([fs.readdirSync(folder).length, fs.statSync(`${file}-wal`).size]).toEqual([3, 0]);
+  await connection.close();
+});

@@ -58,7 +58,7 @@ export const repair = async (db, driver) => {
     });
   } finally {
     await driver.removeSpare();
+    // A copy that failed is in the log too. If there is no room to empty it, the next launch does.
+    await emptyLog(db).catch(() => {});
   }
-  // The repair stands on a full disk too, and the next launch empties the log.
-  await emptyLog(db).catch(() => {});
 };
