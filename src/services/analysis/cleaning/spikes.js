@@ -21,7 +21,7 @@ export const dropSpikes = (speedKmh) => {
       const isSpike =
         away.kmh && kmh
           ? away.kmh * kmh < 0 && Math.min(Math.abs(away.kmh), Math.abs(kmh)) > limitKmh
-          : Math.abs(away.kmh + kmh) > Math.max(IMPOSSIBLE_KMH, 2 * limitKmh);
+          : Math.abs(away.kmh + kmh) > IMPOSSIBLE_KMH;
       if (!isSpike) continue;
       speedKmh.fill(null, away.t, t);
       // The way back from a spike is not the way into another.

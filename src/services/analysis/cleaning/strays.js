@@ -1,5 +1,5 @@
 import { KMH_PER_MS } from "../motion.js";
-import { canBridge, metresBetween, placedOf, reachM } from "./fixes.js";
+import { metresBetween, placedOf, reachM } from "./fixes.js";
 
 /** How far a good position may lie from the truth. */
 const POSITION_NOISE_M = 30;
@@ -50,7 +50,7 @@ const longestChain = (placed) => {
 
 /**
  * Takes the place and height from fixes that lie off any track that a car could drive, and gives the others. A receiver
- * that has lost its place has lost its speed too, so that goes as well, if it is 0 or can be bridged.
+ * that has lost its place has lost its speed too, so that goes as well.
  */
 export const dropStrays = (fixes) => {
   const placed = placedOf(fixes);
@@ -59,10 +59,7 @@ export const dropStrays = (fixes) => {
   if (isWhole) return placed;
   for (let after = placed.length, before = end; after >= 0; after = before, before = links[before]) {
     if (placed[after] && after - before > BURST_FIXES) placed[after].followsStrays = true;
-    for (let i = before + 1; i < after; i++) {
-      placed[i].lat = placed[i].altM = null;
-      if (!placed[i].gpsSpeedKmh || canBridge(placed[before], placed[after])) placed[i].gpsSpeedKmh = null;
-    }
+    for (let i = before + 1; i < after; i++) placed[i].lat = placed[i].altM = placed[i].gpsSpeedKmh = null;
   }
   return placedOf(placed);
 };
