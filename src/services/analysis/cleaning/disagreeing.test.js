@@ -60,6 +60,16 @@ test.each([
   expectTown(22, (sample) => ({ ...wheelsAt(isStuck(sample) ? 0 : 1)(sample), gpsSpeedKmh: null })),
 );
 
+test("wheels that read 0 for minutes give way to coarse positions too", async () => {
+  const [road, next] = [hop(60, 600), noise(1, 20)];
+  const rows = drive(road, (sample) => ({
+    ...wheelsAt(sample.t > 100 && sample.t < 500 ? 0 : 1)(sample),
+    rpm: 1900 + (sample.t % 9),
+    ...(sample.t % 5 ? NO_FIX : { ...movedBy(sample, next(), next()), gpsSpeedKmh: null }),
+  }));
+  expectWithin((3600 * (await figuresOf(rows)).distanceKm) / sumOver(road), 0.95, 1.05);
+});
+
 test("a running engine's first seconds, before the wheels are read, are no gap", async () => {
   const rows = drive([...steady(0, 4), ...town(50)], (sample) => ({
     rpm: 900 + (sample.t % 9),

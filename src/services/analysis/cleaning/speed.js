@@ -158,7 +158,8 @@ export const mergeSpeeds = (readKmh, { phoneKmh, measuredKmh, t }) => {
   );
   const wheelKmh = readKmh.slice();
   // Positions that follow the wheels closely elsewhere are not coarse.
-  const arePositionsFine = byPositions.scatter < STEADY_RATIO;
+  const arePositionsFine =
+    Math.max(byPositions.scatter, byPositions.scale, 1 / byPositions.scale) < STEADY_RATIO;
   dropStuck(wheelKmh, phoneKmh, (second) => isMeasured(second) || (arePositionsFine && phoneKmh[second] > 0));
   const scale = scaleOf(wheelKmh, phoneKmh, measured, byPositions);
   // Wheels in another unit still tell a crawl from a walk.

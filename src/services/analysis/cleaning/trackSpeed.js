@@ -6,7 +6,7 @@ import { BRISK_MS2, MAX_SPEED_KMH, canBridge } from "./fixes.js";
 /** How strongly the velocity of one second holds on to that of the next, where the positions are clean. */
 const STIFFNESS = 0.3;
 /** The zigzag that halves a step's weight, and the most that steady jitter divides it by, so that stops survive. */
-const JITTER = { halvingMs: 1.5, mostDivisor: 40 };
+const JITTER = { halvingMs: 1.5, mostDivisor: 25 };
 /** A step is an outlier where the zigzag over a few steps on each side is so many times that over more. */
 const OUTLIER = { fewSteps: 2, moreSteps: 7, times: 2 };
 /** A short step across a burst of strays may be the track shifting. */
