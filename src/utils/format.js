@@ -1,4 +1,4 @@
-import { format as formatDate } from "date-fns/format";
+import { format as dateAsText } from "date-fns/format";
 import { DEFAULT_CURRENCY, currencyOf } from "./regions.js";
 import { UNIT_SYSTEMS } from "./units.js";
 
@@ -74,7 +74,7 @@ export const createFormat = (units, currencyCode = DEFAULT_CURRENCY) => {
   return {
     units,
     ...Object.fromEntries(
-      Object.entries(dates).map(([name, pattern]) => [name, (ms) => formatDate(ms, pattern)]),
+      Object.entries(dates).map(([name, pattern]) => [name, (ms) => dateAsText(ms, pattern)]),
     ),
     duration,
     elapsed,

@@ -1,11 +1,11 @@
 import { groups, sum } from "d3-array";
-import { format as formatDate } from "date-fns/format";
+import { format as dateAsText } from "date-fns/format";
 import { countOf } from "../../utils/format.js";
 
 const NAMED_FILES = 3;
 const COUNTS = ["extended", "alreadyHere", "routesRestored", "routesNotKept", "tooShort"];
 
-const monthName = (month) => formatDate(new Date(2000, month - 1), "MMMM");
+const monthName = (month) => dateAsText(new Date(2000, month - 1), "MMMM");
 
 const NOTES = {
   sparse: () => "Its points lie far apart, so stops and the Driving Score are rough.",
