@@ -6,7 +6,10 @@ const FITTED_TANKS = 8;
 /** A tank is worth this much of the next one. */
 const AGEING = 0.9;
 
-/** The latest tanks, and those that tell most. So tanks with nothing recorded push out none that had. */
+/**
+ * The latest tanks, and those worth most, by recorded share × AGEING^age. So tanks with nothing recorded push out none
+ * that had. One with no odometer counts as half recorded.
+ */
 const chooseTanks = (tanks) => {
   const worth = tanks.map(({ km, driving }, i) => ({
     i,

@@ -1,9 +1,9 @@
-import { range } from "d3-array";
+import { cross, max, pairs, range } from "d3-array";
 import { expectWithin, hop } from "../../../test/drives.js";
 import { TRIP_L, beforeTrip, fiftyKm, fillUpAfter, learnFrom, tripsOf } from "../../../test/fillUps.js";
 import { DAY_MS, historyOf, measure, repeat, totalLessons } from "../../../test/series.js";
 import { steadyRate } from "./estimate.js";
-import { pumpConsumption } from "./pump.js";
+import { isSuspect, pumpConsumption } from "./pump.js";
 
 const f = fillUpAfter;
 const tanks = (count, changes = () => ({})) => range(count + 1).map((n) => f(n, changes(n)));
@@ -158,6 +158,24 @@ test.each([
   expectTrip(learned, 0.02, 17 / 8);
   expect(new Set(learned.verdicts)).toEqual(new Set(["counts"]));
   expect(learned.doubts).toEqual({ [`after ${wrong}`]: "odometer" });
+});
+
+test("among tanks that scatter, no size of mistake in one of them makes the litres jump", () => {
+  const withFirst = (first) =>
+    learnFrom(tanks(4, (n) => ({ litres: [32, first, 33.5, 32, 28.5][n], cost: null }))).tripL;
+  const tripLs = range(32, 64, 0.5).map(withFirst);
+  expect(max(pairs(tripLs, (a, b) => Math.abs(b / a - 1)))).toBeLessThan(0.015);
+});
+
+test.each([0.6, 1, 2])("a car that burns %d times its class has only the wrong row marked", (size) => {
+  const litres = 20 * size;
+  const mistakes = [{ litres: 0.65 * litres }, { litres: 1.8 * litres }, { odometerKm: 520_000 }];
+  for (const [mistake, wrong] of cross(mistakes, [1, 3, 5])) {
+    const learned = learnFrom(tanks(5, (n) => ({ litres, cost: null, ...(n === wrong && mistake) })));
+    const marked = learned.rows.filter(({ doubt, tank }) => doubt || isSuspect(tank));
+    expectTrip(learned, 0.03, litres / 8);
+    expect(marked.map(({ fillUp }) => fillUp.id)).toEqual([`after ${wrong}`]);
+  }
 });
 
 test("a lone tank that may hide a forgotten fill-up is marked, and teaches nothing until it is confirmed", () => {

@@ -9,6 +9,7 @@ import { TYPICAL_KM, TYPICAL_TERMS } from "./typicalTrip.js";
 // was not recorded is thirstier than the driving that was. With shares w of the app's litres, and u unrecorded:
 //
 //   ln(pump litres / app litres) = Σ w·θ + u²·δ + noise
+//   variance of the noise = (level / litres)² + (Σ w·the source's spread)² + (u·the spread of δ)²
 //
 // A few forgotten trips are like the others, and only a small recorded part is a selection, hence the square.
 // A tank with nothing recorded has u = 1, and so says what the car uses on average.

@@ -37,7 +37,10 @@ export const SURE = 0.8;
 const normal = (offset, variance) =>
   Math.exp(-(offset * offset) / (2 * variance)) / Math.sqrt(2 * Math.PI * variance);
 
-/** How likely `account` makes the piece's value if the piece is `sound`, and if it is `wrong`. */
+/**
+ * How likely `account` makes the piece's value. With offset e = value − loads·mean, gain g = covariance·loads and
+ * variance s = loads·g + noise: `sound` = (1 − Σ chance)·N(e; s), and `wrong` = Σ chance·N(e − shift; s + spread²).
+ */
 export const foresee = ({ mean, covariance }, { loads, value, variance: noise, mistakes }) => {
   const offset = value - dot(loads, mean);
   const gain = times(covariance, loads);
@@ -51,6 +54,7 @@ export const foresee = ({ mean, covariance }, { loads, value, variance: noise, m
   return { sound: soundChance * normal(offset, variance), wrong, offset, gain, variance };
 };
 
+/** Kalman's update: the mean gains g·e / s, and the covariance loses g·gᵀ / s. */
 const learn = ({ mean, covariance }, { offset, gain, variance }) => ({
   mean: addTo([...mean], gain, offset / variance),
   covariance: covariance.map((row, i) => addTo([...row], gain, -gain[i] / variance)),
@@ -123,7 +127,7 @@ export const weighEvidence = (unknowns, evidence) => {
       pieces.length === 1
         ? dot(loads, stands.mean)
         : sum(believing(pieces), ({ chance, mean }) => chance * dot(loads, mean)) / chanceOf(pieces),
-    /** The standard deviation of `loads · unknowns`, widened so that `deviations` of it reach every rival account. */
+    /** √(variance of `loads · unknowns` + (furthest rival / deviations)²), so that a range reaches every rival account. */
     spreadOf: (loads, deviations) => {
       const apart = rivals.map(({ mean }) => Math.abs(dot(loads, mean) - dot(loads, stands.mean)));
       return Math.sqrt(quadratic(stands.covariance, loads) + (Math.max(0, ...apart) / deviations) ** 2);
