@@ -35,8 +35,10 @@ export const createConnection = (driver, { now }) => {
   const listeners = new Set();
   let database = null;
   let repairer = null;
+  let changeCount = 0;
 
   const announcer = (news) => (result) => {
+    changeCount++;
     listeners.forEach((listener) => listener(news));
     return result;
   };
@@ -102,6 +104,8 @@ export const createConnection = (driver, { now }) => {
       }).then(announceErasure),
     /** Whether damage was met, and the disk had no room to repair it. */
     lacksRoomToRepair: () => Boolean(repairer?.lacksRoom()),
+    /** How many changes have been announced. */
+    countChanges: () => changeCount,
     subscribe: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -2,20 +2,26 @@ import { believedPrice } from "../../utils/regions.js";
 import { RECENT_MS, learnCar } from "../car/learnCar.js";
 import { readLogbook } from "../car/logbook.js";
 
-/** For each storage, `{ stamp, currency, result }` by kind and vehicle, where `result` is a promise. */
+/** For each storage, `{ version, result }` by key, where `result` is a promise. */
 const caches = new WeakMap();
 
-/** What `read` gave last time, unless the vehicle's stamp of this `kind`, or the `currency`, has changed since. */
-const cached = async (storage, { vehicleId, kind, currency }, read) => {
+/** What `read` gave last time for this `key`, unless its `version` has changed since. */
+const cached = (storage, key, version, read) => {
   if (!caches.has(storage)) caches.set(storage, new Map());
-  const [cache, key] = [caches.get(storage), `${kind} ${vehicleId}`];
+  const cache = caches.get(storage);
+  if (cache.get(key)?.version !== version) {
+    const result = read();
+    cache.set(key, { version, result });
+    result.catch(() => cache.delete(key));
+  }
+  return cache.get(key).result;
+};
+
+/** The same by the vehicle's stamp of this `kind`, and the currency. A full disk gives no stamp. */
+const whileStamped = async (storage, vehicleId, kind, read) => {
   const stamp = await storage.fillUps.stamp(vehicleId, kind);
-  const kept = cache.get(key);
-  if (stamp !== null && kept?.stamp === stamp && kept.currency === currency) return kept.result;
-  const result = read();
-  cache.set(key, { stamp, currency, result });
-  result.catch(() => cache.delete(key));
-  return result;
+  if (stamp === null) return read();
+  return cached(storage, `${kind} ${vehicleId}`, `${stamp} ${storage.currency()}`, read);
 };
 
 /** The latest trip is the one that a list begins with, so one that is dated in the future is left out. */
@@ -46,15 +52,19 @@ const readCar = async (storage, vehicleId, logbook) => {
 export const previewCar = async (storage, vehicleId, fillUps) =>
   readCar(storage, vehicleId, await logbookOf(storage, vehicleId, fillUps));
 
+const learnIfChanged = (storage, vehicleId) =>
+  whileStamped(storage, vehicleId, "car", async () => {
+    const logbook = await whileStamped(storage, vehicleId, "logbook", () => logbookOf(storage, vehicleId));
+    return readCar(storage, vehicleId, logbook);
+  });
+
 /**
  * What is known of a vehicle's fuel use, or null if it is gone. It is worked out again only when the vehicle, its
- * fill-ups or its trips' figures have changed. After a trip since the last fill-up, no fill-up is read again.
+ * fill-ups or its trips' figures have changed, and that has been announced: reports that are being made again in the
+ * background change them many times a second. After a trip since the last fill-up, no fill-up is read again.
  * @returns {Promise<import("../shapes/car.js").Car | null>}
  */
 export const loadCar = (storage, vehicleId) =>
-  cached(storage, { vehicleId, kind: "car", currency: storage.currency() }, async () => {
-    const logbook = await cached(storage, { vehicleId, kind: "logbook" }, () =>
-      logbookOf(storage, vehicleId),
-    );
-    return readCar(storage, vehicleId, logbook);
-  });
+  cached(storage, vehicleId, `${storage.connection.countChanges()} ${storage.currency()}`, () =>
+    learnIfChanged(storage, vehicleId),
+  );

@@ -16,12 +16,12 @@ const packed = packSamples(toColumns([{ t: 0, gpsSpeedKmh: 0 }]));
 
 const analysisOf = (lengths, durationS = 3600) =>
   madeAnalysis({ figures: { distanceKm: 50 * lengths, durationS }, sums: fiftyKm("airflow", 1, lengths) });
-/** Unannounced, as an import adds it. */
-const addTrip = (storage, vehicle, day, analysis = analysisOf(1)) =>
+const addUnannounced = (storage, vehicle, day, analysis = analysisOf(1)) =>
   storage.reports.add({
     facts: { vehicle, originMs: Math.round(START_MS + day * DAY_MS), title: "Drive" },
     ...{ faultCodes: [], packed, analysis },
   });
+const addTrip = (storage, ...trip) => addUnannounced(storage, ...trip).then(storage.connection.announce);
 const addFillUp = (storage, { id }, day) =>
   storage.fillUps.add({
     vehicleId: id,
@@ -72,7 +72,7 @@ test("the driving between fill-ups follows any change to trips and fill-ups, in 
   }
 });
 
-test("a car is learned again only when something that it rests on changes, announced or not", async () => {
+test("a car is learned again only when something that it rests on changes", async () => {
   const storage = newStorage();
   const [golf, van] = [await withTank(storage), await withTank(storage, "Van")];
   const before = await golf.tank();
@@ -89,6 +89,16 @@ test("a car is learned again only when something that it rests on changes, annou
   expect((await loadCar(storage, golf.vehicle.id)).priceAt(0)).toBe(2);
   await storage.connection.destroy();
   expect(await loadCar(storage, golf.vehicle.id)).toBeNull();
+});
+
+test("work in the background has the car learned again only once it is announced", async () => {
+  const storage = newStorage();
+  const { vehicle, tank } = await withTank(storage);
+  const before = await tank();
+  await addUnannounced(storage, vehicle, 3.8);
+  expect(await tank()).toBe(before);
+  storage.connection.announce();
+  expect((await tank()).recordedShare).toBe(9 / 8);
 });
 
 test("no fill-up is read again after a trip since the last, but all are after an earlier one", async () => {
