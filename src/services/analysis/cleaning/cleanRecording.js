@@ -82,7 +82,8 @@ export const cleanRecording = async ({ samples, vehicle }, pause) => {
   const height = measureHeight(riseM, alongM);
   await pause?.();
   const road = { speedKmh, gradePct: inTenths(height.gradePct) };
-  const { series, ...fromEngine } = await measureEngine(wholeEngine, span, road, vehicle, pause);
+  const driven = { ...road, phoneKmh: cut(track.speedKmh) };
+  const { series, ...fromEngine } = await measureEngine(wholeEngine, span, driven, vehicle, pause);
   await pause?.();
 
   return {

@@ -3,8 +3,8 @@ import { judgeSilences } from "./silences.js";
 
 /**
  * The engine's part of a clean trip, from what `readEngine` gave of the whole recording. `span` is the trip within it,
- * and `motion` the trip's `speedKmh` and `gradePct`. The `series` are rounded as the AI payload is, so that figures
- * worked out from that come out the same.
+ * and `motion` the trip's `speedKmh`, `gradePct` and the phone's own `phoneKmh`. The `series` are rounded as the AI
+ * payload is, so that figures worked out from that come out the same.
  */
 export const measureEngine = async (wholeEngine, { from, to }, motion, vehicle, pause) => {
   const engine = Object.fromEntries(
@@ -12,7 +12,7 @@ export const measureEngine = async (wholeEngine, { from, to }, motion, vehicle, 
   );
   const { fuelRateLh, fuel } = await measureFuel(engine, motion, vehicle, pause);
   const rpm = engine.rpm.map((value) => value && Math.round(value));
-  const { switchedOff, mixed } = judgeSilences(engine.answered, motion.speedKmh);
+  const { switchedOff, mixed } = judgeSilences(engine.answered, motion);
   for (const t of switchedOff) {
     rpm[t] = 0;
     if (fuel.source) fuelRateLh[t] = 0;

@@ -1,5 +1,6 @@
 import { DRIVING_KMH, MAX_BRIDGE_S, STANDING_KMH } from "../motion.js";
 import { splitAt } from "../runs.js";
+import { hasReadings } from "../series.js";
 
 /** The phone's speed and the car's can be this far out of step. */
 export const OUT_OF_STEP_S = 5;
@@ -21,25 +22,28 @@ const wasSwitchedOff = ({ from, to }, speedKmh) => {
   );
 };
 
-/** A silence that begins with a gap is a break in the whole recording, unless it goes on once the phone is back. */
-const wasLostOnTheMove = ({ from, to }, speedKmh) => {
+/** Where the phone fell silent with the car, the whole recording broke off, unless the car stays silent far longer. */
+const wasLostOnTheMove = ({ from, to }, { speedKmh, phoneKmh }) => {
   const silentKmh = speedKmh.slice(from, to);
-  const isBreak = silentKmh.slice(0, OUT_OF_STEP_S).includes(null);
-  return countFrom(DRIVING_KMH, silentKmh) >= (isBreak ? RECONNECT_S : OUT_OF_STEP_S);
+  const drivenS = countFrom(DRIVING_KMH, silentKmh);
+  if (!silentKmh.slice(0, OUT_OF_STEP_S).includes(null)) return drivenS >= OUT_OF_STEP_S;
+  const isBreak = hasReadings(phoneKmh.slice(Math.max(0, from - OUT_OF_STEP_S), from));
+  return drivenS >= RECONNECT_S || (!isBreak && speedKmh[from - 1] >= DRIVING_KMH);
 };
 
 /**
  * Sorts the silences of a car that had answered. `switchedOff` holds the seconds in which it stood with the ignition
  * off, and `mixed` says whether the adapter was lost while it was being driven.
  */
-export const judgeSilences = (answered, speedKmh) => {
+export const judgeSilences = (answered, motion) => {
+  const { speedKmh } = motion;
   const switchedOff = [];
   let mixed = false;
   if (!answered.includes(1)) return { switchedOff, mixed };
   for (const silence of splitAt(1, answered, [{ from: answered.indexOf(1), to: answered.length }]).below) {
     const { from, to } = silence;
     if (to - from <= MAX_BRIDGE_S) continue;
-    if (!wasSwitchedOff(silence, speedKmh)) mixed ||= wasLostOnTheMove(silence, speedKmh);
+    if (!wasSwitchedOff(silence, speedKmh)) mixed ||= wasLostOnTheMove(silence, motion);
     else
       for (let t = from; t < to; t++)
         if (speedKmh[t] !== null && speedKmh[t] < STANDING_KMH) switchedOff.push(t);
