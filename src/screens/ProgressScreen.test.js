@@ -86,3 +86,11 @@ test("the card follows the calendar while the app stays open, and the vehicle th
   await press("Progress. This week: no trips");
   expect(await screen.findByText("No trips in the last 12 weeks")).toBeOnTheScreen();
 });
+
+test("a trip dated a year ahead is in no week", async () => {
+  const now = await storeTrips([8]);
+  await storeTrips([374]);
+  await renderApp();
+  const name = `Progress. This week: ${distance(now.km)} · ${fuel(now.litres)}`;
+  expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
+});

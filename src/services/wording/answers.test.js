@@ -1,4 +1,5 @@
-import { change, drive, hop, steady, withEngine } from "../../../test/drives.js";
+import { change, hop, steady } from "../../../test/drives.js";
+import { dips, fastRoad, withFuel } from "../../../test/fuelledDrives.js";
 import { SURGING, repeat } from "../../../test/series.js";
 import { storyOfLast } from "../../../test/stories.js";
 import { FORMATS } from "../../utils/format.js";
@@ -8,17 +9,7 @@ import { wordFinding } from "./wordFinding.js";
 const said = ({ title, lead, text }) => [title, lead, text].filter(Boolean).join(" ");
 const groupOf = ({ steps }, owner) => steps[0].chart.groups.find((group) => group.owner === owner).rows;
 
-const withFuel = (speeds, readings = () => ({})) =>
-  drive(
-    speeds,
-    withEngine(({ t, gpsSpeedKmh: kmh }) => {
-      const workLh = kmh / 80 + (kmh / 68) ** 3 + (((speeds[t + 1] ?? kmh) - kmh) * kmh) / 26;
-      const engine = { rpm: kmh ? 1800 : 800, fuelRateLh: Math.max(0, 1 + workLh), coolantC: 90 };
-      return { ...engine, ...readings(engine, kmh) };
-    }),
-  );
 const afterThree = (usual, last) => storyOfLast([usual, usual, usual, last]);
-const fastRoad = (kmh, seconds) => [0, ...change(0, kmh, 45), ...steady(kmh, seconds), ...change(kmh, 0, 45)];
 
 describe("the answer names its chart's largest bar", () => {
   const answerFor = (shares, others) => {
@@ -60,14 +51,6 @@ describe("the answer names its chart's largest bar", () => {
 });
 
 describe("blame", () => {
-  const dips = (count, seconds) =>
-    withFuel([
-      ...change(0, 60, 15),
-      ...repeat(count, [...change(60, 35, 6), ...change(35, 60, 10), ...steady(60, 10)]),
-      ...steady(60, seconds - 26 * count),
-      ...change(60, 0, 15),
-    ]);
-
   test("comes with advice, also where the saving is a small share of the trip", async () => {
     const story = await afterThree(dips(0, 1800), dips(4, 1800));
     expect(story.answer[0].text).toMatch(/Your own driving added [23]%\./);
