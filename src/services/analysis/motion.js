@@ -30,7 +30,7 @@ export const isEngineRunning = ({ rpm, fuelRateLh, mafGs }) => {
   return sign == null ? null : sign > 0;
 };
 
-export const isAccurate = (accuracyM) => accuracyM == null || isInRange(CHANNELS.accuracyM, accuracyM);
+const isAccurate = (accuracyM) => accuracyM == null || isInRange(CHANNELS.accuracyM, accuracyM);
 
 /** Receivers give 0, 0 for "no position". */
 export const isOnEarth = (lat, lon) =>

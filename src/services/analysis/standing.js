@@ -1,6 +1,7 @@
 // The one place that decides what a trip's figures are worth. Everything else reads the answer.
 import { litresOf } from "../car/estimate.js";
 import { ESTIMATE } from "../car/tanks.js";
+import { FUEL_SOURCES } from "./fuelRate.js";
 
 export const SHORTEST_CONSUMPTION_KM = 1;
 /** With more of the way unknown, what happened there could outweigh an ordinary difference between two trips. */
@@ -9,7 +10,7 @@ const LEAST_RECORDED_SHARE = 0.5;
 const MOSTLY_ELECTRIC_SHARE = 0.8;
 const LEAST_TRIP_L = 0.005;
 /** These sources work the fuel out from something else, and read no flow of it or of air. */
-const ESTIMATING_SOURCES = ["pressure", "otherApp"];
+const ESTIMATING_SOURCES = FUEL_SOURCES.filter(({ isEstimate }) => isEstimate).map(({ name }) => name);
 
 /** In whole percents and never 0, so that the share which decides is the one that is shown. */
 export const shareOfWay = (share) => Math.max(0.01, Math.round(100 * share) / 100);

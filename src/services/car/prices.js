@@ -1,4 +1,5 @@
 import { bisector } from "d3-array";
+import { factorBetween } from "../../utils/factorBetween.js";
 import { remember } from "../../utils/remember.js";
 
 /** Few stations are this far from the others. Swapped digits are, and so are most other currencies. */
@@ -6,7 +7,7 @@ const PRICE_AGREEMENT = 1.35;
 /** A price is held against so many, itself included, which a holiday abroad does not outvote. */
 const PRICES_HELD_AGAINST = 9;
 
-export const pricesAgree = (a, b) => Math.max(a / b, b / a) <= PRICE_AGREEMENT;
+export const pricesAgree = (a, b) => factorBetween(a, b) <= PRICE_AGREEMENT;
 
 /** The median. Of two in the middle, the one that comes first. */
 const middleOf = (prices) => {

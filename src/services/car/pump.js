@@ -1,4 +1,5 @@
 import { greatest, sum } from "d3-array";
+import { factorBetween } from "../../utils/factorBetween.js";
 import { addTo, quadratic } from "../../utils/matrix.js";
 import { remember } from "../../utils/remember.js";
 import { RANGE_DEVIATIONS, litresOf } from "./estimate.js";
@@ -34,8 +35,6 @@ const correctSources = (model, evidence, { stands, chanceOf, meanOf, spreadOf })
       spread: spreadOf(own, RANGE_DEVIATIONS),
     };
   });
-
-const factorBetween = (a, b) => Math.max(a / b, b / a);
 
 /** @returns {import("../shapes/car.js").Car["largeCorrection"]} */
 const findLarge = (corrections, { agreed, lastId }, teacher) => {

@@ -2,6 +2,7 @@ import { parseJson } from "../../utils/json.js";
 import { ANALYSIS_VERSION } from "../analysis/version.js";
 import { drivingWithin, noDriving, totalDriving } from "../car/driving.js";
 import { LAST_SECOND } from "./sampleRows.js";
+import { writeIfPossible } from "./sql.js";
 import { IS_CURRENT } from "./tripRows.js";
 
 // The driving between two fill-ups is kept added up, in spans of time that hold a limited number of trips. A trigger
@@ -18,9 +19,6 @@ const TRIPS_WITHIN = `
   SELECT startedAt, endedAt, distanceKm, iif(${IS_CURRENT}, sums, NULL) AS sums FROM trips
   WHERE vehicleId = ? AND startedAt >= ? AND endedAt > ? AND startedAt < ? AND state = 'complete'
     AND failedVersion != ${ANALYSIS_VERSION} AND NOT fuelInDoubt`;
-
-/** Keeping a total only saves time, so a full disk must not fail the read. */
-const keep = (db, sql, values) => db.runAsync(sql, values).catch(() => {});
 
 const readKept = async (db, vehicleId) => {
   const sql = `SELECT fromMs, toMs, json FROM drivingTotals WHERE vehicleId = ? AND ${IS_CURRENT}`;
@@ -40,7 +38,7 @@ const addUpSpan = async (db, vehicleId, fromMs, latestMs) => {
 };
 
 const keepSpan = (db, vehicleId, fromMs, { toMs, driving }) =>
-  keep(
+  writeIfPossible(
     db,
     "INSERT INTO drivingTotals (vehicleId, analysisVersion, fromMs, toMs, json) VALUES (?, ?, ?, ?, ?)",
     [vehicleId, ANALYSIS_VERSION, fromMs, toMs, JSON.stringify(driving)],
@@ -82,6 +80,7 @@ export const readLegs = async (db, vehicleId, momentsMs, { isDraft } = {}) => {
 export const readStamp = async (db, vehicleId, kind) => {
   const key = [vehicleId, kind];
   const read = () => db.getFirstAsync("SELECT stamp FROM carStamps WHERE vehicleId = ? AND kind = ?", key);
-  const renew = () => keep(db, "INSERT INTO carStamps VALUES (?, ?, random() >> 11)", key).then(read);
+  const renew = () =>
+    writeIfPossible(db, "INSERT INTO carStamps VALUES (?, ?, random() >> 11)", key).then(read);
   return ((await read()) ?? (await renew()))?.stamp ?? null;
 };

@@ -1,5 +1,6 @@
 import { parseJson } from "../../utils/json.js";
 import { ANALYSIS_VERSION } from "../analysis/version.js";
+import { writeIfPossible } from "./sql.js";
 import { IS_CURRENT } from "./tripRows.js";
 
 // A vehicle's total is a tree over the keys of its trips: blocks of 16, blocks of 256, and all. A trigger drops the
@@ -21,16 +22,13 @@ const addUp = (parts) => {
   return total;
 };
 
-/** Keeping a total only saves time, so a full disk must not fail the read. */
-const keep = (db, sql, values) => db.runAsync(sql, values).catch(() => {});
-
 const readTripLessons = async (db, block) => {
   const sql = `SELECT key, lessons FROM trips LEFT JOIN reports ON trip = key WHERE ${IN_BLOCK} ORDER BY key`;
   const parts = [];
   for (const { key, lessons } of await db.getAllAsync(sql, block)) {
     const intact = parseJson(lessons);
     if (intact) parts.push(intact);
-    else await keep(db, "UPDATE trips SET analysisVersion = 0 WHERE key = ?", [key]);
+    else await writeIfPossible(db, "UPDATE trips SET analysisVersion = 0 WHERE key = ?", [key]);
   }
   return parts;
 };
@@ -62,7 +60,7 @@ export const readLessonTotals = async (db, vehicleId, fromKey = 0, depth = 0) =>
   const total = addUp(
     await (isInnermost ? readTripLessons(db, block) : readInnerTotals(db, block, depth + 1)),
   );
-  await keep(
+  await writeIfPossible(
     db,
     "REPLACE INTO lessonTotals (vehicleId, fromKey, toKey, analysisVersion, json) VALUES (?, ?, ?, ?, ?)",
     [...block, ANALYSIS_VERSION, JSON.stringify(total)],

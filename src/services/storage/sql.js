@@ -49,3 +49,6 @@ export const updateTrip = (db, id, changes) =>
     ...Object.values(changes),
     id,
   ]);
+
+/** For a write that only saves time later, such as a total: a full disk must not fail the read that makes it. */
+export const writeIfPossible = (db, sql, values) => db.runAsync(sql, values).catch(() => {});

@@ -1,7 +1,8 @@
 import { bisectLeft, bisectRight } from "d3-array";
 import { OWED, eraseRows, owe } from "./erasing.js";
 import { forgetOldRows, readOldSamples } from "./migrations/version4.js";
-import { inspectPacked, packSamples, unpackSamples } from "./packing/packSamples.js";
+import { isWhole } from "./packing/extentOf.js";
+import { packSamples, unpackSamples } from "./packing/packSamples.js";
 import { unnoticedDamage } from "./repair/damage.js";
 import { LIVE_ROWS, keysOf, readSampleRows } from "./sampleRows.js";
 import { TRIP_KEY } from "./sql.js";
@@ -21,15 +22,6 @@ export const readPacked = async (db, trip) => {
   return (
     (await db.getFirstAsync("SELECT channels, positions FROM recordings WHERE trip = ?", [trip.key])) ?? LOST
   );
-};
-
-/** Whether both parts pass their checksums. */
-export const isWhole = (packed) => {
-  try {
-    return Boolean(inspectPacked(packed));
-  } catch {
-    return false;
-  }
 };
 
 /** SQLite has no check on the last page of a long row. A repair marks the trip, and tells the driver. */

@@ -1,4 +1,5 @@
 import { sum } from "d3-array";
+import { factorBetween } from "../../../utils/factorBetween.js";
 import { FUEL_SOURCES, ratesFrom } from "../fuelRate.js";
 import { knownRuns, secondsIn, without } from "../runs.js";
 import { hasReadings } from "../series.js";
@@ -85,10 +86,9 @@ const compare = (better, next, work) => {
     sum(sums, (each) => each[name]),
   );
   if (seconds < SHORTEST_FUEL_S) return {};
-  const timesApart = (x, y) => Math.max(x / y, y / x);
-  if (!(timesApart(a, b) > next.source.agreesWithin)) return { agree: true };
+  if (!(factorBetween(a, b) > next.source.agreesWithin)) return { agree: true };
   const doubt = next.source.isEstimate ? ESTIMATE_DOUBT : 1;
-  return { odd: timesApart(a, typical) > doubt * timesApart(b, typical) ? better : next };
+  return { odd: factorBetween(a, typical) > doubt * factorBetween(b, typical) ? better : next };
 };
 
 /**

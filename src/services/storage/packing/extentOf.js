@@ -1,11 +1,18 @@
 import { inspectPacked } from "./packSamples.js";
 
-/** How many samples `packed` holds and its last second, or null if it is damaged or empty. */
-export const extentOf = (packed) => {
+const inspectUnlessDamaged = (packed) => {
   try {
-    const extent = inspectPacked(packed);
-    return extent.count > 0 ? extent : null;
+    return inspectPacked(packed);
   } catch {
     return null;
   }
+};
+
+/** Whether both parts pass their checksums. */
+export const isWhole = (packed) => Boolean(inspectUnlessDamaged(packed));
+
+/** How many samples `packed` holds and its last second, or null if it is damaged or empty. */
+export const extentOf = (packed) => {
+  const extent = inspectUnlessDamaged(packed);
+  return extent?.count > 0 ? extent : null;
 };

@@ -1,7 +1,8 @@
 import { range } from "d3-array";
 import { SECOND_BITS, keysOf } from "../sampleRows.js";
 import { hasTable } from "../sql.js";
-import { isWhole, readPacked } from "../storedSamples.js";
+import { isWhole } from "../packing/extentOf.js";
+import { readPacked } from "../storedSamples.js";
 import { unlessDamaged } from "./damage.js";
 import { copyOf } from "./readableRows.js";
 
