@@ -40,6 +40,7 @@ const readReports = async (page, count) => {
     await rows.nth(i).click();
     await reportShown(page);
     await expect(page.getByLabel("Loading")).toHaveCount(0);
+    await expect(page.getByText("Figures may still shift")).toHaveCount(0);
     reports.push(await page.locator("body").ariaSnapshot());
     await press(page, "Back");
   }

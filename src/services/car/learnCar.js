@@ -81,7 +81,13 @@ const judgeFillUps = ({ doubts, tankOf, paid }, describe, typedPerL) => {
  * the last `RECENT_MS`, oldest first.
  * @returns {import("../shapes/car.js").Car}
  */
-export const learnCar = ({ vehicle, lessons = {}, logbook = readLogbook(), recent = [] }) => {
+export const learnCar = ({
+  vehicle,
+  lessons = {},
+  logbook = readLogbook(),
+  recent = [],
+  awaitsTrips = false,
+}) => {
   const typical = classCar(vehicle);
   const taught = readLessons(lessons);
   let fit = fitCar(typical, taught);
@@ -94,6 +100,7 @@ export const learnCar = ({ vehicle, lessons = {}, logbook = readLogbook(), recen
   return {
     ...fit,
     family: typical.family,
+    awaitsTrips,
     corrections,
     largeCorrection,
     tanks,

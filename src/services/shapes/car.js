@@ -13,6 +13,7 @@
  * @property {(atMs: number) => number | null} priceAt Of a litre, for a trip at that moment. Null at all or at none.
  * @property {number | null} kmPerYear By the odometer, else by the recent trips.
  * @property {Known} known
+ * @property {boolean} awaitsTrips Some of its trips' reports wait to be made again, and have taught it nothing yet.
  */
 
 /**

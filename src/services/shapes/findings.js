@@ -44,7 +44,7 @@
  * |            | noFuel          | why, rangeL                                                                        |
  * |            | blend           | share, of ethanol                                                                  |
  * |            | corrected       | share, estimated                                                                   |
- * |            | the others      | cutShort, looksDiesel, fromPressure and fromOtherApp have none                     |
+ * |            | the others      | cutShort, looksDiesel, fromPressure, fromOtherApp and settling have none           |
  *
  * The AI Report adds four with no topic of their own: "scored" (a "score"), "recentAverage" (metric, average,
  * tripCount), "engineChecks" (the report's) and "causesUnknown".

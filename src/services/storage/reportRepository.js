@@ -11,8 +11,7 @@ const REPORT_PARTS = ["report", "phases", "signals"];
 
 const STALE = `
   SELECT id FROM trips INDEXED BY tripsByVersion
-  WHERE analysisVersion < ${ANALYSIS_VERSION} AND failedVersion != ${ANALYSIS_VERSION} AND state = 'complete'
-  ORDER BY startedAt DESC`;
+  WHERE analysisVersion < ${ANALYSIS_VERSION} AND failedVersion != ${ANALYSIS_VERSION} AND state = 'complete'`;
 
 const LATEST_ADAPTER_TRIP = `
   SELECT json FROM trips LEFT JOIN reports ON trip = key
@@ -94,7 +93,13 @@ export const createReportRepository = (connection, { newId }) => ({
     }),
 
   /** The ids of the complete trips whose reports wait to be made again, newest first. */
-  listStale: async () => (await connection.run((db) => db.getAllAsync(STALE))).map(({ id }) => id),
+  listStale: async () =>
+    (await connection.run((db) => db.getAllAsync(`${STALE} ORDER BY startedAt DESC`))).map(({ id }) => id),
+
+  hasStale: async (vehicleId) =>
+    Boolean(
+      await connection.run((db) => db.getFirstAsync(`${STALE} AND vehicleId = ? LIMIT 1`, [vehicleId])),
+    ),
 
   readLessons: (vehicleId) => connection.run((db) => readLessonTotals(db, vehicleId)),
 

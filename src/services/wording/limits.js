@@ -118,4 +118,8 @@ export const LIMITS = {
     text: `The car reported ${format.percent(share)} ethanol in its fuel, and the figures are for that blend.`,
   }),
   corrected: (finding, format) => ({ title: "True to the pump", text: correctedInWords(finding, format) }),
+  settling: () => ({
+    title: "Figures may still shift",
+    text: "Figures may still shift while this car's other trips are read.",
+  }),
 };

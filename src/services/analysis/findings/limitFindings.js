@@ -69,6 +69,8 @@ const correction = ({ explanation: { fuel } }) =>
     estimated: fuel.isEstimate,
   });
 
+const settling = ({ car }) => car?.awaitsTrips && limit("settling", "caption");
+
 /** How far to trust the figures. */
 export const limitFindings = (stored) =>
   [
@@ -84,6 +86,7 @@ export const limitFindings = (stored) =>
     otherApp,
     blend,
     correction,
+    settling,
   ]
     .map((find) => find(stored))
     .filter(Boolean);
