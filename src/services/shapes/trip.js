@@ -12,6 +12,10 @@
  * @property {string} title
  * @property {"recording" | "processing" | "complete" | "failed"} state One that was found too short is "recording"
  *   again, with its `endT`, for as long as it may reopen.
+ * @property {string | null} journeyId Null if it had no route to be matched by, or the driver took it out.
+ * @property {string | null} wayId The same for trips that took one road on that journey.
+ * @property {string | null} journeyName
+ * @property {boolean} leftJourney The driver took it out of the journey that it was matched with.
  * @property {boolean} demo
  * @property {boolean} imported It came from another app's file.
  * @property {boolean} damaged Some of it was lost to damage in the database's file.

@@ -10,7 +10,7 @@ const SECTIONS = [
   { metres: 2500, limitKmh: 47, bendM: 900, swingRad: 0.6, lightsM: [300, 1000, 1800] },
 ];
 const HOME = { lat: 46.42, lon: 2.61 };
-const STEP_M = 10;
+export const STEP_M = 10;
 const TURN = 2 * Math.PI;
 
 /** One hill on the country road, and a gentle roll throughout. Home and work lie at about the same height. */
@@ -33,11 +33,10 @@ const layOut = () => {
 };
 
 /**
- * The same road every day, to work or `homeward`. `placeAt(alongM)` gives `{ lat, lon, heightM, gradePct, limitKmh }`,
- * and `lightsM` are the distances of its traffic lights.
+ * A road through `points` of `{ lat, lon, heightM, limitKmh, hasLight }`, which are `STEP_M` apart. `placeAt(alongM)`
+ * gives `{ lat, lon, heightM, gradePct, limitKmh }`, and `lightsM` are the distances of its traffic lights.
  */
-export const createCommuteRoad = ({ homeward }) => {
-  const points = homeward ? layOut().reverse() : layOut();
+export const roadOf = (points) => {
   const placeAt = (alongM) => {
     const index = Math.min(points.length - 2, Math.floor(alongM / STEP_M));
     const [before, after] = [points[index], points[index + 1]];
@@ -56,3 +55,6 @@ export const createCommuteRoad = ({ homeward }) => {
     placeAt,
   };
 };
+
+/** The same road every day, to work or `homeward`. */
+export const createCommuteRoad = ({ homeward }) => roadOf(homeward ? layOut().reverse() : layOut());

@@ -61,12 +61,18 @@ const driveAlong = (day, random) => {
 };
 
 /**
- * One day's drive of the same 22 km commute, as rows of `{ tS, ...sample fields }`.
+ * One day's drive of the same 22 km commute, or of another `road`, as rows of `{ tS, ...sample fields }`.
  * The same seed and circumstances give the same drive.
  */
-export const simulateCommute = ({ seed, startCoolantC, homeward, hasJam, isHurried }) => {
+export const simulateCommute = ({
+  seed,
+  startCoolantC,
+  homeward,
+  hasJam,
+  isHurried,
+  road = createCommuteRoad({ homeward }),
+}) => {
   const random = randomFrom(seed);
-  const road = createCommuteRoad({ homeward });
   const locate = createReceiver(random);
   const runEngine = createEngine({ fuelType: "petrol", startCoolantC });
   const day = { road, hasJam, driver: DRIVERS[isHurried ? "hurried" : "calm"] };

@@ -8,6 +8,7 @@ import { FILL_UPS } from "./migrations/006-fill-ups.js";
 import { FILL_UP_MARKS } from "./migrations/007-fill-up-marks.js";
 import { FUEL_WORD } from "./migrations/008-fuel-word.js";
 import { MERGING_IMPORTS } from "./migrations/009-merging-imports.js";
+import { JOURNEYS } from "./migrations/010-journeys.js";
 import { dropOldTablesIfDone, shedOldResults } from "./migrations/version4.js";
 import { inTransaction } from "./sql.js";
 
@@ -22,6 +23,7 @@ export const MIGRATIONS = [
   FILL_UP_MARKS,
   FUEL_WORD,
   MERGING_IMPORTS,
+  JOURNEYS,
 ];
 
 export const DATABASE_VERSION = MIGRATIONS.length;

@@ -18,7 +18,8 @@ export const FUTURE_FROM_MS = millisecondsInDay;
 const LARGEST = Number.MAX_SAFE_INTEGER;
 const THE_TRIP = `key = ${TRIP_KEY}`;
 
-const BRIEF = `SELECT key, id, startedAt, utcOffsetMin, mode, distanceKm, durationS, lPer100, fuelShare, drivingScore, ${CURRENT_SUMS}`;
+const BRIEF = `SELECT key, id, startedAt, utcOffsetMin, mode, distanceKm, durationS, lPer100, fuelShare, drivingScore,
+  journeyId, wayId, ${CURRENT_SUMS}`;
 const withSums = (row) => Object.assign(row, { sums: parseJson(row.sums) });
 
 const EARLIER_KEYS = `

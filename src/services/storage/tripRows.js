@@ -10,6 +10,7 @@ export const CAR_DETAILS = ["fuelType", "massClass", "displacementL"];
 export const TRIP_FACTS = [
   ...["id", "vehicleId", ...CAR_DETAILS, "fuelInDoubt", "demo", "imported", "damaged", "title", "state"],
   ...["originMs", "utcOffsetMin", "endT", "endedBy"],
+  ...["journeyId", "wayId", "leftJourney"],
 ];
 
 /** The fields that the analysis fills in, besides `startedAt` and `endedAt`. */
@@ -41,9 +42,19 @@ export const CURRENT_SUMS = `iif(${IS_CURRENT} AND state = 'complete', sums, NUL
 const OWN_COLUMNS = `
   key, ${TRIP_FACTS}, hasRoute, revision, startedAt, endedAt, ${TRIP_FIGURES}, ${CURRENT_SUMS},
   failedVersion = ${ANALYSIS_VERSION} AS cannotRemake`;
-const SELECT = `SELECT ${OWN_COLUMNS}, (SELECT name FROM vehicles WHERE id = vehicleId) AS vehicleName FROM trips`;
+const SELECT = `SELECT ${OWN_COLUMNS}, (SELECT name FROM vehicles WHERE id = vehicleId) AS vehicleName,
+  (SELECT name FROM journeys WHERE id = journeyId) AS journeyName FROM trips`;
 
-const FLAGS = ["fuelInDoubt", "demo", "imported", "damaged", "hasRoute", "mixed", "cannotRemake"];
+const FLAGS = [
+  "fuelInDoubt",
+  "demo",
+  "imported",
+  "damaged",
+  "hasRoute",
+  "mixed",
+  "cannotRemake",
+  "leftJourney",
+];
 
 const fromRow = (row) => {
   requireIntact(row.state);
@@ -59,7 +70,7 @@ export const readTrips = async (db, clauses, values = []) =>
 
 export const readTrip = async (db, id) => (await readTrips(db, `WHERE key = ${TRIP_KEY}`, [id]))[0] ?? null;
 
-/** The trip without its `vehicleName`, for which no index and no other table has to be sound. */
+/** The trip without its `vehicleName` and `journeyName`, for which no index and no other table has to be sound. */
 export const readTripAlone = async (db, key) => {
   const row = await db.getFirstAsync(`SELECT ${OWN_COLUMNS} FROM trips WHERE key = ?`, [key]);
   return row && fromRow(row);
