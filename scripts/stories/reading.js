@@ -1,4 +1,4 @@
-export const said = ({ title, lead, text }) => [title, lead, text].filter(Boolean).join(" ");
+export const said = ({ title, text, detail }) => [title, text, detail].filter(Boolean).join(" ");
 export const allOf = (story, topics = Object.keys(story)) => topics.flatMap((topic) => story[topic]);
 /** The bars of the chart under the tiles. */
 export const rowsOf = ({ steps }) => steps.flatMap(({ chart }) => chart.groups.flatMap(({ rows }) => rows));

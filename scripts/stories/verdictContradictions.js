@@ -68,8 +68,8 @@ export const VERDICT_RULES = {
   "the next step's link opens another stretch than the first, or than its own": ({ story }) =>
     story.nextStep
       .filter(
-        ({ stretch, lead }) =>
-          stretch && (stretch.number !== 1 || !lead.endsWith(story.stretch[0]?.text.split(" That")[0])),
+        ({ stretch, detail }) =>
+          stretch && (stretch.number !== 1 || !detail.endsWith(story.stretch[0]?.text.split(" That")[0])),
       )
       .map(said),
 

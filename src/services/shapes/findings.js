@@ -83,8 +83,8 @@
 /**
  * @typedef {object} Words What `wordFinding` makes of a finding.
  * @property {string} [title]
- * @property {string} [lead] Sentences that go before the text.
  * @property {string} text Whole sentences.
+ * @property {string} [detail] More of them, which wait behind a tap.
  * @property {string} [caveat]
  * @property {string} [figure] A stretch's amount, for its button.
  * @property {object} [chart] The labelled bars of the "steps".

@@ -79,8 +79,12 @@ export const wordNextStep = (finding, format) => {
   const { title, text } = wordChange(finding, format);
   return {
     title,
-    lead: paragraph(progress && progressInWords(progress, format), stretch && whatHappened(stretch, format)),
-    text: paragraph(text, yearly && yearInWords(yearly, format)),
+    text,
+    detail: paragraph(
+      progress && progressInWords(progress, format),
+      yearly && yearInWords(yearly, format),
+      stretch && whatHappened(stretch, format),
+    ),
   };
 };
 

@@ -119,10 +119,10 @@ const recordedWayInWords = (share, format) => `Only ${format.percent(share)} of 
 export const ANSWERS = {
   againstUsual: (finding, format) => ({
     title: verdictInWords(finding, format),
-    text: paragraph(
+    text: ownDriving(finding, format),
+    detail: paragraph(
       finding.reasons.length === 0 && "No one cause stood out from your other trips.",
       ...finding.reasons.map((reason) => reasonInWords(reason, finding, format)),
-      ownDriving(finding, format),
       finding.offset && offsetInWords(finding.offset, format),
     ),
   }),

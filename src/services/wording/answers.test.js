@@ -6,7 +6,7 @@ import { FORMATS } from "../../utils/format.js";
 import { againstUsual } from "../analysis/findings/usualFindings.js";
 import { wordFinding } from "./wordFinding.js";
 
-const said = ({ title, lead, text }) => [title, lead, text].filter(Boolean).join(" ");
+const said = ({ title, detail, text }) => [title, detail, text].filter(Boolean).join(" ");
 const groupOf = ({ steps }, owner) => steps[0].chart.groups.find((group) => group.owner === owner).rows;
 
 const afterThree = (usual, last) => storyOfLast([usual, usual, usual, last]);
@@ -31,7 +31,7 @@ describe("the answer names its chart's largest bar", () => {
 
   test("when it pushed the other way", () => {
     expect(answerFor({ pace: -0.18, stops: 0.15, cold: 0.12 })).toMatch(
-      /^9% more .* These roads take less fuel than your usual ones\. That made up for some of it\.$/,
+      /^9% more .* These roads take less fuel than your usual ones\. That made up for some of it\./,
     );
   });
 

@@ -7,7 +7,7 @@ import { storyOf } from "./storyOf.js";
 import { wordFinding } from "./wordFinding.js";
 
 const said = (findings) =>
-  findings.flatMap(({ title, lead, text }) => [title, lead, text].filter(Boolean)).join(" ");
+  findings.flatMap(({ title, detail, text }) => [title, detail, text].filter(Boolean)).join(" ");
 const kindsOf = (findings) => findings.map(({ kind }) => kind);
 const rowsOf = ({ steps }) => steps[0].chart.groups.flatMap(({ rows }) => rows);
 
@@ -99,7 +99,7 @@ describe("a later trip says why it differed", () => {
     const [rough, mild] = [1, 0.6].map((part) =>
       withFuel(SURGING.map((kmh) => (kmh > 50 ? 50 + (kmh - 50) * part : kmh))),
     );
-    const leadOf = async (...drives) => (await storyOfLast(drives)).nextStep[0].lead;
+    const leadOf = async (...drives) => (await storyOfLast(drives)).nextStep[0].detail;
     expect(await leadOf(rough, rough, rough, mild, mild, mild)).toMatch(
       /^You have got better .* last 3 trips/,
     );
@@ -146,7 +146,7 @@ describe("a later trip says why it differed", () => {
 
   test("a count from trips of another length is given for this distance", async () => {
     const story = await afterFive(withFuel(LIGHTS), withFuel(hop(50, 1200)));
-    expect(story.answer[0].text).toMatch(/^You had no stops, against a usual \d\d for the distance\./);
+    expect(story.answer[0].detail).toMatch(/^You had no stops, against a usual \d\d for the distance\./);
   });
 
   test("what the driving does not explain is shown as that, and earns a hint only when it lasts", async () => {
@@ -205,8 +205,8 @@ test("money appears only with a price, and the next step has its worth over a ye
   expect(said(Object.values(unpriced).flat())).not.toMatch(/€/);
   expect(priced.total[0].cost).toBeCloseTo(2 * priced.total[0].fuelL);
   for (const { text } of priced.cause) expect(text).toMatch(/\(€\d/);
-  expect(priced.nextStep[0].text).toMatch(
-    /Over [\d,]+00 km a year of driving like this, that is about €\d+\.$/,
+  expect(priced.nextStep[0].detail).toMatch(
+    /Over [\d,]+00 km a year of driving like this, that is about €\d+\./,
   );
 });
 
