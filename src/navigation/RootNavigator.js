@@ -6,6 +6,7 @@ import { DrivingScreen } from "../screens/DrivingScreen.js";
 import { FillUpFormScreen } from "../screens/FillUpFormScreen.js";
 import { FillUpsScreen } from "../screens/FillUpsScreen.js";
 import { ImportDrivesScreen } from "../screens/ImportDrivesScreen.js";
+import { JourneyScreen } from "../screens/JourneyScreen.js";
 import { PrivacyPolicyScreen } from "../screens/PrivacyPolicyScreen.js";
 import { LogScreen } from "../screens/LogScreen.js";
 import { PrivacyScreen } from "../screens/PrivacyScreen.js";
@@ -29,6 +30,7 @@ export const RootNavigator = () => {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="TripReport" component={TripReportScreen} />
+      <Stack.Screen name="Journey" component={JourneyScreen} />
       <Stack.Screen name="ImportDrives" component={ImportDrivesScreen} />
       <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
       <Stack.Screen name="FillUps" component={FillUpsScreen} />

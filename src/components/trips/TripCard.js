@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
+import { titleOf } from "../../constants/tripTitles.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { AppText } from "../AppText.js";
@@ -24,7 +25,7 @@ const TripRow = ({ trip, showVehicle, onOpen }) => {
     ? [unfinished.title]
     : [format.distance(trip.distanceKm), format.duration(trip.durationS)];
   const spoken = [
-    trip.title,
+    titleOf(trip),
     originOf(trip),
     when,
     vehicle,
@@ -44,7 +45,7 @@ const TripRow = ({ trip, showVehicle, onOpen }) => {
       <View style={cramped ? undefined : styles.words}>
         <View style={styles.heading}>
           <AppText variant="strong" numberOfLines={2}>
-            {trip.title}
+            {titleOf(trip)}
           </AppText>
           <OriginTag trip={trip} />
         </View>

@@ -1,3 +1,4 @@
+import { titleOf } from "../../constants/tripTitles.js";
 import { setRequestState } from "../../stores/creditStore.js";
 import { announce } from "../../stores/noticeStore.js";
 import { requester } from "./credits.js";
@@ -21,8 +22,8 @@ export const requestAiReport = async (trip) => {
   );
   setRequestState(trip.id, outcome);
   if (watchedTripId === trip.id) return;
-  if (outcome.arrived) announce(`The AI Report for ${trip.title} is ready.`);
-  if (outcome.error) announce(`The AI Report for ${trip.title} failed. It cost no credit.`, "danger");
+  if (outcome.arrived) announce(`The AI Report for ${titleOf(trip)} is ready.`);
+  if (outcome.error) announce(`The AI Report for ${titleOf(trip)} failed. It cost no credit.`, "danger");
 };
 
 export const cancelAiRequests = () => requester.cancelAll();
