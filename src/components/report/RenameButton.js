@@ -1,43 +1,29 @@
 import { useState } from "react";
-import { MAX_TITLE_LENGTH } from "../../constants/vehicles.js";
+import { titleOf } from "../../constants/tripTitles.js";
+import { defaultTripTitle } from "../../services/recording/tripTitle.js";
 import { storage } from "../../services/runtime/storage.js";
+import { onPhoneClock } from "../../utils/calendar.js";
 import { IconButton } from "../Button.js";
-import { ConfirmModal } from "../ConfirmModal.js";
-import { TextField } from "../Field.js";
+import { NameModal } from "../NameModal.js";
 
-const faultOf = (title) => {
-  if (title.length === 0) return "Give the trip a name.";
-  return [...title].length > MAX_TITLE_LENGTH ? `Use at most ${MAX_TITLE_LENGTH} characters.` : undefined;
-};
-
-/** Cancel drops what was typed. A sheet that is only dismissed keeps it, so a stray tap loses nothing. */
 export const RenameButton = ({ trip }) => {
   const [open, setOpen] = useState(false);
-  const [typed, setTyped] = useState(null);
-  const title = (typed ?? trip.title).replace(/\s+/g, " ").trim();
-  const fault = faultOf(title);
+  const automatic = defaultTripTitle(onPhoneClock(trip.startedAt, trip.utcOffsetMin));
+  // The journey's name is never copied into a trip, where it would outlast a change of it.
+  const rename = (name) =>
+    storage.trips.rename(trip.id, name && name !== trip.journeyName ? name : automatic);
   return (
     <>
       <IconButton icon="pencil-outline" label="Rename" onPress={() => setOpen(true)} />
-      <ConfirmModal
+      <NameModal
         visible={open}
         title="Rename trip"
-        confirmTitle="Save"
-        disabled={Boolean(fault)}
-        onConfirm={() => storage.trips.rename(trip.id, title)}
-        onCancel={() => setTyped(null)}
+        label="Trip name"
+        name={titleOf(trip)}
+        unnamed={trip.journeyName ?? automatic}
+        onSave={rename}
         onClose={() => setOpen(false)}
-      >
-        <TextField
-          label="Trip name"
-          value={typed ?? trip.title}
-          onChangeText={setTyped}
-          error={fault}
-          autoFocus
-          selectTextOnFocus
-          returnKeyType="done"
-        />
-      </ConfirmModal>
+      />
     </>
   );
 };
