@@ -1,0 +1,35 @@
+import { useState } from "react";
+import { useAction } from "../../hooks/useAction.js";
+import { storage } from "../../services/runtime/storage.js";
+import { announce } from "../../stores/noticeStore.js";
+import { Button } from "../Button.js";
+import { ErrorCallout } from "../Callout.js";
+import { TAKE_OUT, TakeOutModal } from "./TakeOutModal.js";
+
+/** Takes out a trip that was matched wrongly, or puts it back. */
+export const LeaveJourneyButton = ({ trip, style }) => {
+  const [asking, setAsking] = useState(false);
+  const putBack = useAction(async () => {
+    await storage.journeys.putBack(trip.id);
+    announce("Back in its journey");
+  });
+  const look = { kind: "secondary", style };
+  return (
+    <>
+      {trip.leftJourney ? (
+        <Button
+          title="Put back in its journey"
+          icon="undo"
+          busy={putBack.busy}
+          onPress={putBack.run}
+          {...look}
+        />
+      ) : null}
+      {trip.journeyRepeats ? (
+        <Button title={TAKE_OUT} icon="call-split" onPress={() => setAsking(true)} {...look} />
+      ) : null}
+      <ErrorCallout title="It could not be put back" error={putBack.error} />
+      <TakeOutModal tripId={trip.id} visible={asking} onClose={() => setAsking(false)} />
+    </>
+  );
+};
