@@ -1,54 +1,14 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { parseJson } from "../../utils/json.js";
+import { createEarlierTrips } from "./earlierTrips.js";
 import { TRIP_KEY, insertRow, pick, updateTrip } from "./sql.js";
 import { eraseTrips, findSamples, writePacked } from "./storedSamples.js";
-import {
-  CAR_DETAILS,
-  CURRENT_SUMS,
-  TRIP_FACTS,
-  TRIP_FIGURES,
-  readTrip,
-  readTrips,
-  reviseTrips,
-} from "./tripRows.js";
+import { CAR_DETAILS, TRIP_FACTS, TRIP_FIGURES, readTrip, readTrips, reviseTrips } from "./tripRows.js";
 
 const PAGE_SIZE = 30;
 /** A trip is dated in the future from this far ahead. A log from another time zone can be ahead by less. */
 export const FUTURE_FROM_MS = millisecondsInDay;
 const LARGEST = Number.MAX_SAFE_INTEGER;
 const THE_TRIP = `key = ${TRIP_KEY}`;
-
-const BRIEF = `SELECT key, id, startedAt, utcOffsetMin, mode, distanceKm, durationS, lPer100, fuelShare, drivingScore,
-  journeyId, wayId, ${CURRENT_SUMS}`;
-const withSums = (row) => Object.assign(row, { sums: parseJson(row.sums) });
-
-const EARLIER_KEYS = `
-  SELECT (
-    SELECT json_group_array(key) FROM (
-      SELECT key FROM trips
-      WHERE vehicleId = later.value ->> 0 AND mode = later.value ->> 1 AND startedAt < later.value ->> 2
-        AND demo = later.value ->> 3 AND state = 'complete' AND NOT failedVersion AND NOT fuelInDoubt
-      ORDER BY startedAt DESC LIMIT ?
-    )) AS keys
-  FROM json_each(?) AS later ORDER BY later.key`;
-
-const readEarlier = async (db, trips, count) => {
-  const wanted = JSON.stringify(
-    trips.map((trip) => [
-      trip.fuelInDoubt ? null : trip.vehicleId,
-      trip.mode,
-      trip.startedAt,
-      trip.demo ? 1 : 0,
-    ]),
-  );
-  const lists = (await db.getAllAsync(EARLIER_KEYS, [count, wanted])).map(({ keys }) => JSON.parse(keys));
-  // Neighbours in a list share most of their earlier trips, so each is read once.
-  const rows = await db.getAllAsync(`${BRIEF} FROM trips WHERE key IN (SELECT value FROM json_each(?))`, [
-    JSON.stringify(lists.flat()),
-  ]);
-  const byKey = new Map(rows.map((row) => [row.key, withSums(row)]));
-  return lists.map((keys) => keys.map((key) => byKey.get(key)));
-};
 
 /** Newest first: the trips that started after `fromMs` and are listed below the trip `below`. */
 const readBelow = (db, { vehicleId, fromMs, below, limit }) =>
@@ -117,19 +77,7 @@ export const createTripRepository = (connection, { newId, now }) => ({
   page: ({ vehicleId, after, limit = PAGE_SIZE } = {}) =>
     connection.run((db) => readPage(db, { vehicleId, after, limit }, now() + FUTURE_FROM_MS)),
 
-  /**
-   * For each trip, up to `count` complete ones before it of its vehicle and mode, in brief and newest first. Demo trips
-   * and real ones never meet, and a trip whose fuel is in doubt meets none.
-   */
-  earlier: (trips, count) => connection.run((db) => readEarlier(db, trips, count)),
-
-  /** A vehicle's complete trips that started from `fromMs` up to `toMs`, in brief and oldest first. None whose fuel is in doubt. */
-  between: async ({ vehicleId, fromMs = -LARGEST, toMs = LARGEST }) => {
-    const sql = `${BRIEF} FROM trips
-      WHERE vehicleId = ? AND startedAt >= ? AND startedAt < ? AND state = 'complete' AND NOT fuelInDoubt
-      ORDER BY startedAt`;
-    return (await connection.run((db) => db.getAllAsync(sql, [vehicleId, fromMs, toMs]))).map(withSums);
-  },
+  ...createEarlierTrips(connection),
 
   /** Trips that are recording, processing or failed. */
   unfinished: () => connection.run((db) => readTrips(db, "WHERE state != 'complete'")),
