@@ -13,6 +13,8 @@ const DATED = /^\d\d-\d\d \d\d:\d\d:\d\d/gm;
 
 // The app logs only fixed words. Errors are worded by others, and may repeat what they were handed.
 const PRIVATE = [
+  // First all that is quoted, since a property's name cannot be told from one that the driver typed.
+  [/"[^\n]*"|“[^\n]*”|‘[^\n]*’|`[^\n]*`|(?<!\w)'[^\n]*'/g, "[text]"],
   // In a stack, the name of the code's file helps, and its folders do not.
   [/^( +at (?:.*?\()?)[^()\n]*\//gm, "$1"],
   // Any other path leads to a file of the driver's, whose name may hold spaces.
@@ -26,7 +28,6 @@ const PRIVATE = [
   ],
   // Coordinates, in degrees or as they are stored.
   [/-?\d+\.\d{3,}|(?<![\w:])-?[1-9]\d{6,8}\b/g, "[number]"],
-  [/"[^\n]*"|“[^\n]*”/g, "[text]"],
 ];
 
 const describeError = (error) => {

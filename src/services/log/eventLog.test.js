@@ -51,7 +51,7 @@ test("an error keeps its stack, without the folders", () => {
   const log = openLog();
   log.error("Analysis failed", new TypeError("Cannot read property 'kmh' of null"));
   expect(log.read()).toMatch(
-    /Analysis failed: TypeError: Cannot read property 'kmh' of null\n {2}at .*\(eventLog.test.js:\d+/,
+    /Analysis failed: TypeError: Cannot read property \[text\] of null\n {2}at .*\(eventLog.test.js:\d+/,
   );
 });
 
@@ -72,7 +72,7 @@ test("an error that repeats a position, a name or an id is logged without them",
 });
 
 test.each([
-  ["Unable to delete 'file:///data/user/0/app/cache/To%20Mum.gpx'", "Unable to delete '[file]"],
+  ["Unable to delete 'file:///data/user/0/app/cache/To%20Mum.gpx'", "Unable to delete [text]"],
   ["ENOENT: /data/user/0/app/cache/To Mum (2).gpx: open failed", "ENOENT: [file]"],
   ["No access to content://downloads/To%20Mum.gpx", "No access to [file]"],
   ["The file “To Mum.gpx” couldn’t be opened", "The file [text] couldn’t be opened"],
@@ -81,6 +81,18 @@ test.each([
   const stack = `Error: ${message}\n    at read (address at /var/Apps/A B.app/main.jsbundle:1:1234567)`;
   log.error("Uncaught", Object.assign(new Error(message), { stack }));
   expect(log.read()).toBe(`[later] Uncaught: Error: ${logged}\n  at read (main.jsbundle:1:1234567)\n`);
+});
+
+test.each([
+  ["Cannot read property 'Weber' of undefined", "Cannot read property [text] of undefined"],
+  ["It can't be set on string 'To Weber's surgery'", "It can't be set on string [text]"],
+  ['Bad "Weber/Work/Home"', "Bad [text]"],
+  ["Invalid prop `To Weber` supplied", "Invalid prop [text] supplied"],
+  ["The value ‘To Weber’ isn't valid", "The value [text] isn't valid"],
+])("an error that quotes a name is logged without it: %s", (message, logged) => {
+  const log = openLog();
+  log.error("Uncaught", message);
+  expect(log.read()).toBe(`[later] Uncaught: ${logged}\n`);
 });
 
 test("a file that cannot be written is no failure", () => {
