@@ -7,10 +7,11 @@ export const PRIVACY_POLICY = {
     "Fuel Consumption Analyzer keeps your trips and routes on your phone. It has no account, advertising, tracking, analytics or crash reporting. We, its developer, receive something only when you ask for an AI Report.",
   sections: {
     "What the app keeps on your phone": [
-      "Trips that you record or import: their times, and position, height, speed and any engine readings for each second, with their fault codes and reports. Files that you import are read on the phone and are not uploaded.",
-      "Your vehicles, the identifier of a paired adapter, and any fill-ups and fuel prices that you enter. A fill-up holds its date, amount, odometer reading and cost, and no place.",
+      "Trips that you record or import: their times, and position, height, speed and any engine readings for each second, with their fault codes and reports. Imported files are not uploaded.",
+      "Which trips are the same journey, as found on the phone from their routes. A journey holds no position or address: only its trips, and any name that you give it.",
+      "Your vehicles, the identifier of a paired adapter, and any fill-ups and fuel prices that you enter. A fill-up holds its date, amount, odometer reading and cost, but no place.",
       "Your settings, your AI Report credits, the time of your last export, and the time and size of each AI Report request.",
-      "A short log for finding faults: the app's states, permissions, restarts and errors, and an adapter's start-up dialogue. It holds the order of those events, but no date, time of day, position, name or adapter identifier. New entries push out old ones, and you can clear it in Settings.",
+      "A short log for finding faults: the app's states, permissions, restarts and errors, and an adapter's start-up dialogue. It holds no date, time of day, position, name or adapter identifier. You can clear it in Settings.",
       "All of this is in the app's private storage, and is kept out of cloud and computer backups.",
     ],
     "What the app asks to use": [
@@ -24,14 +25,14 @@ export const PRIVACY_POLICY = {
       `Our server passes the computed figures to ${MODEL_VENDOR}, whose language model words the report. ${MODEL_VENDOR} gets neither the readings for each second nor your IP address. It handles the figures under its own terms for business customers, may keep them for a time, and may process them outside your country.`,
     ],
     "What else can leave your phone": [
-      "When you open a route on the map, Apple or Google sees the area that you look at and your IP address. Google's map also collects details of the device and an identifier. The route drawn in a report needs no map.",
+      "When you open a route on the map, Apple or Google sees the area that you look at and your IP address. Google's map also collects details of the device and an identifier. The routes that the app draws need no map.",
       "Your phone's app store is asked for prices and unfinished purchases, and handles any payment. It learns nothing of your trips, and we never see your payment details.",
-      "An export, a trip's file or the log goes only where you send it. You choose whether an export includes routes. It has no password.",
+      "An export, a trip's file or the log goes only where you send it. An export has no password. You choose whether it includes routes. Without them it still holds your trips' times and the names that you typed, which can tell a place.",
       "Nothing is sold, or used for advertising.",
     ],
     "Keeping and deleting": [
-      "A trip stays until you delete it. You can keep routes always, for 30 days or not at all, and remove one or all of them at any time. An expired route is erased when you next open the app. The trip keeps its speeds and its heights relative to the start.",
-      "Delete My Data, in Settings, erases every trip, route, report, vehicle, fill-up, price and setting, the log and the record of requests. Files that you exported stay where you put them.",
+      "A trip stays until you delete it, and a journey's name goes with its last trip. You can keep routes always, for 30 days or not at all, and remove them at any time. An expired route is erased when you next open the app. The trip keeps its speeds, its heights relative to the start and its journey.",
+      "Delete My Data, in Settings, erases every trip, route, journey, report, vehicle, fill-up, price and setting, the log and the record of requests. Files that you exported stay where you put them.",
       "It keeps the number of your unspent credits, the identifiers of your purchases, and the fact that the free credits were given, with no dates and no trips. On an iPhone this record can outlast removing the app.",
       "We hold nothing about you, so there is nothing for us to hand over, correct or delete.",
     ],

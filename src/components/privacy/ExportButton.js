@@ -30,7 +30,10 @@ export const ExportButton = ({ title, kind }) => {
       >
         <AppText>
           The file has no password. With routes, anyone who gets it can see where you set off and parked.
-          Without them, your reports lose only their maps.
+        </AppText>
+        <AppText>
+          Without them it still tells when you drove, and what you named your trips and journeys. Once it is
+          imported, its reports have no maps, and new trips cannot join its journeys.
         </AppText>
         <View style={{ gap: SPACE.small }}>
           <Button title="Without routes" icon="map-marker-off-outline" onPress={() => choose(false)} />

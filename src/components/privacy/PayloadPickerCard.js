@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
+import { titleOf } from "../../constants/tripTitles.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useStored } from "../../hooks/useStored.js";
 import { AppText } from "../AppText.js";
@@ -24,12 +25,12 @@ const TripRows = ({ after, limit }) => {
   const rowOf = (trip) => (
     <Touchable
       key={trip.id}
-      aria-label={`What would be sent for ${trip.title}, ${whenOf(trip, format)}`}
+      aria-label={`What would be sent for ${titleOf(trip)}, ${whenOf(trip, format)}`}
       onPress={() => navigation.navigate("AiPayload", { tripId: trip.id })}
     >
       <InfoRow
         icon="text-box-search-outline"
-        title={trip.title}
+        title={titleOf(trip)}
         detail={`${whenOf(trip, format)} · ${format.distance(trip.distanceKm)}`}
       >
         <Icon name="chevron-right" tone="secondary" />

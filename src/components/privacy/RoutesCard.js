@@ -16,8 +16,18 @@ import { SegmentedControl } from "../SegmentedControl.js";
 
 const CHOICES = [
   { value: "always", label: "Always", meaning: "A route stays until you remove it." },
-  { value: "month", label: "30 days", meaning: "A route is erased 30 days after its trip." },
-  { value: "never", label: "Not at all", meaning: "A route is erased once its trip is over." },
+  {
+    value: "month",
+    label: "30 days",
+    meaning:
+      "A route is erased 30 days after its trip. A journey that you have not driven for that long starts afresh.",
+  },
+  {
+    value: "never",
+    label: "Not at all",
+    meaning:
+      "A route is erased once its trip is over. New trips are then compared with trips like them, and not by journey.",
+  },
 ];
 
 const countRoutes = async ({ privacy }) => (await privacy.summary()).routes;
@@ -39,9 +49,7 @@ export const RoutesCard = () => {
   return (
     <Card title="Keep routes">
       <SegmentedControl label="Keep routes" options={CHOICES} value={keepRoutes} onChange={choose.run} />
-      <AppText variant="secondary">
-        {`${CHOICES.find(({ value }) => value === keepRoutes)?.meaning} Its report loses only the map.`}
-      </AppText>
+      <AppText variant="secondary">{CHOICES.find(({ value }) => value === keepRoutes)?.meaning}</AppText>
       <ErrorCallout title="Routes could not be removed" error={choose.error ?? error} />
       {left > 0 ? <AppText variant="strong">{`Removing routes… ${left} left`}</AppText> : null}
       {left === 0 && stored > 0 ? (
@@ -55,7 +63,7 @@ export const RoutesCard = () => {
       <ConfirmModal
         visible={question.isOpen}
         title={`Remove ${countOf(question.count, "route")} now?`}
-        message="Their positions are erased from this phone. The trips keep their figures and charts. This cannot be undone."
+        message="Their positions are erased from this phone. The trips keep their figures, charts and journeys, but a new trip can only join a journey that still has a route. This cannot be undone."
         confirmTitle="Remove"
         destructive
         onConfirm={question.onConfirm}
