@@ -5,8 +5,10 @@ import { updateTrip } from "../sql.js";
 import { newTripRow } from "../tripRepository.js";
 import { CAR_DETAILS } from "../tripRows.js";
 import { mergeDrive } from "./mergeDrive.js";
+import { pairJourneys } from "./sameJourney.js";
 
 const THE_VEHICLE = `SELECT id, demo, ${CAR_DETAILS} FROM vehicles WHERE id = ?`;
+const MEMBERS = "SELECT id, vehicleId, journeyId, wayId, distanceKm FROM trips WHERE journeyId NOT NULL";
 
 export const createImportRepository = (connection, { newId }) => ({
   /**
@@ -38,4 +40,8 @@ export const createImportRepository = (connection, { newId }) => ({
       return merged;
     });
   },
+
+  /** As `pairJourneys`, against all that are here. */
+  pairJourneys: async (arriving) =>
+    pairJourneys(arriving, await connection.run((db) => db.getAllAsync(MEMBERS)), newId),
 });

@@ -1,12 +1,10 @@
 import { least } from "d3-array";
-import { TITLES_FROM_HOUR } from "../../../constants/tripTitles.js";
+import { isAutomaticTitle } from "../../../constants/tripTitles.js";
 import { isUndated } from "./findDrive.js";
 
 const BETWEEN_NAMES = " / ";
 /** What an export takes. */
 const MAX_LENGTH = 1000;
-
-const isNamed = ({ title }) => !TITLES_FROM_HOUR.some(([, automatic]) => title === automatic);
 
 /**
  * The title of one drive's `trips`, those of this phone first: every name that the driver gave, or else the title of its
@@ -14,7 +12,7 @@ const isNamed = ({ title }) => !TITLES_FROM_HOUR.some(([, automatic]) => title =
  */
 export const joinTitles = (trips) => {
   const named = trips
-    .filter(isNamed)
+    .filter(({ title }) => !isAutomaticTitle(title))
     .filter((trip, i, all) => all.findIndex(({ id }) => id === trip.id) === i);
   if (!named.length) return least(trips, (trip) => (isUndated(trip) ? Infinity : trip.startedAt)).title;
   const names = new Set(named.flatMap(({ title }) => title.split(BETWEEN_NAMES)));

@@ -12,6 +12,7 @@ import { putTrip } from "../tripRepository.js";
 import { findDrive, findNamesake, isUndated } from "./findDrive.js";
 import { joinRecordings } from "./joinRecordings.js";
 import { joinTitles } from "./joinTitles.js";
+import { areAsLong } from "./sameJourney.js";
 
 /**
  * @typedef {object} Arrival A drive from an export or a log.
@@ -29,9 +30,6 @@ import { joinTitles } from "./joinTitles.js";
  */
 
 const alreadyHere = ({ id }, route = null) => ({ outcome: "alreadyHere", tripId: id, route });
-
-/** Two instruments can differ by this much in distance. A trip that a join would shorten by more is left as it is. */
-const LEAST_KEPT_SHARE = 0.9;
 
 const UNDER_WAY = "A trip of that time is being recorded, or can still reopen. Wait until it is over.";
 
@@ -63,7 +61,7 @@ const joinFaultCodes = (parts, fromS) => {
   return groups(all, ({ code }) => code).map(([, alike]) => least(alike, ({ t }) => t));
 };
 
-/** Gives the `stored` trip the joined recording, on the clock of `dated`. Gives whether it did. */
+/** Gives the `stored` trip the joined recording, on the clock of `dated`, unless that shortens it. Gives whether it did. */
 const replaceBy = async (db, { samples, atS }, { stored, arriving, dated, isRemoved, pause }) => {
   const { trip: here } = stored;
   const parts = [{ ...stored, faultCodes: parseJson(here.faultCodes) ?? [] }, arriving];
@@ -73,7 +71,9 @@ const replaceBy = async (db, { samples, atS }, { stored, arriving, dated, isRemo
     { pause },
   );
   const isNamesake = here.id === arriving.trip.id;
-  if (!isNamesake && (analysis?.figures.distanceKm ?? 0) < LEAST_KEPT_SHARE * here.distanceKm) return false;
+  const { distanceKm = 0 } = analysis?.figures ?? {};
+  const isAsLong = areAsLong(here, { distanceKm });
+  if (!isNamesake && !isAsLong && distanceKm < here.distanceKm) return false;
   const trip = {
     id: here.id,
     originMs: dated.trip.originMs + (atS - dated.atS) * 1000,
@@ -84,6 +84,8 @@ const replaceBy = async (db, { samples, atS }, { stored, arriving, dated, isRemo
     damaged: Boolean(arriving.trip.damaged),
     inExport: isNamesake,
     awaitsRoute: !packed.positions && !isRemoved,
+    // It has other ends, and no route to be matched again by.
+    ...(!isAsLong && !packed.positions && { journeyId: null, wayId: null }),
   };
   await putTrip(db, { trip, faultCodes, packed });
   if (analysis) await writeAnalysis(db, here.id, analysis);

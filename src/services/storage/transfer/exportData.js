@@ -1,9 +1,10 @@
+import { titleOf } from "../../../constants/tripTitles.js";
 import { isDamagedFile } from "../../../utils/errors.js";
 import { packedWithoutPositions } from "../packing/packedWithoutPositions.js";
 import { listRowids } from "../repair/readableRows.js";
 import { pick } from "../sql.js";
 import { CAR_DETAILS } from "../tripRows.js";
-import { FORMAT_NAME, FORMAT_VERSION, addToChecksum } from "./exportFormat.js";
+import { FORMAT_NAME, FORMAT_VERSION, addToChecksum, journeyNameSchema } from "./exportFormat.js";
 import { ROW_KINDS } from "./rowKinds.js";
 import { readTripRecord } from "./tripRecord.js";
 
@@ -31,6 +32,25 @@ const standInFor = (trip) => ({
   ...{ tankL: null, adapterId: null, supportedPids: [], archived: false },
 });
 
+/** Gives a journey's name by its id, reading each once. One that cannot be read is null, and is added to `losses`. */
+const createNameReader = ({ connection }, losses) => {
+  const names = new Map();
+  const read = async (id) => {
+    const row = await connection.run((db) =>
+      db.getFirstAsync("SELECT name FROM journeys WHERE id = ?", [id]),
+    );
+    return journeyNameSchema.nullable().parse(row?.name ?? null);
+  };
+  const noteLoss = () => {
+    losses.push({ title: "A journey's name", lost: "all" });
+    return null;
+  };
+  return async (id) => {
+    if (!names.has(id)) names.set(id, await read(id).catch(noteLoss));
+    return names.get(id);
+  };
+};
+
 const writeEverything = async (
   storage,
   { write, withRoutes = true, currency = null, onProgress, isLastChance },
@@ -57,8 +77,10 @@ const writeEverything = async (
     }
   }
 
+  const nameOf = createNameReader(storage, saved.losses);
   const readTrip = async (key) => {
     const read = await readTripRecord(storage, key, { isLastChance });
+    if (read?.record.journey) read.record.journey.name = await nameOf(read.record.journey.id);
     if (read?.record.packed && !withRoutes)
       read.record.packed = await packedWithoutPositions(read.record.packed);
     return read;
@@ -67,7 +89,7 @@ const writeEverything = async (
     const { record, lost } = (await readTrip(key).catch(() => ({ lost: "all" }))) ?? {};
     if (lost)
       saved.losses.push({
-        title: record?.trip.title ?? "A trip",
+        title: record ? titleOf({ ...record.trip, journeyName: record.journey?.name }) : "A trip",
         startedAt: record?.trip.originMs ?? startedAt,
         lost,
       });

@@ -44,6 +44,7 @@ export const tripFactsSchema = z.object({
   damaged: flag.default(false),
   fuelInDoubt: flag.default(false),
   routeRemoved: flag.default(false),
+  leftJourney: flag.default(false),
   originMs: time,
   utcOffsetMin: orNull(z.number().min(-DAY_MIN).max(DAY_MIN)),
   endT: orNull(amount),
@@ -78,6 +79,11 @@ export const lastFiguresSchema = z.object({
   bestSteadyKmh: figure,
 });
 
+/** A name whose page was zeroed reads as zeros. */
+export const journeyNameSchema = text.trim().refine((name) => name && !name.startsWith("\0"));
+
+export const journeySchema = z.object({ id, wayId: id, name: journeyNameSchema.nullable() });
+
 export const faultCodesSchema = z.array(z.object({ t: amount, code: text }));
 
 export const aiReportSchema = z.object({ id, createdAt: time, model: text, sections: sectionsSchema });
@@ -86,6 +92,7 @@ export const aiReportSchema = z.object({ id, createdAt: time, model: text, secti
  * @typedef {object} TripRecord A trip's line.
  * @property {object} trip
  * @property {object | null} figures Null if it had no report yet.
+ * @property {{ id: string, wayId: string, name: string | null } | null} journey
  * @property {{ t: number, code: string }[]} faultCodes
  * @property {object[]} aiReports
  * @property {import("../packing/packSamples.js").PackedSamples | null} packed Null if the recording was lost.
@@ -93,6 +100,7 @@ export const aiReportSchema = z.object({ id, createdAt: time, model: text, secti
 export const tripRecordSchema = z.object({
   trip: tripFactsSchema,
   figures: lastFiguresSchema.nullable(),
+  journey: orNull(journeySchema),
   faultCodes: faultCodesSchema,
   aiReports: z.array(aiReportSchema),
   packed: z.object({ channels: z.string(), positions: z.string().nullable() }).nullable(),

@@ -21,19 +21,21 @@ const COUNTS_OF_ROUTES = { restored: "routesRestored", notKept: "routesNotKept" 
  * @property {boolean} [hasTakenCurrency] The phone had no prices, so that currency is its own from here on.
  */
 
-/** Reads the whole file, and gives its currency, its rows, and the id of each vehicle's last trip. */
+/** Reads the whole file, and gives its currency, its rows, the id of each vehicle's last trip, and its journeys' members. */
 const survey = async (file, onProgress) => {
   const byId = Object.fromEntries(Object.keys(ROW_KINDS).map((kind) => [kind, new Map()]));
-  const lastTripIds = new Map();
+  const [lastTripIds, members] = [new Map(), []];
   const { currency } = await readExport(file, {
     onRow: (kind, row) => void byId[kind].set(row.id, row),
-    onTrip: ({ id, vehicleId }, _recordOf, share) => {
+    onTrip: ({ trip: { id, vehicleId }, figures, journey }, _recordOf, share) => {
       lastTripIds.set(vehicleId, id);
+      const distanceKm = figures?.distanceKm ?? null;
+      if (journey) members.push({ id, vehicleId, journeyId: journey.id, wayId: journey.wayId, distanceKm });
       return onProgress?.(share * CHECKING_SHARE);
     },
   });
   const rows = Object.fromEntries(Object.entries(byId).map(([kind, each]) => [kind, [...each.values()]]));
-  return { currency, rows, lastTripIds };
+  return { currency, rows, lastTripIds, members };
 };
 
 const storeRows = async (storage, { currency, rows, lastTripIds }, options) => {
@@ -71,14 +73,17 @@ export const importData = async (storage, file, { onProgress, keepsRoute, ...opt
     const { vehicleIds, counts } = await storeRows(storage, surveyed, options);
     const added = { ...counts, trips: 0, extended: 0, alreadyHere: 0, routesRestored: 0, routesNotKept: 0 };
     await onProgress?.(CHECKING_SHARE, { ...added });
+    const members = await storage.imports.pairJourneys(
+      surveyed.members.map((member) => ({ ...member, vehicleId: vehicleIds.get(member.vehicleId) })),
+    );
     // What the file holds apart stays apart, so that a backup comes back as it was.
     const apartIds = new Set();
     await readExport(file, {
-      onTrip: async ({ vehicleId }, recordOf, share) => {
+      onTrip: async (_start, recordOf, share) => {
         const record = recordOf();
-        record.trip.vehicleId = vehicleIds.get(vehicleId);
+        record.trip.vehicleId = vehicleIds.get(record.trip.vehicleId);
         const { outcome, tripId, route } = await connection.transaction((db) =>
-          mergeTrip(db, record, { keepsRoute, apartIds }),
+          mergeTrip(db, record, members.get(record.trip.id), { keepsRoute, apartIds }),
         );
         if (outcome === "added") apartIds.add(tripId);
         added[COUNTS_OF_OUTCOMES[outcome]]++;

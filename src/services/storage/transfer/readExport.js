@@ -20,7 +20,7 @@ const readVersion2 = async (lines, _header, { onRow, onTrip }) => {
     } catch {
       throw lines.damaged("its samples are not valid");
     }
-    await onTrip(record.trip, () => record);
+    await onTrip(record, () => record);
   }
 };
 
@@ -30,8 +30,9 @@ const currencySchema = z.object({ currency: orNull(z.string().regex(/^[A-Z]{3}$/
 
 /**
  * Reads an export of any version to its end, and throws, in a driver's words, at the first thing that could not be
- * stored. It awaits `onRow(kind, row)` for each of `ROW_KINDS`, and `onTrip(facts, recordOf, shareRead)` for each
- * trip. `recordOf()` gives its `TripRecord`, which takes time for version 1. It gives the file's `{ currency }`.
+ * stored. It awaits `onRow(kind, row)` for each of `ROW_KINDS`, and `onTrip(start, recordOf, shareRead)` for each
+ * trip. `recordOf()` gives its `TripRecord`. That takes time for version 1, whose `start` of it is only the `trip`. It
+ * gives the file's `{ currency }`.
  */
 export const readExport = async (file, { onRow, onTrip }) => {
   const lines = await openCheckedLines(file);
@@ -58,9 +59,9 @@ export const readExport = async (file, { onRow, onTrip }) => {
       else requireVehicle("it", row);
       return onRow?.(kind, row);
     },
-    onTrip: (trip, recordOf) => {
-      requireVehicle("its trip", trip);
-      return onTrip(trip, recordOf, lines.shareRead());
+    onTrip: (start, recordOf) => {
+      requireVehicle("its trip", start.trip);
+      return onTrip(start, recordOf, lines.shareRead());
     },
   });
   return { currency };

@@ -2,7 +2,13 @@ import { parseJson } from "../../../utils/json.js";
 import { extentOf } from "../packing/extentOf.js";
 import { readPacked } from "../storedSamples.js";
 import { readTripAlone } from "../tripRows.js";
-import { aiReportSchema, faultCodesSchema, lastFiguresSchema, tripFactsSchema } from "./exportFormat.js";
+import {
+  aiReportSchema,
+  faultCodesSchema,
+  journeySchema,
+  lastFiguresSchema,
+  tripFactsSchema,
+} from "./exportFormat.js";
 
 /** The finished ones, and those whose status is unreadable. */
 const AI_REPORTS = `
@@ -20,7 +26,7 @@ const soundParts = (packed) => {
 
 /**
  * The trip with this key as `{ record, lost }`: all of it that can be read, as a `TripRecord` that the import takes,
- * and the worst of what could not. Null for a trip that is gone, or is recording and will be finished here, which
+ * and the worst of what could not. Its journey is left without its name. Null for a trip that is gone, or is recording and will be finished here, which
  * it will not if `isLastChance`. Throws if its own row is unreadable.
  */
 export const readTripRecord = async (storage, key, { isLastChance }) => {
@@ -51,6 +57,7 @@ export const readTripRecord = async (storage, key, { isLastChance }) => {
     record: {
       trip: tripFactsSchema.parse({ ...trip, damaged, routeRemoved }),
       figures: (trip.state === "complete" && lastFiguresSchema.safeParse(trip).data) || null,
+      journey: journeySchema.safeParse({ id: trip.journeyId, wayId: trip.wayId, name: null }).data ?? null,
       faultCodes: faultCodesSchema.safeParse(faultCodes).data ?? [],
       aiReports,
       packed,

@@ -61,7 +61,7 @@ const recordOf = ({ trip, series, faultCodes, aiReports }, rows) => {
   const endT = hasEnd ? Math.round((trip.endedAt - trip.originMs) / 1000) : null;
   const facts = { ...tripFactsSchema.parse(trip), endT };
   const samples = withOldTrack(samplesOf(rows), { ...facts, ...figures }, figures && series);
-  return { trip: facts, figures, faultCodes, aiReports, packed: packSamples(samples) };
+  return { trip: facts, figures, journey: null, faultCodes, aiReports, packed: packSamples(samples) };
 };
 
 export const readVersion1 = async (lines, header, { onRow, onTrip }) => {
@@ -71,6 +71,6 @@ export const readVersion1 = async (lines, header, { onRow, onTrip }) => {
   for (let line = await lines.next(); line; line = await lines.next()) {
     const old = lines.checked(tripLineSchema, line);
     const rows = await readRows(lines, old.sampleLines);
-    await onTrip(old.trip, () => recordOf(old, rows));
+    await onTrip({ trip: old.trip }, () => recordOf(old, rows));
   }
 };
