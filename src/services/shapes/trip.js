@@ -15,6 +15,7 @@
  * @property {string | null} journeyId Null if it had no route to be matched by, or the driver took it out.
  * @property {string | null} wayId The same for trips that took one road on that journey.
  * @property {string | null} journeyName
+ * @property {boolean} journeyRepeats Its journey has other trips.
  * @property {boolean} leftJourney The driver took it out of the journey that it was matched with.
  * @property {boolean} demo
  * @property {boolean} imported It came from another app's file.

@@ -2,6 +2,7 @@ import { createAiReportRepository } from "./aiReportRepository.js";
 import { createConnection } from "./connection.js";
 import { createDemoRepository } from "./demoRepository.js";
 import { createFillUpRepository } from "./fillUpRepository.js";
+import { createJourneyRepository } from "./journeyRepository.js";
 import { createImportRepository } from "./merging/importRepository.js";
 import { createPrivacyRepository } from "./privacyRepository.js";
 import { createRecordingRepository } from "./recordingRepository.js";
@@ -15,6 +16,7 @@ const repositoriesOn = (connection, tools) => ({
   vehicles: createVehicleRepository(connection, tools),
   fillUps: createFillUpRepository(connection, tools),
   trips: createTripRepository(connection, tools),
+  journeys: createJourneyRepository(connection),
   samples: createSampleRepository(connection),
   reports: createReportRepository(connection, tools),
   recording: createRecordingRepository(connection, tools),

@@ -1,5 +1,6 @@
 import { parseJson } from "../../utils/json.js";
 import { ANALYSIS_VERSION } from "../analysis/version.js";
+import { matchTrip } from "./journeys/matchTrip.js";
 import { readLessonTotals } from "./lessonTotals.js";
 import { TRIP_KEY, pick, updateTrip } from "./sql.js";
 import { hasPositions } from "./storedSamples.js";
@@ -53,6 +54,7 @@ export const writeAnalysis = async (db, tripId, analysis, revision) => {
     analysisVersion: trip.revision === (revision ?? trip.revision) ? ANALYSIS_VERSION : 0,
     failedVersion: 0,
   });
+  await matchTrip(db, trip.key);
   return true;
 };
 

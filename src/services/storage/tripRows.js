@@ -43,7 +43,9 @@ const OWN_COLUMNS = `
   key, ${TRIP_FACTS}, hasRoute, revision, startedAt, endedAt, ${TRIP_FIGURES}, ${CURRENT_SUMS},
   failedVersion = ${ANALYSIS_VERSION} AS cannotRemake`;
 const SELECT = `SELECT ${OWN_COLUMNS}, (SELECT name FROM vehicles WHERE id = vehicleId) AS vehicleName,
-  (SELECT name FROM journeys WHERE id = journeyId) AS journeyName FROM trips`;
+  (SELECT name FROM journeys WHERE id = journeyId AND length(name)) AS journeyName,
+  EXISTS (SELECT 1 FROM trips AS other WHERE other.journeyId = trips.journeyId AND other.key != trips.key) AS journeyRepeats
+  FROM trips`;
 
 const FLAGS = [
   "fuelInDoubt",
@@ -54,6 +56,7 @@ const FLAGS = [
   "mixed",
   "cannotRemake",
   "leftJourney",
+  "journeyRepeats",
 ];
 
 const fromRow = (row) => {
@@ -70,7 +73,7 @@ export const readTrips = async (db, clauses, values = []) =>
 
 export const readTrip = async (db, id) => (await readTrips(db, `WHERE key = ${TRIP_KEY}`, [id]))[0] ?? null;
 
-/** The trip without its `vehicleName` and `journeyName`, for which no index and no other table has to be sound. */
+/** The trip without its `vehicleName`, `journeyName` and `journeyRepeats`, for which no index and no other table has to be sound. */
 export const readTripAlone = async (db, key) => {
   const row = await db.getFirstAsync(`SELECT ${OWN_COLUMNS} FROM trips WHERE key = ?`, [key]);
   return row && fromRow(row);

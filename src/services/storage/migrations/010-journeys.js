@@ -1,15 +1,25 @@
 import { PAD } from "../sql.js";
 
-// A journey is the trips that share its id, and a way those that share a way's. Only a journey that has a name has a row.
+const NAME_GOES = `DELETE FROM journeys
+  WHERE id = old.journeyId AND NOT EXISTS (SELECT 1 FROM trips WHERE journeyId = old.journeyId)`;
+
+// A journey is the trips that share its id, and a way those that share a way's. Only a journey that was given a name has
+// a row. A name that was removed is null, so that an import does not bring it back. A trip that the driver took out
+// remembers where it was.
 export const JOURNEYS = `
   ALTER TABLE trips ADD COLUMN journeyId TEXT;
   ALTER TABLE trips ADD COLUMN wayId TEXT;
   ALTER TABLE trips ADD COLUMN leftJourney INTEGER NOT NULL DEFAULT 0;
-  CREATE INDEX tripsByJourney ON trips (journeyId, startedAt) WHERE journeyId NOT NULL;
+  ALTER TABLE trips ADD COLUMN formerJourneyId TEXT;
+  ALTER TABLE trips ADD COLUMN formerWayId TEXT;
+  CREATE INDEX tripsByJourney ON trips (journeyId, startedAt, wayId) WHERE journeyId NOT NULL;
+  CREATE INDEX tripsTakenOut ON trips (formerJourneyId) WHERE formerJourneyId NOT NULL;
 
   CREATE TABLE journeys (
     id TEXT PRIMARY KEY CHECK (length(id)),
     vehicleId TEXT NOT NULL REFERENCES vehicles (id) ON DELETE CASCADE,
     ${PAD},
-    name TEXT NOT NULL
-  )`;
+    name TEXT CHECK (length(name))
+  );
+  CREATE TRIGGER namesFollowDeletedTrips AFTER DELETE ON trips BEGIN ${NAME_GOES}; END;
+  CREATE TRIGGER namesFollowChangedTrips AFTER UPDATE OF journeyId ON trips BEGIN ${NAME_GOES}; END`;
