@@ -92,7 +92,8 @@ export const aiReportSchema = z.object({ id, createdAt: time, model: text, secti
  * @typedef {object} TripRecord A trip's line.
  * @property {object} trip
  * @property {object | null} figures Null if it had no report yet.
- * @property {{ id: string, wayId: string, name: string | null } | null} journey
+ * @property {{ id: string, wayId: string, name: string | null } | null} journey With `trip.leftJourney`, the one that it
+ *   would be put back in.
  * @property {{ t: number, code: string }[]} faultCodes
  * @property {object[]} aiReports
  * @property {import("../packing/packSamples.js").PackedSamples | null} packed Null if the recording was lost.

@@ -1,7 +1,10 @@
 import { areAsLong } from "../merging/sameJourney.js";
-import { TRIP_KEY, pick, updateTrip } from "../sql.js";
+import { TRIP_KEY, updateTrip } from "../sql.js";
 
 const THE_TRIP = `SELECT vehicleId, distanceKm, journeyId, leftJourney FROM trips WHERE key = ${TRIP_KEY}`;
+
+const columnsOf = ({ leftJourney }, { journeyId = null, wayId = null } = {}) =>
+  leftJourney ? { leftJourney, formerJourneyId: journeyId, formerWayId: wayId } : { journeyId, wayId };
 
 /**
  * Gives the stored trip `tripId` what it lacks of the arriving one's journey. What this phone says stands: the trip's
@@ -15,10 +18,7 @@ export const mergeJourney = async (db, tripId, { trip, figures, journey }, membe
   const here = await db.getFirstAsync(THE_TRIP, [tripId]);
   if (here?.vehicleId !== (member ?? trip).vehicleId || here.leftJourney) return;
   if (figures && !areAsLong(here, figures)) return;
-  if (!here.journeyId) {
-    const place = trip.leftJourney ? { leftJourney: true } : pick(member, ["journeyId", "wayId"]);
-    await updateTrip(db, tripId, place);
-  }
+  if (!here.journeyId) await updateTrip(db, tripId, columnsOf(trip, member));
   if (trip.leftJourney || !journey?.name) return;
   const journeyId = here.journeyId ?? member.journeyId;
   // One trip that the two phones matched differently must not pass a name to the journey next door.

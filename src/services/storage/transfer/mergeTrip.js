@@ -32,7 +32,7 @@ const addAiReports = async (db, tripId, aiReports) => {
  */
 export const mergeTrip = async (db, record, member, options) => {
   const { faultCodes, packed, aiReports } = record;
-  const trip = { ...rowOf(record), inExport: true };
+  const trip = { ...rowOf(record), leftJourney: false, inExport: true };
   const arrival = { trip, faultCodes, packed: packed ?? LOST, hasExactDate: !isUndated(trip) };
   // Also beforehand, since a trip that gets its route back with no journey is matched afresh.
   await mergeJourney(db, trip.id, record, member);

@@ -15,6 +15,9 @@ const AI_REPORTS = `
   SELECT id, createdAt, model, sectionsJson FROM aiReports
   WHERE trip = ? AND status NOT IN ('pending', 'refunded') ORDER BY createdAt`;
 
+/** The columns that a `Trip` lacks. */
+const UNLISTED = "awaitsRoute, formerJourneyId AS id, formerWayId AS wayId";
+
 /** The parts of a recording that pass their checksums, and what was `lost`. */
 const soundParts = (packed) => {
   if (packed && extentOf(packed)) return { packed };
@@ -40,7 +43,7 @@ export const readTripRecord = async (storage, key, { isLastChance }) => {
   if (!found || (found.state === "recording" && !isLastChance)) return null;
   const stored = await unlessItFails(async (db) => readPacked(db, await readOwn(db, "key, storedAs")));
   const faultCodes = parseJson((await unlessItFails((db) => readOwn(db, "faultCodes")))?.faultCodes);
-  const { awaitsRoute } = (await unlessItFails((db) => readOwn(db, "awaitsRoute"))) ?? {};
+  const { awaitsRoute, ...former } = (await unlessItFails((db) => readOwn(db, UNLISTED))) ?? {};
   const reportRows = await unlessItFails((db) => db.getAllAsync(AI_REPORTS, [key]));
   // Reading the rest may have met damage, whose repair marks the trip.
   const trip = await readTrip();
@@ -53,11 +56,12 @@ export const readTripRecord = async (storage, key, { isLastChance }) => {
   const hasAllAiReports = aiReports.length === reportRows?.length;
   const damaged = Boolean(trip.damaged || lost);
   const routeRemoved = !damaged && !packed.positions && awaitsRoute === 0;
+  const journey = trip.leftJourney ? former : { id: trip.journeyId, wayId: trip.wayId };
   return {
     record: {
       trip: tripFactsSchema.parse({ ...trip, damaged, routeRemoved }),
       figures: (trip.state === "complete" && lastFiguresSchema.safeParse(trip).data) || null,
-      journey: journeySchema.safeParse({ id: trip.journeyId, wayId: trip.wayId, name: null }).data ?? null,
+      journey: journeySchema.safeParse({ ...journey, name: null }).data ?? null,
       faultCodes: faultCodesSchema.safeParse(faultCodes).data ?? [],
       aiReports,
       packed,
