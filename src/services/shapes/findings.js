@@ -19,7 +19,7 @@
  * | nextStep   | nextStep        | Those of the first "change", and its "stretch" if it has one                       |
  * |            | nothingToChange | driver: the "owner"; progress: Knack; isBlamed: the answer blames the driver       |
  * | hint       | lastingRest     | tripCount, share                                                                   |
- * | stretch    | stretch         | Amount; those of a `CandidateStretch`; cause; number, from 1; knowsEngine          |
+ * | stretch    | stretch         | Amount; those of a `CandidateStretch`; cause; number, from 1; tripS; knowsEngine   |
  * | total      | fuelTotal       | fuelL and lPer100, of the measuredShare if that is not null; estimated;            |
  * |            |                 | wholeTripL, where it differs; cost, of the whole trip; isCostEstimated             |
  * | cause      | cause           | Amount; cause; owner; measure; knowsEngine                                         |

@@ -1,3 +1,5 @@
+import { secondsInMinute } from "date-fns/constants";
+import { HOURS_FROM_S } from "../../constants/timeline.js";
 import { COURSE_TRIPS } from "../analysis/findings/progressAt.js";
 import { amountInWords, paragraph } from "./amounts.js";
 import { CAUSE_LABELS } from "./causes.js";
@@ -27,26 +29,26 @@ export const wordChange = (finding, format) => {
 };
 
 const HAPPENED = {
-  uneven: ({ from, to, lowKmh, topKmh, slowdowns }, { count, speed }) =>
+  uneven: ({ when, lowKmh, topKmh, slowdowns }, { count, speed }) =>
     slowdowns > 2
-      ? `From minute ${from} to ${to}, you sped up and slowed again ${count(slowdowns, "time")}.`
-      : `From minute ${from} to ${to}, your speed swung between ${speed.number(lowKmh)} and ${speed(topKmh)}.`,
-  speed: ({ from, to, topKmh }, { speed }) =>
-    `From minute ${from} to ${to}, you drove at up to ${speed(topKmh)}.`,
-  waiting: ({ from, to, knowsEngine }) =>
-    knowsEngine
-      ? `From minute ${from} to ${to}, you waited with the engine running.`
-      : `From minute ${from} to ${to}, you stood and waited.`,
+      ? `${when}, you sped up and slowed again ${count(slowdowns, "time")}.`
+      : `${when}, your speed swung between ${speed.number(lowKmh)} and ${speed(topKmh)}.`,
+  speed: ({ when, topKmh }, { speed }) => `${when}, you drove at up to ${speed(topKmh)}.`,
+  waiting: ({ when, knowsEngine }) =>
+    knowsEngine ? `${when}, you waited with the engine running.` : `${when}, you stood and waited.`,
 };
 
-const SECONDS_PER_MINUTE = 60;
-
-/** Minutes are as the timeline's axis counts them. Unlike "9:05", they cannot be taken for the time of day. */
-const whatHappened = (stretch, format) => {
-  const from = Math.floor(stretch.fromS / SECONDS_PER_MINUTE);
-  const to = Math.max(from + 1, Math.round(stretch.toS / SECONDS_PER_MINUTE));
-  return HAPPENED[stretch.cause]({ ...stretch, from, to }, format);
+/** As the timeline's axis counts. Unlike "9:05", neither way can be taken for the time of day. */
+const whenInWords = ({ fromS, toS, tripS }, { duration }) => {
+  const from = Math.floor(fromS / secondsInMinute);
+  const to = Math.max(from + 1, Math.round(toS / secondsInMinute));
+  if (tripS < HOURS_FROM_S) return `From minute ${from} to ${to}`;
+  const [start, end] = [from, to].map((minutes) => duration(minutes * secondsInMinute));
+  return from ? `From ${start} to ${end} into the trip` : `In the first ${end}`;
 };
+
+const whatHappened = (stretch, format) =>
+  HAPPENED[stretch.cause]({ ...stretch, when: whenInWords(stretch, format) }, format);
 
 export const wordStretch = (stretch, format) => ({
   title: CAUSE_LABELS[stretch.cause],

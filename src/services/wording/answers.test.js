@@ -127,3 +127,12 @@ test("the next step's moment is stretch A, though another cause has a costlier o
   expect(nextStep[0]).toMatchObject({ change: "smooth", stretch: { number: 1, cause: "uneven" } });
   expect(stretch[1].fuelL).toBeGreaterThan(stretch[0].fuelL);
 });
+
+test.each([
+  [2.9, 7500, "From minute 125 to 129,"],
+  [3.1, 7500, "From 2 h 5 min to 2 h 9 min into the trip,"],
+  [3.1, 10, "In the first 4 min,"],
+])("a moment of a %d h trip is counted as its timeline's axis is", (hours, fromS, words) => {
+  const moment = { fromS, toS: fromS + 240, tripS: hours * 3600, fuelL: 0.1, cost: null };
+  expect(wordFinding({ kind: "stretch", cause: "waiting", ...moment }, FORMATS.metric).text).toContain(words);
+});

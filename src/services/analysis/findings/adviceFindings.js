@@ -58,6 +58,7 @@ export const stretchesOf = (causes, [change], stored) => {
     topic: "stretch",
     cause: kind,
     number: index + 1,
+    tripS: stored.trip.durationS,
     // A stretch's speeds are rounded, which could lift one above the trip's top speed.
     topKmh: Math.min(stretch.topKmh, stored.trip.maxSpeedKmh),
     knowsEngine: causes[0].knowsEngine,
