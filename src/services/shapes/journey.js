@@ -9,15 +9,17 @@
 /**
  * @typedef {object} JourneyInBrief A row of Progress.
  * @property {Journey} journey
- * @property {string} title Its name, else the title of its latest trip.
  * @property {JourneyCost | null} usual What its next trip would be held against. Null with no whole trip.
  * @property {number} km Of the usual, else of its latest trip.
+ * @property {number | null} minuteOfDay When most of its trips leave, by the local clock. Null if at no one time.
+ * @property {number | null} tripsAYear Null until its trips tell, and once it has been given up.
  */
 
 /**
  * @typedef {JourneyInBrief & JourneyDetail} LoadedJourney All that a journey's page shows.
  *
  * @typedef {object} JourneyDetail
+ * @property {boolean} isWaiting Some of its latest trips are left out until their reports are made again.
  * @property {Choice} choice
  * @property {JourneyTrip[]} trips Its latest whole trips, oldest first.
  * @property {Way[]} ways The few that were driven most, the most driven first.
@@ -60,8 +62,9 @@
  * - "tooFew": about `moreTrips` more would tell `better` from `worse`, which is only how they stand so far.
  * - "alike": the two are much the same.
  * - "tangled": the two were driven at other hours or times of year, so more of the same would not tell.
+ * - "unclear": the journey scatters too much, or its estimates are too unsure, for as many trips as are read.
  * - "untried": there is one way and one hour. It has no other field.
- * @property {"change" | "settled" | "tooFew" | "alike" | "tangled" | "untried"} kind
+ * @property {"change" | "settled" | "tooFew" | "alike" | "tangled" | "unclear" | "untried"} kind
  * @property {"way" | "hour" | "pace"} [about]
  * @property {Option} [better]
  * @property {Option} [worse]

@@ -3,6 +3,7 @@ import { createConnection } from "./connection.js";
 import { createDemoRepository } from "./demoRepository.js";
 import { createFillUpRepository } from "./fillUpRepository.js";
 import { createJourneyRepository } from "./journeyRepository.js";
+import { createJourneyTrips } from "./journeyTrips.js";
 import { createImportRepository } from "./merging/importRepository.js";
 import { createPrivacyRepository } from "./privacyRepository.js";
 import { createRecordingRepository } from "./recordingRepository.js";
@@ -17,6 +18,7 @@ const repositoriesOn = (connection, tools) => ({
   fillUps: createFillUpRepository(connection, tools),
   trips: createTripRepository(connection, tools),
   journeys: createJourneyRepository(connection),
+  journeyTrips: createJourneyTrips(connection, tools),
   samples: createSampleRepository(connection),
   reports: createReportRepository(connection, tools),
   recording: createRecordingRepository(connection, tools),

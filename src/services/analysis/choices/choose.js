@@ -1,0 +1,42 @@
+import { greatest, mean } from "d3-array";
+import { COMPARED_TRIPS, DEAD_BAND } from "../findUsual.js";
+import { LEAST_TRIPS } from "./limits.js";
+
+/** A pace is no comparison of trips: each of them is priced against itself, eased off, as its own report does. */
+const paceOf = (trips) => {
+  const easingOf = ({ changes }) => changes.find(({ kind }) => kind === "slower");
+  const hurried = trips.filter((trip) => easingOf(trip)?.share > DEAD_BAND.trip);
+  if (hurried.length < LEAST_TRIPS) return [];
+  const meanOf = (name) => mean(hurried, (trip) => easingOf(trip)[name]);
+  return {
+    kind: "shown",
+    about: "pace",
+    better: { kmh: meanOf("toKmh"), trips: [], addedL: 0, addedS: meanOf("addedS") },
+    worse: { kmh: meanOf("fromKmh"), trips: hurried, addedL: meanOf("savedL"), addedS: 0 },
+  };
+};
+
+const shareTaking = (option, trips) => mean(trips, (trip) => Number(option.trips.includes(trip))) ?? 0;
+
+/**
+ * The one pair of options to speak of, or none. It is the change that would save most, by
+ * saving = litres a trip × the share of the `latest` trips that took the worse option, as long as the last few still
+ * took it. Else it is a better option that they mostly took, or the open question between the most driven ones.
+ */
+export const choose = (pairs, latest) => {
+  const lately = latest.slice(0, COMPARED_TRIPS);
+  const weighed = pairs.concat(paceOf(latest)).map((pair) => ({
+    ...pair,
+    savedL: pair.worse.addedL - pair.better.addedL,
+    worseShare: shareTaking(pair.worse, latest),
+  }));
+  const shown = weighed.filter(({ kind }) => kind === "shown");
+  const change = greatest(
+    shown.filter(({ worse }) => shareTaking(worse, lately) > 0),
+    ({ savedL, worseShare }) => savedL * worseShare,
+  );
+  if (change) return { ...change, kind: "change" };
+  const settled = shown.find(({ better }) => shareTaking(better, lately) > 1 / 2);
+  if (settled) return { ...settled, kind: "settled" };
+  return weighed.find(({ kind }) => kind !== "shown");
+};

@@ -1,0 +1,15 @@
+/**
+ * How much of a history is read. A page rests on the journey's `latestTrips`, and on the latest `tripsOfWay` of each of
+ * the `ways` that its `searchedTrips` took most. The list holds the `journeys` that the vehicle's `listedTrips` repeat most.
+ */
+export const READ = {
+  latestTrips: 24,
+  tripsOfWay: 12,
+  ways: 3,
+  searchedTrips: 500,
+  journeys: 6,
+  listedTrips: 200,
+};
+
+/** Fewer trips than this are no habit, and nothing is claimed of them. */
+export const LEAST_TRIPS = 3;

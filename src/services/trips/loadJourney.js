@@ -1,0 +1,35 @@
+import { explainJourney, explainJourneyInBrief } from "../analysis/choices/explainJourney.js";
+import { loadCar } from "./loadCar.js";
+
+/** What both a row and a page rest on. Null if the journey is gone, or has no trip that counts. */
+const readJourney = async (storage, journeyId) => {
+  const journey = await storage.journeys.get(journeyId);
+  if (!journey) return null;
+  const [latest, last, car] = await Promise.all([
+    storage.journeyTrips.latest(journeyId),
+    storage.journeyTrips.lastDriven(journey.vehicleId),
+    loadCar(storage, journey.vehicleId),
+  ]);
+  return latest.length && last && car ? { journey, latest, last, car } : null;
+};
+
+/**
+ * All that a journey's page shows, or null for a journey that is gone.
+ * @returns {Promise<import("../shapes/journey.js").LoadedJourney | null>}
+ */
+export const loadJourney = async (storage, journeyId) => {
+  const stored = await readJourney(storage, journeyId);
+  if (!stored) return null;
+  const ways = await storage.journeyTrips.ways(journeyId, stored.latest.at(-1).startedAt);
+  return { journey: stored.journey, ...explainJourney({ ...stored, ways }) };
+};
+
+/**
+ * The journeys that a vehicle repeats, the most driven first.
+ * @returns {Promise<import("../shapes/journey.js").JourneyInBrief[]>}
+ */
+export const loadJourneys = async (storage, vehicleId) => {
+  const ids = await storage.journeyTrips.repeated(vehicleId);
+  const stored = await Promise.all(ids.map((id) => readJourney(storage, id)));
+  return stored.filter(Boolean).map((each) => ({ journey: each.journey, ...explainJourneyInBrief(each) }));
+};
