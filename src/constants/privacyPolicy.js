@@ -8,20 +8,20 @@ export const PRIVACY_POLICY = {
   sections: {
     "What the app keeps on your phone": [
       "Trips that you record or import: their times, and position, height, speed and any engine readings for each second, with their fault codes and reports. Imported files are not uploaded.",
-      "Which trips are the same journey, as found on the phone from their routes. A journey holds no position or address: only its trips, and any name that you give it.",
-      "Your vehicles, the identifier of a paired adapter, and any fill-ups and fuel prices that you enter. A fill-up holds its date, amount, odometer reading and cost, but no place.",
-      "Your settings, your AI Report credits, the time of your last export, and the time and size of each AI Report request.",
+      "Which trips are the same journey. A journey holds no position or address: only its trips, and any name that you give it.",
+      "Your vehicles, a paired adapter's identifier, and the fill-ups and fuel prices that you enter. A fill-up holds its date, amount, odometer reading and cost, but no place.",
+      "Your settings and AI Report credits, the time of your last export, and the time and size of each AI Report request.",
       "A short log for finding faults: the app's states, permissions, restarts and errors, and an adapter's start-up dialogue. It holds no date, time of day, position, name or adapter identifier. You can clear it in Settings.",
-      "All of this is in the app's private storage, and is kept out of cloud and computer backups.",
+      "All of this is in the app's private storage, outside cloud and computer backups.",
     ],
     "What the app asks to use": [
-      "Location, to record a trip. From the moment that you start one, it is used in the background too, when the app is closed or not in use. It stays on for a while after a trip has ended by itself, in case you drive on. When you tap Start, it first tells whether you are parked.",
+      "Location, to check that you are parked and to record a trip. Once you start one, it is used in the background too, when the app is closed or not in use. It stays on for a while after a trip ends by itself, in case you drive on.",
       "Bluetooth, to read the engine through an adapter. Motion, to count steps as a sign that you have left the car. Notifications on Android, to show that a trip is being recorded. You can withdraw each permission in your phone's settings.",
     ],
     "When you ask for an AI Report": [
       "Each time, the app asks you first. It then sends one trip's speed, slope, fuel rate, engine speed and coolant temperature for each second, its totals for each driving phase, the car's fuel type and size class, and an average of up to five earlier trips. You can read all of it before it goes.",
       "It never sends a location, date, clock time, VIN, name, fault code, fill-up or price. A record of speed and slope can still hint at a route, so it is not anonymous.",
-      "Our server computes the trip's figures, answers, and keeps nothing of the trip. It sees your IP address, as any server does, and neither stores nor logs it. To share out each day's reports, it counts requests in memory, in counters that each stand for many addresses and start afresh every day.",
+      "Our server computes the trip's figures, answers, and keeps nothing of the trip. It sees your IP address, as any server does, and neither stores nor logs it. To share out reports, it counts each day's requests in memory, in counters that each stand for many addresses.",
       `Our server passes the computed figures to ${MODEL_VENDOR}, whose language model words the report. ${MODEL_VENDOR} gets neither the readings for each second nor your IP address. It handles the figures under its own terms for business customers, may keep them for a time, and may process them outside your country.`,
     ],
     "What else can leave your phone": [
@@ -37,7 +37,7 @@ export const PRIVACY_POLICY = {
       "We hold nothing about you, so there is nothing for us to hand over, correct or delete.",
     ],
     "Questions and changes": [
-      "Write to the developer at the contact address on the app's page in the App Store or on Google Play. A change to this policy comes with an update of the app.",
+      "Write to the contact address on the app's page in the App Store or on Google Play. This policy changes only with an update of the app.",
     ],
   },
 };
