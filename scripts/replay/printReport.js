@@ -13,11 +13,11 @@ const ENDINGS = { stop: "stopped", parked: "ended by itself", interrupted: "cut 
 export const steadyBinsOf = (curve) =>
   (curve?.bins ?? []).map((bin) => pick(bin, ["fromKmh", "seconds", "lPer100"]));
 
-const textsOf = (findings) => findings.map(({ lead, text }) => paragraph(lead, text));
+const textsOf = (findings) => findings.map(({ text, detail }) => paragraph(text, detail));
 
 const usualJson = (usual) =>
   usual && {
-    ...pick(usual, ["tripIds", "differenceLPer100", "restLPer100"]),
+    ...pick(usual, ["by", "tripIds", "differenceLPer100", "restLPer100"]),
     causes: usual.causes.map((cause) => pick(cause, ["kind", "lPer100"])),
   };
 
@@ -44,6 +44,8 @@ export const tripJson = (file, stored, format) => {
     cost: fuel.cost,
     phases: charts.phases,
     steadyBins: steadyBinsOf(charts.steady),
+    journey: trip.journeyId,
+    way: trip.wayId,
     usual: usualJson(explanation.usual),
     stretches: explanation.stretches.map((stretch) => pick(stretch, ["fromS", "toS", "kind", "fuelL"])),
     hasRoute: Boolean(route),
@@ -99,7 +101,7 @@ const sliceRows = ({ basis, slices }, format) =>
   });
 
 const bullets = (...findings) =>
-  findings.map(({ lead, text, caveat }) => bullet(paragraph(lead, text, caveat)));
+  findings.map(({ text, detail, caveat }) => bullet(paragraph(text, detail, caveat)));
 const ownSections = (findings) => findings.flatMap((finding) => section(finding.title, bullets(finding)));
 
 const gearLines = ({ gear }, format) => {
@@ -128,7 +130,7 @@ export const tripText = (file, stored, format) => {
   return [
     `${file} (${mode}, ${ENDINGS[trip.endedBy] ?? ENDINGS.stop})`,
     answer.title,
-    answer.text,
+    paragraph(answer.text, answer.detail),
     "",
     ...figureRows(stored, story, format),
     ...story.steps.flatMap(({ title, chart }) => section(title, stepRows(chart))),

@@ -1,6 +1,13 @@
 import { sum } from "d3-array";
 import { COMPARED_TRIPS, appraisalOf } from "./findUsual.js";
+import { areOfLikeLength, areOfLikePace } from "./roads.js";
 import { isIncomplete } from "./standing.js";
+
+/** Where a route was not kept, only another length or pace tells. */
+const areOtherRoads = (one, other) =>
+  one.journeyId && other.journeyId
+    ? one.journeyId !== other.journeyId
+    : !areOfLikeLength(one.sums, other.sums) || !areOfLikePace([one.sums], [other.sums]);
 
 /**
  * The comparison bar: the trip's consumption, or its score where no fuel was measured, beside that of the five trips
@@ -17,7 +24,7 @@ export const compareWithRecent = (trip, earlier, car) => {
       metric === "lPer100" ? [appraisal.fuel.lPer100, sums.measured?.lPer100] : [drivingScore, drivingScore];
     return isIncomplete(appraisal) || asMeasured == null
       ? null
-      : { id, startedAt, km: sums.km, value, asMeasured };
+      : { id, startedAt, km: sums.km, value, asMeasured, isOtherRoad: areOtherRoads(trip, each) };
   };
   const own = barOf(trip);
   const all = own ? earlier.map(barOf) : [];
@@ -31,6 +38,7 @@ export const compareWithRecent = (trip, earlier, car) => {
     average: meanOf("value"),
     averageAsMeasured: meanOf("asMeasured"),
     earlier: bars.map(({ id, startedAt, value }) => ({ id, startedAt, value })),
+    otherRoadCount: bars.filter(({ isOtherRoad }) => isOtherRoad).length,
     skippedCount: all.slice(0, reach).filter((bar) => !bar).length,
   };
 };

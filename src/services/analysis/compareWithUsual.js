@@ -1,12 +1,10 @@
 import { mean, sum } from "d3-array";
-import { median } from "../../utils/median.js";
-import { modelledFor, splitLitres } from "./accountFor.js";
-import { COMPARED_TRIPS, alikeAmong, appraisalOf, findUsual } from "./findUsual.js";
+import { costOf, splitLitres } from "./accountFor.js";
+import { COMPARED_TRIPS, HABIT_TRIPS, appraisalOf, findUsual } from "./findUsual.js";
 import { CAUSE_OWNERS } from "./measuring/causeRules.js";
-import { areFasterRoads } from "./roads.js";
+import { areFasterRoads, areOfLikePace } from "./roads.js";
+import { clamp } from "./series.js";
 
-/** So many trips in a row must each be this far above what the driving explains, against so many before them. */
-const LASTING_REST = { trips: 3, share: 0.06, against: 3 };
 /** These are levels. Every other measure is an amount, which grows with the distance. */
 const LEVELS = ["kmh", "startC"];
 const OWNERS = { ...CAUSE_OWNERS, pace: "road" };
@@ -15,7 +13,7 @@ const OWNERS = { ...CAUSE_OWNERS, pace: "road" };
  * The litres are scaled to the trip's consumption, which may be that of a little less than the whole way.
  * @returns {import("../shapes/explanation.js").TripParts}
  */
-const partsOf = (trip, car) => {
+const partsOf = (trip, usual, car) => {
   const { km, measures, fastRoadKm, switchedOffS } = trip.sums;
   const { fuel } = appraisalOf(trip, car);
   const { byKind: litres, steadyL } = splitLitres(trip.sums, car, fuel);
@@ -24,13 +22,15 @@ const partsOf = (trip, car) => {
   for (const kind in litres) litres[kind] *= scale;
   return {
     km,
+    countedKm: usual.way ? usual.km : km,
+    wayId: usual.way && trip.wayId,
     measures,
     litres,
     chances: { speed: fastRoadKm, waiting: measures.waiting.seconds + switchedOffS },
   };
 };
 
-/** The earlier trips' measure of one cause. A warm-up happens once a trip, so its seconds are not scaled. */
+/** The earlier trips' measure of one cause, for `km`. A warm-up happens once a trip, so its seconds are not scaled. */
 const usualMeasure = (kind, baseline, km) => {
   const measure = {};
   for (const name in baseline[0].measures[kind]) {
@@ -40,8 +40,8 @@ const usualMeasure = (kind, baseline, km) => {
     for (const other of baseline) {
       const value = other.measures[kind][name];
       if (value === null) continue;
-      const weight = kind === "speed" && isLevel ? other.measures.speed.seconds : other.km;
-      total += weight * (isLevel ? value : (value * km) / other.km);
+      const weight = kind === "speed" && isLevel ? other.measures.speed.seconds : other.countedKm;
+      total += weight * (isLevel ? value : (value * km) / other.countedKm);
       weights += weight;
     }
     measure[name] = weights ? total / weights : null;
@@ -53,72 +53,97 @@ const per100 = (trips, amountOf) => {
   let [amount, km] = [0, 0];
   for (const trip of trips) {
     amount += amountOf(trip);
-    km += trip.km;
+    km += trip.countedKm;
   }
   return (100 * amount) / km;
 };
 
+const kmOf = ({ km }) => km;
+
 /**
- * How much more one cause added on a trip than on `others`, and whose doing that is. High speed takes a fast road, and
- * waiting a long halt. A fall is the road's if it comes mostly from having had fewer such chances:
- * expected = the others' litres × own chances / their chances, and the driver earned only what lies below that.
- * A faster kind of road makes anyone's pace more even.
+ * How much more one cause added on a trip than on `others`, and whose doing that is. Driving as usual, it would have
+ * changed by: expected = the others' litres × (own room / their room − 1), where room is distance, or chances.
+ *
+ * On a journey `wayLPer100` is set apart for the way: the steady litres of the extra distance; another way's hills and
+ * pace, and the evenness that goes with another kind of road; and as much of any other change as was expected.
+ *
+ * High speed takes a fast road, and waiting a long halt, so a fall is the road's if most of it was expected from fewer
+ * such chances. A faster kind of road makes anyone's pace more even.
  */
 export const differenceIn = (kind, own, others) => {
-  const ownLPer100 = (100 * own.litres[kind]) / own.km;
-  const usualLPer100 = per100(others, ({ litres }) => litres[kind]);
-  const lPer100 = ownLPer100 - usualLPer100;
-  if (lPer100 < 0 && kind === "uneven" && areFasterRoads([own], others)) return { lPer100, owner: "road" };
-  if (!(lPer100 < 0 && kind in own.chances)) return { lPer100, owner: OWNERS[kind] };
+  const litresOf = ({ litres }) => litres[kind];
   const chancesOf = ({ chances }) => chances[kind];
-  const expectedLPer100 = (usualLPer100 * per100([own], chancesOf)) / per100(others, chancesOf);
-  return { lPer100, owner: expectedLPer100 - ownLPer100 >= -lPer100 / 2 ? "driver" : "road" };
+  const usualLPer100 = per100(others, litresOf);
+  const whole = per100([own], litresOf) - usualLPer100;
+  const expectedFrom = (roomOf) => {
+    const room = per100(others, roomOf);
+    return room ? usualLPer100 * (per100([own], roomOf) / room - 1) : 0;
+  };
+  const asExpectedFrom = (roomOf) => clamp(expectedFrom(roomOf), Math.min(0, whole), Math.max(0, whole));
+
+  const isOtherWay = others.every(({ wayId }) => wayId !== own.wayId);
+  const waysPart = () => {
+    if (kind === "pace") return isOtherWay ? whole : expectedFrom(kmOf);
+    if (kind === "hills") return isOtherWay ? whole : 0;
+    if (kind === "cold" || kind === "waiting") return 0;
+    if (kind === "uneven" && isOtherWay && !areOfLikePace([own], others)) return whole;
+    return asExpectedFrom(kind === "speed" && isOtherWay ? chancesOf : kmOf);
+  };
+  const wayLPer100 = waysPart();
+  const lPer100 = whole - wayLPer100;
+
+  const isRoadsFall = () =>
+    kind in own.chances
+      ? expectedFrom(chancesOf) - wayLPer100 < lPer100 / 2
+      : kind === "uneven" && areFasterRoads([own], others);
+  return { lPer100, wayLPer100, owner: lPer100 < 0 && isRoadsFall() ? "road" : OWNERS[kind] };
 };
 
-/** `trips` are measured ones, newest first. A battery makes a hybrid's trips scatter too far to tell. */
-const findLastingRest = (trips, car) => {
-  if (car.family === "hybrid") return null;
-  const ratios = trips.map((trip) => {
-    const { fuel } = appraisalOf(trip, car);
-    return fuel.totalL / modelledFor(trip.sums, car, fuel);
-  });
-  // Most trips end here, without a median.
-  if (Math.min(...ratios.slice(0, LASTING_REST.trips)) < (1 + LASTING_REST.share) * Math.min(...ratios))
-    return null;
-  for (let count = ratios.length - LASTING_REST.against; count >= LASTING_REST.trips; count--) {
-    const [latest, before] = [ratios.slice(0, count), median(ratios.slice(count))];
-    if (Math.min(...latest) >= (1 + LASTING_REST.share) * before)
-      return { tripCount: count, share: mean(latest) / before - 1 };
-  }
-  return null;
-};
-
-/**
- * The trip's usual among the `earlier` ones, with the difference from it split into causes.
- * @returns {import("../shapes/explanation.js").Usual | null}
- */
-export const compareWithUsual = (trip, earlier, car) => {
-  const alike = alikeAmong(trip, earlier, car);
-  const usual = findUsual(trip, alike, car);
-  if (!usual) return null;
-
-  const history = [trip, ...alike.slice(0, COMPARED_TRIPS)].map((each) => partsOf(each, car));
-  const [own, ...baseline] = history;
-  const causes = Object.keys(OWNERS).map((kind) => {
-    const { lPer100, owner } = differenceIn(kind, own, baseline);
-    return {
+const causesOf = ({ way, km }, own, baseline) => {
+  const causes = [];
+  let waysLPer100 = 0;
+  for (const kind in OWNERS) {
+    const { lPer100, wayLPer100, owner } = differenceIn(kind, own, baseline);
+    waysLPer100 += wayLPer100;
+    causes.push({
       kind,
       owner,
       lPer100,
       measure: own.measures[kind],
-      usualMeasure: usualMeasure(kind, baseline, own.km),
-    };
-  });
+      usualMeasure: usualMeasure(kind, baseline, km),
+    });
+  }
+  if (way)
+    causes.push({
+      kind: "way",
+      owner: "road",
+      lPer100: waysLPer100,
+      measure: { km: own.km },
+      usualMeasure: { km },
+    });
+  return causes.sort((a, b) => Math.abs(b.lPer100) - Math.abs(a.lPer100));
+};
+
+/**
+ * The trip's usual among its `peers`, with the difference from it split into causes. `fuel` is the trip's, with its price.
+ * @returns {import("../shapes/explanation.js").Usual | null}
+ */
+export const compareWithUsual = (trip, peers, car, fuel) => {
+  const usual = findUsual(trip, peers, car);
+  if (!usual) return null;
+
+  const history = [trip, ...peers.trips.slice(0, HABIT_TRIPS)].map((each) => partsOf(each, usual, car));
+  const causes = causesOf(usual, history[0], history.slice(1, 1 + COMPARED_TRIPS));
+  const litresOf = (lPer100) => (fuel.showsLitres ? (lPer100 * usual.km) / 100 : null);
+  const differenceL = litresOf(usual.differenceLPer100);
   return {
     ...usual,
-    causes: causes.sort((a, b) => Math.abs(b.lPer100) - Math.abs(a.lPer100)),
+    usualL: litresOf(usual.usualLPer100),
+    differenceL,
+    differenceCost: differenceL === null ? null : costOf(differenceL, fuel),
+    usualDurationS: usual.way && mean(peers.trips.slice(0, COMPARED_TRIPS), ({ durationS }) => durationS),
+    causes,
     restLPer100: usual.differenceLPer100 - sum(causes, ({ lPer100 }) => lPer100),
     history,
-    lastingRest: appraisalOf(trip, car).fuel.source === null ? null : findLastingRest([trip, ...alike], car),
   };
 };

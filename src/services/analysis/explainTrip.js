@@ -2,7 +2,8 @@ import { dot } from "../../utils/matrix.js";
 import { SMALLEST_L, accountFor, costOf } from "./accountFor.js";
 import { compareWithUsual } from "./compareWithUsual.js";
 import { compareWithRecent } from "./compareWithRecent.js";
-import { alikeAmong, appraisalOf, findUsual } from "./findUsual.js";
+import { findLastingRest } from "./findLastingRest.js";
+import { appraisalOf, findUsual, peersOf } from "./findUsual.js";
 import { MAX_STRETCHES } from "./measuring/stretches.js";
 import { clamp } from "./series.js";
 import { correctCurve } from "./steady/tripCurve.js";
@@ -74,15 +75,17 @@ const correctCharts = ({ trip, report, phases }, { correction }) => {
 
 /**
  * What a trip's figures are worth and why it took the fuel that it did, by the car as it is known now. The trip and
- * the `earlier` ones, which are of its vehicle and mode and newest first, each have `startedAt` and `sums`. Given the
- * trip's stored `report` and `phases`, it also gives what only an opened report shows.
+ * the others, which are of its vehicle and mode and newest first, each have `startedAt` and `sums`. The `earlier` ones
+ * came just before it, and its usual is chosen from the `candidates`. Given the trip's stored `report` and `phases`, it
+ * also gives what only an opened report shows.
  * @returns {import("../shapes/explanation.js").Explanation}
  */
-export const explainTrip = ({ trip, earlier = [], car, report, phases }) => {
+export const explainTrip = ({ trip, earlier = [], candidates = earlier, car, report, phases }) => {
   const account = accountFor(trip, car);
   return {
     ...account,
-    usual: compareWithUsual(trip, earlier, car),
+    usual: compareWithUsual(trip, peersOf(trip, candidates, car), car, account.fuel),
+    lastingRest: findLastingRest(trip, earlier, car),
     changes: account.added ? findChanges(trip.sums, car, account) : [],
     stretches: account.added && report ? pickStretches(report.stretches, account) : [],
     recent: report ? compareWithRecent(trip, earlier, car) : null,
@@ -94,7 +97,7 @@ export const explainTrip = ({ trip, earlier = [], car, report, phases }) => {
  * As much of that as a row of the list shows.
  * @returns {import("../shapes/explanation.js").ExplanationInBrief}
  */
-export const explainInBrief = ({ trip, earlier, car }) => ({
+export const explainInBrief = ({ trip, candidates, car }) => ({
   ...appraisalOf(trip, car),
-  usual: findUsual(trip, alikeAmong(trip, earlier, car), car),
+  usual: findUsual(trip, peersOf(trip, candidates, car), car),
 });

@@ -162,10 +162,10 @@ describe("why a commute differed", () => {
   );
 
   test("an ordinary day is as usual", async () => {
-    const { usual } = await after({});
+    const { usual, lastingRest } = await after({});
     expect(usual.trend).toBe("same");
     expect(usual.causes.filter(({ lPer100 }) => !isScatter(lPer100, usual))).toEqual([]);
-    expect(usual.lastingRest).toBeNull();
+    expect(lastingRest).toBeNull();
   });
 
   test("what no sensor shows is the rest, and is remarked on from the third trip", async () => {
@@ -179,8 +179,8 @@ describe("why a commute differed", () => {
         ),
       );
     const { explanations } = historyOf([...week.false, ...(await Promise.all([7, 8, 9].map(thirsty)))]);
-    const [first, second, third] = explanations.slice(-3).map(({ usual }) => usual);
-    expect(first.restLPer100).toBeGreaterThan(0.8 * first.differenceLPer100);
+    const [first, second, third] = explanations.slice(-3);
+    expect(first.usual.restLPer100).toBeGreaterThan(0.8 * first.usual.differenceLPer100);
     expect([first.lastingRest, second.lastingRest]).toEqual([null, null]);
     expect(third.lastingRest).toEqual({ tripCount: 3, share: expect.closeTo(0.12, 1) });
   });

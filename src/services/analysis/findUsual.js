@@ -1,13 +1,18 @@
-import { appraise, areComparable, isComparable } from "./standing.js";
+import { greatest, group, mean, sum } from "d3-array";
+import { median } from "../../utils/median.js";
+import { areOfLikeLength, areOfLikePace } from "./roads.js";
+import { appraise, areComparable } from "./standing.js";
 
 export const COMPARED_TRIPS = 5;
-/** The `near` trips mostly hold five that compare, and show a rest that lasts. Where they don't, the search goes `far`. */
-export const EARLIER_TRIPS = { near: 12, far: 100 };
+/** A journey's usual way is the commonest among so many of its latest trips. */
+export const HABIT_TRIPS = 10;
 /**
- * Smaller differences, as shares of the usual consumption, are the ordinary scatter of traffic and weather. Each
- * lies where a whole percent is rounded up, so that two trips that show the same figure get the same verdict.
+ * Smaller differences, as shares of the usual consumption, get no verdict however steady the trips before. Each
+ * lies where a whole percent is rounded up.
  */
 export const DEAD_BAND = { trip: 0.025, part: 0.015 };
+/** One or two trips cannot show their own scatter, so that of real journeys is counted in as so many trips more. */
+const COMMON_SCATTER = { share: 0.05, trips: 2 };
 
 export const trendOf = (difference, band) =>
   Math.abs(difference) <= band ? "same" : difference < 0 ? "better" : "worse";
@@ -21,34 +26,75 @@ export const appraisalOf = ({ sums }, car) => {
   return known.appraisal;
 };
 
-/** Those of the `earlier` trips that the trip can be compared with. */
-export const alikeAmong = (trip, earlier, car) => {
+/** Those of the `earlier` trips whose fuel can be held against the trip's, whatever their roads. */
+export const comparableAmong = (trip, earlier, car) => {
   const own = appraisalOf(trip, car);
   return earlier.filter((other) => areComparable(own, appraisalOf(other, car)));
 };
 
-/** Whether trips from before the `near` ones could add to the trip's usual. */
-export const looksFurther = (trip, near, car) =>
-  isComparable(appraisalOf(trip, car)) && alikeAmong(trip, near, car).length < COMPARED_TRIPS;
+/** One detour would otherwise make the next five ordinary days look good. Of two ways as common, it is the trip's own. */
+const byUsualWay = (trip, trips) => {
+  const ways = group(trips.slice(0, HABIT_TRIPS), ({ wayId }) => wayId);
+  const [usualWayId] = greatest(ways, ([wayId, { length }]) => 2 * length + (wayId === trip.wayId));
+  return trips.filter(({ wayId }) => wayId === usualWayId);
+};
 
 /**
- * The trip against the first five of those `alike`: usual = Σ consumption × km / Σ km.
+ * The best kind of trip that the `candidates` hold for a usual, newest first: those of its journey, else those of a like
+ * length and pace, else, as a last resort, those of a like length.
+ * @returns {{ by: "journey" | "alike", trips: object[], isLastResort?: boolean } | null}
+ */
+export const peersOf = (trip, candidates, car) => {
+  const { journeyId, sums } = trip;
+  const fit = comparableAmong(trip, candidates, car).filter((other) => areOfLikeLength(sums, other.sums));
+  if (!fit.length) return null;
+  const onJourney = journeyId ? fit.filter((other) => other.journeyId === journeyId) : [];
+  if (onJourney.length) return { by: "journey", trips: byUsualWay(trip, onJourney) };
+  const paced = fit.filter((other) => areOfLikePace([sums], [other.sums]));
+  return paced.length ? { by: "alike", trips: paced } : { by: "alike", trips: fit, isLastResort: true };
+};
+
+/**
+ * How far an ordinary trip lies from the usual. It is taken about the median, so that one jam does not hide the next:
+ * scatter = (Σ |consumption − median| + 2 × 5% of the usual) / (trips − 1 + 2).
+ */
+const scatterOf = (consumptions, usualLPer100) => {
+  const middle = median(consumptions);
+  const { share, trips } = COMMON_SCATTER;
+  const deviations = sum(consumptions, (lPer100) => Math.abs(lPer100 - middle));
+  return (deviations + trips * share * usualLPer100) / (consumptions.length - 1 + trips);
+};
+
+/**
+ * The trip against the first five of its `peers`: usual = Σ consumption × km / Σ km, and
+ * difference = own consumption × own km / km − usual, where km is a journey's usual distance, and else the trip's own.
  * @returns {import("../shapes/explanation.js").UsualInBrief | null}
  */
-export const findUsual = (trip, alike, car) => {
-  if (!alike.length) return null;
-  const trips = alike.slice(0, COMPARED_TRIPS);
-  let [weighted, km] = [0, 0];
-  for (const other of trips) {
-    weighted += appraisalOf(other, car).fuel.lPer100 * other.sums.km;
-    km += other.sums.km;
-  }
-  const usualLPer100 = weighted / km;
-  const differenceLPer100 = appraisalOf(trip, car).fuel.lPer100 - usualLPer100;
+export const findUsual = (trip, peers, car) => {
+  if (!peers) return null;
+  const trips = peers.trips.slice(0, COMPARED_TRIPS);
+  const consumptionOf = (each) => appraisalOf(each, car).fuel.lPer100;
+  const meanKm = mean(trips, ({ sums }) => sums.km);
+  const usualLPer100 = mean(trips, (other) => consumptionOf(other) * other.sums.km) / meanKm;
+  const isJourney = peers.by === "journey";
+  const km = isJourney ? meanKm : trip.sums.km;
+  const way = isJourney ? { isOther: trip.wayId !== trips[0].wayId, extraKm: trip.sums.km - km } : null;
+  const differenceLPer100 = consumptionOf(trip) * (trip.sums.km / km) - usualLPer100;
+  const scatterLPer100 = Math.max(
+    DEAD_BAND.trip * usualLPer100,
+    scatterOf(trips.map(consumptionOf), usualLPer100),
+  );
+  const trend = trendOf(differenceLPer100, scatterLPer100);
+  // Where a recording of the usual way began and ended earns no verdict, so its consumption must bear the litres out.
+  const isEarned = way?.isOther || trend === trendOf(consumptionOf(trip) - usualLPer100, scatterLPer100);
   return {
+    by: peers.by,
     tripIds: trips.map(({ id }) => id),
+    km,
+    way,
     usualLPer100,
     differenceLPer100,
-    trend: trendOf(differenceLPer100, DEAD_BAND.trip * usualLPer100),
+    scatterLPer100,
+    trend: isEarned ? trend : "same",
   };
 };

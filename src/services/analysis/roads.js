@@ -1,7 +1,13 @@
+// Whether trips were on roads of one kind. Each trip here has `km` and `measures`.
 import { sum } from "d3-array";
 
+/** A trip is like another from half to twice as long. */
+export const LIKE_LENGTH_TIMES = 2;
 /** The pace of one commute differs less than this from week to week. */
 const OTHER_ROADS_TIMES = 1.15;
+
+export const areOfLikeLength = (one, other) =>
+  one.km <= LIKE_LENGTH_TIMES * other.km && other.km <= LIKE_LENGTH_TIMES * one.km;
 
 /** The pace at which the roads flowed, weighted by distance. Stops, crawls and high speed are no part of it. */
 const paceOf = (trips) => {
@@ -11,6 +17,8 @@ const paceOf = (trips) => {
 
 /**
  * Whether some trips were on roads of a faster kind than others. A town forces changes of speed and a motorway allows
- * high speed, so the same driver's own part differs between them. Each trip has `km` and `measures`.
+ * high speed, so the same driver's own part differs between them.
  */
 export const areFasterRoads = (some, others) => paceOf(some) > OTHER_ROADS_TIMES * paceOf(others);
+
+export const areOfLikePace = (some, others) => !areFasterRoads(some, others) && !areFasterRoads(others, some);

@@ -21,6 +21,7 @@
  *
  * @typedef {object} Explained The last three are empty unless the trip's report was given.
  * @property {Usual | null} usual Null for a trip that gets no verdict.
+ * @property {LastingRest | null} lastingRest
  * @property {Change[]} changes Largest saving first.
  * @property {Stretch[]} stretches Up to three, costliest first.
  * @property {Recent | null} recent Null with no bar to draw.
@@ -71,11 +72,18 @@
  */
 
 /**
- * @typedef {object} UsualInBrief The trip against up to five comparable ones before it. More fuel is positive.
- * @property {string[]} tripIds Those trips, newest first.
+ * @typedef {object} UsualInBrief The trip against up to five comparable ones before it. More fuel is positive, and
+ * every `LPer100` is litres for 100 km of `km`.
+ * @property {"journey" | "alike"} by On a journey litres are compared, and between trips that are only alike, consumption.
+ * @property {string[]} tripIds Those trips, newest first. A journey's all went by its usual way.
+ * @property {number} km A journey's usual distance, and else the trip's own.
+ * @property {{ isOther: boolean, extraKm: number } | null} way On a journey: whether the trip went by another way, and
+ * how much longer it was. On the usual way that comes from where the recordings began and ended, and is no choice.
  * @property {number} usualLPer100
  * @property {number} differenceLPer100
- * @property {"better" | "same" | "worse"} trend The verdict.
+ * @property {number} scatterLPer100 A difference up to this is ordinary for those trips.
+ * @property {"better" | "same" | "worse"} trend The verdict. It is "same" within the scatter, and also where only the
+ * `extraKm` of the usual way take the difference beyond it.
  */
 
 /** @typedef {Appraisal & { usual: UsualInBrief | null }} ExplanationInBrief What a row of the list is given. */
@@ -84,16 +92,26 @@
  * @typedef {UsualInBrief & Differences} Usual
  *
  * @typedef {object} Differences The causes and the rest add up to the difference.
- * @property {Difference[]} causes Every kind, and "pace" (slower or faster roads), by size whatever the sign.
+ * @property {number | null} usualL For `km`. This and the next two are null while the trip's litres are held back.
+ * @property {number | null} differenceL
+ * @property {number | null} differenceCost At the trip's own price.
+ * @property {number | null} usualDurationS On a journey.
+ * @property {Difference[]} causes Every kind, "pace" (slower or faster roads) and, on a journey, "way", by size whatever
+ * the sign.
  * @property {number} restLPer100
- * @property {TripParts[]} history This trip's, then the earlier ones'.
- * @property {{ tripCount: number, share: number } | null} lastingRest The latest trips, this one included, each
- * burnt more than the driving explains, by about this share over the trips before them.
+ * @property {TripParts[]} history This trip's, then those of the usual, then up to five more of their kind.
+ */
+
+/**
+ * @typedef {{ tripCount: number, share: number }} LastingRest The latest trips, this one included, each burnt more
+ * than the driving explains, by about this share over the trips before them.
  */
 
 /**
  * @typedef {object} TripParts
  * @property {number} km
+ * @property {number} countedKm What its litres are divided by: a journey's usual distance, and else `km`.
+ * @property {string | null} wayId Null unless the usual is a journey's.
  * @property {Object<string, import("./analysis.js").Measure>} measures
  * @property {Object<string, number>} litres By cause, and for "pace".
  * @property {{ speed: number, waiting: number }} chances Kilometres of fast road, and seconds of long waits.
@@ -106,16 +124,19 @@
  * @property {number} average Of the `earlier` ones, weighted by distance.
  * @property {number} averageAsMeasured The same before the pump, for the AI payload.
  * @property {{ id: string, startedAt: number, value: number }[]} earlier Newest first.
+ * @property {number} otherRoadCount How many of them were other journeys or, with no route, of another length or pace.
  * @property {number} skippedCount Trips passed over, since they have no such figure for the whole way.
  */
 
 /**
  * @typedef {object} Difference
- * @property {Cause["kind"] | "pace"} kind
+ * @property {Cause["kind"] | "pace" | "way"} kind "way" is what the extra distance took, and what goes with another way's
+ * roads. Its measure is `{ km }`.
  * @property {"driver" | "road"} owner A fall in one of the driver's causes is the road's if less was at stake.
  * @property {number} lPer100
  * @property {import("./analysis.js").Measure} measure This trip's.
- * @property {import("./analysis.js").Measure} usualMeasure The earlier trips', over this trip's distance.
+ * @property {import("./analysis.js").Measure} usualMeasure The earlier trips': their mean on a journey, and
+ * else over this trip's distance.
  */
 
 /**

@@ -1,4 +1,5 @@
 import { parseJson } from "../../utils/json.js";
+import { LIKE_LENGTH_TIMES } from "../analysis/roads.js";
 import { CURRENT_SUMS } from "./tripRows.js";
 
 const LARGEST = Number.MAX_SAFE_INTEGER;
@@ -7,26 +8,41 @@ const BRIEF = `SELECT key, id, startedAt, utcOffsetMin, mode, distanceKm, durati
   journeyId, wayId, ${CURRENT_SUMS}`;
 const withSums = (row) => Object.assign(row, { sums: parseJson(row.sums) });
 
-const EARLIER_KEYS = `
-  SELECT (
-    SELECT json_group_array(key) FROM (
-      SELECT key FROM trips
-      WHERE vehicleId = later.value ->> 0 AND mode = later.value ->> 1 AND startedAt < later.value ->> 2
-        AND demo = later.value ->> 3 AND state = 'complete' AND NOT failedVersion AND NOT fuelInDoubt
-      ORDER BY startedAt DESC LIMIT ?
-    )) AS keys
-  FROM json_each(?) AS later ORDER BY later.key`;
+/** Trips of a like length are sought this far back, which is about a year of driving. Only an index is read for that. */
+const SEARCHED_TRIPS = 1000;
 
-const readEarlier = async (db, trips, count) => {
+const BEFORE = `vehicleId = later.vehicle AND mode = later.mode AND demo = later.demo AND startedAt < later.startedAt
+  AND state = 'complete' AND NOT failedVersion AND NOT fuelInDoubt`;
+const NEWEST = "ORDER BY startedAt DESC";
+
+/** The keys of each kind of trip before a `later` one. */
+const KINDS = {
+  any: `SELECT key FROM trips WHERE ${BEFORE} ${NEWEST}`,
+  journey: `SELECT key FROM trips WHERE journeyId = later.journey AND ${BEFORE} ${NEWEST}`,
+  likeLength: `
+    SELECT key FROM (SELECT key, distanceKm FROM trips WHERE ${BEFORE} ${NEWEST} LIMIT ${SEARCHED_TRIPS})
+    WHERE distanceKm BETWEEN later.km / ${LIKE_LENGTH_TIMES}.0 AND later.km * ${LIKE_LENGTH_TIMES}`,
+};
+
+const keysOf = (kind) => `
+  WITH later AS MATERIALIZED (
+    SELECT key AS place, value ->> 0 AS vehicle, value ->> 1 AS mode, value ->> 2 AS demo, value ->> 3 AS startedAt,
+      value ->> 4 AS journey, value ->> 5 AS km
+    FROM json_each(?))
+  SELECT (SELECT json_group_array(key) FROM (${KINDS[kind]} LIMIT ?)) AS keys FROM later ORDER BY place`;
+
+const readEarlier = async (db, trips, count, kind) => {
   const wanted = JSON.stringify(
     trips.map((trip) => [
       trip.fuelInDoubt ? null : trip.vehicleId,
       trip.mode,
-      trip.startedAt,
       trip.demo ? 1 : 0,
+      trip.startedAt,
+      trip.journeyId,
+      trip.distanceKm,
     ]),
   );
-  const lists = (await db.getAllAsync(EARLIER_KEYS, [count, wanted])).map(({ keys }) => JSON.parse(keys));
+  const lists = (await db.getAllAsync(keysOf(kind), [wanted, count])).map(({ keys }) => JSON.parse(keys));
   // Neighbours in a list share most of their earlier trips, so each is read once.
   const rows = await db.getAllAsync(`${BRIEF} FROM trips WHERE key IN (SELECT value FROM json_each(?))`, [
     JSON.stringify(lists.flat()),
@@ -39,9 +55,9 @@ const readEarlier = async (db, trips, count) => {
 export const createEarlierTrips = (connection) => ({
   /**
    * For each trip, up to `count` complete ones before it of its vehicle and mode, in brief and newest first. Demo trips
-   * and real ones never meet, and a trip whose fuel is in doubt meets none.
+   * and real ones never meet, and a trip whose fuel is in doubt meets none. The `kind` is "any", "journey" or "likeLength".
    */
-  earlier: (trips, count) => connection.run((db) => readEarlier(db, trips, count)),
+  earlier: (trips, count, kind = "any") => connection.run((db) => readEarlier(db, trips, count, kind)),
 
   /** A vehicle's complete trips that started from `fromMs` up to `toMs`, in brief and oldest first. None whose fuel is in doubt. */
   between: async ({ vehicleId, fromMs = -LARGEST, toMs = LARGEST }) => {

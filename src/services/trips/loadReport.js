@@ -1,47 +1,31 @@
 import { explainInBrief, explainTrip } from "../analysis/explainTrip.js";
-import { EARLIER_TRIPS, looksFurther } from "../analysis/findUsual.js";
 import { learnCar } from "../car/learnCar.js";
 import { figuresOf } from "../storage/reportRepository.js";
 import { loadCar } from "./loadCar.js";
 import { analyseAgain, remakeIfStale, remakeReport } from "./reanalyse.js";
-
-const isCurrent = ({ sums }) => sums;
+import { searchCandidates, searchJustBefore } from "./searchEarlier.js";
 
 /** A trip on which the car named another fuel may be another car's, so nothing known of its vehicle applies to it. */
 const carOf = (trip, vehiclesCar) => (trip.fuelInDoubt ? learnCar({ vehicle: trip }) : vehiclesCar);
 
-/** What is stored of a trip, with the `earlier` ones that a complete trip is compared with. Null if it is gone. */
-const readWithEarlier = async (storage, tripId) => {
-  const stored = await storage.reports.get(tripId);
-  if (stored?.trip.state !== "complete") return stored;
-  const [earlier] = await storage.trips.earlier([stored.trip], EARLIER_TRIPS.near);
-  return { ...stored, earlier };
+/** What is `stored` of a trip and, if it has a report, the `others` that it is compared with and those still `stale`. */
+const withOthers = async (storage, stored) => {
+  if (!stored?.report) return { stored, stale: [] };
+  const { trip } = stored;
+  const car = carOf(trip, await loadCar(storage, trip.vehicleId));
+  const before = await searchJustBefore(storage, { trip, car });
+  const [candidates] = await searchCandidates(storage, [{ trip, car }]);
+  return {
+    stored: { ...stored, car },
+    others: { earlier: before.trips, candidates: candidates.trips },
+    stale: [...before.stale, ...candidates.stale],
+  };
 };
 
-/**
- * Each `{ trip, earlier, car }`, with more earlier trips where the near ones hold too few like it. One that is still
- * stale is left out, so that versions never mix.
- */
-const withEnoughEarlier = async (storage, cases) => {
-  const short = cases.filter(
-    ({ trip, earlier, car }) =>
-      earlier.length === EARLIER_TRIPS.near && looksFurther(trip, earlier.filter(isCurrent), car),
-  );
-  const far = short.length
-    ? await storage.trips.earlier(
-        short.map(({ trip }) => trip),
-        EARLIER_TRIPS.far,
-      )
-    : [];
-  return cases.map((each) => ({
-    ...each,
-    earlier: (far[short.indexOf(each)] ?? each.earlier).filter(isCurrent),
-  }));
-};
+const read = async (storage, tripId) => withOthers(storage, await storage.reports.get(tripId));
 
 const lacksReport = (stored) =>
   stored?.trip.state === "complete" && !stored.report && !stored.trip.cannotRemake;
-const staleEarlierOf = (stored) => (stored?.report ? stored.earlier.filter((trip) => !isCurrent(trip)) : []);
 
 /** For a full disk: the report as it would be stored. */
 const remakeInMemory = async (storage, stored, pause) => {
@@ -52,9 +36,14 @@ const remakeInMemory = async (storage, stored, pause) => {
   return { ...stored, trip, report, route, phases, signals };
 };
 
-/** Makes a stale or damaged report again, and then those that it is compared with, as far as they can be stored. */
+/**
+ * Makes a stale or damaged report again, and then those that it is compared with, as far as they can be stored. A trip
+ * finds its journey when its report is made, which can bring others in, so they are sought again until none is new.
+ */
 const catchUp = async (storage, stored, pause) => {
   const { id } = stored.trip;
+  const tried = new Set();
+  const findUntried = async () => (await read(storage, id)).stale.filter((trip) => !tried.has(trip.id));
   let hasStored = false;
   try {
     if (lacksReport(stored)) {
@@ -62,17 +51,20 @@ const catchUp = async (storage, stored, pause) => {
       await remakeReport(storage, stored.trip, pause);
       hasStored = true;
     }
-    for (const earlier of staleEarlierOf(await readWithEarlier(storage, id))) {
-      await pause?.();
-      await remakeIfStale(storage, earlier.id, pause);
-      hasStored = true;
-    }
+    for (let stale = await findUntried(); stale.length; stale = await findUntried())
+      for (const earlier of stale) {
+        tried.add(earlier.id);
+        await pause?.();
+        await remakeIfStale(storage, earlier.id, pause);
+        hasStored = true;
+      }
   } catch {
     // The refresh takes them up when there is room.
-    if (!hasStored && lacksReport(stored)) return remakeInMemory(storage, stored, pause);
+    if (!hasStored && lacksReport(stored))
+      return withOthers(storage, await remakeInMemory(storage, stored, pause));
   }
   if (hasStored) storage.connection.announce();
-  return readWithEarlier(storage, id);
+  return read(storage, id);
 };
 
 /**
@@ -82,17 +74,13 @@ const catchUp = async (storage, stored, pause) => {
  * @returns {Promise<import("../shapes/trip.js").LoadedReport | null>}
  */
 export const loadReport = async (storage, tripId, { pause, onWait } = {}) => {
-  let stored = await readWithEarlier(storage, tripId);
-  if (lacksReport(stored) || staleEarlierOf(stored).length) {
-    onWait?.({ trip: stored.trip, report: null, route: stored.route });
-    stored = await catchUp(storage, stored, pause);
+  let found = await read(storage, tripId);
+  if (lacksReport(found.stored) || found.stale.length) {
+    onWait?.({ trip: found.stored.trip, report: null, route: found.stored.route });
+    found = await catchUp(storage, found.stored, pause);
   }
-  if (!stored) return null;
-  const { earlier, ...parts } = stored;
-  if (!parts.report) return parts;
-  const car = carOf(parts.trip, await loadCar(storage, parts.trip.vehicleId));
-  const [toExplain] = await withEnoughEarlier(storage, [{ ...parts, earlier, car }]);
-  return { ...parts, car, explanation: explainTrip(toExplain) };
+  const { stored, others } = found;
+  return stored?.report ? { ...stored, explanation: explainTrip({ ...stored, ...others }) } : stored;
 };
 
 /**
@@ -101,17 +89,16 @@ export const loadReport = async (storage, tripId, { pause, onWait } = {}) => {
  */
 export const loadPage = async (storage, options) => {
   const trips = await storage.trips.page(options);
-  const earlierOfEach = await storage.trips.earlier(trips, EARLIER_TRIPS.near);
+  const current = trips.filter(({ sums }) => sums);
   const cars = new Map();
-  for (const { vehicleId } of trips.filter(isCurrent))
+  for (const { vehicleId } of current)
     if (!cars.has(vehicleId)) cars.set(vehicleId, await loadCar(storage, vehicleId));
-  const ready = trips.flatMap((trip, index) => {
-    const earlier = earlierOfEach[index];
-    const isReady = isCurrent(trip) && earlier.every(isCurrent);
-    return isReady ? { trip, earlier, car: carOf(trip, cars.get(trip.vehicleId)) } : [];
-  });
+  const cases = current.map((trip) => ({ trip, car: carOf(trip, cars.get(trip.vehicleId)) }));
   const explanations = new Map(
-    (await withEnoughEarlier(storage, ready)).map((each) => [each.trip, explainInBrief(each)]),
+    (await searchCandidates(storage, cases)).map(({ trips: candidates, stale }, index) => [
+      current[index],
+      stale.length ? null : explainInBrief({ ...cases[index], candidates }),
+    ]),
   );
   return trips.map((trip) => ({ ...trip, explanation: explanations.get(trip) ?? null }));
 };
