@@ -20,7 +20,7 @@ export const PALETTES = {
     backdrop: "#000000",
     tabBar: "#FFFFFFD9",
     shadow: "0 2px 12px #0000001A",
-    ways: { A: "#006EE6", B: "#BE2C84", C: "#0B7A70", D: "#7B3BC4" },
+    ways: { A: "#006EE6", B: "#BE2C84", C: "#0B7A70" },
     parts: {
       pullaway: "#D9640B",
       speedingUp: "#C9368F",
@@ -53,7 +53,7 @@ export const PALETTES = {
     backdrop: "#000000",
     tabBar: "#242426D9",
     shadow: "0 0 0 #00000000",
-    ways: { A: "#52A5FF", B: "#FF6BBF", C: "#2CCFC0", D: "#B583FF" },
+    ways: { A: "#52A5FF", B: "#FF6BBF", C: "#2CCFC0" },
     parts: {
       pullaway: "#FF8F33",
       speedingUp: "#FF6BBF",

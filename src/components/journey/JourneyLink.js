@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { MoreLink } from "../report/MoreLink.js";
 
 /** A report that was opened from the journey's page goes back to it, so that the two never stack up. */
-export const JourneyLink = ({ trip: { journeyId, journeyRepeats } }) => {
+export const JourneyLink = ({ trip: { id, journeyId, journeyRepeats } }) => {
   const navigation = useNavigation();
   return journeyRepeats ? (
     <MoreLink
       title="This journey"
-      onPress={() => navigation.navigate("Journey", { journeyId }, { pop: true })}
+      onPress={() => navigation.navigate("Journey", { journeyId, tripId: id }, { pop: true })}
     />
   ) : null;
 };

@@ -1,0 +1,88 @@
+import { extent } from "d3-array";
+import { Line, Rect } from "react-native-svg";
+import { tintOf } from "../../constants/theme.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { usePalette } from "../../hooks/usePalette.js";
+import { onPhoneClock } from "../../utils/calendar.js";
+import { ChartFrame } from "../charts/ChartFrame.js";
+import { ChartText } from "../charts/ChartText.js";
+import { WayMark } from "./WayMark.js";
+
+const HEIGHT = 190;
+/** The axis always reaches this share above and below the usual, so that a small scatter looks small. */
+const LEAST_REACH = 0.15;
+/** Room between the outermost dot and the end of the axis, as a share of the usual. */
+const CLEARANCE = 0.03;
+const WIDEST_DOT = 10;
+const WIDEST_BAND = 28;
+
+/** Fuel where litres are shown, else a percentage of the usual. Never money, which would follow the price. */
+const axisOf = (usual, { fuel }) =>
+  usual.fuelL === null
+    ? { label: "Fuel, % of usual", valueOf: (share) => 100 * share }
+    : { label: `Fuel, ${fuel.unit}`, valueOf: (share) => fuel.convert(share * usual.fuelL) };
+
+/**
+ * A dot a trip, from the oldest to the newest, around a dashed line for the `usual`. They are evenly spaced, so that
+ * each can be picked however the trips crowd in time.
+ */
+export const TripDots = ({ trips, usual, picked, onPick, summary }) => {
+  const palette = usePalette();
+  const format = useFormat();
+  const { label, valueOf } = axisOf(usual, format);
+  const last = trips.length - 1;
+  const [low, high] = extent([1 - LEAST_REACH, 1 + LEAST_REACH, ...trips.map(({ share }) => share)]);
+  const dayOf = ({ startedAt, utcOffsetMin }) => format.day(onPhoneClock(startedAt, utcOffsetMin));
+  return (
+    <ChartFrame
+      summary={summary}
+      height={HEIGHT}
+      x={{ domain: [-0.5, last + 0.5], ticks: [], label: "Oldest to newest" }}
+      y={{ domain: [Math.max(0, low - CLEARANCE), high + CLEARANCE].map(valueOf), label }}
+      onScrub={(at) => onPick(Math.max(0, Math.min(last, Math.round(at))))}
+    >
+      {({ x, y }) => {
+        const [[left, right], [bottom, top]] = [x.range(), y.range()];
+        const slot = x(0.5) - x(-0.5);
+        const band = Math.min(WIDEST_BAND, Math.max(slot, WIDEST_DOT + 4));
+        const usualY = y(valueOf(1));
+        return (
+          <>
+            <Rect
+              x={x(picked) - band / 2}
+              y={top - 4}
+              width={band}
+              height={bottom - top + 8}
+              rx={6}
+              fill={tintOf(palette.text)}
+            />
+            <Line
+              x1={left}
+              x2={right}
+              y1={usualY}
+              y2={usualY}
+              stroke={palette.secondary}
+              strokeWidth={1.25}
+            />
+            {trips.map(({ id, letter, estimated, share }, index) => (
+              <WayMark
+                key={id}
+                letter={letter}
+                hollow={estimated}
+                x={x(index)}
+                y={y(valueOf(share))}
+                area={0.7 * Math.min(WIDEST_DOT, slot) ** 2}
+              />
+            ))}
+            <ChartText x={left} y={bottom + 20}>
+              {dayOf(trips[0])}
+            </ChartText>
+            <ChartText x={right} y={bottom + 20} textAnchor="end">
+              {dayOf(trips[last])}
+            </ChartText>
+          </>
+        );
+      }}
+    </ChartFrame>
+  );
+};
