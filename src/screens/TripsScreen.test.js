@@ -108,7 +108,7 @@ test("the demo opens its report, is labelled in the list, and is removed with it
   await press("Demo with phone only");
   await screen.findByRole("heading", { name: "Where the time went" });
   await press("Back");
-  await row(/ evening\. Demo\. Yesterday/);
+  await row(/^Home\. Demo\. Yesterday/);
 
   await press("Remove demo trips");
   await press("Remove");

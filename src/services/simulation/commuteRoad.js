@@ -17,7 +17,7 @@ const TURN = 2 * Math.PI;
 const heightM = (alongM) =>
   240 + 55 * Math.exp(-(((alongM - 5200) / 1100) ** 2)) + 4 * Math.sin((TURN * alongM) / 3650);
 
-const layOut = () => {
+export const layOutCommute = () => {
   const points = [];
   let [position, bendRad] = [HOME, 0];
   for (const { metres, limitKmh, bendM, swingRad, lightsM } of SECTIONS) {
@@ -57,4 +57,5 @@ export const roadOf = (points) => {
 };
 
 /** The same road every day, to work or `homeward`. */
-export const createCommuteRoad = ({ homeward }) => roadOf(homeward ? layOut().reverse() : layOut());
+export const createCommuteRoad = ({ homeward }) =>
+  roadOf(homeward ? layOutCommute().reverse() : layOutCommute());

@@ -1,3 +1,5 @@
+import { rollup } from "d3-array";
+import { format } from "date-fns";
 import { openScratchStorage } from "../../../scripts/lib/nodeStorage.js";
 import { loadCurve } from "../trips/loadCurve.js";
 import { loadPage, loadReport } from "../trips/loadReport.js";
@@ -19,17 +21,35 @@ test("each unusual day of the week is put down to what happened on it, and no ot
       .filter(({ explanation }) => explanation.usual?.trend === "worse")
       .map(({ id }) => loadReport(storage, id)),
   );
-  expect(trips).toHaveLength(14);
+  expect(trips).toHaveLength(17);
+  const whenOf = ({ startedAt, journeyName }) => `${format(startedAt, "EEEE")}: ${journeyName}`;
   expect(
-    Object.fromEntries(worse.map(({ trip, explanation }) => [trip.title, explanation.usual.causes[0].kind])),
+    Object.fromEntries(
+      worse.map(({ trip, explanation }) => [whenOf(trip), explanation.usual.causes[0].kind]),
+    ),
   ).toEqual({
-    "Thursday morning": "cold",
-    "Friday evening": expect.stringMatching(/speed|uneven/),
-    "Saturday morning": "crawling",
-    "Sunday morning": expect.stringMatching(/speed|uneven/),
-    "Sunday evening": "crawling",
+    "Tuesday: Home": "way",
+    "Thursday: To work": "cold",
+    "Thursday: Home": "way",
+    "Saturday: To work": "crawling",
+    "Sunday: To work": expect.stringMatching(/speed|uneven/),
+    "Sunday: Home": "way",
   });
   expect(trips[0].endedAt).toBeLessThan(NOW_MS);
+});
+
+test("the week is three named journeys, one of them by two ways, and a name that was changed stays", async () => {
+  const { trip } = await openDemo({ phone: true });
+  await storage.journeys.rename(trip.journeyId, "Back again");
+  await addDemoWeek(storage, { phone: true });
+  const countWays = (trips) => [trips.length, new Set(trips.map(({ wayId }) => wayId)).size];
+  expect(
+    Object.fromEntries(rollup(await storage.trips.page(), countWays, (each) => each.journeyName)),
+  ).toEqual({
+    "To work": [7, 1],
+    "Back again": [7, 2],
+    Shopping: [3, 1],
+  });
 });
 
 test("the trip that opens has a route, costly stretches, a correction from the pump and a cost", async () => {
@@ -61,7 +81,7 @@ test("a week that was cut off is finished by the next tap, and a whole one is no
   await expect(addDemoWeek(storage, { phone: true, onProgress })).rejects.toThrow("Out of memory");
   const tripId = await addDemoWeek(storage, { phone: true });
   expect(await addDemoWeek(storage, { phone: true })).toBe(tripId);
-  expect(await storage.trips.page()).toHaveLength(14);
+  expect(await storage.trips.page()).toHaveLength(17);
   expect(await storage.fillUps.list()).toHaveLength(3);
 });
 
