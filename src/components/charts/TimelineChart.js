@@ -1,5 +1,6 @@
 import { least, max } from "d3-array";
 import { View } from "react-native";
+import { HOURS_FROM_S } from "../../constants/timeline.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { usePalette } from "../../hooks/usePalette.js";
 import { AreaSeries } from "./AreaSeries.js";
@@ -9,7 +10,6 @@ import { StretchBand, letterOf } from "./StretchBand.js";
 
 const MINUTES = { seconds: 60, label: "Minutes into the trip" };
 const HOURS = { seconds: 3600, label: "Hours into the trip" };
-const HOURS_FROM_S = 3 * HOURS.seconds;
 const PANEL_HEIGHT = { alone: 160, upper: 108, lower: 128 };
 
 const panelOf = (name, quantity, metricValues, color) => ({

@@ -1,50 +1,14 @@
-import { dot } from "../../utils/matrix.js";
 import { SMALLEST_L, accountFor, costOf } from "./accountFor.js";
 import { compareWithUsual } from "./compareWithUsual.js";
 import { compareWithRecent } from "./compareWithRecent.js";
+import { findChanges } from "./findChanges.js";
 import { findLastingRest } from "./findLastingRest.js";
 import { appraisalOf, findUsual, peersOf } from "./findUsual.js";
 import { MAX_STRETCHES } from "./measuring/stretches.js";
-import { clamp } from "./series.js";
 import { correctCurve } from "./steady/tripCurve.js";
 
-/** Bends, junctions and other drivers force some of the changes of speed. */
-const AVOIDABLE_UNEVEN_SHARE = 0.5;
 /** A stretch that cost less of the trip's fuel than this is not worth a mark. */
 const NOTABLE_STRETCH_SHARE = 0.005;
-
-/** For each of the driver's causes, the change that cuts it, and by what `part`. */
-const CHANGES = {
-  uneven: () => ({ kind: "smooth", part: AVOIDABLE_UNEVEN_SHARE }),
-  speed: ({ causes, eased, easing, measures }, { coefficients }) => ({
-    kind: "slower",
-    part: clamp(dot(coefficients, eased) / dot(coefficients, causes.speed), 0, 1),
-    fromKmh: measures.speed.kmh,
-    toKmh: easing.kmh,
-    addedS: easing.addedS,
-  }),
-  waiting: ({ measures }) => ({ kind: "switchOff", part: 1, seconds: measures.waiting.seconds }),
-};
-
-const findChanges = (sums, car, { fuel, added }) =>
-  added.causes
-    .filter(({ owner }) => owner === "driver")
-    .map((cause) => {
-      const { part, ...change } = CHANGES[cause.kind](sums, car);
-      const savedL = part * cause.fuelL;
-      const yearlyL = (savedL * car.kmPerYear) / sums.km;
-      return {
-        ...change,
-        cause: cause.kind,
-        savedL,
-        share: part * cause.share,
-        cost: costOf(savedL, fuel),
-        yearly:
-          car.kmPerYear === null ? null : { km: car.kmPerYear, savedL: yearlyL, cost: costOf(yearlyL, fuel) },
-      };
-    })
-    .filter(({ savedL }) => savedL >= SMALLEST_L)
-    .sort((a, b) => b.savedL - a.savedL);
 
 const pickStretches = (candidates, { fuel, added }) => {
   const picked = [];
@@ -86,7 +50,7 @@ export const explainTrip = ({ trip, earlier = [], candidates = earlier, car, rep
     ...account,
     usual: compareWithUsual(trip, peersOf(trip, candidates, car), car, account.fuel),
     lastingRest: findLastingRest(trip, earlier, car),
-    changes: account.added ? findChanges(trip.sums, car, account) : [],
+    changes: findChanges(trip, account, earlier, car),
     stretches: account.added && report ? pickStretches(report.stretches, account) : [],
     recent: report ? compareWithRecent(trip, earlier, car) : null,
     charts: report ? correctCharts({ trip, report, phases }, account.fuel) : null,

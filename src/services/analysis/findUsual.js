@@ -1,6 +1,6 @@
-import { greatest, group, mean, sum } from "d3-array";
-import { median } from "../../utils/median.js";
+import { greatest, group, mean } from "d3-array";
 import { areOfLikeLength, areOfLikePace } from "./roads.js";
+import { scatterOf } from "./scatter.js";
 import { appraise, areComparable } from "./standing.js";
 
 export const COMPARED_TRIPS = 5;
@@ -11,8 +11,8 @@ export const HABIT_TRIPS = 10;
  * lies where a whole percent is rounded up.
  */
 export const DEAD_BAND = { trip: 0.025, part: 0.015 };
-/** One or two trips cannot show their own scatter, so that of real journeys is counted in as so many trips more. */
-const COMMON_SCATTER = { share: 0.05, trips: 2 };
+/** How far the consumption strays on real journeys. */
+const COMMON_SCATTER_SHARE = 0.05;
 
 export const trendOf = (difference, band) =>
   Math.abs(difference) <= band ? "same" : difference < 0 ? "better" : "worse";
@@ -55,17 +55,6 @@ export const peersOf = (trip, candidates, car) => {
 };
 
 /**
- * How far an ordinary trip lies from the usual. It is taken about the median, so that one jam does not hide the next:
- * scatter = (Σ |consumption − median| + 2 × 5% of the usual) / (trips − 1 + 2).
- */
-const scatterOf = (consumptions, usualLPer100) => {
-  const middle = median(consumptions);
-  const { share, trips } = COMMON_SCATTER;
-  const deviations = sum(consumptions, (lPer100) => Math.abs(lPer100 - middle));
-  return (deviations + trips * share * usualLPer100) / (consumptions.length - 1 + trips);
-};
-
-/**
  * The trip against the first five of its `peers`: usual = Σ consumption × km / Σ km, and
  * difference = own consumption × own km / km − usual, where km is a journey's usual distance, and else the trip's own.
  * @returns {import("../shapes/explanation.js").UsualInBrief | null}
@@ -82,7 +71,7 @@ export const findUsual = (trip, peers, car) => {
   const differenceLPer100 = consumptionOf(trip) * (trip.sums.km / km) - usualLPer100;
   const scatterLPer100 = Math.max(
     DEAD_BAND.trip * usualLPer100,
-    scatterOf(trips.map(consumptionOf), usualLPer100),
+    scatterOf(trips.map(consumptionOf), COMMON_SCATTER_SHARE * usualLPer100),
   );
   const trend = trendOf(differenceLPer100, scatterLPer100);
   // Where a recording of the usual way began and ended earns no verdict, so its consumption must bear the litres out.

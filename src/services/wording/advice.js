@@ -1,10 +1,16 @@
 import { secondsInMinute } from "date-fns/constants";
 import { HOURS_FROM_S } from "../../constants/timeline.js";
-import { COURSE_TRIPS } from "../analysis/findings/progressAt.js";
 import { amountInWords, paragraph } from "./amounts.js";
 import { CAUSE_LABELS } from "./causes.js";
 
 const CHANGES = {
+  usualWay: {
+    title: "Take your usual way",
+    text: ({ amount, shorterKm, usualDurationS }, { distance, duration }) =>
+      shorterKm
+        ? `It is ${distance(shorterKm)} shorter, would save ${amount}, and usually takes ${duration(usualDurationS)}.`
+        : `It would save ${amount}, and usually takes ${duration(usualDurationS)}.`,
+  },
   smooth: {
     title: "Lift off earlier",
     text: ({ amount }) => `Leaving a longer gap and lifting off early would save ${amount}.`,
@@ -56,61 +62,32 @@ export const wordStretch = (stretch, format) => ({
   text: paragraph(whatHappened(stretch, format), `That added ${amountInWords(stretch, format)}.`),
 });
 
-/** A course over several trips is told before what one trip shows. */
-const progressInWords = ({ today, course }, { count }) =>
-  ({
-    better: `You have got better at this over your last ${count(COURSE_TRIPS, "trip")}, and there is more to gain.`,
-    worse: `This has been costing you more over your last ${count(COURSE_TRIPS, "trip")}.`,
-  })[course] ??
-  {
-    better: "You did better at this than usual, and there is more to gain.",
-    same: "Your other trips lose about as much to this.",
-    worse: "You usually do better at this.",
-  }[today];
-
 /** The distance is named, so that a driver can tell whether the year is theirs. */
 const yearInWords = ({ km, savedL, cost }, { distance, odometer, fuel, money }) => {
   const roundKm = Number(distance.convert(km).toPrecision(2)) / distance.convert(1);
-  const worth =
-    cost === null ? `${Math.max(1, Math.round(fuel.convert(savedL)))} ${fuel.unit}` : money.round(cost);
-  return `Over ${odometer(roundKm)} a year of driving like this, that is about ${worth}.`;
+  const worth = cost === null ? `${Math.round(fuel.convert(savedL))} ${fuel.unit}` : money.round(cost);
+  return `Going by your earlier trips, it is worth an estimated ${worth} over ${odometer(roundKm)} a year.`;
 };
 
 export const wordNextStep = (finding, format) => {
-  const { stretch, progress, yearly } = finding;
-  const { title, text } = wordChange(finding, format);
+  const { stretch, yearly } = finding;
   return {
-    title,
-    text,
-    detail: paragraph(
-      progress && progressInWords(progress, format),
-      yearly && yearInWords(yearly, format),
-      stretch && whatHappened(stretch, format),
-    ),
+    ...wordChange(finding, format),
+    detail: paragraph(yearly && yearInWords(yearly, format), stretch && whatHappened(stretch, format)),
   };
 };
 
-const smallPartInWords = ({ driver, progress }, format) => {
-  if (driver.causes.length === 0) return "Your own driving added next to nothing on this trip.";
-  const amount = amountInWords(driver, format);
-  return progress?.today === "better"
-    ? `Your own part was ${amount}, which is less than usual.`
-    : `Your own part was ${amount}, and no one change would save much.`;
-};
-
-export const wordNothingToChange = (finding, format) => {
-  if (finding.isBlamed)
+export const wordNothingToChange = ({ driver, isBlamed, isPraised }, format) => {
+  if (isBlamed)
     return {
       title: "Little to gain",
       text: "Your own part was so little fuel that no change would save much.",
     };
-  const { today, course } = finding.progress ?? {};
   return {
-    title: [today, course].includes("better") ? "Keep it up" : "Nothing to change",
-    text: paragraph(
-      smallPartInWords(finding, format),
-      course === "better" && `You have improved over your last ${format.count(COURSE_TRIPS, "trip")}.`,
-    ),
+    title: isPraised ? "Keep it up" : "Nothing to change at the wheel",
+    text: driver.causes.length
+      ? `Your own part was ${amountInWords(driver, format)}, and no one change would save much.`
+      : "Your own driving added next to nothing on this trip.",
   };
 };
 

@@ -10,7 +10,9 @@ export const CAUSE_LABELS = {
   crawling: "Crawling traffic",
   hills: "Hills",
   cold: "Cold engine",
-  pace: "Kind of road",
+  pace: "Cruising speed",
+  way: "Another way",
+  ends: "Distance recorded",
   rest: "Not explained",
 };
 
@@ -30,6 +32,8 @@ export const LESSONS = {
   hills: "Lifting the car takes fuel. A descent gives it back, unless the brakes have to hold the car.",
   cold: "Cold oil is thick and a cold engine runs rich, so the first minutes cost more. Short trips suffer most.",
   pace: "A car goes furthest on its fuel at a moderate, steady speed. Town streets and fast roads both take more.",
+  way: "This is what the other way's length, hills and roads came to. Its traffic on the day, and how you drove it, are counted apart.",
+  ends: "You took your usual way, but the recording began or ended at another point of it. That changes the litres, and says nothing about the driving.",
   rest: "No sensor shows wind, rain, load, tyre pressure or air conditioning, or what a hybrid's battery carries from one trip to the next. What the driving does not explain is left here, and never pushed into a cause.",
 };
 

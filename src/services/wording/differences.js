@@ -1,6 +1,6 @@
 import { FAST_KMH } from "../analysis/measuring/causeRules.js";
 
-const gap = ({ value, usual }) => Math.abs(value - usual);
+export const gap = ({ value, usual }) => Math.abs(value - usual);
 
 // Each pair is for more fuel than usual, then for less. A lone sentence serves both.
 
@@ -62,8 +62,20 @@ const EVIDENCE = {
   },
   pace: {
     kmh: ({ value, usual }, { speed }) => [
-      `These roads ran at ${speed(value)}, which takes more fuel than your usual ${speed(usual)}.`,
-      `These roads ran at ${speed(value)}, which takes less fuel than your usual ${speed(usual)}.`,
+      `The roads ran at ${speed(value)}, which takes more fuel than your usual ${speed(usual)}.`,
+      `The roads ran at ${speed(value)}, which takes less fuel than your usual ${speed(usual)}.`,
+    ],
+  },
+  way: {
+    km: (evidence, { distance }) => [
+      `This way is ${distance(gap(evidence))} longer than your usual one.`,
+      `This way is ${distance(gap(evidence))} shorter than your usual one.`,
+    ],
+  },
+  ends: {
+    km: (evidence, { distance }) => [
+      `This recording covers ${distance(gap(evidence))} more than usual.`,
+      `This recording covers ${distance(gap(evidence))} less than usual.`,
     ],
   },
 };
@@ -81,8 +93,16 @@ const PLAIN = {
   hills: ["Hills took more fuel than usual.", "Hills took less fuel than usual."],
   cold: ["Warming up took more fuel than usual.", "Warming up took less fuel than usual."],
   pace: [
-    "These roads take more fuel than your usual ones.",
-    "These roads take less fuel than your usual ones.",
+    "The roads ran at a speed that takes more fuel than usual.",
+    "The roads ran at a speed that takes less fuel than usual.",
+  ],
+  way: [
+    "This way's roads and hills take more fuel than your usual one's.",
+    "This way's roads and hills take less fuel than your usual one's.",
+  ],
+  ends: [
+    "This recording covers a little more than usual.",
+    "This recording covers a little less than usual.",
   ],
 };
 
@@ -97,3 +117,18 @@ export const differenceInWords = ({ cause, share, evidence }, format) => {
   const words = measured ?? PLAIN[cause] ?? unexplained(format.percent(Math.abs(share)));
   return Array.isArray(words) ? words[share > 0 ? 0 : 1] : words;
 };
+
+/** What can make a car burn more than the driving explains, and less. */
+const RESTS = {
+  plain: [
+    "A headwind, a load or air conditioning can do that.",
+    "A tailwind, mild weather or a lighter load can do that.",
+  ],
+  hybrid: [
+    "Charging the battery can do that, as can a headwind or a load.",
+    "Drawing on the battery can do that, as can a tailwind or mild weather.",
+  ],
+};
+
+export const restInWords = ({ share }, { isHybrid }) =>
+  RESTS[isHybrid ? "hybrid" : "plain"][share > 0 ? 0 : 1];

@@ -1,4 +1,5 @@
 import { sum } from "d3-array";
+import { paragraph } from "./amounts.js";
 import { CAUSE_LABELS, LESSONS, OWNER_LABELS, wordCause } from "./causes.js";
 import { differenceInWords } from "./differences.js";
 
@@ -33,28 +34,38 @@ const groupsOf = (steps, { sizeOf, write, sentenceOf }) =>
 const LEAST_SPAN_SHARE = 0.1;
 const captionFor = (source) => (source === null ? "Estimated from your speed and the hills." : "");
 
+const USUALS = {
+  journey: {
+    trip: "trip",
+    meaning: "Usual is the average of your last trips on this journey, by the way that you take most.",
+  },
+  alike: {
+    trip: "similar trip",
+    meaning:
+      "There is no earlier trip on this journey to go by, so usual is the average of your last trips of a like length, scaled to this trip's distance.",
+  },
+};
+
 /** The chart from the usual figure to this trip's. Its steps are percents, which add up in every unit system. */
 export const wordStepsFromUsual = (
-  { trend, share, estimated, source, tripCount, consumption, steps },
+  { by, trend, share, estimated, source, tripCount, ends, steps },
   format,
 ) => {
   const percentsOf = (step) => Math.round(step.share * 100);
   const write = (percents) => format.percent(percents / 100);
-  const figureOf = (lPer100) =>
-    estimated ? `about ${format.consumption(lPer100)}` : format.consumption(lPer100);
+  const figureOf = (value) => `${estimated ? "about " : ""}${format[ends.quantity](value)}`;
   return {
     title: trend === "same" ? "Against your usual trip" : "Why this trip differed",
-    text: captionFor(source),
-    caveat:
-      "Usual is the average of those earlier trips, scaled to this trip's distance. The percentages are of the fuel burnt.",
+    text: paragraph("The percentages are of fuel, so a plus means more was burnt.", captionFor(source)),
+    caveat: USUALS[by].meaning,
     chart: {
       from: {
-        label: `Usual, over ${format.count(tripCount, "trip")}`,
-        figure: consumption ? figureOf(consumption.usualLPer100) : format.percent(1),
+        label: `Usual, over ${format.count(tripCount, USUALS[by].trip)}`,
+        figure: ends ? figureOf(ends.usual) : format.percent(1),
       },
       to: {
         label: "This trip",
-        figure: consumption ? figureOf(consumption.lPer100) : format.percent(1 + share),
+        figure: ends ? figureOf(ends.own) : format.percent(1 + share),
       },
       leastSpan: 100 * LEAST_SPAN_SHARE,
       groups: groupsOf(steps, {

@@ -1,9 +1,8 @@
-import { greatest, sum } from "d3-array";
-import { amountOf, isNoticeable, wholePercent } from "./amounts.js";
+import { sum } from "d3-array";
+import { isComparable } from "../standing.js";
+import { amountOf, isNoticeable, largestOf, wholePercent } from "./amounts.js";
 import { endHeightM, knowsEngine } from "./tripFacts.js";
 
-/** With no cause this large, the news is that nothing added much. */
-const LEADING_SHARE = 0.05;
 /** A trip that ends this far down was a descent, whatever else happened on it. */
 const DESCENT_M = 100;
 
@@ -79,14 +78,8 @@ export const stepsFromSteady = (bars, stored) => ({
   steps: bars.map((bar) => ({ ...bar, share: wholePercent(bar.share) })),
 });
 
-/** The chart's largest bar of either sign, if it is large enough that no answer may pass it over. */
-export const largestOf = (bars) => {
-  const largest = greatest(bars, ({ share }) => Math.abs(share));
-  return Math.abs(largest?.share) >= LEADING_SHARE ? largest : null;
-};
-
 /** The answer for a trip with nothing to compare it with: what mattered most on it. */
-export const overSteady = (bars, [driver], { report }) => {
+export const overSteady = (bars, [driver], { report, explanation }) => {
   const answer = (kind, leading, figures) => {
     const largest = largestOf(bars);
     return {
@@ -95,6 +88,7 @@ export const overSteady = (bars, [driver], { report }) => {
       leading,
       larger: largest === leading ? null : largest,
       driver,
+      isComparable: isComparable(explanation),
       ...figures,
     };
   };

@@ -1,48 +1,70 @@
 import { sort } from "d3-array";
-import { CAUSE_OWNERS } from "../measuring/causeRules.js";
 import { amountOf } from "./amounts.js";
-import { progressAt } from "./progressAt.js";
-import { isDrivers } from "./usualFindings.js";
+import { knowsEngine } from "./tripFacts.js";
+import { isDrivers, isTelling } from "./usualSteps.js";
 
 /**
- * The least share of the trip's fuel that a change must save: when it is `news`, on a first trip or after a worse
- * day than usual, and when it would only be said `again`. What the answer blames needs none.
+ * The least share of the trip's fuel that a change must save: when it is `news`, with no usual or on a day when its
+ * cause took more, and when it would only be said `again`. What the answer blames needs none.
  */
 const WORTHWHILE_SHARE = { news: 0.02, again: 0.05 };
 /** Less than this is worth a cent or two, whatever its share, so it gets neither advice nor a mark. */
 const WORTHWHILE_L = 0.015;
-const DRIVER_CAUSES = Object.keys(CAUSE_OWNERS).filter((cause) => CAUSE_OWNERS[cause] === "driver");
-
-/** The driver's causes that the answer says added fuel, by name or as "your own driving". */
-export const blamedBy = ({ leading, larger, reasons = [], offset, driver }, usualSteps) => {
-  const all = usualSteps && driver.share > 0 && !driver.isUsual ? usualSteps : [];
-  return [leading, larger, ...reasons, offset, ...all]
-    .filter((step) => step?.share > 0 && isDrivers(step))
-    .map(({ cause }) => cause);
-};
-
-const isWorthwhile = ({ cause, savedL, share, progress }, blamed) =>
-  savedL >= WORTHWHILE_L &&
-  (blamed.includes(cause) ||
-    share >= WORTHWHILE_SHARE[!progress || progress.today === "worse" ? "news" : "again"]);
 
 const isNamed = (causes, kind) => causes.some(({ cause }) => cause === kind);
 
-/** The changes of driving that are worth making, the largest saving first. */
-export const changesOf = ({ causes, usualSteps, blamed }, stored) => {
-  const { fuel, changes } = stored.explanation;
-  return changes
-    .filter(({ cause }) => isNamed(causes, cause))
-    .map((change) => ({ ...change, progress: progressAt([change.cause], usualSteps, stored) }))
-    .filter((change) => isWorthwhile(change, blamed))
-    .map(({ kind, savedL, yearly, ...change }) => ({
+/** The driver's causes that the answer says added fuel, by name or as "your own driving". */
+const blamedBy = ({ leading, larger, reasons = [], offset, driver }) => [
+  ...[leading, larger, ...reasons, offset]
+    .filter((step) => step?.share > 0 && isDrivers(step))
+    .map(({ cause }) => cause),
+  ...(driver?.verdict === "worse" ? driver.causes : []),
+];
+
+const isWorthwhile = ({ cause, share }, { told, usualSteps }) => {
+  const isNews =
+    usualSteps?.some((step) => step.cause === cause && step.share > 0 && isTelling(step)) ?? true;
+  return blamedBy(told).includes(cause) || share >= WORTHWHILE_SHARE[isNews ? "news" : "again"];
+};
+
+/** A journey's page counts its own year for the pace, so no second figure is given for that. */
+const yearlyOf = ({ kind, yearly }, { fuel, usual }) =>
+  fuel.showsLitres && !(kind === "slower" && usual?.by === "journey") ? yearly : null;
+
+/** Where another way was among the reasons for more fuel. It saves what that way added, and no more than the trip did. */
+const backToUsualWay = ({ trend, reasons = [] }, { usual }) => {
+  if (trend !== "worse" || !isNamed(reasons, "way")) return [];
+  const { lPer100 } = usual.causes.find(({ kind }) => kind === "way");
+  const { evidence } = reasons.find(({ cause }) => cause === "way");
+  return [
+    {
+      kind: "usualWay",
+      cause: "way",
+      savedL: (Math.min(lPer100, usual.differenceLPer100) * usual.km) / 100,
+      shorterKm: evidence && usual.way.extraKm,
+      usualDurationS: usual.usualDurationS,
+      yearly: null,
+    },
+  ];
+};
+
+/** The changes that are worth making: back to the usual way, and then those of driving, the largest saving first. */
+export const changesOf = (found, stored) => {
+  const { explanation } = stored;
+  const { causes, told } = found;
+  return [
+    ...backToUsualWay(told, explanation),
+    ...explanation.changes.filter((change) => isNamed(causes, change.cause) && isWorthwhile(change, found)),
+  ]
+    .filter(({ savedL }) => savedL >= WORTHWHILE_L)
+    .map(({ savedL, ...change }) => ({
       ...change,
       kind: "change",
       topic: "change",
-      change: kind,
-      knowsEngine: causes[0].knowsEngine,
+      change: change.kind,
+      knowsEngine: knowsEngine(stored.report),
       ...amountOf(savedL, stored),
-      yearly: fuel.showsLitres ? yearly : null,
+      yearly: yearlyOf(change, explanation),
     }));
 };
 
@@ -61,33 +83,21 @@ export const stretchesOf = (causes, [change], stored) => {
     tripS: stored.trip.durationS,
     // A stretch's speeds are rounded, which could lift one above the trip's top speed.
     topKmh: Math.min(stretch.topKmh, stored.trip.maxSpeedKmh),
-    knowsEngine: causes[0].knowsEngine,
+    knowsEngine: knowsEngine(stored.report),
     ...amountOf(fuelL, stored),
   }));
 };
 
 /** The one thing to do next, tied to the stretch where it mattered most, or that there is nothing to do. */
-export const nextStepOf = (
-  { changes: [change], stretches, owners: [driver], usualSteps, blamed },
-  stored,
-) => {
-  if (!stored.explanation.added) return [];
-  if (!change)
-    return [
-      {
+export const nextStepOf = ({ changes: [change], stretches, owners: [driver], told }, { explanation }) => {
+  if (!explanation.added) return [];
+  const step = change
+    ? { ...change, kind: "nextStep", stretch: stretches.find(({ cause }) => cause === change.cause) ?? null }
+    : {
         kind: "nothingToChange",
-        topic: "nextStep",
         driver,
-        isBlamed: blamed.length > 0,
-        progress: progressAt(DRIVER_CAUSES, usualSteps, stored),
-      },
-    ];
-  return [
-    {
-      ...change,
-      kind: "nextStep",
-      topic: "nextStep",
-      stretch: stretches.find(({ cause }) => cause === change.cause) ?? null,
-    },
-  ];
+        isBlamed: blamedBy(told).length > 0,
+        isPraised: told.driver?.verdict === "better",
+      };
+  return [{ ...step, topic: "nextStep" }];
 };

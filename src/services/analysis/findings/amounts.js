@@ -1,7 +1,9 @@
-import { sort, sum } from "d3-array";
+import { greatest, sort, sum } from "d3-array";
 
 /** Less than this would be written as nothing. */
 const LEAST = { fuelL: 0.005, share: 0.005, cost: 0.005 };
+/** With no cause this large, the news is that nothing added much. */
+const LEADING_SHARE = 0.05;
 
 export const wholePercent = (share) => Math.round(share * 100) / 100;
 
@@ -19,6 +21,12 @@ export const isNoticeableShare = (share) => share >= LEAST.share;
 
 export const isNoticeable = (fuelL, { totalL }) =>
   Math.abs(fuelL) > Math.max(LEAST.fuelL, LEAST.share * totalL);
+
+/** The chart's largest bar of either sign, if it is large enough that no answer may pass it over. */
+export const largestOf = (bars) => {
+  const largest = greatest(bars, ({ share }) => Math.abs(share));
+  return Math.abs(largest?.share) >= LEADING_SHARE ? largest : null;
+};
 
 const noticeableCost = (fuelL, { pricePerL }) =>
   Math.abs(fuelL * pricePerL) > LEAST.cost ? fuelL * pricePerL : null;

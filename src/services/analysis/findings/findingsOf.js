@@ -1,18 +1,12 @@
-import {
-  barsOf,
-  causesOf,
-  fuelTotal,
-  largestOf,
-  overSteady,
-  ownersOf,
-  stepsFromSteady,
-} from "./addedFindings.js";
-import { blamedBy, changesOf, nextStepOf, stretchesOf } from "./adviceFindings.js";
+import { barsOf, causesOf, fuelTotal, overSteady, ownersOf, stepsFromSteady } from "./addedFindings.js";
+import { changesOf, nextStepOf, stretchesOf } from "./adviceFindings.js";
+import { largestOf } from "./amounts.js";
 import { chartFindings } from "./chartFindings.js";
 import { asidesOf, engineFindings, scoreOf, styleCostOf } from "./engineFindings.js";
 import { limitFindings } from "./limitFindings.js";
 import { drivenTimeOf } from "./tripFacts.js";
-import { againstUsual, lastingRest, stepsFromUsual, verdictOf } from "./usualFindings.js";
+import { againstUsual, lastingRest, verdictOf } from "./usualFindings.js";
+import { stepsFromUsual } from "./usualSteps.js";
 
 const answer = (kind, figures) => ({ kind, topic: "answer", ...figures });
 
@@ -33,10 +27,18 @@ const ANSWERS = {
     answer("hardlyAnyFuel", { electricShare: explanation.shares.electricWay }),
   whole: ({ verdict, usualSteps, bars, owners }, stored) => {
     const isHybrid = stored.explanation.shares.electricWay !== null;
-    if (usualSteps) return { ...againstUsual(verdict, usualSteps), isHybrid };
-    if (verdict) return answer("farMore", { leading: largestOf(bars) });
+    if (usualSteps) return { ...againstUsual(verdict, usualSteps, stored), isHybrid };
+    if (verdict) return answer("farMore", { by: verdict.by, leading: largestOf(bars) });
     return { ...overSteady(bars, owners, stored), isHybrid };
   },
+};
+
+/** What the chart leads from and to: litres on a journey, else consumption, and neither while they are held back. */
+const endsOf = ({ by, usualL, differenceL, usualLPer100 }, { lPer100 }) => {
+  if (lPer100 === null) return null;
+  return by === "journey"
+    ? { quantity: "fuel", usual: usualL, own: usualL + differenceL }
+    : { quantity: "consumption", usual: usualLPer100, own: lPer100 };
 };
 
 const stepsOf = ({ total, verdict, usualSteps, bars }, stored) => {
@@ -49,9 +51,7 @@ const stepsOf = ({ total, verdict, usualSteps, bars }, stored) => {
       topic: "steps",
       ...verdict,
       source: fuel.source,
-      tripCount: usual.tripIds.length,
-      consumption:
-        total.lPer100 === null ? null : { usualLPer100: usual.usualLPer100, lPer100: total.lPer100 },
+      ends: endsOf(usual, total),
       steps: usualSteps,
     },
   ];
@@ -65,20 +65,19 @@ const stepsOf = ({ total, verdict, usualSteps, bars }, stored) => {
 export const drivingFindingsOf = (stored) => {
   const { explanation } = stored;
   const total = fuelTotal(stored);
-  const verdict = verdictOf(explanation);
+  const verdict = verdictOf(stored);
   const usualSteps = verdict?.share == null ? null : stepsFromUsual(explanation.usual);
   const causes = causesOf(stored);
   const owners = ownersOf(causes, stored);
   const found = { total, verdict, usualSteps, causes, bars: barsOf(causes, stored), owners };
   const told = ANSWERS[explanation.standing](found, stored);
-  const blamed = blamedBy(told, usualSteps);
-  const changes = changesOf({ causes, usualSteps, blamed }, stored);
+  const changes = changesOf({ causes, usualSteps, told }, stored);
   const stretches = stretchesOf(causes, changes, stored);
   return [
     { ...told, hasAdvice: changes.length > 0 },
     ...stepsOf(found, stored),
-    ...nextStepOf({ changes, stretches, owners, usualSteps, blamed }, stored),
-    ...(usualSteps ? lastingRest(explanation) : []),
+    ...nextStepOf({ changes, stretches, owners, told }, stored),
+    ...lastingRest(explanation),
     ...stretches,
     total,
     ...causes,

@@ -1,0 +1,136 @@
+// The answer for a trip that has a usual.
+import { sort } from "d3-array";
+import { amountInWords, fuelAndCost, paragraph } from "./amounts.js";
+import { differenceInWords, gap, restInWords } from "./differences.js";
+
+// Each pair is for more fuel than usual, then for less.
+const sideOf = ({ share }) => (share > 0 ? 0 : 1);
+
+/** What a sentence calls each cause. */
+const NAMES = {
+  uneven: ["more surging and braking", "less surging and braking"],
+  speed: ["high speed", "less high speed"],
+  waiting: ["long waits", "less waiting"],
+  stops: ["more stop-and-go", "a clearer run"],
+  crawling: ["crawling traffic", "lighter traffic"],
+  hills: ["the hills", "kinder hills"],
+  cold: ["a cold engine", "a warmer engine"],
+  pace: ["the roads' speed", "the roads' speed"],
+  way: ["another way", "another way"],
+  ends: ["a longer recording", "a shorter recording"],
+  rest: ["something the app cannot see", "something the app cannot see"],
+};
+
+const nameOf = (step, { distance }) => {
+  if (step.cause !== "way" || !step.evidence) return NAMES[step.cause][sideOf(step)];
+  const km = distance(gap(step.evidence));
+  return [`a way that is ${km} longer`, `a way that is ${km} shorter`][sideOf(step)];
+};
+
+/** A percentage is always said to be of fuel, since in mpg it would be taken for the opposite. */
+const DIFFERENCES = {
+  litres: (size) => [`${size} more than usual on this journey`, `${size} less than usual on this journey`],
+  journey: (size) => [
+    `${size} more fuel than usual on this journey`,
+    `${size} less fuel than usual on this journey`,
+  ],
+  alike: (size) => [
+    `${size} more fuel for the distance than on similar trips`,
+    `${size} less fuel for the distance than on similar trips`,
+  ],
+};
+
+const headlineOf = (finding, format) => {
+  const { by, share, fuelL, estimated, main, reasons } = finding;
+  const size = fuelL === null ? format.percent(Math.abs(share)) : fuelAndCost(finding, format);
+  const differences = DIFFERENCES[fuelL === null ? by : "litres"](estimated ? `An estimated ${size}` : size);
+  const difference = differences[sideOf(finding)];
+  // The rest's name is a clause, which would swallow a name that followed it.
+  const [first, second] = sort(main, ({ cause }) => cause === "rest").map((step) => nameOf(step, format));
+  if (second) return `${difference}, mostly from ${first} and ${second}.`;
+  if (first) return `${difference}, mostly from ${first}.`;
+  return reasons.length
+    ? `${difference}, partly from ${nameOf(reasons[0], format)}.`
+    : `${difference}, from several small things.`;
+};
+
+/** For measured fuel, and for an estimate. */
+const AS_USUAL = {
+  journey: ["About your usual fuel on this journey.", "About your usual fuel on this journey, by estimate."],
+  ends: [
+    "About your usual fuel on this journey, for the distance recorded.",
+    "About your usual fuel on this journey, for the distance recorded, by estimate.",
+  ],
+  alike: [
+    "About as much fuel for the distance as on similar trips.",
+    "About as much fuel for the distance as on similar trips, by estimate.",
+  ],
+};
+
+const earnedInWords = (driver, format) => {
+  if (driver.fuelL !== null) {
+    const amount = amountInWords(driver, format);
+    return [`Your own driving added ${amount}.`, `Your own driving saved ${amount}.`][sideOf(driver)];
+  }
+  const size = `${driver.estimated ? "an estimated" : "about"} ${format.percent(Math.abs(driver.share))}`;
+  return [`Your own driving took ${size} more fuel.`, `Your own driving took ${size} less fuel.`][
+    sideOf(driver)
+  ];
+};
+
+/** Blame is given only together with something to do about it. */
+const ownDrivingInWords = ({ driver, hasAdvice }, format) => {
+  if (driver.verdict === "same") return "Your own driving was as usual.";
+  if (driver.verdict === "ordinary") return "Your own driving was within ordinary ups and downs.";
+  return driver.verdict === "worse" && !hasAdvice
+    ? "Your own part came to very little fuel."
+    : earnedInWords(driver, format);
+};
+
+const offsetInWords = (offset, format) => {
+  const name = nameOf(offset, format);
+  return [`Some of the saving went to ${name}.`, `Some was won back by ${name}.`][sideOf(offset)];
+};
+
+/** What stood out on a trip that came out as usual. */
+const evenedOutInWords = ({ main: [largest], offset }, format) => {
+  if (largest.cause === "ends") return differenceInWords(largest, format);
+  const [name, other] = [largest, offset].map((step) => step && nameOf(step, format));
+  if (other)
+    return [`What ${name} took, ${other} gave back.`, `What ${other} took, ${name} gave back.`][
+      sideOf(largest)
+    ];
+  return [`A little went to ${name}.`, `A little was saved by ${name}.`][sideOf(largest)];
+};
+
+const asUsual = (finding, format) => {
+  const { by, estimated, main } = finding;
+  return {
+    title: AS_USUAL[main[0]?.cause === "ends" ? "ends" : by][estimated ? 1 : 0],
+    sentences: [main.length > 0 && evenedOutInWords(finding, format), ownDrivingInWords(finding, format)],
+    shown: 2,
+  };
+};
+
+const differed = (finding, format) => ({
+  title: headlineOf(finding, format),
+  sentences: [finding.offset && offsetInWords(finding.offset, format), ownDrivingInWords(finding, format)],
+  shown: 1,
+});
+
+const reasonInWords = (step, finding, format) =>
+  paragraph(differenceInWords(step, format), step.cause === "rest" && restInWords(step, finding));
+
+/** The headline, and the sentences that fit under it. The others, and the measures behind them, are its `detail`. */
+export const wordAgainstUsual = (finding, format) => {
+  const { title, sentences, shown } = (finding.trend === "same" ? asUsual : differed)(finding, format);
+  const told = sentences.filter(Boolean);
+  const measures = [...new Set([...finding.reasons, finding.offset])]
+    .filter(Boolean)
+    .map((step) => reasonInWords(step, finding, format));
+  return {
+    title,
+    text: paragraph(...told.slice(0, shown)),
+    detail: paragraph(...measures.filter((words) => !told.includes(words)), ...told.slice(shown)),
+  };
+};
