@@ -18,7 +18,7 @@ const causeInWords = (cause, format) => cause && wordCause(cause, format).text;
 
 /** The driver's part is left unsaid where it would only repeat the leading cause, seem to outdo it, or lead nowhere. */
 const leadingInDetail = (finding, format) => {
-  const { leading, larger, driver, hasAdvice } = finding;
+  const { leading, driver, hasAdvice } = finding;
   const isNews =
     leading.owner === "driver" ? driver.causes.length > 1 : driver.share < Math.abs(leading.share);
   return paragraph(
