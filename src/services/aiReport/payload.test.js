@@ -1,6 +1,7 @@
 import { sum } from "d3-array";
 import * as fc from "fast-check";
 import { openScratchStorage } from "../../../scripts/lib/nodeStorage.js";
+import { ROADS, addDrive } from "../../../test/diaries.js";
 import { DAY_MS, MONDAY_MS, addCar, addTrip } from "../../../test/scratchTrips.js";
 import { simulatePayload } from "../../../test/simulatedPayload.js";
 import { FORMATS } from "../../utils/format.js";
@@ -86,6 +87,26 @@ test("fill-ups and prices leave the payload identical, though they change the Tr
   expect(after.usual.usualLPer100).toBeGreaterThan(1.05 * before.usual.usualLPer100);
   expect(after.sent).toBe(before.sent);
   expect(JSON.parse(after.sent).recentAverage.average).toBeCloseTo(before.usual.usualLPer100, 2);
+});
+
+test("the average is of the last five trips, whatever the trip's journey and its name", async () => {
+  const [vehicle, ids] = [await addCar(storage), []];
+  for (const [day, road] of ["toWork", "toWork", "errand", "errand", "errand", "home", "toWork"].entries())
+    ids.push(await addDrive(storage, vehicle, ROADS[road], { day }));
+  const trips = await Promise.all(ids.map((id) => storage.trips.get(id)));
+  const [five, last] = [trips.slice(1, 6), trips[6]];
+  await storage.journeys.rename(last.journeyId, "To Dr Weber");
+  expect((await loadReport(storage, last.id)).explanation.usual.by).toBe("journey");
+
+  const sent = await loadPayload(storage, last.id);
+  const average = (100 * sum(five, (trip) => trip.fuelUsedL)) / sum(five, (trip) => trip.distanceKm);
+  expect(sent.recentAverage).toEqual({
+    metric: "lPer100",
+    average: expect.closeTo(average, 3),
+    tripCount: 5,
+  });
+  await storage.journeys.takeOut(last.id);
+  expect(await loadPayload(storage, last.id)).toEqual(sent);
 });
 
 test.each(["e85", "lpg"])("a car on %s is sent as petrol", async (fuelType) => {
