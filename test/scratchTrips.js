@@ -13,8 +13,8 @@ const opened = [];
 afterAll(() => Promise.all(opened.map(({ dispose }) => dispose())));
 
 /** `{ storage, folder, file }` until the test file ends. It starts as the database in `bytes`, or empty. */
-export const newScratch = (bytes) => {
-  const scratch = openScratchStorage({ createDriver: createQuickDriver });
+export const newScratch = (bytes, options) => {
+  const scratch = openScratchStorage({ createDriver: createQuickDriver, ...options });
   if (bytes) fs.writeFileSync(scratch.file, bytes);
   opened.push(scratch);
   return scratch;
