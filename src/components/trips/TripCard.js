@@ -8,7 +8,7 @@ import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
 import { RowBadge } from "../Icon.js";
 import { OriginTag } from "./OriginTag.js";
-import { TRENDS, TrendBadge } from "./TrendBadge.js";
+import { TrendBadge, trendOf } from "./TrendBadge.js";
 import { UNFINISHED, leadFigureOf, originOf, whenOf } from "./tripWords.js";
 
 const MODE_ICONS = { adapter: "gas-station", phone: "cellphone" };
@@ -18,21 +18,18 @@ const TripRow = ({ trip, showVehicle, onOpen }) => {
   const cramped = useIsCramped();
   const unfinished = UNFINISHED[trip.state];
   const lead = unfinished ? null : leadFigureOf(trip, trip.explanation, format);
-  const trend = lead && trip.explanation?.usual?.trend;
+  const usual = lead && trip.explanation?.usual;
+  const trend = usual && trendOf(usual, lead, format);
   const when = whenOf(trip, format);
   const vehicle = showVehicle ? trip.vehicleName : null;
   const detail = unfinished
     ? [unfinished.title]
-    : [format.distance(trip.distanceKm), format.duration(trip.durationS)];
-  const spoken = [
-    titleOf(trip),
-    originOf(trip),
-    when,
-    vehicle,
-    ...detail,
-    lead?.spoken,
-    trend && TRENDS[trend].spoken,
-  ];
+    : [
+        format.distance(trip.distanceKm),
+        format.duration(trip.durationS),
+        usual?.way?.isOther && "Another way",
+      ];
+  const spoken = [titleOf(trip), originOf(trip), when, vehicle, ...detail, lead?.spoken, trend?.spoken];
 
   return (
     <Card
