@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { View } from "react-native";
 import { Button, IconButton } from "../components/Button.js";
 import { FigureHeroCard } from "../components/FigureHeroCard.js";
 import { JourneyTripsCard } from "../components/journey/JourneyTripsCard.js";
@@ -7,6 +8,7 @@ import { WaysCard } from "../components/journey/WaysCard.js";
 import { NameModal } from "../components/NameModal.js";
 import { Page } from "../components/Page.js";
 import { FoldCard } from "../components/report/FoldCard.js";
+import { MoreLink } from "../components/report/MoreLink.js";
 import { Sentence, withUnitsAttached } from "../components/report/Sentence.js";
 import { EmptyState, Loaded } from "../components/StateView.js";
 import { useFormat } from "../hooks/useFormat.js";
@@ -28,7 +30,11 @@ const Journey = ({ loaded, tripId, onName }) => {
         sentence={withUnitsAttached(text)}
       >
         {detail ? <Sentence variant="secondary" center text={detail} /> : null}
-        {loaded.journey.name ? null : <Button title={NAME_IT} kind="plain" onPress={onName} />}
+        {loaded.journey.name ? null : (
+          <View style={{ alignItems: "center" }}>
+            <MoreLink title={NAME_IT} onPress={onName} />
+          </View>
+        )}
       </FigureHeroCard>
       {loaded.trips.length ? <JourneyTripsCard key={tripId} loaded={loaded} tripId={tripId} /> : null}
       {loaded.ways.length ? <WaysCard ways={loaded.ways} /> : null}

@@ -18,7 +18,7 @@ const DotsLegend = ({ trips, ways }) => {
       { letter: way.letter },
     ]),
     hasOther && ["Another way", {}],
-    trips.some(({ estimated }) => estimated) && ["Hollow: estimated", { letter: "A", hollow: true }],
+    trips.some(({ estimated }) => estimated) && ["Estimated", { letter: "A", hollow: true }],
   ];
   return (
     <PartLegend parts={[]}>

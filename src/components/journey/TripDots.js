@@ -23,7 +23,7 @@ const axisOf = (usual, { fuel }) =>
     : { label: `Fuel, ${fuel.unit}`, valueOf: (share) => fuel.convert(share * usual.fuelL) };
 
 /**
- * A dot a trip, from the oldest to the newest, around a dashed line for the `usual`. They are evenly spaced, so that
+ * A dot a trip, from the oldest to the newest, around a line for the `usual`. They are evenly spaced, so that
  * each can be picked however the trips crowd in time.
  */
 export const TripDots = ({ trips, usual, picked, onPick, summary }) => {

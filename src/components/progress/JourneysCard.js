@@ -4,9 +4,9 @@ import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { journeyInBrief } from "../../services/wording/journey.js";
-import { Card } from "../Card.js";
 import { Icon } from "../Icon.js";
 import { FigureLine, spokenOf } from "../journey/FigureLine.js";
+import { ChartCard } from "../report/ChartCard.js";
 import { MoreLink } from "../report/MoreLink.js";
 import { Touchable } from "../Touchable.js";
 
@@ -20,7 +20,7 @@ export const JourneysCard = ({ journeys }) => {
   if (journeys.length === 0) return null;
   const shown = showsAll ? journeys : journeys.slice(0, FIRST_ROWS);
   return (
-    <Card title="Journeys">
+    <ChartCard title="Journeys" takeaway="What one trip usually takes.">
       {shown.map((brief) => {
         const words = journeyInBrief(brief, format);
         return (
@@ -38,7 +38,7 @@ export const JourneysCard = ({ journeys }) => {
       {shown.length < journeys.length ? (
         <MoreLink title="More journeys" onPress={() => setShowsAll(true)} />
       ) : null}
-    </Card>
+    </ChartCard>
   );
 };
 
