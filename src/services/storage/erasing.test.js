@@ -33,7 +33,7 @@ const plantResults = async (storage, { id, key, place }, random) => {
   await storage.reports.save(
     id,
     madeAnalysis({
-      route: some(place),
+      route: { lat: [place.lat, place.lat + 0.01], lon: [place.lon, place.lon], pins: some(place) },
       report: some(secret("report")),
       sums: some(secret("sum")),
       lessons: { [secret("lesson")]: some(1) },

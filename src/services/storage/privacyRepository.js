@@ -1,3 +1,4 @@
+import { leaveSpot } from "./journeys/signposts.js";
 import { packedWithoutPositions } from "./packing/packedWithoutPositions.js";
 import { TRIP_KEY, updateTrip } from "./sql.js";
 import { readPacked, writePacked } from "./storedSamples.js";
@@ -36,6 +37,7 @@ const eraseRoute = async (db, tripId) => {
     isErased: true,
   });
   await db.runAsync("UPDATE reports SET route = NULL WHERE trip = ?", [trip.key]);
+  await leaveSpot(db, trip.key);
 };
 
 export const createPrivacyRepository = (connection) => ({

@@ -1,6 +1,8 @@
 import { parseJson } from "../../utils/json.js";
 import { ANALYSIS_VERSION } from "../analysis/version.js";
 import { matchTrip } from "./journeys/matchTrip.js";
+import { leaveSpot } from "./journeys/signposts.js";
+import { forgetJourney, wentElsewhere } from "./journeys/upkeep.js";
 import { readLessonTotals } from "./lessonTotals.js";
 import { TRIP_KEY, pick, updateTrip } from "./sql.js";
 import { hasPositions } from "./storedSamples.js";
@@ -21,9 +23,12 @@ const LATEST_ADAPTER_TRIP = `
 
 const findTrip = (db, tripId) =>
   db.getFirstAsync(
-    `SELECT key, originMs, storedAs, revision, fuelInDoubt FROM trips WHERE key = ${TRIP_KEY}`,
+    `SELECT key, originMs, storedAs, revision, fuelInDoubt, distanceKm, durationS FROM trips WHERE key = ${TRIP_KEY}`,
     [tripId],
   );
+
+const hasSameRoute = (db, key, route) =>
+  db.getFirstAsync("SELECT 1 FROM reports WHERE trip = ? AND route = ?", [key, route]);
 
 /** The columns that an analysis gives its trip. */
 export const figuresOf = ({ originMs }, { startT, figures }) => {
@@ -32,19 +37,22 @@ export const figuresOf = ({ originMs }, { startT, figures }) => {
 };
 
 /**
- * Stores what `analyseTrip` returned, in place of any earlier result, and completes the trip. If the trip has changed
- * since the `revision` that was analysed, the result is stale from the start. False if the trip is gone.
+ * Stores what `analyseTrip` returned, in place of any earlier result, completes the trip and finds its journey. If the
+ * trip has changed since the `revision` that was analysed, the result is stale from the start. False if the trip is gone.
  */
 export const writeAnalysis = async (db, tripId, analysis, revision) => {
   const trip = await findTrip(db, tripId);
   if (!trip) return false;
   // The route may have been removed since the analysis read it.
   const hasRoute = await hasPositions(db, trip);
+  const route = hasRoute && analysis.route ? JSON.stringify(analysis.route) : null;
+  if (trip.fuelInDoubt || wentElsewhere(trip, analysis.figures)) await forgetJourney(db, trip.key);
+  else if (!(await hasSameRoute(db, trip.key, route))) await leaveSpot(db, trip.key);
   await db.runAsync("REPLACE INTO reports (trip, lessons, json, route) VALUES (?, ?, ?, ?)", [
     trip.key,
     JSON.stringify(trip.fuelInDoubt ? {} : analysis.lessons),
     JSON.stringify(pick(analysis, REPORT_PARTS)),
-    hasRoute && analysis.route ? JSON.stringify(analysis.route) : null,
+    route,
   ]);
   await updateTrip(db, tripId, {
     ...figuresOf(trip, analysis),
@@ -56,6 +64,12 @@ export const writeAnalysis = async (db, tripId, analysis, revision) => {
   });
   await matchTrip(db, trip.key);
   return true;
+};
+
+/** Its route as it was last drawn still tells its journey. */
+const keepLastKnown = async (db, tripId, key) => {
+  await updateTrip(db, tripId, { analysisVersion: 0, failedVersion: ANALYSIS_VERSION });
+  await matchTrip(db, key);
 };
 
 const readReport = async (db, trip) => {
@@ -82,9 +96,10 @@ export const createReportRepository = (connection, { newId }) => ({
    */
   replace: ({ id, revision }, analysis) =>
     connection.transaction(async (db) => {
-      if ((await findTrip(db, id))?.revision !== revision) return;
+      const trip = await findTrip(db, id);
+      if (trip?.revision !== revision) return;
       if (analysis) await writeAnalysis(db, id, analysis);
-      else await updateTrip(db, id, { analysisVersion: 0, failedVersion: ANALYSIS_VERSION });
+      else await keepLastKnown(db, id, trip.key);
     }),
 
   /** A `LoadedReport` without its car and explanation, or null. It reads no sample. */

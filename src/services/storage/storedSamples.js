@@ -1,5 +1,6 @@
 import { bisectLeft, bisectRight } from "d3-array";
 import { OWED, eraseRows, owe } from "./erasing.js";
+import { leaveSpot } from "./journeys/signposts.js";
 import { forgetOldRows, readOldSamples } from "./migrations/version4.js";
 import { isWhole } from "./packing/extentOf.js";
 import { packSamples, unpackSamples } from "./packing/packSamples.js";
@@ -93,6 +94,7 @@ export const eraseTrips = async (db, condition, values = []) => {
   const trips = await db.getAllAsync(`SELECT key FROM trips WHERE ${condition}`, values);
   for (const { key } of trips) {
     await eraseLiveRows(db, key);
+    await leaveSpot(db, key);
     await db.runAsync("DELETE FROM trips WHERE key = ?", [key]);
     await forgetOldRows(db, key, { isErased: true });
   }

@@ -1,5 +1,8 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { createEarlierTrips } from "./earlierTrips.js";
+import { matchTrip } from "./journeys/matchTrip.js";
+import { leaveSpot } from "./journeys/signposts.js";
+import { forgetJourney } from "./journeys/upkeep.js";
 import { TRIP_KEY, insertRow, pick, updateTrip } from "./sql.js";
 import { eraseTrips, findSamples, writePacked } from "./storedSamples.js";
 import { CAR_DETAILS, TRIP_FACTS, TRIP_FIGURES, readTrip, readTrips, reviseTrips } from "./tripRows.js";
@@ -51,6 +54,7 @@ export const putTrip = async (db, { trip, faultCodes, packed }) => {
   };
   const before = await findSamples(db, trip.id);
   if (before) {
+    await leaveSpot(db, before.key);
     await reviseTrips(db, row, "key = ?", [before.key]);
     await db.runAsync("DELETE FROM reports WHERE trip = ?", [before.key]);
   }
@@ -87,21 +91,21 @@ export const createTripRepository = (connection, { newId, now }) => ({
 
   rename: (id, title) => connection.overwrite((db) => updateTrip(db, id, { title })),
 
-  /** Gives the trip to another of the driver's vehicles, with that one's details. */
+  /** Gives the trip to another of the driver's vehicles, with that one's details and journeys. */
   move: (id, vehicleId) =>
-    connection.change(async (db) => {
+    connection.overwrite(async (db) => {
       const details = await db.getFirstAsync(
         `SELECT ${CAR_DETAILS} FROM vehicles WHERE id = ? AND NOT demo`,
         [vehicleId],
       );
       if (!details) throw new Error("That vehicle is no longer here. Choose another.");
-      const { changes } = await reviseTrips(
-        db,
-        { vehicleId, ...details, fuelInDoubt: false },
-        `${THE_TRIP} AND NOT demo`,
-        [id],
-      );
-      if (!changes) throw new Error("Only a trip that you drove can be moved.");
+      const trip = await db.getFirstAsync(`SELECT key, vehicleId FROM trips WHERE ${THE_TRIP} AND NOT demo`, [
+        id,
+      ]);
+      if (!trip) throw new Error("Only a trip that you drove can be moved.");
+      if (trip.vehicleId !== vehicleId) await forgetJourney(db, trip.key);
+      await reviseTrips(db, { vehicleId, ...details, fuelInDoubt: false }, "key = ?", [trip.key]);
+      await matchTrip(db, trip.key);
     }),
 
   remove: (id) => connection.overwrite((db) => eraseTrips(db, THE_TRIP, [id])),

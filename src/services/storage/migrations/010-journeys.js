@@ -13,6 +13,10 @@ export const JOURNEYS = `
   ALTER TABLE trips ADD COLUMN formerJourneyId TEXT;
   ALTER TABLE trips ADD COLUMN formerWayId TEXT;
   CREATE INDEX tripsByJourney ON trips (journeyId, startedAt, wayId) WHERE journeyId NOT NULL;
+  CREATE INDEX tripsByJourneyAndMode ON trips (journeyId, mode, startedAt) WHERE journeyId NOT NULL;
+  DROP INDEX tripsByMode;
+  CREATE INDEX tripsByMode ON trips (vehicleId, mode, startedAt, demo, fuelInDoubt, distanceKm)
+    WHERE state = 'complete' AND NOT failedVersion;
   CREATE INDEX tripsTakenOut ON trips (formerJourneyId) WHERE formerJourneyId NOT NULL;
 
   CREATE TABLE journeys (
@@ -22,4 +26,14 @@ export const JOURNEYS = `
     name TEXT CHECK (length(name))
   );
   CREATE TRIGGER namesFollowDeletedTrips AFTER DELETE ON trips BEGIN ${NAME_GOES}; END;
-  CREATE TRIGGER namesFollowChangedTrips AFTER UPDATE OF journeyId ON trips BEGIN ${NAME_GOES}; END`;
+  CREATE TRIGGER namesFollowChangedTrips AFTER UPDATE OF journeyId ON trips BEGIN ${NAME_GOES}; END;
+
+  -- What new trips are matched with. It is all erased with the routes. See journeys/signposts.js.
+  ALTER TABLE trips ADD COLUMN matchedHere INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE trips ADD COLUMN spot INTEGER;
+  ALTER TABLE trips ADD COLUMN cell INTEGER;
+  ALTER TABLE trips ADD COLUMN outline TEXT;
+  CREATE INDEX tripsBySpot ON trips (spot, startedAt) WHERE spot NOT NULL;
+  CREATE INDEX signposts ON trips (journeyId) WHERE cell NOT NULL;
+  CREATE TABLE cellBuckets (bucket INTEGER PRIMARY KEY, ${PAD}, pairs TEXT NOT NULL);
+  CREATE TABLE cellCount (pairs INTEGER NOT NULL)`;

@@ -1,4 +1,5 @@
 import { OWED, emptyLog, payOwed } from "../erasing.js";
+import { mendJourneys } from "../journeys/upkeep.js";
 import { migrate } from "../migrate.js";
 import { inTransaction } from "../sql.js";
 import { findLostRecordings } from "./hurtTrips.js";
@@ -9,8 +10,8 @@ import { salvageInto } from "./salvage.js";
 // spare file, with its marks and its notice, and then takes the place of the old one in a single transaction. Until
 // that commits the old file holds what it held, and the next job that meets the damage starts again.
 
-/** Sums over trips, which the spare starts without: triggers keep them right, and none fires for a lost row. */
-const TOTALS = ["lessonTotals", "drivingTotals", "carStamps"];
+/** Made of all the trips, so the spare starts without them: nothing would take a lost row out of them. */
+const TOTALS = ["lessonTotals", "drivingTotals", "carStamps", "cellBuckets", "cellCount"];
 const VERSION_4_RESULTS = ["series", "routes", "phaseTotals", "engineSignals", "steadySums"];
 /** Their rows are made again. The driver is told of a loss from any other table. */
 const CACHES = [...TOTALS, "reports", ...VERSION_4_RESULTS, "oldSeries", "oldReports", "oldRoutes"];
@@ -34,6 +35,7 @@ const withSpare = async (driver, work) => {
 
 const markLosses = async (spare, { hurtKeys, tablesWithLosses }) => {
   const isAnyMended = await mendReferences(spare);
+  await mendJourneys(spare);
   const keys = [...hurtKeys, ...(await findLostRecordings(spare))];
   await spare.runAsync("UPDATE trips SET damaged = 1 WHERE key IN (SELECT value FROM json_each(?))", [
     JSON.stringify(keys),
