@@ -11,6 +11,7 @@ afterAll(() => fs.rmSync(folder, { recursive: true }));
 
 const FILES = {
   "drive.csv": writeDriveCsv(simulateDrive({ seed: 4, durationS: 300 })),
+  "2021-05-04 07-30.csv": writeDriveCsv(simulateDrive({ seed: 4, durationS: 300 })),
   "two.csv": [4, 5].map((seed) => writeDriveCsv(simulateDrive({ seed, durationS: 200 }))).join(""),
   "torque.csv": LOOK_ALIKES.torque(simulateDrive({ seed: 4, durationS: 300 }), Date.UTC(2021, 4, 3, 8)).text,
   "fill-ups.csv": "after_drive,litres,odometer_km,full,cost\n0,40,100,yes,60\n1,40,700,yes,80\n",
@@ -34,6 +35,22 @@ test("--json gives each kept trip with its file, and the vehicle's curve", () =>
   expect(trips).toMatchObject([{ file: "drive.csv", mode: "adapter", endedBy: "stop", mixed: false }]);
   expect(trips[0].sentences.length).toBeGreaterThan(1);
   expect(Object.keys(vehicle)).toEqual(["bestSteadyKmh", "steadyBins"]);
+});
+
+test("a file is played at the time in its name, and its twin next day is held against its journey", () => {
+  const [first, second] = JSON.parse(replay("--json", "2021-05-04 07-30.csv", "drive.csv").stdout).trips;
+  const minutesAfter = (day, { startedAt }) => (new Date(startedAt) - new Date(2021, 4, day, 7, 30)) / 60_000;
+  expect([minutesAfter(4, first), minutesAfter(5, second)]).toEqual([
+    expect.closeTo(0, 0),
+    expect.closeTo(0, 0),
+  ]);
+  expect(first).toMatchObject({ journey: expect.any(String), way: expect.any(String), usual: null });
+  expect(second).toMatchObject({
+    journey: first.journey,
+    way: first.way,
+    usual: { by: "journey", tripIds: [first.id], differenceLPer100: expect.closeTo(0, 2) },
+  });
+  expect(second.usual.causes.map(({ kind }) => kind)).toContain("way");
 });
 
 test("the report for a person is in the units asked for", () => {

@@ -6,7 +6,7 @@ import { remarksOn } from "../../src/services/wording/imports.js";
 import { readCsvFile, readLogFile } from "./driveFile.js";
 import { readFillUps } from "./fillUpFile.js";
 
-/** The app's own files hold no dates, so each drive is played on the first morning after the one before has ended. */
+/** The app's own files hold no dates. Unless its name has one, a drive is played the day after the one before. */
 const FIRST_ORIGIN_MS = new Date(2024, 0, 1, 8).getTime();
 const DAY_S = 86_400;
 const HOUR_S = 3600;
@@ -14,8 +14,8 @@ const HOUR_S = 3600;
 // A plan is `{ startMs, nextMs, play(storage, vehicle) }`, and `play` gives the ids of its trips.
 
 /** The app's own CSV goes through the simulated adapter and the recorder. */
-const planPlaying = ({ drives }, firstMs, { file, phone }) => {
-  let nextMs = firstMs;
+const planPlaying = ({ drives, originMs: namedMs }, firstMs, { file, phone }) => {
+  let nextMs = namedMs ?? firstMs;
   const dated = drives.map((drive) => {
     const rows = [...drive];
     const originMs = nextMs;
@@ -31,7 +31,7 @@ const planPlaying = ({ drives }, firstMs, { file, phone }) => {
     }
     return tripIds;
   };
-  return { startMs: firstMs + Math.floor(dated[0].rows[0].tS) * 1000, nextMs, play };
+  return { startMs: dated[0].originMs + Math.floor(dated[0].rows[0].tS) * 1000, nextMs, play };
 };
 
 function* withoutEngine(rows) {
