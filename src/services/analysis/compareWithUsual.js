@@ -1,13 +1,10 @@
 import { mean, sum } from "d3-array";
 import { costOf, splitLitres } from "./accountFor.js";
+import { differenceIn } from "./differenceIn.js";
 import { COMPARED_TRIPS, HABIT_TRIPS, appraisalOf, findUsual } from "./findUsual.js";
-import { CAUSE_OWNERS } from "./measuring/causeRules.js";
-import { areFasterRoads, areOfLikePace } from "./roads.js";
-import { clamp } from "./series.js";
 
 /** These are levels. Every other measure is an amount, which grows with the distance. */
 const LEVELS = ["kmh", "startC"];
-const OWNERS = { ...CAUSE_OWNERS, pace: "road" };
 
 /**
  * The litres are scaled to the trip's consumption, which may be that of a little less than the whole way.
@@ -49,60 +46,10 @@ const usualMeasure = (kind, baseline, km) => {
   return measure;
 };
 
-const per100 = (trips, amountOf) => {
-  let [amount, km] = [0, 0];
-  for (const trip of trips) {
-    amount += amountOf(trip);
-    km += trip.countedKm;
-  }
-  return (100 * amount) / km;
-};
-
-const kmOf = ({ km }) => km;
-
-/**
- * How much more one cause added on a trip than on `others`, and whose doing that is. Driving as usual, it would have
- * changed by: expected = the others' litres × (own room / their room − 1), where room is distance, or chances.
- *
- * On a journey `wayLPer100` is set apart for the way: the steady litres of the extra distance; another way's hills and
- * pace, and the evenness that goes with another kind of road; and as much of any other change as was expected.
- *
- * High speed takes a fast road, and waiting a long halt, so a fall is the road's if most of it was expected from fewer
- * such chances. A faster kind of road makes anyone's pace more even.
- */
-export const differenceIn = (kind, own, others) => {
-  const litresOf = ({ litres }) => litres[kind];
-  const chancesOf = ({ chances }) => chances[kind];
-  const usualLPer100 = per100(others, litresOf);
-  const whole = per100([own], litresOf) - usualLPer100;
-  const expectedFrom = (roomOf) => {
-    const room = per100(others, roomOf);
-    return room ? usualLPer100 * (per100([own], roomOf) / room - 1) : 0;
-  };
-  const asExpectedFrom = (roomOf) => clamp(expectedFrom(roomOf), Math.min(0, whole), Math.max(0, whole));
-
-  const isOtherWay = others.every(({ wayId }) => wayId !== own.wayId);
-  const waysPart = () => {
-    if (kind === "pace") return isOtherWay ? whole : expectedFrom(kmOf);
-    if (kind === "hills") return isOtherWay ? whole : 0;
-    if (kind === "cold" || kind === "waiting") return 0;
-    if (kind === "uneven" && isOtherWay && !areOfLikePace([own], others)) return whole;
-    return asExpectedFrom(kind === "speed" && isOtherWay ? chancesOf : kmOf);
-  };
-  const wayLPer100 = waysPart();
-  const lPer100 = whole - wayLPer100;
-
-  const isRoadsFall = () =>
-    kind in own.chances
-      ? expectedFrom(chancesOf) - wayLPer100 < lPer100 / 2
-      : kind === "uneven" && areFasterRoads([own], others);
-  return { lPer100, wayLPer100, owner: lPer100 < 0 && isRoadsFall() ? "road" : OWNERS[kind] };
-};
-
 const causesOf = ({ way, km }, own, baseline) => {
   const causes = [];
   let waysLPer100 = 0;
-  for (const kind in OWNERS) {
+  for (const kind in own.litres) {
     const { lPer100, wayLPer100, owner } = differenceIn(kind, own, baseline);
     waysLPer100 += wayLPer100;
     causes.push({

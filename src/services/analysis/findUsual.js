@@ -13,6 +13,10 @@ export const HABIT_TRIPS = 10;
 export const DEAD_BAND = { trip: 0.025, part: 0.015 };
 /** How far the consumption strays on real journeys. */
 const COMMON_SCATTER_SHARE = 0.05;
+/** About two ordinary days in three lie within so many times the scatter. */
+const ORDINARY_TIMES = 1.5;
+/** A trip's ends hold its pulling away and its coldest minute, so they can take this many times the fuel of the rest. */
+const ENDS_TIMES = 2;
 
 export const trendOf = (difference, band) =>
   Math.abs(difference) <= band ? "same" : difference < 0 ? "better" : "worse";
@@ -71,11 +75,12 @@ export const findUsual = (trip, peers, car) => {
   const differenceLPer100 = consumptionOf(trip) * (trip.sums.km / km) - usualLPer100;
   const scatterLPer100 = Math.max(
     DEAD_BAND.trip * usualLPer100,
-    scatterOf(trips.map(consumptionOf), COMMON_SCATTER_SHARE * usualLPer100),
+    ORDINARY_TIMES * scatterOf(trips.map(consumptionOf), COMMON_SCATTER_SHARE * usualLPer100),
   );
   const trend = trendOf(differenceLPer100, scatterLPer100);
-  // Where a recording of the usual way began and ended earns no verdict, so its consumption must bear the litres out.
-  const isEarned = way?.isOther || trend === trendOf(consumptionOf(trip) - usualLPer100, scatterLPer100);
+  // Where a recording of the usual way began and ended is no choice, so the verdict must hold without that.
+  const endsLPer100 = way && !way.isOther ? (ENDS_TIMES * usualLPer100 * way.extraKm) / km : 0;
+  const isEarned = trend === trendOf(differenceLPer100 - endsLPer100, scatterLPer100);
   return {
     by: peers.by,
     tripIds: trips.map(({ id }) => id),

@@ -131,7 +131,7 @@
 /**
  * @typedef {object} Difference
  * @property {Cause["kind"] | "pace" | "way"} kind "way" is what the extra distance took, and what goes with another way's
- * roads. Its measure is `{ km }`.
+ * roads, or with the ends of the usual one. Its measure is `{ km }`.
  * @property {"driver" | "road"} owner A fall in one of the driver's causes is the road's if less was at stake.
  * @property {number} lPer100
  * @property {import("./analysis.js").Measure} measure This trip's.
