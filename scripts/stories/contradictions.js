@@ -6,7 +6,8 @@ import { fuelInBrief } from "../../src/services/wording/figures.js";
 import { storyOf } from "../../src/services/wording/storyOf.js";
 import { FORMATS } from "../../src/utils/format.js";
 import { AI_RULES, readAiReport } from "./aiContradictions.js";
-import { allOf, numberIn, rowsOf, said } from "./reading.js";
+import { allOf, amountIn, numberIn, rowsOf, said } from "./reading.js";
+import { USUAL_RULES } from "./usualContradictions.js";
 import { VERDICT_RULES } from "./verdictContradictions.js";
 
 const FIGURE =
@@ -14,8 +15,8 @@ const FIGURE =
 const DRIVER_TOPICS = ["cause", "owner", "change", "stretch", "nextStep"];
 const LONG_DESCENT_M = 200;
 
-/** The first amount of fuel in a sentence, as its litres, gallons or percent. */
-const amountIn = (text) => Number(text.match(/(?:added|save) (?:about|an estimated) ([\d.]+)/)?.[1]);
+/** The way is held against its own bar, in `usualContradictions.js`. */
+const isOfDriving = ({ change }) => change !== "usualWay";
 
 /** Each rule gives the texts that break it. */
 const RULES = {
@@ -36,7 +37,7 @@ const RULES = {
     ),
 
   "a saving or a stretch exceeds its cause, or has none": ({ story }) =>
-    [...story.change, ...story.stretch]
+    [...story.change.filter(isOfDriving), ...story.stretch]
       .filter(({ cause, text }) => {
         const whole = story.cause.find((each) => each.cause === cause);
         return !whole || !(amountIn(text) <= amountIn(whole.text));
@@ -44,7 +45,7 @@ const RULES = {
       .map(said),
 
   "advice follows word that the driving added nothing": ({ story }) =>
-    story.change.length && story.owner[0].causes.length === 0 ? story.change.map(said) : [],
+    story.owner[0]?.causes.length === 0 ? story.change.filter(isOfDriving).map(said) : [],
 
   "the next step is not the first of the ranked changes": ({ story }) =>
     story.nextStep
@@ -163,8 +164,8 @@ export const contradictionsIn = (stored, tell = storyOf) => {
   return Object.values(FORMATS).flatMap((format) => {
     const story = tell(stored, format);
     const ai = readAiReport(stored, format);
-    const broken = Object.entries({ ...RULES, ...VERDICT_RULES, ...AI_RULES }).flatMap(([rule, find]) =>
-      find({ story, ai, stored, format }).map((text) => `${rule}: ${text}`),
+    const broken = Object.entries({ ...RULES, ...VERDICT_RULES, ...USUAL_RULES, ...AI_RULES }).flatMap(
+      ([rule, find]) => find({ story, ai, stored, format }).map((text) => `${rule}: ${text}`),
     );
     const changed = claimsOf(story)
       .filter((claim, index) => claim !== metricClaims[index])

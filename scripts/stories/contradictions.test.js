@@ -137,6 +137,24 @@ describe("the search finds a contradiction that is put in", () => {
     ],
     ["opens another stretch", (story) => (story.nextStep[0].stretch = { number: 3 })],
     ["the list and the report", (story) => (story.answer[0].title = "The battery did most of the work.")],
+    ["are too long", reword("answer", /$/, " And so on.".repeat(20))],
+    ["which usual it used", (story) => (story.answer[0].title = "5% more fuel than usual.")],
+    ["not said to be of fuel", reword("answer", /.*/, "Your own driving added 5%.")],
+    [
+      "not the trip's less the usual",
+      (story) => (story.answer[0].title = "9 L more than usual on this journey."),
+    ],
+    ["is called another", reword("answer", /.*/, "This way is 1 km shorter.")],
+    [
+      "the next step is another change",
+      (story) => (story.answer[0].title = "5% more fuel, mostly from a way that is 2 km longer."),
+    ],
+    [
+      "saves more than the other added",
+      (story) =>
+        story.change.push({ ...story.change[0], change: "usualWay", text: "It would save about 9 L." }),
+    ],
+    ["praise has no bar", (story) => (story.nextStep[0].title = "Keep it up")],
     ["beside other litres", (story) => (story.total[0].cost *= 2)],
     ["the name of a phase", (story) => (story.cause[0].title = "Climbing")],
   ])("%s", (rule, spoil) => {

@@ -1,31 +1,33 @@
 // Where a report's answer disagrees with its chart, its next step or the list.
-import { max } from "d3-array";
-import { numberIn, rowsOf, said } from "./reading.js";
+import { max, sum } from "d3-array";
+import { numberIn, rowsOf, said, shown } from "./reading.js";
 
 /** How an answer may speak of each bar. */
 const MENTIONS = {
-  uneven: /even pace|smoother|pace was|sped up|Surging|Speeding up only/,
+  uneven: /even pace|smoother|Surging|Speeding up only/,
   speed: /high speed|above \d|fast stretches/i,
   waiting: /wait/i,
-  stops: /stop-and-go|clearer run|You had \w+ stop|Your stops|Slowing/,
+  stops: /stop-and-go|clearer run|Slowing/i,
   crawling: /crawl|traffic/i,
   hills: /hill|climbed|slopes/i,
-  cold: /(cold|warmer) engine|engine (started|ran cold)|Warming up/,
-  pace: /kind of road|These roads/,
-  rest: /does not show|than the driving explains/,
+  cold: /(cold|warmer) engine|Warming up/i,
+  pace: /(faster|slower) roads|road speed/i,
+  way: /a way that is|another way/i,
+  ends: /recording/,
+  rest: /cannot see|than the driving explains/,
 };
 /** An answer may pass over a chart whose bars are all under this share of the fuel. */
 const SMALL_BAR_SHARE = 0.055;
 const BLAME =
-  /own driving added (?!next to)|^(Surging and braking|High speed|Long waits) added|from (.* and )?(a less even pace|high speed|long waits)/;
-const PRAISE = /own driving saved|Keep it up|(did|got) better at this|You have improved/;
+  /own driving (added (?!next to)|took [^.]* more)|^(Surging and braking|High speed|Long waits) added|from (.* and )?(a less even pace|high speed|long waits)/;
+const PRAISE = /own driving (saved|took [^.]* less)|Keep it up/;
 /** Below this no road was a fast one. */
 const TOWN_TOP_KMH = 80;
 
 const verdictIn = ({ title }) => {
-  if (/more fuel than usual|times your usual/.test(title)) return "worse";
-  if (/less fuel than usual/.test(title)) return "better";
-  return /your usual fuel/.test(title) ? "same" : null;
+  if (/ more (fuel )?(for the distance )?than|^Several times/.test(title)) return "worse";
+  if (/ less (fuel )?(for the distance )?than/.test(title)) return "better";
+  return /^About (your usual|as much) fuel/.test(title) ? "same" : null;
 };
 
 const listedOf = ({ rows }, tripId) => rows.find(({ id }) => id === tripId).explanation;
@@ -37,7 +39,7 @@ export const VERDICT_RULES = {
     if (max(steps.steps, ({ share }) => Math.abs(share)) < SMALL_BAR_SHARE) return [];
     const sizeOf = ({ figure }) => Math.abs(numberIn(figure));
     const largest = rowsOf(story).filter((row, _, all) => sizeOf(row) === max(all, sizeOf));
-    return largest.length && !largest.some(({ cause }) => MENTIONS[cause].test(said(answer)))
+    return largest.length && !largest.some(({ cause }) => MENTIONS[cause].test(shown(answer)))
       ? [`${largest[0].label} against "${said(answer)}"`]
       : [];
   },
@@ -63,6 +65,12 @@ export const VERDICT_RULES = {
     const own = story.steps[0]?.chart.groups.find(({ owner }) => owner === "driver").rows ?? [];
     const words = [...story.answer, ...story.nextStep].map(said).join(" ");
     return PRAISE.test(words) && own.some(({ cause, size }) => size < 0 && !wasAtStake[cause]) ? [words] : [];
+  },
+
+  "praise has no bar of the driver's under it": ({ story }) => {
+    const words = [...story.answer, ...story.nextStep].map(said).join(" ");
+    const own = story.steps[0]?.chart.groups.find(({ owner }) => owner === "driver").rows ?? [];
+    return PRAISE.test(words) && !(sum(own, ({ size }) => size) < 0) ? [words] : [];
   },
 
   "the next step's link opens another stretch than the first, or than its own": ({ story }) =>

@@ -36,6 +36,7 @@ export const draftOf = (finding) => {
     amounts[name] = amount;
     return `{${name}}`;
   });
-  const item = { ...wordFinding(finding, FORMATS.metric), text, amounts };
+  const { title, caveat } = wordFinding(finding, FORMATS.metric);
+  const item = { title, text, amounts, ...(caveat && { caveat }) };
   return PLAIN_KINDS.includes(finding.kind) ? item : { ...item, draft: text };
 };

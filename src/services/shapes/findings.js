@@ -6,25 +6,28 @@
  * | Topic      | Kind            | Fields                                                                             |
  * | ---------- | --------------- | ---------------------------------------------------------------------------------- |
  * | answer     | all             | hasAdvice: a change is advised                                                     |
- * |            | againstUsual    | Verdict; main: causes for the headline; reasons, offset: Step; driver; isHybrid    |
- * |            | farMore         | leading: Bar                                                                       |
- * |            | leadingCause    | leading: Bar; larger: a Bar that outweighs it; driver: the "owner"; isHybrid       |
+ * |            | againstUsual    | Verdict; main, reasons: Step[]; offset: Step; driver: OwnDriving; isHybrid         |
+ * |            | farMore         | by; leading: Bar                                                                   |
+ * |            | leadingCause    | leading: Bar; larger: a Bar that outweighs it; driver: the "owner"; isHybrid;      |
+ * |            |                 | isComparable: it is long enough to have a usual one day                            |
  * |            | descent         | The same, and dropM                                                                |
+ * |            | spentDescent    | The same, where the hills saved nothing in all. It may have no leading Bar         |
  * |            | littleAdded     | The same, with no leading Bar                                                      |
  * |            | partlyMeasured  | knownShare, hasReadings, wholeTripL                                                |
  * |            | mostlyMissing   | recordedS, durationS, recordedWay                                                  |
  * |            | hardlyAnyFuel   | electricShare                                                                      |
- * | steps      | stepsFromUsual  | Verdict; source; tripCount; consumption: { usualLPer100, lPer100 }; steps: Step[]  |
+ * | steps      | stepsFromUsual  | Verdict; source; ends: { quantity: "fuel" or "consumption", usual, own }; steps    |
  * |            | stepsFromSteady | source; to: Amount; steps: Bar[]                                                   |
  * | nextStep   | nextStep        | Those of the first "change", and its "stretch" if it has one                       |
- * |            | nothingToChange | driver: the "owner"; progress: Knack; isBlamed: the answer blames the driver       |
+ * |            | nothingToChange | driver: the "owner"; isBlamed, isPraised and metTraffic, by the answer             |
  * | hint       | lastingRest     | tripCount, share                                                                   |
  * | stretch    | stretch         | Amount; those of a `CandidateStretch`; cause; number, from 1; tripS; knowsEngine   |
  * | total      | fuelTotal       | fuelL and lPer100, of the measuredShare if that is not null; estimated;            |
  * |            |                 | wholeTripL, where it differs; cost, of the whole trip; isCostEstimated             |
  * | cause      | cause           | Amount; cause; owner; measure; knowsEngine                                         |
  * | owner      | owner           | Amount; owner; causes: their kinds                                                 |
- * | change     | change          | Amount; those of a `Change`, with its kind as change; progress; knowsEngine        |
+ * | change     | change          | Amount; those of a `Change`, with its kind as change; knowsEngine. The change      |
+ * |            |                 | "usualWay", of the cause "way", has usualDurationS.                                |
  * | aside      | battery         | share, of the distance                                                             |
  * |            | ceiling         | fuelL                                                                              |
  * | score      | score           | score, deductions, harshCount, idleS, knowsEngine, styleCostL                      |
@@ -58,9 +61,19 @@
  * Every report has one "answer", one "total", a "score" and one finding for each chart.
  */
 
-/** @typedef {{ trend: "better" | "same" | "worse", share: number | null, estimated: boolean }} Verdict */
+/**
+ * @typedef {Amount & Pick<import("./explanation.js").UsualInBrief, "by" | "trend"> & { tripCount: number }} Verdict
+ * The amount is the difference, with litres only on a journey. Its `share` is of the usual fuel, and null where the
+ * trip took several times that.
+ */
 
-/** @typedef {{ today: Verdict["trend"], course: Verdict["trend"] } | null} Knack How the driver did at some causes. */
+/**
+ * @typedef {object} OwnDriving The driver's steps together, with the `Amount` that they come to, as in a `Verdict`.
+ * @property {"better" | "worse" | "ordinary" | "same" | null} verdict "ordinary": they moved a little, within the
+ * driver's scatter. Null: they moved much, but the driver's trips are too few or too unlike to judge by.
+ * @property {number} share
+ * @property {string[]} causes Those that went beyond it.
+ */
 
 /**
  * @typedef {object} Amount Some fuel, as a finding may quote it.
@@ -72,7 +85,8 @@
 
 /**
  * @typedef {object} Step One bar on the way from the usual fuel to this trip's.
- * @property {string} cause A cause's kind, "pace", or "rest" for what the driving does not explain.
+ * @property {string} cause A cause's kind, "pace", or "rest" for what the driving does not explain. On a journey also
+ * "way" for another one, or "ends" for where a recording of the usual one began and ended.
  * @property {"driver" | "road" | null} owner
  * @property {number} share Of the usual fuel, in whole percents that add up. More is positive.
  * @property {{ name: string, value: number, usual: number } | null} evidence The measure that shows the difference.

@@ -6,10 +6,8 @@ import { CAUSE_LABELS } from "./causes.js";
 const CHANGES = {
   usualWay: {
     title: "Take your usual way",
-    text: ({ amount, shorterKm, usualDurationS }, { distance, duration }) =>
-      shorterKm
-        ? `It is ${distance(shorterKm)} shorter, would save ${amount}, and usually takes ${duration(usualDurationS)}.`
-        : `It would save ${amount}, and usually takes ${duration(usualDurationS)}.`,
+    text: ({ amount, usualDurationS }, { duration }) =>
+      `That way would save ${amount}, and usually takes ${duration(usualDurationS)}.`,
   },
   smooth: {
     title: "Lift off earlier",
@@ -77,7 +75,7 @@ export const wordNextStep = (finding, format) => {
   };
 };
 
-export const wordNothingToChange = ({ driver, isBlamed, isPraised }, format) => {
+export const wordNothingToChange = ({ driver, isBlamed, isPraised, metTraffic }, format) => {
   if (isBlamed)
     return {
       title: "Little to gain",
@@ -88,6 +86,7 @@ export const wordNothingToChange = ({ driver, isBlamed, isPraised }, format) => 
     text: driver.causes.length
       ? `Your own part was ${amountInWords(driver, format)}, and no one change would save much.`
       : "Your own driving added next to nothing on this trip.",
+    detail: metTraffic ? "The journey's page shows whether another hour or way takes less fuel." : "",
   };
 };
 

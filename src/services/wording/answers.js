@@ -62,6 +62,10 @@ export const ANSWERS = {
     text: overSteady(finding, causeInWords(finding.leading, format), format),
     detail: finding.larger ? causeInWords(finding.leading, format) : "",
   }),
+  spentDescent: (finding, format) => ({
+    title: `The road fell ${format.height(finding.dropM)}, but that saved no fuel.`,
+    text: overSteady(finding, causeInWords(finding.leading, format) ?? "Nothing added much, either.", format),
+  }),
   littleAdded: (finding, format) => ({
     title: "Nothing added much fuel.",
     text: overSteady(finding, "This was close to steady driving.", format),

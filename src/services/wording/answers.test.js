@@ -3,6 +3,7 @@ import { dips, fastRoad, withFuel } from "../../../test/fuelledDrives.js";
 import { SURGING, repeat } from "../../../test/series.js";
 import { storyOfLast } from "../../../test/stories.js";
 import { FORMATS } from "../../utils/format.js";
+import { trendOf } from "../analysis/findUsual.js";
 import { againstUsual } from "../analysis/findings/usualFindings.js";
 import { wordFinding } from "./wordFinding.js";
 
@@ -19,25 +20,46 @@ describe("the answer names its chart's largest bar", () => {
       share,
     }));
     const share = steps.reduce((total, step) => total + step.share, 0);
-    const answer = againstUsual({ trend: share > 0 ? "worse" : "better", share }, steps);
-    return said(wordFinding({ ...answer, ...others }, FORMATS.metric));
+    const verdict = { by: "journey", trend: trendOf(share, 0.025), share, fuelL: null };
+    const answer = againstUsual(verdict, steps, { explanation: { fuel: {}, usual: {} } });
+    return wordFinding({ ...answer, ...others }, FORMATS.metric);
   };
 
   test("when that is what the driving does not explain", () => {
-    expect(answerFor({ rest: 0.27, stops: 0.25, hills: 0.08 })).toMatch(
-      /^60% more fuel than usual, mostly from more stop-and-go and something .* burnt 27% more than the driving/,
-    );
+    expect(answerFor({ rest: 0.27, stops: 0.25, hills: 0.08 })).toMatchObject({
+      title:
+        "60% more fuel than usual on this journey, mostly from more stop-and-go and something the app cannot see.",
+      detail: expect.stringMatching(/^The car burnt 27% more fuel than the driving explains/),
+    });
   });
 
   test("when it pushed the other way", () => {
-    expect(answerFor({ pace: -0.18, stops: 0.15, cold: 0.12 })).toMatch(
-      /^9% more .* These roads take less fuel than your usual ones\. That made up for some of it\./,
+    expect(answerFor({ crawling: -0.18, stops: 0.15, cold: 0.12 }).text).toBe(
+      "Lighter traffic made up for some of it.",
+    );
+  });
+
+  test("when it is only a small part of the difference", () => {
+    expect(answerFor({ stops: 0.06, hills: 0.05, cold: 0.05, crawling: 0.05, rest: 0.04 }).title).toMatch(
+      /^25% more .*, partly from more stop-and-go\.$/,
+    );
+  });
+
+  test("and the next, when the two make up most of it together", () => {
+    expect(answerFor({ stops: 0.05, hills: 0.04, cold: 0.03 }).title).toMatch(
+      /, mostly from more stop-and-go and the hills\.$/,
+    );
+  });
+
+  test("when the trip came out as usual", () => {
+    expect(answerFor({ stops: 0.08, crawling: -0.07 }).text).toMatch(
+      /^Lighter traffic made up for more stop-and-go\./,
     );
   });
 
   test("and on a hybrid names the battery first", () => {
-    expect(answerFor({ rest: 0.4 }, { isHybrid: true })).toMatch(
-      /not show\. Charging the battery can do that/,
+    expect(answerFor({ rest: 0.4 }, { isHybrid: true }).detail).toMatch(
+      /explains\. Charging the battery can do that/,
     );
   });
 
@@ -46,14 +68,14 @@ describe("the answer names its chart's largest bar", () => {
     const charging = withFuel(speeds, ({ fuelRateLh }) => ({ fuelRateLh: 2 * fuelRateLh }));
     const story = await storyOfLast([charging], { vehicle: { fuelType: "hybrid" } });
     expect(groupOf(story, null)[0].size).toBeGreaterThan(groupOf(story, "road")[0].size);
-    expect(story.answer[0].title).toBe("Something that the driving does not show added the most fuel.");
+    expect(story.answer[0].title).toBe("Something the app cannot see added the most fuel.");
   });
 });
 
 describe("blame", () => {
   test("comes with advice, also where the saving is a small share of the trip", async () => {
     const story = await afterThree(dips(0, 1800), dips(4, 1800));
-    expect(story.answer[0].text).toMatch(/Your own driving added [23]%\./);
+    expect(story.answer[0].title).toMatch(/^[23]% more fuel .* mostly from a less even pace\.$/);
     expect(story.nextStep[0]).toMatchObject({ title: "Lift off earlier" });
     expect(story.nextStep[0].share).toBeLessThan(0.02);
   });
@@ -110,14 +132,16 @@ describe("praise is only for what was at stake", () => {
   ])("%s is the %s's doing", async (_, owner, cause, usual, last) => {
     const story = await afterThree(usual, last);
     expect(groupOf(story, owner).find((row) => row.cause === cause).size).toBeLessThan(-5);
-    expect(/own driving saved/.test(story.answer[0].text)).toBe(owner === "driver");
+    expect(/own driving took about \d+% less/.test(story.answer[0].text)).toBe(owner === "driver");
     expect(story.nextStep[0].title === "Keep it up").toBe(owner === "driver");
   });
 
-  test("three town trips after three on the motorway are no improvement", async () => {
-    const [fast, town] = [withFuel(fastRoad(130, 400)), withFuel(hop(50, 900))];
-    const { nextStep } = await storyOfLast([fast, fast, fast, town, town, town]);
-    expect(said(nextStep[0])).toMatch(/^Nothing to change [^.]+\.$/);
+  test("less surging in a queue is the traffic's doing", async () => {
+    const queued = [...hop(40, 250), ...change(0, 10, 5), ...steady(10, 1200), ...change(10, 0, 5)];
+    const story = await afterThree(withFuel(swinging(30, 50)), withFuel(queued));
+    expect(groupOf(story, "road").find((row) => row.cause === "uneven").size).toBeLessThan(-15);
+    expect(said(story.answer[0])).toMatch(/Your own driving was as usual\./);
+    expect(story.nextStep[0].title).toBe("Nothing to change at the wheel");
   });
 });
 

@@ -10,10 +10,16 @@ export const CAUSE_LABELS = {
   crawling: "Crawling traffic",
   hills: "Hills",
   cold: "Cold engine",
-  pace: "Cruising speed",
+  pace: "Road speed",
   way: "Another way",
   ends: "Distance recorded",
   rest: "Not explained",
+};
+
+/** A step from the usual says which way the roads' speed went, where that is known. */
+export const labelOf = ({ cause, evidence }) => {
+  if (cause !== "pace" || !evidence) return CAUSE_LABELS[cause];
+  return evidence.value > evidence.usual ? "Faster roads" : "Slower roads";
 };
 
 export const OWNER_LABELS = { driver: "Your driving", road: "Road and conditions" };

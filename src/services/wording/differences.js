@@ -107,8 +107,8 @@ const PLAIN = {
 };
 
 const unexplained = (size) => [
-  `The car burnt ${size} more than the driving explains.`,
-  `The car burnt ${size} less than the driving explains.`,
+  `The car burnt ${size} more fuel than the driving explains.`,
+  `The car burnt ${size} less fuel than the driving explains.`,
 ];
 
 /** One step of the difference from the usual trip, as a sentence. */

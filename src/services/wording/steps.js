@@ -1,6 +1,7 @@
 import { sum } from "d3-array";
+import { CAUSE_OWNERS } from "../analysis/measuring/causeRules.js";
 import { paragraph } from "./amounts.js";
-import { CAUSE_LABELS, LESSONS, OWNER_LABELS, wordCause } from "./causes.js";
+import { LESSONS, OWNER_LABELS, labelOf, wordCause } from "./causes.js";
 import { differenceInWords } from "./differences.js";
 
 const signed = (value, write) =>
@@ -20,7 +21,7 @@ const groupsOf = (steps, { sizeOf, write, sentenceOf }) =>
         figure: owned.length === 1 ? "" : signed(sum(owned, sizeOf), write),
         rows: owned.map((step) => ({
           cause: step.cause,
-          label: CAUSE_LABELS[step.cause],
+          label: labelOf(step),
           size: sizeOf(step),
           figure: signed(sizeOf(step), write),
           text: sentenceOf(step),
@@ -33,6 +34,8 @@ const groupsOf = (steps, { sizeOf, write, sentenceOf }) =>
 /** A chart spans at least this share of the fuel, so that a small step looks small. */
 const LEAST_SPAN_SHARE = 0.1;
 const captionFor = (source) => (source === null ? "Estimated from your speed and the hills." : "");
+
+const isRoadsDoing = ({ cause, owner }) => CAUSE_OWNERS[cause] === "driver" && owner === "road";
 
 const USUALS = {
   journey: {
@@ -71,7 +74,11 @@ export const wordStepsFromUsual = (
       groups: groupsOf(steps, {
         sizeOf: percentsOf,
         write,
-        sentenceOf: (step) => differenceInWords(step, format),
+        sentenceOf: (step) =>
+          paragraph(
+            differenceInWords(step, format),
+            isRoadsDoing(step) && "The road and its traffic did that, and not you.",
+          ),
       }),
     },
   };
@@ -93,7 +100,7 @@ export const wordStepsFromSteady = ({ source, to, steps }, format) => {
   const steady = rounded(sizeOf(to)) - sum(groups, ({ rows }) => rounded(sum(rows, ({ size }) => size)));
   return {
     title: "What added fuel",
-    text: captionFor(source),
+    text: paragraph(to.fuelL === null && "The percentages are of the trip's fuel.", captionFor(source)),
     chart: {
       from: { label: "Steady driving", figure: write(Math.max(0, steady)) },
       to: {

@@ -1,6 +1,7 @@
 // The answer for a trip that has a usual.
 import { sort } from "d3-array";
 import { amountInWords, fuelAndCost, paragraph } from "./amounts.js";
+import { labelOf } from "./causes.js";
 import { differenceInWords, gap, restInWords } from "./differences.js";
 
 // Each pair is for more fuel than usual, then for less.
@@ -8,22 +9,23 @@ const sideOf = ({ share }) => (share > 0 ? 0 : 1);
 
 /** What a sentence calls each cause. */
 const NAMES = {
-  uneven: ["more surging and braking", "less surging and braking"],
+  uneven: ["a less even pace", "a smoother pace"],
   speed: ["high speed", "less high speed"],
   waiting: ["long waits", "less waiting"],
   stops: ["more stop-and-go", "a clearer run"],
   crawling: ["crawling traffic", "lighter traffic"],
   hills: ["the hills", "kinder hills"],
   cold: ["a cold engine", "a warmer engine"],
-  pace: ["the roads' speed", "the roads' speed"],
   way: ["another way", "another way"],
   ends: ["a longer recording", "a shorter recording"],
   rest: ["something the app cannot see", "something the app cannot see"],
 };
 
 const nameOf = (step, { distance }) => {
-  if (step.cause !== "way" || !step.evidence) return NAMES[step.cause][sideOf(step)];
-  const km = distance(gap(step.evidence));
+  const { cause, evidence } = step;
+  if (cause === "pace") return labelOf(step).toLowerCase();
+  if (cause !== "way" || !evidence) return NAMES[cause][sideOf(step)];
+  const km = distance(gap(evidence));
   return [`a way that is ${km} longer`, `a way that is ${km} shorter`][sideOf(step)];
 };
 
@@ -80,6 +82,7 @@ const earnedInWords = (driver, format) => {
 
 /** Blame is given only together with something to do about it. */
 const ownDrivingInWords = ({ driver, hasAdvice }, format) => {
+  if (!driver.verdict) return null;
   if (driver.verdict === "same") return "Your own driving was as usual.";
   if (driver.verdict === "ordinary") return "Your own driving was within ordinary ups and downs.";
   return driver.verdict === "worse" && !hasAdvice
@@ -87,20 +90,22 @@ const ownDrivingInWords = ({ driver, hasAdvice }, format) => {
     : earnedInWords(driver, format);
 };
 
+const subjectOf = (step, format) => nameOf(step, format).replace(/^./, (first) => first.toUpperCase());
+
 const offsetInWords = (offset, format) => {
-  const name = nameOf(offset, format);
-  return [`Some of the saving went to ${name}.`, `Some was won back by ${name}.`][sideOf(offset)];
+  const subject = subjectOf(offset, format);
+  return [`${subject} took back some of it.`, `${subject} made up for some of it.`][sideOf(offset)];
 };
 
 /** What stood out on a trip that came out as usual. */
 const evenedOutInWords = ({ main: [largest], offset }, format) => {
   if (largest.cause === "ends") return differenceInWords(largest, format);
-  const [name, other] = [largest, offset].map((step) => step && nameOf(step, format));
-  if (other)
-    return [`What ${name} took, ${other} gave back.`, `What ${other} took, ${name} gave back.`][
-      sideOf(largest)
-    ];
-  return [`A little went to ${name}.`, `A little was saved by ${name}.`][sideOf(largest)];
+  if (offset) {
+    const [less, more] = sort([largest, offset], ({ share }) => share);
+    return `${subjectOf(less, format)} made up for ${nameOf(more, format)}.`;
+  }
+  const subject = subjectOf(largest, format);
+  return [`${subject} added a little.`, `${subject} saved a little.`][sideOf(largest)];
 };
 
 const asUsual = (finding, format) => {
@@ -118,16 +123,17 @@ const differed = (finding, format) => ({
   shown: 1,
 });
 
-const reasonInWords = (step, finding, format) =>
-  paragraph(differenceInWords(step, format), step.cause === "rest" && restInWords(step, finding));
-
 /** The headline, and the sentences that fit under it. The others, and the measures behind them, are its `detail`. */
 export const wordAgainstUsual = (finding, format) => {
-  const { title, sentences, shown } = (finding.trend === "same" ? asUsual : differed)(finding, format);
+  const { trend, main, reasons, offset } = finding;
+  const { title, sentences, shown } = (trend === "same" ? asUsual : differed)(finding, format);
   const told = sentences.filter(Boolean);
-  const measures = [...new Set([...finding.reasons, finding.offset])]
+  const measures = [...new Set([...reasons, offset])]
     .filter(Boolean)
-    .map((step) => reasonInWords(step, finding, format));
+    .flatMap((step) => [
+      differenceInWords(step, format),
+      step.cause === "rest" && main.includes(step) && restInWords(step, finding),
+    ]);
   return {
     title,
     text: paragraph(...told.slice(0, shown)),

@@ -96,5 +96,7 @@ export const overSteady = (bars, [driver], { report, explanation }) => {
   const dropM = -endHeightM(report);
   if (dropM >= DESCENT_M && downhill) return answer("descent", downhill, { dropM });
   const leading = largestOf(bars.filter(({ share }) => share > 0));
+  if (dropM >= DESCENT_M && (!leading || leading.cause === "hills"))
+    return answer("spentDescent", leading, { dropM });
   return answer(leading ? "leadingCause" : "littleAdded", leading);
 };

@@ -1,7 +1,7 @@
 import { sort } from "d3-array";
 import { amountOf } from "./amounts.js";
 import { knowsEngine } from "./tripFacts.js";
-import { isDrivers, isTelling } from "./usualSteps.js";
+import { isDrivers, isTelling, isTraffic } from "./usualSteps.js";
 
 /**
  * The least share of the trip's fuel that a change must save: when it is `news`, with no usual or on a day when its
@@ -35,13 +35,11 @@ const yearlyOf = ({ kind, yearly }, { fuel, usual }) =>
 const backToUsualWay = ({ trend, reasons = [] }, { usual }) => {
   if (trend !== "worse" || !isNamed(reasons, "way")) return [];
   const { lPer100 } = usual.causes.find(({ kind }) => kind === "way");
-  const { evidence } = reasons.find(({ cause }) => cause === "way");
   return [
     {
       kind: "usualWay",
       cause: "way",
       savedL: (Math.min(lPer100, usual.differenceLPer100) * usual.km) / 100,
-      shorterKm: evidence && usual.way.extraKm,
       usualDurationS: usual.usualDurationS,
       yearly: null,
     },
@@ -98,6 +96,7 @@ export const nextStepOf = ({ changes: [change], stretches, owners: [driver], tol
         driver,
         isBlamed: blamedBy(told).length > 0,
         isPraised: told.driver?.verdict === "better",
+        metTraffic: told.by === "journey" && told.trend === "worse" && told.main?.some(isTraffic),
       };
   return [{ ...step, topic: "nextStep" }];
 };

@@ -71,4 +71,6 @@ export const stepsFromUsual = ({ causes, restLPer100, usualLPer100, way }) => {
 
 export const isDrivers = ({ owner }) => owner === "driver";
 
+export const isTraffic = ({ cause }) => TRAFFIC.includes(cause);
+
 export const isTelling = ({ share }) => Math.abs(share) >= TELLING_SHARE;
