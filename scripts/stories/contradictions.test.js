@@ -5,6 +5,7 @@ import { randomFrom, simulateDrive } from "../../src/services/simulation/simulat
 import { takeIn } from "../../src/services/trips/takeIn.js";
 import { storyOf } from "../../src/services/wording/storyOf.js";
 import { FORMATS } from "../../src/utils/format.js";
+import { ROADS, addDrive } from "../../test/diaries.js";
 import { openScratchStorage } from "../lib/nodeStorage.js";
 import { readAiReport } from "./aiContradictions.js";
 import { contradictionsIn } from "./contradictions.js";
@@ -93,21 +94,35 @@ test.each([
   expect(causes.filter(({ isReworded }) => isReworded).length).toBeGreaterThan(0.8 * causes.length);
 });
 
+const journeyReportsOf = (drives) =>
+  loadReportsOf(
+    scratch.storage,
+    { fuelType: "petrol", massClass: "medium", pricePerL: 1.8 },
+    drives.map((drive, day) => ({ day, ...drive })),
+    async ({ road = ROADS.toWork, ...drive }, { vehicle }) => [
+      await addDrive(scratch.storage, vehicle, road, drive),
+    ],
+  );
+
+test.each([false, true])("nor does one on a journey with two ways, with phone alone %s", async (phone) => {
+  const late = (rows) => rows.slice(25);
+  const drives = [
+    ...[{}, {}, {}, { isHurried: true }, { alter: late }, { road: ROADS.errand }],
+    ...[{ road: ROADS.toWorkByNorth }, { road: ROADS.toWorkByNorth, isHurried: true }, { road: ROADS.home }],
+  ];
+  const reports = await journeyReportsOf(drives.map((drive) => ({ phone, ...drive })));
+  expect(reports.flatMap((stored) => contradictionsIn(stored))).toEqual([]);
+
+  // The server knows of no way, so the device puts it into the AI Report.
+  const [change] = readAiReport(reports[6], FORMATS.metric).sections.changes;
+  expect(change).toMatchObject({ title: "Take your usual way" });
+  expect(JSON.stringify(reports[6].aiReport)).not.toMatch(/usual way|journey/);
+});
+
 describe("the search finds a contradiction that is put in", () => {
   let stored;
   beforeAll(async () => {
-    const drives = [0, 0, 1].map((haste, seed) => ({
-      name: "Drive",
-      samples: samplesFromDrive(simulateDrive({ seed, haste, durationS: 1500 })),
-    }));
-    stored = (
-      await loadReportsOf(
-        scratch.storage,
-        { fuelType: "petrol", massClass: "medium", pricePerL: 1.8 },
-        drives,
-        store,
-      )
-    ).pop();
+    stored = (await journeyReportsOf([{}, {}, { isHurried: true }])).pop();
   });
   const reword = (topic, from, to) => (story) =>
     (story[topic][0] = { ...story[topic][0], text: story[topic][0].text.replace(from, to) });
@@ -117,7 +132,8 @@ describe("the search finds a contradiction that is put in", () => {
     ["cost or save nothing", reword("nextStep", /about [\d.]+/, "about 0.00")],
     ["a peak is not the chart's", (story) => story.timeline[0].timeline.speedKmh.fill(50)],
     ["followed by a cause", reword("answer", /.*/, "That is too little to say.")],
-    ["do not add up", (story) => (story.steps[0].chart.groups[0].rows[0].figure = "+77%")],
+    ["do not add up", (story) => (story.answer[0].title = "77% more fuel than usual on this journey.")],
+    ["or not its steps'", (story) => (story.steps[0].chart.groups[0].rows[0].figure = "+77%")],
     ["ranks or prices the changes otherwise", reword("change", /save about \d/, "save about 9")],
     ["another total, or other causes", reword("total", /used \d/, "used 9")],
     [

@@ -7,8 +7,8 @@ const MENTIONS = {
   uneven: /even pace|smoother|Surging|Speeding up only/,
   speed: /high speed|above \d|fast stretches/i,
   waiting: /wait/i,
-  stops: /stop-and-go|clearer run|Slowing/i,
-  crawling: /crawl|traffic/i,
+  stops: /stop-and-go|Slowing/i,
+  crawling: /crawl/i,
   hills: /hill|climbed|slopes/i,
   cold: /(cold|warmer) engine|Warming up/i,
   pace: /(faster|slower) roads|road speed/i,
@@ -27,7 +27,7 @@ const TOWN_TOP_KMH = 80;
 const verdictIn = ({ title }) => {
   if (/ more (fuel )?(for the distance )?than|^Several times/.test(title)) return "worse";
   if (/ less (fuel )?(for the distance )?than/.test(title)) return "better";
-  return /^About (your usual|as much) fuel/.test(title) ? "same" : null;
+  return /^(About (your usual|as much) fuel|Within (your usual|the) range)/.test(title) ? "same" : null;
 };
 
 const listedOf = ({ rows }, tripId) => rows.find(({ id }) => id === tripId).explanation;

@@ -6,7 +6,8 @@
  * | Topic      | Kind            | Fields                                                                             |
  * | ---------- | --------------- | ---------------------------------------------------------------------------------- |
  * | answer     | all             | hasAdvice: a change is advised                                                     |
- * |            | againstUsual    | Verdict; main, reasons: Step[]; offset: Step; driver: OwnDriving; isHybrid         |
+ * |            | againstUsual    | Verdict; main, reasons: Step[]; offset: Step; driver: OwnDriving; isHybrid;        |
+ * |            |                 | where the trend is "same", ends: Step; isNear                                      |
  * |            | farMore         | by; leading: Bar                                                                   |
  * |            | leadingCause    | leading: Bar; larger: a Bar that outweighs it; driver: the "owner"; isHybrid;      |
  * |            |                 | isComparable: it is long enough to have a usual one day                            |

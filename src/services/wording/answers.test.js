@@ -13,6 +13,7 @@ const groupOf = ({ steps }, owner) => steps[0].chart.groups.find((group) => grou
 const afterThree = (usual, last) => storyOfLast([usual, usual, usual, last]);
 
 describe("the answer names its chart's largest bar", () => {
+  const NO_HISTORY = { explanation: { fuel: {}, usual: {} } };
   const answerFor = (shares, others) => {
     const steps = Object.entries(shares).map(([cause, share]) => ({
       cause,
@@ -21,7 +22,7 @@ describe("the answer names its chart's largest bar", () => {
     }));
     const share = steps.reduce((total, step) => total + step.share, 0);
     const verdict = { by: "journey", trend: trendOf(share, 0.025), share, fuelL: null };
-    const answer = againstUsual(verdict, steps, { explanation: { fuel: {}, usual: {} } });
+    const answer = againstUsual(verdict, steps, NO_HISTORY);
     return wordFinding({ ...answer, ...others }, FORMATS.metric);
   };
 
@@ -35,7 +36,7 @@ describe("the answer names its chart's largest bar", () => {
 
   test("when it pushed the other way", () => {
     expect(answerFor({ crawling: -0.18, stops: 0.15, cold: 0.12 }).text).toBe(
-      "Lighter traffic made up for some of it.",
+      "Less crawling traffic made up for some of it.",
     );
   });
 
@@ -53,8 +54,20 @@ describe("the answer names its chart's largest bar", () => {
 
   test("when the trip came out as usual", () => {
     expect(answerFor({ stops: 0.08, crawling: -0.07 }).text).toMatch(
-      /^Lighter traffic made up for more stop-and-go\./,
+      /^Less crawling traffic made up for more stop-and-go\./,
     );
+  });
+
+  test("when only the scatter of the other trips makes it usual", () => {
+    const steps = [
+      { cause: "ends", owner: "road", share: 0.15 },
+      { cause: "crawling", owner: "road", share: 0.12 },
+    ];
+    const answer = againstUsual({ by: "journey", trend: "same" }, steps, NO_HISTORY);
+    expect(wordFinding(answer, FORMATS.metric)).toMatchObject({
+      title: "Within your usual range on this journey, for the distance.",
+      text: expect.stringMatching(/^This recording covers .* Crawling traffic added some\.$/),
+    });
   });
 
   test("and on a hybrid names the battery first", () => {
@@ -75,7 +88,7 @@ describe("the answer names its chart's largest bar", () => {
 describe("blame", () => {
   test("comes with advice, also where the saving is a small share of the trip", async () => {
     const story = await afterThree(dips(0, 1800), dips(4, 1800));
-    expect(story.answer[0].title).toMatch(/^[23]% more fuel .* mostly from a less even pace\.$/);
+    expect(story.answer[0].detail).toMatch(/^You sped up and slowed again 4 times, against a usual 0/);
     expect(story.nextStep[0]).toMatchObject({ title: "Lift off earlier" });
     expect(story.nextStep[0].share).toBeLessThan(0.02);
   });

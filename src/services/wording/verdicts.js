@@ -12,8 +12,8 @@ const NAMES = {
   uneven: ["a less even pace", "a smoother pace"],
   speed: ["high speed", "less high speed"],
   waiting: ["long waits", "less waiting"],
-  stops: ["more stop-and-go", "a clearer run"],
-  crawling: ["crawling traffic", "lighter traffic"],
+  stops: ["more stop-and-go", "less stop-and-go"],
+  crawling: ["crawling traffic", "less crawling traffic"],
   hills: ["the hills", "kinder hills"],
   cold: ["a cold engine", "a warmer engine"],
   way: ["another way", "another way"],
@@ -56,16 +56,16 @@ const headlineOf = (finding, format) => {
     : `${difference}, from several small things.`;
 };
 
-/** For measured fuel, and for an estimate. */
+/** For a trip that came near its usual, and for one that is only within its scatter. */
 const AS_USUAL = {
-  journey: ["About your usual fuel on this journey.", "About your usual fuel on this journey, by estimate."],
+  journey: ["About your usual fuel on this journey", "Within your usual range of fuel on this journey"],
   ends: [
-    "About your usual fuel on this journey, for the distance recorded.",
-    "About your usual fuel on this journey, for the distance recorded, by estimate.",
+    "About your usual fuel on this journey, for the distance",
+    "Within your usual range on this journey, for the distance",
   ],
   alike: [
-    "About as much fuel for the distance as on similar trips.",
-    "About as much fuel for the distance as on similar trips, by estimate.",
+    "About as much fuel for the distance as on similar trips",
+    "Within the range of similar trips, in fuel for the distance",
   ],
 };
 
@@ -99,20 +99,24 @@ const offsetInWords = (offset, format) => {
 
 /** What stood out on a trip that came out as usual. */
 const evenedOutInWords = ({ main: [largest], offset }, format) => {
-  if (largest.cause === "ends") return differenceInWords(largest, format);
   if (offset) {
     const [less, more] = sort([largest, offset], ({ share }) => share);
     return `${subjectOf(less, format)} made up for ${nameOf(more, format)}.`;
   }
   const subject = subjectOf(largest, format);
-  return [`${subject} added a little.`, `${subject} saved a little.`][sideOf(largest)];
+  return [`${subject} added some.`, `${subject} saved some.`][sideOf(largest)];
 };
 
 const asUsual = (finding, format) => {
-  const { by, estimated, main } = finding;
+  const { by, estimated, ends, isNear, main } = finding;
+  const verdict = AS_USUAL[ends ? "ends" : by][isNear ? 0 : 1];
   return {
-    title: AS_USUAL[main[0]?.cause === "ends" ? "ends" : by][estimated ? 1 : 0],
-    sentences: [main.length > 0 && evenedOutInWords(finding, format), ownDrivingInWords(finding, format)],
+    title: estimated ? `${verdict}, by estimate.` : `${verdict}.`,
+    sentences: [
+      ends && differenceInWords(ends, format),
+      main.length > 0 && evenedOutInWords(finding, format),
+      ownDrivingInWords(finding, format),
+    ],
     shown: 2,
   };
 };
@@ -137,6 +141,6 @@ export const wordAgainstUsual = (finding, format) => {
   return {
     title,
     text: paragraph(...told.slice(0, shown)),
-    detail: paragraph(...measures.filter((words) => !told.includes(words)), ...told.slice(shown)),
+    detail: paragraph(...measures, ...told.slice(shown)),
   };
 };

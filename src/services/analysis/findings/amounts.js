@@ -2,8 +2,8 @@ import { greatest, sort, sum } from "d3-array";
 
 /** Less than this would be written as nothing. */
 const LEAST = { fuelL: 0.005, share: 0.005, cost: 0.005 };
-/** With no cause this large, the news is that nothing added much. */
-const LEADING_SHARE = 0.05;
+/** No answer may pass over this much of the fuel. */
+const LARGE_SHARE = 0.05;
 
 export const wholePercent = (share) => Math.round(share * 100) / 100;
 
@@ -22,10 +22,12 @@ export const isNoticeableShare = (share) => share >= LEAST.share;
 export const isNoticeable = (fuelL, { totalL }) =>
   Math.abs(fuelL) > Math.max(LEAST.fuelL, LEAST.share * totalL);
 
-/** The chart's largest bar of either sign, if it is large enough that no answer may pass it over. */
+export const isLarge = ({ share }) => Math.abs(share) >= LARGE_SHARE;
+
+/** The chart's largest bar of either sign, if it is large. */
 export const largestOf = (bars) => {
   const largest = greatest(bars, ({ share }) => Math.abs(share));
-  return Math.abs(largest?.share) >= LEADING_SHARE ? largest : null;
+  return largest && isLarge(largest) ? largest : null;
 };
 
 const noticeableCost = (fuelL, { pricePerL }) =>

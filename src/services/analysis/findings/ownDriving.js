@@ -2,7 +2,7 @@
 import { mean, sum } from "d3-array";
 import { median } from "../../../utils/median.js";
 import { scatterOf } from "../scatter.js";
-import { largestOf, wholePercent } from "./amounts.js";
+import { isLarge, wholePercent } from "./amounts.js";
 import { isDrivers, isTelling } from "./usualSteps.js";
 
 /** How far one of the driver's causes strays on real trips, as a share of their fuel. Other roads make it more. */
@@ -31,6 +31,6 @@ export const ownDrivingOf = (steps, usual) => {
   const causes = isTelling({ share }) ? earned.map(({ cause }) => cause) : [];
   if (causes.length) return { verdict: share > 0 ? "worse" : "better", share, causes };
   const moves = [...own, { share }];
-  if (largestOf(moves)) return { verdict: null, share, causes };
+  if (moves.some(isLarge)) return { verdict: null, share, causes };
   return { verdict: moves.some(isTelling) ? "ordinary" : "same", share, causes };
 };

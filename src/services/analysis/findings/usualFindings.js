@@ -1,5 +1,5 @@
 import { sum } from "d3-array";
-import { amountOf, isNoticeable, largestOf, wholePercent } from "./amounts.js";
+import { amountOf, isLarge, isNoticeable, largestOf, wholePercent } from "./amounts.js";
 import { ownDrivingOf } from "./ownDriving.js";
 import { isDrivers, isTelling } from "./usualSteps.js";
 
@@ -54,12 +54,19 @@ const reasonsOf = (steps, { share }) => {
   };
 };
 
-/** A trip that came out as usual has the largest step each way. Its `main` one is told, with any that cancelled it. */
+/**
+ * A trip that came out as usual has the largest step each way. Its `main` one is told, with any that cancelled it.
+ * Where its recording began and ended is set apart as its `ends`, and what is left `isNear` the usual, or only within its scatter.
+ */
 const evenedOut = (steps) => {
-  const telling = steps.filter(isTelling);
+  const ends = steps.find((step) => step.cause === "ends" && isLarge(step)) ?? null;
+  const others = steps.filter(({ cause }) => cause !== "ends");
+  const telling = others.filter(isTelling);
   const against = telling.find(({ share }) => share * telling[0].share < 0);
   const largest = largestOf(telling);
   return {
+    ends,
+    isNear: !isLarge({ share: wholePercent(sum(others, ({ share }) => share)) }),
     main: largest ? [largest] : [],
     reasons: [telling[0], against].filter(Boolean),
     offset: largest && -against?.share / largest.share >= MOSTLY_SHARE ? against : null,
