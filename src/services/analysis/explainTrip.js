@@ -40,15 +40,22 @@ const correctCharts = ({ trip, report, phases }, { correction }) => {
 /**
  * What a trip's figures are worth and why it took the fuel that it did, by the car as it is known now. The trip and
  * the others, which are of its vehicle and mode and newest first, each have `startedAt` and `sums`. The `earlier` ones
- * came just before it, and its usual is chosen from the `candidates`. Given the trip's stored `report` and `phases`, it
+ * came just before it, and its usual is the first of its `peers`. Given the trip's stored `report` and `phases`, it
  * also gives what only an opened report shows.
  * @returns {import("../shapes/explanation.js").Explanation}
  */
-export const explainTrip = ({ trip, earlier = [], candidates = earlier, car, report, phases }) => {
+export const explainTrip = ({
+  trip,
+  car,
+  earlier = [],
+  peers = peersOf(trip, earlier, car),
+  report,
+  phases,
+}) => {
   const account = accountFor(trip, car);
   return {
     ...account,
-    usual: compareWithUsual(trip, peersOf(trip, candidates, car), car, account.fuel),
+    usual: compareWithUsual(trip, peers, car, account.fuel),
     lastingRest: findLastingRest(trip, earlier, car),
     changes: findChanges(trip, account, earlier, car),
     stretches: account.added && report ? pickStretches(report.stretches, account) : [],
@@ -61,7 +68,7 @@ export const explainTrip = ({ trip, earlier = [], candidates = earlier, car, rep
  * As much of that as a row of the list shows.
  * @returns {import("../shapes/explanation.js").ExplanationInBrief}
  */
-export const explainInBrief = ({ trip, candidates, car }) => ({
+export const explainInBrief = ({ trip, peers, car }) => ({
   ...appraisalOf(trip, car),
-  usual: findUsual(trip, peersOf(trip, candidates, car), car),
+  usual: findUsual(trip, peers, car),
 });

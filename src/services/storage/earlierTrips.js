@@ -18,7 +18,9 @@ const NEWEST = "ORDER BY startedAt DESC";
 /** The keys of each kind of trip before a `later` one. */
 const KINDS = {
   any: `SELECT key FROM trips WHERE ${BEFORE} ${NEWEST}`,
-  journey: `SELECT key FROM trips WHERE journeyId = later.journey AND ${BEFORE} ${NEWEST}`,
+  journey: `
+    SELECT key FROM trips INDEXED BY tripsByJourneyAndMode
+    WHERE journeyId = later.journey AND ${BEFORE} ${NEWEST}`,
   likeLength: `
     SELECT key FROM (SELECT key, distanceKm FROM trips WHERE ${BEFORE} ${NEWEST} LIMIT ${SEARCHED_TRIPS})
     WHERE distanceKm BETWEEN later.km / ${LIKE_LENGTH_TIMES}.0 AND later.km * ${LIKE_LENGTH_TIMES}`,

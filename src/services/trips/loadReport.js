@@ -3,23 +3,20 @@ import { learnCar } from "../car/learnCar.js";
 import { figuresOf } from "../storage/reportRepository.js";
 import { loadCar } from "./loadCar.js";
 import { analyseAgain, remakeIfStale, remakeReport } from "./reanalyse.js";
-import { searchCandidates, searchJustBefore } from "./searchEarlier.js";
+import { searchJustBefore, searchPeers } from "./searchEarlier.js";
 
 /** A trip on which the car named another fuel may be another car's, so nothing known of its vehicle applies to it. */
 const carOf = (trip, vehiclesCar) => (trip.fuelInDoubt ? learnCar({ vehicle: trip }) : vehiclesCar);
 
-/** What is `stored` of a trip and, if it has a report, the `others` that it is compared with and those still `stale`. */
+/** What is `stored` of a trip and, if it has a report, the `others` that it is compared with and the ids of `stale` ones. */
 const withOthers = async (storage, stored) => {
   if (!stored?.report) return { stored, stale: [] };
   const { trip } = stored;
   const car = carOf(trip, await loadCar(storage, trip.vehicleId));
-  const before = await searchJustBefore(storage, { trip, car });
-  const [candidates] = await searchCandidates(storage, [{ trip, car }]);
-  return {
-    stored: { ...stored, car },
-    others: { earlier: before.trips, candidates: candidates.trips },
-    stale: [...before.stale, ...candidates.stale],
-  };
+  const { earlier, stale: staleBefore } = await searchJustBefore(storage, { trip, car });
+  const [{ peers, stale }] = await searchPeers(storage, [{ trip, car }]);
+  const staleIds = new Set([...staleBefore, ...stale].map(({ id }) => id));
+  return { stored: { ...stored, car }, others: { earlier, peers }, stale: [...staleIds] };
 };
 
 const read = async (storage, tripId) => withOthers(storage, await storage.reports.get(tripId));
@@ -43,7 +40,7 @@ const remakeInMemory = async (storage, stored, pause) => {
 const catchUp = async (storage, stored, pause) => {
   const { id } = stored.trip;
   const tried = new Set();
-  const findUntried = async () => (await read(storage, id)).stale.filter((trip) => !tried.has(trip.id));
+  const findUntried = async () => (await read(storage, id)).stale.filter((each) => !tried.has(each));
   let hasStored = false;
   try {
     if (lacksReport(stored)) {
@@ -52,10 +49,10 @@ const catchUp = async (storage, stored, pause) => {
       hasStored = true;
     }
     for (let stale = await findUntried(); stale.length; stale = await findUntried())
-      for (const earlier of stale) {
-        tried.add(earlier.id);
+      for (const earlierId of stale) {
+        tried.add(earlierId);
         await pause?.();
-        await remakeIfStale(storage, earlier.id, pause);
+        await remakeIfStale(storage, earlierId, pause);
         hasStored = true;
       }
   } catch {
@@ -95,9 +92,9 @@ export const loadPage = async (storage, options) => {
     if (!cars.has(vehicleId)) cars.set(vehicleId, await loadCar(storage, vehicleId));
   const cases = current.map((trip) => ({ trip, car: carOf(trip, cars.get(trip.vehicleId)) }));
   const explanations = new Map(
-    (await searchCandidates(storage, cases)).map(({ trips: candidates, stale }, index) => [
+    (await searchPeers(storage, cases, { inBrief: true })).map(({ peers, stale }, index) => [
       current[index],
-      stale.length ? null : explainInBrief({ ...cases[index], candidates }),
+      stale.length ? null : explainInBrief({ ...cases[index], peers }),
     ]),
   );
   return trips.map((trip) => ({ ...trip, explanation: explanations.get(trip) ?? null }));

@@ -1,72 +1,85 @@
-// Which earlier trips are read for a trip. Each `case` is `{ trip, car }`, and each search gives `{ trips, stale }`.
+// Which earlier trips are read for a trip. Each of the `cases` is `{ trip, car }`.
 import { COMPARED_TRIPS, appraisalOf, comparableAmong, peersOf } from "../analysis/findUsual.js";
 import { isComparable } from "../analysis/standing.js";
 
-/** So many trips of a kind mostly hold five that compare. Where they don't, its search goes `far`. */
+/** So many trips mostly hold five that compare. Stale ones among them are waited for, and those further back left out. */
 const NEAR_TRIPS = 12;
-
-const holdsUsual = ({ trip, car }, trips) => {
-  const peers = peersOf(trip, trips, car);
-  return peers?.trips.length >= COMPARED_TRIPS && !peers.isLastResort;
-};
-const holdsComparable = ({ trip, car }, trips) => comparableAmong(trip, trips, car).length >= COMPARED_TRIPS;
-
-const JUST_BEFORE = { kind: "any", far: 100, isEnough: holdsComparable };
-const OF_JOURNEY = { kind: "journey", far: 40, isEnough: holdsUsual };
-const OF_LIKE_LENGTH = { kind: "likeLength", far: 40, isEnough: holdsUsual };
+const FAR_TRIPS = { justBefore: 100, peers: 40 };
 
 const isCurrent = ({ sums }) => sums;
 const canCompare = ({ trip, car }) => isComparable(appraisalOf(trip, car));
 
 /**
- * For each case, the current `trips` of a kind, so that versions never mix. The near ones that are `stale` are to be
- * waited for, and the far ones are too many for that.
+ * Reads each of the `counts` of trips of a `kind` in turn, until what `find` makes of the current ones `isEnough`.
+ * @returns {Promise<Map<object, { found: *, stale: object[] }>>} By case.
  */
-const search = async (storage, cases, { kind, far, isEnough }) => {
-  const read = async (some, count) => {
-    const trips = some.map(({ trip }) => trip);
-    const lists = trips.length ? await storage.trips.earlier(trips, count, kind) : [];
-    return new Map(some.map((each, index) => [each, lists[index]]));
-  };
-  const near = await read(cases, NEAR_TRIPS);
-  const isShort = (each) =>
-    near.get(each).length === NEAR_TRIPS &&
-    canCompare(each) &&
-    !isEnough(each, near.get(each).filter(isCurrent));
-  const further = await read(cases.filter(isShort), far);
-  return new Map(
-    [...near].map(([each, trips]) => [
-      each,
-      {
-        trips: (further.get(each) ?? trips).filter(isCurrent),
-        stale: trips.filter((trip) => !isCurrent(trip)),
-      },
-    ]),
-  );
+const search = async (storage, cases, { kind, counts, find, isEnough }) => {
+  const results = new Map();
+  let open = cases;
+  for (const count of counts) {
+    if (!open.length) break;
+    const lists = await storage.trips.earlier(
+      open.map(({ trip }) => trip),
+      count,
+      kind,
+    );
+    open = open.filter((each, index) => {
+      const trips = lists[index];
+      const found = find(each, trips.filter(isCurrent));
+      results.set(each, { found, stale: trips.slice(0, NEAR_TRIPS).filter((trip) => !isCurrent(trip)) });
+      return trips.length === count && !isEnough(each, found);
+    });
+  }
+  return results;
 };
 
-/** The trips just before one, for the comparison bar and for a rest that lasts. */
-export const searchJustBefore = async (storage, each) =>
-  (await search(storage, [each], JUST_BEFORE)).get(each);
+const JUST_BEFORE = {
+  kind: "any",
+  counts: [NEAR_TRIPS, FAR_TRIPS.justBefore],
+  find: (_, trips) => trips,
+  isEnough: (each, trips) =>
+    !canCompare(each) || comparableAmong(each.trip, trips, each.car).length >= COMPARED_TRIPS,
+};
+
+/** The trips just before one, for what does not depend on their roads. */
+export const searchJustBefore = async (storage, each) => {
+  const { found, stale } = (await search(storage, [each], JUST_BEFORE)).get(each);
+  return { earlier: found, stale };
+};
+
+/** Five in a row by the trip's own way are the usual whatever came before them. Another way must prove the commoner. */
+const holdsUsual = ({ trip }, peers) =>
+  peers?.trips.length >= COMPARED_TRIPS &&
+  !peers.isLastResort &&
+  (peers.by === "alike" || peers.trips[0].wayId === trip.wayId || peers.trips.length > COMPARED_TRIPS);
 
 /**
- * For each case, the candidates for its usual: its journey's trips or, if those give none, trips of a like length. The
- * list and the report both ask here, and so agree.
+ * For each case, its `peers`: among its journey's trips or, if those give none, among trips of a like length. The list
+ * and the report both ask here, and so agree. `inBrief` reads no more than the usual itself needs.
  */
-export const searchCandidates = async (storage, cases) => {
-  const comparable = cases.filter(canCompare);
-  const ofJourney = await search(
-    storage,
-    comparable.filter(({ trip }) => trip.journeyId),
-    OF_JOURNEY,
+export const searchPeers = async (storage, cases, { inBrief } = {}) => {
+  const among = (kind, some) =>
+    search(storage, some.filter(canCompare), {
+      kind,
+      counts: [...(inBrief ? [COMPARED_TRIPS] : []), NEAR_TRIPS, FAR_TRIPS.peers],
+      find: ({ trip, car }, trips) => peersOf(trip, trips, car),
+      isEnough: holdsUsual,
+    });
+  const ofJourney = await among(
+    "journey",
+    cases.filter(({ trip }) => trip.journeyId),
   );
-  const needsMore = (each) => {
-    const found = ofJourney.get(each);
-    return !found || !peersOf(each.trip, found.trips, each.car);
+  // A trip that waits for its report may be in no journey yet, and then is found only by its length.
+  const looksOn = (each) => {
+    const peers = ofJourney.get(each)?.found;
+    return !peers || (each.car.awaitsTrips && !holdsUsual(each, peers));
   };
-  const alike = await search(storage, comparable.filter(needsMore), OF_LIKE_LENGTH);
+  const alike = await among("likeLength", cases.filter(looksOn));
   return cases.map((each) => {
-    const found = [ofJourney.get(each), alike.get(each)].filter(Boolean);
-    return { trips: found.at(-1)?.trips ?? [], stale: found.flatMap(({ stale }) => stale) };
+    const results = [ofJourney.get(each), alike.get(each)].filter(Boolean);
+    return {
+      peers: results[0]?.found ?? results[1]?.found ?? null,
+      stale: results.flatMap(({ stale }) => stale),
+    };
   });
 };
