@@ -7,4 +7,4 @@ export const allOf = (story, topics = Object.keys(story)) => topics.flatMap((top
 export const rowsOf = ({ steps }) => steps.flatMap(({ chart }) => chart.groups.flatMap(({ rows }) => rows));
 export const numberIn = (text) => Number(text.replace("−", "-").match(/-?\d[\d.]*/)[0]);
 /** The first amount of fuel in a sentence, as its litres, gallons or percent. */
-export const amountIn = (text) => Number(text.match(/(?:added|save) (?:about|an estimated) ([\d.]+)/)?.[1]);
+export const amountIn = (text) => Number(text.match(/(?:added|saved?) (?:about|an estimated) ([\d.]+)/)?.[1]);

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { amountInWords } from "../wording/amounts.js";
+import { amountInWords, capital } from "../wording/amounts.js";
 
 export const SECTION_TITLES = {
   addedFuel: "Added fuel",
@@ -92,5 +92,5 @@ const SENTENCE_END = /(^|[.!?] )$/;
 export const fillItem = ({ text, amounts }, format) =>
   text.replace(PLACEHOLDER, (_match, name, at) => {
     const words = WRITERS[amounts[name].kind](amounts[name], format);
-    return SENTENCE_END.test(text.slice(0, at)) ? words[0].toUpperCase() + words.slice(1) : words;
+    return SENTENCE_END.test(text.slice(0, at)) ? capital(words) : words;
   });

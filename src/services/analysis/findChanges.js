@@ -9,7 +9,7 @@ import { hasCauses } from "./standing.js";
 const AVOIDABLE_UNEVEN_SHARE = 0.5;
 /** Fewer trips show no habit. */
 const LEAST_HABIT_TRIPS = 3;
-/** Less would be written as no gallons. */
+/** Less over a year is no habit either. */
 const LEAST_YEARLY_L = 2;
 
 /** For each of the driver's causes, the change that cuts it, and by what `part`. */

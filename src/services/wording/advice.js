@@ -1,13 +1,13 @@
 import { secondsInMinute } from "date-fns/constants";
 import { HOURS_FROM_S } from "../../constants/timeline.js";
-import { amountInWords, paragraph } from "./amounts.js";
+import { amountInWords, paragraph, roundWorth } from "./amounts.js";
 import { CAUSE_LABELS } from "./causes.js";
 
 const CHANGES = {
   usualWay: {
     title: "Take your usual way",
     text: ({ amount, usualDurationS }, { duration }) =>
-      `That way would save ${amount}, and usually takes ${duration(usualDurationS)}.`,
+      `That way would have saved ${amount} on this trip, and usually takes ${duration(usualDurationS)}.`,
   },
   smooth: {
     title: "Lift off earlier",
@@ -61,9 +61,10 @@ export const wordStretch = (stretch, format) => ({
 });
 
 /** The distance is named, so that a driver can tell whether the year is theirs. */
-const yearInWords = ({ km, savedL, cost }, { distance, odometer, fuel, money }) => {
+const yearInWords = ({ km, savedL, cost }, format) => {
+  const { distance, odometer } = format;
   const roundKm = Number(distance.convert(km).toPrecision(2)) / distance.convert(1);
-  const worth = cost === null ? `${Math.round(fuel.convert(savedL))} ${fuel.unit}` : money.round(cost);
+  const worth = roundWorth({ fuelL: savedL, cost }, format);
   return `Going by your earlier trips, it is worth an estimated ${worth} over ${odometer(roundKm)} a year.`;
 };
 

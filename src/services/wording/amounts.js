@@ -12,4 +12,10 @@ export const amountInWords = (amount, format) => {
     : `${qualifier} ${fuelAndCost(amount, format)}`;
 };
 
+/** A year's worth: "€38", or "21 L" with no price. */
+export const roundWorth = ({ fuelL, cost }, { fuel, money }) =>
+  cost === null ? `${Math.max(1, Math.round(fuel.convert(fuelL)))} ${fuel.unit}` : money.round(cost);
+
+export const capital = (words) => words[0].toUpperCase() + words.slice(1);
+
 export const paragraph = (...sentences) => sentences.filter(Boolean).join(" ");

@@ -4,6 +4,7 @@ import { SURGING, repeat } from "../../../test/series.js";
 import { storyOfLast } from "../../../test/stories.js";
 import { FORMATS } from "../../utils/format.js";
 import { trendOf } from "../analysis/findUsual.js";
+import { ownDrivingOf } from "../analysis/findings/ownDriving.js";
 import { againstUsual } from "../analysis/findings/usualFindings.js";
 import { wordFinding } from "./wordFinding.js";
 
@@ -156,6 +157,14 @@ describe("praise is only for what was at stake", () => {
     expect(said(story.answer[0])).toMatch(/Your own driving was as usual\./);
     expect(story.nextStep[0].title).toBe("Nothing to change at the wheel");
   });
+});
+
+test("a little more speed is blamed on the usual way, and not on another", () => {
+  const history = Array(11).fill({ km: 10, litres: { speed: 0.02 } });
+  const usual = { by: "journey", history, tripIds: [1, 2, 3, 4, 5], usualLPer100: 6 };
+  const verdictOn = (isOther) =>
+    ownDrivingOf([{ cause: "speed", owner: "driver", share: 0.04 }], { ...usual, way: { isOther } }).verdict;
+  expect([false, true].map(verdictOn)).toEqual(["worse", "ordinary"]);
 });
 
 test("the next step's moment is stretch A, though another cause has a costlier one", async () => {

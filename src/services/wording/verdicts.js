@@ -1,6 +1,6 @@
 // The answer for a trip that has a usual.
 import { sort } from "d3-array";
-import { amountInWords, fuelAndCost, paragraph } from "./amounts.js";
+import { amountInWords, capital, fuelAndCost, paragraph } from "./amounts.js";
 import { labelOf } from "./causes.js";
 import { differenceInWords, gap, restInWords } from "./differences.js";
 
@@ -90,7 +90,7 @@ const ownDrivingInWords = ({ driver, hasAdvice }, format) => {
     : earnedInWords(driver, format);
 };
 
-const subjectOf = (step, format) => nameOf(step, format).replace(/^./, (first) => first.toUpperCase());
+const subjectOf = (step, format) => capital(nameOf(step, format));
 
 const offsetInWords = (offset, format) => {
   const subject = subjectOf(offset, format);

@@ -54,7 +54,7 @@ describe("the way", () => {
     );
     // The engine takes 2 L/h at 50 km/h.
     expect(shown(nextStep)).toMatch(
-      /^Take your usual way That way would save about 0\.1[4-8] L \(€0\.\d\d\), and usually takes 1[12] min\.$/,
+      /^Take your usual way That way would have saved about 0\.1[4-8] L \(€0\.\d\d\) on this trip, and usually takes 1[12] min\.$/,
     );
     expect(nextStep.detail).toBe("");
   });

@@ -11,16 +11,14 @@ const COMMON_SCATTER = { journey: 0.016, alike: 0.028 };
 const TIMES_SCATTER = 4;
 
 /**
- * Whether a step is more than the driver's own trips differ by: |usual + step − median| > 4 × scatter. It is
- * measured from their median, which one hurried day among them does not move.
+ * Whether a step is more than the driver's own trips differ by: |usual + step − median| > 4 × scatter. It is measured
+ * from their median, which one hurried day among them does not move. They say nothing of the scatter on another way.
  */
-const standsOut = ({ cause, share }, { by, history, tripIds, usualLPer100 }) => {
+const standsOut = ({ cause, share }, { by, way, history, tripIds, usualLPer100 }) => {
   const others = history.slice(1).map(({ litres, km }) => (100 * litres[cause]) / km / usualLPer100);
   const fromMedian = mean(others.slice(0, tripIds.length)) + share - median(others);
-  return (
-    isTelling({ share }) &&
-    Math.sign(share) * fromMedian > TIMES_SCATTER * scatterOf(others, COMMON_SCATTER[by])
-  );
+  const scatter = way?.isOther ? COMMON_SCATTER.alike : scatterOf(others, COMMON_SCATTER[by]);
+  return isTelling({ share }) && Math.sign(share) * fromMedian > TIMES_SCATTER * scatter;
 };
 
 /** @returns {import("../../shapes/findings.js").OwnDriving} */
