@@ -40,3 +40,16 @@ export const bytesOfReal = (value) => {
   bytes.writeDoubleBE(value);
   return bytes;
 };
+
+const MOST_PIECES = 12;
+
+/** How a value that is written to SQLite would show in its file. One that is too short to tell from chance gives none. */
+export const tracesOfValue = (value) => {
+  if (typeof value === "string") {
+    const pieces = value.match(/[\w+/.-]{7,48}/g) ?? [];
+    return pieces.filter((_, i) => i % Math.ceil(pieces.length / MOST_PIECES) === 0);
+  }
+  if (typeof value !== "number") return [];
+  if (!Number.isInteger(value)) return [bytesOfReal(value)];
+  return Math.abs(value) < 2 ** 23 ? [] : [Buffer.from(Int32Array.of(value % 2 ** 32).buffer).reverse()];
+};

@@ -72,8 +72,7 @@ const replaceBy = async (db, { samples, atS }, { stored, arriving, dated, isRemo
   );
   const isNamesake = here.id === arriving.trip.id;
   const { distanceKm = 0 } = analysis?.figures ?? {};
-  const isAsLong = areAsLong(here, { distanceKm });
-  if (!isNamesake && !isAsLong && distanceKm < here.distanceKm) return false;
+  if (!isNamesake && distanceKm < here.distanceKm && !areAsLong(here, { distanceKm })) return false;
   const trip = {
     id: here.id,
     originMs: dated.trip.originMs + (atS - dated.atS) * 1000,
@@ -84,8 +83,6 @@ const replaceBy = async (db, { samples, atS }, { stored, arriving, dated, isRemo
     damaged: Boolean(arriving.trip.damaged),
     inExport: isNamesake,
     awaitsRoute: !packed.positions && !isRemoved,
-    // It has other ends, and no route to be matched again by.
-    ...(!isAsLong && !packed.positions && { journeyId: null, wayId: null }),
   };
   await putTrip(db, { trip, faultCodes, packed });
   if (analysis) await writeAnalysis(db, here.id, analysis);

@@ -33,7 +33,13 @@ const exportOf = async (storage) => {
 
 const essenceOf = ({ trip, packed, aiReports }) => JSON.stringify([trip.id, trip.title, packed, aiReports]);
 
-const upgraded = () => upToDate(RELEASED);
+/** Written afresh, since the upgrade can leave the list of tables on the file's last page, where any cut would take it. */
+const upgraded = async () => {
+  const { storage, file } = newScratch(await upToDate(RELEASED));
+  await storage.connection.run((db) => db.execAsync("VACUUM"));
+  await storage.connection.close();
+  return fs.readFileSync(file);
+};
 
 describe.each([
   ["database 4", async () => RELEASED],
