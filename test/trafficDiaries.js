@@ -39,7 +39,7 @@ const legOf = ({ km, kmh: limitKmh }, { traffic, isHurried }, random) => {
  * One day's trip. The commute can have a `detourKm` by another way, a recording that misses its first `lateKm`, a
  * `waitS` before it, a `gradePct`, and `thirst` times the fuel. `isPhone` measures none, and `isAlone` has no journey.
  */
-export const dayOf = async (random, day = {}) => {
+export const dayOf = async (random, day) => {
   const { detourKm = 0, lateKm = 0, waitS = 0, gradePct = 0, thirst = 1, isPhone, isAlone, isHurried } = day;
   const road = [{ ...TOWN, km: TOWN.km + detourKm - lateKm }, ...COMMUTE.slice(1)];
   const traffic = day.traffic ?? random();
@@ -64,18 +64,16 @@ export const diaryOf = (seed, days) => {
   return Promise.all(days.map((day) => dayOf(random, day)));
 };
 
-/** What each trip's report says first: a function of the format that gives its `answer` and `nextStep`. */
+/** What each trip's report says first: a function of the format that gives its `answer`, `steps` and `nextStep`. */
 export const reportsOf = (trips, vehicle) =>
   historyOf(trips, { vehicle }).explanations.map((explanation, i) => {
     const { totals, signals, ...report } = trips[i];
     const findings = drivingFindingsOf({ trip: totals, report, signals, explanation });
-    return (format) => ({
-      explanation,
-      ...Object.fromEntries(
+    return (format) =>
+      Object.fromEntries(
         ["answer", "steps", "nextStep"].map((topic) => {
           const finding = findings.find((each) => each.topic === topic);
           return [topic, finding && { ...finding, ...wordFinding(finding, format) }];
         }),
-      ),
-    });
+      );
   });

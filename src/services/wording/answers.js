@@ -31,7 +31,7 @@ const leadingInDetail = (finding, format) => {
 /** With no usual: the `news`, unless a bar outweighs what the headline names, and why nothing is compared. */
 const overSteady = ({ larger, isComparable }, news, format) =>
   paragraph(
-    causeInWords(larger, format) || news,
+    (larger?.share > 0 ? LEADING[larger.cause] : causeInWords(larger, format)) || news,
     isComparable ? "There is nothing like it to compare with yet." : "This trip is too short to compare.",
   );
 
@@ -60,7 +60,9 @@ export const ANSWERS = {
   descent: (finding, format) => ({
     title: `The road fell ${format.height(finding.dropM)}, which did some of the work.`,
     text: overSteady(finding, causeInWords(finding.leading, format), format),
-    detail: finding.larger ? causeInWords(finding.leading, format) : "",
+    detail: finding.larger
+      ? paragraph(...[finding.larger, finding.leading].map((bar) => causeInWords(bar, format)))
+      : "",
   }),
   spentDescent: (finding, format) => ({
     title: `The road fell ${format.height(finding.dropM)}, but that saved no fuel.`,
