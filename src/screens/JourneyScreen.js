@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { Button, IconButton } from "../components/Button.js";
+import { Callout } from "../components/Callout.js";
 import { FigureHeroCard } from "../components/FigureHeroCard.js";
 import { JourneyTripsCard } from "../components/journey/JourneyTripsCard.js";
 import { useJourney } from "../components/journey/useJourney.js";
@@ -36,6 +37,9 @@ const Journey = ({ loaded, tripId, onName }) => {
           </View>
         )}
       </FigureHeroCard>
+      {loaded.isWaiting && loaded.usual ? (
+        <Callout message="Some reports are being brought up to date, so these figures may still change." />
+      ) : null}
       {loaded.trips.length ? <JourneyTripsCard key={tripId} loaded={loaded} tripId={tripId} /> : null}
       {loaded.ways.length ? <WaysCard ways={loaded.ways} /> : null}
       <FoldCard title={METHOD} label={METHOD}>

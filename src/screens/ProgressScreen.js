@@ -58,6 +58,7 @@ export const ProgressScreen = ({ navigation, route }) => {
             <Progress {...data} />
           ) : (
             <>
+              <JourneysCard journeys={data.journeys} />
               <EmptyState
                 icon="chart-bar"
                 title={`No trips in the last ${CHARTED_WEEKS} weeks`}
@@ -69,7 +70,6 @@ export const ProgressScreen = ({ navigation, route }) => {
                   onPress={() => navigation.popTo("Tabs", { screen: "Record" })}
                 />
               </EmptyState>
-              <JourneysCard journeys={data.journeys} />
             </>
           )
         }

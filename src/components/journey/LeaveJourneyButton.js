@@ -29,7 +29,7 @@ export const LeaveJourneyButton = ({ trip, style }) => {
         <Button title={TAKE_OUT} icon="call-split" onPress={() => setAsking(true)} {...look} />
       ) : null}
       <ErrorCallout title="It could not be put back" error={putBack.error} />
-      <TakeOutModal tripId={trip.id} visible={asking} onClose={() => setAsking(false)} />
+      <TakeOutModal trip={trip} visible={asking} onClose={() => setAsking(false)} />
     </>
   );
 };

@@ -16,7 +16,7 @@ export const PickedTrip = ({ trip, onEarlier, onLater }) => {
   const navigation = useNavigation();
   const format = useFormat();
   // The sheet keeps the trip that it was opened for, whichever is picked while it is up.
-  const [sheet, setSheet] = useState({ visible: false });
+  const [sheet, setSheet] = useState({ visible: false, trip });
   const [when, figures] = [whenOf(trip, format), tripInWords(trip, format)];
   return (
     <>
@@ -47,7 +47,7 @@ export const PickedTrip = ({ trip, onEarlier, onLater }) => {
           title={TAKE_OUT}
           kind="plain"
           style={styles.button}
-          onPress={() => setSheet({ visible: true, tripId: trip.id })}
+          onPress={() => setSheet({ visible: true, trip })}
         />
       </View>
       <TakeOutModal {...sheet} onClose={() => setSheet({ ...sheet, visible: false })} />

@@ -3,9 +3,9 @@ import { Line, Rect } from "react-native-svg";
 import { tintOf } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { usePalette } from "../../hooks/usePalette.js";
-import { onPhoneClock } from "../../utils/calendar.js";
 import { ChartFrame } from "../charts/ChartFrame.js";
 import { ChartText } from "../charts/ChartText.js";
+import { dayInWords } from "../trips/tripWords.js";
 import { WayMark } from "./WayMark.js";
 
 const HEIGHT = 190;
@@ -32,7 +32,6 @@ export const TripDots = ({ trips, usual, picked, onPick, summary }) => {
   const { label, valueOf } = axisOf(usual, format);
   const last = trips.length - 1;
   const [low, high] = extent([1 - LEAST_REACH, 1 + LEAST_REACH, ...trips.map(({ share }) => share)]);
-  const dayOf = ({ startedAt, utcOffsetMin }) => format.day(onPhoneClock(startedAt, utcOffsetMin));
   return (
     <ChartFrame
       summary={summary}
@@ -75,10 +74,10 @@ export const TripDots = ({ trips, usual, picked, onPick, summary }) => {
               />
             ))}
             <ChartText x={left} y={bottom + 20}>
-              {dayOf(trips[0])}
+              {dayInWords(trips[0], format)}
             </ChartText>
             <ChartText x={right} y={bottom + 20} textAnchor="end">
-              {dayOf(trips[last])}
+              {dayInWords(trips[last], format)}
             </ChartText>
           </>
         );

@@ -20,16 +20,13 @@ const TripRow = ({ trip, showVehicle, onOpen }) => {
   const lead = unfinished ? null : leadFigureOf(trip, trip.explanation, format);
   const usual = lead && trip.explanation?.usual;
   const trend = usual && trendOf(usual, lead, format);
+  const way = usual?.way?.isOther ? "Another way" : null;
   const when = whenOf(trip, format);
   const vehicle = showVehicle ? trip.vehicleName : null;
   const detail = unfinished
     ? [unfinished.title]
-    : [
-        format.distance(trip.distanceKm),
-        format.duration(trip.durationS),
-        usual?.way?.isOther && "Another way",
-      ];
-  const spoken = [titleOf(trip), originOf(trip), when, vehicle, ...detail, lead?.spoken, trend?.spoken];
+    : [format.distance(trip.distanceKm), format.duration(trip.durationS)];
+  const spoken = [titleOf(trip), originOf(trip), when, vehicle, ...detail, way, lead?.spoken, trend?.spoken];
 
   return (
     <Card
@@ -58,6 +55,7 @@ const TripRow = ({ trip, showVehicle, onOpen }) => {
           </AppText>
           <AppText variant="caption">{lead.isEstimate ? `${lead.unit}, est.` : lead.unit}</AppText>
           {trend ? <TrendBadge trend={trend} /> : null}
+          {way ? <AppText variant="caption">{way}</AppText> : null}
           {lead.isPartial ? (
             <AppText variant="caption" tone="warning">
               Partial

@@ -28,17 +28,17 @@ export const UNFINISHED = {
   },
 };
 
-const dayOf = (ms, format) => {
+/** "Today", "Tue 5 Jan", by the clock of the place where the trip was driven. */
+export const dayInWords = ({ startedAt, utcOffsetMin }, format) => {
+  const ms = onPhoneClock(startedAt, utcOffsetMin);
   if (isToday(ms)) return "Today";
   if (isYesterday(ms)) return "Yesterday";
   return isThisYear(ms) ? `${datePattern(ms, "EEE")} ${format.day(ms)}` : format.date(ms);
 };
 
-/** "Today, 08:15", "Tue 5 Jan, 08:15", by the clock of the place where it was driven. */
-export const whenOf = ({ startedAt, utcOffsetMin }, format) => {
-  const ms = onPhoneClock(startedAt, utcOffsetMin);
-  return `${dayOf(ms, format)}, ${format.time(ms)}`;
-};
+/** "Today, 08:15". */
+export const whenOf = (trip, format) =>
+  `${dayInWords(trip, format)}, ${format.time(onPhoneClock(trip.startedAt, trip.utcOffsetMin))}`;
 
 export const originOf = ({ demo, imported }) => (demo ? "Demo" : imported ? "Imported" : null);
 
