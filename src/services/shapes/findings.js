@@ -17,7 +17,7 @@
  * |            | partlyMeasured  | knownShare, hasReadings, wholeTripL                                                |
  * |            | mostlyMissing   | recordedS, durationS, recordedWay                                                  |
  * |            | hardlyAnyFuel   | electricShare                                                                      |
- * | steps      | stepsFromUsual  | Verdict; source; ends: { quantity: "fuel" or "consumption", usual, own }; steps    |
+ * | steps      | stepsFromUsual  | Verdict; source; levels: { quantity: "fuel" or "consumption", usual, own }; steps  |
  * |            | stepsFromSteady | source; to: Amount; steps: Bar[]                                                   |
  * | nextStep   | nextStep        | Those of the first "change", and its "stretch" if it has one                       |
  * |            | nothingToChange | driver: the "owner"; isBlamed, isPraised and metTraffic, by the answer             |

@@ -51,12 +51,12 @@ const USUALS = {
 
 /** The chart from the usual figure to this trip's. Its steps are percents, which add up in every unit system. */
 export const wordStepsFromUsual = (
-  { by, trend, share, estimated, source, tripCount, ends, steps },
+  { by, trend, share, estimated, source, tripCount, levels, steps },
   format,
 ) => {
   const percentsOf = (step) => Math.round(step.share * 100);
   const write = (percents) => format.percent(percents / 100);
-  const figureOf = (value) => `${estimated ? "about " : ""}${format[ends.quantity](value)}`;
+  const figureOf = (value) => `${estimated ? "about " : ""}${format[levels.quantity](value)}`;
   return {
     title: trend === "same" ? "Against your usual trip" : "Why this trip differed",
     text: paragraph("The percentages are of fuel, so a plus means more was burnt.", captionFor(source)),
@@ -64,11 +64,11 @@ export const wordStepsFromUsual = (
     chart: {
       from: {
         label: `Usual, over ${format.count(tripCount, USUALS[by].trip)}`,
-        figure: ends ? figureOf(ends.usual) : format.percent(1),
+        figure: levels ? figureOf(levels.usual) : format.percent(1),
       },
       to: {
         label: "This trip",
-        figure: ends ? figureOf(ends.own) : format.percent(1 + share),
+        figure: levels ? figureOf(levels.own) : format.percent(1 + share),
       },
       leastSpan: 100 * LEAST_SPAN_SHARE,
       groups: groupsOf(steps, {

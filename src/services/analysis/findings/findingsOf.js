@@ -34,7 +34,7 @@ const ANSWERS = {
 };
 
 /** What the chart leads from and to: litres on a journey, else consumption, and neither while they are held back. */
-const endsOf = ({ by, usualL, differenceL, usualLPer100 }, { lPer100 }) => {
+const levelsOf = ({ by, usualL, differenceL, usualLPer100 }, { lPer100 }) => {
   if (lPer100 === null) return null;
   return by === "journey"
     ? { quantity: "fuel", usual: usualL, own: usualL + differenceL }
@@ -51,7 +51,7 @@ const stepsOf = ({ total, verdict, usualSteps, bars }, stored) => {
       topic: "steps",
       ...verdict,
       source: fuel.source,
-      ends: endsOf(usual, total),
+      levels: levelsOf(usual, total),
       steps: usualSteps,
     },
   ];
