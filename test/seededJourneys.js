@@ -1,6 +1,6 @@
 // Diaries of one journey whose every difference is known. Their trips are a few simulated ones, scaled, so thousands
 // of diaries take seconds.
-import { group, range, sort } from "d3-array";
+import { group, mean, range, sort } from "d3-array";
 import { randomLcg, randomNormal } from "d3-random";
 import { SIMULATED_CAR } from "../src/constants/vehicles.js";
 import { analyseTrip } from "../src/services/analysis/analyseTrip.js";
@@ -63,6 +63,7 @@ export const createDiaries = async () => {
       id: `trip-${n}`,
       startedAt: MONDAY_MS + (24 * day + hour) * 3_600_000,
       utcOffsetMin: 0,
+      journeyId: "journey",
       wayId: way,
       distanceKm: figures.distanceKm * recorded,
       durationS: figures.durationS * recorded,
@@ -94,9 +95,8 @@ export const createDiaries = async () => {
 /** One day in ten has a jam, which adds four times the scatter on average, as on the real laps of a town. */
 const JAMS = { share: 0.1, times: 4 };
 
-const chanceOf = (seed, scatter, hasJams) => {
-  const random = randomLcg(seed / 2 ** 20 + 0.137);
-  range(3).forEach(random);
+const chanceOf = ({ seed, scatter, hasJams }) => {
+  const random = randomLcg(seed);
   const normal = randomNormal.source(random)();
   const jam = () => (hasJams && random() < JAMS.share ? -JAMS.times * scatter * Math.log(1 - random()) : 0);
   return {
@@ -108,14 +108,18 @@ const chanceOf = (seed, scatter, hasJams) => {
 };
 
 /** `count` weekdays that leave at about 8, with what `dayOf(n, chance)` says of each. Its `factor` is before luck. */
-export const seededDays = ({ count, dayOf }, { seed, scatter, hasJams }) => {
-  const chance = chanceOf(seed, scatter, hasJams);
-  return range(count).map((n) => {
+const seededDays = ({ count, dayOf }, chance) =>
+  range(count).map((n) => {
     const { hour = 8, factor = 1, ...day } = dayOf(n, chance);
     // The phone's estimates miss the wind and the load, and so scatter less than the truth.
     const luck = chance.luck(day.phone ? 0.7 : 1);
     return { day: weekday(n), hour: hour + chance.normal() / 10, factor: factor * luck, ...day };
   });
+
+/** The share of so many `diaries` of one `kind` whose page is as `holds` says. */
+export const rateOf = (explain, kind, holds, { diaries, ...luck }) => {
+  const chance = chanceOf(luck);
+  return mean(range(diaries), () => Number(holds(explain(seededDays(kind, chance)), kind)));
 };
 
 const inTurn = (n) => (n % 2 ? "b" : "a");
@@ -125,6 +129,10 @@ export const NO_DIFFERENCE = {
   "two ways, six trips each": { count: 12, dayOf: (n) => ({ way: inTurn(n) }) },
   "two ways, three trips each": { count: 6, dayOf: (n) => ({ way: inTurn(n) }) },
   "a way tried three times in 24": { count: 24, dayOf: (n) => ({ way: n % 8 === 7 ? "b" : "a" }) },
+  "the same, and it scatters twice as much": {
+    count: 24,
+    dayOf: (n, { luck }) => (n % 8 === 7 ? { way: "b", factor: 1 + 1.2 * (luck() - luck()) } : {}),
+  },
   "two hours": { count: 20, dayOf: (n) => ({ hour: n % 2 ? 7 : 8 }) },
   "three ways at three hours": {
     count: 40,
@@ -182,8 +190,11 @@ export const A_TENTH_MORE = {
 };
 
 /** The way or hour that a page calls better, if any. */
-export const claimOf = ({ choice }) =>
+const claimOf = ({ choice }) =>
   ["change", "settled"].includes(choice.kind) && choice.about !== "pace" ? choice.about : null;
+
+export const isFalseClaim = (page, { hourMatters }) =>
+  claimOf(page) === "way" || (claimOf(page) === "hour" && !hourMatters);
 
 export const findsWayA = (page) =>
   claimOf(page) === "way" && page.ways.find(({ id }) => id === "a").letter === page.choice.better.letter;

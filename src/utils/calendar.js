@@ -6,11 +6,15 @@ import { daysInWeek, millisecondsInDay, millisecondsInMinute } from "date-fns/co
 /** Day 0 was a Thursday. */
 const FIRST_MONDAY = 4;
 
+const onWall = (ms, utcOffsetMin) =>
+  ms + (utcOffsetMin ?? -new Date(ms).getTimezoneOffset()) * millisecondsInMinute;
+
 /** The date that a clock `utcOffsetMin` ahead of UTC showed. With none, the date in the phone's present zone. */
-export const dayOf = (ms, utcOffsetMin) =>
-  Math.floor(
-    (ms + (utcOffsetMin ?? -new Date(ms).getTimezoneOffset()) * millisecondsInMinute) / millisecondsInDay,
-  );
+export const dayOf = (ms, utcOffsetMin) => Math.floor(onWall(ms, utcOffsetMin) / millisecondsInDay);
+
+/** The minutes since midnight on that clock. */
+export const minuteOf = (ms, utcOffsetMin) =>
+  (onWall(ms, utcOffsetMin) - dayOf(ms, utcOffsetMin) * millisecondsInDay) / millisecondsInMinute;
 
 /** The moment at which the phone's clock shows what one `utcOffsetMin` ahead of UTC showed at `ms`. */
 export const onPhoneClock = (ms, utcOffsetMin) =>

@@ -10,7 +10,7 @@
  * @typedef {object} JourneyInBrief A row of Progress.
  * @property {Journey} journey
  * @property {JourneyCost | null} usual What its next trip would be held against. Null with no whole trip.
- * @property {number} km Of the usual, else of its latest trip.
+ * @property {number} km The usual one, else of its latest trip.
  * @property {number | null} minuteOfDay When most of its trips leave, by the local clock. Null if at no one time.
  * @property {number | null} tripsAYear Null until its trips tell, and once it has been given up.
  */
@@ -21,15 +21,15 @@
  * @typedef {object} JourneyDetail
  * @property {boolean} isWaiting Some of its latest trips are left out until their reports are made again.
  * @property {Choice} choice
- * @property {JourneyTrip[]} trips Its latest whole trips, oldest first.
- * @property {Way[]} ways The few that were driven most, the most driven first.
+ * @property {JourneyTrip[]} trips Those that were read and are whole or on the battery, oldest first.
+ * @property {Way[]} ways Its latest few, the most driven first.
  */
 
 /**
  * @typedef {object} JourneyAmount Fuel, true to the pump.
  * @property {number | null} fuelL Null while litres are held back, since the car is known only by its class.
  * @property {number | null} cost Null then too, and without a price.
- * @property {number} share Of the journey's usual fuel, so 1.1 is a tenth more.
+ * @property {number} share Of the journey's usual fuel, so 1.1 is a tenth more. A saving's is of the worse option's.
  * @property {boolean} estimated
  */
 
@@ -46,7 +46,7 @@
  */
 
 /**
- * @typedef {JourneyCost & WayOfJourney} Way Its figures are those of an ordinary trip at the journey's ordinary hours.
+ * @typedef {JourneyCost & WayOfJourney} Way Its fuel and time are the usual ones, plus what it adds like for like.
  *
  * @typedef {object} WayOfJourney
  * @property {string} id
@@ -62,7 +62,7 @@
  * - "tooFew": about `moreTrips` more would tell `better` from `worse`, which is only how they stand so far.
  * - "alike": the two are much the same.
  * - "tangled": the two were driven at other hours or times of year, so more of the same would not tell.
- * - "unclear": the journey scatters too much, or its estimates are too unsure, for as many trips as are read.
+ * - "unclear": the gap is too small for the journey's scatter, with as many trips as are ever read.
  * - "untried": there is one way and one hour. It has no other field.
  * @property {"change" | "settled" | "tooFew" | "alike" | "tangled" | "unclear" | "untried"} kind
  * @property {"way" | "hour" | "pace"} [about]

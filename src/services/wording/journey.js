@@ -2,7 +2,8 @@
 import { extent } from "d3-array";
 import { daysInWeek, daysInYear } from "date-fns/constants";
 import { READ } from "../analysis/choices/limits.js";
-import { amountInWords, paragraph } from "./amounts.js";
+import { isNoticeableShare } from "../analysis/findings/amounts.js";
+import { amountInWords, fuelAndCost, paragraph } from "./amounts.js";
 
 const CLOCK_STEP_MIN = 5;
 /** Less than this is lost in any trip's traffic. */
@@ -15,30 +16,26 @@ const inALine = (...parts) => parts.filter(Boolean).join(" · ");
 const clockOf = (minuteOfDay, { time }) =>
   time(new Date(2000, 0, 1, 0, CLOCK_STEP_MIN * Math.round(minuteOfDay / CLOCK_STEP_MIN)));
 
-/** "€2.10", else "1.17 L", else "+8%" against the usual while litres are held back. */
-export const figureOf = ({ fuelL, cost, share }, format) => {
+/** "€2.10", else "1.17 L", else "8% more fuel" than the usual while litres are held back. */
+const figureOf = ({ fuelL, cost, share }, format) => {
   if (cost !== null) return format.money(cost);
   if (fuelL !== null) return format.fuel(fuelL);
-  const percent = Math.round(100 * (share - 1));
-  return percent ? `${percent > 0 ? "+" : "−"}${Math.abs(percent)}%` : "±0%";
+  const size = Math.abs(share - 1);
+  return isNoticeableShare(size)
+    ? `${format.percent(size)} ${share > 1 ? "more" : "less"} fuel`
+    : "Usual fuel";
 };
-
-const withAbout = (amount, format) =>
-  `${amount.estimated && amount.fuelL !== null ? "about " : ""}${figureOf(amount, format)}`;
 
 /** What the figure leaves unsaid of the fuel. */
-const besideFigure = ({ fuelL, cost, estimated }, format) => {
-  if (fuelL === null) return "estimated fuel against the usual";
-  if (cost === null) return estimated && "estimated";
-  return estimated ? `${format.fuel(fuelL)}, estimated` : format.fuel(fuelL);
-};
+const besideFigure = ({ fuelL, cost, estimated }, format) =>
+  [cost !== null && format.fuel(fuelL), estimated && "estimated"].filter(Boolean).join(", ");
 
-/** Its name, else what tells it from the others without a place. */
-export const journeyTitle = ({ journey, km, minuteOfDay }, format) =>
-  journey.name ??
-  (minuteOfDay === null
-    ? `${format.distance(km)} at any hour`
-    : `${format.distance(km)} at about ${clockOf(minuteOfDay, format)}`);
+/** Its name, else what tells it from the others without a place. The length is rough, so that it holds still. */
+export const journeyTitle = ({ journey, km, minuteOfDay }, format) => {
+  const length = `${Number(format.distance.convert(km).toPrecision(2))} ${format.distance.unit}`;
+  const hour = minuteOfDay === null ? "any hour" : `about ${clockOf(minuteOfDay, format)}`;
+  return journey.name ?? `${length} at ${hour}`;
+};
 
 const howOften = (tripsAYear, { count }) => {
   const weekly = Math.round(tripsAYear / WEEKS_IN_YEAR);
@@ -52,7 +49,7 @@ export const journeyInBrief = (brief, format) => {
   const { journey, usual, km, tripsAYear } = brief;
   return {
     title: journeyTitle(brief, format),
-    figure: usual?.fuelL == null ? null : withAbout(usual, format),
+    figure: usual?.fuelL == null ? null : `${usual.estimated ? "about " : ""}${figureOf(usual, format)}`,
     text: inALine(
       journey.name !== null && format.distance(km),
       usual && format.duration(usual.durationS),
@@ -65,24 +62,34 @@ export const journeyInBrief = (brief, format) => {
 const ABOUT = {
   way: {
     name: ({ letter }) => `way ${letter}`,
-    taking: (better, worse) => `Taking ${better} instead of ${worse}`,
-    settled: (better) => `You already take the better way, ${better}.`,
-    tangled: "Try both in the same week and at the same hour.",
+    taking: ({ better, worse }) => `Taking way ${better.letter} instead of way ${worse.letter}`,
+    settled: ({ better, worse }) => `You already take way ${better.letter}, which beats way ${worse.letter}.`,
+    tangled: "Try both in the same week, and at the same hour.",
   },
   hour: {
-    name: ({ minuteOfDay }, format) => `leaving at about ${clockOf(minuteOfDay, format)}`,
-    taking: (better, worse) => `${capital(better)} instead of ${worse}`,
-    settled: (better) => `You already pick the better hour, ${better}.`,
+    name: (hour, format) => `leaving at ${clockOf(hour.minuteOfDay, format)}`,
+    taking: ({ better, worse }, format) =>
+      `Leaving at about ${clockOf(better.minuteOfDay, format)} instead of ${clockOf(worse.minuteOfDay, format)}`,
+    settled: ({ better, worse }, format) =>
+      `You already leave at about ${clockOf(better.minuteOfDay, format)}, which beats ${clockOf(worse.minuteOfDay, format)}.`,
     tangled: "Try both on weekdays, and by the same way.",
   },
   pace: {
-    name: ({ kmh }, format) => format.speed(kmh),
-    taking: (better, worse) => `Averaging ${better} instead of ${worse} on the fast stretches`,
+    taking: ({ better, worse }, { speed }) =>
+      `Averaging ${speed(better.kmh)} instead of ${speed(worse.kmh)} on the fast stretches`,
   },
 };
 
-const timeInWords = (addedS, about, { duration }) => {
-  if (Math.abs(addedS) < NOTICEABLE_S && about !== "pace") return "and take no longer";
+/** In the order of the alphabet, which hints at no better one. */
+const bothOf = ({ about, better, worse }, link, format) =>
+  [better, worse]
+    .map((option) => ABOUT[about].name(option, format))
+    .sort()
+    .join(` ${link} `);
+
+/** Only a pace's seconds are exact enough to name when they are few. */
+const timeInWords = ({ about, addedS }, { duration }) => {
+  if (Math.abs(addedS) < NOTICEABLE_S && about !== "pace") return "and take about as long";
   return addedS > 0 ? `and take ${duration(addedS)} longer a trip` : `and ${duration(-addedS)} a trip`;
 };
 
@@ -92,44 +99,44 @@ const yearInWords = ({ fuelL, cost, estimated }, { fuel, money }) => {
   return `${estimated ? "an estimated" : "about"} ${worth} a year`;
 };
 
-const CHOICES = {
-  change: ({ about, saved, yearly, addedS }, [better, worse], format) => {
-    const aTrip = amountInWords(saved, format);
-    const hasYear = yearly?.fuelL != null;
-    const worth = hasYear ? yearInWords(yearly, format) : `${aTrip} each time`;
+const changeInWords = (choice, format) => {
+  const { about, saved, yearly } = choice;
+  const saving = (worth) =>
+    `${ABOUT[about].taking(choice, format)} would save ${worth}, ${timeInWords(choice, format)}.`;
+  const trips = yearly && format.count(Math.max(1, Math.round(yearly.tripCount)), "trip");
+  if (yearly?.fuelL == null)
     return {
-      text: `${ABOUT[about].taking(better, worse)} would save ${worth}, ${timeInWords(addedS, about, format)}.`,
-      detail: hasYear
-        ? `That is ${aTrip} each time, on about ${format.count(Math.max(1, Math.round(yearly.tripCount)), "trip")} a year.`
-        : null,
+      text: saving(amountInWords(saved, format)),
+      detail: trips && `That would apply to about ${trips} a year.`,
     };
-  },
-  settled: ({ about, saved }, [better, worse], format) => ({
-    text: ABOUT[about].settled(better),
-    detail: `${capital(worse)} takes ${amountInWords(saved, format)} more.`,
-  }),
-  tooFew: ({ moreTrips }, names, format) => ({
-    text: `It will take at least ${format.count(moreTrips, "more trip")} to tell ${names.join(" from ")}.`,
-    detail: "Trips count most on the one that you have tried less.",
-  }),
-  alike: (_, names) => ({ text: `${capital(names.join(" and "))} take much the same fuel.` }),
-  tangled: ({ about }, names) => ({
-    text: `${capital(names.join(" and "))} cannot be compared yet, since other things changed with them.`,
-    detail: ABOUT[about].tangled,
-  }),
-  unclear: (_, names) => ({ text: `These trips vary too much to tell ${names.join(" from ")}.` }),
+  return {
+    text: saving(yearInWords(yearly, format)),
+    detail: `That is ${fuelAndCost(saved, format)} on each of about ${trips} a year.`,
+  };
 };
 
-const choiceInWords = (choice, format) => {
-  if (choice.kind === "untried")
-    return {
-      text: "You have kept to one way and one hour, so there is nothing to compare yet.",
-      detail: "Try another a few times, and this page will say whether it takes less fuel.",
-    };
-  const { name } = ABOUT[choice.about];
-  const names = [choice.better, choice.worse].map((option) => name(option, format));
-  // The order must not hint at a better one that the trips have not shown.
-  return CHOICES[choice.kind](choice, choice.saved ? names : names.sort(), format);
+const CHOICES = {
+  change: changeInWords,
+  settled: (choice, format) => ({
+    text: ABOUT[choice.about].settled(choice, format),
+    detail: `That saves you ${amountInWords(choice.saved, format)} each time.`,
+  }),
+  tooFew: (choice, format) => ({
+    text: `It will take at least ${format.count(choice.moreTrips, "more trip")} to tell ${bothOf(choice, "from", format)}.`,
+    detail: "A trip tells most on the one that you have tried less.",
+  }),
+  alike: (choice, format) => ({ text: `${capital(bothOf(choice, "and", format))} take much the same fuel.` }),
+  tangled: (choice, format) => ({
+    text: `${capital(bothOf(choice, "and", format))} cannot be compared yet, since other things changed with them.`,
+    detail: ABOUT[choice.about].tangled,
+  }),
+  unclear: (choice, format) => ({
+    text: `These trips do not show a clear gap between ${bothOf(choice, "and", format)}.`,
+  }),
+  untried: () => ({
+    text: "You have kept to one way and one hour, so there is nothing to compare yet.",
+    detail: "Try another a few times, and this page will say whether it takes less fuel.",
+  }),
 };
 
 /** The page's one figure and one sentence, with a second line of `detail` or null. */
@@ -149,7 +156,7 @@ export const journeyAnswer = ({ usual, km, choice, isWaiting }, format) => {
       ? { figure: format.duration(usual.durationS), caption: "usual for this journey" }
       : { figure: figureOf(usual, format), caption }),
     detail: null,
-    ...choiceInWords(choice, format),
+    ...CHOICES[choice.kind](choice, format),
   };
 };
 
@@ -173,19 +180,17 @@ export const tripInWords = (trip, format) =>
     trip.letter ? `way ${trip.letter}` : "another way",
   );
 
-/** The one line under the dots. */
+/** The one line under the dots, which are litres since money follows the price. */
 export const tripsInWords = ({ trips }, format) => {
-  const count = format.count(trips.length, "trip");
-  const isKnown = (name) => trips.every((trip) => trip[name] !== null);
-  const [name, written] = isKnown("cost") ? ["cost", format.money] : ["fuelL", format.fuel];
-  const about = trips.some(({ estimated }) => estimated) ? "an estimated " : "";
-  if (trips.length < 2) return `${capital(count)} so far.`;
-  if (isKnown(name)) {
-    const [least, most] = extent(trips, (trip) => trip[name]).map((amount) => written(amount));
-    return `These ${count} took from ${about}${least} to ${most}.`;
+  if (trips.length < 2) return "One trip so far.";
+  const these = `these ${trips.length} trips`;
+  const about = trips.some(({ estimated }) => estimated) ? "about " : "";
+  if (trips.every(({ fuelL }) => fuelL !== null)) {
+    const [least, most] = extent(trips, ({ fuelL }) => fuelL);
+    return `${capital(these)} took ${about}${format.fuel.number(least)} to ${format.fuel(most)}.`;
   }
   const [least, most] = extent(trips, ({ share }) => share);
-  return `The thirstiest of these ${count} took ${about}${format.percent(most / least - 1)} more fuel than the leanest.`;
+  return `The leanest of ${these} took an estimated ${format.percent(1 - least / most)} less fuel than the thirstiest.`;
 };
 
 /** Paragraphs for "How this is worked out". */

@@ -9,7 +9,7 @@ const paceOf = (trips) => {
   if (hurried.length < LEAST_TRIPS) return [];
   const meanOf = (name) => mean(hurried, (trip) => easingOf(trip)[name]);
   return {
-    kind: "shown",
+    isShown: true,
     about: "pace",
     better: { kmh: meanOf("toKmh"), trips: [], addedL: 0, addedS: meanOf("addedS") },
     worse: { kmh: meanOf("fromKmh"), trips: hurried, addedL: meanOf("savedL"), addedS: 0 },
@@ -30,13 +30,16 @@ export const choose = (pairs, latest) => {
     savedL: pair.worse.addedL - pair.better.addedL,
     worseShare: shareTaking(pair.worse, latest),
   }));
-  const shown = weighed.filter(({ kind }) => kind === "shown");
+  const shown = weighed.filter(({ isShown }) => isShown);
   const change = greatest(
     shown.filter(({ worse }) => shareTaking(worse, lately) > 0),
     ({ savedL, worseShare }) => savedL * worseShare,
   );
   if (change) return { ...change, kind: "change" };
-  const settled = shown.find(({ better }) => shareTaking(better, lately) > 1 / 2);
+  const open = weighed.find(({ isShown }) => !isShown);
+  const settled = shown.find(
+    ({ about, better }) => about !== "pace" && (!open || shareTaking(better, lately) > 1 / 2),
+  );
   if (settled) return { ...settled, kind: "settled" };
-  return weighed.find(({ kind }) => kind !== "shown");
+  return open && { ...open, ...open.outlook() };
 };

@@ -1,45 +1,48 @@
-import { mean, sort } from "d3-array";
+import { greatest, group, mean, sort } from "d3-array";
 import { median } from "../../../utils/median.js";
 import { costOf } from "../accountFor.js";
 import { explainTrip } from "../explainTrip.js";
-import { COMPARED_TRIPS } from "../findUsual.js";
-import { areComparable, isComparable } from "../standing.js";
+import { HABIT_TRIPS, appraisalOf, findUsual, peersOf } from "../findUsual.js";
+import { isComparable } from "../standing.js";
 import { choose } from "./choose.js";
 import { compareOptions } from "./compareOptions.js";
+import { fitOptions } from "./fitOptions.js";
 import { hoursOf, tripsAYear, usualMinuteOf } from "./times.js";
 
-const LETTERS = "ABCDEFGH";
+const letterOf = (index) => String.fromCharCode("A".charCodeAt(0) + index);
+const isCurrent = ({ sums }) => sums;
 
-/** A hybrid's trips on the battery count, or a way that spares the engine would be judged by its other days. */
-const countedAmong = (trips, car) =>
-  trips
-    .filter(({ sums }) => sums)
-    .map((trip) => Object.assign(explainTrip({ trip, car }), trip))
-    .filter((trip) => isComparable(trip) || trip.standing === "battery");
-
-/** The trips that the next one would be held against, if its fuel is known as the last one's was. */
-const usualAmong = (trips) => {
-  const last = trips.find(isComparable);
-  if (!last) return null;
-  const alike = trips.filter((trip) => areComparable(trip, last)).slice(0, COMPARED_TRIPS);
+/** The usual that the next trip would be held against, if its fuel is known as that of most of the `latest`. */
+const usualOf = (latest, car) => {
+  const whole = latest.filter((trip) => isCurrent(trip) && isComparable(appraisalOf(trip, car)));
+  if (!whole.length) return null;
+  const bySource = group(whole.slice(0, HABIT_TRIPS), (trip) => appraisalOf(trip, car).fuel.source);
+  const [next] = greatest(bySource.values(), ({ length }) => length);
+  const { tripIds, km, usualLPer100 } = findUsual(next, peersOf(next, whole, car), car);
+  const trips = whole.filter(({ id }) => tripIds.includes(id));
   return {
-    trips: alike,
-    fuel: { ...last.fuel, totalL: mean(alike, ({ fuel }) => fuel.totalL) },
-    km: mean(alike, ({ sums }) => sums.km),
-    durationS: mean(alike, ({ durationS }) => durationS),
+    trips,
+    fuel: { ...appraisalOf(next, car).fuel, pricePerL: car.priceAt(latest[0].startedAt) },
+    fuelL: (usualLPer100 * km) / 100,
+    km,
+    durationS: mean(trips, ({ durationS }) => durationS),
   };
 };
 
 /** @returns {import("../../shapes/journey.js").JourneyAmount} */
-const amountOf = (fuelL, usual, fuel = usual.fuel) => ({
+const amountOf = (fuelL, ofL, fuel) => ({
   fuelL: fuel.showsLitres ? fuelL : null,
   cost: fuel.showsLitres ? costOf(fuelL, fuel) : null,
-  share: fuelL / usual.fuel.totalL,
+  share: fuelL / ofL,
   estimated: fuel.isEstimate,
 });
 
 const briefOf = (latest, usual, last) => ({
-  usual: usual && { ...amountOf(usual.fuel.totalL, usual), km: usual.km, durationS: usual.durationS },
+  usual: usual && {
+    ...amountOf(usual.fuelL, usual.fuelL, usual.fuel),
+    km: usual.km,
+    durationS: usual.durationS,
+  },
   km: usual?.km ?? latest[0].distanceKm,
   minuteOfDay: usualMinuteOf(latest),
   tripsAYear: tripsAYear(latest, last),
@@ -49,16 +52,44 @@ const briefOf = (latest, usual, last) => ({
  * A journey's row, from its `latest` trips, newest first, and the vehicle's `last` one.
  * @returns {Omit<import("../../shapes/journey.js").JourneyInBrief, "journey">}
  */
-export const explainJourneyInBrief = ({ latest, last, car }) =>
-  briefOf(latest, usualAmong(countedAmong(latest, car)), last);
+export const explainJourneyInBrief = ({ latest, last, car }) => briefOf(latest, usualOf(latest, car), last);
 
-/** The read `ways` that have trips, with their letters. Each other trip is a way of its own, and so tells nothing. */
-const waysOf = (trips, ways) => {
-  const named = ways
+/** A hybrid's trips on the battery count too, or a way that spares the engine would be judged by its other days. */
+const countedAmong = (trips, car) =>
+  trips
+    .filter(isCurrent)
+    .map((trip) => Object.assign(explainTrip({ trip, car }), trip))
+    .filter((trip) => isComparable(trip) || trip.standing === "battery");
+
+/**
+ * Fits the trips of the `ways`. Each way's `fuelL` and `durationS` are the usual ones plus what it adds over the usual
+ * way, so that the page's figures agree.
+ */
+const fitWays = (trips, ways, usual) => {
+  const driven = ways
     .map(({ id, route }) => ({ id, route, trips: trips.filter(({ wayId }) => wayId === id) }))
-    .filter((way) => way.trips.length)
-    .map((way, index) => ({ ...way, letter: LETTERS[index], km: median(way.trips, ({ sums }) => sums.km) }));
-  return named;
+    .filter((way) => way.trips.length);
+  if (!driven.length) return { ways: [], hours: [] };
+  const onWays = trips.filter((trip) => driven.some(({ id }) => id === trip.wayId));
+  const fit = fitOptions(onWays, driven, hoursOf(onWays));
+  const usualWay = fit.ways.find(({ id }) => id === usual.trips[0].wayId);
+  const figuresOf = (way) =>
+    usualWay
+      ? {
+          fuelL: Math.max(0, usual.fuelL + way.addedL - usualWay.addedL),
+          durationS: usual.durationS + way.addedS - usualWay.addedS,
+        }
+      : {
+          fuelL: mean(way.trips, ({ fuel }) => fuel.totalL),
+          durationS: mean(way.trips, ({ durationS }) => durationS),
+        };
+  const named = fit.ways.map((way, index) => ({
+    ...way,
+    ...figuresOf(way),
+    letter: letterOf(index),
+    km: way === usualWay ? usual.km : median(way.trips, ({ sums }) => sums.km),
+  }));
+  return { ...fit, ways: named };
 };
 
 const optionOf = ({ letter, km, minuteOfDay, kmh }, about) =>
@@ -71,13 +102,16 @@ const choiceOf = (pair, usual, perYear) => {
   const options = { kind, about, better: optionOf(better, about), worse: optionOf(worse, about) };
   if (kind === "tooFew") return { ...options, moreTrips };
   if (kind !== "change" && kind !== "settled") return options;
-  const estimated = about === "pace" || [...better.trips, ...worse.trips].some(({ fuel }) => fuel.isEstimate);
-  const tripCount = kind === "change" && perYear && perYear * worseShare;
+  const isEstimate =
+    about === "pace" || [...better.trips, ...worse.trips].some(({ fuel }) => fuel.isEstimate);
+  const worseL = worse.fuelL ?? mean(worse.trips, ({ fuel }) => fuel.totalL);
+  const savedOn = (count) => amountOf(count * savedL, count * worseL, { ...usual.fuel, isEstimate });
+  const tripCount = kind === "change" && perYear * worseShare;
   return {
     ...options,
-    saved: { ...amountOf(savedL, usual), estimated },
+    saved: savedOn(1),
     addedS: better.addedS - worse.addedS,
-    yearly: tripCount ? { ...amountOf(savedL * tripCount, usual), estimated, tripCount } : null,
+    yearly: tripCount ? { ...savedOn(tripCount), tripCount } : null,
   };
 };
 
@@ -86,50 +120,29 @@ const choiceOf = (pair, usual, perYear) => {
  * @returns {Omit<import("../../shapes/journey.js").LoadedJourney, "journey">}
  */
 export const explainJourney = ({ latest, ways, last, car }) => {
-  const recent = countedAmong(latest, car);
-  const usual = usualAmong(recent);
-  const brief = { ...briefOf(latest, usual, last), isWaiting: latest.some(({ sums }) => !sums) };
+  const usual = usualOf(latest, car);
+  const brief = { ...briefOf(latest, usual, last), isWaiting: !latest.every(isCurrent) };
   if (!usual) return { ...brief, choice: { kind: "untried" }, trips: [], ways: [] };
 
-  const all = [...recent, ...ways.flatMap(({ older }) => countedAmong(older, car))];
-  const named = waysOf(all, ways);
-  const wayOf = (trip, among) => among.find(({ id }) => id === trip.wayId);
-  const onWays = all.filter((trip) => wayOf(trip, named));
-  const compared = onWays.length
-    ? compareOptions({ trips: onWays, ways: named, hours: hoursOf(onWays) }, car)
-    : { ways: [], pairs: [] };
-
-  // A way's figures are the usual ones, plus what it adds over the ways that the usual's trips took.
-  const figureOf = (way, name, ofTrip) => {
-    const from = usual.trips.filter((trip) => wayOf(trip, named));
-    return mean(
-      from.length ? from : onWays,
-      (trip) => ofTrip(trip) + way[name] - wayOf(trip, compared.ways)[name],
-    );
-  };
+  const recent = countedAmong(latest, car);
+  const trips = [...recent, ...ways.flatMap(({ older }) => countedAmong(older, car))];
+  const fit = fitWays(trips, ways, usual);
   return {
     ...brief,
-    choice: choiceOf(choose(compared.pairs, recent), usual, brief.tripsAYear),
-    trips: sort(all, ({ startedAt }) => startedAt).map((trip) => ({
-      ...amountOf(trip.fuel.totalL, usual, trip.fuel),
+    choice: choiceOf(choose(compareOptions(fit, car), recent), usual, brief.tripsAYear),
+    trips: sort(trips, ({ startedAt }) => startedAt).map((trip) => ({
+      ...amountOf(trip.fuel.totalL, usual.fuelL, trip.fuel),
       id: trip.id,
       startedAt: trip.startedAt,
       utcOffsetMin: trip.utcOffsetMin,
-      letter: wayOf(trip, named)?.letter ?? null,
+      letter: fit.ways.find(({ id }) => id === trip.wayId)?.letter ?? null,
       km: trip.sums.km,
       durationS: trip.durationS,
     })),
-    ways: compared.ways.map((way) => ({
-      ...amountOf(
-        figureOf(way, "addedL", ({ fuel }) => fuel.totalL),
-        usual,
-      ),
-      id: way.id,
-      letter: way.letter,
-      km: way.km,
-      durationS: figureOf(way, "addedS", ({ durationS }) => durationS),
-      tripCount: way.trips.length,
-      route: way.route,
+    ways: fit.ways.map(({ id, letter, fuelL, km, durationS, trips: own, route }) => ({
+      ...amountOf(fuelL, usual.fuelL, usual.fuel),
+      estimated: usual.fuel.isEstimate || own.every(({ fuel }) => fuel.isEstimate),
+      ...{ id, letter, km, durationS, tripCount: own.length, route },
     })),
   };
 };

@@ -1,6 +1,6 @@
 /**
  * How much of a history is read. A page rests on the journey's `latestTrips`, and on the latest `tripsOfWay` of each of
- * the `ways` that its `searchedTrips` took most. The list holds the `journeys` that the vehicle's `listedTrips` repeat most.
+ * a few `ways` that its `searchedTrips` took. The list holds the `journeys` that the vehicle's `listedTrips` repeat most.
  */
 export const READ = {
   latestTrips: 24,

@@ -1,7 +1,7 @@
 // When a journey is driven, by the clock and the calendar of the place where it was driven.
 import { least, sort } from "d3-array";
 import { daysInWeek, daysInYear, minutesInDay } from "date-fns/constants";
-import { dayOf, mondayOf, onPhoneClock } from "../../../utils/calendar.js";
+import { dayOf, minuteOf, mondayOf } from "../../../utils/calendar.js";
 
 /** Times of leaving that are nearer than this are one hour to a driver. */
 const LEAST_APART_MIN = 30;
@@ -13,11 +13,6 @@ export const dayOfTrip = ({ startedAt, utcOffsetMin }) => dayOf(startedAt, utcOf
 
 export const isWeekend = (day) => day - mondayOf(day) >= SATURDAY;
 
-const minuteOf = ({ startedAt, utcOffsetMin }) => {
-  const shown = new Date(onPhoneClock(startedAt, utcOffsetMin));
-  return 60 * shown.getHours() + shown.getMinutes();
-};
-
 const onClock = (minute) => (minute + minutesInDay) % minutesInDay;
 
 /**
@@ -27,7 +22,7 @@ const onClock = (minute) => (minute + minutesInDay) % minutesInDay;
 export const hoursOf = (trips) => {
   const dated = trips.filter(({ isUndated }) => !isUndated);
   const hours = sort(
-    dated.map((trip) => ({ minuteOfDay: minuteOf(trip), trips: [trip] })),
+    dated.map((trip) => ({ minuteOfDay: minuteOf(trip.startedAt, trip.utcOffsetMin), trips: [trip] })),
     ({ minuteOfDay }) => minuteOfDay,
   );
   const next = (index) => (index + 1) % hours.length;
@@ -47,8 +42,7 @@ export const hoursOf = (trips) => {
 /** The time at which most of the trips leave. Null if there is none. */
 export const usualMinuteOf = (trips) => {
   const [hour] = hoursOf(trips);
-  if (!(hour?.trips.length > trips.length / 2)) return null;
-  return hour.minuteOfDay;
+  return hour?.trips.length > trips.length / 2 ? hour.minuteOfDay : null;
 };
 
 /**
