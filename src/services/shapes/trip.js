@@ -12,7 +12,8 @@
  * @property {string} title
  * @property {"recording" | "processing" | "complete" | "failed"} state One that was found too short is "recording"
  *   again, with its `endT`, for as long as it may reopen.
- * @property {string | null} journeyId Null if it had no route to be matched by, or the driver took it out.
+ * @property {string | null} journeyId Null if it had no route to be matched by, its fuel is in doubt, or the driver took
+ *   it out.
  * @property {string | null} wayId The same for trips that took one road on that journey.
  * @property {string | null} journeyName
  * @property {boolean} journeyRepeats Its journey has other trips.

@@ -2,6 +2,7 @@
 // page's unused middle when SQLite moves rows between pages. So nothing private stays in a shared page:
 //
 // - A lasting row starts with `PAD`, which puts its values on pages of its own.
+// - No index holds a place: `journeys/cellIndex.js` files them in padded rows.
 // - Live samples and the recorder's session are few, and `eraseRows` writes their table afresh.
 // - The indexes of trips hold start times and lengths, and are written afresh at the launch after a deletion.
 // - Tables from version 4 have no such layout. While they last, a deletion writes the whole file afresh.

@@ -1,6 +1,6 @@
 import { cross } from "d3-array";
 import { distanceM, movedBy } from "../../../utils/geo.js";
-import { reachOf } from "./outline.js";
+import { mayMatchRound, reachOf } from "./outline.js";
 
 // A trip is filed under the two squares of a grid that hold its ends or, for a round trip, its halves. A square is twice
 // as wide as the furthest reach, so the corners of a reach touch every square that it covers.
@@ -34,5 +34,6 @@ export const cellOf = (outline) => cellsOf(outline, outline.isRound ? "halves" :
 /** The cells of all trips that can be the same journey as this one. */
 export const cellsNear = (outline) => {
   const { startM, endM, halfM } = reachOf(outline.km);
-  return [...cellsOf(outline, "ends", [startM, endM]), ...cellsOf(outline, "halves", [halfM, halfM])];
+  const byEnds = cellsOf(outline, "ends", [startM, endM]);
+  return mayMatchRound(outline) ? [...byEnds, ...cellsOf(outline, "halves", [halfM, halfM])] : byEnds;
 };

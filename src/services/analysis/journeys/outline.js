@@ -60,6 +60,10 @@ export const outlineOf = (route, km) => {
   return { km, ends, halves: halvesOf(route), isRound: between(...ends) < ROUND_BELOW_SHARE * 1000 * km };
 };
 
+/** Whether its ends are near enough together to be within reach of those of a round trip twice as long. */
+export const mayMatchRound = ({ km, ends }) =>
+  between(...ends) < 2 * (ROUND_BELOW_SHARE * 1000 * km + reachOf(km).startM);
+
 /** In metres, for the half that is further from its like. */
 export const halvesApartM = (a, b) =>
   Math.max(between(a.halves[0], b.halves[0]), between(a.halves[1], b.halves[1]));

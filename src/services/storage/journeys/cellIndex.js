@@ -7,7 +7,7 @@ import { unnoticedDamage } from "../repair/damage.js";
 // numbered from 0 with none left out, and their count follows from the count of pairs, so no number tells of a place.
 // It grows and shrinks by linear hashing, one bucket at a time, and has no rows once it has no pairs.
 
-const PAIRS_A_BUCKET = 16;
+const PAIRS_A_BUCKET = 8;
 
 const bucketCountFor = (pairCount) => Math.ceil(pairCount / PAIRS_A_BUCKET);
 
