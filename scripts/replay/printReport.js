@@ -2,6 +2,7 @@ import { PART_LABELS } from "../../src/constants/phases.js";
 import { pick } from "../../src/services/storage/sql.js";
 import { TRIP_FIGURES } from "../../src/services/storage/tripRows.js";
 import { paragraph } from "../../src/services/wording/amounts.js";
+import { CAUSE_LABELS } from "../../src/services/wording/causes.js";
 import { fuelInBrief } from "../../src/services/wording/figures.js";
 import { describeGear, bestSpeedInBrief } from "../../src/services/wording/steady.js";
 import { storyOf } from "../../src/services/wording/storyOf.js";
@@ -73,7 +74,7 @@ const figureRows = ({ trip, explanation }, { total: [total], score: [score] }, f
     ["Consumption", total.lPer100, about(format.consumption)],
     ["Cost", total.cost, format.money],
     ["Driving Score", score.score, (points) => `${points} of 100`],
-    ["Style cost", score.styleCostL, (litres) => `${format.fuel(litres)} (estimate)`],
+    [CAUSE_LABELS.uneven, score.styleCostL, (litres) => `${format.fuel(litres)} (estimate)`],
     ["Stops", trip.stopCount, String],
     [score.knowsEngine ? "Idling" : "Time stopped", trip.idleS, format.duration],
     ["Top speed", trip.maxSpeedKmh, format.speed],

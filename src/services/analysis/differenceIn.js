@@ -1,7 +1,7 @@
 // One cause on a trip against the same cause on others. Each trip here is its `TripParts`.
 import { sum } from "d3-array";
 import { CAUSE_OWNERS } from "./measuring/causeRules.js";
-import { areFasterRoads, areOfLikePace } from "./roads.js";
+import { areFasterRoads, areOfLikePace, costlyKmIn } from "./roads.js";
 import { clamp } from "./series.js";
 
 const per100 = (trips, amountOf) => {
@@ -13,7 +13,6 @@ const per100 = (trips, amountOf) => {
   return (100 * amount) / km;
 };
 
-const kmOf = ({ km }) => km;
 const allLitresOf = ({ litres }) => sum(Object.values(litres));
 
 /**
@@ -29,32 +28,29 @@ const expectedChange = (own, others, litresOf, roomOf) => {
  * How much of a cause's `whole` change is the way's. Between trips that are only alike none is, since each is counted
  * over its own distance.
  * - The steady litres of the extra distance are, and so is as much of another change as that distance explains.
- * - Another way has its own hills, pace and share of fast road, and forces another evenness if it is another kind of road.
  * - On the usual way the extra distance lies at the ends, where most fuel goes on pulling away and warming up.
+ * - Another way has its own hills, pace and share of fast road, and forces another evenness if it is another kind of road.
  */
 const waysPartOf = (kind, whole, own, others) => {
   const litresOf = ({ litres }) => litres[kind];
-  const asExpected = (...from) =>
-    clamp(expectedChange(own, others, ...from), Math.min(0, whole), Math.max(0, whole));
-  const isOtherWay = others.every(({ wayId }) => wayId !== own.wayId);
-  switch (kind) {
-    case "pace":
-      return isOtherWay ? whole : expectedChange(own, others, litresOf, kmOf);
-    case "hills":
-      return isOtherWay ? whole : 0;
-    case "uneven":
-      return isOtherWay && !areOfLikePace([own], others) ? whole : asExpected(litresOf, kmOf);
-    case "speed":
-      return asExpected(litresOf, isOtherWay ? ({ chances }) => chances.speed : kmOf);
-    case "crawling":
-      return asExpected(litresOf, kmOf);
-    case "stops":
-      return asExpected(isOtherWay ? litresOf : allLitresOf, kmOf);
-    case "cold":
-      return isOtherWay ? 0 : asExpected(allLitresOf, kmOf);
-    default:
-      return 0;
+  const upTo = (expected) => clamp(expected, Math.min(0, whole), Math.max(0, whole));
+  const byDistance = expectedChange(own, others, litresOf, ({ km }) => km);
+  if (kind === "waiting") return 0;
+
+  if (others.some(({ wayId }) => wayId === own.wayId)) {
+    const atEnds = (per100(others, allLitresOf) * costlyKmIn(own.km - own.countedKm)) / own.countedKm;
+    if (kind === "pace") return byDistance;
+    if (kind === "hills") return 0;
+    if (kind === "cold") return upTo(atEnds);
+    return upTo(kind === "stops" ? byDistance + atEnds : byDistance);
   }
+
+  if (kind === "pace" || kind === "hills") return whole;
+  if (kind === "uneven" && !areOfLikePace([own], others)) return whole;
+  if (kind === "cold") return 0;
+  return upTo(
+    kind === "speed" ? expectedChange(own, others, litresOf, ({ chances }) => chances.speed) : byDistance,
+  );
 };
 
 /**

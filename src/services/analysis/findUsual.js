@@ -1,5 +1,5 @@
 import { greatest, group, mean } from "d3-array";
-import { areOfLikeLength, areOfLikePace } from "./roads.js";
+import { areOfLikeLength, areOfLikePace, costlyKmIn } from "./roads.js";
 import { scatterOf } from "./scatter.js";
 import { appraise, areComparable } from "./standing.js";
 
@@ -15,8 +15,6 @@ export const DEAD_BAND = { trip: 0.025, part: 0.015 };
 const COMMON_SCATTER_SHARE = 0.05;
 /** About two ordinary days in three lie within so many times the scatter. */
 const ORDINARY_TIMES = 1.5;
-/** A trip's ends hold its pulling away and its coldest minute, so they can take this many times the fuel of the rest. */
-const ENDS_TIMES = 2;
 
 export const trendOf = (difference, band) =>
   Math.abs(difference) <= band ? "same" : difference < 0 ? "better" : "worse";
@@ -79,8 +77,8 @@ export const findUsual = (trip, peers, car) => {
   );
   const trend = trendOf(differenceLPer100, scatterLPer100);
   // Where a recording of the usual way began and ended is no choice, so the verdict must hold without that.
-  const endsLPer100 = way && !way.isOther ? (ENDS_TIMES * usualLPer100 * way.extraKm) / km : 0;
-  const isEarned = trend === trendOf(differenceLPer100 - endsLPer100, scatterLPer100);
+  const endsKm = way && !way.isOther ? way.extraKm + costlyKmIn(way.extraKm) : 0;
+  const isEarned = trend === trendOf(differenceLPer100 - (usualLPer100 * endsKm) / km, scatterLPer100);
   return {
     by: peers.by,
     tripIds: trips.map(({ id }) => id),

@@ -1,10 +1,16 @@
-// Whether trips were on roads of one kind. Each trip here has `km` and `measures`.
+// What is known of trips' roads without their routes. Each trip here has `km` and `measures`.
 import { sum } from "d3-array";
+import { clamp } from "./series.js";
 
 /** A trip is like another from half to twice as long. */
 export const LIKE_LENGTH_TIMES = 2;
 /** The pace of one commute differs less than this from week to week. */
 const OTHER_ROADS_TIMES = 1.15;
+/** So much of a trip holds its pulling away and its coldest minute, and can take twice the fuel of the rest. */
+const COSTLY_END_KM = 0.4;
+
+/** How much of the `extraKm` at the ends of a recording counts a second time. */
+export const costlyKmIn = (extraKm) => clamp(extraKm, -COSTLY_END_KM, COSTLY_END_KM);
 
 export const areOfLikeLength = (one, other) =>
   one.km <= LIKE_LENGTH_TIMES * other.km && other.km <= LIKE_LENGTH_TIMES * one.km;

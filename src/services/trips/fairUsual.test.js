@@ -163,6 +163,15 @@ describe.each([false, true])("on a journey (phone alone: %s)", (phone) => {
   });
 });
 
+test("a bad day is not put down to the earlier recordings having been shorter", async () => {
+  const road = OTHER_ROADS.toCoast;
+  const cutShort = (rows) => rows.filter(({ lon }) => lon > rows[0].lon + 0.0115);
+  await driveAll(times(5, road), { ...AS_EVER, alter: cutShort });
+  const usual = await usualOf(road, burning(1.05));
+  expectWithin(usual.way.extraKm, 0.7, 0.9);
+  expect(usual).toMatchObject({ trend: "worse", way: { isOther: false } });
+});
+
 test("a journey's difference is in the trips' own litres, money and stops", async () => {
   const [earlier] = await driveAll(times(2, ROADS.toWork), AS_EVER);
   const { usual, fuel } = await explained(await drive(ROADS.toWorkByNorth, AS_EVER));
