@@ -52,6 +52,10 @@ export const addVehicle = async (page, name = "Golf", displacement = "") => {
   await expect(page.getByRole("button", { name: `Edit ${name}` })).toBeVisible();
 };
 
+/** Waits for a Trip Report, for as long as the demo may take to play. */
+export const expectReport = (page) =>
+  expect(page.getByTestId("timeline").filter({ visible: true })).toBeVisible({ timeout: 90_000 });
+
 /** From the Privacy screen. */
 export const importFile = async (page, buffer) => {
   const [chooser] = await Promise.all([page.waitForEvent("filechooser"), press(page, "Import an export")]);

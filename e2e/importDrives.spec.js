@@ -1,6 +1,6 @@
 import { LOOK_ALIKES } from "../scripts/lib/lookAlikeLogs.js";
 import { simulateDrive } from "../src/services/simulation/simulateDrive.js";
-import { expect, expectAccessible, openApp, openTab, press, test } from "./fixtures.js";
+import { expect, expectAccessible, expectReport, openApp, openTab, press, test } from "./fixtures.js";
 
 const logs = Object.values(LOOK_ALIKES).map((write, i) =>
   write(simulateDrive({ seed: i, durationS: 400 }), Date.UTC(2021, 4, 3 + i, 8, 15)),
@@ -31,7 +31,7 @@ test("a new driver adds a car, imports every app's files at once, and reads a re
   await expect(page.getByRole("button", { name: /^Morning drive\. Imported\. / })).toHaveCount(6);
   // The Torque log was driven two hours east of this browser, and keeps its own time of day.
   await page.getByRole("button", { name: /Imported\. 3 May 2021, 08:15/ }).click();
-  await expect(page.getByRole("heading", { name: "In plain words" })).toBeVisible();
+  await expectReport(page);
   await expect(page.getByText("Imported", { exact: true }).filter({ visible: true })).toHaveCount(1);
 
   await press(page, "Back");

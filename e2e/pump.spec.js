@@ -68,8 +68,9 @@ test("two fill-ups correct a report and price it, and Progress adds it up", asyn
   await expect(shown(page, "Added 12 trips")).toBeVisible();
   await press(page, "Back");
   await openLatest();
-  await expect(shown(page, `${trips[0].fuelUsedL.toFixed(2)} L`)).toBeVisible();
-  await expect(shown(page, /€|Corrected by/)).toHaveCount(0);
+  const used = page.getByRole("img", { name: "Fuel used" });
+  await expect(used).toHaveAccessibleName(`Fuel used: ${trips[0].fuelUsedL.toFixed(2)} L`);
+  await expect(shown(page, /€|your fill-ups/)).toHaveCount(0);
   await press(page, "Back");
 
   await openTab(page, "Vehicles");
@@ -82,9 +83,11 @@ test("two fill-ups correct a report and price it, and Progress adds it up", asyn
 
   await page.reload();
   await openLatest();
+  await expect(shown(page, "True to your fill-ups")).toBeVisible();
+  await press(page, "About these figures");
   await expect(shown(page, /Corrected by your fill-ups, to 1[34]% more fuel/)).toBeVisible();
   const figure = async (pattern) => Number(pattern.exec(await shown(page, pattern).textContent())[1]);
-  const correctedL = await figure(/^([\d.]+)\sL$/);
+  const correctedL = parseFloat(await used.textContent());
   expect(correctedL / trips[0].fuelUsedL).toBeCloseTo(PUMP_FACTOR, 1);
   expect((await figure(/^€([\d.]+)$/)) / correctedL).toBeCloseTo(PRICE, 1);
   await press(page, "Back");

@@ -1,5 +1,14 @@
 import { parkCar, startTrip, stopTrip } from "./drive.js";
-import { addVehicle, expect, expectAccessible, openApp, openTab, press, test } from "./fixtures.js";
+import {
+  addVehicle,
+  expect,
+  expectAccessible,
+  expectReport,
+  openApp,
+  openTab,
+  press,
+  test,
+} from "./fixtures.js";
 
 test("a trip is recorded from the browser's position, survives a reload, and opens its report", async ({
   page,
@@ -25,7 +34,7 @@ test("a trip is recorded from the browser's position, survives a reload, and ope
   const distance = await page.getByRole("group", { name: /^Distance/ }).getAttribute("aria-label");
   await stopTrip(page);
 
-  await expect(page.getByRole("heading", { name: "In plain words" })).toBeVisible();
+  await expectReport(page);
   const kmOf = (label) => Number(label.match(/[\d.]+/)[0]);
   const reported = await page.getByRole("group", { name: /^Distance/ }).getAttribute("aria-label");
   expect(kmOf(reported)).toBeGreaterThanOrEqual(0.8);

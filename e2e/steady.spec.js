@@ -1,4 +1,4 @@
-import { addVehicle, expect, expectAccessible, openApp, press, test } from "./fixtures.js";
+import { addVehicle, expect, expectAccessible, expectReport, openApp, press, test } from "./fixtures.js";
 
 for (const { colorScheme, units, speedUnit } of [
   { colorScheme: "light", units: "metric", speedUnit: "km/h" },
@@ -10,7 +10,9 @@ for (const { colorScheme, units, speedUnit } of [
     await page.emulateMedia({ colorScheme });
     await openApp(page, { units });
     await press(page, "Demo with adapter");
-    await page.getByRole("button", { name: /^Over all this car's trips: \d/ }).click({ timeout: 90_000 });
+    await expectReport(page);
+    await press(page, "Best steady speed: details");
+    await page.getByRole("button", { name: /^Over all this car's trips: \d/ }).click();
 
     const sentence = page.getByText(new RegExp(`^\\d+ instead of \\d+\\s${speedUnit} .* per 100`));
     const speeds = async () => (await sentence.textContent()).match(/\d+/g).slice(0, 2).map(Number);

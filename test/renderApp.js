@@ -30,6 +30,9 @@ export const pressWhenReady = async (name) =>
 
 export const openTab = (name) => press(name, "tab");
 
+/** Waits for a Trip Report. A trip's last known figures are none. */
+export const findReport = () => screen.findByTestId("timeline");
+
 export const type = async (label, text) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
 

@@ -7,11 +7,11 @@ import { withUnitsAttached } from "./report/Sentence.js";
 
 const BADGE_SIZE = 32;
 
-/** Two columns of `tiles`, each `{ icon, tone, figure, label }`. */
+/** Two columns of `tiles`, each `{ icon, tone, figure, label, spoken? }`. */
 export const TileGrid = ({ tiles }) => (
   <View style={styles.grid}>
-    {tiles.map(({ icon, tone, figure, label }) => (
-      <Card key={label} accessible role="group" aria-label={`${label}: ${figure}`} style={styles.tile}>
+    {tiles.map(({ icon, tone, figure, label, spoken = `${label}: ${figure}` }) => (
+      <Card key={label} accessible role="group" aria-label={spoken} style={styles.tile}>
         <RowBadge name={icon} tone={tone} size={BADGE_SIZE} />
         <View style={styles.words}>
           <AppText variant="section" role={undefined} maxFontSizeMultiplier={1.6} style={styles.figure}>

@@ -65,7 +65,8 @@ test("a mixed trip's report gives its adapter part, and leads to the car's curve
   await storeTrip(await addVehicle(), { ...LONG, title: "Commute", alter });
   await renderApp();
   await press(/^Commute\./);
-  await screen.findByText(/^On the part of this trip that had the adapter/);
+  await press("Best steady speed: details");
+  await screen.findByText(/going by the part of this trip that had the adapter/);
   await press(/^Over all this car's trips: \d/);
   expect(await screen.findByText("Time behind each speed")).toBeTruthy();
 });

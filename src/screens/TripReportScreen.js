@@ -5,6 +5,7 @@ import { RenameButton } from "../components/report/RenameButton.js";
 import { TripReport } from "../components/report/TripReport.js";
 import { UnfinishedTrip } from "../components/report/UnfinishedTrip.js";
 import { EmptyState, Loaded } from "../components/StateView.js";
+import { titleOf } from "../constants/tripTitles.js";
 import { useTripReport } from "../hooks/useTripReport.js";
 
 export const TripReportScreen = ({ navigation, route: { params } }) => {
@@ -14,7 +15,7 @@ export const TripReportScreen = ({ navigation, route: { params } }) => {
     <Page
       key={params.tripId}
       back
-      title={trip?.title ?? "Trip Report"}
+      title={trip ? titleOf(trip) : "Trip Report"}
       action={trip && <RenameButton trip={trip} />}
     >
       <Loaded from={{ ...stored, data: shown }}>

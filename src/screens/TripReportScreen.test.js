@@ -1,9 +1,8 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { phone } from "../../test/fakePhone/phone.js";
-import { addVehicle, freshInstall, press, renderApp, type } from "../../test/renderApp.js";
+import { addVehicle, findReport, freshInstall, press, renderApp, type } from "../../test/renderApp.js";
 import { storeTrip } from "../../test/storeTrip.js";
-import { DISCLAIMERS } from "../constants/disclaimers.js";
 import { storage } from "../services/runtime/storage.js";
 import { LESSONS } from "../services/wording/causes.js";
 
@@ -17,7 +16,7 @@ const openReport = async (options) => {
   const trip = await storeTrip(await addVehicle(), { title: "Commute", durationS: 600, ...options });
   await renderApp();
   await press(/^Commute\./);
-  await screen.findByText(DISCLAIMERS.estimates);
+  await findReport();
   return trip;
 };
 
@@ -35,13 +34,12 @@ const openAltered = async (alter) => {
 
 beforeEach(() => freshInstall());
 
-test("an adapter trip leads with its consumption, and splits its fuel by phase", async () => {
+test("an adapter trip leads with its litres, and splits its fuel by phase", async () => {
   const trip = await openReport();
   await press("Route drawing");
-  expect(
-    spoken(`${trip.lPer100.toFixed(1)} L/100 km. Driving Score ${trip.drivingScore} out of 100`),
-  ).toBeOnTheScreen();
-  expect(spoken(`Fuel used: ${trip.fuelUsedL.toFixed(2)} L`)).toBeOnTheScreen();
+  expect(screen.getByRole("img", { name: `Fuel used: ${trip.fuelUsedL.toFixed(2)} L` })).toBeOnTheScreen();
+  expect(spoken(`Consumption: ${trip.lPer100.toFixed(1)} L/100 km`)).toBeOnTheScreen();
+  expect(spoken(`Driving Score: ${trip.drivingScore}`)).toBeOnTheScreen();
   expect(spoken(`Stops: ${trip.stopCount}`)).toBeOnTheScreen();
   await press("Every cause");
   expect(screen.getAllByText(/ added about [\d.]+\sL/).length).toBeGreaterThan(3);
@@ -53,17 +51,17 @@ test("an adapter trip leads with its consumption, and splits its fuel by phase",
     /^The route/,
   ])
     expect(spoken(name)).toBeOnTheScreen();
-  expect(screen.getByRole("heading", { name: "Engine" })).toBeOnTheScreen();
+  expect(screen.getByRole("heading", { name: "Cold start" })).toBeOnTheScreen();
 });
 
 test("a phone-only trip leads with its score, splits its time, and claims no fuel or idling", async () => {
   const trip = await openReport({ phone: true });
   await press("Route drawing");
   expect(spoken(`Driving Score ${trip.drivingScore} out of 100`)).toBeOnTheScreen();
-  expect(spoken(/^Style cost \(estimate\): [\d.]+ L$/)).toBeOnTheScreen();
-  for (const name of [/^Speed over/, /^Where the time went/, /^Height over/, /^The route/])
+  expect(spoken(/^Surging and braking \(estimate\): \+[\d.]+ L$/)).toBeOnTheScreen();
+  for (const name of [/^Speed over/, /^Where the time went: .*%/, /^Height over/, /^The route/])
     expect(spoken(name)).toBeOnTheScreen();
-  expect(screen.queryByText(/^Idling|^Fuel used|^Engine$/)).toBeNull();
+  expect(screen.queryByText(/^Idling|^Fuel used|start$|^Best steady speed|^Against recent trips/)).toBeNull();
 });
 
 test("a later trip says why it differed, and explains each cause behind a tap", async () => {
@@ -73,8 +71,11 @@ test("a later trip says why it differed, and explains each cause behind a tap", 
   await storeTrip(vehicle, { day: 1, title: "Commute", phone: true, durationS: 600, alter: uphill });
   await renderApp();
   await press(/^Commute\./);
-  await screen.findByText(/^An estimated \d+% more fuel than usual, mostly from the hills\.$/);
-  expect(spoken("Usual, over 1 trip: 100%")).toBeOnTheScreen();
+  await screen.findByText(/^An estimated \d+% more fuel .*, mostly from the hills\.$/);
+  expect(screen.queryByLabelText(/^Hills: /)).toBeNull();
+  await press("See why");
+  expect(screen.getByRole("button", { name: "See why" })).toBeExpanded();
+  expect(spoken(/1 .*trip.*: 100%$/)).toBeOnTheScreen();
   expect(spoken(/^Hills: \+\d+%$/)).toBeOnTheScreen();
   expect(screen.queryByText(LESSONS.hills)).toBeNull();
   await press("What each one means");
@@ -88,7 +89,9 @@ test("the next step leads to its moment, which the timeline also offers", async 
   ];
   await openReport({ alter: waiting });
   expect(screen.getByRole("heading", { name: "Switch off while you wait" })).toBeOnTheScreen();
+  await press("Moments of the trip");
   expect(screen.getByRole("button", { name: /^Stretch A: Long waits, [\d.]+ L$/ })).toBeOnTheScreen();
+  await press("Switch off while you wait: details");
   await press("See that moment");
   await screen.findByRole("heading", { name: "A · Long waits" });
   expect(
@@ -97,14 +100,18 @@ test("the next step leads to its moment, which the timeline also offers", async 
   expect(spoken("Where this stretch lies on the route.")).toBeOnTheScreen();
 });
 
-test("once an adapter has taught the car, a phone-only trip has its litres, as an estimate", async () => {
+test("once an adapter has taught the car, a phone-only trip has its litres, as an estimate with its range", async () => {
   const vehicle = await addVehicle();
   await storeTrip(vehicle, { durationS: 900 });
   await storeTrip(vehicle, { day: 1, title: "Commute", phone: true, durationS: 600 });
   await renderApp();
   await press(/^Commute\./);
-  await screen.findByLabelText(/^Fuel \(estimate\): about [\d.]+ L$/);
-  expect(spoken(/^Driving Score \d+ out of 100$/)).toBeOnTheScreen();
+  const ring = await screen.findByRole("img", { name: /^Fuel \(estimate\): about / });
+  const [litres, low, high] = ring.props["aria-label"].match(/[\d.]+/g);
+  expect([Number(low) < Number(litres), Number(litres) < Number(high)]).toEqual([true, true]);
+  for (const text of ["about", litres, `${low} to ${high} L`])
+    expect(within(ring).getByText(text)).toBeOnTheScreen();
+  expect(spoken(/^Driving Score: \d+$/)).toBeOnTheScreen();
 });
 
 test("a trip that was cut short says so", async () => {
@@ -120,12 +127,14 @@ test("the route's summary names only the kinds of pin that it has", async () => 
 
 test("a few seconds of standing without the adapter leave the rest called idling", async () => {
   await openAltered(({ report }) => report.breakdown.push({ part: "stopped", seconds: 5, fuelL: null }));
+  await press("What the score lost");
   expect(screen.getAllByLabelText(/^Idling: /)).toHaveLength(2);
   expect(screen.queryByText("Time stopped")).toBeNull();
 });
 
 test("the three deductions add up to the score", async () => {
   const trip = await openReport();
+  await press("What the score lost");
   const points = screen
     .getAllByLabelText(/: \d+ points? off/)
     .map(({ props }) => Number(props["aria-label"].match(/\d+/)));
@@ -136,13 +145,15 @@ test("the three deductions add up to the score", async () => {
 test("in US units no metric unit is shown or spoken", async () => {
   await freshInstall({ onboarded: true, units: "us" });
   await openReport();
-  expect(spoken(/^[\d.]+ mpg\./)).toBeOnTheScreen();
+  expect(spoken(/^Consumption: [\d.]+ mpg$/)).toBeOnTheScreen();
+  for (const fold of screen.getAllByRole("button", { expanded: false })) fireEvent.press(fold);
   const metric = /\d (km|L|m|°C)\b/;
   expect([...screen.queryAllByText(metric), ...screen.queryAllByLabelText(metric)]).toHaveLength(0);
 });
 
 test("a screen reader steps through the timeline and stops at its start", async () => {
   await openReport();
+  await press("Moments of the trip");
   const slider = () => screen.getByLabelText("Moment of the trip");
   for (let step = 0; step < 32; step++)
     fireEvent(slider(), "accessibilityAction", { nativeEvent: { actionName: "decrement" } });
@@ -152,12 +163,15 @@ test("a screen reader steps through the timeline and stops at its start", async 
 test("a trip with no positions or heights has no route and no profile, and the rest stands", async () => {
   await openReport({ alter: without("lat", "lon", "altM", "gpsSpeedKmh", "accuracyM") });
   expect(screen.queryByLabelText(/^Route drawing|^Height over/)).toBeNull();
-  expect(spoken(/^Top speed: \d+ km\/h$/)).toBeOnTheScreen();
+  expect(screen.queryByText("Elevation")).toBeNull();
+  await press("About these figures");
+  expect(screen.getByText(/^No height was recorded/)).toBeOnTheScreen();
 });
 
 test("the note about gaps leads to the battery setting", async () => {
   phone.reset({ system: "android" });
   await openReport({ phone: true, alter: (rows) => rows.filter(({ tS }) => tS < 300 || tS > 500) });
+  await press(/not recorded: details$/);
   await press("Open battery settings");
   expect(Linking.openSettings).toHaveBeenCalled();
 });
@@ -215,9 +229,9 @@ test("deleting asks first, then returns to the list", async () => {
 test("Retry makes the report of a trip whose analysis failed", async () => {
   const trip = await openReport({ durationS: 240 });
   await act(() => storage.trips.setState(trip.id, { state: "failed" }));
-  await waitFor(() => expect(screen.queryByText(DISCLAIMERS.estimates)).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId("timeline")).toBeNull());
   await press("Retry");
-  await screen.findByText(DISCLAIMERS.estimates);
+  await findReport();
 });
 
 test("a trip that is gone says so", async () => {

@@ -52,7 +52,7 @@ const showEverywhere = async () => {
   // A card that appears with the first answer asks storage a question of its own.
   for (let round = 0; round < 3; round++) await act(() => new Promise(setImmediate));
   expect(screen.queryByText("This could not be loaded")).toBeNull();
-  const hasReport = Boolean(screen.queryByText("In plain words"));
+  const hasReport = Boolean(screen.queryByTestId("timeline"));
   await screen.unmountAsync();
   return hasReport;
 };

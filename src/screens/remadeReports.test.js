@@ -1,7 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { addVehicle, freshInstall, press, renderApp } from "../../test/renderApp.js";
+import { addVehicle, findReport, freshInstall, press, renderApp } from "../../test/renderApp.js";
 import { storeTrip } from "../../test/storeTrip.js";
-import { DISCLAIMERS } from "../constants/disclaimers.js";
 import { recorder } from "../services/runtime/recorder.js";
 import { storage } from "../services/runtime/storage.js";
 import { runTransfer } from "../services/runtime/transfer.js";
@@ -24,7 +23,7 @@ const openCommute = async (vehicle) => {
   const trip = await storeTrip(vehicle, { title: "Commute" });
   await renderApp();
   await press(/^Commute\./);
-  await screen.findByText(DISCLAIMERS.estimates);
+  await findReport();
   return trip;
 };
 
@@ -70,7 +69,7 @@ test("no report is made in the background while a trip is recorded, but one that
   await screen.findByText("Updating this report");
   expect(screen.getByLabelText(/^Fuel used: \d/)).toBeOnTheScreen();
   await waitFor(() => release());
-  await screen.findByText("In plain words");
+  await findReport();
   expect(await storage.reports.listStale()).toHaveLength(1);
   status.mockRestore();
   await act(() => recorder.wake());
@@ -82,6 +81,7 @@ test("a trip is moved to the vehicle that is chosen, and its report follows", as
   await addVehicle({ name: "Camper" });
   await addVehicle({ name: "Sold", archived: true });
   const trip = await openCommute(await addVehicle());
+  await press("More actions");
   await press(MOVE);
   expect(screen.getByRole("button", { name: "Move" })).toBeDisabled();
   expect(screen.queryByRole("radio", { name: /Sold|Golf/ })).toBeNull();
@@ -99,7 +99,8 @@ test.each([
   ["a demo trip", () => addVehicle().then(() => addVehicle({ demo: true }))],
 ])("%s cannot be moved", async (_, addOwner) => {
   await openCommute(await addOwner());
-  expect(screen.getByRole("button", { name: "Delete trip" })).toBeOnTheScreen();
+  await press("More actions");
+  expect(screen.getByRole("button", { name: "Export as CSV" })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: MOVE })).toBeNull();
 });
 

@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { addVehicle, freshInstall, press, renderApp } from "../../test/renderApp.js";
+import { addVehicle, findReport, freshInstall, press, renderApp } from "../../test/renderApp.js";
 import { storeTrip } from "../../test/storeTrip.js";
-import { DISCLAIMERS } from "../constants/disclaimers.js";
 import { simulateDrive } from "../services/simulation/simulateDrive.js";
 
 const COMMUTE = simulateDrive({ seed: 1, durationS: 600 });
@@ -9,9 +8,10 @@ const COMMUTE = simulateDrive({ seed: 1, durationS: 600 });
 const row = (name) => screen.findByRole("button", { name });
 const open = async (name) => {
   await press(name);
-  await screen.findByText(DISCLAIMERS.estimates);
+  await findReport();
 };
-const figureOf = (label) => Number(screen.getByLabelText(label).props["aria-label"].match(/[\d.]+(?= L$|$)/));
+const figureOf = (label) =>
+  Number(screen.getByLabelText(label).props["aria-label"].match(/: \D*([\d.]+)/)[1]);
 
 /** The same commute on each day, changed row by row. */
 const storeCommutes = async (vehicle, edits, options) => {
@@ -29,7 +29,7 @@ test("a commute after a trip that was mostly missed is as usual, in the list and
   await row(/^Day 1\..* for part of the way$/);
   await row(/^Day 2\..* About the usual fuel$/);
   await open(/^Day 2\./);
-  expect(screen.getByText("About your usual fuel, by estimate.")).toBeOnTheScreen();
+  expect(screen.getByText("About your usual fuel on this journey, by estimate.")).toBeOnTheScreen();
 });
 
 test.each([
@@ -61,7 +61,7 @@ test("fuel from air pressure is called an estimate, and so is its verdict", asyn
     ({ fuelRateLh, mafGs, ...each }) => ({ ...each, mapKpa: factor * (25 + 2 * mafGs), intakeC: 20 });
   await storeCommutes(await addVehicle({ displacementL: 1.6 }), [byPressure(1), byPressure(1.2)]);
   await open(/^Day 1\..* An estimated [\d.]+ L\/100 km\. More fuel than usual$/);
-  expect(screen.getByText(/^An estimated \d+% more fuel than usual/)).toBeOnTheScreen();
+  expect(screen.getByText(/^An estimated [\d.]+\sL more than usual on this journey/)).toBeOnTheScreen();
 });
 
 test.each([
@@ -74,6 +74,6 @@ test.each([
 ])("a cost stands beside the whole trip's litres when %s of them was measured", async (_, edit) => {
   await storeCommutes(await addVehicle({ pricePerL: 2 }), [asEver, edit]);
   await open(/^Day 1\./);
-  const litres = figureOf(/^Fuel in all, \d+% measured: about [\d.]+ L$/);
+  const litres = figureOf(/^Fuel (\(estimate\)|in all, \d+% measured.*): about [\d.]+ L/);
   expect(Math.abs(figureOf(/^Cost \(estimate\): /) - 2 * litres)).toBeLessThan(0.016);
 });

@@ -14,7 +14,7 @@ import { FORMATS } from "../../src/utils/format.js";
 import { MADE_UP_KEY, rewording, startServerProcess, startStandIn } from "../aiServer.js";
 import { addAiReport } from "../exportFiles.js";
 import { fakeStore, setOnline } from "../fakeStore.js";
-import { addVehicle, freshInstall, openTab, press, renderApp } from "../renderApp.js";
+import { addVehicle, findReport, freshInstall, openTab, press, renderApp } from "../renderApp.js";
 import { storeTrip } from "../storeTrip.js";
 
 const REFUNDED = "No report. Your credit was returned.";
@@ -113,7 +113,7 @@ test("acceptance check 11: offline, Get AI Report says so and takes no credit, a
   await see("5 credits left");
   await press("Back");
   await press(new RegExp(`^${trip.title}\\.`));
-  expect(await screen.findByRole("heading", { name: "In plain words" })).toBeOnTheScreen();
+  expect(await findReport()).toBeOnTheScreen();
   expect([standIn.requests, await sentStatuses()]).toEqual([[], []]);
 });
 

@@ -1,17 +1,17 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { DISCLAIMERS } from "../../src/constants/disclaimers.js";
 import { storage } from "../../src/services/runtime/storage.js";
 import { constantCar } from "../../src/services/simulation/carFromDrive.js";
 import { FAKE_ADAPTER_ID, radio } from "../fakeBluetooth.js";
 import { phone } from "../fakePhone/phone.js";
 import { newPhone, startTrip, stopTrip } from "../fakePhone/trip.js";
-import { renderApp } from "../renderApp.js";
+import { findReport, press, renderApp } from "../renderApp.js";
 
 const BATCHED = { batchS: 10 };
 
 const readReport = async (tripId) => {
   await stopTrip();
-  await screen.findByText(DISCLAIMERS.estimates);
+  await findReport();
+  await press("What the score lost");
   return storage.trips.get(tripId);
 };
 
@@ -49,6 +49,7 @@ test("nine minutes with the ignition off are “Stopped, engine off”, and cost
   const trip = await readReport(tripId);
   expect(trip).toMatchObject({ mixed: false, fuelUsedL: expect.closeTo(0.13, 1) });
   expect(screen.getByLabelText("Idling: 0 points off")).toBeOnTheScreen();
+  await press("Moments of the trip");
   // The cursor starts at the fuel's peak, in the first leg. A third of the trip further on lies the stand.
   for (let step = 0; step < 10; step++)
     fireEvent(screen.getByLabelText("Moment of the trip"), "accessibilityAction", {

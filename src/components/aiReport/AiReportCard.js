@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useAiReport } from "../../hooks/useAiReport.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
-import { InfoRow } from "../InfoRow.js";
 import { Loaded } from "../StateView.js";
 import { RequestReportButton } from "./RequestReportButton.js";
 
@@ -13,11 +12,6 @@ export const AiReportCard = ({ trip, onlyIfWritten }) => {
   if (onlyIfWritten && !stored.data?.report) return null;
   return (
     <Card>
-      <InfoRow
-        icon="creation"
-        title="AI Report"
-        detail="What added fuel, what was in your control, and the changes that would save most."
-      />
       <Loaded from={stored}>
         {({ report }) =>
           report || running ? (

@@ -1,75 +1,73 @@
-import { max } from "d3-array";
-import { G, Line, Rect } from "react-native-svg";
+import { max, range } from "d3-array";
+import { scaleBand, scaleLinear } from "d3-scale";
+import { View } from "react-native";
+import Svg, { G, Line, Rect } from "react-native-svg";
 import { usePalette } from "../../hooks/usePalette.js";
-import { ChartFrame } from "./ChartFrame.js";
+import { COMPARED_TRIPS } from "../../services/analysis/findUsual.js";
 import { ChartText } from "./ChartText.js";
+import { useChartWidth } from "./useChartWidth.js";
 
-const BAR_SHARE = 0.8;
-const MAX_BAR_WIDTH = 72;
+const HEIGHT = 96;
+const FOOT = HEIGHT - 20;
 /** Even the lowest bar holds its figure. */
 const MIN_BAR_HEIGHT = 22;
-const HEIGHT = 140;
 
-/** A bar a trip, and their `average` as a dashed line. `bars` are `{ name, value }` in metric, this trip's first. */
+/**
+ * A bar a trip, and their `average` as a dashed line. `bars` are `{ name, value }` in metric, this trip's first, which
+ * stands at the right. One with no name has no figure either.
+ */
 export const ComparisonChart = ({ bars, average, quantity, summary }) => {
   const palette = usePalette();
+  const { width, onLayout } = useChartWidth();
   const shown = quantity.convert;
-  const top = max(bars, ({ value }) => shown(value)) || 1;
+  const used = (width * bars.length) / (COMPARED_TRIPS + 1);
+  const x = scaleBand(range(bars.length), [(width + used) / 2, (width - used) / 2]).padding(0.2);
+  const y = scaleLinear([0, max(bars, ({ value }) => shown(value)) || 1], [FOOT, 2]);
+  const [right, left] = x.range();
   return (
-    <ChartFrame
-      summary={summary}
-      height={HEIGHT}
-      x={{
-        domain: [bars.length - 0.5, -0.5],
-        ticks: [],
-        label: "Dashed line: the earlier average",
-      }}
-      y={{ domain: [0, top], label: quantity.unit }}
-    >
-      {({ x, y }) => {
-        const width = Math.min(MAX_BAR_WIDTH, (x(-0.5) - x(0.5)) * BAR_SHARE);
-        const [left, right] = x.range();
-        return (
-          <>
-            {bars.map(({ name, value }, tripsAgo) => {
-              const height = Math.max(MIN_BAR_HEIGHT, y(0) - y(shown(value)));
-              const label = { x: x(tripsAgo), textAnchor: "middle" };
-              return (
-                <G key={tripsAgo}>
-                  <Rect
-                    x={x(tripsAgo) - width / 2}
-                    y={y(0) - height}
-                    width={width}
-                    height={height}
-                    rx={6}
-                    fill={tripsAgo ? palette.line : palette.accentFill}
-                  />
+    <View accessible role="img" aria-label={summary} onLayout={onLayout}>
+      <Svg width="100%" height={HEIGHT}>
+        {bars.map(({ name, value }, tripsAgo) => {
+          const height = Math.max(MIN_BAR_HEIGHT, FOOT - y(shown(value)));
+          const label = { x: x(tripsAgo) + x.bandwidth() / 2, textAnchor: "middle" };
+          return (
+            <G key={tripsAgo}>
+              <Rect
+                x={x(tripsAgo)}
+                y={FOOT - height}
+                width={x.bandwidth()}
+                height={height}
+                rx={6}
+                fill={tripsAgo ? palette.line : palette.accentFill}
+              />
+              {name ? (
+                <>
                   <ChartText
                     {...label}
-                    y={y(0) - 7}
+                    y={FOOT - 7}
                     fontWeight="600"
                     fill={palette[tripsAgo ? "text" : "onFill"]}
                   >
                     {quantity.number(value)}
                   </ChartText>
-                  <ChartText {...label} y={y(0) + 17}>
+                  <ChartText {...label} y={HEIGHT - 3}>
                     {name}
                   </ChartText>
-                </G>
-              );
-            })}
-            <Line
-              x1={left}
-              x2={right}
-              y1={y(shown(average))}
-              y2={y(shown(average))}
-              stroke={palette.text}
-              strokeWidth={1.5}
-              strokeDasharray="6 4"
-            />
-          </>
-        );
-      }}
-    </ChartFrame>
+                </>
+              ) : null}
+            </G>
+          );
+        })}
+        <Line
+          x1={left}
+          x2={right}
+          y1={y(shown(average))}
+          y2={y(shown(average))}
+          stroke={palette.text}
+          strokeWidth={1.5}
+          strokeDasharray="6 4"
+        />
+      </Svg>
+    </View>
   );
 };

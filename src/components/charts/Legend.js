@@ -4,9 +4,9 @@ import { SPACE } from "../../constants/theme.js";
 import { usePalette } from "../../hooks/usePalette.js";
 import { AppText } from "../AppText.js";
 
-export const PartSwatch = ({ part }) => (
-  <View style={[styles.swatch, { backgroundColor: usePalette().parts[part] }]} />
-);
+export const Swatch = ({ color }) => <View style={[styles.swatch, { backgroundColor: color }]} />;
+
+export const PartSwatch = ({ part }) => <Swatch color={usePalette().parts[part]} />;
 
 export const LegendItem = ({ label, children }) => (
   <View style={styles.item}>

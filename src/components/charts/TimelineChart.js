@@ -8,9 +8,9 @@ import { ChartFrame } from "./ChartFrame.js";
 import { Cursor } from "./Cursor.js";
 import { StretchBand, letterOf } from "./StretchBand.js";
 
-const MINUTES = { seconds: 60, label: "Minutes into the trip" };
-const HOURS = { seconds: 3600, label: "Hours into the trip" };
-const PANEL_HEIGHT = { alone: 160, upper: 108, lower: 128 };
+const MINUTES = { seconds: 60, label: "min" };
+const HOURS = { seconds: 3600, label: "h" };
+const PANEL_HEIGHT = { alone: 132, upper: 96, lower: 110 };
 
 const panelOf = (name, quantity, metricValues, color) => ({
   name,
@@ -57,14 +57,15 @@ export const TimelineChart = ({ timeline, durationS, stretches, index, onScrub, 
             summary={`${name} over ${format.duration(durationS)}, up to ${quantity(peak)}.`}
             height={PANEL_HEIGHT[fuelRateLh ? (isLast ? "lower" : "upper") : "alone"]}
             x={{ domain: [0, (speedKmh.length - 1) * step], label: isLast ? time.label : undefined }}
-            y={{ domain: [0, max(values) || 1], label: `${name}, ${quantity.unit}` }}
+            y={{ domain: [0, max(values) || 1], label: quantity.unit }}
+            isBrief
             onScrub={onScrub && ((at) => onScrub(Math.round(at / step)))}
             onTap={tap}
           >
             {(scales) => (
               <>
                 <AreaSeries values={values} step={step} color={color} {...scales} />
-                {onScrub ? (
+                {index != null ? (
                   <Cursor at={index * step} value={values[index]} color={color} {...scales} />
                 ) : null}
                 {bands.map(({ stretch, ...band }) => (

@@ -1,29 +1,31 @@
 import { useFormat } from "../../hooks/useFormat.js";
 import { ComparisonChart } from "../charts/ComparisonChart.js";
 import { quantityOf } from "../trips/tripWords.js";
-import { ChartCard } from "./ChartCard.js";
+import { FoldCard } from "./FoldCard.js";
+import { Sentence } from "./Sentence.js";
 
-const Bars = ({ finding: { metric, value, average, earlier, skippedCount } }) => {
+/** Unfolded, the earlier bars have their figures and dates. */
+export const ComparisonCard = ({ finding }) => {
+  const { title, text, detail, metric, value, average, earlier, skippedCount } = finding;
   const format = useFormat();
   const quantity = quantityOf(metric, format);
   const others = skippedCount
     ? format.count(earlier.length, "earlier trip")
     : `previous ${format.count(earlier.length, "trip")}`;
-  return (
+  const chart = (open) => (
     <ComparisonChart
       bars={[
         { name: "This", value },
-        ...earlier.map((other) => ({ name: format.day(other.startedAt), value: other.value })),
+        ...earlier.map((other) => ({ name: open ? format.day(other.startedAt) : null, value: other.value })),
       ]}
       average={average}
       quantity={quantity}
       summary={`This trip: ${quantity(value)}. Average of ${others}: ${quantity(average)}.`}
     />
   );
+  return (
+    <FoldCard title={title} takeaway={text} chart={chart}>
+      <Sentence variant="secondary" text={detail} />
+    </FoldCard>
+  );
 };
-
-export const ComparisonCard = ({ finding }) => (
-  <ChartCard title={finding.title} takeaway={finding.text}>
-    {finding.whyNot ? null : <Bars finding={finding} />}
-  </ChartCard>
-);

@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { titleOf } from "../../constants/tripTitles.js";
 import { storage } from "../../services/runtime/storage.js";
 import { tidyDemo } from "../../services/runtime/demo.js";
 import { announce } from "../../stores/noticeStore.js";
 import { Button } from "../Button.js";
 import { ConfirmModal } from "../ConfirmModal.js";
 
-export const DeleteTripButton = ({ trip, style }) => {
+export const DeleteTripButton = ({ trip }) => {
   const navigation = useNavigation();
   const [asking, setAsking] = useState(false);
   const remove = async () => {
@@ -17,17 +18,11 @@ export const DeleteTripButton = ({ trip, style }) => {
   };
   return (
     <>
-      <Button
-        title="Delete trip"
-        icon="trash-can-outline"
-        kind="caution"
-        style={style}
-        onPress={() => setAsking(true)}
-      />
+      <Button title="Delete trip" icon="trash-can-outline" kind="caution" onPress={() => setAsking(true)} />
       <ConfirmModal
         visible={asking}
         title="Delete this trip?"
-        message={`“${trip.title}”, its route and its reports are erased from this phone. This cannot be undone.`}
+        message={`“${titleOf(trip)}”, its route and its reports are erased from this phone. This cannot be undone.`}
         confirmTitle="Delete"
         destructive
         onConfirm={remove}

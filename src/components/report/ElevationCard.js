@@ -3,7 +3,8 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { usePalette } from "../../hooks/usePalette.js";
 import { AreaSeries } from "../charts/AreaSeries.js";
 import { ChartFrame } from "../charts/ChartFrame.js";
-import { ChartCard } from "./ChartCard.js";
+import { FoldCard } from "./FoldCard.js";
+import { Sentence } from "./Sentence.js";
 
 /** The axis spans at least this, so that a flat road looks flat. */
 const MIN_SPAN_M = 40;
@@ -17,11 +18,12 @@ const Profile = ({ elevation: { stepKm, heightM } }) => {
   return (
     <ChartFrame
       summary={`Height over ${distance(lengthKm)}, from ${height(-lowM)} below the start to ${height(highM)} above it.`}
-      height={132}
-      x={{ domain: [0, distance.convert(lengthKm)], label: `Distance, ${distance.unit}` }}
+      height={108}
+      isBrief
+      x={{ domain: [0, distance.convert(lengthKm)], label: distance.unit }}
       y={{
         domain: [lowM - spareM, highM + spareM].map(height.convert),
-        label: `Height above the start, ${height.unit}`,
+        label: height.unit,
       }}
     >
       {(scales) => (
@@ -36,8 +38,8 @@ const Profile = ({ elevation: { stepKm, heightM } }) => {
   );
 };
 
-export const ElevationCard = ({ finding: { title, text }, elevation }) => (
-  <ChartCard title={title} takeaway={text}>
-    {elevation ? <Profile elevation={elevation} /> : null}
-  </ChartCard>
+export const ElevationCard = ({ finding: { title, text, detail }, elevation }) => (
+  <FoldCard title={title} takeaway={text} chart={() => <Profile elevation={elevation} />}>
+    <Sentence variant="secondary" text={detail} />
+  </FoldCard>
 );

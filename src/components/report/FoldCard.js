@@ -1,30 +1,84 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
-import { Icon } from "../Icon.js";
+import { StyleSheet, View } from "react-native";
+import { SPACE, tintOf } from "../../constants/theme.js";
+import { useIsCramped } from "../../hooks/useIsCramped.js";
+import { usePalette } from "../../hooks/usePalette.js";
+import { AppText } from "../AppText.js";
+import { Card } from "../Card.js";
+import { Icon, RowBadge } from "../Icon.js";
 import { Touchable } from "../Touchable.js";
-import { NoteCard } from "./NoteCard.js";
+import { chevronOf } from "./MoreLink.js";
+import { Sentence } from "./Sentence.js";
 
-/** A title and a takeaway, with the `children` behind a tap on them. `label` names what the tap unfolds. */
-export const FoldCard = ({ title, takeaway, label, children }) => {
+const BADGE_SIZE = 32;
+
+/**
+ * A title and a takeaway, with the `children` behind a tap on them. `label` names what the tap unfolds, and with no
+ * children there is nothing to tap. `chart(open)` is always shown. `isProminent` darkens the takeaway, and
+ * `isWarning` also tints the card.
+ */
+export const FoldCard = ({
+  title,
+  takeaway,
+  icon,
+  tone,
+  isProminent,
+  isWarning,
+  label = `${title}: details`,
+  chart,
+  testID,
+  children,
+}) => {
   const [open, setOpen] = useState(false);
-  // It lies over the words, since a heading inside a button is lost to a screen reader.
-  const button = (
-    <Touchable
-      aria-label={label}
-      aria-expanded={open}
-      onPress={() => setOpen(!open)}
-      style={[StyleSheet.absoluteFill, styles.button]}
-    >
-      <Icon name={open ? "chevron-up" : "chevron-down"} size={28} />
-    </Touchable>
-  );
+  const tinted = { backgroundColor: tintOf(usePalette().warning), boxShadow: "none" };
+  const isTight = useIsCramped();
   return (
-    <NoteCard title={title} takeaway={takeaway} overlay={button}>
+    <Card testID={testID} style={[chart ? null : styles.note, isWarning && tinted]}>
+      <View style={styles.head}>
+        {icon ? <RowBadge name={icon} tone={tone} size={BADGE_SIZE} /> : null}
+        <View style={styles.words}>
+          <AppText variant={chart && !isTight ? "section" : "strong"} role="heading" style={styles.title}>
+            {title}
+          </AppText>
+          {takeaway ? (
+            <Sentence
+              variant="secondary"
+              tone={isProminent || isWarning ? "text" : undefined}
+              text={takeaway}
+            />
+          ) : null}
+        </View>
+        {children ? (
+          // It lies over the words, since a heading inside a button is lost to a screen reader.
+          <Touchable
+            aria-label={label}
+            aria-expanded={open}
+            onPress={() => setOpen(!open)}
+            style={[styles.button, !takeaway && styles.centred]}
+          >
+            <Icon name={chevronOf(open)} />
+          </Touchable>
+        ) : null}
+      </View>
+      {chart?.(open)}
       {open ? children : null}
-    </NoteCard>
+    </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  button: { alignItems: "flex-end", justifyContent: "center" },
+  note: { paddingVertical: SPACE.medium },
+  head: { flexDirection: "row", gap: SPACE.medium },
+  words: { flex: 1, gap: 2, justifyContent: "center" },
+  title: { paddingRight: SPACE.hero + SPACE.tiny },
+  button: {
+    position: "absolute",
+    top: -SPACE.medium,
+    bottom: -SPACE.medium,
+    left: 0,
+    right: 0,
+    paddingTop: SPACE.medium,
+    alignItems: "flex-end",
+  },
+  centred: { paddingTop: 0, justifyContent: "center" },
 });

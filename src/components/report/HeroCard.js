@@ -1,59 +1,41 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
-import { ScoreRing } from "../charts/ScoreRing.js";
-import { leadFigureOf } from "../trips/tripWords.js";
+import { JourneyLink } from "../journey/JourneyLink.js";
+import { FuelFigure, ScoreFigure } from "./HeroFigure.js";
+import { MoreLink } from "./MoreLink.js";
 import { Sentence } from "./Sentence.js";
 
-/** The ring is always the Driving Score. The figure inside is the consumption, where that was measured. */
-export const HeroCard = ({ trip, explanation, answer }) => {
-  const lead = leadFigureOf(trip, explanation, useFormat());
-  const score = `Driving Score ${trip.drivingScore} out of 100`;
+/** The trip's litres if it has a `ring` of them, else its score, and the answer. `why` unfolds under them. */
+export const HeroCard = ({ trip, ring, answer, why }) => {
+  const [open, setOpen] = useState(false);
   return (
     <Card shape="hero" style={styles.hero}>
-      <ScoreRing
-        share={trip.drivingScore / 100}
-        summary={lead.isScore ? score : `${lead.spoken}. ${score}`}
-        caption={
-          <AppText
-            variant="secondary"
-            tone="accentText"
-            center
-            maxFontSizeMultiplier={1.1}
-            style={styles.caption}
-          >
-            {lead.isScore ? "Driving Score" : `Score ${trip.drivingScore}`}
-          </AppText>
-        }
-      >
-        <AppText variant="hero" maxFontSizeMultiplier={1.1}>
-          {lead.figure}
-        </AppText>
-        <AppText variant="secondary" maxFontSizeMultiplier={1.3}>
-          {lead.isScore ? "out of 100" : lead.unit}
-        </AppText>
-        {lead.isPartial || lead.isEstimate ? (
-          <AppText
-            variant="caption"
-            tone={lead.isPartial ? "warning" : undefined}
-            maxFontSizeMultiplier={1.1}
-          >
-            {lead.isPartial ? "part of the way" : "estimate"}
-          </AppText>
-        ) : null}
-      </ScoreRing>
-      <View style={styles.answer}>
+      {ring ? <FuelFigure ring={ring} /> : <ScoreFigure score={trip.drivingScore} />}
+      <View testID="answer" style={styles.answer}>
         <Sentence variant="strong" center text={answer.title} />
-        <Sentence variant="secondary" center text={answer.text} />
+        {answer.text ? <Sentence variant="secondary" center text={answer.text} /> : null}
       </View>
+      {why || trip.journeyRepeats ? (
+        <View style={styles.links}>
+          {why ? <MoreLink title="See why" expanded={open} onPress={() => setOpen(!open)} /> : null}
+          <JourneyLink trip={trip} />
+        </View>
+      ) : null}
+      {open ? why : null}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  hero: { paddingHorizontal: SPACE.hero },
-  caption: { fontWeight: "600" },
-  answer: { gap: SPACE.tiny },
+  hero: { paddingVertical: SPACE.page + SPACE.tiny },
+  answer: { gap: SPACE.tiny, paddingHorizontal: SPACE.small },
+  links: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    gap: SPACE.hero,
+    paddingTop: SPACE.tiny,
+  },
 });

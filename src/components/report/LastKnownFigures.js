@@ -21,7 +21,12 @@ export const LastKnownFigures = ({ stored: { trip, route } }) => (
     <HeroCard trip={trip} answer={trip.cannotRemake ? CANNOT_BE_MADE : BEING_MADE} />
     <TripTiles
       trip={trip}
-      total={{ fuelL: trip.fuelUsedL, measuredShare: shareOfWay(trip.fuelShare), cost: null }}
+      total={{
+        fuelL: trip.fuelUsedL,
+        lPer100: trip.lPer100,
+        measuredShare: shareOfWay(trip.fuelShare),
+        cost: null,
+      }}
       score={{ styleCostL: trip.styleCostL, knowsEngine: trip.mode === "adapter" }}
     />
     {route ? <RouteCard trip={trip} route={route} stretches={[]} /> : null}

@@ -4,13 +4,17 @@ import { AppText } from "../AppText.js";
 import { Icon } from "../Icon.js";
 import { Touchable } from "../Touchable.js";
 
-/** The last line of a card, which opens its detail. Its target reaches into the card's padding. */
-export const MoreLink = ({ title, onPress }) => (
-  <Touchable aria-label={title} onPress={onPress} style={styles.link}>
+export const chevronOf = (open) => (open ? "chevron-up" : "chevron-down");
+
+/**
+ * A line of a card that leads on or, given `expanded`, unfolds in place. Its target reaches into the card's padding.
+ */
+export const MoreLink = ({ title, expanded, onPress }) => (
+  <Touchable aria-label={title} aria-expanded={expanded} onPress={onPress} style={styles.link}>
     <AppText variant="secondary" tone="accentText" style={styles.words}>
       {title}
     </AppText>
-    <Icon name="chevron-right" size={18} />
+    <Icon name={expanded === undefined ? "chevron-right" : chevronOf(expanded)} size={18} />
   </Touchable>
 );
 

@@ -1,28 +1,21 @@
-import { StyleSheet, View } from "react-native";
-import { SPACE } from "../../constants/theme.js";
-import { AppText } from "../AppText.js";
-import { Card } from "../Card.js";
-import { Icon } from "../Icon.js";
+import { FoldCard } from "./FoldCard.js";
 import { MoreLink } from "./MoreLink.js";
 import { Sentence } from "./Sentence.js";
 
-export const NextStepCard = ({ nextStep: { kind, title, lead, text, stretch }, onStretch }) => (
-  <Card>
-    <View style={styles.words}>
-      <View style={styles.heading}>
-        <Icon name={kind === "nextStep" ? "lightbulb-on-outline" : "check-circle-outline"} tone="good" />
-        <AppText variant="strong" role="heading">
-          {title}
-        </AppText>
-      </View>
-      {lead ? <Sentence variant="secondary" text={lead} /> : null}
-      <Sentence variant="secondary" tone="text" text={text} />
-    </View>
-    {stretch ? <MoreLink title="See that moment" onPress={() => onStretch(stretch)} /> : null}
-  </Card>
+export const NextStepCard = ({ nextStep: { kind, title, text, detail, stretch }, onStretch }) => (
+  <FoldCard
+    testID="nextStep"
+    icon={kind === "nextStep" ? "lightbulb-on-outline" : "check-circle-outline"}
+    tone="good"
+    isProminent
+    title={title}
+    takeaway={text}
+  >
+    {detail || stretch ? (
+      <>
+        {detail ? <Sentence variant="secondary" text={detail} /> : null}
+        {stretch ? <MoreLink title="See that moment" onPress={() => onStretch(stretch)} /> : null}
+      </>
+    ) : null}
+  </FoldCard>
 );
-
-const styles = StyleSheet.create({
-  words: { gap: SPACE.tiny },
-  heading: { flexDirection: "row", alignItems: "center", gap: SPACE.small },
-});

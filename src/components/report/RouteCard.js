@@ -4,6 +4,7 @@ import { useRef, useState } from "react";
 import { useFormat } from "../../hooks/useFormat.js";
 import { mapProvider } from "../../services/device/map.js";
 import { countOf } from "../../utils/format.js";
+import { AppText } from "../AppText.js";
 import { Button } from "../Button.js";
 import { RouteChart } from "../charts/RouteChart.js";
 import { ConfirmModal } from "../ConfirmModal.js";
@@ -48,7 +49,7 @@ export const RouteCard = ({ trip, route, stretches, onStretch }) => {
   const provider = mapProvider();
   const pins = pinsInWords(route);
   return (
-    <FoldCard title="Route" label="Route drawing" takeaway="Drawn on this phone, with no map service.">
+    <FoldCard icon="map-marker-path" title="Route" label="Route drawing">
       <RouteChart
         route={route}
         stretches={stretches}
@@ -56,6 +57,7 @@ export const RouteCard = ({ trip, route, stretches, onStretch }) => {
         summary={`The route of ${format.distance(trip.distanceKm)}, coloured by phase. ${pins}`.trim()}
       />
       <RouteLegend route={route} hasStretches={stretches.length > 0} />
+      <AppText variant="caption">Drawn on this phone, with no map service.</AppText>
       {provider ? <ShowOnMap tripId={trip.id} provider={provider} /> : null}
     </FoldCard>
   );

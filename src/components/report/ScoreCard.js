@@ -3,10 +3,8 @@ import { SPACE } from "../../constants/theme.js";
 import { countOf } from "../../utils/format.js";
 import { AppText } from "../AppText.js";
 import { idleLabelOf } from "../trips/tripWords.js";
-import { NoteCard } from "./NoteCard.js";
-import { Sentence } from "./Sentence.js";
-
-const FULL_SCORE = 100;
+import { FoldCard } from "./FoldCard.js";
+import { Notes } from "./Notes.js";
 
 const Deduction = ({ title, points }) => (
   <View
@@ -22,17 +20,20 @@ const Deduction = ({ title, points }) => (
   </View>
 );
 
-/** The deductions speak for themselves. Only a full score needs its sentence, which says what it leaves out. */
-export const ScoreCard = ({ finding: { title, text, score, deductions, knowsEngine }, styleCost }) => (
-  <NoteCard title={`${title}: ${score}`} takeaway={score === FULL_SCORE && text}>
-    <View style={styles.deductions}>
-      <Deduction title="Harsh moves" points={deductions.harsh} />
-      <Deduction title={idleLabelOf(knowsEngine)} points={deductions.idle} />
-      <Deduction title="Speed" points={deductions.uneven + deductions.fast} />
-    </View>
-    {styleCost ? <Sentence variant="secondary" text={styleCost.text} /> : null}
-  </NoteCard>
-);
+/** The three deductions, and the sentences of the score and of the style cost. */
+export const ScoreCard = ({ findings }) => {
+  const [{ title, score, deductions, knowsEngine }] = findings;
+  return (
+    <FoldCard icon="steering" title={`${title}: ${score}`} label="What the score lost">
+      <View style={styles.deductions}>
+        <Deduction title="Harsh moves" points={deductions.harsh} />
+        <Deduction title={idleLabelOf(knowsEngine)} points={deductions.idle} />
+        <Deduction title="Speed" points={deductions.uneven + deductions.fast} />
+      </View>
+      <Notes findings={findings} />
+    </FoldCard>
+  );
+};
 
 const styles = StyleSheet.create({
   deductions: {

@@ -1,18 +1,23 @@
 import { FoldCard } from "./FoldCard.js";
-import { NoteCard } from "./NoteCard.js";
+import { Notes } from "./Notes.js";
 import { Sentence } from "./Sentence.js";
 
-const TITLE = "In plain words";
-
-/** What each cause added to steady driving, with its cost where there is a price. The largest is always shown. */
-export const StoryCard = ({ findings: [first, ...others] }) =>
-  others.length === 0 ? (
-    <NoteCard title={TITLE} takeaway={first.text} />
-  ) : (
-    <FoldCard title={TITLE} takeaway={first.text} label="Every cause">
-      {others.map(({ title, text }) => (
-        <Sentence key={title} variant="secondary" text={text} />
-      ))}
-      <Sentence variant="caption" text="Each amount is on top of steady driving, not of your usual trip." />
+/** What each cause added to steady driving, and the trip's total. The largest cause is always shown. */
+export const StoryCard = ({ causes, total, asides }) => {
+  const [first, ...others] = [...causes, total, ...asides];
+  return (
+    <FoldCard icon="text-long" title="In plain words" takeaway={first.text} label="Every cause">
+      {others.length > 0 ? (
+        <>
+          <Notes findings={others} />
+          {causes.length > 0 ? (
+            <Sentence
+              variant="caption"
+              text="What was added is on top of steady driving, not of your usual trip."
+            />
+          ) : null}
+        </>
+      ) : null}
     </FoldCard>
   );
+};

@@ -1,21 +1,32 @@
 import { maxIndex } from "d3-array";
 import { useState } from "react";
 import { clamp } from "../../services/analysis/series.js";
+import { AppText } from "../AppText.js";
 import { TimelineChart } from "../charts/TimelineChart.js";
-import { ChartCard } from "./ChartCard.js";
+import { FoldCard } from "./FoldCard.js";
 import { StretchChips } from "./StretchChips.js";
 import { TimelineReadout } from "./TimelineReadout.js";
 
-/** The cursor starts on the peak that the takeaway quotes. */
+/** The cursor and its readout come with a finger on the chart, or with the fold. They start on the quoted peak. */
 export const TimelineCard = ({ finding: { title, text, timeline }, durationS, stretches, onStretch }) => {
   const { speedKmh, fuelRateLh } = timeline;
   const [chosen, setChosen] = useState(null);
-  const index = clamp(chosen ?? maxIndex(fuelRateLh ?? speedKmh), 0, speedKmh.length - 1);
+  const chart = (open) => {
+    const index =
+      open || chosen !== null
+        ? clamp(chosen ?? maxIndex(fuelRateLh ?? speedKmh), 0, speedKmh.length - 1)
+        : null;
+    return (
+      <>
+        <TimelineChart {...{ timeline, durationS, stretches, index, onStretch }} onScrub={setChosen} />
+        {index === null ? null : <TimelineReadout timeline={timeline} index={index} onChange={setChosen} />}
+      </>
+    );
+  };
   return (
-    <ChartCard title={title} takeaway={text}>
-      <TimelineReadout timeline={timeline} index={index} onChange={setChosen} />
-      <TimelineChart {...{ timeline, durationS, stretches, index, onStretch }} onScrub={setChosen} />
+    <FoldCard testID="timeline" title={title} takeaway={text} label="Moments of the trip" chart={chart}>
+      <AppText variant="caption">Drag along the chart to read any moment.</AppText>
       {stretches.length > 0 ? <StretchChips stretches={stretches} onStretch={onStretch} /> : null}
-    </ChartCard>
+    </FoldCard>
   );
 };

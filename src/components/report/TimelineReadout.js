@@ -45,12 +45,9 @@ export const TimelineReadout = ({ timeline: { stepS, speedKmh, fuelRateLh, part 
           {time} in
         </AppText>
       </View>
-      <View style={styles.line}>
-        <View style={styles.doing}>
-          <PartSwatch part={part[index]} />
-          <AppText variant="secondary">{doing}</AppText>
-        </View>
-        <AppText variant="caption">Drag the chart</AppText>
+      <View style={styles.doing}>
+        <PartSwatch part={part[index]} />
+        <AppText variant="secondary">{doing}</AppText>
       </View>
     </View>
   );

@@ -1,7 +1,5 @@
 import { View } from "react-native";
-import { DISCLAIMERS } from "../../constants/disclaimers.js";
 import { SPACE } from "../../constants/theme.js";
-import { AppText } from "../AppText.js";
 import { ErrorBoundary } from "../ErrorBoundary.js";
 import { TripFuelQuestion } from "../vehicles/TripFuelQuestion.js";
 import { LastKnownFigures } from "./LastKnownFigures.js";
@@ -16,8 +14,5 @@ export const TripReport = ({ stored }) => (
       {stored.report ? <TripStory stored={stored} /> : <LastKnownFigures stored={stored} />}
     </ErrorBoundary>
     <TripActions trip={stored.trip} />
-    <AppText variant="caption" center>
-      {DISCLAIMERS.estimates}
-    </AppText>
   </View>
 );

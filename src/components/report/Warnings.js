@@ -1,12 +1,19 @@
-import { Callout } from "../Callout.js";
 import { SettingsButton } from "../record/SettingsButton.js";
+import { FoldCard } from "./FoldCard.js";
+import { Sentence } from "./Sentence.js";
 
-/** What to know before trusting this trip's figures. Gaps are most often the battery saver's doing. */
+/** How to read this trip's figures is shown, and what to do about it folds. Gaps are most often the battery saver's doing. */
 export const Warnings = ({ findings }) =>
-  findings.map(({ kind, title, text, caveat }) => (
-    <Callout key={kind} tone="warning" title={title} message={caveat ? `${text} ${caveat}` : text}>
-      {kind === "gaps" || kind === "interrupted" ? (
-        <SettingsButton title="Open battery settings" kind="plain" />
-      ) : null}
-    </Callout>
-  ));
+  findings.map(({ kind, title, text, caveat }) => {
+    const isBatterySaver = kind === "gaps" || kind === "interrupted";
+    return (
+      <FoldCard key={kind} isWarning icon="alert-outline" tone="warning" title={title} takeaway={text}>
+        {caveat || isBatterySaver ? (
+          <>
+            {caveat ? <Sentence variant="secondary" tone="text" text={caveat} /> : null}
+            {isBatterySaver ? <SettingsButton title="Open battery settings" kind="plain" /> : null}
+          </>
+        ) : null}
+      </FoldCard>
+    );
+  });

@@ -100,8 +100,8 @@ const CurveLegend = ({ curve }) => {
   );
 };
 
-/** A curve that has an answer. `marksKmh` get a cursor each, and `onScrub` gets the km/h under a finger. */
-export const CurveChart = ({ curve, height, marksKmh = [], onScrub }) => {
+/** A curve that has an answer. `marksKmh` get a cursor each, and `onScrub` gets the km/h under a finger. `isBrief` is as for `ChartFrame`. */
+export const CurveChart = ({ curve, height, isBrief, hasLegend = true, marksKmh = [], onScrub }) => {
   const format = useFormat();
   const palette = usePalette();
   const { speed, consumption } = format;
@@ -113,16 +113,17 @@ export const CurveChart = ({ curve, height, marksKmh = [], onScrub }) => {
       <ChartFrame
         summary={describeChart(curve, format)}
         height={height}
+        isBrief={isBrief}
         x={{
           domain: extent(
             [bins[0].fromKmh, bins[bins.length - 1].fromKmh + BIN_KMH, ...marksKmh],
             speed.convert,
           ),
-          label: `Steady speed, ${speed.unit}`,
+          label: isBrief ? speed.unit : `Steady speed, ${speed.unit}`,
         }}
         y={{
           domain: extent(fuelBins(curve).flatMap(drawnBand), consumption.convert),
-          label: `${consumption.unit}, ${better} is better`,
+          label: isBrief ? consumption.unit : `${consumption.unit}, ${better} is better`,
         }}
         onScrub={onScrub && ((shown) => onScrub(shown / speed.convert(1)))}
       >
@@ -146,7 +147,7 @@ export const CurveChart = ({ curve, height, marksKmh = [], onScrub }) => {
           );
         }}
       </ChartFrame>
-      <CurveLegend curve={curve} />
+      {hasLegend ? <CurveLegend curve={curve} /> : null}
     </>
   );
 };

@@ -1,49 +1,33 @@
 import { useFormat } from "../../hooks/useFormat.js";
 import { useVehicleCurve } from "../../hooks/useVehicleCurve.js";
-import { paragraph } from "../../services/wording/amounts.js";
-import {
-  LIMITS_FIRST,
-  NO_FUEL_REASONS,
-  describeBeaten,
-  describeTripBest,
-} from "../../services/wording/steady.js";
-import { ChartCard } from "../report/ChartCard.js";
-import { NoteCard } from "../report/NoteCard.js";
+import { NOT_ENOUGH, describeMissing, describeTripBest } from "../../services/wording/steady.js";
+import { FoldCard } from "../report/FoldCard.js";
+import { Sentence } from "../report/Sentence.js";
 import { CurveChart } from "./CurveChart.js";
 import { CurveLink } from "./CurveLink.js";
-import { SteadyProgress } from "./SteadyProgress.js";
 
 const TITLE = "Best steady speed";
-const CHART_HEIGHT = 160;
+const CHART_HEIGHT = 124;
 
 const CarLink = ({ vehicleId }) => (
   <CurveLink title="Over all this car's trips" vehicleId={vehicleId} from={useVehicleCurve(vehicleId)} />
 );
 
-const TripCurveCard = ({ trip, explanation: { fuel, shares, charts } }) => {
+/** Only a trip with measured fuel has one. */
+export const TripSteadyCard = ({ trip, explanation: { fuel, shares, charts } }) => {
   const format = useFormat();
   const curve = charts.steady;
-  const takeaway = paragraph(
-    describeTripBest(curve, { isMixed: trip.mixed }, format),
-    describeBeaten(curve, { lPer100: fuel.lPer100, isHybrid: shares.electricWay !== null }),
-    LIMITS_FIRST,
-  );
+  if (fuel.source === null) return null;
+  const hasBest = curve.bestKmh !== null;
+  const facts = { isMixed: trip.mixed, lPer100: fuel.lPer100, isHybrid: shares.electricWay !== null };
+  const { text, detail } = hasBest
+    ? describeTripBest(curve, facts, format)
+    : { text: NOT_ENOUGH, detail: describeMissing(curve) };
+  const chart = (open) => <CurveChart curve={curve} height={CHART_HEIGHT} isBrief hasLegend={open} />;
   return (
-    <ChartCard title={TITLE} takeaway={takeaway}>
-      <CurveChart curve={curve} height={CHART_HEIGHT} />
+    <FoldCard title={TITLE} takeaway={text} {...(hasBest ? { chart } : { icon: "speedometer" })}>
+      <Sentence variant="secondary" text={detail} />
       <CarLink vehicleId={trip.vehicleId} />
-    </ChartCard>
-  );
-};
-
-export const TripSteadyCard = ({ trip, report, explanation }) => {
-  const { steady } = explanation.charts;
-  if (trip.mode === "phone") return <NoteCard title={TITLE} takeaway={NO_FUEL_REASONS.phone} />;
-  if (steady.bestKmh !== null) return <TripCurveCard trip={trip} explanation={explanation} />;
-  return (
-    <NoteCard title={TITLE} takeaway={NO_FUEL_REASONS[report.fuel.missing]}>
-      {report.fuel.missing ? null : <SteadyProgress curve={steady} />}
-      <CarLink vehicleId={trip.vehicleId} />
-    </NoteCard>
+    </FoldCard>
   );
 };

@@ -3,13 +3,25 @@ import { paragraph } from "./amounts.js";
 export const wordTimeline = ({ peak, topKmh, movingKmh }, format) => ({
   title: peak ? "Speed and fuel" : "Speed",
   text: peak
-    ? `You reached ${format.speed(topKmh)}, and the fuel peaked at ${format.fuelRate(peak.fuelRateLh)}.`
+    ? `You peaked at ${format.speed(topKmh)} and ${format.fuelRate(peak.fuelRateLh)}.`
     : `You averaged ${format.speed(movingKmh)} while moving, and reached ${format.speed(topKmh)}.`,
 });
 
 const shareOf = (slices, part) => slices.find((slice) => slice.part === part)?.share ?? 0;
 
-const phasesInWords = ({ basis, slices, cruisingLPer100, gainingLPer100 }, format) => {
+const TOOK_MOST = {
+  pullaway: "Pulling away took the most.",
+  speedingUp: "Speeding up took the most.",
+  cruise: "Cruising took the most.",
+  climb: "Climbing took the most.",
+  slowingDown: "Slowing down took the most.",
+  idle: "Idling took the most.",
+  stopped: "Standing still took the most.",
+  engineOff: "Standing with the engine off took the most.",
+  gap: "The largest part was not recorded.",
+};
+
+const phasesInFull = ({ basis, slices, cruisingLPer100, gainingLPer100 }, format) => {
   if (basis === "time")
     return `You held a steady speed, the cheapest way to cover ground, for ${format.percent(shareOf(slices, "cruise"))} of the time.`;
   return cruisingLPer100 && gainingLPer100
@@ -19,30 +31,35 @@ const phasesInWords = ({ basis, slices, cruisingLPer100, gainingLPer100 }, forma
 
 export const wordPhases = (finding, format) => ({
   title: finding.basis === "fuel" ? "Where the fuel went" : "Where the time went",
-  text: phasesInWords(finding, format),
+  text: TOOK_MOST[finding.slices[0].part],
+  detail: phasesInFull(finding, format),
 });
 
-const ROADS = {
-  even: {
-    level: () => "The road was close to level.",
-    higher: ({ end }) => `The road ended ${end} higher than it began.`,
-    lower: ({ end }) => `The road ended ${end} lower than it began.`,
-  },
-  hilly: {
-    level: ({ climb }) => `The road climbed ${climb}, and ended at about the height where it began.`,
-    higher: ({ climb, end }) => `The road climbed ${climb}, and ended ${end} higher than it began.`,
-    lower: ({ climb, end }) => `The road climbed ${climb}, and ended ${end} lower than it began.`,
-  },
+const ENDINGS = {
+  level: () => "The road ended at about the height where it began.",
+  higher: (end) => `The road ended ${end} higher than it began.`,
+  lower: (end) => `The road ended ${end} lower than it began.`,
 };
 
+const FROM_THE_START = "Heights count from the start.";
+
+/** The line is about the climbing, unless the road fell further than it climbed. */
 const hillsInWords = ({ shape, ending, climbM, endM, riseM }, { height }) => {
-  if (shape === "unknown") return "No height was recorded on this trip, so hills are left out.";
+  if (shape === "unknown") return { text: "No height was recorded on this trip, so hills are left out." };
   if (shape === "roseUnrecorded")
-    return `The road rose by at least ${height(riseM)}, partly where nothing was recorded. The ${height(climbM)} climbed counts only the recorded part.`;
-  return ROADS[shape][ending]({ climb: height(climbM), end: height(Math.abs(endM)) });
+    return {
+      text: `The road rose by at least ${height(riseM)}.`,
+      detail: `That was partly where nothing was recorded. The recorded part climbed ${height(climbM)}.`,
+    };
+  const ended = ENDINGS[ending](height(Math.abs(endM)));
+  if (shape === "even")
+    return { text: ending === "level" ? "The road was close to level." : ended, detail: FROM_THE_START };
+  const climbed = `The road climbed ${height(climbM)}.`;
+  const [text, other] = -endM > climbM ? [ended, climbed] : [climbed, ended];
+  return { text, detail: paragraph(other, FROM_THE_START) };
 };
 
-export const wordHills = (finding, format) => ({ title: "Elevation", text: hillsInWords(finding, format) });
+export const wordHills = (finding, format) => ({ title: "Elevation", ...hillsInWords(finding, format) });
 
 const WHY_NOT_COMPARED = {
   first: "There is no earlier trip like this one with this car yet.",
@@ -52,25 +69,34 @@ const WHY_NOT_COMPARED = {
 };
 
 /** Without this, the bars would seem to argue with the answer. */
-const unlikeInWords = ({ unlikeCount, hasUsual }) =>
-  hasUsual
-    ? `Your usual leaves out ${unlikeCount} of them, whose fuel cannot be compared with this trip's.`
-    : "That is no verdict, since their fuel cannot be compared with this trip's.";
+const roadsInWords = ({ earlier, otherRoadCount }) => {
+  if (!otherRoadCount) return null;
+  if (otherRoadCount < earlier.length) return "Some were other roads.";
+  return otherRoadCount === 1 ? "That was another road." : "Those were other roads.";
+};
 
 const averageInWords = (finding, format) => {
-  const { metric, value, average, earlier, skippedCount, unlikeCount } = finding;
-  const trips = format.count(earlier.length, "earlier trip");
-  return paragraph(
-    metric === "lPer100"
-      ? `This trip took ${format.consumption(value)}, against ${format.consumption(average)} over ${trips}.`
-      : `You scored ${Math.round(value)}, against ${Math.round(average)} over ${trips}. The score rates how you drove, not the fuel.`,
-    skippedCount > 0 &&
-      `That leaves out ${format.count(skippedCount, "trip")} with no figure for the whole way.`,
-    metric === "lPer100" && unlikeCount > 0 && unlikeInWords(finding),
-  );
+  const { metric, average, earlier, skippedCount, unlikeCount } = finding;
+  const isScore = metric !== "lPer100";
+  const trips = earlier.length === 1 ? "The one before" : `The ${earlier.length} before`;
+  return {
+    text: paragraph(
+      isScore
+        ? `${trips} scored ${Math.round(average)}.`
+        : `${trips} averaged ${format.consumption(average)}.`,
+      roadsInWords(finding),
+    ),
+    detail: paragraph(
+      "The dashed line is that average, and no verdict on this trip.",
+      isScore && "The score rates how you drove, not the fuel.",
+      skippedCount > 0 &&
+        `It leaves out ${format.count(skippedCount, "trip")} with no figure for the whole way.`,
+      !isScore && unlikeCount > 0 && `The answer at the top does not rest on ${unlikeCount} of these.`,
+    ),
+  };
 };
 
 export const wordComparison = (finding, format) => ({
   title: "Against recent trips",
-  text: WHY_NOT_COMPARED[finding.whyNot] ?? averageInWords(finding, format),
+  ...(finding.whyNot ? { text: WHY_NOT_COMPARED[finding.whyNot] } : averageInWords(finding, format)),
 });

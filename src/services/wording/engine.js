@@ -38,8 +38,14 @@ const warmUpInWords = ({ startC, warmupS }, { temperature, duration }) => {
     : `The engine started at ${temperature(startC)}, and took ${duration(warmupS)} to reach ${temperature(WARM_C)}.`;
 };
 
+const warmUpInBrief = ({ startC, warmupS }, { duration }) => {
+  if (startC >= WARM_C) return "";
+  return warmupS === null ? "It was not seen to get warm." : `Warming up took ${duration(warmupS)}.`;
+};
+
 export const wordWarmUp = (finding, format) => ({
   title: finding.coldStart ? "Cold start" : finding.startC < WARM_C ? "Partly warm start" : "Warm start",
+  brief: warmUpInBrief(finding, format),
   text: warmUpInWords(finding, format),
   caveat:
     "An engine runs efficiently only once it is warm. This is read from the coolant, which warms before the oil does. Cold weather makes it take longer.",

@@ -1,5 +1,6 @@
 import { sort } from "d3-array";
 import { paragraph } from "./amounts.js";
+import { CAUSE_LABELS } from "./causes.js";
 
 const usedInWords = ({ fuelL, measuredShare, estimated }, format) => {
   if (fuelL === null) return "No fuel was measured on this trip.";
@@ -25,16 +26,52 @@ export const wordFuelTotal = (finding, format) => {
   };
 };
 
+const rangeInWords = ([lowL, highL], { fuel }) => `${fuel.number(lowL)} to ${fuel(highL)}`;
+
+const RING_LABELS = {
+  usual: "Your usual",
+  asUsual: "As usual",
+  overUsual: "Extra",
+  underUsual: "Short of your usual",
+  steady: "Steady driving",
+  overSteady: "Added",
+  underSteady: "Short of steady driving",
+  used: "Used",
+  measured: "Measured",
+  unmeasured: "Estimated",
+};
+
+/**
+ * What stands `over` and `under` the figure in the ring, the `labels` of its parts, and all of it as it is spoken.
+ * @param {import("../analysis/findings/fuelRing.js").FuelRing} ring
+ */
+export const wordFuelRing = ({ totalL, estimated, rangeL, parts }, format) => {
+  const range = rangeL && rangeInWords(rangeL, format);
+  const figure = format.fuel(totalL);
+  return {
+    over: estimated ? "about" : null,
+    under: range ?? (format.fuel.unit === "L" ? "litres" : "gallons"),
+    labels: parts.map(({ kind, fuelL }) =>
+      kind === "measured" ? `${RING_LABELS[kind]}: ${format.fuel(fuelL)}` : RING_LABELS[kind],
+    ),
+    summary: estimated
+      ? `Fuel (estimate): about ${figure}${range ? `, ${range}` : ""}`
+      : `Fuel used: ${figure}`,
+  };
+};
+
 /**
  * The trip's litres as a `figure` and its `label`, or null where it has none to show. Beside a cost they are the
- * whole trip's, as that is.
+ * whole trip's, as that is. An estimate's label has its `rangeL`, where that is given.
  */
-export const fuelInBrief = ({ fuelL, measuredShare, estimated, wholeTripL, cost }, format) => {
+export const fuelInBrief = ({ fuelL, measuredShare, estimated, wholeTripL, cost, rangeL }, format) => {
   if (fuelL === null) return null;
-  if (measuredShare === null) return { figure: `about ${format.fuel(fuelL)}`, label: "Fuel (estimate)" };
+  const withRange = (label) => (rangeL ? `${label}, ${rangeInWords(rangeL, format)}` : label);
+  if (measuredShare === null)
+    return { figure: `about ${format.fuel(fuelL)}`, label: withRange("Fuel (estimate)") };
   const share = format.percent(measuredShare);
   if (cost !== null && wholeTripL !== null)
-    return { figure: `about ${format.fuel(wholeTripL)}`, label: `Fuel in all, ${share} measured` };
+    return { figure: `about ${format.fuel(wholeTripL)}`, label: withRange(`Fuel in all, ${share} measured`) };
   const label = measuredShare === 1 ? "Fuel used" : `Fuel over ${share} of the way`;
   return { figure: format.fuel(fuelL), label: estimated ? `${label} (estimate)` : label };
 };
@@ -65,8 +102,14 @@ export const wordScore = (finding, format) => {
 };
 
 export const wordStyleCost = ({ fuelL }, format) => ({
-  title: "Style cost",
-  text: `Style cost: an estimated ${format.fuel(fuelL)} more than an even pace from stop to stop.`,
+  title: CAUSE_LABELS.uneven,
+  text: `Surging and braking took an estimated ${format.fuel(fuelL)} more than an even pace from stop to stop.`,
+});
+
+/** The style cost is fuel on top of the trip's needs, and must not read as all of it. */
+export const styleCostInBrief = (styleCostL, format) => ({
+  figure: `+${format.fuel(styleCostL)}`,
+  label: `${CAUSE_LABELS.uneven} (estimate)`,
 });
 
 export const wordBattery = ({ share }, format) => ({

@@ -63,7 +63,7 @@ const correctedInWords = ({ share, estimated }, format) => {
 export const LIMITS = {
   cutShort: () => ({
     title: "This trip was cut short",
-    text: "Recording broke off before the car was seen to park. The figures cover the drive up to that point.",
+    text: "The figures end where recording broke off, before the car was seen to park.",
   }),
   gaps: (finding, format) => ({
     title: `${format.duration(finding.gapS)} not recorded`,
@@ -71,9 +71,9 @@ export const LIMITS = {
       whereMissing(finding),
       finding.km === null
         ? "It is left out of the distance, the phases and the score."
-        : `The distance counts ${format.distance(finding.km)} for what is missing, and the phases and the score leave it out.`,
-      "If it was not a tunnel or a garage, the phone's battery saving may have paused recording.",
+        : `It counts ${format.distance(finding.km)} of distance, and nothing else.`,
     ),
+    caveat: "If it was not a tunnel or a garage, the phone's battery saving may have paused recording.",
   }),
   interrupted: ({ km }, format) => ({
     title: "Recording was interrupted",
@@ -94,12 +94,13 @@ export const LIMITS = {
         ? `The car's ${READINGS[source]} reading was stuck for part of the way, and was not used there.`
         : DISBELIEVED[why](READINGS[source]),
       usedInstead && usedInstead !== source && `The fuel comes from its ${READINGS[usedInstead]} instead.`,
-      "If this keeps happening, check the vehicle's fuel type and size, then the sensor.",
     ),
+    caveat: "If this keeps happening, check the vehicle's fuel type and size, then the sensor.",
   }),
   looksDiesel: () => ({
     title: "This engine behaves like a diesel",
-    text: "It takes in far more air than it burns, so this trip treats it as one. Check its fuel type under Vehicles.",
+    text: "It takes in far more air than it burns, so this trip treats it as one.",
+    caveat: "Check its fuel type under Vehicles.",
   }),
   noFuel: (finding, format) => ({
     title: "Fuel was not measured",
@@ -117,7 +118,10 @@ export const LIMITS = {
     title: "Ethanol blend",
     text: `The car reported ${format.percent(share)} ethanol in its fuel, and the figures are for that blend.`,
   }),
-  corrected: (finding, format) => ({ title: "True to the pump", text: correctedInWords(finding, format) }),
+  corrected: (finding, format) => ({
+    title: "True to your fill-ups",
+    text: correctedInWords(finding, format),
+  }),
   settling: () => ({
     title: "Figures may still shift",
     text: "Figures may still shift while this car's other trips are read.",

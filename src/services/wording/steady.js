@@ -51,13 +51,6 @@ export const describeBest = (curve, format) => {
   );
 };
 
-/** A trip's own answer, in one sentence. */
-export const describeTripBest = (curve, { isMixed }, format) => {
-  const { figure, unit } = bestSpeed(curve, format);
-  const where = isMixed ? "On the part of this trip that had the adapter" : "On this trip";
-  return `${where}, steady driving at ${figure} ${unit} used the least fuel: about ${format.consumption(bestBin(curve).lPer100)} on the level.`;
-};
-
 export const HYBRID_BEATS_BEST =
   "A hybrid's trip can beat its best speed. Driving on the battery burns nothing on the day, while the curve counts the fuel that charges it again.";
 
@@ -67,6 +60,20 @@ export const describeBeaten = (curve, { lPer100, isHybrid }) => {
   return isHybrid
     ? HYBRID_BEATS_BEST
     : "The whole trip used less than that, since the curve leaves out what descents and coasting save.";
+};
+
+/** A trip's own answer in one line, and how to read it. */
+export const describeTripBest = (curve, facts, format) => {
+  const { figure, unit } = bestSpeed(curve, format);
+  const where = facts.isMixed ? "the part of this trip that had the adapter" : "this trip";
+  return {
+    text: `${figure} ${unit} used the least fuel.`,
+    detail: paragraph(
+      `That is about ${format.consumption(bestBin(curve).lPer100)} on the level, going by ${where}.`,
+      describeBeaten(curve, facts),
+      LIMITS_FIRST,
+    ),
+  };
 };
 
 /** Why the curve goes no faster. */

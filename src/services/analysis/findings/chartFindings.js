@@ -78,9 +78,9 @@ const comparison = (stored) => {
   const { recent, usual } = stored.explanation;
   const finding = { kind: "comparison", topic: "comparison" };
   if (!recent) return { ...finding, whyNot: whyNotCompared(stored) };
-  const { metric, value, average, earlier, skippedCount } = recent;
+  const { metric, value, average, earlier, skippedCount, otherRoadCount } = recent;
   const unlikeCount = earlier.filter(({ id }) => !usual?.tripIds.includes(id)).length;
-  return { ...finding, metric, value, average, earlier, skippedCount, unlikeCount, hasUsual: usual !== null };
+  return { ...finding, metric, value, average, earlier, skippedCount, otherRoadCount, unlikeCount };
 };
 
 export const chartFindings = (stored) => [

@@ -14,7 +14,7 @@ export const scoreOf = ({ trip, report, explanation }) => ({
   styleCostL: explanation.styleCostL,
 });
 
-/** A trip whose tile shows estimated litres in place of the style cost has that under its score. */
+/** Where litres are shown, the style cost may have no tile, so it also stands under the score. */
 export const styleCostOf = ({ explanation: { fuel, styleCostL } }) =>
   fuel.source === null && fuel.showsLitres && isNoticeable(styleCostL, fuel)
     ? [{ kind: "styleCost", topic: "score", fuelL: styleCostL }]

@@ -1,0 +1,26 @@
+import { FoldCard } from "./FoldCard.js";
+import { Notes } from "./Notes.js";
+
+const ICONS = {
+  lastingRest: "car-wrench",
+  warmUp: "thermometer",
+  dtc_present: "engine-outline",
+  coolant_slow: "coolant-temperature",
+  high_idle_rpm: "gauge-full",
+  low_voltage: "car-battery",
+};
+
+/**
+ * What the engine told of itself, and any hint about the car. All but the warm-up show only their name, so that what
+ * they say is never read without its caveat.
+ */
+export const EngineCards = ({ findings }) =>
+  findings.map((finding) => {
+    const { kind, signal, title, brief } = finding;
+    const tone = kind === "warmUp" ? undefined : "warning";
+    return (
+      <FoldCard key={title} icon={ICONS[signal ?? kind]} tone={tone} title={title} takeaway={brief}>
+        <Notes findings={[finding]} />
+      </FoldCard>
+    );
+  });
