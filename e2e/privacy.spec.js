@@ -4,6 +4,7 @@ import {
   addVehicle,
   expect,
   expectAccessible,
+  expectReport,
   importFile,
   openApp,
   openTab,
@@ -28,9 +29,6 @@ const download = async (page, button) => {
   return fs.readFileSync(await file.path());
 };
 
-const reportShown = (page) =>
-  expect(page.getByRole("heading", { name: "In plain words" })).toBeVisible({ timeout: 90_000 });
-
 /** The words and charts of the newest trips' reports. */
 const readReports = async (page, count) => {
   await openTab(page, "Trips");
@@ -38,7 +36,7 @@ const readReports = async (page, count) => {
   const reports = [];
   for (let i = 0; i < count; i++) {
     await rows.nth(i).click();
-    await reportShown(page);
+    await expectReport(page);
     await expect(page.getByLabel("Loading")).toHaveCount(0);
     await expect(page.getByText("Figures may still shift")).toHaveCount(0);
     reports.push(await page.locator("body").ariaSnapshot());
@@ -76,7 +74,8 @@ test("nothing is requested from another origin, from onboarding to export, wipe 
 
   await openTab(page, "Record");
   await press(page, "Demo with adapter");
-  await reportShown(page);
+  await expectReport(page);
+  await press(page, "Best steady speed: details");
   await page.getByRole("button", { name: "Over all this car's trips" }).click();
   await expect(page.getByText("How this is worked out")).toBeVisible();
   await press(page, "Back");
@@ -85,7 +84,7 @@ test("nothing is requested from another origin, from onboarding to export, wipe 
   await startTrip(page);
   await car.drive(50, 70);
   await stopTrip(page);
-  await reportShown(page);
+  await expectReport(page);
   await car.drive(0);
   await press(page, "Back");
   const reports = await readReports(page, 2);
@@ -129,8 +128,9 @@ for (const colorScheme of ["light", "dark"]) {
     await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
     await openApp(page);
     await press(page, "Demo with adapter");
-    await reportShown(page);
+    await expectReport(page);
 
+    await press(page, "More actions");
     await press(page, "Export as CSV");
     await expectAccessible(page);
     expect(String(await download(page, "Export"))).toMatch(/^t_s,lat,lon,.*\n0,,,/);

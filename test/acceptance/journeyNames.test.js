@@ -135,6 +135,7 @@ test("a name reaches no AI payload, log, file name, notification or setting", as
   await press("Back");
 
   await openNamedTrip();
+  await press("More actions");
   await press("Export as CSV");
   await press("Export");
   await waitFor(() => expect(fakeFiles.shared).toHaveLength(1));

@@ -17,7 +17,7 @@ import { SYSTEMS } from "../fakePhone/characters.js";
 import { phone } from "../fakePhone/phone.js";
 import { newPhone, startTrip, stopTrip } from "../fakePhone/trip.js";
 import { fakeStore } from "../fakeStore.js";
-import { openTab, press, pressWhenReady, renderApp, type } from "../renderApp.js";
+import { findReport, openTab, press, pressWhenReady, renderApp, type } from "../renderApp.js";
 import { storeTrip } from "../storeTrip.js";
 import { bytesOfReal, tracesOfPacked } from "../traces.js";
 
@@ -144,6 +144,7 @@ describe.each(SYSTEMS)("on %s", (system) => {
     const traces = await tracesOfStart(trip.id);
     await renderApp();
     await press(/^\.\.\/Home/);
+    await press("More actions");
 
     const exportCsv = async (choice) => {
       await press("Export as CSV");
@@ -162,7 +163,7 @@ describe.each(SYSTEMS)("on %s", (system) => {
     expect(foundOnPhone(traces)).toEqual([]);
     expect(await storage.trips.get(trip.id)).toEqual({ ...trip, hasRoute: false });
     await gone("Route");
-    expect(screen.getByText("In plain words")).toBeOnTheScreen();
+    await findReport();
   });
 
   test("the whole journey opens no connection, and puts no position or adapter id anywhere but the database", async () => {
@@ -197,7 +198,7 @@ describe.each(SYSTEMS)("on %s", (system) => {
     await phone.drive(50, 40);
     await phone.unlock();
     await stopTrip();
-    await screen.findByText("In plain words");
+    await findReport();
     const before = await storage.reports.get(tripId);
     expect(before.trip).toMatchObject({ mode: "adapter", vehicleId: vehicle.id });
     const traces = [...(await tracesOfStart(tripId)), FAKE_ADAPTER_ID, CAR_NAME];

@@ -10,6 +10,7 @@ const ASK_TO_SHARE = {
   "a trip": async () => {
     await openTab("Trips");
     await press(/Köln/);
+    await press("More actions");
     await press("Export as CSV");
     return "Export";
   },
