@@ -42,7 +42,7 @@ const Journey = ({ loaded, tripId, onName }) => {
       ) : null}
       {loaded.trips.length ? <JourneyTripsCard key={tripId} loaded={loaded} tripId={tripId} /> : null}
       {loaded.ways.length ? <WaysCard ways={loaded.ways} /> : null}
-      <FoldCard title={METHOD} label={METHOD}>
+      <FoldCard icon="help-circle-outline" title={METHOD} label={METHOD}>
         {methodInWords(loaded, format).map((paragraph) => (
           <Sentence key={paragraph} variant="secondary" text={paragraph} />
         ))}

@@ -7,13 +7,12 @@ import { ErrorCallout } from "../Callout.js";
 import { TAKE_OUT, TakeOutModal } from "./TakeOutModal.js";
 
 /** Takes out a trip that was matched wrongly, or puts it back. */
-export const LeaveJourneyButton = ({ trip, style }) => {
+export const LeaveJourneyButton = ({ trip }) => {
   const [asking, setAsking] = useState(false);
   const putBack = useAction(async () => {
     await storage.journeys.putBack(trip.id);
     announce("Back in its journey");
   });
-  const look = { kind: "secondary", style };
   return (
     <>
       {trip.leftJourney ? (
@@ -22,11 +21,11 @@ export const LeaveJourneyButton = ({ trip, style }) => {
           icon="undo"
           busy={putBack.busy}
           onPress={putBack.run}
-          {...look}
+          kind="secondary"
         />
       ) : null}
       {trip.journeyRepeats ? (
-        <Button title={TAKE_OUT} icon="call-split" onPress={() => setAsking(true)} {...look} />
+        <Button title={TAKE_OUT} icon="call-split" onPress={() => setAsking(true)} kind="secondary" />
       ) : null}
       <ErrorCallout title="It could not be put back" error={putBack.error} />
       <TakeOutModal trip={trip} visible={asking} onClose={() => setAsking(false)} />
