@@ -19,7 +19,8 @@ const TABLES = [
   ["A tenth found from six trips of each way", A_TENTH_MORE, findsWayA],
 ];
 
-const printRow = (name, cells) => console.log(name.padEnd(44) + cells.map((cell) => cell.padStart(9)).join(""));
+const printRow = (name, cells) =>
+  console.log(name.padEnd(44) + cells.map((cell) => cell.padStart(9)).join(""));
 
 const { explain } = await createDiaries();
 for (const [title, kinds, holds] of TABLES) {

@@ -3,14 +3,13 @@ import { extent } from "d3-array";
 import { daysInWeek, daysInYear } from "date-fns/constants";
 import { READ } from "../analysis/choices/limits.js";
 import { isNoticeableShare } from "../analysis/findings/amounts.js";
-import { amountInWords, fuelAndCost, paragraph } from "./amounts.js";
+import { amountInWords, capital, fuelAndCost, paragraph, roundWorth } from "./amounts.js";
 
 const CLOCK_STEP_MIN = 5;
 /** Less than this is lost in any trip's traffic. */
 const NOTICEABLE_S = 30;
 const WEEKS_IN_YEAR = daysInYear / daysInWeek;
 
-const capital = (text) => text[0].toUpperCase() + text.slice(1);
 const inALine = (...parts) => parts.filter(Boolean).join(" · ");
 
 const clockOf = (minuteOfDay, { time }) =>
@@ -93,12 +92,6 @@ const timeInWords = ({ about, addedS }, { duration }) => {
   return addedS > 0 ? `and take ${duration(addedS)} longer a trip` : `and ${duration(-addedS)} a trip`;
 };
 
-const yearInWords = ({ fuelL, cost, estimated }, { fuel, money }) => {
-  const worth =
-    cost === null ? `${Math.max(1, Math.round(fuel.convert(fuelL)))} ${fuel.unit}` : money.round(cost);
-  return `${estimated ? "an estimated" : "about"} ${worth} a year`;
-};
-
 const changeInWords = (choice, format) => {
   const { about, saved, yearly } = choice;
   const saving = (worth) =>
@@ -110,7 +103,7 @@ const changeInWords = (choice, format) => {
       detail: trips && `That would apply to about ${trips} a year.`,
     };
   return {
-    text: saving(yearInWords(yearly, format)),
+    text: saving(`${yearly.estimated ? "an estimated" : "about"} ${roundWorth(yearly, format)} a year`),
     detail: `That is ${fuelAndCost(saved, format)} on each of about ${trips} a year.`,
   };
 };
@@ -187,7 +180,8 @@ export const tripsInWords = ({ trips }, format) => {
   const about = trips.some(({ estimated }) => estimated) ? "about " : "";
   if (trips.every(({ fuelL }) => fuelL !== null)) {
     const [least, most] = extent(trips, ({ fuelL }) => fuelL);
-    return `${capital(these)} took ${about}${format.fuel.number(least)} to ${format.fuel(most)}.`;
+    const from = format.fuel(least) === format.fuel(most) ? "" : `${format.fuel.number(least)} to `;
+    return `${capital(these)} took ${about}${from}${format.fuel(most)} each.`;
   }
   const [least, most] = extent(trips, ({ share }) => share);
   return `The leanest of ${these} took an estimated ${format.percent(1 - least / most)} less fuel than the thirstiest.`;

@@ -1,13 +1,22 @@
 import { greatest, mean } from "d3-array";
+import { dot } from "../../../utils/matrix.js";
+import { accountFor } from "../accountFor.js";
+import { findChanges } from "../findChanges.js";
 import { COMPARED_TRIPS, DEAD_BAND } from "../findUsual.js";
 import { LEAST_TRIPS } from "./limits.js";
 
-/** A pace is no comparison of trips: each of them is priced against itself, eased off, as its own report does. */
-const paceOf = (trips) => {
-  const easingOf = ({ changes }) => changes.find(({ kind }) => kind === "slower");
-  const hurried = trips.filter((trip) => easingOf(trip)?.share > DEAD_BAND.trip);
+/** What easing off would have saved on a trip, as its own report says. Most trips need no account for that. */
+const easingOf = (trip, car) =>
+  dot(car.coefficients, trip.sums.eased) > DEAD_BAND.trip * trip.fuel.totalL
+    ? findChanges(trip, accountFor(trip, car), [], car).find(({ kind }) => kind === "slower")
+    : null;
+
+/** A pace is no comparison of trips: each is priced against itself, so their scatter plays no part. */
+const paceOf = (trips, car) => {
+  const easings = trips.map((trip) => easingOf(trip, car));
+  const hurried = trips.filter((_, index) => easings[index]);
   if (hurried.length < LEAST_TRIPS) return [];
-  const meanOf = (name) => mean(hurried, (trip) => easingOf(trip)[name]);
+  const meanOf = (name) => mean(easings, (easing) => easing?.[name]);
   return {
     isShown: true,
     about: "pace",
@@ -23,9 +32,9 @@ const shareTaking = (option, trips) => mean(trips, (trip) => Number(option.trips
  * saving = litres a trip × the share of the `latest` trips that took the worse option, as long as the last few still
  * took it. Else it is a better option that they mostly took, or the open question between the most driven ones.
  */
-export const choose = (pairs, latest) => {
+export const choose = (pairs, latest, car) => {
   const lately = latest.slice(0, COMPARED_TRIPS);
-  const weighed = pairs.concat(paceOf(latest)).map((pair) => ({
+  const weighed = pairs.concat(paceOf(latest, car)).map((pair) => ({
     ...pair,
     savedL: pair.worse.addedL - pair.better.addedL,
     worseShare: shareTaking(pair.worse, latest),

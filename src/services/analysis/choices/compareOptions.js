@@ -64,7 +64,7 @@ const judge = ({ better, worse }, risk, fit, car) => {
     let more = 0;
     for (; !wouldShow(share, samples); more++) {
       const rarer = least(samples, ({ count }) => count);
-      if (rarer.count >= READ.tripsOfWay) return null;
+      if (rarer.count >= READ.latestTrips / 2) return null;
       rarer.count++;
       rarer.freedom++;
     }
@@ -76,6 +76,8 @@ const judge = ({ better, worse }, risk, fit, car) => {
     const moreTrips = tripsToShow(difference) ?? tripsToShow(TELLING_SHARE);
     if (moreTrips) return { kind: "tooFew", moreTrips };
     if (moreTrips === 0 && difference < TELLING_SHARE / 2) return { kind: "alike" };
+    const missing = sum([better, worse], ({ trips }) => Math.max(0, LEAST_TRIPS - trips.length));
+    if (missing) return { kind: "tooFew", moreTrips: missing };
     return { kind: isBeyond(TELLING_SHARE, [tangle], risk) ? "unclear" : "tangled" };
   };
   return { isShown: wouldShow(difference, samplesOf([better, worse])), outlook };

@@ -1,7 +1,6 @@
 import { greatest, group, mean, sort } from "d3-array";
 import { median } from "../../../utils/median.js";
 import { costOf } from "../accountFor.js";
-import { explainTrip } from "../explainTrip.js";
 import { HABIT_TRIPS, appraisalOf, findUsual, peersOf } from "../findUsual.js";
 import { isComparable } from "../standing.js";
 import { choose } from "./choose.js";
@@ -30,9 +29,9 @@ const usualOf = (latest, car) => {
 };
 
 /** @returns {import("../../shapes/journey.js").JourneyAmount} */
-const amountOf = (fuelL, ofL, fuel) => ({
+const amountOf = (fuelL, ofL, fuel, pricePerL = fuel.pricePerL) => ({
   fuelL: fuel.showsLitres ? fuelL : null,
-  cost: fuel.showsLitres ? costOf(fuelL, fuel) : null,
+  cost: fuel.showsLitres ? costOf(fuelL, { pricePerL }) : null,
   share: fuelL / ofL,
   estimated: fuel.isEstimate,
 });
@@ -58,20 +57,20 @@ export const explainJourneyInBrief = ({ latest, last, car }) => briefOf(latest, 
 const countedAmong = (trips, car) =>
   trips
     .filter(isCurrent)
-    .map((trip) => Object.assign(explainTrip({ trip, car }), trip))
+    .map((trip) => ({ ...trip, ...appraisalOf(trip, car) }))
     .filter((trip) => isComparable(trip) || trip.standing === "battery");
 
 /**
  * Fits the trips of the `ways`. Each way's `fuelL` and `durationS` are the usual ones plus what it adds over the usual
  * way, so that the page's figures agree.
  */
-const fitWays = (trips, ways, usual) => {
+const fitWays = (trips, ways, usual, car) => {
   const driven = ways
     .map(({ id, route }) => ({ id, route, trips: trips.filter(({ wayId }) => wayId === id) }))
     .filter((way) => way.trips.length);
   if (!driven.length) return { ways: [], hours: [] };
   const onWays = trips.filter((trip) => driven.some(({ id }) => id === trip.wayId));
-  const fit = fitOptions(onWays, driven, hoursOf(onWays));
+  const fit = fitOptions(onWays, driven, hoursOf(onWays), car);
   const usualWay = fit.ways.find(({ id }) => id === usual.trips[0].wayId);
   const figuresOf = (way) =>
     usualWay
@@ -126,12 +125,12 @@ export const explainJourney = ({ latest, ways, last, car }) => {
 
   const recent = countedAmong(latest, car);
   const trips = [...recent, ...ways.flatMap(({ older }) => countedAmong(older, car))];
-  const fit = fitWays(trips, ways, usual);
+  const fit = fitWays(trips, ways, usual, car);
   return {
     ...brief,
-    choice: choiceOf(choose(compareOptions(fit, car), recent), usual, brief.tripsAYear),
+    choice: choiceOf(choose(compareOptions(fit, car), recent, car), usual, brief.tripsAYear),
     trips: sort(trips, ({ startedAt }) => startedAt).map((trip) => ({
-      ...amountOf(trip.fuel.totalL, usual.fuelL, trip.fuel),
+      ...amountOf(trip.fuel.totalL, usual.fuelL, trip.fuel, car.priceAt(trip.startedAt)),
       id: trip.id,
       startedAt: trip.startedAt,
       utcOffsetMin: trip.utcOffsetMin,

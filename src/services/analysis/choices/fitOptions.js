@@ -1,6 +1,7 @@
 // What each of a journey's ways and hours adds to a trip, with all else that moves its fuel taken out.
 import { cross, group, mean, sum, variance } from "d3-array";
 import { daysInYear } from "date-fns/constants";
+import { splitLitres } from "../accountFor.js";
 import { fitEffects } from "./fitEffects.js";
 import { dayOfTrip, isWeekend } from "./times.js";
 
@@ -26,8 +27,10 @@ const termsOf = (trips, ways, hours) => {
 
 const kmOf = ({ sums }) => sums.km;
 
-const litresOf = ({ fuel, added }) =>
-  fuel.totalL - sum(added?.causes ?? [], ({ kind, fuelL }) => SET_ASIDE.includes(kind) && fuelL);
+const litresOf = ({ sums, fuel }, car) => {
+  const { byKind } = splitLitres(sums, car, fuel);
+  return fuel.totalL - sum(SET_ASIDE, (kind) => byKind[kind]);
+};
 
 const secondsOf = ({ durationS, sums }) => durationS - sums.measures.waiting.seconds;
 
@@ -38,12 +41,12 @@ const secondsOf = ({ durationS, sums }) => durationS - sums.measures.waiting.sec
  *
  * `tangleOf` two of them is the variance that their difference has from other effects that came with them.
  */
-export const fitOptions = (trips, ways, hours) => {
+export const fitOptions = (trips, ways, hours, car) => {
   // A recording may have begun late, so a trip counts at its way's mean length.
   const lengths = new Map(ways.flatMap((way) => cross(way.trips, [mean(way.trips, kmOf)])));
   const stretchOf = (trip) => lengths.get(trip) / kmOf(trip);
   const [litres, seconds] = [litresOf, secondsOf].map((of) =>
-    trips.map((trip) => of(trip) * stretchOf(trip)),
+    trips.map((trip) => of(trip, car) * stretchOf(trip)),
   );
   const [meanL, meanS] = [mean(litres), mean(seconds)];
   const terms = termsOf(trips, ways, hours);

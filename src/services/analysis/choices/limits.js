@@ -3,10 +3,10 @@
  * a few `ways` that its `searchedTrips` took. The list holds the `journeys` that the vehicle's `listedTrips` repeat most.
  */
 export const READ = {
-  latestTrips: 24,
-  tripsOfWay: 12,
+  latestTrips: 20,
+  tripsOfWay: 6,
   ways: 3,
-  searchedTrips: 500,
+  searchedTrips: 300,
   journeys: 6,
   listedTrips: 200,
 };

@@ -1,10 +1,11 @@
 // When a journey is driven, by the clock and the calendar of the place where it was driven.
-import { least, sort } from "d3-array";
+import { groups, least, mean, sort } from "d3-array";
 import { daysInWeek, daysInYear, minutesInDay } from "date-fns/constants";
 import { dayOf, minuteOf, mondayOf } from "../../../utils/calendar.js";
 
 /** Times of leaving that are nearer than this are one hour to a driver. */
 const LEAST_APART_MIN = 30;
+const SLOT_MIN = 10;
 const MOST_HOURS = 4;
 const LEAST_FOR_A_YEAR = { trips: 5, days: 4 };
 const SATURDAY = 5;
@@ -16,15 +17,16 @@ export const isWeekend = (day) => day - mondayOf(day) >= SATURDAY;
 const onClock = (minute) => (minute + minutesInDay) % minutesInDay;
 
 /**
- * The few times of day at which the trips leave, as `{ minuteOfDay, trips }`, the most frequent first. The two nearest
- * on the clock's face are merged until all are well apart. It never looks at the fuel, so it cannot pick a lucky split.
+ * The few times of day at which the trips leave, as `{ minuteOfDay, trips }`, the most frequent first. From short slots,
+ * the two nearest on the clock's face are merged until all are well apart. It never looks at the fuel, so it cannot pick a lucky split.
  */
 export const hoursOf = (trips) => {
   const dated = trips.filter(({ isUndated }) => !isUndated);
-  const hours = sort(
-    dated.map((trip) => ({ minuteOfDay: minuteOf(trip.startedAt, trip.utcOffsetMin), trips: [trip] })),
-    ({ minuteOfDay }) => minuteOfDay,
-  );
+  const minuteOfTrip = ({ startedAt, utcOffsetMin }) => minuteOf(startedAt, utcOffsetMin);
+  const slots = groups(dated, (trip) => Math.floor(minuteOfTrip(trip) / SLOT_MIN));
+  const hours = slots
+    .map(([, own]) => ({ minuteOfDay: mean(own, minuteOfTrip), trips: own }))
+    .sort((a, b) => a.minuteOfDay - b.minuteOfDay);
   const next = (index) => (index + 1) % hours.length;
   const gapAfter = (index) => onClock(hours[next(index)].minuteOfDay - hours[index].minuteOfDay);
   while (hours.length > 1) {
