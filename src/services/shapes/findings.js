@@ -38,7 +38,7 @@
  * | timeline   | timeline        | timeline; topKmh; movingKmh; peak: { atS, fuelRateLh }                             |
  * | phases     | phases          | basis: "fuel" or "time"; total; isWhole; slices; cruisingLPer100; gainingLPer100   |
  * | hills      | hills           | shape, ending, climbM, endM, riseM                                                 |
- * | comparison | comparison      | whyNot; or those of a `Recent`, hasUsual, and unlikeCount: bars not in the usual   |
+ * | comparison | comparison      | whyNot; or those of a `Recent`, and unlikeCount: bars not in the usual             |
  * | limit      | all             | weight: "warning", "caption" or "footnote"                                         |
  * |            | gaps            | gapS, km, atStart, atEnd                                                           |
  * |            | interrupted     | km, which is not counted                                                           |
@@ -101,6 +101,7 @@
  * @property {string} text Whole sentences.
  * @property {string} [detail] More of them, which wait behind a tap.
  * @property {string} [caveat]
+ * @property {string} [brief] What the warm-up's card shows before a tap.
  * @property {string} [figure] A stretch's amount, for its button.
  * @property {object} [chart] The labelled bars of the "steps".
  */
