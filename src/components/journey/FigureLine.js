@@ -7,17 +7,22 @@ import { Sentence } from "../report/Sentence.js";
 export const spokenOf = ({ title, figure, text }) => [title, figure, text].filter(Boolean).join(". ");
 
 /** A way or a journey in a card's list: its `title` and its `figure` on one line, and its `text` under them. */
-export const FigureLine = ({ title, figure, text }) => (
-  <View style={styles.words}>
-    <View style={!useIsCramped() && styles.heading}>
-      <AppText variant="strong" numberOfLines={2}>
-        {title}
-      </AppText>
-      {figure ? <Sentence variant="strong" text={figure} style={styles.figure} /> : null}
+export const FigureLine = ({ title, figure, text }) => {
+  const cramped = useIsCramped();
+  return (
+    <View style={styles.words}>
+      <View style={!cramped && styles.heading}>
+        <AppText variant="strong" numberOfLines={2}>
+          {title}
+        </AppText>
+        {figure ? (
+          <Sentence variant={cramped ? "body" : "strong"} text={figure} style={styles.figure} />
+        ) : null}
+      </View>
+      <Sentence variant="secondary" text={text} />
     </View>
-    <Sentence variant="secondary" text={text} />
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },

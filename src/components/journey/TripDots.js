@@ -13,7 +13,7 @@ const HEIGHT = 190;
 const LEAST_REACH = 0.15;
 /** Room between the outermost dot and the end of the axis, as a share of the usual. */
 const CLEARANCE = 0.03;
-const WIDEST_DOT = 10;
+const DOT_WIDTH = { least: 6, most: 10 };
 const WIDEST_BAND = 28;
 
 /** Fuel where litres are shown, else a percentage of the usual. Never money, which would follow the price. */
@@ -43,7 +43,8 @@ export const TripDots = ({ trips, usual, picked, onPick, summary }) => {
       {({ x, y }) => {
         const [[left, right], [bottom, top]] = [x.range(), y.range()];
         const slot = x(0.5) - x(-0.5);
-        const band = Math.min(WIDEST_BAND, Math.max(slot, WIDEST_DOT + 4));
+        const dot = Math.min(DOT_WIDTH.most, Math.max(DOT_WIDTH.least, slot));
+        const band = Math.min(WIDEST_BAND, Math.max(slot, dot + 4));
         const usualY = y(valueOf(1));
         return (
           <>
@@ -70,7 +71,7 @@ export const TripDots = ({ trips, usual, picked, onPick, summary }) => {
                 hollow={estimated}
                 x={x(index)}
                 y={y(valueOf(share))}
-                area={0.7 * Math.min(WIDEST_DOT, slot) ** 2}
+                size={dot}
               />
             ))}
             <ChartText x={left} y={bottom + 20}>

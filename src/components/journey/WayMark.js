@@ -3,16 +3,15 @@ import Svg, { Path } from "react-native-svg";
 import { usePalette } from "../../hooks/usePalette.js";
 
 const SHAPES = { A: symbolCircle, B: symbolSquare, C: symbolTriangle };
-const AREA = 72;
 const SWATCH_SIZE = 18;
 
 /** A way's shape in its colour, inside a chart. A way with no `letter` is a grey cross. */
-export const WayMark = ({ letter, hollow, x, y, area = AREA }) => {
+export const WayMark = ({ letter, hollow, x, y, size = 10 }) => {
   const palette = usePalette();
   const color = palette.ways[letter] ?? palette.secondary;
   return (
     <Path
-      d={symbol(SHAPES[letter] ?? symbolCross, area)()}
+      d={symbol(SHAPES[letter] ?? symbolCross, Math.PI * (size / 2) ** 2)()}
       transform={`translate(${x} ${y})`}
       fill={hollow ? palette.card : color}
       stroke={color}
