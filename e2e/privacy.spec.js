@@ -13,6 +13,7 @@ import {
 } from "./fixtures.js";
 
 const CAR_NAME = "Grandma's Beetle";
+const JOURNEY_NAME = "To Dr Weber";
 
 const onboard = async (page) => {
   for (let step = 0; step < 3; step++) await press(page, "Continue");
@@ -29,20 +30,31 @@ const download = async (page, button) => {
   return fs.readFileSync(await file.path());
 };
 
-/** The words and charts of the newest trips' reports. */
-const readReports = async (page, count) => {
-  await openTab(page, "Trips");
-  const rows = page.getByRole("button", { name: /^(?!Progress).*(Beetle|\. Demo)\. / });
-  const reports = [];
-  for (let i = 0; i < count; i++) {
-    await rows.nth(i).click();
-    await expectReport(page);
+const wordsAndCharts = (page) => page.locator("body").ariaSnapshot();
+
+/** Calls `look(name)` on the recorded trip's report, on the demo's newest, and on the page of that one's journey. */
+const visitReports = async (page, look) => {
+  const visit = async (name) => {
     await expect(page.getByLabel("Loading")).toHaveCount(0);
-    await expect(page.getByText("Figures may still shift")).toHaveCount(0);
-    reports.push(await page.locator("body").ariaSnapshot());
-    await press(page, "Back");
-  }
-  return reports;
+    await look(name);
+  };
+  await openTab(page, "Trips");
+  await page.getByRole("button", { name: /^(?!Progress).*Beetle\. / }).click();
+  await expectReport(page);
+  await visit("recorded");
+  await press(page, "Back");
+
+  await page
+    .getByRole("button", { name: `${JOURNEY_NAME}. Demo.` })
+    .first()
+    .click();
+  await expectReport(page);
+  await visit("demo");
+  await press(page, "This journey");
+  await expect(page.getByRole("button", { name: "Rename journey" })).toBeVisible();
+  await visit("journey");
+  await press(page, "Back");
+  await press(page, "Back");
 };
 
 /** Those of `texts` that the browser's own files or local storage hold. */
@@ -79,6 +91,12 @@ test("nothing is requested from another origin, from onboarding to export, wipe 
   await page.getByRole("button", { name: "Over all this car's trips" }).click();
   await expect(page.getByText("How this is worked out")).toBeVisible();
   await press(page, "Back");
+  await press(page, "This journey");
+  await press(page, "Rename journey");
+  await page.getByLabel("Journey name").fill(JOURNEY_NAME);
+  await press(page, "Save");
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await press(page, "Back");
   await press(page, "Back");
 
   await startTrip(page);
@@ -87,7 +105,8 @@ test("nothing is requested from another origin, from onboarding to export, wipe 
   await expectReport(page);
   await car.drive(0);
   await press(page, "Back");
-  const reports = await readReports(page, 2);
+  const before = {};
+  await visitReports(page, async (name) => (before[name] = await wordsAndCharts(page)));
 
   await openPrivacy(page);
   await expect(page.getByText("No trip has gone to our server")).toBeVisible();
@@ -98,7 +117,7 @@ test("nothing is requested from another origin, from onboarding to export, wipe 
   const exported = await download(page, "With routes");
   await press(page, "Back");
 
-  const secrets = [CAR_NAME, '"lat":[48.13'];
+  const secrets = [CAR_NAME, JOURNEY_NAME, '"lat":[48.13'];
   expect(await foundInBrowser(page, secrets)).toEqual(secrets);
   await press(page, "Delete My Data");
   await page.getByLabel("Type DELETE to confirm").fill("DELETE");
@@ -113,11 +132,14 @@ test("nothing is requested from another origin, from onboarding to export, wipe 
   await importFile(page, exported.subarray(0, -100));
   await expect(page.getByRole("alert")).toContainText("its end is missing");
   await importFile(page, exported);
-  await expect(page.getByText("Added 15 trips, 3 fill-ups and 1 vehicle.")).toBeVisible();
+  await expect(page.getByText("Added 18 trips, 3 fill-ups and 1 vehicle.")).toBeVisible();
   await importFile(page, exported);
-  await expect(page.getByText("15 trips were already here.")).toBeVisible();
+  await expect(page.getByText("18 trips were already here.")).toBeVisible();
   await press(page, "Back");
-  expect(await readReports(page, 2)).toEqual(reports);
+  // The reports are being made again meanwhile.
+  await visitReports(page, (name) =>
+    expect.poll(() => wordsAndCharts(page), { timeout: 90_000 }).toBe(before[name]),
+  );
   expect(sockets).toEqual([]);
 });
 
@@ -140,7 +162,7 @@ for (const colorScheme of ["light", "dark"]) {
     await press(page, "Back");
 
     await openPrivacy(page);
-    await expect(page.getByRole("group", { name: "Routes: 13" })).toBeVisible();
+    await expect(page.getByRole("group", { name: "Routes: 16" })).toBeVisible();
     const anyRoute = [" lat,", '"lat":'];
     expect(await foundInBrowser(page, anyRoute)).toEqual(anyRoute);
     await press(page, "Export everything");
