@@ -106,7 +106,12 @@ test("nothing is requested from another origin, from onboarding to export, wipe 
   await car.drive(0);
   await press(page, "Back");
   const before = {};
-  await visitReports(page, async (name) => (before[name] = await wordsAndCharts(page)));
+  await visitReports(page, (name) =>
+    // A chart is drawn again once it knows its width.
+    expect
+      .poll(async () => before[name] === (before[name] = await wordsAndCharts(page)), { intervals: [500] })
+      .toBe(true),
+  );
 
   await openPrivacy(page);
   await expect(page.getByText("No trip has gone to our server")).toBeVisible();

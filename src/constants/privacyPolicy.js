@@ -31,7 +31,7 @@ export const PRIVACY_POLICY = {
       "Nothing is sold, or used for advertising.",
     ],
     "Keeping and deleting": [
-      "A trip stays until you delete it, and a journey's name goes with its last trip. You can keep routes always, for 30 days or not at all, and remove them at any time. An expired route is erased when you next open the app. The trip keeps its speeds, its heights relative to the start and its journey.",
+      "A trip stays until you delete it, and a journey's name is erased with its last trip. You can keep routes always, for 30 days or not at all, and remove them at any time. An expired route is erased when you next open the app. The trip keeps its speeds, its heights relative to the start and its journey.",
       "Delete My Data, in Settings, erases every trip, route, journey, report, vehicle, fill-up, price and setting, the log and the record of requests. Files that you exported stay where you put them.",
       "It keeps the number of your unspent credits, the identifiers of your purchases, and the fact that the free credits were given, with no dates and no trips. On an iPhone this record can outlast removing the app.",
       "We hold nothing about you, so there is nothing for us to hand over, correct or delete.",

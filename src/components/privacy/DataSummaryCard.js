@@ -44,10 +44,6 @@ export const DataSummaryCard = () => {
           </View>
         )}
       </Loaded>
-      <AppText variant="secondary">
-        A journey holds no position or address: only its trips, and any name that you give it. The name goes
-        with its last trip.
-      </AppText>
     </Card>
   );
 };

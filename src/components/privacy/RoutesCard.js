@@ -50,6 +50,10 @@ export const RoutesCard = () => {
     <Card title="Keep routes">
       <SegmentedControl label="Keep routes" options={CHOICES} value={keepRoutes} onChange={choose.run} />
       <AppText variant="secondary">{CHOICES.find(({ value }) => value === keepRoutes)?.meaning}</AppText>
+      <AppText variant="secondary">
+        A journey holds no position or address: only its trips, and any name that you give it. The name is
+        erased with its last trip.
+      </AppText>
       <ErrorCallout title="Routes could not be removed" error={choose.error ?? error} />
       {left > 0 ? <AppText variant="strong">{`Removing routes… ${left} left`}</AppText> : null}
       {left === 0 && stored > 0 ? (
