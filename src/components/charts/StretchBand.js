@@ -13,6 +13,7 @@ export const StretchBand = ({ from, to, letter, x, y }) => {
   const palette = usePalette();
   const [bottom, top] = y.range();
   const middle = (x(from) + x(to)) / 2;
+  const tagX = Math.max(middle, x.range()[0] + TAG / 2);
   const width = Math.max(MIN_WIDTH, x(to) - x(from));
   return (
     <G>
@@ -26,15 +27,8 @@ export const StretchBand = ({ from, to, letter, x, y }) => {
       />
       {letter ? (
         <>
-          <Rect
-            x={middle - TAG / 2}
-            y={top - TAG / 2}
-            width={TAG}
-            height={TAG}
-            rx={4}
-            fill={palette.warning}
-          />
-          <ChartText x={middle} y={top + 4} textAnchor="middle" fontWeight="700" fill={palette.card}>
+          <Rect x={tagX - TAG / 2} y={top - TAG / 2} width={TAG} height={TAG} rx={4} fill={palette.warning} />
+          <ChartText x={tagX} y={top + 4} textAnchor="middle" fontWeight="700" fill={palette.card}>
             {letter}
           </ChartText>
         </>

@@ -15,7 +15,7 @@ export const ComparisonCard = ({ finding }) => {
   const chart = (open) => (
     <ComparisonChart
       bars={[
-        { name: "This", value },
+        { name: "This trip", value },
         ...earlier.map((other) => ({ name: open ? format.day(other.startedAt) : null, value: other.value })),
       ]}
       average={average}

@@ -9,13 +9,7 @@ import { HeroRing } from "../charts/HeroRing.js";
 import { LegendItem, Swatch } from "../charts/Legend.js";
 
 const FULL_SCORE = 100;
-const TONES = {
-  overUsual: "fuel",
-  overSteady: "fuel",
-  underUsual: "good",
-  underSteady: "good",
-  unmeasured: "secondary",
-};
+const TONES = { over: "fuel", under: "good", unmeasured: "secondary" };
 
 /** A ring does not grow with the text size, so neither can what it holds. */
 const Inside = (props) => <AppText variant="secondary" maxFontSizeMultiplier={1.1} {...props} />;

@@ -1,14 +1,19 @@
 import { maxIndex } from "d3-array";
 import { useState } from "react";
 import { clamp } from "../../services/analysis/series.js";
-import { AppText } from "../AppText.js";
 import { TimelineChart } from "../charts/TimelineChart.js";
 import { FoldCard } from "./FoldCard.js";
+import { Sentence } from "./Sentence.js";
 import { StretchChips } from "./StretchChips.js";
 import { TimelineReadout } from "./TimelineReadout.js";
 
 /** The cursor and its readout come with a finger on the chart, or with the fold. They start on the quoted peak. */
-export const TimelineCard = ({ finding: { title, text, timeline }, durationS, stretches, onStretch }) => {
+export const TimelineCard = ({
+  finding: { title, text, detail, timeline },
+  durationS,
+  stretches,
+  onStretch,
+}) => {
   const { speedKmh, fuelRateLh } = timeline;
   const [chosen, setChosen] = useState(null);
   const chart = (open) => {
@@ -25,7 +30,7 @@ export const TimelineCard = ({ finding: { title, text, timeline }, durationS, st
   };
   return (
     <FoldCard testID="timeline" title={title} takeaway={text} label="Moments of the trip" chart={chart}>
-      <AppText variant="caption">Drag along the chart to read any moment.</AppText>
+      <Sentence variant="secondary" text={`${detail} Drag along the chart to read any moment.`} />
       {stretches.length > 0 ? <StretchChips stretches={stretches} onStretch={onStretch} /> : null}
     </FoldCard>
   );

@@ -4,7 +4,8 @@ export const wordTimeline = ({ peak, topKmh, movingKmh }, format) => ({
   title: peak ? "Speed and fuel" : "Speed",
   text: peak
     ? `You peaked at ${format.speed(topKmh)} and ${format.fuelRate(peak.fuelRateLh)}.`
-    : `You averaged ${format.speed(movingKmh)} while moving, and reached ${format.speed(topKmh)}.`,
+    : `You peaked at ${format.speed(topKmh)}.`,
+  detail: `You averaged ${format.speed(movingKmh)} while moving.`,
 });
 
 const shareOf = (slices, part) => slices.find((slice) => slice.part === part)?.share ?? 0;
@@ -68,29 +69,28 @@ const WHY_NOT_COMPARED = {
   short: "This trip is too short to compare with others.",
 };
 
-/** Without this, the bars would seem to argue with the answer. */
-const roadsInWords = ({ earlier, otherRoadCount }) => {
-  if (!otherRoadCount) return null;
-  if (otherRoadCount < earlier.length) return "Some were other roads.";
-  return otherRoadCount === 1 ? "That was another road." : "Those were other roads.";
+/** Without the roads, the bars would seem to argue with the answer. */
+const earlierInWords = ({ earlier: { length }, otherRoadCount }) => {
+  if (length === 1) return otherRoadCount ? "The one before, on another road," : "The one before";
+  if (!otherRoadCount) return `The ${length} before`;
+  return otherRoadCount < length
+    ? `The ${length} before, some on other roads,`
+    : `The ${length} before, on other roads,`;
 };
 
 const averageInWords = (finding, format) => {
-  const { metric, average, earlier, skippedCount, unlikeCount } = finding;
+  const { metric, average, skippedCount, unlikeCount } = finding;
   const isScore = metric !== "lPer100";
-  const trips = earlier.length === 1 ? "The one before" : `The ${earlier.length} before`;
+  const trips = earlierInWords(finding);
   return {
-    text: paragraph(
-      isScore
-        ? `${trips} scored ${Math.round(average)}.`
-        : `${trips} averaged ${format.consumption(average)}.`,
-      roadsInWords(finding),
-    ),
+    text: isScore
+      ? `${trips} scored ${Math.round(average)}.`
+      : `${trips} averaged ${format.consumption(average)}.`,
     detail: paragraph(
       "The dashed line is that average, and no verdict on this trip.",
-      isScore && "The score rates how you drove, not the fuel.",
       skippedCount > 0 &&
         `It leaves out ${format.count(skippedCount, "trip")} with no figure for the whole way.`,
+      isScore && "The score rates how you drove, not the fuel.",
       !isScore && unlikeCount > 0 && `The answer at the top does not rest on ${unlikeCount} of these.`,
     ),
   };

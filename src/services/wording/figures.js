@@ -28,32 +28,37 @@ export const wordFuelTotal = (finding, format) => {
 
 const rangeInWords = ([lowL, highL], { fuel }) => `${fuel.number(lowL)} to ${fuel(highL)}`;
 
-const RING_LABELS = {
-  usual: "Your usual",
-  asUsual: "As usual",
-  overUsual: "Extra",
-  underUsual: "Short of your usual",
-  steady: "Steady driving",
-  overSteady: "Added",
-  underSteady: "Short of steady driving",
-  used: "Used",
-  measured: "Measured",
-  unmeasured: "Estimated",
-};
+/** By what a ring holds the trip against, and by the kind of its part. */
+const ringLabels = ([first], format) => ({
+  journey: { same: "As usual", base: "Your usual", over: "Extra", used: "Used", under: "Less than usual" },
+  alike: {
+    same: "As on similar trips",
+    base: "Similar trips",
+    over: "Extra",
+    used: "Used",
+    under: "Less than similar trips",
+  },
+  steady: {
+    same: "Steady driving",
+    base: "Steady driving",
+    over: "Added",
+    used: "Used",
+    under: "Less than steady driving",
+  },
+  measured: { base: `${format.fuel(first.fuelL)} measured`, unmeasured: "Estimated" },
+});
 
 /**
  * What stands `over` and `under` the figure in the ring, the `labels` of its parts, and all of it as it is spoken.
  * @param {import("../analysis/findings/fuelRing.js").FuelRing} ring
  */
-export const wordFuelRing = ({ totalL, estimated, rangeL, parts }, format) => {
+export const wordFuelRing = ({ totalL, estimated, rangeL, against, parts }, format) => {
   const range = rangeL && rangeInWords(rangeL, format);
   const figure = format.fuel(totalL);
   return {
     over: estimated ? "about" : null,
     under: range ?? (format.fuel.unit === "L" ? "litres" : "gallons"),
-    labels: parts.map(({ kind, fuelL }) =>
-      kind === "measured" ? `${RING_LABELS[kind]}: ${format.fuel(fuelL)}` : RING_LABELS[kind],
-    ),
+    labels: parts.map(({ kind }) => ringLabels(parts, format)[against][kind]),
     summary: estimated
       ? `Fuel (estimate): about ${figure}${range ? `, ${range}` : ""}`
       : `Fuel used: ${figure}`,

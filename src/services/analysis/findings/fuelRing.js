@@ -5,31 +5,31 @@ import { isNoticeable } from "./amounts.js";
  * @property {number} totalL
  * @property {boolean} estimated
  * @property {[number, number] | null} rangeL
- * @property {{ kind: string, fuelL: number }[]} parts They add up to `totalL`, but for a last one that the trip did
- * not use: "underUsual" or "underSteady".
+ * @property {"journey" | "alike" | "steady" | "measured"} against What they are held against.
+ * @property {{ kind: "same" | "base" | "over" | "used" | "under" | "unmeasured", fuelL: number }[]} parts They add up
+ * to `totalL`, but for "under", which the trip did not use.
  */
 
-const KINDS = {
-  usual: { base: "usual", over: "overUsual", under: "underUsual" },
-  steady: { base: "steady", over: "overSteady", under: "underSteady" },
+const heldAgainst = (against, { baseL, isSame }, totalL) => {
+  const differenceL = totalL - baseL;
+  const litres = differenceL > 0 ? { base: baseL, over: differenceL } : { used: totalL, under: -differenceL };
+  const parts = Object.entries(isSame ? { same: totalL } : litres).map(([kind, fuelL]) => ({ kind, fuelL }));
+  return { against, parts };
 };
 
-const part = (kind, fuelL) => ({ kind, fuelL });
-
-const heldAgainst = (baseL, totalL, { base, over, under }) =>
-  totalL > baseL
-    ? [part(base, baseL), part(over, totalL - baseL)]
-    : [part("used", totalL), part(under, baseL - totalL)];
-
-const partsOf = ({ standing, fuel, usual, added }) => {
+const divide = ({ standing, fuel, usual, added }) => {
   const { totalL, measuredL } = fuel;
   if (standing === "partial" && measuredL !== null)
-    return [part("measured", measuredL), part("unmeasured", totalL - measuredL)];
-  if (usual?.trend === "same") return [part("asUsual", totalL)];
-  if (usual) return heldAgainst(usual.usualL, totalL, KINDS.usual);
-  return isNoticeable(totalL - added.steadyL, fuel)
-    ? heldAgainst(Math.max(0, added.steadyL), totalL, KINDS.steady)
-    : [part("steady", totalL)];
+    return {
+      against: "measured",
+      parts: [
+        { kind: "base", fuelL: measuredL },
+        { kind: "unmeasured", fuelL: totalL - measuredL },
+      ],
+    };
+  if (usual) return heldAgainst(usual.by, { baseL: usual.usualL, isSame: usual.trend === "same" }, totalL);
+  const baseL = Math.max(0, added.steadyL);
+  return heldAgainst("steady", { baseL, isSame: !isNoticeable(totalL - baseL, fuel) }, totalL);
 };
 
 /**
@@ -39,5 +39,5 @@ const partsOf = ({ standing, fuel, usual, added }) => {
 export const fuelRingOf = (explanation) => {
   const { showsLitres, totalL, estimatedL, rangeL } = explanation.fuel;
   if (!showsLitres || !explanation.added) return null;
-  return { totalL, estimated: estimatedL > 0, rangeL, parts: partsOf(explanation) };
+  return { totalL, estimated: estimatedL > 0, rangeL, ...divide(explanation) };
 };
