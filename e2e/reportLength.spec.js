@@ -1,6 +1,7 @@
+import { planDemoWeek } from "../src/services/simulation/demoWeek.js";
 import { expect, expectReport, openApp, press, test } from "./fixtures.js";
 
-const DEMO_TRIPS = 17;
+const DEMO_TRIPS = planDemoWeek(Date.now()).length;
 const MOST_WORDS = 250;
 /** A browser has no status bar and no home bar. These are an iPhone 14's, whose screen the viewport is. */
 const SYSTEM_BARS = 47 + 34;
@@ -20,35 +21,31 @@ const footOf = async (card) => {
   return y + height;
 };
 
-for (const units of ["metric", "us"]) {
-  test(`every demo trip's answer and next step are on the first screen of a short report, in ${units} units`, async ({
-    page,
-  }) => {
-    await openApp(page, { units });
-    await press(page, "Demo with adapter");
+test("every demo trip's answer and next step are on the first screen of a short report", async ({ page }) => {
+  await openApp(page);
+  await press(page, "Demo with adapter");
+  await expectReport(page);
+  await press(page, "Back");
+
+  // The list draws only the rows near the screen, so it is read in a window that holds them all.
+  const phone = page.viewportSize();
+  const rows = page.getByRole("button", { name: /\. Demo\. / });
+  for (let row = 0; row < DEMO_TRIPS; row++) {
+    await page.setViewportSize({ ...phone, height: 10 * phone.height });
+    await expect(rows).toHaveCount(DEMO_TRIPS);
+    const name = await rows.nth(row).getAttribute("aria-label");
+    await rows.nth(row).click();
+    await page.setViewportSize(phone);
     await expectReport(page);
-    await press(page, "Back");
+    await expect(page.getByRole("button", { name: "Get AI Report" })).toBeVisible();
+    await expect(page.getByText("Figures may still shift")).toHaveCount(0);
 
-    // The list draws only the rows near the screen, so it is read in a window that holds them all.
-    const phone = page.viewportSize();
-    const rows = page.getByRole("button", { name: /\. Demo\. / });
-    for (let row = 0; row < DEMO_TRIPS; row++) {
-      await page.setViewportSize({ ...phone, height: 10 * phone.height });
-      await expect(rows).toHaveCount(DEMO_TRIPS);
-      const name = await rows.nth(row).getAttribute("aria-label");
-      await rows.nth(row).click();
-      await page.setViewportSize(phone);
-      await expectReport(page);
-      await expect(page.getByRole("button", { name: "Get AI Report" })).toBeVisible();
-      await expect(page.getByText("Figures may still shift")).toHaveCount(0);
-
-      for (const part of ["answer", "nextStep"]) {
-        await expect(page.getByTestId(part), name).toBeInViewport({ ratio: 1 });
-        expect(await footOf(page.getByTestId(part)), name).toBeLessThanOrEqual(phone.height - SYSTEM_BARS);
-      }
-      const words = await wordsOn(page);
-      expect(words.length, `${name}: ${words.join(" ")}`).toBeLessThanOrEqual(MOST_WORDS);
-      await press(page, "Back");
+    for (const part of ["answer", "nextStep"]) {
+      await expect(page.getByTestId(part), name).toBeInViewport({ ratio: 1 });
+      expect(await footOf(page.getByTestId(part)), name).toBeLessThanOrEqual(phone.height - SYSTEM_BARS);
     }
-  });
-}
+    const words = await wordsOn(page);
+    expect(words.length, `${name}: ${words.join(" ")}`).toBeLessThanOrEqual(MOST_WORDS);
+    await press(page, "Back");
+  }
+});

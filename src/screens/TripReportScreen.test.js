@@ -119,6 +119,14 @@ test("a trip that was cut short says so", async () => {
   expect(screen.getByText("This trip was cut short")).toBeOnTheScreen();
 });
 
+test("an adapter trip with no curve says so in one line, and what it takes behind a tap", async () => {
+  await openAltered(({ report }) => Object.assign(report.steady, { bestKmh: null, bins: [], missingS: 90 }));
+  expect(screen.getByText("Not enough steady driving")).toBeOnTheScreen();
+  expect(screen.queryByText(/of steady driving at each of/)).toBeNull();
+  await press("Best steady speed: details");
+  expect(screen.getByText(/of steady driving at each of/)).toBeOnTheScreen();
+});
+
 test("the route's summary names only the kinds of pin that it has", async () => {
   await openAltered(({ route }) => (route.pins = route.pins.filter(({ kind }) => kind === "stop")));
   await press("Route drawing");

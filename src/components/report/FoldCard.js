@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE, tintOf } from "../../constants/theme.js";
-import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { usePalette } from "../../hooks/usePalette.js";
 import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
@@ -31,13 +30,12 @@ export const FoldCard = ({
 }) => {
   const [open, setOpen] = useState(false);
   const tinted = { backgroundColor: tintOf(usePalette().warning), boxShadow: "none" };
-  const isTight = useIsCramped();
   return (
     <Card testID={testID} style={[chart ? null : styles.note, isWarning && tinted]}>
       <View style={styles.head}>
         {icon ? <RowBadge name={icon} tone={tone} size={BADGE_SIZE} /> : null}
         <View style={styles.words}>
-          <AppText variant={chart && !isTight ? "section" : "strong"} role="heading" style={styles.title}>
+          <AppText variant={chart ? "section" : "strong"} role="heading" style={styles.title}>
             {title}
           </AppText>
           {takeaway ? (

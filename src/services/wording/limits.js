@@ -71,7 +71,7 @@ export const LIMITS = {
       whereMissing(finding),
       finding.km === null
         ? "It is left out of the distance, the phases and the score."
-        : `It counts ${format.distance(finding.km)} of distance, and nothing else.`,
+        : `The distance counts ${format.distance(finding.km)} for it. The phases and the score leave it out.`,
     ),
     caveat: "If it was not a tunnel or a garage, the phone's battery saving may have paused recording.",
   }),
