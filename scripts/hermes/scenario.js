@@ -9,8 +9,10 @@ import { readDriveCsv } from "../../src/services/driveFiles/driveCsv.js";
 import { exportData } from "../../src/services/storage/transfer/exportData.js";
 import { importData } from "../../src/services/storage/transfer/importData.js";
 import { tripToCsv } from "../../src/services/storage/transfer/tripCsv.js";
+import { loadJourney, loadJourneys } from "../../src/services/trips/loadJourney.js";
 import { loadReport } from "../../src/services/trips/loadReport.js";
 import { refreshReports } from "../../src/services/trips/refresh.js";
+import { journeyAnswer } from "../../src/services/wording/journey.js";
 import { storyOf } from "../../src/services/wording/storyOf.js";
 import { FORMATS } from "../../src/utils/format.js";
 import { LOOK_ALIKES, chosenFile } from "../lib/lookAlikeLogs.js";
@@ -57,6 +59,13 @@ const readReports = async (storage) => {
   return reports;
 };
 
+const readJourneys = async (storage, tripId) => {
+  const listed = await loadJourneys(storage, (await storage.trips.get(tripId)).vehicleId);
+  const pages = await Promise.all(listed.map(({ journey }) => loadJourney(storage, journey.id)));
+  const answers = pages.map((page) => Object.values(FORMATS).map((format) => journeyAnswer(page, format)));
+  return { listed, pages, answers };
+};
+
 /** One log in each of the other apps' formats, and a trip's own CSV, twice. */
 const importLogs = async (storage, csv) => {
   const vehicle = await storage.vehicles.add({ name: "Logged", fuelType: "petrol", massClass: "medium" });
@@ -82,7 +91,7 @@ const moveToNewPhone = async (from, to) => {
 export const playScenario = async (newDriver) => {
   const [storage, newPhone] = [openStorage(newDriver()), openStorage(newDriver())];
   const tripIds = await recordDrives(storage);
-  await addDemoWeek(storage, { phone: false });
+  const demoTripId = await addDemoWeek(storage, { phone: false });
   const recordings = [];
   for (const id of tripIds) recordings.push(await storage.samples.readPacked(id));
   const csv = await tripToCsv(storage, tripIds[0], { withPositions: true });
@@ -93,6 +102,7 @@ export const playScenario = async (newDriver) => {
     logs: await importLogs(openStorage(newDriver()), csv),
     aiPayload: await loadPayload(storage, tripIds[1]),
     reports: await readReports(storage),
+    journeys: await readJourneys(storage, demoTripId),
     imported: await moveToNewPhone(storage, newPhone),
     importedReports: await readReports(newPhone),
   };
