@@ -2,7 +2,7 @@ import { useCallback, useRef } from "react";
 import { useStored } from "../../hooks/useStored.js";
 import { loadJourney } from "../../services/trips/loadJourney.js";
 
-/** The journey that the newest of these `trips` that has one now belongs to. */
+/** The journey that the newest of these `trips` that has one belongs to. */
 const loadHeir = async (storage, trips) => {
   for (const { id } of [...trips].reverse()) {
     const trip = await storage.trips.get(id);
@@ -22,7 +22,8 @@ export const useJourney = (journeyId) => {
       const loaded = (await loadJourney(storage, journeyId)) ?? (await loadHeir(storage, shownTrips.current));
       if (!loaded) return null;
       if (loaded.trips.length) shownTrips.current = loaded.trips;
-      return { ...loaded, vehicle: await storage.vehicles.get(loaded.journey.vehicleId) };
+      const vehicle = await storage.vehicles.get(loaded.journey.vehicleId);
+      return vehicle && { ...loaded, vehicle };
     },
     [journeyId],
   );
