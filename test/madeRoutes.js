@@ -38,9 +38,9 @@ const packed = packSamples(
 );
 
 /** Stores what `routeThrough` gave as a trip, unannounced, and gives its id. Its recording is of another place. */
-export const addRoute = (storage, vehicle, drawn, day = 0) =>
+export const addRoute = (storage, vehicle, drawn, day = 0, facts = {}) =>
   storage.reports.add({
-    facts: { vehicle, originMs: FIRST_MS + day * DAY_MS, title: "Morning drive", endedBy: "stop" },
+    facts: { vehicle, originMs: FIRST_MS + day * DAY_MS, title: "Morning drive", endedBy: "stop", ...facts },
     faultCodes: [],
     packed,
     analysis: analysisAlong(drawn),

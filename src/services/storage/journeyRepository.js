@@ -50,6 +50,6 @@ export const createJourneyRepository = (connection) => ({
   /** The trip stays out of every journey until it is put back, and no other is matched with it. */
   takeOut: (tripId) => connection.overwrite((db) => takeOut(db, tripId)),
 
-  /** Returns it to the journey that it was in. One that came from an export is matched afresh. */
+  /** Returns it to the journey that it was in. One that has been moved or driven on since is matched afresh. */
   putBack: (tripId) => connection.overwrite((db) => putBack(db, tripId)),
 });

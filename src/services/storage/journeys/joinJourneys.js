@@ -6,11 +6,9 @@ export const readName = async (db, journeyId) =>
 
 /** The journey that stays takes the other's name if it has none. */
 export const joinJourneys = async (db, keptId, otherId) => {
-  await db.runAsync(
-    `INSERT INTO journeys (id, vehicleId, name) SELECT ?, vehicleId, name FROM journeys WHERE id = ?
-     ON CONFLICT DO UPDATE SET name = coalesce(name, excluded.name)`,
-    [keptId, otherId],
-  );
+  const name = (await readName(db, keptId)) ?? (await readName(db, otherId));
+  const sql = "REPLACE INTO journeys (id, vehicleId, name) SELECT ?, vehicleId, ? FROM journeys WHERE id = ?";
+  await db.runAsync(sql, [keptId, name, otherId]);
   for (const column of ["journeyId", "formerJourneyId"])
     await db.runAsync(`UPDATE trips SET ${column} = ? WHERE ${column} = ?`, [keptId, otherId]);
 };

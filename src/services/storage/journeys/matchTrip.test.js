@@ -10,6 +10,7 @@ import { foundIn } from "../../../../test/traces.js";
 import { refreshReports } from "../../trips/refresh.js";
 import { updateTrip } from "../sql.js";
 import { importData } from "../transfer/importData.js";
+import { putTrip } from "../tripRepository.js";
 
 // prettier-ignore
 const [WORK, BY_NORTH, HOME, SHOP] = [
@@ -136,9 +137,7 @@ describe("a journey", () => {
   });
 
   test("keeps its usual trips together when odd ones at either side keep it from a neighbour", async () => {
-    const ids = await drive(past(0), past(0.45), past(0.45), past(1));
-    await drive(past(0.7), past(0.7));
-    ids.push(...(await drive(past(0.78))));
+    const ids = await drive(past(0), past(0.45), past(0.45), past(0.9), past(0.75));
     expect(await labelsOf(ids)).toBe("A1 A1 A1 B1 A1");
   });
 
@@ -158,6 +157,14 @@ describe("a journey", () => {
     }
     expect(await labelsOf(ids)).toBe(Array(30).fill("A1 A2 A2").join(" "));
     expect(new Set(await namesOf(ids))).toEqual(new Set(["Work"]));
+  });
+
+  test("that an export kept apart from another stays so, until a new trip is both", async () => {
+    const ids = [];
+    for (const id of ["one", "other"])
+      ids.push(await addRoute(storage, car, WORK, day++, { journeyId: id, wayId: id }));
+    expect(await labelsOf(ids)).toBe("A1 B1");
+    expect(await labelsOf([...ids, ...(await drive(WORK))])).toBe("A1 A1 A1");
   });
 
   test("that two phones each found is one after an import", async () => {
@@ -198,6 +205,20 @@ describe("a trip that changes", () => {
     expect(await labelsOf(ids)).toBe("A1 A1 A1");
   });
 
+  test("that ended just short of a journey is in it once it has driven the rest", async () => {
+    const ids = await drive(past(0.7), WORK);
+    expect(await labelsOf(ids)).toBe("A1 B1");
+    await storage.reports.save(ids[1], analysisAlong(past(0.4)));
+    expect(await labelsOf(ids)).toBe("A1 A1");
+  });
+
+  test("draws no other by a recording that an import has replaced", async () => {
+    const [id] = await drive(WORK);
+    const replacement = { trip: { id }, faultCodes: [], packed: { channels: "", positions: null } };
+    await storage.connection.transaction((db) => putTrip(db, replacement));
+    expect(await labelsOf([id, ...(await drive(WORK))])).toBe("A1 B1");
+  });
+
   test("stays out once it is taken out, and draws no other, until it is put back", async () => {
     const ids = await drive(WORK, SHOP, WORK);
     for (const id of ids.slice(0, 2)) await storage.journeys.takeOut(id);
@@ -228,6 +249,16 @@ describe("a name", () => {
     await change(ids[1]);
     expect([await storage.journeys.get(journeyId), foundIn(scratch.folder, ["clinic"])]).toEqual([null, []]);
     await expect(storage.journeys.rename(journeyId, "Late")).rejects.toThrow("no longer here");
+  });
+
+  test("goes with a last trip that is lost to damage", async () => {
+    await name((await drive(WORK))[0], "To the clinic");
+    await storage.connection.close();
+    const bytes = fs.readFileSync(scratch.file);
+    const own = pagesOf(bytes).filter((page) => page.name === "trips" && page.pagetype === "tail");
+    const damaged = newScratch(zeroed(bytes, ...own));
+    expect(await damaged.storage.trips.page()).toMatchObject([{ title: "Recovered trip", journeyId: null }]);
+    expect(foundIn(damaged.folder, ["clinic"])).toEqual([]);
   });
 
   test("leaves no bytes when it is changed or removed, among many", async () => {
