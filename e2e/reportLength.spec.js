@@ -29,12 +29,15 @@ test("every demo trip's answer and next step are on the first screen of a short 
 
   // The list draws only the rows near the screen, so it is read in a window that holds them all.
   const phone = page.viewportSize();
-  const rows = page.getByRole("button", { name: /\. Demo\. / });
-  for (let row = 0; row < DEMO_TRIPS; row++) {
-    await page.setViewportSize({ ...phone, height: 10 * phone.height });
-    await expect(rows).toHaveCount(DEMO_TRIPS);
-    const name = await rows.nth(row).getAttribute("aria-label");
-    await rows.nth(row).click();
+  const wholeList = { ...phone, height: 4 * phone.height };
+  const rows = page.getByRole("button", { name: ". Demo. " });
+  await page.setViewportSize(wholeList);
+  await expect(rows).toHaveCount(DEMO_TRIPS);
+  const labels = await rows.evaluateAll((all) => all.map((row) => row.ariaLabel));
+
+  for (const name of labels.map((label) => label.match(/^.*?\d\d:\d\d/)[0])) {
+    await page.setViewportSize(wholeList);
+    await page.getByRole("button", { name }).click();
     await page.setViewportSize(phone);
     await expectReport(page);
     await expect(page.getByRole("button", { name: "Get AI Report" })).toBeVisible();

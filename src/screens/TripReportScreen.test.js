@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { act, fireEvent, fireEventAsync, screen, waitFor, within } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { phone } from "../../test/fakePhone/phone.js";
 import { addVehicle, findReport, freshInstall, press, renderApp, type } from "../../test/renderApp.js";
@@ -125,6 +125,7 @@ test("an adapter trip with no curve says so in one line, and what it takes behin
   expect(screen.queryByText(/of steady driving at each of/)).toBeNull();
   await press("Best steady speed: details");
   expect(screen.getByText(/of steady driving at each of/)).toBeOnTheScreen();
+  await screen.findByRole("button", { name: /^Over all this car's trips: [^…]/ });
 });
 
 test("the route's summary names only the kinds of pin that it has", async () => {
@@ -154,7 +155,8 @@ test("in US units no metric unit is shown or spoken", async () => {
   await freshInstall({ onboarded: true, units: "us" });
   await openReport();
   expect(spoken(/^Consumption: [\d.]+ mpg$/)).toBeOnTheScreen();
-  for (const fold of screen.getAllByRole("button", { expanded: false })) fireEvent.press(fold);
+  for (const fold of screen.getAllByRole("button", { expanded: false })) await fireEventAsync.press(fold);
+  await screen.findByRole("button", { name: /^Over all this car's trips: [^…]/ });
   const metric = /\d (km|L|m|°C)\b/;
   expect([...screen.queryAllByText(metric), ...screen.queryAllByLabelText(metric)]).toHaveLength(0);
 });
