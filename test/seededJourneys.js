@@ -17,7 +17,9 @@ const MONDAY_MS = Date.UTC(2026, 0, 5);
 const VEHICLE = { fuelType: "petrol", ...SIMULATED_CAR, pricePerL: 2 };
 // prettier-ignore
 const ROAD = roadThrough([[0, 0], [2, 0], [12, 0, 95], [14, 0]]);
-const DRIVES = { calm: {}, hurried: { isHurried: true }, cold: { startCoolantC: 0 } };
+// prettier-ignore
+const TOWN = roadThrough(range(15).map((km) => [km, 0, 40]));
+const DRIVES = { calm: {}, town: { road: TOWN }, hurried: { isHurried: true }, cold: { startCoolantC: 0 } };
 
 const analyse = (options, phone) => {
   const rows = simulateCommute({ road: ROAD, seed: 1, startCoolantC: 85, ...options });

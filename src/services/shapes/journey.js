@@ -46,7 +46,8 @@
  */
 
 /**
- * @typedef {JourneyCost & WayOfJourney} Way Its fuel and time are the usual ones, plus what it adds like for like.
+ * @typedef {JourneyCost & WayOfJourney} Way Its fuel and time are the means of the usual way's trips, plus what it
+ * adds like for like. Its `share` is of that way's.
  *
  * @typedef {object} WayOfJourney
  * @property {string} id

@@ -190,7 +190,7 @@ export const tripsInWords = ({ trips }, format) => {
 /** Paragraphs for "How this is worked out". */
 export const methodInWords = ({ usual }) =>
   [
-    `The figure at the top is the usual that this journey's next trip will be held against. The dots are its latest ${READ.latestTrips} trips, and a few earlier ones of a way that you have not taken much since.`,
+    `The figure at the top is the usual that this journey's next trip will be held against, from the last few by its usual way. A way's figures are averages over more trips. The dots are its latest ${READ.latestTrips} trips, and a few earlier ones of a way that you have not taken much since.`,
     "Ways and hours are compared like for like: cold starts, long waits, weekends and the season are taken out, and a day with a jam counts for less. One is called better only when the gap is beyond what this journey's trips vary by chance.",
     "A year counts how often you have driven this journey lately, and only the trips on which you made the costlier choice.",
     usual?.estimated &&

@@ -47,7 +47,7 @@ const samplesOf = (options) =>
 
 /** Whether a pair's difference `isShown`, and its `outlook` if it is not. */
 const judge = ({ better, worse }, risk, fit, car) => {
-  const tangle = [Math.max(0, fit.tangleOf(better, worse)), fit.freedom];
+  const tangle = [fit.tangleOf(better, worse), fit.freedom];
   const doubt = [modelDoubt(better, worse, car), Infinity];
   const wouldShow = (share, samples) =>
     share > DEAD_BAND.trip &&

@@ -11,16 +11,18 @@ import { hoursOf, tripsAYear, usualMinuteOf } from "./times.js";
 const letterOf = (index) => String.fromCharCode("A".charCodeAt(0) + index);
 const isCurrent = ({ sums }) => sums;
 
+const commonestSource = (trips, car) =>
+  greatest(group(trips, (trip) => appraisalOf(trip, car).fuel.source).values(), ({ length }) => length);
+
 /** The usual that the next trip would be held against, if its fuel is known as that of most of the `latest`. */
 const usualOf = (latest, car) => {
   const whole = latest.filter((trip) => isCurrent(trip) && isComparable(appraisalOf(trip, car)));
   if (!whole.length) return null;
-  const bySource = group(whole.slice(0, HABIT_TRIPS), (trip) => appraisalOf(trip, car).fuel.source);
-  const [next] = greatest(bySource.values(), ({ length }) => length);
+  const [next] = commonestSource(whole.slice(0, HABIT_TRIPS), car);
   const { tripIds, km, usualLPer100 } = findUsual(next, peersOf(next, whole, car), car);
   const trips = whole.filter(({ id }) => tripIds.includes(id));
   return {
-    trips,
+    wayId: trips[0].wayId,
     fuel: { ...appraisalOf(next, car).fuel, pricePerL: car.priceAt(latest[0].startedAt) },
     fuelL: (usualLPer100 * km) / 100,
     km,
@@ -61,34 +63,31 @@ const countedAmong = (trips, car) =>
     .filter((trip) => isComparable(trip) || trip.standing === "battery");
 
 /**
- * Fits the trips of the `ways`. Each way's `fuelL` and `durationS` are the usual ones plus what it adds over the usual
- * way, so that the page's figures agree.
+ * Fits the trips of the `ways`. The usual way's figures are the means of its trips. Another's are those plus what it
+ * adds like for like, so that two ways differ by just the saving that is named.
  */
 const fitWays = (trips, ways, usual, car) => {
   const driven = ways
     .map(({ id, route }) => ({ id, route, trips: trips.filter(({ wayId }) => wayId === id) }))
     .filter((way) => way.trips.length);
   if (!driven.length) return { ways: [], hours: [] };
-  const onWays = trips.filter((trip) => driven.some(({ id }) => id === trip.wayId));
+  const onWays = driven.flatMap((way) => way.trips);
   const fit = fitOptions(onWays, driven, hoursOf(onWays), car);
-  const usualWay = fit.ways.find(({ id }) => id === usual.trips[0].wayId);
-  const figuresOf = (way) =>
-    usualWay
-      ? {
-          fuelL: Math.max(0, usual.fuelL + way.addedL - usualWay.addedL),
-          durationS: usual.durationS + way.addedS - usualWay.addedS,
-        }
-      : {
-          fuelL: mean(way.trips, ({ fuel }) => fuel.totalL),
-          durationS: mean(way.trips, ({ durationS }) => durationS),
-        };
+  const base = fit.ways.find(({ id }) => id === usual.wayId) ?? fit.ways[0];
+  const baseTrips = commonestSource(base.trips, car);
+  const [baseL, baseS] = [
+    mean(baseTrips, ({ fuel }) => fuel.totalL),
+    mean(baseTrips, ({ durationS }) => durationS),
+  ];
   const named = fit.ways.map((way, index) => ({
     ...way,
-    ...figuresOf(way),
     letter: letterOf(index),
-    km: way === usualWay ? usual.km : median(way.trips, ({ sums }) => sums.km),
+    km: median(way.trips, ({ sums }) => sums.km),
+    fuelL: Math.max(0, baseL + way.addedL - base.addedL),
+    durationS: baseS + way.addedS - base.addedS,
+    isEstimate: baseTrips[0].fuel.isEstimate || way.trips.every(({ fuel }) => fuel.isEstimate),
   }));
-  return { ...fit, ways: named };
+  return { ...fit, ways: named, baseL };
 };
 
 const optionOf = ({ letter, km, minuteOfDay, kmh }, about) =>
@@ -138,9 +137,8 @@ export const explainJourney = ({ latest, ways, last, car }) => {
       km: trip.sums.km,
       durationS: trip.durationS,
     })),
-    ways: fit.ways.map(({ id, letter, fuelL, km, durationS, trips: own, route }) => ({
-      ...amountOf(fuelL, usual.fuelL, usual.fuel),
-      estimated: usual.fuel.isEstimate || own.every(({ fuel }) => fuel.isEstimate),
+    ways: fit.ways.map(({ id, letter, fuelL, isEstimate, km, durationS, trips: own, route }) => ({
+      ...amountOf(fuelL, fit.baseL, { ...usual.fuel, isEstimate }),
       ...{ id, letter, km, durationS, tripCount: own.length, route },
     })),
   };

@@ -128,6 +128,14 @@ describe("where the trips show nothing", () => {
     expect(answerTo(diary("abababababab", {})).text).toBe("Way A and way B take much the same fuel.");
   });
 
+  test("a small gap in an unknown car's estimates is believed only between roads of one kind", () => {
+    const byPhone = (b) =>
+      explain(diary("abababababab", { a: { phone: true }, b: { phone: true, ...b } }), ofItsClass);
+    const [a, b] = byPhone({ drive: "town" }).trips;
+    expect(byPhone({ factor: 1.06 }).choice.kind).toBe("change");
+    expect(byPhone({ drive: "town", factor: (1.08 * a.share) / b.share }).choice.kind).toBe("unclear");
+  });
+
   test.each([
     ["hour", { hour: 9.5 }],
     ["fuel source", { phone: true }],
@@ -137,10 +145,16 @@ describe("where the trips show nothing", () => {
   });
 });
 
-test("the usual way's figures are the usual ones, and the other's differ by the saving", () => {
-  const { usual, ways, choice } = explain(diary("aabaabaabaab"));
-  expect(ways[0]).toMatchObject({ ...usual, tripCount: 8 });
-  expect(ways[1].fuelL - ways[0].fuelL).toBeCloseTo(choice.saved.fuelL);
+test("the usual way's figure is the mean of its dots, and the other's differs by the saving", () => {
+  const { ways, choice, trips } = explain(
+    diary("aabaabaabaabaaj", { b: { factor: 1.2 }, j: { way: "a", factor: 1.3 } }),
+  );
+  const dots = trips.filter(({ letter }) => letter === "A");
+  expect(ways[0].fuelL).toBeCloseTo(
+    mean(dots, ({ fuelL }) => fuelL),
+    6,
+  );
+  expect(ways[1].fuelL - ways[0].fuelL).toBeCloseTo(choice.saved.fuelL, 6);
 });
 
 test("one trip without the adapter does not make the usual an estimate", () => {

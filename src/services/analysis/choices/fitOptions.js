@@ -76,10 +76,15 @@ export const fitOptions = (trips, ways, hours, car) => {
     ways: fitted(ways, 0, (way) => variance(way.trips, stretchOf) ?? 0),
     hours: fitted(hours, ways.length, () => 0),
     freedom,
-    tangleOf: ({ term: i, trips: some }, { term: j, trips: others }) =>
-      covariance[i][i] +
-      covariance[j][j] -
-      2 * covariance[i][j] -
-      scatter ** 2 * (1 / some.length + 1 / others.length),
+    tangleOf: (one, other) => {
+      const [i, j] = [one.term, other.term];
+      const ofDifference = covariance[i][i] + covariance[j][j] - 2 * covariance[i][j];
+      const ofTrips = scatter ** 2 * (1 / one.trips.length + 1 / other.trips.length);
+      // The few trips that tell the effects apart may be those that scatter most.
+      return (
+        Math.max(0, ofDifference - ofTrips) *
+        Math.max(1, one.variance / scatter ** 2, other.variance / scatter ** 2)
+      );
+    },
   };
 };
