@@ -2,11 +2,11 @@ import { cross } from "d3-array";
 import { distanceM, movedBy } from "../../../utils/geo.js";
 import { mayMatchRound, reachOf } from "./outline.js";
 
-// A trip is filed under the two squares of a grid that hold its ends or, for a round trip, its halves. A square is twice
-// as wide as the furthest reach, so the corners of a reach touch every square that it covers.
+// A trip is filed under the two squares of a grid that hold its ends or, for a round trip, its halves. A square is over
+// twice as wide as the furthest reach, so the corners of a reach touch every square that it covers.
 
 const FURTHEST = reachOf(Infinity);
-const GRIDS = { ends: 2 * FURTHEST.startM, halves: 2 * FURTHEST.halfM };
+const GRIDS = { ends: 3 * FURTHEST.startM, halves: 3 * FURTHEST.halfM };
 const METRES_A_DEGREE = distanceM(0, 0, 1, 0);
 const CORNERS = cross([-1, 1], [-1, 1]);
 
