@@ -14,7 +14,7 @@ const POSITION_CHOICES = [
   { value: true, label: "With positions" },
 ];
 
-export const TripDataActions = ({ trip, hasRoute, style }) => {
+export const TripDataActions = ({ trip, hasRoute }) => {
   const [question, setQuestion] = useState(null);
   const [withPositions, setWithPositions] = useState(false);
   const agreed = useRef(false);
@@ -37,7 +37,6 @@ export const TripDataActions = ({ trip, hasRoute, style }) => {
         title="Export as CSV"
         icon="file-delimited-outline"
         kind="secondary"
-        style={style}
         busy={share.busy}
         onPress={askToExport}
       />
@@ -46,7 +45,6 @@ export const TripDataActions = ({ trip, hasRoute, style }) => {
           title="Remove route"
           icon="map-marker-off-outline"
           kind="caution"
-          style={style}
           onPress={() => setQuestion("route")}
         />
       ) : null}

@@ -29,8 +29,8 @@ const soundParts = (packed) => {
 
 /**
  * The trip with this key as `{ record, lost }`: all of it that can be read, as a `TripRecord` that the import takes,
- * and the worst of what could not. Its journey is left without its name. Null for a trip that is gone, or is recording and will be finished here, which
- * it will not if `isLastChance`. Throws if its own row is unreadable.
+ * and the worst of what could not. Its journey is left without its name. Null for a trip that is gone, or is recording
+ * and will be finished here, which it will not if `isLastChance`. Throws if its own row is unreadable.
  */
 export const readTripRecord = async (storage, key, { isLastChance }) => {
   const { run } = storage.connection;
