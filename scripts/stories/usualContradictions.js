@@ -32,9 +32,7 @@ export const USUAL_RULES = {
   "an estimate is not called one": ({ story: { answer }, stored }) => {
     const { usual, fuel } = stored.explanation;
     const sentences = shown(answer[0]).split(/\. /);
-    const claims = sentences.filter(
-      (text) => /\d(%| L| gal)|^(About|Within)/.test(text) && !/of the way/.test(text),
-    );
+    const claims = sentences.filter((text) => /\d(%| L| gal)|^About/.test(text) && !/of the way/.test(text));
     return usual && fuel.isEstimate ? claims.filter((text) => !/estimate/.test(text)) : [];
   },
 

@@ -25,9 +25,10 @@ const PRAISE = /own driving (saved|took [^.]* less)|Keep it up/;
 const TOWN_TOP_KMH = 80;
 
 const verdictIn = ({ title }) => {
+  if (/^About (your usual|as much) fuel|, but (within the normal range|the recording is)/.test(title))
+    return "same";
   if (/ more (fuel )?(for the distance )?than|^Several times/.test(title)) return "worse";
-  if (/ less (fuel )?(for the distance )?than/.test(title)) return "better";
-  return /^(About (your usual|as much) fuel|Within (your usual|the) range)/.test(title) ? "same" : null;
+  return / less (fuel )?(for the distance )?than/.test(title) ? "better" : null;
 };
 
 const listedOf = ({ rows }, tripId) => rows.find(({ id }) => id === tripId).explanation;
@@ -43,6 +44,12 @@ export const VERDICT_RULES = {
       ? [`${largest[0].label} against "${said(answer)}"`]
       : [];
   },
+
+  "a large difference has no figure": ({ story }) =>
+    /^About/.test(story.answer[0].title) &&
+    Math.abs(sum(rowsOf(story), ({ figure }) => numberIn(figure))) > 100 * SMALL_BAR_SHARE
+      ? [story.answer[0].title]
+      : [],
 
   "blame stands above word that all is well": ({ story: { answer, nextStep } }) =>
     BLAME.test(said(answer[0])) && /Nothing to change|Keep it up/.test(nextStep[0]?.title)

@@ -1,6 +1,7 @@
 import { greatest, group, mean } from "d3-array";
 import { areOfLikeLength, areOfLikePace, costlyKmIn } from "./roads.js";
 import { scatterOf } from "./scatter.js";
+import { clamp } from "./series.js";
 import { appraise, areComparable } from "./standing.js";
 
 export const COMPARED_TRIPS = 5;
@@ -15,6 +16,10 @@ export const DEAD_BAND = { trip: 0.025, part: 0.015 };
 const COMMON_SCATTER_SHARE = 0.05;
 /** About two ordinary days in three lie within so many times the scatter. */
 const ORDINARY_TIMES = 1.5;
+/** A driver calls a tenth large, however the trips before scattered. */
+const WIDEST_BAND = 0.095;
+/** Parking moves a recording's ends by less than this. */
+const LEAST_ENDS_KM = 0.1;
 
 export const trendOf = (difference, band) =>
   Math.abs(difference) <= band ? "same" : difference < 0 ? "better" : "worse";
@@ -71,14 +76,19 @@ export const findUsual = (trip, peers, car) => {
   const km = isJourney ? meanKm : trip.sums.km;
   const way = isJourney ? { isOther: trip.wayId !== trips[0].wayId, extraKm: trip.sums.km - km } : null;
   const differenceLPer100 = consumptionOf(trip) * (trip.sums.km / km) - usualLPer100;
-  const scatterLPer100 = Math.max(
-    DEAD_BAND.trip * usualLPer100,
+  const scatterLPer100 = clamp(
     ORDINARY_TIMES * scatterOf(trips.map(consumptionOf), COMMON_SCATTER_SHARE * usualLPer100),
+    DEAD_BAND.trip * usualLPer100,
+    WIDEST_BAND * usualLPer100,
   );
   const trend = trendOf(differenceLPer100, scatterLPer100);
-  // Where a recording of the usual way began and ended is no choice, so the verdict must hold without that.
-  const endsKm = way && !way.isOther ? way.extraKm + costlyKmIn(way.extraKm) : 0;
-  const isEarned = trend === trendOf(differenceLPer100 - (usualLPer100 * endsKm) / km, scatterLPer100);
+  // Where a recording of the usual way began and ended is no choice, so the verdict, or most of the difference,
+  // must hold without that.
+  const hasEnds = way && !way.isOther && Math.abs(way.extraKm) >= LEAST_ENDS_KM;
+  const endsLPer100 = hasEnds ? (usualLPer100 * (way.extraKm + costlyKmIn(way.extraKm))) / km : 0;
+  const isEarned =
+    trend ===
+    trendOf(differenceLPer100 - endsLPer100, Math.min(scatterLPer100, Math.abs(differenceLPer100) / 2));
   return {
     by: peers.by,
     tripIds: trips.map(({ id }) => id),

@@ -81,9 +81,9 @@
  * how much longer it was. On the usual way that comes from where the recordings began and ended, and is no choice.
  * @property {number} usualLPer100
  * @property {number} differenceLPer100
- * @property {number} scatterLPer100 A difference up to this is ordinary for those trips.
- * @property {"better" | "same" | "worse"} trend The verdict. It is "same" within the scatter, and also where only the
- * `extraKm` of the usual way take the difference beyond it.
+ * @property {number} scatterLPer100 A difference up to this is ordinary for those trips. A tenth never is.
+ * @property {"better" | "same" | "worse"} trend The verdict. It is "same" within the scatter, and also where the
+ * `extraKm` of the usual way are most of the difference, and the rest is within it.
  */
 
 /** @typedef {Appraisal & { usual: UsualInBrief | null }} ExplanationInBrief What a row of the list is given. */

@@ -7,7 +7,7 @@
  * | ---------- | --------------- | ---------------------------------------------------------------------------------- |
  * | answer     | all             | hasAdvice: a change is advised                                                     |
  * |            | againstUsual    | Verdict; main, reasons: Step[]; offset: Step; driver: OwnDriving; isHybrid;        |
- * |            |                 | where the trend is "same", ends: Step; isNear                                      |
+ * |            |                 | where the trend is "same", isNear, and extraKm where the ends explain it           |
  * |            | farMore         | by; leading: Bar                                                                   |
  * |            | leadingCause    | leading: Bar; larger: a Bar that outweighs it; driver: the "owner"; isHybrid;      |
  * |            |                 | isComparable: it is long enough to have a usual one day                            |

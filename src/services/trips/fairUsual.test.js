@@ -200,16 +200,19 @@ test("hurrying on another way is still the driver's", async () => {
 
 const burning = (factor) => ({
   ...AS_EVER,
-  alter: (rows) => rows.map((row) => ({ ...row, fuelRateLh: factor * row.fuelRateLh })),
+  alter: (rows) =>
+    rows.map((row) => ({ ...row, fuelRateLh: factor * row.fuelRateLh, mafGs: factor * row.mafGs })),
 });
 
 test.each([
-  ["steady", [1, 1, 1, 1, 1], "worse"],
-  ["steady but for one bad day", [1, 1, 1.15, 1, 1], "worse"],
-  ["scattered", [0.9, 1.1, 1, 0.9, 1.1], "same"],
-])("a tenth more after five days that were %s", async (_, factors, trend) => {
+  [1.08, "steady", [1, 1, 1, 1, 1], "worse"],
+  [1.1, "steady but for one bad day", [1, 1, 1.15, 1, 1], "worse"],
+  [1.08, "scattered", [0.9, 1.1, 1, 0.9, 1.1], "same"],
+  [1.11, "scattered", [0.9, 1.1, 1, 0.9, 1.1], "worse"],
+  [1.25, "steady but for a jam", [1, 1, 1.6, 1, 1], "worse"],
+])("%p times the fuel after five days that were %s", async (own, _, factors, trend) => {
   for (const factor of factors) await drive(ROADS.toWork, burning(factor));
-  expect((await usualOf(ROADS.toWork, burning(1.1))).trend).toBe(trend);
+  expect((await usualOf(ROADS.toWork, burning(own))).trend).toBe(trend);
 });
 
 test("a rest that lasts is found in a mixed week, also on a trip that has no usual", async () => {

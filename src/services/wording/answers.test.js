@@ -59,15 +59,22 @@ describe("the answer names its chart's largest bar", () => {
     );
   });
 
-  test("when only the scatter of the other trips makes it usual", () => {
+  test.each([
+    [0.08, 0, "8% more fuel than usual on this journey, but within the normal range."],
+    [0.2, 1.5, "20% more fuel than usual on this journey, but the recording is 1.5 km longer."],
+  ])("when a difference of %p gets no verdict", (share, extraKm, title) => {
     const steps = [
-      { cause: "ends", owner: "road", share: 0.15 },
-      { cause: "crawling", owner: "road", share: 0.12 },
+      { cause: "ends", owner: "road", share: share - 0.08 },
+      { cause: "crawling", owner: "road", share: 0.08 },
     ];
-    const answer = againstUsual({ by: "journey", trend: "same" }, steps, NO_HISTORY);
+    const usual = { differenceLPer100: 10 * share, scatterLPer100: 0.9, way: { extraKm } };
+    const stored = {
+      explanation: { ...NO_HISTORY.explanation, usual: { ...NO_HISTORY.explanation.usual, ...usual } },
+    };
+    const answer = againstUsual({ by: "journey", trend: "same", share, fuelL: null }, steps, stored);
     expect(wordFinding(answer, FORMATS.metric)).toMatchObject({
-      title: "Within your usual range on this journey, for the distance.",
-      text: expect.stringMatching(/^This recording covers .* Crawling traffic added some\.$/),
+      title,
+      text: "Crawling traffic added some. Your own driving was as usual.",
     });
   });
 

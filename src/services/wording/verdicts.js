@@ -42,11 +42,16 @@ const DIFFERENCES = {
   ],
 };
 
-const headlineOf = (finding, format) => {
-  const { by, share, fuelL, estimated, main, reasons } = finding;
+const figureInWords = (finding, format) => {
+  const { by, share, fuelL, estimated } = finding;
   const size = fuelL === null ? format.percent(Math.abs(share)) : fuelAndCost(finding, format);
   const differences = DIFFERENCES[fuelL === null ? by : "litres"](estimated ? `An estimated ${size}` : size);
-  const difference = differences[sideOf(finding)];
+  return differences[sideOf(finding)];
+};
+
+const headlineOf = (finding, format) => {
+  const { main, reasons } = finding;
+  const difference = figureInWords(finding, format);
   // The rest's name is a clause, which would swallow a name that followed it.
   const [first, second] = sort(main, ({ cause }) => cause === "rest").map((step) => nameOf(step, format));
   if (second) return `${difference}, mostly from ${first} and ${second}.`;
@@ -56,17 +61,21 @@ const headlineOf = (finding, format) => {
     : `${difference}, from several small things.`;
 };
 
-/** For a trip that came near its usual, and for one that is only within its scatter. */
-const AS_USUAL = {
-  journey: ["About your usual fuel on this journey", "Within your usual range of fuel on this journey"],
-  ends: [
-    "About your usual fuel on this journey, for the distance",
-    "Within your usual range on this journey, for the distance",
-  ],
-  alike: [
-    "About as much fuel for the distance as on similar trips",
-    "Within the range of similar trips, in fuel for the distance",
-  ],
+const NEAR = {
+  journey: "About your usual fuel on this journey",
+  alike: "About as much fuel for the distance as on similar trips",
+};
+
+/** A difference that is large keeps its figure, and says why it gets no verdict. */
+const noVerdictInWords = (finding, format) => {
+  const { by, estimated, isNear, extraKm } = finding;
+  if (isNear) return estimated ? `${NEAR[by]}, by estimate.` : `${NEAR[by]}.`;
+  const difference = figureInWords(finding, format);
+  if (extraKm === null) return `${difference}, but within the normal range.`;
+  const km = format.distance(Math.abs(extraKm));
+  return extraKm > 0
+    ? `${difference}, but the recording is ${km} longer.`
+    : `${difference}, but the recording is ${km} shorter.`;
 };
 
 const earnedInWords = (driver, format) => {
@@ -80,11 +89,14 @@ const earnedInWords = (driver, format) => {
   ];
 };
 
-/** Blame is given only together with something to do about it. */
-const ownDrivingInWords = ({ driver, hasAdvice }, format) => {
+/** Blame is given only together with something to do about it, and a cause that was just named is not called usual. */
+const ownDrivingInWords = ({ driver, main, offset, hasAdvice }, format) => {
   if (!driver.verdict) return null;
   if (driver.verdict === "same") return "Your own driving was as usual.";
-  if (driver.verdict === "ordinary") return "Your own driving was within ordinary ups and downs.";
+  if (driver.verdict === "ordinary") {
+    const isNamed = [...main, offset].some((step) => step?.owner === "driver");
+    return isNamed ? null : "Your own driving was about as usual.";
+  }
   return driver.verdict === "worse" && !hasAdvice
     ? "Your own part came to very little fuel."
     : earnedInWords(driver, format);
@@ -107,19 +119,14 @@ const evenedOutInWords = ({ main: [largest], offset }, format) => {
   return [`${subject} added some.`, `${subject} saved some.`][sideOf(largest)];
 };
 
-const asUsual = (finding, format) => {
-  const { by, estimated, ends, isNear, main } = finding;
-  const verdict = AS_USUAL[ends ? "ends" : by][isNear ? 0 : 1];
-  return {
-    title: estimated ? `${verdict}, by estimate.` : `${verdict}.`,
-    sentences: [
-      ends && differenceInWords(ends, format),
-      main.length > 0 && evenedOutInWords(finding, format),
-      ownDrivingInWords(finding, format),
-    ],
-    shown: 2,
-  };
-};
+const asUsual = (finding, format) => ({
+  title: noVerdictInWords(finding, format),
+  sentences: [
+    finding.main.length > 0 && evenedOutInWords(finding, format),
+    ownDrivingInWords(finding, format),
+  ],
+  shown: 2,
+});
 
 const differed = (finding, format) => ({
   title: headlineOf(finding, format),

@@ -62,7 +62,7 @@ describe("the way", () => {
   test("a recording that began late is no shorter way, and earns nothing", async () => {
     const report = await lastOf([...days(5, QUIET), { ...QUIET, lateKm: 1.3 }]);
     expect(shown(report.answer)).toMatch(
-      /^About your usual fuel on this journey, for the distance\. This recording covers 1\.3 km less/,
+      /^0\.\d\d L \(€0\.\d\d\) less than usual on this journey, but the recording is 1\.3 km shorter\./,
     );
     const labels = report.steps.chart.groups.flatMap(({ rows }) => rows.map(({ label }) => label));
     expect(labels).toContain("Distance recorded");

@@ -1,4 +1,4 @@
-import { isNoticeable } from "./amounts.js";
+import { isLarge, isNoticeable, wholePercent } from "./amounts.js";
 
 /**
  * @typedef {object} FuelRing A trip's litres, divided as its answer divides them.
@@ -27,7 +27,11 @@ const divide = ({ standing, fuel, usual, added }) => {
         { kind: "unmeasured", fuelL: totalL - measuredL },
       ],
     };
-  if (usual) return heldAgainst(usual.by, { baseL: usual.usualL, isSame: usual.trend === "same" }, totalL);
+  if (usual) {
+    const share = wholePercent(usual.differenceLPer100 / usual.usualLPer100);
+    const isSame = usual.trend === "same" && !isLarge({ share });
+    return heldAgainst(usual.by, { baseL: usual.usualL, isSame }, totalL);
+  }
   const baseL = Math.max(0, added.steadyL);
   return heldAgainst("steady", { baseL, isSame: !isNoticeable(totalL - baseL, fuel) }, totalL);
 };

@@ -19,6 +19,7 @@ const sharesOf = ({ totalL, parts }) =>
 test.each([
   [1.25, { base: 0.8, over: 0.2 }, ["Similar trips", "Extra"]],
   [0.8, { used: 1, under: 0.25 }, ["Used", "Less than similar trips"]],
+  [1.048, { base: 0.95, over: 0.05 }, ["Similar trips", "Extra"]],
   [1.01, { same: 1 }, ["As on similar trips"]],
 ])("a trip that burns %p times its usual is divided as %j", async (factor, shares, labels) => {
   const ring = await ringOfLast(ROAD, ROAD, burning(factor));

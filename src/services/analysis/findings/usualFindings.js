@@ -56,17 +56,17 @@ const reasonsOf = (steps, { share }) => {
 
 /**
  * A trip that came out as usual has the largest step each way. Its `main` one is told, with any that cancelled it.
- * Where its recording began and ended is set apart as its `ends`, and what is left `isNear` the usual, or only within its scatter.
+ * It `isNear` the usual, or only within its scatter, or beyond that by the `extraKm` at its recording's ends.
  */
-const evenedOut = (steps) => {
-  const ends = steps.find((step) => step.cause === "ends" && isLarge(step)) ?? null;
-  const others = steps.filter(({ cause }) => cause !== "ends");
-  const telling = others.filter(isTelling);
+const evenedOut = (steps, verdict, { differenceLPer100, scatterLPer100, way }) => {
+  const isNear = !isLarge(verdict);
+  const extraKm = !isNear && Math.abs(differenceLPer100) > scatterLPer100 ? way.extraKm : null;
+  const telling = steps.filter((step) => isTelling(step) && !(extraKm && step.cause === "ends"));
   const against = telling.find(({ share }) => share * telling[0].share < 0);
   const largest = largestOf(telling);
   return {
-    ends,
-    isNear: !isLarge({ share: wholePercent(sum(others, ({ share }) => share)) }),
+    isNear,
+    extraKm,
     main: largest ? [largest] : [],
     reasons: [telling[0], against].filter(Boolean),
     offset: largest && -against?.share / largest.share >= MOSTLY_SHARE ? against : null,
@@ -81,7 +81,7 @@ export const againstUsual = (verdict, steps, stored) => {
     kind: "againstUsual",
     topic: "answer",
     ...verdict,
-    ...(verdict.trend === "same" ? evenedOut(steps) : reasonsOf(steps, verdict)),
+    ...(verdict.trend === "same" ? evenedOut(steps, verdict, usual) : reasonsOf(steps, verdict)),
     driver: { ...driver, ...differenceOf(driver.share, driver.share * usual.usualL, stored) },
   };
 };
