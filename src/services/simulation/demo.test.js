@@ -29,8 +29,8 @@ test("each unusual day of the week is put down to what happened on it, and no ot
     ),
   ).toEqual({
     "Tuesday: Home": "way",
-    "Thursday: To work": "cold",
     "Thursday: Home": "way",
+    "Friday: To work": "cold",
     "Saturday: To work": "crawling",
     "Sunday: To work": expect.stringMatching(/speed|uneven/),
     "Sunday: Home": "way",
