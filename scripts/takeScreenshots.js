@@ -1,5 +1,5 @@
 // Walks through the web build and lays its screens side by side in screenshots/, one picture a theme.
-import { addVehicle, openApp, openTab, press } from "../e2e/fixtures.js";
+import { addVehicle, expectReport, openApp, openTab, press } from "../e2e/fixtures.js";
 import { PHONE_VIEWPORT } from "./lib/chromium.js";
 import { withWebApp } from "./lib/webApp.js";
 
@@ -12,11 +12,6 @@ const walk = async (page) => {
     await page.waitForTimeout(SETTLE_MS);
     shots[name] = (await page.screenshot()).toString("base64");
   };
-  const scrollTo = (name) =>
-    page.getByRole("heading", { name }).evaluate((heading) => {
-      heading.style.scrollMarginTop = "24px";
-      heading.scrollIntoView();
-    });
 
   await openApp(page);
   await addVehicle(page, "Blue Golf", "1.6");
@@ -24,15 +19,22 @@ const walk = async (page) => {
   await take("record");
   await openTab(page, "Trips");
   await press(page, "Demo with adapter");
-  await page.getByRole("heading", { name: "In plain words" }).waitFor();
+  await expectReport(page);
   await take("report");
-  await scrollTo("Why this trip differed");
-  await take("why");
+  await press(page, "Best steady speed: details");
   await page.getByRole("button", { name: "Over all this car's trips" }).click();
   await take("steady");
   await page.reload();
   await take("trips");
-  return [shots.record, shots.report, shots.why, shots.steady, shots.trips];
+  await page
+    .getByRole("button", { name: /^Home\. / })
+    .first()
+    .click();
+  await press(page, "This journey");
+  await take("journey");
+  await page.getByRole("heading", { name: "The ways" }).evaluate((heading) => heading.scrollIntoView());
+  await take("ways");
+  return [shots.record, shots.report, shots.journey, shots.ways, shots.steady, shots.trips];
 };
 
 for (const colorScheme of ["dark", "light"]) {
