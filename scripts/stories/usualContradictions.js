@@ -67,7 +67,13 @@ export const USUAL_RULES = {
           ...rowsOf(story).map(({ label }) => label),
         ].filter((text) => /a way that|another way|this way|your usual way/i.test(text)),
 
-  "a way is the main cause, and the next step is another change": ({ story: { answer, nextStep } }) =>
+  "a way is the main cause, and the next step is another change": ({
+    story: { answer, nextStep },
+    stored: {
+      explanation: { usual },
+    },
+  }) =>
+    (!usual?.way?.isOther || usual.isWayToAvoid) &&
     /more .*mostly from (.* and )?(a way that|another way)/.test(answer[0].title)
       ? nextStep.filter(({ kind, title }) => kind === "nextStep" && !/usual way/.test(title)).map(said)
       : [],

@@ -1,10 +1,12 @@
 import { mean, sum } from "d3-array";
 import { costOf, splitLitres } from "./accountFor.js";
 import { differenceIn } from "./differenceIn.js";
-import { COMPARED_TRIPS, HABIT_TRIPS, appraisalOf, findUsual } from "./findUsual.js";
+import { COMPARED_TRIPS, DEAD_BAND, HABIT_TRIPS, appraisalOf, findUsual } from "./findUsual.js";
 
 /** These are levels. Every other measure is an amount, which grows with the distance. */
 const LEVELS = ["kmh", "startC"];
+/** A way with a halt this much longer, or a new one so many times as long, was taken to call somewhere. */
+const CALL = { haltS: 60, lengthTimes: 1.5 };
 
 /**
  * The litres are scaled to the trip's consumption, which may be that of a little less than the whole way.
@@ -22,6 +24,7 @@ const partsOf = (trip, usual, car) => {
     countedKm: usual.way ? usual.km : km,
     wayId: usual.way && trip.wayId,
     measures,
+    totalL: fuel.totalL,
     litres,
     chances: { speed: fastRoadKm, waiting: measures.waiting.seconds + switchedOffS },
   };
@@ -46,11 +49,11 @@ const usualMeasure = (kind, baseline, km) => {
   return measure;
 };
 
-const causesOf = ({ way, km }, own, baseline) => {
+const causesOf = ({ way, km }, own, baseline, ownWay) => {
   const causes = [];
   let waysLPer100 = 0;
   for (const kind in own.litres) {
-    const { lPer100, wayLPer100, owner } = differenceIn(kind, own, baseline);
+    const { lPer100, wayLPer100, owner } = differenceIn(kind, own, baseline, ownWay);
     waysLPer100 += wayLPer100;
     causes.push({
       kind,
@@ -71,6 +74,15 @@ const causesOf = ({ way, km }, own, baseline) => {
   return causes.sort((a, b) => Math.abs(b.lPer100) - Math.abs(a.lPer100));
 };
 
+/** Whether another way was no call somewhere, and its earlier trips, if it has any, took more fuel too. */
+const isWorthAvoiding = (usual, own, baseline, ownWay) => {
+  const usualHaltS = mean(baseline, ({ chances }) => chances.waiting);
+  if ([own, ...ownWay].every(({ chances }) => chances.waiting > usualHaltS + CALL.haltS)) return false;
+  if (!ownWay.length) return own.km < CALL.lengthTimes * usual.km;
+  const fuelOf = (trips) => mean(trips, ({ totalL }) => totalL);
+  return fuelOf(ownWay) > (1 + DEAD_BAND.trip) * fuelOf(baseline);
+};
+
 /**
  * The trip's usual among its `peers`, with the difference from it split into causes. `fuel` is the trip's, with its price.
  * @returns {import("../shapes/explanation.js").Usual | null}
@@ -80,7 +92,12 @@ export const compareWithUsual = (trip, peers, car, fuel) => {
   if (!usual) return null;
 
   const history = [trip, ...peers.trips.slice(0, HABIT_TRIPS)].map((each) => partsOf(each, usual, car));
-  const causes = causesOf(usual, history[0], history.slice(1, 1 + COMPARED_TRIPS));
+  const [own, ...baseline] = history.slice(0, 1 + COMPARED_TRIPS);
+  const isOtherWay = Boolean(usual.way?.isOther);
+  const ownWay = isOtherWay
+    ? peers.ownWay.slice(0, COMPARED_TRIPS).map((each) => partsOf(each, usual, car))
+    : [];
+  const causes = causesOf(usual, own, baseline, ownWay);
   const litresOf = (lPer100) => (fuel.showsLitres ? (lPer100 * usual.km) / 100 : null);
   const differenceL = litresOf(usual.differenceLPer100);
   return {
@@ -89,6 +106,7 @@ export const compareWithUsual = (trip, peers, car, fuel) => {
     differenceL,
     differenceCost: differenceL === null ? null : costOf(differenceL, fuel),
     usualDurationS: usual.way && mean(peers.trips.slice(0, COMPARED_TRIPS), ({ durationS }) => durationS),
+    isWayToAvoid: isOtherWay && !peers.isLastResort && isWorthAvoiding(usual, own, baseline, ownWay),
     causes,
     restLPer100: usual.differenceLPer100 - sum(causes, ({ lPer100 }) => lPer100),
     history,

@@ -39,24 +39,32 @@ export const comparableAmong = (trip, earlier, car) => {
   return earlier.filter((other) => areComparable(own, appraisalOf(other, car)));
 };
 
-/** One detour would otherwise make the next five ordinary days look good. Of two ways as common, it is the trip's own. */
-const byUsualWay = (trip, trips) => {
-  const ways = group(trips.slice(0, HABIT_TRIPS), ({ wayId }) => wayId);
-  const [usualWayId] = greatest(ways, ([wayId, { length }]) => 2 * length + (wayId === trip.wayId));
-  return trips.filter(({ wayId }) => wayId === usualWayId);
+/**
+ * One detour would otherwise make the next five ordinary days look good. Of two ways as common the leaner is the usual,
+ * so that the other's cost is told. While no way has been repeated it is the trip's own, or else all of them.
+ */
+const byUsualWay = (trip, trips, car) => {
+  const byWay = (id) => trips.filter(({ wayId }) => wayId === id);
+  const litresOf = (some) => mean(some, (each) => appraisalOf(each, car).fuel.totalL);
+  const ways = group(trips.slice(0, HABIT_TRIPS), ({ wayId }) => wayId).values();
+  const commonest = greatest(ways, (a, b) => a.length - b.length || litresOf(b) - litresOf(a));
+  const ownWay = byWay(trip.wayId);
+  if (commonest.length > 1) return { trips: byWay(commonest[0].wayId), ownWay };
+  return { trips: ownWay.length ? ownWay : trips, ownWay, isLastResort: true };
 };
 
 /**
  * The best kind of trip that the `candidates` hold for a usual, newest first: those of its journey, else those of a like
- * length and pace, else, as a last resort, those of a like length.
- * @returns {{ by: "journey" | "alike", trips: object[], isLastResort?: boolean } | null}
+ * length and pace, else those of a like length. On a journey, `ownWay` holds those that went as the trip did.
+ * `isLastResort` says that they share no way, or no pace.
+ * @returns {{ by: "journey" | "alike", trips: object[], ownWay?: object[], isLastResort?: boolean } | null}
  */
 export const peersOf = (trip, candidates, car) => {
   const { journeyId, sums } = trip;
   const fit = comparableAmong(trip, candidates, car).filter((other) => areOfLikeLength(sums, other.sums));
   if (!fit.length) return null;
   const onJourney = journeyId ? fit.filter((other) => other.journeyId === journeyId) : [];
-  if (onJourney.length) return { by: "journey", trips: byUsualWay(trip, onJourney) };
+  if (onJourney.length) return { by: "journey", ...byUsualWay(trip, onJourney, car) };
   const paced = fit.filter((other) => areOfLikePace([sums], [other.sums]));
   return paced.length ? { by: "alike", trips: paced } : { by: "alike", trips: fit, isLastResort: true };
 };

@@ -75,7 +75,7 @@
  * @typedef {object} UsualInBrief The trip against up to five comparable ones before it. More fuel is positive, and
  * every `LPer100` is litres for 100 km of `km`.
  * @property {"journey" | "alike"} by On a journey litres are compared, and between trips that are only alike, consumption.
- * @property {string[]} tripIds Those trips, newest first. A journey's all went by its usual way.
+ * @property {string[]} tripIds Those trips, newest first. A journey's all went by its usual way, if it has one.
  * @property {number} km A journey's usual distance, and else the trip's own.
  * @property {{ isOther: boolean, extraKm: number } | null} way On a journey: whether the trip went by another way, and
  * how much longer it was. On the usual way that comes from where the recordings began and ended, and is no choice.
@@ -96,6 +96,8 @@
  * @property {number | null} differenceL
  * @property {number | null} differenceCost At the trip's own price.
  * @property {number | null} usualDurationS On a journey.
+ * @property {boolean} isWayToAvoid The trip left a way that the driver repeats, for one that is no call somewhere else and
+ * has not proved as lean.
  * @property {Difference[]} causes Every kind, "pace" (slower or faster roads) and, on a journey, "way", by size whatever
  * the sign.
  * @property {number} restLPer100
@@ -113,6 +115,7 @@
  * @property {number} countedKm What its litres are divided by: a journey's usual distance, and else `km`.
  * @property {string | null} wayId Null unless the usual is a journey's.
  * @property {Object<string, import("./analysis.js").Measure>} measures
+ * @property {number} totalL
  * @property {Object<string, number>} litres By cause, and for "pace".
  * @property {{ speed: number, waiting: number }} chances Kilometres of fast road, and seconds of long waits.
  */

@@ -102,7 +102,7 @@ describe("which trips are the usual", () => {
     const commutes = await driveAll(times(2, ROADS.toWork), AS_EVER);
     const detour = await drive(ROADS.toWorkByNorth);
     expect(await usualOf(ROADS.toWork, AS_EVER)).toMatchObject({ tripIds: commutes, trend: "same" });
-    const detours = await driveAll(times(2, ROADS.toWorkByNorth));
+    const detours = await driveAll(times(3, ROADS.toWorkByNorth));
     expect(await usualOf(ROADS.toWorkByNorth)).toMatchObject({
       tripIds: [...detours, detour],
       way: { isOther: false },
@@ -110,10 +110,30 @@ describe("which trips are the usual", () => {
   });
 });
 
-test("of two ways that are driven in turn, each is its own usual", async () => {
-  const ids = await driveAll(times(6, ROADS.toWork, ROADS.toWorkByNorth), AS_EVER);
-  for (const id of ids.slice(0, 2))
-    expect((await explained(id)).usual).toMatchObject({ way: { isOther: false }, tripIds: { length: 5 } });
+test.each([3, 5, 8])("of two ways that are driven in turn %i times, the costlier is told", async (count) => {
+  const [north, direct] = await driveAll(times(count, ROADS.toWork, ROADS.toWorkByNorth), AS_EVER);
+  expect((await explained(north)).usual).toMatchObject({
+    trend: "worse",
+    way: { isOther: true },
+    isWayToAvoid: true,
+  });
+  expect((await explained(direct)).usual).toMatchObject({ trend: "same", way: { isOther: false } });
+});
+
+test.each([
+  ["leaner", ROADS.toWorkByNorth, ROADS.toWork, times(5, "better")],
+  ["costlier", ROADS.toWork, ROADS.toWorkByNorth, times(6, "worse")],
+])("a %s way that is taken for good becomes the usual", async (_, before, after, told) => {
+  await driveAll(times(8, before), AS_EVER);
+  for (const trend of [...told, "same"]) expect((await usualOf(after, AS_EVER)).trend).toBe(trend);
+});
+
+test("where no way was taken twice, the usual is all of them, and none is one to go back to", async () => {
+  const ids = await driveAll([ROADS.toWorkByNorth, ROADS.toWork], AS_EVER);
+  expect(await usualOf(OTHER_ROADS.toWorkByLanes, AS_EVER)).toMatchObject({
+    tripIds: ids,
+    isWayToAvoid: false,
+  });
 });
 
 test("five days of roadworks do not make the old way another one", async () => {
@@ -192,10 +212,27 @@ test("a car that is known only by its class has no difference in litres or money
   expect(usual).toMatchObject({ trend: "worse", usualL: null, differenceL: null, differenceCost: null });
 });
 
-test("hurrying on another way is still the driver's", async () => {
-  await driveAll(times(3, ROADS.toWork), AS_EVER);
-  const usual = await usualOf(ROADS.toWorkByNorth, { ...AS_EVER, isHurried: true });
-  expect(driversShareOf(usual)).toBeGreaterThan(0.05);
+describe("high speed on another way", () => {
+  // prettier-ignore
+  const byMotorway = (kmh) => roadThrough([[0, 0], [1, 0], [2, 3, kmh], [5, 1, kmh], [6, 1]]);
+  const speedShareOf = (usual) => causeOf(usual, "speed").lPer100 / usual.usualLPer100;
+
+  test("is that way's, at a motorway's pace or at the pace of its earlier trips", async () => {
+    await driveAll(times(3, ROADS.toWork), AS_EVER);
+    for (const kmh of [115, 115]) {
+      const usual = await usualOf(byMotorway(kmh), AS_EVER);
+      expect(causeOf(usual, "speed").measure.seconds).toBeGreaterThan(100);
+      expect(speedShareOf(usual)).toBeCloseTo(0, 2);
+    }
+  });
+
+  test.each([
+    ["beyond a motorway's pace", [], 150],
+    ["beyond its earlier trips'", [byMotorway(100)], 118],
+  ])("is the driver's %s", async (_, earlier, kmh) => {
+    await driveAll([...times(3, ROADS.toWork), ...earlier], AS_EVER);
+    expect(speedShareOf(await usualOf(byMotorway(kmh), AS_EVER))).toBeGreaterThan(0.04);
+  });
 });
 
 const burning = (factor) => ({

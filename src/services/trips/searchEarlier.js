@@ -1,5 +1,5 @@
 // Which earlier trips are read for a trip. Each of the `cases` is `{ trip, car }`.
-import { COMPARED_TRIPS, appraisalOf, comparableAmong, peersOf } from "../analysis/findUsual.js";
+import { COMPARED_TRIPS, HABIT_TRIPS, appraisalOf, comparableAmong, peersOf } from "../analysis/findUsual.js";
 import { isComparable } from "../analysis/standing.js";
 
 /** So many trips mostly hold five that compare. Stale ones among them are waited for, and those further back left out. */
@@ -47,11 +47,11 @@ export const searchJustBefore = async (storage, each) => {
   return { earlier: found, stale };
 };
 
-/** Five in a row by the trip's own way are the usual whatever came before them. Another way must prove the commoner. */
-const holdsUsual = ({ trip }, peers) =>
-  peers?.trips.length >= COMPARED_TRIPS &&
-  !peers.isLastResort &&
-  (peers.by === "alike" || peers.trips[0].wayId === trip.wayId || peers.trips.length > COMPARED_TRIPS);
+/** A way with so many trips is a journey's commonest, whatever came before them. */
+const MAJORITY = HABIT_TRIPS / 2 + 1;
+
+const holdsUsual = (_, peers) =>
+  peers?.trips.length >= (peers?.by === "journey" ? MAJORITY : COMPARED_TRIPS) && !peers.isLastResort;
 
 /**
  * For each case, its `peers`: among its journey's trips or, if those give none, among trips of a like length. The list
@@ -61,7 +61,7 @@ export const searchPeers = async (storage, cases, { inBrief } = {}) => {
   const among = (kind, some) =>
     search(storage, some.filter(canCompare), {
       kind,
-      counts: [...(inBrief ? [COMPARED_TRIPS] : []), NEAR_TRIPS, FAR_TRIPS.peers],
+      counts: [...(inBrief ? [MAJORITY] : []), NEAR_TRIPS, FAR_TRIPS.peers],
       find: ({ trip, car }, trips) => peersOf(trip, trips, car),
       isEnough: holdsUsual,
     });

@@ -59,6 +59,21 @@ describe("the way", () => {
     expect(nextStep.detail).toBe("");
   });
 
+  const DETOUR = { ...QUIET, detourKm: 4 };
+  test.each([
+    ["the usual one was taken only once", [QUIET, DETOUR]],
+    [
+      "it took no more on its other trips",
+      [...days(5, QUIET), ...days(2, { ...DETOUR, thirst: 0.75 }), DETOUR],
+    ],
+    ["it was a call, with a halt", [...days(5, QUIET), { ...DETOUR, waitS: 240 }]],
+    ["it was a one-off, and far longer", [...days(5, QUIET), { ...QUIET, detourKm: 7 }]],
+  ])("a longer one is told, but not advised against, where %s", async (_, diary) => {
+    const { answer, nextStep } = await lastOf(diary);
+    expect(answer.title).toMatch(/ more than usual on this journey, mostly from a way that is/);
+    expect(nextStep.change).not.toBe("usualWay");
+  });
+
   test("a recording that began late is no shorter way, and earns nothing", async () => {
     const report = await lastOf([...days(5, QUIET), { ...QUIET, lateKm: 1.3 }]);
     expect(shown(report.answer)).toMatch(
@@ -98,6 +113,16 @@ describe("praise and blame", () => {
     expect(afterMany.answer.text).toMatch(/^Your own driving saved about/);
     expect(isJudged(await lastOf([QUIET, QUIET, hurried, QUIET], 2))).toBe(false);
   });
+});
+
+test("an unchanged driver is not given the same small advice day after day", async () => {
+  const diaries = await Promise.all(range(6).map((seed) => diaryOf(seed, days(13))));
+  const reports = diaries.flatMap((trips) => reportsOf(trips).slice(1)).map((tell) => tell(FORMATS.metric));
+  const unblamed = reports.filter(
+    ({ answer }) => !/even pace|high speed|own driving added/i.test(shown(answer)),
+  );
+  expect(unblamed.length).toBeGreaterThan(40);
+  expect(unblamed.filter(({ nextStep }) => nextStep.change && nextStep.share < 0.05)).toEqual([]);
 });
 
 test("one hurried day is not a year of them", async () => {

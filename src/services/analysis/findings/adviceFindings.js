@@ -1,31 +1,28 @@
 import { sort } from "d3-array";
 import { amountOf } from "./amounts.js";
 import { knowsEngine } from "./tripFacts.js";
-import { isDrivers, isTelling, isTraffic } from "./usualSteps.js";
+import { isDrivers, isTraffic } from "./usualSteps.js";
 
 /**
- * The least share of the trip's fuel that a change must save: when it is `news`, with no usual or on a day when its
- * cause took more, and when it would only be said `again`. What the answer blames needs none.
+ * The least share of the trip's fuel that a change must save: on a `first` trip of its kind, and where it could be said
+ * `again` after every trip. What the answer blames needs none.
  */
-const WORTHWHILE_SHARE = { news: 0.02, again: 0.05 };
+const WORTHWHILE_SHARE = { first: 0.02, again: 0.05 };
 /** Less than this is worth a cent or two, whatever its share, so it gets neither advice nor a mark. */
 const WORTHWHILE_L = 0.015;
 
 const isNamed = (causes, kind) => causes.some(({ cause }) => cause === kind);
 
 /** The driver's causes that the answer says added fuel, by name or as "your own driving". */
-const blamedBy = ({ leading, larger, reasons = [], offset, driver }) => [
-  ...[leading, larger, ...reasons, offset]
+const blamedBy = ({ leading, larger, trend, main, reasons = [], offset, driver }) => [
+  ...[leading, larger, ...(trend === "same" ? main : reasons), offset]
     .filter((step) => step?.share > 0 && isDrivers(step))
     .map(({ cause }) => cause),
   ...(driver?.verdict === "worse" ? driver.causes : []),
 ];
 
-const isWorthwhile = ({ cause, share }, { told, usualSteps }) => {
-  const isNews =
-    usualSteps?.some((step) => step.cause === cause && step.share > 0 && isTelling(step)) ?? true;
-  return blamedBy(told).includes(cause) || share >= WORTHWHILE_SHARE[isNews ? "news" : "again"];
-};
+const isWorthwhile = ({ cause, share }, { told, usualSteps }) =>
+  blamedBy(told).includes(cause) || share >= WORTHWHILE_SHARE[usualSteps ? "again" : "first"];
 
 /** A journey's page counts its own year for the pace, so no second figure is given for that. */
 const yearlyOf = ({ kind, yearly }, { fuel, usual }) =>
@@ -33,7 +30,7 @@ const yearlyOf = ({ kind, yearly }, { fuel, usual }) =>
 
 /** Where another way was among the reasons for more fuel. It saves what that way added, and no more than the trip did. */
 const backToUsualWay = ({ trend, reasons = [] }, { usual }) => {
-  if (trend !== "worse" || !isNamed(reasons, "way")) return [];
+  if (trend !== "worse" || !usual.isWayToAvoid || !isNamed(reasons, "way")) return [];
   const { lPer100 } = usual.causes.find(({ kind }) => kind === "way");
   return [
     {
