@@ -41,6 +41,14 @@ describe("the answer names its chart's largest bar", () => {
     );
   });
 
+  test("and does not call the driving usual right after naming a smoother pace", () => {
+    expect(answerFor({ uneven: -0.1 })).toMatchObject({
+      title: expect.stringMatching(/a smoother pace\.$/),
+      text: "",
+    });
+    expect(answerFor({ stops: -0.1 }).text).toBe("Your own driving was as usual.");
+  });
+
   test("when it is only a small part of the difference", () => {
     expect(answerFor({ stops: 0.06, hills: 0.05, cold: 0.05, crawling: 0.05, rest: 0.04 }).title).toMatch(
       /^25% more .*, partly from more stop-and-go\.$/,

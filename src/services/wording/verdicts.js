@@ -1,5 +1,6 @@
 // The answer for a trip that has a usual.
 import { sort } from "d3-array";
+import { CAUSE_OWNERS } from "../analysis/measuring/causeRules.js";
 import { amountInWords, capital, fuelAndCost, paragraph } from "./amounts.js";
 import { labelOf } from "./causes.js";
 import { differenceInWords, gap, restInWords } from "./differences.js";
@@ -89,13 +90,17 @@ const earnedInWords = (driver, format) => {
   ];
 };
 
+const UNCHANGED = {
+  same: "Your own driving was as usual.",
+  ordinary: "Your own driving was about as usual.",
+};
+
 /** Blame is given only together with something to do about it, and a cause that was just named is not called usual. */
 const ownDrivingInWords = ({ driver, main, offset, hasAdvice }, format) => {
   if (!driver.verdict) return null;
-  if (driver.verdict === "same") return "Your own driving was as usual.";
-  if (driver.verdict === "ordinary") {
-    const isNamed = [...main, offset].some((step) => step?.owner === "driver");
-    return isNamed ? null : "Your own driving was about as usual.";
+  if (driver.verdict in UNCHANGED) {
+    const isNamed = [...main, offset].some((step) => CAUSE_OWNERS[step?.cause] === "driver");
+    return isNamed ? null : UNCHANGED[driver.verdict];
   }
   return driver.verdict === "worse" && !hasAdvice
     ? "Your own part came to very little fuel."
