@@ -29,7 +29,7 @@ for (const { colorScheme, units, width } of [
     await page.setViewportSize({ width, height: 844 });
     await openDemo(page, "Demo with phone only", { units });
     await press(page, "This journey");
-    await expect(page.getByText(/^usual for this journey/)).toBeInViewport();
+    await expect(page.getByText(/^usual by way A/)).toBeInViewport();
     await expect(page.getByRole("img", { name: "A drawing of way A and way B." })).toBeVisible();
     await expect(wayRow(page, "B")).toHaveAccessibleName(
       units === "us" ? / gal.* min.* mi/ : /€.* L.* min.* km/,
@@ -81,7 +81,7 @@ test("Progress leads to a journey, which is named, and a trip is taken out and p
   await answer(page, "Save");
   await expect(heading(page, "Market 🥕")).toBeVisible();
 
-  await expect(wayRow(page, "A")).toHaveAccessibleName(/3 trips$/);
+  await expect(page.getByText(/^These 3 trips/)).toBeVisible();
   await press(page, "Open report");
   await press(page, "More actions");
   await press(page, "Not this journey");
@@ -89,9 +89,9 @@ test("Progress leads to a journey, which is named, and a trip is taken out and p
   await expect(heading(page, "Market 🥕")).toHaveCount(0);
   await press(page, "Put back in its journey");
   await press(page, "This journey");
-  await expect(wayRow(page, "A")).toHaveAccessibleName(/3 trips$/);
+  await expect(page.getByText(/^These 3 trips/)).toBeVisible();
 
   await press(page, "Not this journey");
   await answer(page, "Take it out");
-  await expect(wayRow(page, "A")).toHaveAccessibleName(/2 trips$/);
+  await expect(page.getByText(/^These 2 trips/)).toBeVisible();
 });

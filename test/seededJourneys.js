@@ -78,17 +78,16 @@ export const createDiaries = async () => {
     const latest = trips.slice(0, READ.latestTrips);
     const ways = sort(
       group(trips, ({ wayId }) => wayId),
-      ([, own]) => -own.length,
-    )
-      .slice(0, READ.ways)
-      .map(([id, own]) => ({
-        id,
-        route: null,
-        older: own.slice(0, READ.tripsOfWay).filter((trip) => !latest.includes(trip)),
-      }));
+      ([, own]) => own.at(-1).startedAt,
+    ).map(([id, own]) => ({
+      id,
+      route: null,
+      older: own.slice(0, READ.tripsOfWay).filter((trip) => !latest.includes(trip)),
+    }));
+    const dates = { starts: trips.slice(0, READ.datedTrips), first: trips.at(-1), last: trips[0] };
     return {
       journey: { id: "journey", name: null },
-      ...explainJourney({ latest, ways, last: trips[0], car }),
+      ...explainJourney({ latest, ways, dates, car }),
     };
   };
   return { explain, known, ofItsClass: learnCar({ vehicle: VEHICLE }) };

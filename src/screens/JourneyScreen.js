@@ -41,9 +41,9 @@ const Journey = ({ loaded, tripId, onName }) => {
         <Callout message="Some reports are being brought up to date, so these figures may still change." />
       ) : null}
       {loaded.trips.length ? <JourneyTripsCard key={tripId} loaded={loaded} tripId={tripId} /> : null}
-      {loaded.ways.length ? <WaysCard ways={loaded.ways} /> : null}
+      {loaded.ways.length ? <WaysCard loaded={loaded} /> : null}
       <FoldCard icon="help-circle-outline" title={METHOD} label={METHOD}>
-        {methodInWords(loaded, format).map((paragraph) => (
+        {methodInWords(loaded).map((paragraph) => (
           <Sentence key={paragraph} variant="secondary" text={paragraph} />
         ))}
       </FoldCard>

@@ -44,7 +44,8 @@ const dots = () =>
     .UNSAFE_getByType(TripDots)
     .findAllByType(WayMark)
     .map(({ props }) => props);
-const wayRows = () => screen.getAllByRole("group", { name: /^Way / }).map(({ props }) => props["aria-label"]);
+const wayRows = () =>
+  screen.getAllByRole("group", { name: /^(Way |Your way)/ }).map(({ props }) => props["aria-label"]);
 const execute = (sql, values) => act(() => storage.connection.change((db) => db.runAsync(sql, values)));
 
 test.each(["ios", "android"])("on %s a journey leads with what it usually costs", async (system) => {
@@ -55,6 +56,7 @@ test.each(["ios", "android"])("on %s a journey leads with what it usually costs"
   expect(screen.getByRole("group", { name: new RegExp(`^Golf: ${money(2 * usualL)} `) })).toBeOnTheScreen();
   expect(dots().map(({ letter, hollow }) => [letter, hollow])).toEqual(Array(3).fill(["A", false]));
   expect(wayRows()).toEqual([expect.stringContaining(fuel(usualL))]);
+  expect(screen.queryByText(/[Ww]ay A/)).toBeNull();
 });
 
 test("a dot is picked by a finger or by the buttons, and opens its own report", async () => {
@@ -68,9 +70,20 @@ test("a dot is picked by a finger or by the buttons, and opens its own report", 
   await picked(5);
   expect(screen.getByRole("button", { name: "Earlier trip" })).toBeDisabled();
   await press("Later trip");
-  expect((await picked(6)).props["aria-label"]).toMatch(new RegExp(`${fuel(trips[1].fuelUsedL)} .* way B$`));
+  expect((await picked(6)).props["aria-label"]).toMatch(
+    new RegExp(`${fuel(trips[1].fuelUsedL)}\\. .* way B$`),
+  );
   await press("Open report");
   await screen.findByRole("heading", { name: "The long way" });
+});
+
+test("a break shows between the dots, and a finger picks the nearest", async () => {
+  for (const day of [-60, 0, 1]) await addDrive(storage, vehicle, toWork, { day });
+  await openFromProgress();
+  const [first, second, third] = dots().map(({ x }) => x);
+  expect(second - first).toBeGreaterThan(2.5 * (third - second));
+  await act(() => screen.UNSAFE_getByType(TripDots).findByType(ChartFrame).props.onScrub(1.6));
+  await picked(5);
 });
 
 test("going between reports and their journey never stacks them up", async () => {
@@ -153,6 +166,16 @@ describe("a name", () => {
     await type("Trip name", "");
     await press("Save");
     await screen.findByRole("heading", { name: "To work" });
+  });
+
+  test("can be cleared from a journey that has one trip left", async () => {
+    const [{ journeyId }] = await drive([toWork]);
+    await storage.journeys.rename(journeyId, "To work");
+    await renderApp();
+    await press(/^To work\./);
+    await press("This journey");
+    await nameIt("");
+    await screen.findByRole("heading", { name: UNNAMED });
   });
 
   test("is refused when it is too long, and cleared by one that shows nothing", async () => {

@@ -2,22 +2,22 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useFormat } from "../../hooks/useFormat.js";
 import { usePalette } from "../../hooks/usePalette.js";
-import { tripsInWords, wayInWords } from "../../services/wording/journey.js";
+import { hasOtherWays, tripsInWords, wayInWords } from "../../services/wording/journey.js";
 import { LegendItem, PartLegend } from "../charts/Legend.js";
 import { ChartCard } from "../report/ChartCard.js";
 import { PickedTrip } from "./PickedTrip.js";
 import { TripDots } from "./TripDots.js";
 import { WaySwatch } from "./WayMark.js";
 
-const DotsLegend = ({ trips, ways }) => {
+const DotsLegend = ({ loaded }) => {
+  const { trips, ways } = loaded;
   const format = useFormat();
-  const hasOther = trips.some(({ letter }) => !letter);
   const marks = [
-    ...(ways.length > 1 || hasOther ? ways : []).map((way) => [
-      wayInWords(way, format).title,
+    ...(hasOtherWays(loaded) ? ways : []).map((way) => [
+      wayInWords(way, loaded, format).title,
       { letter: way.letter },
     ]),
-    hasOther && ["Another way", {}],
+    trips.some(({ letter }) => !letter) && ["Another way", {}],
     trips.some(({ estimated }) => estimated) && ["Estimated", { letter: "A", hollow: true }],
   ];
   return (
@@ -36,7 +36,7 @@ const DotsLegend = ({ trips, ways }) => {
 
 /** A journey's trips as dots, of which one is picked: `tripId` at first, or else the newest. */
 export const JourneyTripsCard = ({ loaded, tripId }) => {
-  const { trips, usual, ways } = loaded;
+  const { trips, usual } = loaded;
   const [pickedId, setPickedId] = useState(tripId);
   const found = trips.findIndex(({ id }) => id === pickedId);
   const picked = found < 0 ? trips.length - 1 : found;
@@ -46,8 +46,8 @@ export const JourneyTripsCard = ({ loaded, tripId }) => {
   return (
     <ChartCard title="Trip by trip" takeaway={takeaway}>
       <TripDots {...{ trips, usual, picked }} onPick={pick} summary={`Each trip's fuel. ${takeaway}`} />
-      <DotsLegend trips={trips} ways={ways} />
-      <PickedTrip trip={trips[picked]} onEarlier={stepBy(-1)} onLater={stepBy(1)} />
+      <DotsLegend loaded={loaded} />
+      <PickedTrip trip={trips[picked]} loaded={loaded} onEarlier={stepBy(-1)} onLater={stepBy(1)} />
     </ChartCard>
   );
 };

@@ -12,12 +12,12 @@ import { whenOf } from "../trips/tripWords.js";
 import { TAKE_OUT, TakeOutModal } from "./TakeOutModal.js";
 
 /** The trip whose dot is picked, with buttons for whoever cannot drag. A missing handler disables its button. */
-export const PickedTrip = ({ trip, onEarlier, onLater }) => {
+export const PickedTrip = ({ trip, loaded, onEarlier, onLater }) => {
   const navigation = useNavigation();
   const format = useFormat();
   // The sheet keeps the trip that it was opened for, whichever is picked while it is up.
   const [sheet, setSheet] = useState({ visible: false, trip });
-  const [when, figures] = [whenOf(trip, format), tripInWords(trip, format)];
+  const [when, lines] = [whenOf(trip, format), tripInWords(trip, loaded, format)];
   return (
     <>
       <View style={[styles.stepper, { backgroundColor: usePalette().control }]}>
@@ -26,13 +26,13 @@ export const PickedTrip = ({ trip, onEarlier, onLater }) => {
           accessible
           role="group"
           aria-live="polite"
-          aria-label={`${when}. ${figures}`}
+          aria-label={[when, ...lines].join(". ")}
           style={styles.words}
         >
           <AppText variant="strong" center>
             {when}
           </AppText>
-          <Sentence variant="secondary" center text={figures} />
+          <Sentence variant="secondary" center text={lines.join("\n")} />
         </View>
         <IconButton icon="chevron-right" label="Later trip" disabled={!onLater} onPress={onLater} />
       </View>

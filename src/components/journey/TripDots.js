@@ -1,4 +1,5 @@
-import { extent } from "d3-array";
+import { extent, leastIndex, min, pairs } from "d3-array";
+import { scaleLinear } from "d3-scale";
 import { Line, Rect } from "react-native-svg";
 import { tintOf } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
@@ -22,15 +23,22 @@ const axisOf = (usual, { fuel }) =>
     ? { label: "Fuel, % of usual", valueOf: (share) => 100 * share }
     : { label: `Fuel, ${fuel.unit}`, valueOf: (share) => fuel.convert(share * usual.fuelL) };
 
-/**
- * A dot a trip, from the oldest to the newest, around a line for the `usual`. They are evenly spaced, so that
- * each can be picked however the trips crowd in time.
- */
+/** This share of the width is dealt out evenly, so that each dot can be picked however the trips crowd. The rest goes by time. */
+const EVEN_SHARE = 0.5;
+
+/** Where each trip lies, from 0 for the first to its own index for the last. */
+const placesOf = (trips) => {
+  const byTime = scaleLinear([trips[0].startedAt, trips.at(-1).startedAt], [0, trips.length - 1]);
+  return trips.map(({ startedAt }, index) => EVEN_SHARE * index + (1 - EVEN_SHARE) * byTime(startedAt));
+};
+
+/** A dot a trip, over time, around a line for the `usual`. */
 export const TripDots = ({ trips, usual, picked, onPick, summary }) => {
   const palette = usePalette();
   const format = useFormat();
   const { label, valueOf } = axisOf(usual, format);
   const last = trips.length - 1;
+  const places = placesOf(trips);
   const [low, high] = extent([1 - LEAST_REACH, 1 + LEAST_REACH, ...trips.map(({ share }) => share)]);
   return (
     <ChartFrame
@@ -38,18 +46,18 @@ export const TripDots = ({ trips, usual, picked, onPick, summary }) => {
       height={HEIGHT}
       x={{ domain: [-0.5, last + 0.5], ticks: [], label: "Oldest to newest" }}
       y={{ domain: [Math.max(0, low - CLEARANCE), high + CLEARANCE].map(valueOf), label }}
-      onScrub={(at) => onPick(Math.max(0, Math.min(last, Math.round(at))))}
+      onScrub={(at) => onPick(leastIndex(places, (place) => Math.abs(place - at)))}
     >
       {({ x, y }) => {
         const [[left, right], [bottom, top]] = [x.range(), y.range()];
-        const slot = x(0.5) - x(-0.5);
+        const slot = min(pairs(places, (from, to) => x(to) - x(from))) ?? WIDEST_BAND;
         const dot = Math.min(DOT_WIDTH.most, Math.max(DOT_WIDTH.least, slot));
         const band = Math.min(WIDEST_BAND, Math.max(slot, dot + 4));
         const usualY = y(valueOf(1));
         return (
           <>
             <Rect
-              x={x(picked) - band / 2}
+              x={x(places[picked]) - band / 2}
               y={top - 4}
               width={band}
               height={bottom - top + 8}
@@ -69,7 +77,7 @@ export const TripDots = ({ trips, usual, picked, onPick, summary }) => {
                 key={id}
                 letter={letter}
                 hollow={estimated}
-                x={x(index)}
+                x={x(places[index])}
                 y={y(valueOf(share))}
                 size={dot}
               />

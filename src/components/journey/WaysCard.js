@@ -7,8 +7,8 @@ import { FigureLine, spokenOf } from "./FigureLine.js";
 import { WaySwatch } from "./WayMark.js";
 import { WaysChart } from "./WaysChart.js";
 
-const WayRow = ({ way, saysUndrawn }) => {
-  const words = wayInWords(way, useFormat());
+const WayRow = ({ way, loaded, saysUndrawn }) => {
+  const words = wayInWords(way, loaded, useFormat());
   if (saysUndrawn && !way.route) words.text += " · route removed";
   return (
     <View accessible role="group" aria-label={spokenOf(words)} style={styles.row}>
@@ -18,18 +18,22 @@ const WayRow = ({ way, saysUndrawn }) => {
   );
 };
 
-export const WaysCard = ({ ways }) => {
-  const drawn = ways.filter(({ route }) => route).map(({ letter }) => letter);
+export const WaysCard = ({ loaded }) => {
+  const { ways } = loaded;
+  const drawn = ways.filter(({ route }) => route).map(({ letter }) => `way ${letter}`);
   return (
     <ChartCard
       title={ways.length > 1 ? "The ways" : "The way"}
       takeaway={drawn.length ? null : "No route is kept, so there is nothing to draw."}
     >
       {drawn.length ? (
-        <WaysChart ways={ways} summary={`A drawing of way ${drawn.join(" and way ")}.`} />
+        <WaysChart
+          ways={ways}
+          summary={`A drawing of ${ways.length > 1 ? drawn.join(" and ") : "the way"}.`}
+        />
       ) : null}
       {ways.map((way) => (
-        <WayRow key={way.id} way={way} saysUndrawn={drawn.length > 0} />
+        <WayRow key={way.id} way={way} loaded={loaded} saysUndrawn={drawn.length > 0} />
       ))}
     </ChartCard>
   );

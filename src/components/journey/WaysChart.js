@@ -27,7 +27,7 @@ const layOut = (ways, isLettered, width) => {
   return { lines, pointsPerKm, pins: placeHeads([...ends, ...letters], pointsOf(lines), STEM) };
 };
 
-/** Those of the `ways` that have a route, on one scale. Where they share a road, the most driven lies on top. */
+/** Those of the `ways` that have a route, on one scale. Where they share a road, the first lies on top. */
 export const WaysChart = ({ ways, summary }) => {
   const palette = usePalette();
   const { width, onLayout } = useChartWidth();

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { Card } from "../Card.js";
-import { JourneyLink } from "../journey/JourneyLink.js";
+import { JourneyLink, hasJourneyPage } from "../journey/JourneyLink.js";
 import { FuelFigure, ScoreFigure } from "./HeroFigure.js";
 import { MoreLink } from "./MoreLink.js";
 import { Sentence } from "./Sentence.js";
@@ -17,7 +17,7 @@ export const HeroCard = ({ trip, ring, answer, why }) => {
         <Sentence variant="strong" center text={answer.title} />
         {answer.text ? <Sentence variant="secondary" center text={answer.text} /> : null}
       </View>
-      {why || trip.journeyRepeats ? (
+      {why || hasJourneyPage(trip) ? (
         <View style={styles.links}>
           {why ? <MoreLink title="See why" expanded={open} onPress={() => setOpen(!open)} /> : null}
           <JourneyLink trip={trip} />

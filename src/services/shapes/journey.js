@@ -12,7 +12,7 @@
  * @property {JourneyCost | null} usual What its next trip would be held against. Null with no whole trip.
  * @property {number} km The usual one, else of its latest trip.
  * @property {number | null} minuteOfDay When most of its trips leave, by the local clock. Null if at no one time.
- * @property {number | null} tripsAYear Null until its trips tell, and once it has been given up.
+ * @property {number | null} tripsAYear Null until its trips show a habit, and once it has been given up.
  */
 
 /**
@@ -22,7 +22,7 @@
  * @property {boolean} isWaiting Some of its latest trips are left out until their reports are made again.
  * @property {Choice} choice
  * @property {JourneyTrip[]} trips Those that were read and are whole or on the battery, oldest first.
- * @property {Way[]} ways Its latest few, the most driven first.
+ * @property {Way[]} ways Its usual way and its latest few, in the order in which they were first driven.
  */
 
 /**
@@ -46,13 +46,14 @@
  */
 
 /**
- * @typedef {JourneyCost & WayOfJourney} Way Its fuel and time are the means of the usual way's trips, plus what it
- * adds like for like. Its `share` is of that way's.
+ * @typedef {JourneyCost & WayOfJourney} Way Its fuel and time are the journey's usual, plus what it adds to the usual
+ * way like for like.
  *
  * @typedef {object} WayOfJourney
  * @property {string} id
  * @property {string} letter "A" for the first of the `ways`.
- * @property {number} tripCount The trips that its figures rest on.
+ * @property {boolean} isUsual The journey's usual goes by it.
+ * @property {number} tripCount How many of the `trips` took it.
  * @property {import("./report.js").Route | null} route Of its latest trip that still has one.
  */
 

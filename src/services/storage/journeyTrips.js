@@ -5,31 +5,32 @@ import { FUTURE_FROM_MS } from "./tripRepository.js";
 import { CURRENT_SUMS } from "./tripRows.js";
 
 const COUNTS = "state = 'complete' AND NOT failedVersion AND NOT fuelInDoubt";
-const TRIPS = `
-  SELECT id, startedAt, utcOffsetMin, imported AND utcOffsetMin IS NULL AS isUndated, distanceKm, durationS,
-    journeyId, wayId, ${CURRENT_SUMS}
-  FROM trips`;
+const START = "startedAt, utcOffsetMin, imported AND utcOffsetMin IS NULL AS isUndated";
+const TRIPS = `SELECT id, ${START}, distanceKm, durationS, journeyId, wayId, ${CURRENT_SUMS} FROM trips`;
+const NEWEST_FIRST = `WHERE journeyId = ? AND startedAt < ? AND ${COUNTS} ORDER BY startedAt DESC`;
 const SEARCHED = `(
   SELECT key, wayId, startedAt FROM trips WHERE journeyId = ? AND startedAt < ?
   ORDER BY startedAt DESC LIMIT ${READ.searchedTrips})`;
+const EARLIEST = `(SELECT wayId, startedAt FROM trips WHERE journeyId = ? ORDER BY startedAt LIMIT ${READ.searchedTrips})`;
 
-const LATEST = `${TRIPS} WHERE journeyId = ? AND startedAt < ? AND ${COUNTS}
-  ORDER BY startedAt DESC LIMIT ${READ.latestTrips}`;
-// The latest ways that are habits are picked, so that neither old habits nor single detours hide the present ones.
+const LATEST = `${TRIPS} ${NEWEST_FIRST} LIMIT ${READ.latestTrips}`;
+const STARTS = `SELECT ${START} FROM trips ${NEWEST_FIRST} LIMIT ${READ.datedTrips}`;
+// Beside the usual way the latest habits are picked, so that neither old habits nor single detours hide the present ones.
+// Their order is that of the journey's first trips, which a new trip does not change.
 const WAYS = `
   SELECT wayId, keys FROM (
-    SELECT wayId, json_group_array(key ORDER BY startedAt DESC) AS keys, count(*) AS count, min(startedAt) AS firstAt
-    FROM ${SEARCHED} WHERE wayId NOT NULL
-    GROUP BY wayId ORDER BY min(count(*), ${LEAST_TRIPS}) DESC, max(startedAt) DESC LIMIT ${READ.ways})
-  ORDER BY count DESC, firstAt`;
+    SELECT wayId, json_group_array(key ORDER BY startedAt DESC) AS keys FROM ${SEARCHED} WHERE wayId NOT NULL
+    GROUP BY wayId ORDER BY wayId IS ? DESC, min(count(*), ${LEAST_TRIPS}) DESC, max(startedAt) DESC LIMIT ${READ.ways}
+  ) AS way
+  ORDER BY (SELECT startedAt FROM ${EARLIEST} WHERE wayId = way.wayId) NULLS LAST, wayId`;
 const OF_KEYS = "key IN (SELECT value FROM json_each(?))";
 const OLDER = `${TRIPS} WHERE ${OF_KEYS} AND startedAt < ? AND ${COUNTS} ORDER BY startedAt DESC`;
 const ROUTE = `
   SELECT route FROM json_each(?) AS wanted CROSS JOIN reports ON trip = wanted.value WHERE route NOT NULL LIMIT 1`;
 
-const VEHICLES_TRIPS = `FROM trips WHERE vehicleId = ? AND startedAt < ? AND ${COUNTS} ORDER BY startedAt DESC`;
+const VEHICLES_TRIPS = `FROM trips WHERE vehicleId = ? AND startedAt < ? AND ${COUNTS} ORDER BY startedAt`;
 const REPEATED = `
-  SELECT journeyId FROM (SELECT journeyId, startedAt ${VEHICLES_TRIPS} LIMIT ${READ.listedTrips})
+  SELECT journeyId FROM (SELECT journeyId, startedAt ${VEHICLES_TRIPS} DESC LIMIT ${READ.listedTrips})
   WHERE journeyId NOT NULL GROUP BY journeyId HAVING count(*) > 1
   ORDER BY count(*) DESC, max(startedAt) DESC LIMIT ${READ.journeys}`;
 
@@ -47,22 +48,26 @@ const readWay = async (db, { wayId, keys }, beforeMs) => {
 
 /** Trips come newest first. One that is dated in the future, or whose fuel is in doubt, is left out. */
 export const createJourneyTrips = (connection, { now }) => {
-  const reading = (read) => (id, beforeMs) =>
-    connection.run((db) => read(db, [id, now() + FUTURE_FROM_MS], beforeMs));
+  const reading = (read) => (id, options) =>
+    connection.run((db) => read(db, [id, now() + FUTURE_FROM_MS], options));
   return {
     latest: reading((db, journey) => readTrips(db, LATEST, journey)),
 
-    /** A journey's ways, the most driven first, each with a `route` and with those of its latest trips that are `older` than a moment. */
-    ways: reading(async (db, journey, beforeMs) => {
+    starts: reading((db, journey) => db.getAllAsync(STARTS, journey)),
+
+    /** A journey's ways, the first driven first, each with a `route` and with those of its latest trips that are `older` than `beforeMs`. */
+    ways: reading(async (db, [id, untilMs], { usualWayId, beforeMs }) => {
       const ways = [];
-      for (const way of await db.getAllAsync(WAYS, journey)) ways.push(await readWay(db, way, beforeMs));
+      for (const way of await db.getAllAsync(WAYS, [id, untilMs, usualWayId, id]))
+        ways.push(await readWay(db, way, beforeMs));
       return ways;
     }),
 
-    /** When a vehicle's latest trip started, on any journey. */
-    lastDriven: reading((db, vehicle) =>
-      db.getFirstAsync(`SELECT startedAt, utcOffsetMin ${VEHICLES_TRIPS} LIMIT 1`, vehicle),
-    ),
+    /** When a vehicle's `first` and `last` trips started, on any journey. */
+    span: reading(async (db, vehicle) => ({
+      first: await db.getFirstAsync(`SELECT ${START} ${VEHICLES_TRIPS} LIMIT 1`, vehicle),
+      last: await db.getFirstAsync(`SELECT ${START} ${VEHICLES_TRIPS} DESC LIMIT 1`, vehicle),
+    })),
 
     /** The ids of the journeys that a vehicle's latest trips repeat most. */
     repeated: reading(async (db, vehicle) =>

@@ -1,16 +1,17 @@
-import { explainJourney, explainJourneyInBrief } from "../analysis/choices/explainJourney.js";
+import { explainJourney, explainJourneyInBrief, usualWayOf } from "../analysis/choices/explainJourney.js";
 import { loadCar } from "./loadCar.js";
 
 /** What both a row and a page rest on. Null if the journey is gone, or has no trip that counts. */
 const readJourney = async (storage, journeyId) => {
   const journey = await storage.journeys.get(journeyId);
   if (!journey) return null;
-  const [latest, last, car] = await Promise.all([
+  const [latest, starts, span, car] = await Promise.all([
     storage.journeyTrips.latest(journeyId),
-    storage.journeyTrips.lastDriven(journey.vehicleId),
+    storage.journeyTrips.starts(journeyId),
+    storage.journeyTrips.span(journey.vehicleId),
     loadCar(storage, journey.vehicleId),
   ]);
-  return latest.length && last && car ? { journey, latest, last, car } : null;
+  return latest.length && span.last && car ? { journey, latest, dates: { starts, ...span }, car } : null;
 };
 
 /**
@@ -20,7 +21,10 @@ const readJourney = async (storage, journeyId) => {
 export const loadJourney = async (storage, journeyId) => {
   const stored = await readJourney(storage, journeyId);
   if (!stored) return null;
-  const ways = await storage.journeyTrips.ways(journeyId, stored.latest.at(-1).startedAt);
+  const ways = await storage.journeyTrips.ways(journeyId, {
+    usualWayId: usualWayOf(stored),
+    beforeMs: stored.latest.at(-1).startedAt,
+  });
   return { journey: stored.journey, ...explainJourney({ ...stored, ways }) };
 };
 

@@ -45,8 +45,26 @@ test("a way that was given up before the trips that are read is still compared",
   const { open } = await startDiary(`bbbb${"a".repeat(READ.latestTrips + 2)}`);
   const { choice, ways, trips } = await open();
   expect(choice).toMatchObject({ kind: "settled", yearly: null });
-  expect(ways.map(({ tripCount }) => tripCount)).toEqual([READ.latestTrips, 4]);
+  expect(ways.map(({ tripCount }) => tripCount)).toEqual([4, READ.latestTrips]);
   expect(trips).toHaveLength(READ.latestTrips + 4);
+});
+
+test("a way keeps its letter when another overtakes it", async () => {
+  const { open } = await startDiary("babaa");
+  expect((await open()).trips.map(({ letter }) => letter).join("")).toBe("ABABB");
+});
+
+test("one week of a journey that is new to the car promises no year, and three do", async () => {
+  const { storage, ids, drive } = await startDiary("ee");
+  const driveOn = async (days) => {
+    for (const day of days) await drive("ab"[day % 2], { day });
+    return loadJourney(storage, (await storage.trips.get(ids.at(-1))).journeyId);
+  };
+  expect((await driveOn([100, 101, 102, 103, 104, 105])).choice).toMatchObject({
+    kind: "change",
+    yearly: null,
+  });
+  expect((await driveOn([110, 121])).tripsAYear).toBeCloseTo((7 * 365) / 21, 0);
 });
 
 test("a journey that was given up promises no year", async () => {

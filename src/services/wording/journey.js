@@ -115,7 +115,7 @@ const CHOICES = {
     detail: `That saves you ${amountInWords(choice.saved, format)} each time.`,
   }),
   tooFew: (choice, format) => ({
-    text: `It will take at least ${format.count(choice.moreTrips, "more trip")} to tell ${bothOf(choice, "from", format)}.`,
+    text: `About ${format.count(choice.moreTrips, "more trip")} should tell ${bothOf(choice, "from", format)}.`,
     detail: "A trip tells most on the one that you have tried less.",
   }),
   alike: (choice, format) => ({ text: `${capital(bothOf(choice, "and", format))} take much the same fuel.` }),
@@ -132,8 +132,12 @@ const CHOICES = {
   }),
 };
 
+/** A way needs its letter only beside another. */
+export const hasOtherWays = ({ trips }) => new Set(trips.map(({ letter }) => letter)).size > 1;
+
 /** The page's one figure and one sentence, with a second line of `detail` or null. */
-export const journeyAnswer = ({ usual, km, choice, isWaiting }, format) => {
+export const journeyAnswer = (loaded, format) => {
+  const { usual, km, choice, ways, isWaiting } = loaded;
   if (!usual)
     return {
       figure: format.distance(km),
@@ -143,35 +147,36 @@ export const journeyAnswer = ({ usual, km, choice, isWaiting }, format) => {
         : "None of its latest trips was recorded whole, so they cannot be compared.",
       detail: null,
     };
-  const caption = usual.estimated ? "usual for this journey, estimated" : "usual for this journey";
+  const way = hasOtherWays(loaded) && ways.find(({ isUsual }) => isUsual);
+  const caption = way ? `usual by way ${way.letter}` : "usual for this journey";
   return {
     ...(usual.fuelL === null
-      ? { figure: format.duration(usual.durationS), caption: "usual for this journey" }
-      : { figure: figureOf(usual, format), caption }),
+      ? { figure: format.duration(usual.durationS), caption }
+      : { figure: figureOf(usual, format), caption: usual.estimated ? `${caption}, estimated` : caption }),
     detail: null,
     ...CHOICES[choice.kind](choice, format),
   };
 };
 
-export const wayInWords = (way, format) => ({
-  title: `Way ${way.letter}`,
+export const wayInWords = (way, loaded, format) => ({
+  title: hasOtherWays(loaded) ? `Way ${way.letter}` : "Your way",
   figure: figureOf(way, format),
   text: inALine(
     besideFigure(way, format),
     format.duration(way.durationS),
     format.distance(way.km),
-    format.count(way.tripCount, "trip"),
+    hasOtherWays(loaded) && `${way.tripCount} of ${loaded.trips.length} trips`,
   ),
 });
 
-/** One dot. */
-export const tripInWords = (trip, format) =>
+/** One dot, in two short lines. */
+export const tripInWords = (trip, loaded, format) => [
+  inALine(figureOf(trip, format), besideFigure(trip, format)),
   inALine(
-    figureOf(trip, format),
-    besideFigure(trip, format),
     format.duration(trip.durationS),
-    trip.letter ? `way ${trip.letter}` : "another way",
-  );
+    hasOtherWays(loaded) && (trip.letter ? `way ${trip.letter}` : "another way"),
+  ),
+];
 
 /** The one line under the dots, which are litres since money follows the price. */
 export const tripsInWords = ({ trips }, format) => {
@@ -190,7 +195,7 @@ export const tripsInWords = ({ trips }, format) => {
 /** Paragraphs for "How this is worked out". */
 export const methodInWords = ({ usual }) =>
   [
-    `The figure at the top is the usual that this journey's next trip will be held against, from the last few by its usual way. A way's figures are averages over more trips. The dots are its latest ${READ.latestTrips} trips, and a few earlier ones of a way that you have not taken much since.`,
+    `The figure at the top is the usual that this journey's next trip will be held against, from the last few by its usual way. Another way's figures are that plus what it adds. The dots are its latest ${READ.latestTrips} trips, and a few earlier ones of a way that you have not taken much since.`,
     "Ways and hours are compared like for like: cold starts, long waits, weekends and the season are taken out, and a day with a jam counts for less. One is called better only when the gap is beyond what this journey's trips vary by chance.",
     "A year counts how often you have driven this journey lately, and only the trips on which you made the costlier choice.",
     usual?.estimated &&

@@ -1,4 +1,4 @@
-import { greatest, mean } from "d3-array";
+import { greatest, mean, sum } from "d3-array";
 import { dot } from "../../../utils/matrix.js";
 import { accountFor } from "../accountFor.js";
 import { findChanges } from "../findChanges.js";
@@ -11,11 +11,15 @@ const easingOf = (trip, car) =>
     ? findChanges(trip, accountFor(trip, car), [], car).find(({ kind }) => kind === "slower")
     : null;
 
-/** A pace is no comparison of trips: each is priced against itself, so their scatter plays no part. */
+/**
+ * A pace is no comparison of trips: each is priced against itself, so their scatter plays no part. It must be a habit,
+ * which costs a share that counts of all the `trips`' fuel.
+ */
 const paceOf = (trips, car) => {
   const easings = trips.map((trip) => easingOf(trip, car));
   const hurried = trips.filter((_, index) => easings[index]);
-  if (hurried.length < LEAST_TRIPS) return [];
+  const savedShare = sum(easings, (easing) => easing?.savedL) / sum(trips, ({ fuel }) => fuel.totalL);
+  if (hurried.length < LEAST_TRIPS || savedShare <= DEAD_BAND.part) return [];
   const meanOf = (name) => mean(easings, (easing) => easing?.[name]);
   return {
     isShown: true,

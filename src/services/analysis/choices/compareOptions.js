@@ -1,5 +1,5 @@
 // Whether a journey's trips show one way or hour to be better than another and, if not, what it would take.
-import { group, least, max, mean, sum } from "d3-array";
+import { group, least, max, mean, sort, sum } from "d3-array";
 import { studentt } from "jstat";
 import { addTo, quadratic } from "../../../utils/matrix.js";
 import { litresOf } from "../../car/estimate.js";
@@ -83,8 +83,8 @@ const judge = ({ better, worse }, risk, fit, car) => {
   return { isShown: wouldShow(difference, samplesOf([better, worse])), outlook };
 };
 
-const pairsOf = (about, options) =>
-  options.flatMap((one, index) =>
+const pairsOf = (about, unsorted) =>
+  sort(unsorted, ({ trips }) => -trips.length).flatMap((one, index, options) =>
     options.slice(index + 1).map((other) => {
       const [better, worse] = one.share <= other.share ? [one, other] : [other, one];
       return { about, better, worse };

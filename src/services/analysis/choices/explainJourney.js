@@ -30,6 +30,8 @@ const usualOf = (latest, car) => {
   };
 };
 
+export const usualWayOf = ({ latest, car }) => usualOf(latest, car)?.wayId ?? null;
+
 /** @returns {import("../../shapes/journey.js").JourneyAmount} */
 const amountOf = (fuelL, ofL, fuel, pricePerL = fuel.pricePerL) => ({
   fuelL: fuel.showsLitres ? fuelL : null,
@@ -38,7 +40,7 @@ const amountOf = (fuelL, ofL, fuel, pricePerL = fuel.pricePerL) => ({
   estimated: fuel.isEstimate,
 });
 
-const briefOf = (latest, usual, last) => ({
+const briefOf = (latest, usual, dates) => ({
   usual: usual && {
     ...amountOf(usual.fuelL, usual.fuelL, usual.fuel),
     km: usual.km,
@@ -46,14 +48,14 @@ const briefOf = (latest, usual, last) => ({
   },
   km: usual?.km ?? latest[0].distanceKm,
   minuteOfDay: usualMinuteOf(latest),
-  tripsAYear: tripsAYear(latest, last),
+  tripsAYear: tripsAYear(dates),
 });
 
 /**
- * A journey's row, from its `latest` trips, newest first, and the vehicle's `last` one.
+ * A journey's row, from its `latest` trips, newest first, and the `dates` that tell how often it is driven.
  * @returns {Omit<import("../../shapes/journey.js").JourneyInBrief, "journey">}
  */
-export const explainJourneyInBrief = ({ latest, last, car }) => briefOf(latest, usualOf(latest, car), last);
+export const explainJourneyInBrief = ({ latest, dates, car }) => briefOf(latest, usualOf(latest, car), dates);
 
 /** A hybrid's trips on the battery count too, or a way that spares the engine would be judged by its other days. */
 const countedAmong = (trips, car) =>
@@ -63,31 +65,26 @@ const countedAmong = (trips, car) =>
     .filter((trip) => isComparable(trip) || trip.standing === "battery");
 
 /**
- * Fits the trips of the `ways`. The usual way's figures are the means of its trips. Another's are those plus what it
- * adds like for like, so that two ways differ by just the saving that is named.
+ * Fits the trips of the `ways`. The usual way's figures are the `usual` itself. Another's are those plus what it adds
+ * like for like, so that two ways differ by just the saving that is named.
  */
 const fitWays = (trips, ways, usual, car) => {
   const driven = ways
     .map(({ id, route }) => ({ id, route, trips: trips.filter(({ wayId }) => wayId === id) }))
     .filter((way) => way.trips.length);
-  if (!driven.length) return { ways: [], hours: [] };
+  if (!driven.some(({ id }) => id === usual.wayId)) return { ways: [], hours: [] };
   const onWays = driven.flatMap((way) => way.trips);
   const fit = fitOptions(onWays, driven, hoursOf(onWays), car);
-  const base = fit.ways.find(({ id }) => id === usual.wayId) ?? fit.ways[0];
-  const baseTrips = commonestSource(base.trips, car);
-  const [baseL, baseS] = [
-    mean(baseTrips, ({ fuel }) => fuel.totalL),
-    mean(baseTrips, ({ durationS }) => durationS),
-  ];
+  const base = fit.ways.find(({ id }) => id === usual.wayId);
   const named = fit.ways.map((way, index) => ({
     ...way,
     letter: letterOf(index),
-    km: median(way.trips, ({ sums }) => sums.km),
-    fuelL: Math.max(0, baseL + way.addedL - base.addedL),
-    durationS: baseS + way.addedS - base.addedS,
-    isEstimate: baseTrips[0].fuel.isEstimate || way.trips.every(({ fuel }) => fuel.isEstimate),
+    km: way === base ? usual.km : median(way.trips, ({ sums }) => sums.km),
+    fuelL: Math.max(0, usual.fuelL + way.addedL - base.addedL),
+    durationS: usual.durationS + way.addedS - base.addedS,
+    isEstimate: usual.fuel.isEstimate || way.trips.every(({ fuel }) => fuel.isEstimate),
   }));
-  return { ...fit, ways: named, baseL };
+  return { ...fit, ways: named };
 };
 
 const optionOf = ({ letter, km, minuteOfDay, kmh }, about) =>
@@ -117,9 +114,9 @@ const choiceOf = (pair, usual, perYear) => {
  * All of a journey's page. Each of its `ways` has an `id`, a `route`, and trips that are `older` than the `latest`.
  * @returns {Omit<import("../../shapes/journey.js").LoadedJourney, "journey">}
  */
-export const explainJourney = ({ latest, ways, last, car }) => {
+export const explainJourney = ({ latest, ways, dates, car }) => {
   const usual = usualOf(latest, car);
-  const brief = { ...briefOf(latest, usual, last), isWaiting: !latest.every(isCurrent) };
+  const brief = { ...briefOf(latest, usual, dates), isWaiting: !latest.every(isCurrent) };
   if (!usual) return { ...brief, choice: { kind: "untried" }, trips: [], ways: [] };
 
   const recent = countedAmong(latest, car);
@@ -138,8 +135,8 @@ export const explainJourney = ({ latest, ways, last, car }) => {
       durationS: trip.durationS,
     })),
     ways: fit.ways.map(({ id, letter, fuelL, isEstimate, km, durationS, trips: own, route }) => ({
-      ...amountOf(fuelL, fit.baseL, { ...usual.fuel, isEstimate }),
-      ...{ id, letter, km, durationS, tripCount: own.length, route },
+      ...amountOf(fuelL, usual.fuelL, { ...usual.fuel, isEstimate }),
+      ...{ id, letter, km, durationS, isUsual: id === usual.wayId, tripCount: own.length, route },
     })),
   };
 };

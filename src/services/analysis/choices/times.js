@@ -8,6 +8,8 @@ const LEAST_APART_MIN = 30;
 const SLOT_MIN = 10;
 const MOST_HOURS = 4;
 const LEAST_FOR_A_YEAR = { trips: 5, days: 4 };
+/** A course or a holiday is over within so many days. */
+const PASSING_DAYS = 14;
 const SATURDAY = 5;
 
 export const dayOfTrip = ({ startedAt, utcOffsetMin }) => dayOf(startedAt, utcOffsetMin);
@@ -48,15 +50,16 @@ export const usualMinuteOf = (trips) => {
 };
 
 /**
- * How often a year the journey is driven: its trips in as many whole weeks as its `latest` trips reach back from the
- * vehicle's `last` trip, so that weekends count. Null while they are too few to tell, and once it has been given up:
- * it has not been driven for longer than those trips span.
+ * How often a year a journey is driven: the `starts` of its latest trips, newest first, in as many whole weeks as they reach back
+ * from the vehicle's `last` trip, so that weekends and holidays count. Null while they are too few to tell, while it is
+ * new to a vehicle whose `first` trip lies well before it, and once it has not been driven for longer than they span.
  */
-export const tripsAYear = (latest, last) => {
-  const days = latest.filter(({ isUndated }) => !isUndated).map(dayOfTrip);
+export const tripsAYear = ({ starts, first, last }) => {
+  const days = starts.filter(({ isUndated }) => !isUndated).map(dayOfTrip);
   if (days.length < LEAST_FOR_A_YEAR.trips) return null;
   const [today, spanDays] = [dayOfTrip(last), days[0] - days.at(-1)];
-  if (spanDays < Math.max(LEAST_FOR_A_YEAR.days, today - days[0])) return null;
+  const isNew = days.at(-1) - dayOfTrip(first) >= PASSING_DAYS;
+  if (spanDays < Math.max(isNew ? PASSING_DAYS : LEAST_FOR_A_YEAR.days, today - days[0])) return null;
   const countedDays = daysInWeek * Math.max(1, Math.floor((today - days.at(-1)) / daysInWeek));
   return (days.filter((day) => day > today - countedDays).length * daysInYear) / countedDays;
 };
