@@ -80,9 +80,10 @@ describe("a journey's name leaves the phone's files", () => {
     ],
     ["with the demo's vehicle", () => storage.demo.removeAll(), { demo: true }],
     [
-      "when its last trip is taken out",
+      "when its trips are taken out, and then deleted",
       async ({ ids }) => {
         for (const id of ids) await storage.journeys.takeOut(id);
+        for (const id of ids) await storage.trips.remove(id);
       },
     ],
   ])("%s", async (_when, erase, fields = {}) => {

@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import { OWED, emptyLog, payOwed } from "./erasing.js";
+import { OWED, emptyLog, emptyLogIfOwed, payOwed } from "./erasing.js";
 import { isDamage } from "./repair/damage.js";
 import { createRepairer } from "./repair/repairer.js";
 import { upgrade } from "./repair/upgrade.js";
@@ -83,7 +83,7 @@ export const createConnection = (driver, { now }) => {
   };
 
   const run = (job) => queue(async () => pastDamage((database ??= await open()), job));
-  const transaction = (job) => run((db) => inTransaction(db, job));
+  const transaction = (job) => run((db) => inTransaction(db, job).finally(() => emptyLogIfOwed(db)));
 
   return {
     /** Reads, or a single statement that no screen shows, such as storing a sample. */

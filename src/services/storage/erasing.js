@@ -20,6 +20,13 @@ export const owe = async (db, debt) => db.execAsync(`PRAGMA application_id = ${(
 
 export const emptyLog = (db) => db.execAsync("PRAGMA wal_checkpoint(TRUNCATE)");
 
+const owingLog = new WeakSet();
+
+/** For a transaction that turns out to erase something. After a kill or on a full disk, the next launch does it. */
+export const emptyLogAfterwards = (db) => owingLog.add(db);
+
+export const emptyLogIfOwed = (db) => owingLog.delete(db) && emptyLog(db).catch(() => {});
+
 /** Pays those of `debts` that are owed. */
 export const payOwed = async (db, debts) => {
   const due = (await readOwed(db)) & debts;

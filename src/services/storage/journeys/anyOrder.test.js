@@ -58,7 +58,8 @@ const expectRightJourneys = async (storage, truths) => {
   const routed = trips.filter(({ spot }) => spot !== null);
   expectOne(routed, journeyOf, ({ journeyId }) => journeyId);
   expectOne(routed, wayOf, wayIdOf);
-  expect(await readAll(storage, "SELECT id FROM journeys EXCEPT SELECT journeyId FROM trips")).toEqual([]);
+  const strayNames = "SELECT id FROM journeys EXCEPT SELECT coalesce(journeyId, formerJourneyId) FROM trips";
+  expect(await readAll(storage, strayNames)).toEqual([]);
 };
 
 test.each([1, 2, 3, 4])("any order of changes leaves journeys right (seed %i)", async (seed) => {

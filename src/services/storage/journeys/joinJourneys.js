@@ -1,12 +1,16 @@
+import { joinNames } from "../merging/joinNames.js";
+
 // Each join also covers the trips that were taken out, so that they can be put back.
 
-export const readName = async (db, journeyId) =>
-  (await db.getFirstAsync("SELECT name FROM journeys WHERE id = ? AND length(name)", [journeyId]))?.name ??
-  null;
+const NAMES =
+  "SELECT DISTINCT name FROM journeys WHERE id IN (SELECT value FROM json_each(?)) AND length(name)";
 
-/** The journey that stays takes the other's name if it has none. */
+/** The different names that these journeys have. */
+export const readNames = async (db, journeyIds) =>
+  (await db.getAllAsync(NAMES, [JSON.stringify(journeyIds)])).map(({ name }) => name);
+
 export const joinJourneys = async (db, keptId, otherId) => {
-  const name = (await readName(db, keptId)) ?? (await readName(db, otherId));
+  const name = joinNames(await readNames(db, [keptId, otherId])) || null;
   const sql = "REPLACE INTO journeys (id, vehicleId, name) SELECT ?, vehicleId, ? FROM journeys WHERE id = ?";
   await db.runAsync(sql, [keptId, name, otherId]);
   for (const column of ["journeyId", "formerJourneyId"])

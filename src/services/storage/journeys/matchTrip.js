@@ -3,7 +3,7 @@ import { groups, least, sort } from "d3-array";
 import { parseJson } from "../../../utils/json.js";
 import { apart, halvesApartM } from "../../analysis/journeys/outline.js";
 import { sameWay } from "../../analysis/journeys/sameWay.js";
-import { joinJourneys, joinWays, readName } from "./joinJourneys.js";
+import { joinJourneys, joinWays, readNames } from "./joinJourneys.js";
 import { nextSpot, putUpSignpost, readRouted, signpostsNear, signpostsOf } from "./signposts.js";
 
 // A trip belongs to a journey if it is near one of its signposts, and far from none. The first makes the result the same
@@ -41,21 +41,23 @@ const listNearJourneys = async (db, trip) => {
   return [...ids].slice(0, MOST_JOURNEYS_TRIED);
 };
 
-/** The driver tells two places that are near each other apart by giving each its own name. */
-const areNamedApart = async (db, journeyIds) => {
-  const names = new Set();
-  for (const id of journeyIds) names.add(await readName(db, id));
-  names.delete(null);
-  return names.size > 1;
+/**
+ * The driver tells two places that are near each other apart by giving each its own name. Then a trip stays in the
+ * journey that it has, or takes the nearest. A name from another phone tells nothing apart from one that was given here.
+ */
+const unlessNamedApart = async (db, trip, signposts, nearIds) => {
+  const isFoundHere = trip.journeyId && [trip, ...signposts].some(({ matchedHere }) => matchedHere);
+  const ids = isFoundHere ? [trip.journeyId, ...nearIds] : nearIds;
+  if (ids.length < 2 || (await readNames(db, ids)).length < 2) return nearIds;
+  return isFoundHere ? [] : nearIds.slice(0, 1);
 };
 
 /**
  * Of journeys that are too wide to be one, the most driven goes first. The nearest would share the usual trips out
  * between two that only their odd trips keep apart.
  */
-const inOrderOfClaim = async (db, trip, journeyIds) => {
+const inOrderOfClaim = async (db, journeyIds) => {
   if (journeyIds.length < 2) return journeyIds;
-  if (!trip.journeyId && (await areNamedApart(db, journeyIds))) return journeyIds.slice(0, 1);
   const counts = new Map();
   for (const id of journeyIds) counts.set(id, (await db.getFirstAsync(TRIP_COUNT, [id])).count);
   return sort(journeyIds, (id) => -counts.get(id));
@@ -65,7 +67,8 @@ const inOrderOfClaim = async (db, trip, journeyIds) => {
 const findJourney = async (db, trip) => {
   const ids = trip.journeyId ? [trip.journeyId] : [];
   const signposts = trip.journeyId ? await signpostsOf(db, trip.journeyId) : [];
-  for (const id of await inOrderOfClaim(db, trip, await listNearJourneys(db, trip))) {
+  const nearIds = await unlessNamedApart(db, trip, signposts, await listNearJourneys(db, trip));
+  for (const id of await inOrderOfClaim(db, nearIds)) {
     const theirs = await signpostsOf(db, id);
     if (!fitTogether([trip, ...signposts], theirs)) continue;
     ids.push(id);

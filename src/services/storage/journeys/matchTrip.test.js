@@ -89,6 +89,17 @@ describe("a trip", () => {
     expect(await namesOf([...ids, ...(await drive(past(0.4)))])).toEqual(["Work", "Work", "Gym", "Gym"]);
   });
 
+  test("between two named ones leaves them apart when it is put back, or parks again", async () => {
+    const ids = await drive(past(0), past(0.7));
+    await name(ids[0], "Work");
+    await name(ids[1], "Gym");
+    ids.push(...(await drive(past(0.38))));
+    await storage.journeys.takeOut(ids[2]);
+    await storage.journeys.putBack(ids[2]);
+    await storage.reports.save(ids[2], analysisAlong(past(0.3)));
+    expect(await namesOf(ids)).toEqual(["Work", "Gym", "Gym"]);
+  });
+
   test("whose report cannot be made again is matched by the route that it has", async () => {
     const ids = await drive(WORK);
     ids.push(await addRoute(storage, car, WORK));
@@ -167,16 +178,20 @@ describe("a journey", () => {
     expect(await labelsOf([...ids, ...(await drive(WORK))])).toBe("A1 A1 A1");
   });
 
-  test("that two phones each found is one after an import", async () => {
-    const ids = [await addDrive(storage, car, ROADS.errand, { day: 0 })];
+  test.each([
+    [null, "Shop"],
+    ["Shop", "Shop"],
+    ["Baker", "Baker / Shop"],
+  ])("that two phones each found is one after an import: %s and Shop give %s", async (here, joined) => {
     const other = newStorage();
     await importData(other, asFile(await exportText(storage)));
-    await other.trips.remove(ids[0]);
+    const ids = [await addDrive(storage, car, ROADS.errand, { day: 0 })];
+    await name(ids[0], here);
     ids.push(await addDrive(other, car, ROADS.errand, { day: 1 }));
     await other.journeys.rename((await other.trips.get(ids[1])).journeyId, "Shop");
     await importData(storage, asFile(await exportText(other)));
     await refreshReports(storage);
-    expect([await labelsOf(ids), await namesOf(ids)]).toEqual(["A1 A1", ["Shop", "Shop"]]);
+    expect([await labelsOf(ids), await namesOf(ids)]).toEqual(["A1 A1", [joined, joined]]);
   });
 });
 
@@ -234,7 +249,7 @@ describe("a name", () => {
   test.each([
     ["deleted", (id) => storage.trips.remove(id)],
     ["moved", async (id) => storage.trips.move(id, (await addCar(storage)).id)],
-    ["taken out", (id) => storage.journeys.takeOut(id)],
+    ["driven on to another place", (id) => storage.reports.save(id, analysisAlong(past(5)))],
   ])("leaves no bytes once its last trip is %s", async (_, change) => {
     const ids = await drive(WORK, WORK);
     const journeyId = await journeyOf(ids[0]);
@@ -249,6 +264,31 @@ describe("a name", () => {
     await change(ids[1]);
     expect([await storage.journeys.get(journeyId), foundIn(scratch.folder, ["clinic"])]).toEqual([null, []]);
     await expect(storage.journeys.rename(journeyId, "Late")).rejects.toThrow("no longer here");
+  });
+
+  test("comes back with a last trip that was taken out, also on a new phone", async () => {
+    const ids = [];
+    for (const n of range(2)) ids.push(await addDrive(storage, car, ROADS.errand, { day: n }));
+    await name(ids[0], "Shop");
+    for (const id of ids) await storage.journeys.takeOut(id);
+    await storage.trips.remove(ids[0]);
+    const other = newStorage();
+    await importData(other, asFile(await exportText(storage)));
+    for (storage of [storage, other]) {
+      await storage.journeys.putBack(ids[1]);
+      expect(await namesOf([ids[1]])).toEqual(["Shop"]);
+    }
+  });
+
+  test.each([
+    ["taken out and then deleted", 0],
+    ["deleted, though another was once taken out", 1],
+  ])("leaves no bytes once its last trip is %s", async (_, otherCount) => {
+    const ids = await drive(WORK, ...Array(otherCount).fill(WORK));
+    await name(ids[0], "To the clinic");
+    await storage.journeys.takeOut(ids.at(-1));
+    await storage.trips.remove(ids[0]);
+    expect(foundIn(scratch.folder, ["clinic"])).toEqual([]);
   });
 
   test("goes with a last trip that is lost to damage", async () => {

@@ -19,7 +19,7 @@ import { addToCell, findInCells, rebuildCells, removeFromCell } from "./cellInde
  */
 
 const ROUTED_TRIPS = `
-  SELECT key, id, vehicleId, demo, distanceKm, journeyId, wayId, route
+  SELECT key, id, vehicleId, demo, distanceKm, journeyId, wayId, matchedHere, route
   FROM trips JOIN reports ON trip = key WHERE json_valid(route)`;
 
 /** The first of the `ROUTED_TRIPS` that meets `clauses`, with its outline. */

@@ -1,8 +1,11 @@
 import { reachOf } from "../../analysis/journeys/outline.js";
+import { emptyLogAfterwards } from "../erasing.js";
 import { leaveSpot, rebuildSignposts } from "./signposts.js";
 
 /** For a trip that is not the one that was matched any more. A driver's taking it out still holds. */
 export const forgetJourney = async (db, key) => {
+  // It may be the last trip of a journey with a name.
+  emptyLogAfterwards(db);
   await leaveSpot(db, key);
   await db.runAsync(
     "UPDATE trips SET journeyId = NULL, wayId = NULL, formerJourneyId = NULL, formerWayId = NULL WHERE key = ?",
@@ -22,7 +25,7 @@ export const wentElsewhere = (was, is) =>
 /** No trigger fires for a row that a repair has lost. */
 export const mendJourneys = async (db) => {
   await db.execAsync(
-    "DELETE FROM journeys WHERE NOT EXISTS (SELECT 1 FROM trips WHERE journeyId = journeys.id)",
+    "DELETE FROM journeys WHERE id NOT IN (SELECT coalesce(journeyId, formerJourneyId, '') FROM trips)",
   );
   await rebuildSignposts(db);
 };

@@ -1,7 +1,9 @@
 import { PAD } from "../sql.js";
 
-const NAME_GOES = `DELETE FROM journeys
-  WHERE id = old.journeyId AND NOT EXISTS (SELECT 1 FROM trips WHERE journeyId = old.journeyId)`;
+/** A name goes with its journey's last trip. If that was only taken out, the name waits while any can be put back. */
+const NAME_GOES = `DELETE FROM journeys WHERE id = coalesce(old.journeyId, old.formerJourneyId)
+  AND NOT EXISTS (SELECT 1 FROM trips WHERE journeyId = journeys.id)
+  AND (id = old.journeyId OR NOT EXISTS (SELECT 1 FROM trips WHERE formerJourneyId = journeys.id))`;
 
 // A journey is the trips that share its id, and a way those that share a way's. Only a journey that was given a name has
 // a row. A name that was removed is null, so that an import does not bring it back. A trip that the driver took out
@@ -26,7 +28,8 @@ export const JOURNEYS = `
     name TEXT CHECK (length(name))
   );
   CREATE TRIGGER namesFollowDeletedTrips AFTER DELETE ON trips BEGIN ${NAME_GOES}; END;
-  CREATE TRIGGER namesFollowChangedTrips AFTER UPDATE OF journeyId ON trips BEGIN ${NAME_GOES}; END;
+  CREATE TRIGGER namesFollowChangedTrips AFTER UPDATE OF journeyId, formerJourneyId ON trips
+    WHEN new.formerJourneyId IS NULL OR old.journeyId IS NULL BEGIN ${NAME_GOES}; END;
 
   -- What new trips are matched with. It is all erased with the routes. See journeys/signposts.js.
   ALTER TABLE trips ADD COLUMN matchedHere INTEGER NOT NULL DEFAULT 0;

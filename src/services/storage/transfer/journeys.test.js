@@ -254,7 +254,7 @@ describe("on a phone that drove the journey too, in the same car under another i
 
   test.each([
     [null, WORK],
-    ["Work", "Work"],
+    ["Work", `${WORK} / Work`],
   ])("and named it %s, the two are one journey, called %s", async (name, expected) => {
     const storage = await phoneThatDrove(9, name);
     for (const trips of [6, 0]) {

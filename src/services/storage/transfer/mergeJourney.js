@@ -19,10 +19,10 @@ export const mergeJourney = async (db, tripId, { trip, figures, journey }, membe
   if (here?.vehicleId !== (member ?? trip).vehicleId || here.leftJourney) return;
   if (figures && !areAsLong(here, figures)) return;
   if (!here.journeyId) await updateTrip(db, tripId, columnsOf(trip, member));
-  if (trip.leftJourney || !journey?.name) return;
+  if (!journey?.name) return;
   const journeyId = here.journeyId ?? member.journeyId;
   // One trip that the two phones matched differently must not pass a name to the journey next door.
-  if (journeyId === member.journeyId || tripId !== trip.id) {
+  if (journeyId === member.journeyId || (tripId !== trip.id && !trip.leftJourney)) {
     const sql = "INSERT OR IGNORE INTO journeys (id, vehicleId, name) VALUES (?, ?, ?)";
     await db.runAsync(sql, [journeyId, here.vehicleId, journey.name]);
   }
