@@ -76,7 +76,7 @@ export const wordNextStep = (finding, format) => {
   };
 };
 
-export const wordNothingToChange = ({ driver, isBlamed, isPraised, metTraffic }, format) => {
+export const wordNothingToChange = ({ driver, isBlamed, isPraised, metTraffic }) => {
   if (isBlamed)
     return {
       title: "Little to gain",
@@ -85,7 +85,7 @@ export const wordNothingToChange = ({ driver, isBlamed, isPraised, metTraffic },
   return {
     title: isPraised ? "Keep it up" : "Nothing to change at the wheel",
     text: driver.causes.length
-      ? `Your own part was ${amountInWords(driver, format)}, and no one change would save much.`
+      ? "No one change to your driving would have saved much."
       : "Your own driving added next to nothing on this trip.",
     detail: metTraffic ? "The journey's page shows whether another hour or way takes less fuel." : "",
   };

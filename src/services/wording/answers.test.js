@@ -67,13 +67,20 @@ describe("the answer names its chart's largest bar", () => {
     );
   });
 
+  test("when what the driving does not explain was cancelled", () => {
+    expect(answerFor({ rest: 0.06, crawling: -0.05 }).text).toMatch(
+      /^Something the app cannot see added some, and less crawling traffic saved some\./,
+    );
+  });
+
   test.each([
     [0.08, 0, "8% more fuel than usual on this journey, but within the normal range."],
     [0.2, 1.5, "20% more fuel than usual on this journey, but the recording is 1.5 km longer."],
   ])("when a difference of %p gets no verdict", (share, extraKm, title) => {
     const steps = [
+      { cause: "crawling", owner: "road", share: 0.16 },
+      { cause: "stops", owner: "road", share: -0.08 },
       { cause: "ends", owner: "road", share: share - 0.08 },
-      { cause: "crawling", owner: "road", share: 0.08 },
     ];
     const usual = { differenceLPer100: 10 * share, scatterLPer100: 0.9, way: { extraKm } };
     const stored = {
@@ -82,7 +89,7 @@ describe("the answer names its chart's largest bar", () => {
     const answer = againstUsual({ by: "journey", trend: "same", share, fuelL: null }, steps, stored);
     expect(wordFinding(answer, FORMATS.metric)).toMatchObject({
       title,
-      text: "Crawling traffic added some. Your own driving was as usual.",
+      text: "Crawling traffic added some, and less stop-and-go saved some. Your own driving was as usual.",
     });
   });
 

@@ -115,10 +115,12 @@ const offsetInWords = (offset, format) => {
 };
 
 /** What stood out on a trip that came out as usual. */
-const evenedOutInWords = ({ main: [largest], offset }, format) => {
+const evenedOutInWords = ({ main: [largest], offset, isNear }, format) => {
   if (offset) {
     const [less, more] = sort([largest, offset], ({ share }) => share);
-    return `${subjectOf(less, format)} made up for ${nameOf(more, format)}.`;
+    return isNear && less.owner && more.owner
+      ? `${subjectOf(less, format)} made up for ${nameOf(more, format)}.`
+      : `${subjectOf(more, format)} added some, and ${nameOf(less, format)} saved some.`;
   }
   const subject = subjectOf(largest, format);
   return [`${subject} added some.`, `${subject} saved some.`][sideOf(largest)];
