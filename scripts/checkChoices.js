@@ -1,5 +1,5 @@
 // How often a journey's page makes a false claim, and finds a true difference, on seeded diaries of each kind.
-// Usage: node scripts/checkChoices.js [seed] [diaries of each kind]
+// Usage: npm run check:choices -- [seed] [diaries of each kind]
 import {
   A_TENTH_MORE,
   NO_DIFFERENCE,

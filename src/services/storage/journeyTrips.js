@@ -11,7 +11,7 @@ const NEWEST_FIRST = `WHERE journeyId = ? AND startedAt < ? AND ${COUNTS} ORDER 
 const SEARCHED = `(
   SELECT key, wayId, startedAt FROM trips WHERE journeyId = ? AND startedAt < ?
   ORDER BY startedAt DESC LIMIT ${READ.searchedTrips})`;
-const EARLIEST = `(SELECT wayId, startedAt FROM trips WHERE journeyId = ? ORDER BY startedAt LIMIT ${READ.searchedTrips})`;
+const EARLIEST = `(SELECT wayId, startedAt FROM trips WHERE journeyId = ? ORDER BY startedAt LIMIT ${READ.firstTrips})`;
 
 const LATEST = `${TRIPS} ${NEWEST_FIRST} LIMIT ${READ.latestTrips}`;
 const STARTS = `SELECT ${START} FROM trips ${NEWEST_FIRST} LIMIT ${READ.datedTrips}`;

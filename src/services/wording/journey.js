@@ -115,8 +115,8 @@ const CHOICES = {
     detail: `That saves you ${amountInWords(choice.saved, format)} each time.`,
   }),
   tooFew: (choice, format) => ({
-    text: `About ${format.count(choice.moreTrips, "more trip")} should tell ${bothOf(choice, "from", format)}.`,
-    detail: "A trip tells most on the one that you have tried less.",
+    text: `About ${format.count(choice.moreTrips, "more trip")} should show whether ${bothOf(choice, "or", format)} takes less fuel.`,
+    detail: "The one that you have tried less needs them most.",
   }),
   alike: (choice, format) => ({ text: `${capital(bothOf(choice, "and", format))} take much the same fuel.` }),
   tangled: (choice, format) => ({
@@ -165,7 +165,7 @@ export const wayInWords = (way, loaded, format) => ({
     besideFigure(way, format),
     format.duration(way.durationS),
     format.distance(way.km),
-    hasOtherWays(loaded) && `${way.tripCount} of ${loaded.trips.length} trips`,
+    hasOtherWays(loaded) && format.count(way.tripCount, "trip"),
   ),
 });
 

@@ -123,7 +123,9 @@ describe("the one choice", () => {
 
 describe("where the trips show nothing", () => {
   test("as many more trips as are asked for do tell", () => {
-    expect(answerTo(diary("aaaab")).text).toBe("About 2 more trips should tell way A from way B.");
+    expect(answerTo(diary("aaaab")).text).toBe(
+      "About 2 more trips should show whether way A or way B takes less fuel.",
+    );
     expect(explain(diary("aaaabb")).choice.moreTrips).toBe(1);
     expect(explain(diary("aaaabbb")).choice.kind).toBe("change");
   });

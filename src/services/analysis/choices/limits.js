@@ -1,13 +1,14 @@
 /**
  * How much of a history is read. A page rests on the journey's `latestTrips`, and on the latest `tripsOfWay` of each of
- * a few `ways` that its `searchedTrips` took. Its `datedTrips` tell how often it is driven.
- * The list holds the `journeys` that the vehicle's `listedTrips` repeat most.
+ * a few `ways` that its `searchedTrips` took. Its `firstTrips` give the ways their letters, and its `datedTrips` tell how
+ * often it is driven. The list holds the `journeys` that the vehicle's `listedTrips` repeat most.
  */
 export const READ = {
   latestTrips: 20,
   tripsOfWay: 6,
   ways: 3,
-  searchedTrips: 300,
+  searchedTrips: 200,
+  firstTrips: 60,
   datedTrips: 60,
   journeys: 6,
   listedTrips: 200,
