@@ -5,7 +5,7 @@ import { allOf, amountIn, numberIn, rowsOf, said, shown, wordsIn } from "./readi
 /** The answer's and the next step's part of a report that takes ten seconds to read. */
 const MOST_WORDS = 65;
 const USUAL_WORDS = { journey: /on this journey/, alike: /similar trips/ };
-const NO_USUAL = /nothing like it|too short to compare/;
+const NO_USUAL = /No earlier trip|too short to compare/;
 const LITRES = /([\d.]+) (?:L|gal)(?: \(.*\))? (more|less) than usual/;
 
 const unless = (holds, text) => (holds ? [] : [text]);

@@ -32,7 +32,9 @@ const leadingInDetail = (finding, format) => {
 const overSteady = ({ larger, isComparable }, news, format) =>
   paragraph(
     (larger?.share > 0 ? LEADING[larger.cause] : causeInWords(larger, format)) || news,
-    isComparable ? "There is nothing like it to compare with yet." : "This trip is too short to compare.",
+    isComparable
+      ? "No earlier trip is enough like this one to compare."
+      : "This trip is too short to compare.",
   );
 
 const recordedWayInWords = (share, format) => `Only ${format.percent(share)} of the way was recorded.`;

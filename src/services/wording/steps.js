@@ -49,6 +49,13 @@ const USUALS = {
   },
 };
 
+/** Litres as they are written, which is how a reader adds them up. */
+const asWritten = (fuelL, { fuel }) => fuel.round(fuelL) / fuel.convert(1);
+
+/** Usual litres take up the rounding, so that the chart's ends differ by the answer's figure. */
+const usualLevelOf = ({ quantity, usual, own }, format) =>
+  quantity === "fuel" ? asWritten(own, format) - asWritten(own - usual, format) : usual;
+
 /** The chart from the usual figure to this trip's. Its steps are percents, which add up in every unit system. */
 export const wordStepsFromUsual = (
   { by, trend, share, estimated, source, tripCount, levels, steps },
@@ -64,7 +71,7 @@ export const wordStepsFromUsual = (
     chart: {
       from: {
         label: `Usual, over ${format.count(tripCount, USUALS[by].trip)}`,
-        figure: levels ? figureOf(levels.usual) : format.percent(1),
+        figure: levels ? figureOf(usualLevelOf(levels, format)) : format.percent(1),
       },
       to: {
         label: "This trip",
@@ -84,9 +91,6 @@ export const wordStepsFromUsual = (
   };
 };
 
-/** Litres as they are written, which is how a reader adds them up. */
-const asWritten = (fuelL, { fuel }) => fuel.round(fuelL) / fuel.convert(1);
-
 /**
  * The same chart from steady driving: in litres, or in percents of the trip's fuel while litres are held back.
  * Steady driving is what the steps leave, so it takes up their rounding and the causes too small to name.
@@ -101,6 +105,8 @@ export const wordStepsFromSteady = ({ source, to, steps }, format) => {
   return {
     title: "What added fuel",
     text: paragraph(to.fuelL === null && "The percentages are of the trip's fuel.", captionFor(source)),
+    caveat:
+      "Steady driving is the same distance at the roads' own pace, on the level, warm and without a stop.",
     chart: {
       from: { label: "Steady driving", figure: write(Math.max(0, steady)) },
       to: {

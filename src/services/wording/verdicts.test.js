@@ -27,6 +27,14 @@ describe("the answer says which usual it used", () => {
     );
   });
 
+  test("the chart's two ends differ by the answer's figure, as they are written", async () => {
+    for (const seed of range(8)) {
+      const { answer, steps } = await lastOf([...days(2, QUIET), { ...QUIET, thirst: 1.3 }], seed);
+      const [from, to] = [steps.chart.from, steps.chart.to].map(({ figure }) => parseFloat(figure));
+      expect(to - from).toBeCloseTo(parseFloat(answer.title), 6);
+    }
+  });
+
   test.each([
     [{ isPhone: true }, /^An estimated \d+% more fuel than usual on this journey, mostly from high speed/],
     [{ isAlone: true }, /^\d+% more fuel for the distance than on similar trips, mostly from high speed/],
@@ -41,7 +49,7 @@ describe("the answer says which usual it used", () => {
 
   test("with none it says what added fuel over steady driving", async () => {
     expect(shown((await lastOf([{ waitS: 1200 }])).answer)).toMatch(
-      /^Long waits added the most fuel\. That was about .* steady driving\. There is nothing like it to compare with yet\.$/,
+      /^Long waits added the most fuel\. That was about .* steady driving\. No earlier trip is enough like this one to compare\.$/,
     );
   });
 });
