@@ -1,4 +1,4 @@
-import { group, range } from "d3-array";
+import { group } from "d3-array";
 import { parseJson } from "../../../utils/json.js";
 import { unnoticedDamage } from "../repair/damage.js";
 
@@ -17,15 +17,28 @@ const bucketOf = (cell, bucketCount) => {
   return (cell & mask) < bucketCount ? cell & mask : cell & (mask >> 1);
 };
 
-const countPairs = async (db) => (await db.getFirstAsync("SELECT pairs FROM cellCount"))?.pairs ?? 0;
+const COUNTS = `
+  SELECT coalesce((SELECT pairs FROM cellCount), 0) AS pairs,
+    coalesce((SELECT max(bucket) + 1 FROM cellBuckets), 0) AS buckets`;
 
-const readPairs = async (db, buckets) => {
+const requireSound = (isSound) => {
+  if (!isSound) throw unnoticedDamage("The index of journeys");
+};
+
+const countPairs = async (db) => {
+  const { pairs, buckets } = await db.getFirstAsync(COUNTS);
+  requireSound(buckets === bucketCountFor(pairs));
+  return pairs;
+};
+
+/** Those in `buckets`, as far as a table of `bucketCount` has them. */
+const readPairs = async (db, buckets, bucketCount) => {
+  const wanted = [...new Set(buckets)].filter((bucket) => bucket >= 0 && bucket < bucketCount);
   const sql = "SELECT pairs FROM cellBuckets WHERE bucket IN (SELECT value FROM json_each(?))";
-  return (await db.getAllAsync(sql, [JSON.stringify(buckets)])).flatMap((row) => {
-    const pairs = parseJson(row.pairs);
-    if (!pairs) throw unnoticedDamage("The index of journeys");
-    return pairs;
-  });
+  const rows = await db.getAllAsync(sql, [JSON.stringify(wanted)]);
+  const pairs = rows.flatMap((row) => parseJson(row.pairs));
+  requireSound(rows.length === wanted.length && pairs.every(Array.isArray));
+  return pairs;
 };
 
 /** `pairs` are all that belong in `buckets`, of the `pairCount` in the whole table. */
@@ -46,7 +59,8 @@ const change = async (db, cell, step, edit) => {
   const [fewer, more] = [pairCount - step, pairCount].map(bucketCountFor).sort((a, b) => a - b);
   const moved = fewer < more && fewer > 0 ? [fewer, bucketOf(fewer, fewer)] : [];
   const buckets = [...new Set([bucketOf(cell, more), ...moved])];
-  await writePairs(db, buckets, edit(await readPairs(db, buckets)), pairCount);
+  const pairs = await readPairs(db, buckets, bucketCountFor(pairCount - step));
+  await writePairs(db, buckets, edit(pairs), pairCount);
 };
 
 export const addToCell = (db, cell, key) => change(db, cell, 1, (pairs) => [...pairs, [cell, key]]);
@@ -58,12 +72,7 @@ export const removeFromCell = (db, cell, key) =>
 export const findInCells = async (db, cells) => {
   const [bucketCount, wanted] = [bucketCountFor(await countPairs(db)), new Set(cells)];
   const buckets = cells.map((cell) => bucketOf(cell, bucketCount));
-  return (await readPairs(db, buckets)).filter((pair) => wanted.has(pair[0])).map((pair) => pair[1]);
-};
-
-/** Writes the table afresh from the trips' own cells. */
-export const rebuildCells = async (db) => {
-  const trips = await db.getAllAsync("SELECT cell, key FROM trips WHERE cell NOT NULL");
-  const pairs = trips.map(({ cell, key }) => [cell, key]);
-  await writePairs(db, range(bucketCountFor(pairs.length)), pairs, pairs.length);
+  return (await readPairs(db, buckets, bucketCount))
+    .filter((pair) => wanted.has(pair[0]))
+    .map((pair) => pair[1]);
 };

@@ -1,10 +1,9 @@
 import CRC32 from "crc-32";
 import { groups, least, sort } from "d3-array";
-import { parseJson } from "../../../utils/json.js";
 import { apart, halvesApartM } from "../../analysis/journeys/outline.js";
 import { sameWay } from "../../analysis/journeys/sameWay.js";
 import { joinJourneys, joinWays, readNames } from "./joinJourneys.js";
-import { nextSpot, putUpSignpost, readRouted, signpostsNear, signpostsOf } from "./signposts.js";
+import { nextSpot, parseRoute, putUpSignpost, readRouted, signpostsNear, signpostsOf } from "./signposts.js";
 
 // A trip belongs to a journey if it is near one of its signposts, and far from none. The first makes the result the same
 // in any order of arrival, since a trip between two journeys joins them. The second keeps ends that creep from chaining.
@@ -80,7 +79,7 @@ const findJourney = async (db, trip) => {
 };
 
 const readRoute = async (db, key) =>
-  parseJson((await db.getFirstAsync("SELECT route FROM reports WHERE trip = ?", [key]))?.route);
+  parseRoute((await db.getFirstAsync("SELECT route FROM reports WHERE trip = ?", [key]))?.route);
 
 /** The ways that the trip took, as their eldest signposts. Being held against one route, a way cannot creep. */
 const listWaysTaken = async (db, trip, signposts) => {

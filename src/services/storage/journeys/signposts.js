@@ -2,7 +2,8 @@ import CRC32 from "crc-32";
 import { parseJson } from "../../../utils/json.js";
 import { cellOf, cellsNear } from "../../analysis/journeys/cells.js";
 import { outlineOf } from "../../analysis/journeys/outline.js";
-import { addToCell, findInCells, rebuildCells, removeFromCell } from "./cellIndex.js";
+import { unnoticedDamage } from "../repair/damage.js";
+import { addToCell, findInCells, removeFromCell } from "./cellIndex.js";
 
 // Trips that took one way between the very same places share a `spot`, which is only a number. One of them is the spot's
 // signpost: it has an `outline` and a `cell`, and new trips are matched with it alone. So a daily commute has a few
@@ -22,11 +23,22 @@ const ROUTED_TRIPS = `
   SELECT key, id, vehicleId, demo, distanceKm, journeyId, wayId, matchedHere, route
   FROM trips JOIN reports ON trip = key WHERE json_valid(route)`;
 
-/** The first of the `ROUTED_TRIPS` that meets `clauses`, with its outline. */
+/** Null unless the text holds a line. */
+export const parseRoute = (text) => {
+  const route = parseJson(text);
+  return route?.lat?.length > 1 && route.lat.length === route.lon?.length ? route : null;
+};
+
+const isPlace = (place) => Number.isFinite(place?.lat) && Number.isFinite(place.lon);
+const isOutline = (outline) =>
+  [outline?.ends, outline?.halves].every((two) => isPlace(two?.[0]) && isPlace(two[1]));
+
+/** The first of the `ROUTED_TRIPS` that meets `clauses`, with its outline. Null too if its route makes no sense. */
 export const readRouted = async (db, clauses, values) => {
   const trip = await db.getFirstAsync(`${ROUTED_TRIPS} AND ${clauses}`, values);
-  const route = trip && JSON.parse(trip.route);
-  return trip && { ...trip, route, outline: outlineOf(route, trip.distanceKm) };
+  const route = parseRoute(trip?.route);
+  const outline = route && outlineOf(route, trip.distanceKm);
+  return isOutline(outline) ? { ...trip, route, outline } : null;
 };
 
 /** @returns {Promise<Signpost[]>} */
@@ -34,7 +46,8 @@ const readSignposts = async (db, clauses, values) => {
   const sql = `SELECT key, spot, journeyId, wayId, matchedHere, outline FROM trips ${clauses} AND cell NOT NULL`;
   const rows = await db.getAllAsync(sql, values);
   for (const row of rows) row.outline = parseJson(row.outline);
-  return rows.filter(({ outline }) => outline);
+  if (!rows.every(({ outline }) => isOutline(outline))) throw unnoticedDamage("A route's outline");
+  return rows;
 };
 
 const hashesOf = ({ vehicleId }, cells) => {
@@ -78,12 +91,11 @@ export const leaveSpot = async (db, key) => {
   await handOver(db, trip.spot);
 };
 
-/** After a repair, in which any trip or route may have been lost. */
+/** After a repair, which empties the index, and in which any trip, outline or route may have been lost. */
 export const rebuildSignposts = async (db) => {
   await db.execAsync(`
-    UPDATE trips SET spot = NULL, cell = NULL, outline = NULL
-    WHERE spot NOT NULL AND key NOT IN (SELECT key FROM (${ROUTED_TRIPS}))`);
-  await rebuildCells(db);
-  const sql = "SELECT spot FROM trips WHERE spot NOT NULL GROUP BY spot HAVING count(cell) = 0";
+    UPDATE trips SET cell = NULL, outline = NULL WHERE cell NOT NULL OR outline NOT NULL;
+    UPDATE trips SET spot = NULL WHERE spot NOT NULL AND key NOT IN (SELECT key FROM (${ROUTED_TRIPS}))`);
+  const sql = "SELECT DISTINCT spot FROM trips WHERE spot NOT NULL";
   for (const { spot } of await db.getAllAsync(sql)) await handOver(db, spot);
 };

@@ -33,7 +33,7 @@ const exportOf = async (storage) => {
 
 const essenceOf = ({ trip, packed, aiReports }) => JSON.stringify([trip.id, trip.title, packed, aiReports]);
 
-/** Written afresh, since the upgrade can leave the list of tables on the file's last page, where any cut would take it. */
+/** Written afresh, which puts the list of tables first. As released, a page of that list lies behind most recordings. */
 const upgraded = async () => {
   const { storage, file } = newScratch(await upToDate(RELEASED));
   await storage.connection.run((db) => db.execAsync("VACUUM"));
