@@ -1,6 +1,7 @@
 import { G, Rect } from "react-native-svg";
 import { usePalette } from "../../hooks/usePalette.js";
 import { ChartText } from "./ChartText.js";
+import { spreadApart } from "./spreadApart.js";
 
 const MIN_WIDTH = 4;
 const TAG = 16;
@@ -8,12 +9,18 @@ const TAG = 16;
 /** Stretches have letters, since a number on a pin is a count. */
 export const letterOf = ({ number }) => String.fromCharCode("A".charCodeAt(0) + number - 1);
 
-/** Shades a chart between `from` and `to` on its x axis, under a tag with the `letter` if it has one. */
-export const StretchBand = ({ from, to, letter, x, y }) => {
+/** Where the tags of `bands` stand on the scale `x`, so that none hides another on a long trip. */
+export const tagPlaces = (bands, x) => {
+  const [left, right] = x.range();
+  const middles = bands.map(({ from, to }) => x((from + to) / 2));
+  return spreadApart(middles, TAG + 1, [left + TAG / 2, right]);
+};
+
+/** Shades a chart between `from` and `to` on its x axis. With a `letter`, it has a tag at `tagX`. */
+export const StretchBand = ({ from, to, letter, tagX, x, y }) => {
   const palette = usePalette();
   const [bottom, top] = y.range();
   const middle = (x(from) + x(to)) / 2;
-  const tagX = Math.max(middle, x.range()[0] + TAG / 2);
   const width = Math.max(MIN_WIDTH, x(to) - x(from));
   return (
     <G>

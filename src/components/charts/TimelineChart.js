@@ -6,7 +6,7 @@ import { usePalette } from "../../hooks/usePalette.js";
 import { AreaSeries } from "./AreaSeries.js";
 import { ChartFrame } from "./ChartFrame.js";
 import { Cursor } from "./Cursor.js";
-import { StretchBand, letterOf } from "./StretchBand.js";
+import { StretchBand, letterOf, tagPlaces } from "./StretchBand.js";
 
 const MINUTES = { seconds: 60, label: "min" };
 const HOURS = { seconds: 3600, label: "h" };
@@ -68,10 +68,11 @@ export const TimelineChart = ({ timeline, durationS, stretches, index, onScrub, 
                 {index != null ? (
                   <Cursor at={index * step} value={values[index]} color={color} {...scales} />
                 ) : null}
-                {bands.map(({ stretch, ...band }) => (
+                {bands.map(({ stretch, ...band }, at) => (
                   <StretchBand
                     key={stretch.number}
                     letter={position === 0 && letterOf(stretch)}
+                    tagX={tagPlaces(bands, scales.x)[at]}
                     {...band}
                     {...scales}
                   />
