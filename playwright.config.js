@@ -3,6 +3,12 @@ import { CHROMIUM, LOCALE, PHONE_VIEWPORT, WEB_BUILD } from "./scripts/lib/chrom
 
 const port = process.env.WEB_PORT ?? 8099;
 
+// The demo is dated from today and its trips read "Yesterday". So the tests run where it is noon as they start, with
+// no summer time. Each worker reads this file again, and inherits the zone.
+const hoursPastNoon = new Date().getUTCHours() - 12;
+process.env.NOON_ZONE ??= `Etc/GMT${hoursPastNoon < 0 ? "" : "+"}${hoursPastNoon}`;
+process.env.TZ = process.env.NOON_ZONE;
+
 export default defineConfig({
   testDir: "e2e",
   testMatch: "*.spec.js",
@@ -15,6 +21,7 @@ export default defineConfig({
     baseURL: `http://127.0.0.1:${port}`,
     viewport: PHONE_VIEWPORT,
     locale: LOCALE,
+    timezoneId: process.env.TZ,
     launchOptions: CHROMIUM,
   },
   webServer: {

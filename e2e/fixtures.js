@@ -25,7 +25,16 @@ export const test = base.extend({
 
 export { expect };
 
-export const press = (page, name, role = "button") => page.getByRole(role, { name, exact: true }).click();
+export const expectLoaded = (page) =>
+  expect(page.getByRole("progressbar", { name: "Loading", exact: true })).toHaveCount(0);
+
+/** A card that finishes loading moves those below it, and a click is lost if that happens while the mouse is down. */
+export const press = async (page, name, role = "button") => {
+  const control = page.getByRole(role, { name, exact: true });
+  await control.waitFor();
+  await expectLoaded(page);
+  await control.click();
+};
 
 export const openTab = (page, name) => press(page, name, "tab");
 
@@ -78,6 +87,7 @@ const smallTargets = (page) =>
     );
 
 export const expectAccessible = async (page) => {
+  await expectLoaded(page);
   expect(await smallTargets(page)).toEqual([]);
   const { violations } = await new AxeBuilder({ page })
     .withTags(["wcag2a", "wcag2aa", "wcag21aa", "wcag22aa"])

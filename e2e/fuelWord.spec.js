@@ -28,10 +28,7 @@ test("a report asks about a car that named another fuel, until the vehicle is co
   await page.emulateMedia({ reducedMotion: "reduce" });
   await openApp(page);
   await openTab(page, "Settings");
-  await page
-    .getByRole("button", { name: /^Privacy/ })
-    .first()
-    .click();
+  await press(page, "Privacy");
   await importFile(page, await exportWithDoubt());
   await expect(page.getByText(/^Added 1 trip/)).toBeVisible();
   await press(page, "Back");
@@ -44,7 +41,7 @@ test("a report asks about a car that named another fuel, until the vehicle is co
   await expect(page.getByText("Save Golf as Diesel?")).toBeVisible();
   await expectAccessible(page);
   await press(page, "Save");
-  await expect(page.getByRole("dialog")).toBeHidden();
   await expect(page.getByText("Golf is saved as Diesel")).toBeVisible();
+  await expect(page.getByRole("dialog")).toBeHidden();
   await expect(page.getByText("Which fuel is right?")).toBeHidden();
 });

@@ -7,6 +7,8 @@ const logs = Object.values(LOOK_ALIKES).map((write, i) =>
 );
 const foreign = { name: "Fahrt.csv", text: logs[1].text.replaceAll("Vehicle speed", "Geschwindigkeit") };
 
+test.use({ timezoneId: "UTC" });
+
 const choose = async (page, button, files) => {
   const [chooser] = await Promise.all([page.waitForEvent("filechooser"), press(page, button)]);
   await chooser.setFiles(

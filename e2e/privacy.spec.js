@@ -4,6 +4,7 @@ import {
   addVehicle,
   expect,
   expectAccessible,
+  expectLoaded,
   expectReport,
   importFile,
   openApp,
@@ -30,12 +31,14 @@ const download = async (page, button) => {
   return fs.readFileSync(await file.path());
 };
 
-const wordsAndCharts = (page) => page.locator("body").ariaSnapshot();
+/** Passing news is left out, since how long it has left depends on the machine. */
+const wordsAndCharts = async (page) =>
+  (await page.locator("body").ariaSnapshot()).replace(/^- status.*\n?/gm, "");
 
 /** Calls `look(name)` on the recorded trip's report, on the demo's newest, and on the page of that one's journey. */
 const visitReports = async (page, look) => {
   const visit = async (name) => {
-    await expect(page.getByLabel("Loading")).toHaveCount(0);
+    await expectLoaded(page);
     await look(name);
   };
   await openTab(page, "Trips");

@@ -91,8 +91,6 @@ test("a report fits a small phone", async ({ page }) => {
   await openApp(page, { units: "us" });
   await playDemo(page, "adapter");
   await expect(page.getByRole("img", { name: /^Fuel used: .* gal$/ })).toBeVisible();
-  const rightEdges = await page
-    .getByRole("img")
-    .evaluateAll((charts) => charts.map((chart) => chart.getBoundingClientRect().right));
-  expect(Math.max(...rightEdges)).toBeLessThanOrEqual(320);
+  const rightmost = (charts) => Math.max(...charts.map((chart) => chart.getBoundingClientRect().right));
+  await expect.poll(() => page.getByRole("img").evaluateAll(rightmost)).toBeLessThanOrEqual(320);
 });

@@ -35,12 +35,14 @@ test("every demo trip's answer and next step are on the first screen of a short 
   await expect(rows).toHaveCount(DEMO_TRIPS);
   const labels = await rows.evaluateAll((all) => all.map((row) => row.ariaLabel));
 
-  for (const name of labels.map((label) => label.match(/^.*?\d\d:\d\d/)[0])) {
+  // A row is known by its time, since its journey's name may come a moment later.
+  for (const name of labels.map((label) => label.match(/Demo\. (.*?\d\d:\d\d)/)[1])) {
     await page.setViewportSize(wholeList);
     await page.getByRole("button", { name }).click();
     await page.setViewportSize(phone);
     await expectReport(page);
-    await expect(page.getByRole("button", { name: "Get AI Report" })).toBeVisible();
+    await expect(page.getByText(`${name} · Demo car`).filter({ visible: true })).toBeVisible();
+    await expect(page.getByText("5 credits left")).toBeVisible();
     await expect(page.getByText("Figures may still shift")).toHaveCount(0);
 
     for (const part of ["answer", "nextStep"]) {
@@ -48,6 +50,7 @@ test("every demo trip's answer and next step are on the first screen of a short 
       expect(await footOf(page.getByTestId(part)), name).toBeLessThanOrEqual(phone.height - SYSTEM_BARS);
     }
     const words = await wordsOn(page);
+    expect(words, "a chart's labels are counted").toContain("m");
     expect(words.length, `${name}: ${words.join(" ")}`).toBeLessThanOrEqual(MOST_WORDS);
     await press(page, "Back");
   }
