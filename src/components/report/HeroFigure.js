@@ -29,7 +29,7 @@ export const ScoreFigure = ({ score }) => (
 export const FuelFigure = ({ ring }) => {
   const format = useFormat();
   const palette = usePalette();
-  const { over, under, summary, labels } = wordFuelRing(ring, format);
+  const { over, under, range, summary, labels } = wordFuelRing(ring, format);
   const wholeL = sum(ring.parts, ({ fuelL }) => fuelL);
   const arcs = ring.parts.map(({ kind, fuelL }) => ({
     share: fuelL / wholeL,
@@ -42,7 +42,8 @@ export const FuelFigure = ({ ring }) => {
         <Inside variant="hero" maxFontSizeMultiplier={1}>
           {format.fuel.number(ring.totalL)}
         </Inside>
-        <Inside>{under}</Inside>
+        <Inside style={styles.under}>{under}</Inside>
+        {range ? <Inside variant="caption">{range}</Inside> : null}
       </HeroRing>
       <View style={styles.key}>
         {labels.map((label, index) => (
@@ -58,5 +59,6 @@ export const FuelFigure = ({ ring }) => {
 const styles = StyleSheet.create({
   figure: { gap: SPACE.small },
   over: { marginBottom: -SPACE.tiny },
+  under: { marginTop: -SPACE.tiny },
   key: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: SPACE.page },
 });

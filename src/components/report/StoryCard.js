@@ -1,3 +1,4 @@
+import { STEADY_DRIVING } from "../../services/wording/figures.js";
 import { FoldCard } from "./FoldCard.js";
 import { Notes } from "./Notes.js";
 
@@ -6,8 +7,9 @@ import { Notes } from "./Notes.js";
  * argue with an answer that is against the usual.
  */
 export const StoryCard = ({ causes, total, asides }) => {
-  const [first, ...others] = [...causes, total, ...asides];
-  const title = causes.length > 0 ? "Against steady driving" : "In plain words";
+  const [title, meaning] =
+    causes.length > 0 ? ["Compared with steady driving", [{ text: STEADY_DRIVING }]] : ["In plain words", []];
+  const [first, ...others] = [...causes, ...meaning, total, ...asides];
   return (
     <FoldCard icon="text-long" title={title} takeaway={first.text} label="Every cause">
       {others.length > 0 ? <Notes findings={others} /> : null}

@@ -4,7 +4,6 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { fuelRingOf } from "../../services/analysis/findings/fuelRing.js";
 import { storyOf } from "../../services/wording/storyOf.js";
 import { AiReportCard } from "../aiReport/AiReportCard.js";
-import { AppText } from "../AppText.js";
 import { TripSteadyCard } from "../steady/TripSteadyCard.js";
 import { BreakdownCard } from "./BreakdownCard.js";
 import { ComparisonCard } from "./ComparisonCard.js";
@@ -16,6 +15,7 @@ import { NextStepCard } from "./NextStepCard.js";
 import { Notes } from "./Notes.js";
 import { RouteCard } from "./RouteCard.js";
 import { ScoreCard } from "./ScoreCard.js";
+import { Sentence } from "./Sentence.js";
 import { StoryCard } from "./StoryCard.js";
 import { StretchModal } from "./StretchModal.js";
 import { TimelineCard } from "./TimelineCard.js";
@@ -66,10 +66,8 @@ export const TripStory = ({ stored }) => {
         score={story.score[0]}
         hasFuelRing={ring !== null}
       />
-      {limits("caption").map(({ kind, title }) => (
-        <AppText key={kind} variant="caption" center>
-          {title}
-        </AppText>
+      {limits("caption").map(({ kind, text }) => (
+        <Sentence key={kind} variant="caption" center text={text} />
       ))}
       <TimelineCard finding={timeline} durationS={trip.durationS} {...marks} />
       <BreakdownCard finding={story.phases[0]} />
@@ -81,14 +79,7 @@ export const TripStory = ({ stored }) => {
       <ScoreCard findings={story.score} />
       {route ? <RouteCard trip={trip} route={route} {...marks} /> : null}
       <FoldCard icon="information-outline" title="About these figures" label="About these figures">
-        <Notes
-          findings={[
-            ...limits("caption"),
-            ...limits("footnote"),
-            ...undrawn,
-            { text: DISCLAIMERS.estimates },
-          ]}
-        />
+        <Notes findings={[...limits("footnote"), ...undrawn, { text: DISCLAIMERS.estimates }]} />
       </FoldCard>
       <AiReportCard trip={trip} />
       {shown ? (

@@ -70,22 +70,21 @@ const WHY_NOT_COMPARED = {
 };
 
 /** Without the roads, the bars would seem to argue with the answer. */
-const earlierInWords = ({ earlier: { length }, otherRoadCount }) => {
-  if (length === 1) return otherRoadCount ? "The one before, on another road," : "The one before";
-  if (!otherRoadCount) return `The ${length} before`;
-  return otherRoadCount < length
-    ? `The ${length} before, some on other roads,`
-    : `The ${length} before, on other roads,`;
+const roadsInWords = ({ earlier: { length }, otherRoadCount }) => {
+  if (!otherRoadCount) return "";
+  if (length === 1) return ", on another road";
+  if (otherRoadCount === length) return ", all on other roads";
+  return otherRoadCount === 1 ? ", one on another road" : ", some on other roads";
 };
 
 const averageInWords = (finding, format) => {
-  const { metric, average, skippedCount, unlikeCount } = finding;
+  const { metric, average, earlier, skippedCount, unlikeCount } = finding;
   const isScore = metric !== "lPer100";
-  const trips = earlierInWords(finding);
+  const trips = earlier.length === 1 ? "Your previous trip" : `Your previous ${earlier.length} trips`;
+  const verb = isScore && earlier.length === 1 ? "had" : "averaged";
+  const figure = isScore ? `a score of ${Math.round(average)}` : format.consumption(average);
   return {
-    text: isScore
-      ? `${trips} scored ${Math.round(average)}.`
-      : `${trips} averaged ${format.consumption(average)}.`,
+    text: `${trips} ${verb} ${figure}${roadsInWords(finding)}.`,
     detail: paragraph(
       "The dashed line is that average, and no verdict on this trip.",
       skippedCount > 0 &&

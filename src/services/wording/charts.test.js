@@ -2,10 +2,11 @@ import { FORMATS } from "../../utils/format.js";
 import { wordComparison, wordHills } from "./charts.js";
 
 test.each([
-  [5, 0, "The 5 before averaged 6.1 L/100 km."],
-  [5, 2, "The 5 before, some on other roads, averaged 6.1 L/100 km."],
-  [5, 5, "The 5 before, on other roads, averaged 6.1 L/100 km."],
-  [1, 1, "The one before, on another road, averaged 6.1 L/100 km."],
+  [5, 0, "Your previous 5 trips averaged 6.1 L/100 km."],
+  [5, 1, "Your previous 5 trips averaged 6.1 L/100 km, one on another road."],
+  [5, 2, "Your previous 5 trips averaged 6.1 L/100 km, some on other roads."],
+  [5, 5, "Your previous 5 trips averaged 6.1 L/100 km, all on other roads."],
+  [1, 1, "Your previous trip averaged 6.1 L/100 km, on another road."],
 ])(
   "the comparison of %i trips, %i of them on other roads, gives no verdict",
   (count, otherRoadCount, text) => {

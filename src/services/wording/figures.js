@@ -26,6 +26,9 @@ export const wordFuelTotal = (finding, format) => {
   };
 };
 
+export const STEADY_DRIVING =
+  "Steady driving is the same distance at the roads' own pace, on the level, with a warm engine and no stop.";
+
 const rangeInWords = ([lowL, highL], { fuel }) => `${fuel.number(lowL)} to ${fuel(highL)}`;
 
 /** By what a ring holds the trip against, and by the kind of its part. */
@@ -49,7 +52,8 @@ const ringLabels = ([first], format) => ({
 });
 
 /**
- * What stands `over` and `under` the figure in the ring, the `labels` of its parts, and all of it as it is spoken.
+ * What stands `over` and `under` the figure in the ring, an estimate's `range`, the `labels` of its parts, and all of it
+ * as it is spoken.
  * @param {import("../analysis/findings/fuelRing.js").FuelRing} ring
  */
 export const wordFuelRing = ({ totalL, estimated, rangeL, against, parts }, format) => {
@@ -57,7 +61,8 @@ export const wordFuelRing = ({ totalL, estimated, rangeL, against, parts }, form
   const figure = format.fuel(totalL);
   return {
     over: estimated ? "about" : null,
-    under: range ?? (format.fuel.unit === "L" ? "litres" : "gallons"),
+    under: format.fuel.unit === "L" ? "litres" : "gallons",
+    range,
     labels: parts.map(({ kind }) => ringLabels(parts, format)[against][kind]),
     summary: estimated
       ? `Fuel (estimate): about ${figure}${range ? `, ${range}` : ""}`

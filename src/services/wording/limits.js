@@ -53,8 +53,8 @@ const correctedInWords = ({ share, estimated }, format) => {
   if (share === 0) return "Checked against your fill-ups, which agree with these figures.";
   if (estimated)
     return share > 0
-      ? `Corrected by your fill-ups, to ${size} more than first estimated.`
-      : `Corrected by your fill-ups, to ${size} less than first estimated.`;
+      ? `Corrected by your fill-ups, to ${size} more fuel than first estimated.`
+      : `Corrected by your fill-ups, to ${size} less fuel than first estimated.`;
   return share > 0
     ? `Corrected by your fill-ups, to ${size} more fuel than the car reported.`
     : `Corrected by your fill-ups, to ${size} less fuel than the car reported.`;
@@ -119,7 +119,7 @@ export const LIMITS = {
     text: `The car reported ${format.percent(share)} ethanol in its fuel, and the figures are for that blend.`,
   }),
   corrected: (finding, format) => ({
-    title: "True to your fill-ups",
+    title: "Your fill-ups",
     text: correctedInWords(finding, format),
   }),
   settling: () => ({

@@ -138,7 +138,7 @@ describe("a later trip says why it differed", () => {
     expect([...onBattery.cause, ...onBattery.nextStep]).toEqual([]);
     const onFuel = await afterFive(electric, withFuel(OPEN_ROAD), { vehicle });
     expect(said(onFuel.answer)).not.toMatch(/usual/);
-    expect(said(onFuel.comparison)).toMatch(/no verdict .* not rest on 5 of these.* The 5 before/);
+    expect(said(onFuel.comparison)).toMatch(/no verdict .* not rest on 5 of these.* Your previous 5/);
   });
 
   test("a trip that is far from its usual gets no percentage", async () => {
@@ -164,7 +164,7 @@ describe("a trip with fuel for part of the way", () => {
 
   test("is named as skipped by the next comparison", async () => {
     const { comparison } = await storyOfLast([withFuel(OPEN_ROAD), partial, withFuel(OPEN_ROAD)]);
-    expect(said(comparison)).toMatch(/It leaves out 1 trip.* The one before/);
+    expect(said(comparison)).toMatch(/It leaves out 1 trip.* Your previous trip/);
   });
 });
 

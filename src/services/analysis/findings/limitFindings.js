@@ -7,8 +7,8 @@ const NOTABLE_GAP_S = 30;
 const NOTABLE_GAP_KM = 0.1;
 
 /**
- * A `warning` is about this trip, and is shown whole. A `caption` goes with its litres, and shows its title. A
- * `footnote` holds for every trip that is recorded in the same way, and is behind a tap.
+ * A `warning` is about this trip. A `caption` says what its litres rest on, or why it has none. A `footnote` adds to
+ * what the figures' own labels say, and only it is behind a tap.
  */
 const limit = (kind, weight, figures) => ({ kind, topic: "limit", weight, ...figures });
 
@@ -46,14 +46,15 @@ const rejected = ({ report: { fuel } }) =>
 
 const diesel = ({ report: { fuel } }) => fuel.looksDiesel && limit("looksDiesel", "warning");
 
-const NO_FUEL_WEIGHTS = { adapterLost: "warning", phone: "footnote" };
-
-const estimate = ({ report: { fuel }, explanation }) =>
-  fuel.missing &&
-  limit("noFuel", NO_FUEL_WEIGHTS[fuel.missing] ?? "caption", {
+const estimate = ({ report: { fuel }, explanation }) => {
+  if (!fuel.missing) return null;
+  const { showsLitres, rangeL } = explanation.fuel;
+  const weights = { adapterLost: "warning", phone: showsLitres ? "footnote" : "caption" };
+  return limit("noFuel", weights[fuel.missing] ?? "caption", {
     why: fuel.missing,
-    rangeL: explanation.fuel.showsLitres ? explanation.fuel.rangeL : null,
+    rangeL: showsLitres ? rangeL : null,
   });
+};
 
 const pressure = ({ explanation: { fuel } }) =>
   fuel.source === "pressure" && limit("fromPressure", "footnote");
