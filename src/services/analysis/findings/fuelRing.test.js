@@ -45,7 +45,8 @@ test("a partly measured trip is divided into the measured and the estimated, wit
   expect(sharesOf(ring)).toEqual({ base: expect.closeTo(0.5, 0), unmeasured: expect.closeTo(0.5, 0) });
   expect(wordFuelRing(ring, FORMATS.us)).toMatchObject({
     over: "about",
-    under: expect.stringMatching(/^[\d.]+ to [\d.]+ gal$/),
+    under: "gallons",
+    range: expect.stringMatching(/^[\d.]+ to [\d.]+ gal$/),
     labels: [`${FORMATS.us.fuel(explanation.fuel.measuredL)} measured`, "Estimated"],
   });
 });
