@@ -3,6 +3,7 @@ import { CAUSE_OWNERS } from "../analysis/measuring/causeRules.js";
 import { paragraph } from "./amounts.js";
 import { LESSONS, OWNER_LABELS, labelOf, wordCause } from "./causes.js";
 import { differenceInWords } from "./differences.js";
+import { STEADY_DRIVING } from "./figures.js";
 
 const signed = (value, write) =>
   value === 0 ? write(0) : `${value > 0 ? "+" : "−"}${write(Math.abs(value))}`;
@@ -105,8 +106,7 @@ export const wordStepsFromSteady = ({ source, to, steps }, format) => {
   return {
     title: "What added fuel",
     text: paragraph(to.fuelL === null && "The percentages are of the trip's fuel.", captionFor(source)),
-    caveat:
-      "Steady driving is the same distance at the roads' own pace, on the level, warm and without a stop.",
+    caveat: STEADY_DRIVING,
     chart: {
       from: { label: "Steady driving", figure: write(Math.max(0, steady)) },
       to: {
