@@ -138,6 +138,15 @@ test("an adapter trip with no curve says so in one line, and what it takes behin
   await screen.findByRole("button", { name: /^Over all this car's trips: [^…]/ });
 });
 
+test("a fault code is named before any tap, and read only with its caveat", async () => {
+  await openAltered(({ signals }) => signals.push({ kind: "dtc_present", t: 4, value: "P0171" }));
+  expect(screen.getByRole("heading", { name: "Fault codes" })).toBeOnTheScreen();
+  expect(screen.queryByText(/P0171/)).toBeNull();
+  await press("Fault codes: details");
+  for (const text of [/the fault code P0171\./, /^A code can be old or minor/])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
 test("the route's summary names only the kinds of pin that it has", async () => {
   await openAltered(({ route }) => (route.pins = route.pins.filter(({ kind }) => kind === "stop")));
   await press("Route drawing");
