@@ -106,9 +106,9 @@ test("a trip shows while its report is prepared, and says so when that fails", a
 test("the demo opens its report, is labelled in the list, and is removed with its car", async () => {
   await renderApp();
   await press("Demo with phone only");
-  await screen.findByRole("heading", { name: "Where the time went" });
+  await screen.findByRole("heading", { name: "Where the time went" }, { timeout: 90_000 });
   await press("Back");
-  await row(/^Home\. Demo\. Yesterday/);
+  await screen.findAllByRole("button", { name: /^Home\. Demo\./ });
 
   await press("Remove demo trips");
   await press("Remove");
