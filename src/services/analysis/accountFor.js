@@ -1,7 +1,7 @@
 import { dot } from "../../utils/matrix.js";
 import { litresOf, rangeOf } from "../car/estimate.js";
 import { CAUSE_OWNERS } from "./measuring/causeRules.js";
-import { appraise, hasCauses } from "./standing.js";
+import { appraise, hasCauses, isIncomplete } from "./standing.js";
 
 /** A cause under this is rounding. */
 export const SMALLEST_L = 0.0005;
@@ -42,8 +42,10 @@ export const splitLitres = (sums, car, fuel) => {
   return { byKind, steadyL, driverL, restL: totalL - explainedL };
 };
 
-const rangeFor = ({ km, measured, unmeasured }, car, { totalL, measuredL }) => {
-  if (totalL === measuredL) return null;
+/** It holds only the model's error, so it would flatter a total whose larger error is that of its source. */
+const rangeFor = ({ km, measured, unmeasured }, car, appraisal) => {
+  const { totalL, measuredL, isEstimate } = appraisal.fuel;
+  if (totalL === measuredL || (measured && (isEstimate || !isIncomplete(appraisal)))) return null;
   const range = unmeasured ? rangeOf(car, unmeasured, km - (measured?.km ?? 0)) : [0, 0];
   return range.map((litres) => litres + (measuredL ?? 0));
 };
@@ -67,7 +69,7 @@ const causesIn = (byKind, { measures }, fuel) =>
 export const accountFor = ({ startedAt, sums }, car) => {
   const appraisal = appraise(sums, car);
   const { standing, fuel } = appraisal;
-  fuel.rangeL = rangeFor(sums, car, fuel);
+  fuel.rangeL = rangeFor(sums, car, appraisal);
   fuel.pricePerL = car.priceAt(startedAt);
   fuel.cost = costOf(fuel.totalL, fuel);
   const { byKind, steadyL, restL } = splitLitres(sums, car, fuel);

@@ -183,3 +183,14 @@ describe("Progress", () => {
     );
   });
 });
+
+test.each([
+  ["a sensor that missed a third of the way", "airflow", 700, true],
+  ["a sensor that missed a few seconds", "airflow", 130, false],
+  ["air pressure, whose own error is unknown", "pressure", 700, false],
+])("whether litres from %s get a range", async (_, source, toT, hasRange) => {
+  const fuelRateLh = (t, kmh) => (t >= 100 && t < toT ? null : burning(1)(t, kmh));
+  const { fuel } = historyOf([await measured(COMMUTE, { source }, { fuelRateLh })]).last;
+  expect(fuel.totalL).toBeGreaterThan(fuel.measuredL);
+  expect(fuel.rangeL !== null).toBe(hasRange);
+});

@@ -36,7 +36,8 @@
  * @property {number | null} measuredL What the source gave.
  * @property {boolean} isEstimate There is no source, or one that only estimates.
  * @property {number} estimatedL The part of `totalL` that comes from the model or from such a source.
- * @property {[number, number] | null} rangeL Holds the true `totalL` nine times in ten. Null if the model has no part.
+ * @property {[number, number] | null} rangeL Holds the true `totalL` nine times in ten. Null unless the model's part
+ * is what makes it uncertain.
  * @property {number | null} lPer100 Of the measured part if there is one, else estimated. Null under 1 km.
  * @property {boolean} showsLitres False while `totalL` rests on an estimate for a car that is not known yet.
  * @property {number | null} correction The pump's factor, which every figure here already holds. Null when no tank
