@@ -35,7 +35,7 @@
  * |            | styleCost       | fuelL                                                                              |
  * | engine     | signal          | signal, value                                                                      |
  * |            | warmUp          | coldStart, warmupS, startC                                                         |
- * | timeline   | timeline        | timeline; topKmh; movingKmh; peak: { atS, fuelRateLh }                             |
+ * | timeline   | timeline        | timeline; topKmh; movingKmh; peakLh                                                |
  * | phases     | phases          | basis: "fuel" or "time"; total; isWhole; slices; cruisingLPer100; gainingLPer100   |
  * | hills      | hills           | shape, ending, climbM, endM, riseM                                                 |
  * | comparison | comparison      | whyNot; or those of a `Recent`, and unlikeCount: bars not in the usual             |

@@ -1,9 +1,9 @@
 import { paragraph } from "./amounts.js";
 
-export const wordTimeline = ({ peak, topKmh, movingKmh }, format) => ({
-  title: peak ? "Speed and fuel" : "Speed",
-  text: peak
-    ? `You peaked at ${format.speed(topKmh)} and ${format.fuelRate(peak.fuelRateLh)}.`
+export const wordTimeline = ({ peakLh, topKmh, movingKmh }, format) => ({
+  title: peakLh ? "Speed and fuel" : "Speed",
+  text: peakLh
+    ? `You peaked at ${format.speed(topKmh)} and ${format.fuelRate(peakLh)}.`
     : `You peaked at ${format.speed(topKmh)}.`,
   detail: `You averaged ${format.speed(movingKmh)} while moving.`,
 });

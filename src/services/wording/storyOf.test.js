@@ -197,7 +197,7 @@ test("a report that the pump corrects says by how much, and its charts follow", 
     `to ${Math.round(100 * (factor - 1))}% more fuel than the car reported`,
   );
   expect(corrected.phases[0].total).toBeCloseTo(corrected.total[0].fuelL);
-  expect(corrected.timeline[0].peak.fuelRateLh).toBeCloseTo(factor * plain.timeline[0].peak.fuelRateLh);
+  expect(corrected.timeline[0].peakLh).toBeCloseTo(factor * plain.timeline[0].peakLh);
 });
 
 test("US words hold no metric unit, and name the limit that was measured", async () => {

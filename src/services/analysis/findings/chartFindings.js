@@ -1,4 +1,4 @@
-import { max, maxIndex, sum } from "d3-array";
+import { max, sum } from "d3-array";
 import { SECONDS_PER_HOUR } from "../motion.js";
 import { isIncomplete } from "../standing.js";
 import { isNoticeableShare } from "./amounts.js";
@@ -12,7 +12,6 @@ const STANDING_PARTS = ["idle", "stopped", "engineOff"];
 /** Each chart's finding holds the figures that are drawn, so its sentence quotes the same ones. */
 const timeline = ({ trip, report, explanation }) => {
   const drawn = explanation.charts.timeline;
-  const peak = maxIndex(drawn.fuelRateLh ?? []);
   const movingS = Math.max(1, trip.durationS - secondsIn(report, ...STANDING_PARTS));
   return {
     kind: "timeline",
@@ -20,8 +19,7 @@ const timeline = ({ trip, report, explanation }) => {
     timeline: drawn,
     topKmh: trip.maxSpeedKmh,
     movingKmh: Math.min(trip.maxSpeedKmh, (trip.distanceKm / movingS) * SECONDS_PER_HOUR),
-    peak:
-      drawn.fuelRateLh?.[peak] > 0 ? { atS: peak * drawn.stepS, fuelRateLh: drawn.fuelRateLh[peak] } : null,
+    peakLh: max(drawn.fuelRateLh ?? []) || null,
   };
 };
 
