@@ -63,7 +63,7 @@ describe("a journey's name leaves the phone's files", () => {
     await phoneWithJourney();
     await renderApp();
     await deleteNamedTrip();
-    expect(await screen.findAllByRole("button", NAMED_ROW)).toHaveLength(1);
+    await waitFor(() => expect(screen.getAllByRole("button", NAMED_ROW)).toHaveLength(1));
     await deleteNamedTrip();
     expect(foundOnPhone(TRACES)).toEqual([]);
   });
