@@ -186,7 +186,7 @@ describe("Progress", () => {
 
 test.each([
   ["a sensor that missed a third of the way", "airflow", 700, true],
-  ["a sensor that missed a few seconds", "airflow", 130, false],
+  ["a sensor that missed a minute", "airflow", 190, false],
   ["air pressure, whose own error is unknown", "pressure", 700, false],
 ])("whether litres from %s get a range", async (_, source, toT, hasRange) => {
   const fuelRateLh = (t, kmh) => (t >= 100 && t < toT ? null : burning(1)(t, kmh));
