@@ -22,6 +22,13 @@ export const EmptyState = ({ icon, tone, title, message, children }) => (
   </View>
 );
 
+/** For a page whose trip or journey has gone. */
+export const GoneState = ({ title, message, onBack }) => (
+  <EmptyState icon="map-marker-off-outline" title={title} message={message}>
+    <Button title="Go back" onPress={onBack} />
+  </EmptyState>
+);
+
 export const LoadingState = ({ label = "Loading" }) => (
   <View style={styles.state}>
     <ActivityIndicator aria-label={label} size="large" color={usePalette().accent} />

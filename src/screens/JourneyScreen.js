@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { Button, IconButton } from "../components/Button.js";
+import { IconButton } from "../components/Button.js";
 import { Callout } from "../components/Callout.js";
 import { FigureHeroCard } from "../components/FigureHeroCard.js";
 import { JourneyTripsCard } from "../components/journey/JourneyTripsCard.js";
@@ -11,7 +11,7 @@ import { Page } from "../components/Page.js";
 import { FoldCard } from "../components/report/FoldCard.js";
 import { MoreLink } from "../components/report/MoreLink.js";
 import { Sentence, withUnitsAttached } from "../components/report/Sentence.js";
-import { EmptyState, Loaded } from "../components/StateView.js";
+import { GoneState, Loaded } from "../components/StateView.js";
 import { useFormat } from "../hooks/useFormat.js";
 import { storage } from "../services/runtime/storage.js";
 import { journeyAnswer, journeyTitle, methodInWords } from "../services/wording/journey.js";
@@ -69,13 +69,11 @@ export const JourneyScreen = ({ navigation, route: { params } }) => {
           loaded ? (
             <Journey loaded={loaded} tripId={params.tripId} onName={onName} />
           ) : (
-            <EmptyState
-              icon="map-marker-off-outline"
+            <GoneState
               title="This journey is no longer here"
               message="Its trips were deleted, moved or taken out."
-            >
-              <Button title="Go back" onPress={() => navigation.goBack()} />
-            </EmptyState>
+              onBack={() => navigation.goBack()}
+            />
           )
         }
       </Loaded>

@@ -1,10 +1,9 @@
 import { AiReportCard } from "../components/aiReport/AiReportCard.js";
-import { Button } from "../components/Button.js";
 import { Page } from "../components/Page.js";
 import { RenameButton } from "../components/report/RenameButton.js";
 import { TripReport } from "../components/report/TripReport.js";
 import { UnfinishedTrip } from "../components/report/UnfinishedTrip.js";
-import { EmptyState, Loaded } from "../components/StateView.js";
+import { GoneState, Loaded } from "../components/StateView.js";
 import { titleOf } from "../constants/tripTitles.js";
 import { useTripReport } from "../hooks/useTripReport.js";
 
@@ -29,13 +28,11 @@ export const TripReportScreen = ({ navigation, route: { params } }) => {
               </>
             );
           return (
-            <EmptyState
-              icon="map-marker-off-outline"
+            <GoneState
               title="This trip is no longer here"
               message="It was deleted, or was too short to keep."
-            >
-              <Button title="Go back" onPress={() => navigation.goBack()} />
-            </EmptyState>
+              onBack={() => navigation.goBack()}
+            />
           );
         }}
       </Loaded>

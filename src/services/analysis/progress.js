@@ -3,7 +3,7 @@ import { daysInWeek } from "date-fns/constants";
 import { dayOf, firstOfMonth, mondayOf } from "../../utils/calendar.js";
 import { splitLitres } from "./accountFor.js";
 import { DEAD_BAND, trendOf } from "./findUsual.js";
-import { areFasterRoads } from "./roads.js";
+import { areOfLikePace } from "./roads.js";
 import { SHORTEST_CONSUMPTION_KM, appraise, hasCauses, isComparable, showsEstimates } from "./standing.js";
 
 /** They also cover all of last month. */
@@ -86,10 +86,9 @@ const alikeSince = (entries, fromDay) => {
 const courseOf = (latest, earlier) => {
   const [lately, before] = [periodOf(latest), periodOf(earlier)];
   return {
-    driver:
-      areFasterRoads(latest, earlier) || areFasterRoads(earlier, latest)
-        ? "otherRoads"
-        : trendOf(lately.driverLPer100 - before.driverLPer100, DEAD_BAND.part * before.lPer100),
+    driver: areOfLikePace(latest, earlier)
+      ? trendOf(lately.driverLPer100 - before.driverLPer100, DEAD_BAND.part * before.lPer100)
+      : "otherRoads",
     fuel: trendOf(lately.lPer100 - before.lPer100, DEAD_BAND.trip * before.lPer100),
     fuelShare: lately.lPer100 / before.lPer100 - 1,
   };

@@ -55,7 +55,3 @@ export const roadOf = (points) => {
     placeAt,
   };
 };
-
-/** The same road every day, to work or `homeward`. */
-export const createCommuteRoad = ({ homeward }) =>
-  roadOf(homeward ? layOutCommute().reverse() : layOutCommute());

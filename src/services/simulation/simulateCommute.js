@@ -1,6 +1,6 @@
 import { randomNormal, randomUniform } from "d3-random";
 import { KMH_PER_MS } from "../analysis/motion.js";
-import { createCommuteRoad } from "./commuteRoad.js";
+import { layOutCommute, roadOf } from "./commuteRoad.js";
 import { createReceiver, randomFrom } from "./simulateDrive.js";
 import { createEngine } from "./simulatedEngine.js";
 
@@ -67,10 +67,9 @@ const driveAlong = (day, random) => {
 export const simulateCommute = ({
   seed,
   startCoolantC,
-  homeward,
   hasJam,
   isHurried,
-  road = createCommuteRoad({ homeward }),
+  road = roadOf(layOutCommute()),
 }) => {
   const random = randomFrom(seed);
   const locate = createReceiver(random);

@@ -3,7 +3,7 @@ import { ANALYSIS_VERSION } from "../analysis/version.js";
 import { drivingWithin, noDriving, totalDriving } from "../car/driving.js";
 import { LAST_SECOND } from "./sampleRows.js";
 import { writeIfPossible } from "./sql.js";
-import { IS_CURRENT } from "./tripRows.js";
+import { IS_CURRENT, withSums } from "./tripRows.js";
 
 // The driving between two fill-ups is kept added up, in spans of time that hold a limited number of trips. A trigger
 // drops each span that touches a trip or a fill-up that changes, so the next read adds up only that one again.
@@ -33,8 +33,7 @@ const readKept = async (db, vehicleId) => {
 const addUpSpan = async (db, vehicleId, fromMs, latestMs) => {
   const toMs = (await db.getFirstAsync(NEXT_BOUND, [vehicleId, fromMs, latestMs]))?.startedAt ?? latestMs;
   const trips = await db.getAllAsync(TRIPS_WITHIN, [vehicleId, fromMs - LAST_SECOND * 1000, fromMs, toMs]);
-  for (const trip of trips) trip.sums = parseJson(trip.sums);
-  return { toMs, driving: drivingWithin(trips, fromMs, toMs) };
+  return { toMs, driving: drivingWithin(trips.map(withSums), fromMs, toMs) };
 };
 
 const keepSpan = (db, vehicleId, fromMs, { toMs, driving }) =>

@@ -1,12 +1,10 @@
-import { parseJson } from "../../utils/json.js";
 import { LIKE_LENGTH_TIMES } from "../analysis/roads.js";
-import { CURRENT_SUMS } from "./tripRows.js";
+import { CURRENT_SUMS, withSums } from "./tripRows.js";
 
 const LARGEST = Number.MAX_SAFE_INTEGER;
 
 const BRIEF = `SELECT key, id, startedAt, utcOffsetMin, mode, distanceKm, durationS, lPer100, fuelShare, drivingScore,
   journeyId, wayId, ${CURRENT_SUMS}`;
-const withSums = (row) => Object.assign(row, { sums: parseJson(row.sums) });
 
 /** Trips of a like length are sought this far back, which is about a year of driving. Only an index is read for that. */
 const SEARCHED_TRIPS = 1000;

@@ -2,7 +2,7 @@
 import { parseJson } from "../../utils/json.js";
 import { LEAST_TRIPS, READ } from "../analysis/choices/limits.js";
 import { FUTURE_FROM_MS } from "./tripRepository.js";
-import { CURRENT_SUMS } from "./tripRows.js";
+import { CURRENT_SUMS, withSums } from "./tripRows.js";
 
 const COUNTS = "state = 'complete' AND NOT failedVersion AND NOT fuelInDoubt";
 const START = "startedAt, utcOffsetMin, imported AND utcOffsetMin IS NULL AS isUndated";
@@ -34,8 +34,7 @@ const REPEATED = `
   WHERE journeyId NOT NULL GROUP BY journeyId HAVING count(*) > 1
   ORDER BY count(*) DESC, max(startedAt) DESC LIMIT ${READ.journeys}`;
 
-const readTrips = async (db, sql, values) =>
-  (await db.getAllAsync(sql, values)).map((row) => Object.assign(row, { sums: parseJson(row.sums) }));
+const readTrips = async (db, sql, values) => (await db.getAllAsync(sql, values)).map(withSums);
 
 const readWay = async (db, { wayId, keys }, beforeMs) => {
   const latestKeys = JSON.stringify(JSON.parse(keys).slice(0, READ.tripsOfWay));

@@ -59,12 +59,13 @@ const FLAGS = [
   "journeyRepeats",
 ];
 
+export const withSums = (row) => Object.assign(row, { sums: parseJson(row.sums) });
+
 const fromRow = (row) => {
   requireIntact(row.state);
   for (const flag of FLAGS) row[flag] = Boolean(row[flag]);
   row.coldStart = row.coldStart === null ? null : Boolean(row.coldStart);
-  row.sums = parseJson(row.sums);
-  return row;
+  return withSums(row);
 };
 
 /** @returns {Promise<import("../shapes/trip.js").Trip[]>} */

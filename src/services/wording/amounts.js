@@ -4,9 +4,11 @@ export const fuelAndCost = ({ fuelL, cost }, format) => {
   return cost === null ? litres : `${litres} (${format.money(Math.abs(cost))})`;
 };
 
+export const qualifierOf = ({ estimated }) => (estimated ? "an estimated" : "about");
+
 /** "about 0.13 L (€0.24)", "an estimated 0.13 L", or "an estimated 14% of the fuel" while litres are held back. */
 export const amountInWords = (amount, format) => {
-  const qualifier = amount.estimated ? "an estimated" : "about";
+  const qualifier = qualifierOf(amount);
   return amount.fuelL === null
     ? `${qualifier} ${format.percent(Math.abs(amount.share))} of the fuel`
     : `${qualifier} ${fuelAndCost(amount, format)}`;

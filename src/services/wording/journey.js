@@ -3,7 +3,7 @@ import { extent } from "d3-array";
 import { daysInWeek, daysInYear } from "date-fns/constants";
 import { READ } from "../analysis/choices/limits.js";
 import { isNoticeableShare } from "../analysis/findings/amounts.js";
-import { amountInWords, capital, fuelAndCost, paragraph, roundWorth } from "./amounts.js";
+import { amountInWords, capital, fuelAndCost, paragraph, qualifierOf, roundWorth } from "./amounts.js";
 
 const CLOCK_STEP_MIN = 5;
 /** Less than this is lost in any trip's traffic. */
@@ -103,7 +103,7 @@ const changeInWords = (choice, format) => {
       detail: trips && `That would apply to about ${trips} a year.`,
     };
   return {
-    text: saving(`${yearly.estimated ? "an estimated" : "about"} ${roundWorth(yearly, format)} a year`),
+    text: saving(`${qualifierOf(yearly)} ${roundWorth(yearly, format)} a year`),
     detail: `That is ${fuelAndCost(saved, format)} on each of about ${trips} a year.`,
   };
 };

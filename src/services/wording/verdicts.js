@@ -1,7 +1,7 @@
 // The answer for a trip that has a usual.
 import { sort } from "d3-array";
 import { CAUSE_OWNERS } from "../analysis/measuring/causeRules.js";
-import { amountInWords, capital, fuelAndCost, paragraph } from "./amounts.js";
+import { amountInWords, capital, fuelAndCost, paragraph, qualifierOf } from "./amounts.js";
 import { labelOf } from "./causes.js";
 import { differenceInWords, gap, restInWords } from "./differences.js";
 
@@ -84,7 +84,7 @@ const earnedInWords = (driver, format) => {
     const amount = amountInWords(driver, format);
     return [`Your own driving added ${amount}.`, `Your own driving saved ${amount}.`][sideOf(driver)];
   }
-  const size = `${driver.estimated ? "an estimated" : "about"} ${format.percent(Math.abs(driver.share))}`;
+  const size = `${qualifierOf(driver)} ${format.percent(Math.abs(driver.share))}`;
   return [`Your own driving took ${size} more fuel.`, `Your own driving took ${size} less fuel.`][
     sideOf(driver)
   ];
