@@ -7,8 +7,9 @@ import { createFormat } from "../src/utils/format.js";
 import { openScratchStorage } from "./lib/nodeStorage.js";
 import { USAGE, readOptions } from "./replay/options.js";
 import { playFiles } from "./replay/playFiles.js";
-import { bestSpeedText, steadyBinsOf, steadyText, tripJson, tripText } from "./replay/printReport.js";
+import { bestSpeedText, steadyText, tripJson, tripText } from "./replay/printReport.js";
 import { copyIn, exportTo, openTrips } from "./replay/storedData.js";
+import { vehicleJson } from "./replay/vehicleJson.js";
 
 /** @typedef {{ vehicleId?: string, sources: { file: string, tripIds: string[] }[] }} Loaded */
 
@@ -55,7 +56,7 @@ const print = async (storage, { vehicleId, sources }, { format, ...options }) =>
   const curve = vehicleId && (await loadCurve(storage, vehicleId))?.curve;
   const bestSteadyKmh = curve?.bestKmh ?? null;
   if (options.json) {
-    return JSON.stringify({ trips: printed, vehicle: { bestSteadyKmh, steadyBins: steadyBinsOf(curve) } });
+    return JSON.stringify({ trips: printed, vehicle: await vehicleJson(storage, vehicleId, curve) });
   }
   if (printed.length > 1 && bestSteadyKmh !== null) {
     const title = `All trips together: the best steady speed is ${bestSpeedText(curve, format)}`;

@@ -11,7 +11,8 @@ const CHOICES = {
 const choiceUsage = (name) => `[--${name} ${CHOICES[name].join("|")}]`;
 
 export const USAGE = `Usage: npm run -s replay -- [--json] ${choiceUsage("fuel")} ${choiceUsage("mass")}
-         [--litres 1.6] [--phone] [--fill-ups FILE] ${choiceUsage("units")} [--ai-payload] [--export OUT] FILE...
+         [--litres 1.6] [--phone] [--fill-ups FILE] [--average 6.5] [--change N]...
+         ${choiceUsage("units")} [--ai-payload] [--export OUT] FILE...
        npm run -s replay -- [--json] ${choiceUsage("units")} [--ai-payload] [--export OUT] --open FILE`;
 
 const OPTIONS = {
@@ -19,6 +20,7 @@ const OPTIONS = {
   phone: { type: "boolean" },
   "ai-payload": { type: "boolean" },
   "fill-ups": { type: "string" },
+  change: { type: "string", multiple: true, default: [] },
   open: { type: "string" },
   export: { type: "string" },
   help: { type: "boolean", short: "h" },
@@ -26,6 +28,11 @@ const OPTIONS = {
   mass: { type: "string", default: "medium" },
   units: { type: "string", default: "metric" },
   litres: { type: "string", default: "" },
+};
+
+const readChange = (text, fileCount) => {
+  if (/^\d+$/.test(text) && text <= fileCount) return Number(text);
+  throw new Error(`--change ${text}: give a whole number from 0 to ${fileCount}, the number of drive files.`);
 };
 
 export const readOptions = (args) => {
@@ -40,13 +47,14 @@ export const readOptions = (args) => {
   const litres = displacementField.safeParse(values.litres);
   if (!litres.success) throw new Error(`--litres ${values.litres}: ${litres.error.issues[0].message}`);
   if (values.open && files.length) throw new Error("--open takes one file, and no drive files beside it.");
-  if (values.open && values["fill-ups"])
-    throw new Error("--fill-ups goes with drive files, not with --open.");
+  const stray = values.open && ["fill-ups", "average", "change"].find((name) => values[name]?.length);
+  if (stray) throw new Error(`--${stray} goes with drive files, not with --open.`);
   if (!values.open && !files.length) throw new Error(`Name at least one drive file.\n${USAGE}`);
 
   return {
     files,
     fillUpFile: values["fill-ups"],
+    changesAfter: values.change.map((text) => readChange(text, files.length)),
     open: values.open,
     exportTo: values.export,
     vehicle: {

@@ -68,7 +68,7 @@ const planImport = async (log, firstMs, { file, phone, savedMs }) => {
 };
 
 /** Gives the vehicle's id, and `sources`: each `{ file, tripIds }`. */
-export const playFiles = async ({ storage }, { files, phone, fillUpFile, ...options }) => {
+export const playFiles = async ({ storage }, { files, phone, fillUpFile, changesAfter = [], ...options }) => {
   // A mistake in the last file should not come to light only after all the others have been played.
   const plans = [];
   for (const file of files) {
@@ -84,6 +84,12 @@ export const playFiles = async ({ storage }, { files, phone, fillUpFile, ...opti
 
   const vehicle = await storage.vehicles.add(options.vehicle);
   for (const fillUp of fillUps) await storage.fillUps.add({ vehicleId: vehicle.id, ...fillUp });
+  for (const count of changesAfter)
+    await storage.carChanges.add({
+      vehicleId: vehicle.id,
+      atMs: startsMs[count],
+      name: `After drive ${count}`,
+    });
   const sources = [];
   for (const { file, play } of plans) sources.push({ file, tripIds: await play(storage, vehicle) });
   return { vehicleId: vehicle.id, sources };

@@ -85,6 +85,7 @@ export const learnCar = ({
   vehicle,
   lessons = {},
   logbook = readLogbook(),
+  changes = [],
   recent = [],
   awaitsTrips = false,
 }) => {
@@ -97,7 +98,7 @@ export const learnCar = ({
   else if (isCorrected) fit = fitCar(typical, readLessons(lessons, corrections));
   const tanks = logbook.fitted.map((tank) => describe(tank));
   const used = largeCorrection?.isAgreed === false ? [] : tanks.filter(({ isUsed }) => isUsed);
-  return {
+  const car = {
     ...fit,
     family: typical.family,
     awaitsTrips,
@@ -107,5 +108,8 @@ export const learnCar = ({
     ...judgeFillUps(logbook, describe, vehicle.pricePerL),
     kmPerYear: yearlyKm(used, recent),
     known: howKnown(fit, taught.tally, isCorrected ? used.filter(({ appLPer100 }) => appLPer100) : []),
+    at: () => car,
+    effects: changes.map((change) => ({ change, share: null, range: null, verdict: "tooSoon" })),
   };
+  return car;
 };

@@ -13,7 +13,17 @@
  * @property {(atMs: number) => number | null} priceAt Of a litre, for a trip at that moment. Null at all or at none.
  * @property {number | null} kmPerYear By the odometer, else by the recent trips.
  * @property {Known} known
+ * @property {(atMs: number) => Car} at The car as it was at that moment. `learnCar` gives it as it is since its last change.
+ * @property {ChangeEffect[]} effects One for each of its marked changes, oldest first.
  * @property {boolean} awaitsTrips Some of its trips' reports wait to be made again, and have taught it nothing yet.
+ */
+
+/**
+ * @typedef {object} ChangeEffect What a marked change did to the fuel for the same driving.
+ * @property {import("./carChange.js").CarChange} change
+ * @property {number | null} share 0.1 is a tenth more. Null while one side has neither measured fuel nor a tank.
+ * @property {[number, number] | null} range Meant to hold it nine times in ten.
+ * @property {"more" | "less" | "same" | "tooSoon" | "nothingBefore"} verdict "same": any effect is small.
  */
 
 /**

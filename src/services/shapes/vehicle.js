@@ -7,6 +7,8 @@
  * @property {number | null} displacementL
  * @property {number | null} tankL
  * @property {number | null} pricePerL As typed, for a vehicle without priced fill-ups.
+ * @property {number | null} averageLPer100 What the driver says that it usually uses.
+ * @property {number | null} averageAtMs When that was said. It is about the car as it then was.
  * @property {string | null} adapterId
  * @property {string[]} supportedPids
  * @property {string | null} saidFuelType A fuel that the car names and the driver has overruled. It lapses when the

@@ -1,4 +1,5 @@
 import { createAiReportRepository } from "./aiReportRepository.js";
+import { createCarChangeRepository } from "./carChangeRepository.js";
 import { createConnection } from "./connection.js";
 import { createDemoRepository } from "./demoRepository.js";
 import { createFillUpRepository } from "./fillUpRepository.js";
@@ -16,6 +17,7 @@ const repositoriesOn = (connection, tools) => ({
   connection,
   vehicles: createVehicleRepository(connection, tools),
   fillUps: createFillUpRepository(connection, tools),
+  carChanges: createCarChangeRepository(connection, tools),
   trips: createTripRepository(connection, tools),
   journeys: createJourneyRepository(connection),
   journeyTrips: createJourneyTrips(connection, tools),

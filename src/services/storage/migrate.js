@@ -9,6 +9,7 @@ import { FILL_UP_MARKS } from "./migrations/007-fill-up-marks.js";
 import { FUEL_WORD } from "./migrations/008-fuel-word.js";
 import { MERGING_IMPORTS } from "./migrations/009-merging-imports.js";
 import { JOURNEYS } from "./migrations/010-journeys.js";
+import { CAR_CHANGES } from "./migrations/011-car-changes.js";
 import { dropOldTablesIfDone, shedOldResults } from "./migrations/version4.js";
 import { inTransaction } from "./sql.js";
 
@@ -24,6 +25,7 @@ export const MIGRATIONS = [
   FUEL_WORD,
   MERGING_IMPORTS,
   JOURNEYS,
+  CAR_CHANGES,
 ];
 
 export const DATABASE_VERSION = MIGRATIONS.length;

@@ -4,7 +4,17 @@ import { requireIntact } from "./repair/damage.js";
 import { insertRow, pick, updateRow } from "./sql.js";
 import { CAR_DETAILS, reviseTrips } from "./tripRows.js";
 
-const EDITABLE = ["name", ...CAR_DETAILS, "tankL", "pricePerL", "adapterId", "saidFuelType", "archived"];
+const EDITABLE = [
+  "name",
+  ...CAR_DETAILS,
+  "tankL",
+  "pricePerL",
+  "averageLPer100",
+  "averageAtMs",
+  "adapterId",
+  "saidFuelType",
+  "archived",
+];
 
 const SELECT = `
   SELECT id, ${EDITABLE}, supportedPids, demo, createdAt,
