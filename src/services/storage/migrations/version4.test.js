@@ -12,6 +12,7 @@ import { foundIn, tracesOfPlace } from "../../../../test/traces.js";
 import { isStorageFull } from "../../../utils/errors.js";
 import { loadPage, loadReport } from "../../trips/loadReport.js";
 import { refreshReports } from "../../trips/refresh.js";
+import { MIGRATIONS } from "../migrate.js";
 import { TRIP_FIGURES } from "../tripRows.js";
 import { OLD_SCALES } from "./version4.js";
 
@@ -171,6 +172,17 @@ test.each([
   },
 );
 
+/** The pages that today's tables and indexes take, while empty, beyond those of this `version`. */
+const emptyPagesSince = (version) => {
+  const pagesAfter = (migrations) => {
+    const db = new Database().exec(`PRAGMA auto_vacuum = FULL; ${migrations.join(";")}`);
+    const pages = db.pragma("page_count", { simple: true });
+    db.close();
+    return pages;
+  };
+  return pagesAfter(MIGRATIONS) - pagesAfter(MIGRATIONS.slice(0, version));
+};
+
 test("a disk without room for the upgrade gets it from the old results, and each trip hands back more", async () => {
   const { trips } = await install();
   await refreshReports(storage);
@@ -180,15 +192,21 @@ test("a disk without room for the upgrade gets it from the old results, and each
     sum(fs.readdirSync(scratch.folder), (name) => fs.statSync(path.join(scratch.folder, name)).size);
   const before = onDisk();
   let most = 0;
-  // The new tables and indexes take a page each, which is more than six trips have to give.
+  // Six trips give all but 8 of the pages that version 10 needs. Each later table or index gets its own, and no more.
+  const laterPages = emptyPagesSince(10);
+  const roomBeyond = (pages) => `PRAGMA max_page_count = ${pages + 8 + laterPages}`;
   const failure = await launch({
-    pragma: `PRAGMA max_page_count = ${before / 4096 + 8}`,
+    pragma: roomBeyond(before / 4096),
     intercept: () => void (most = Math.max(most, onDisk())),
   });
   expect(failure).toBeUndefined();
-  expect(most - before).toBeLessThan(400_000);
+  expect(most - before).toBeLessThan(400_000 + 2 * 4096 * laterPages);
   await expectSameSamples(trips);
   expect(await readReports(trips)).toEqual(reports);
+
+  await install("DELETE FROM reports");
+  const pages = fs.statSync(scratch.file).size / 4096;
+  expect(isStorageFull(await launch({ pragma: roomBeyond(pages) }))).toBe(true);
 });
 
 test("on a full disk, a trip that is not converted yet still shows its report", async () => {
