@@ -1,6 +1,6 @@
 // What a journey's page and the list of journeys read. Every read has a limit, so neither grows with the history.
-import { parseJson } from "../../utils/json.js";
 import { LEAST_TRIPS, READ } from "../analysis/choices/limits.js";
+import { parseRoute } from "./journeys/signposts.js";
 import { FUTURE_FROM_MS } from "./tripRepository.js";
 import { CURRENT_SUMS, withSums } from "./tripRows.js";
 
@@ -41,7 +41,7 @@ const readWay = async (db, { wayId, keys }, beforeMs) => {
   return {
     id: wayId,
     older: await readTrips(db, OLDER, [latestKeys, beforeMs]),
-    route: parseJson((await db.getFirstAsync(ROUTE, [latestKeys]))?.route),
+    route: parseRoute((await db.getFirstAsync(ROUTE, [latestKeys]))?.route),
   };
 };
 

@@ -90,3 +90,12 @@ test("the list holds the repeated journeys, the most driven first, with their pa
   expect(await open()).toBeNull();
   expect(await loadJourneys(storage, vehicle.id)).toHaveLength(1);
 });
+
+test.each(['{"lat":[51.2]}', "{}", "7"])(
+  "a way whose stored route reads %s has none to draw",
+  async (text) => {
+    const { storage, open } = await startDiary("aa");
+    await storage.connection.run((db) => db.runAsync("UPDATE reports SET route = ?", [text]));
+    expect((await open()).ways).toMatchObject([{ tripCount: 2, route: null }]);
+  },
+);
