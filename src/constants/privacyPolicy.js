@@ -9,7 +9,8 @@ export const PRIVACY_POLICY = {
     "What the app keeps on your phone": [
       "Trips that you record or import: their times, and position, height, speed and any engine readings for each second, with their fault codes and reports. Imported files are not uploaded.",
       "Which trips are the same journey. A journey holds no position or address: only its trips, and any name that you give it.",
-      "Your vehicles, a paired adapter's identifier, and the fill-ups and fuel prices that you enter. A fill-up holds its date, amount, odometer reading and cost, but no place.",
+      "Your vehicles, with a paired adapter's identifier, any fuel price and average consumption that you type, and the date and name of each change that you mark, such as new tyres.",
+      "The fill-ups that you enter or import. Each holds its date, amount, odometer reading and cost, but no station, position or note.",
       "Your settings and AI Report credits, the time of your last export, and the time and size of each AI Report request.",
       "A short log for finding faults: the app's states, permissions, restarts and errors, and an adapter's start-up dialogue. It holds no date, time of day, position, name or adapter identifier. You can clear it in Settings.",
       "All of this is in the app's private storage, outside cloud and computer backups.",
@@ -20,7 +21,7 @@ export const PRIVACY_POLICY = {
     ],
     "When you ask for an AI Report": [
       "Each time, the app asks you first. It then sends one trip's speed, slope, fuel rate, engine speed and coolant temperature for each second, its totals for each driving phase, the car's fuel type and size class, and an average of up to five earlier trips. You can read all of it before it goes.",
-      "It never sends a location, date, clock time, VIN, name, fault code, fill-up or price. A record of speed and slope can still hint at a route, so it is not anonymous.",
+      "It never sends a location, date, clock time, VIN, name, fault code, fill-up, price, typed average or marked change. A record of speed and slope can still hint at a route, so it is not anonymous.",
       "Our server computes the trip's figures, answers, and keeps nothing of the trip. It sees your IP address, as any server does, and neither stores nor logs it. To share out reports, it counts each day's requests in memory, in counters that each stand for many addresses.",
       `Our server passes the computed figures to ${MODEL_VENDOR}, whose language model words the report. ${MODEL_VENDOR} gets neither the readings for each second nor your IP address. It handles the figures under its own terms for business customers, may keep them for a time, and may process them outside your country.`,
     ],
@@ -32,7 +33,7 @@ export const PRIVACY_POLICY = {
     ],
     "Keeping and deleting": [
       "A trip stays until you delete it, and a journey's name is erased with its last trip. You can keep routes always, for 30 days or not at all, and remove them at any time. An expired route is erased when you next open the app. The trip keeps its speeds, its heights relative to the start and its journey.",
-      "Delete My Data, in Settings, erases every trip, route, journey, report, vehicle, fill-up, price and setting, the log and the record of requests. Files that you exported stay where you put them.",
+      "Delete My Data, in Settings, erases every trip, route, journey, report, vehicle, fill-up, price, typed average, marked change and setting, the log and the record of requests. Files that you exported stay where you put them.",
       "It keeps the number of your unspent credits, the identifiers of your purchases, and the fact that the free credits were given, with no dates and no trips. On an iPhone this record can outlast removing the app.",
       "We hold nothing about you, so there is nothing for us to hand over, correct or delete.",
     ],

@@ -16,7 +16,9 @@ const figuresOf = (summary, format) => ({
   Vehicles: summary.vehicles,
   "AI Reports": summary.aiReports,
   "Fill-ups": summary.fillUps,
+  "Changes to cars": summary.carChanges,
   "Typed fuel prices": summary.prices,
+  "Typed averages": summary.averages,
   Driving: summary.durationS ? format.duration(summary.durationS) : "None",
   "Space used": sizeOf(summary.bytes),
 });

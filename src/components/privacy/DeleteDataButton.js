@@ -30,7 +30,7 @@ export const DeleteDataButton = () => {
       <ConfirmModal
         visible={asking}
         title="Delete all your data?"
-        message="Every trip, route, journey, report, vehicle, fill-up and setting is erased from this phone. There is no backup, so this cannot be undone."
+        message="Every trip, route, journey, report, vehicle, fill-up, marked change and setting is erased from this phone. There is no backup, so this cannot be undone."
         confirmTitle="Delete everything"
         destructive
         disabled={typed.trim().toUpperCase() !== WORD}

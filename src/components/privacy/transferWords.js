@@ -16,12 +16,18 @@ const currencyInWords = ({ currency, hasTakenCurrency, pricesLeftOut }) => {
   );
 };
 
-const addedInWords = ({ trips, vehicles, fillUps, ...rest }) =>
-  sentences(
-    `Added ${countOf(trips, "trip")}${fillUps ? `, ${countOf(fillUps, "fill-up")}` : ""} and ${countOf(vehicles, "vehicle")}.`,
+const addedInWords = ({ trips, vehicles, fillUps, carChanges, ...rest }) => {
+  const counts = [
+    countOf(trips, "trip"),
+    fillUps && countOf(fillUps, "fill-up"),
+    carChanges && countOf(carChanges, "marked change"),
+  ];
+  return sentences(
+    `Added ${counts.filter(Boolean).join(", ")} and ${countOf(vehicles, "vehicle")}.`,
     ...mergeRemarks(rest, "trip"),
     currencyInWords(rest),
   );
+};
 
 const importOutcome = ({ added, stopped, error }) => {
   if (!stopped && !error)

@@ -5,10 +5,19 @@ import { announce } from "../../stores/noticeStore.js";
 import { countOf } from "../../utils/format.js";
 import { ConfirmModal } from "../ConfirmModal.js";
 
-const lossOf = (fillUps) =>
-  fillUps?.length === 0
-    ? "It has no trips, so nothing else is lost."
-    : `It has no trips. Its ${fillUps ? countOf(fillUps.length, "fill-up") : "fill-ups"} will be deleted with it.`;
+/** What goes with a vehicle, in words. */
+const loadBelongings = async (id) => {
+  const rows = {
+    "fill-up": await storage.fillUps.ofVehicle(id),
+    "marked change": await storage.carChanges.ofVehicle(id),
+  };
+  return Object.entries(rows).flatMap(([noun, { length }]) => (length ? countOf(length, noun) : []));
+};
+
+const lossOf = (belongings = ["fill-ups", "marked changes"]) =>
+  belongings.length
+    ? `It has no trips. Its ${belongings.join(" and ")} will be deleted with it.`
+    : "It has no trips, so nothing else is lost.";
 
 /** Only a vehicle that has trips and is archived already has nowhere further to go. */
 export const canRemove = ({ archived, hasTrips }) => !(archived && hasTrips);
@@ -21,7 +30,7 @@ export const RemoveVehicleModal = ({
   onRemoved,
   ...sheet
 }) => {
-  const { data: fillUps } = useStored(useCallback(() => storage.fillUps.ofVehicle(id), [id]));
+  const { data: belongings } = useStored(useCallback(() => loadBelongings(id), [id]));
   const remove = async () => {
     await (hasTrips
       ? storage.vehicles.update(id, { ...edits, archived: true }, { correctTrips })
@@ -37,7 +46,7 @@ export const RemoveVehicleModal = ({
       message={
         hasTrips
           ? "It has trips, so it cannot be deleted. Archiving keeps them and takes the vehicle off the Record screen. You can unarchive it at any time."
-          : lossOf(fillUps)
+          : lossOf(belongings)
       }
       confirmTitle={verb}
       destructive={!hasTrips}

@@ -7,6 +7,8 @@ const SUMMARY = `
   SELECT (SELECT count(*) FROM vehicles WHERE NOT demo) AS vehicles,
     (SELECT count(*) FROM fillUps) AS fillUps,
     (SELECT count(pricePerL) FROM vehicles) AS prices,
+    (SELECT count(averageLPer100) FROM vehicles) AS averages,
+    (SELECT count(*) FROM carChanges) AS carChanges,
     count(*) AS trips,
     coalesce(sum(durationS), 0) AS durationS,
     coalesce(sum(hasRoute), 0) AS routes,
@@ -41,7 +43,7 @@ const eraseRoute = async (db, tripId) => {
 };
 
 export const createPrivacyRepository = (connection) => ({
-  /** How much is stored: `{ vehicles, fillUps, prices, trips, durationS, routes, aiReports, bytes }`. */
+  /** How much is stored: `{ vehicles, fillUps, prices, averages, carChanges, trips, durationS, routes, aiReports, bytes }`. */
   summary: () => connection.run((db) => db.getFirstAsync(SUMMARY)),
 
   /** The start of the oldest recorded trip that is in no export, or null. */

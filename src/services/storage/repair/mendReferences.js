@@ -9,7 +9,7 @@ const LATEST_DETAILS = `
 
 const listStrays = (db) => db.getAllAsync("PRAGMA foreign_key_check");
 
-/** Trips and fill-ups outlive their vehicle's row. */
+/** Trips, fill-ups and marked changes outlive their vehicle's row. */
 const standInVehicles = async (db) => {
   const ids = new Set();
   for (const { table, rowid, parent } of await listStrays(db)) {

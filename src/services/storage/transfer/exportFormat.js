@@ -9,7 +9,7 @@ import { amount, figure, flag, id, orNull, text, time } from "./fields.js";
 
 export const FORMAT_NAME = "fuel-consumption-analyzer";
 /** Raised whenever an older app could not read the file. Every earlier version must stay importable. */
-export const FORMAT_VERSION = 3;
+export const FORMAT_VERSION = 4;
 
 export const addToChecksum = (checksum, line) => CRC32.str(line, checksum);
 
@@ -28,12 +28,16 @@ export const vehicleSchema = z.object({
   ...car,
   tankL: figure,
   pricePerL: orNull(amount.positive()),
+  averageLPer100: orNull(amount.positive()),
+  averageAtMs: orNull(time),
   adapterId: text.nullable(),
   supportedPids: z.array(text),
   saidFuelType: orNull(text),
   archived: flag,
   createdAt: time,
 });
+
+export const carChangeSchema = z.object({ id, vehicleId: id, atMs: time, name: text.min(1) });
 
 export const tripFactsSchema = z.object({
   id,

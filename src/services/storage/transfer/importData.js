@@ -11,6 +11,7 @@ const COUNTS_OF_ROUTES = { restored: "routesRestored", notKept: "routesNotKept" 
  * @typedef {object} Added
  * @property {number} vehicles
  * @property {number} fillUps
+ * @property {number} carChanges
  * @property {number} trips
  * @property {number} extended Trips that were here in part.
  * @property {number} alreadyHere

@@ -5,7 +5,7 @@ import { ROW_KINDS } from "./rowKinds.js";
 
 /** @typedef {Record<keyof typeof ROW_KINDS, object[]>} Rows */
 
-const isEmpty = (value) => value === null || value === false;
+const isEmpty = (value) => value == null || value === false;
 
 /** @returns {Promise<Rows>} */
 export const listRows = async (storage) => {
@@ -61,7 +61,7 @@ const evidenceOf = (arriving, here, keepers) => {
  * @param {boolean} options.takesMoney If not, prices are left out.
  */
 export const mergeRows = async (db, arriving, here, { keepers, takesMoney }) => {
-  const [vehicleIds, counts] = [new Map(), { vehicles: 0, fillUps: 0, pricesLeftOut: 0 }];
+  const [vehicleIds, counts] = [new Map(), { vehicles: 0, fillUps: 0, carChanges: 0, pricesLeftOut: 0 }];
   const evidence = evidenceOf(arriving, here, keepers);
   const nameFor = createNaming(here.vehicle, arriving.vehicle);
   let demoCar = here.vehicle.find(({ demo }) => demo);
@@ -72,7 +72,7 @@ export const mergeRows = async (db, arriving, here, { keepers, takesMoney }) => 
     for (const row of rows) {
       const same = (row.demo && demoCar) || sameAs(row);
       if (kind === "vehicle") vehicleIds.set(row.id, (same ?? row).id);
-      if (!takesMoney && row[rules.money] !== null && same?.[rules.money] == null) {
+      if (!takesMoney && row[rules.money] != null && same?.[rules.money] == null) {
         row[rules.money] = null;
         counts.pricesLeftOut++;
       }

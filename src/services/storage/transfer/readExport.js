@@ -6,7 +6,7 @@ import { orNull } from "./fields.js";
 import { ROW_KINDS } from "./rowKinds.js";
 import { readVersion1 } from "./version1.js";
 
-/** Version 3 only adds fields, and lets an odometer reading be null. */
+/** Later versions only add fields and kinds of row, and let an odometer reading be null. */
 const readVersion2 = async (lines, _header, { onRow, onTrip }) => {
   for (let line = await lines.next(); line; line = await lines.next()) {
     const kind = Object.keys(ROW_KINDS).find((name) => line[name]);
@@ -24,7 +24,7 @@ const readVersion2 = async (lines, _header, { onRow, onTrip }) => {
   }
 };
 
-const READERS = { 1: readVersion1, 2: readVersion2, 3: readVersion2 };
+const READERS = { 1: readVersion1, 2: readVersion2, 3: readVersion2, 4: readVersion2 };
 const headerSchema = z.looseObject({ version: z.int().min(1) });
 const currencySchema = z.object({ currency: orNull(z.string().regex(/^[A-Z]{3}$/)) });
 

@@ -1,14 +1,16 @@
+import { insertCarChange } from "../carChangeRepository.js";
 import { insertFillUp } from "../fillUpRepository.js";
+import { pairCarChanges } from "../merging/sameCarChange.js";
 import { pairFillUps } from "../merging/sameFillUp.js";
 import { pairVehicles } from "../merging/sameVehicle.js";
 import { insertVehicle } from "../vehicleRepository.js";
-import { vehicleSchema } from "./exportFormat.js";
+import { carChangeSchema, vehicleSchema } from "./exportFormat.js";
 import { fillUpSchema } from "./fillUpSchema.js";
 
 /**
  * The lines of an export other than trips, each written as `{ [kind]: row }`, in this order. A row has an `id`, and all
  * but a vehicle have a `vehicleId`. `pair` knows the rows that were entered on both phones, under other ids. Such a row
- * takes those `optional` fields that were left empty here. Its `money` is in the file's currency.
+ * takes those `optional` fields that were left empty here. Its `money`, if it has any, is in the file's currency.
  */
 export const ROW_KINDS = {
   vehicle: {
@@ -20,7 +22,7 @@ export const ROW_KINDS = {
     list: (storage) => storage.vehicles.list(),
     insert: insertVehicle,
     pair: pairVehicles,
-    optional: ["tankL"],
+    optional: ["tankL", "averageLPer100", "averageAtMs"],
     money: "pricePerL",
   },
   fillUp: {
@@ -34,5 +36,16 @@ export const ROW_KINDS = {
     pair: pairFillUps,
     optional: ["odometerKm", "follows", "confirmed", "agreedFactor"],
     money: "cost",
+  },
+  carChange: {
+    label: "A change to a car",
+    plural: "changes to cars",
+    table: "carChanges",
+    maxCount: 10_000,
+    schema: carChangeSchema,
+    list: (storage) => storage.carChanges.list(),
+    insert: insertCarChange,
+    pair: pairCarChanges,
+    optional: [],
   },
 };

@@ -12,6 +12,7 @@ import { importData } from "./importData.js";
 const NOTHING = {
   vehicles: 0,
   fillUps: 0,
+  carChanges: 0,
   trips: 0,
   extended: 0,
   alreadyHere: 0,
