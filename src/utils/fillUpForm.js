@@ -61,6 +61,13 @@ const costField = (format) =>
 export const typedPricePerL = ({ litres, cost }, format) =>
   costField(format).safeParse(cost).data / amountField(format).safeParse(litres).data || null;
 
+/** A moment that has passed by `now()`. */
+export const pastMomentField = (now) =>
+  z
+    .number("Choose a date.")
+    .min(EARLIEST_MS, "Choose a date from the year 2000 on.")
+    .refine((atMs) => atMs <= now(), "Choose a date and time that have passed.");
+
 /**
  * The fill-up form's rules. They take `litres`, `odometerKm` and `cost` as text in the units of `format`, with
  * `full`, `follows` and `atMs`, and give a fill-up's fields. They refuse only what cannot be right.
@@ -72,10 +79,7 @@ export const fillUpFormSchema = ({ format, vehicle, now = Date.now }) =>
     cost: costField(format),
     full: z.boolean(),
     follows: z.enum(FOLLOWS).nullable().default(null),
-    atMs: z
-      .number("Choose a date.")
-      .min(EARLIEST_MS, "Choose a date from the year 2000 on.")
-      .refine((atMs) => atMs <= now(), "Choose a date and time that have passed."),
+    atMs: pastMomentField(now),
   });
 
 /** The form's values for `fillUp`, or for a new one at `nowMs`. */

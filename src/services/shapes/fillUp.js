@@ -5,6 +5,7 @@
  * @property {number} atMs Milliseconds since 1970.
  * @property {number} litres
  * @property {number | null} odometerKm
+ * @property {number | null} sinceKm The distance since the fill-up before, from a list that has no reading for it.
  * @property {boolean} full Whether the tank was full afterwards.
  * @property {number | null} cost The total paid, in whatever currency the driver uses.
  * @property {"missed" | "newOdometer" | null} follows What parts it from the fill-up before: one that was never

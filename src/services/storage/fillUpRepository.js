@@ -3,8 +3,15 @@ import { requireIntact } from "./repair/damage.js";
 import { insertRow, pick, updateRow } from "./sql.js";
 
 const EDITABLE = ["atMs", "litres", "odometerKm", "full", "cost", "follows", "confirmed", "agreedFactor"];
-const UNMARKED = { odometerKm: null, cost: null, follows: null, confirmed: false, agreedFactor: null };
-const COLUMNS = ["id", "vehicleId", ...EDITABLE];
+const UNMARKED = {
+  odometerKm: null,
+  sinceKm: null,
+  cost: null,
+  follows: null,
+  confirmed: false,
+  agreedFactor: null,
+};
+const COLUMNS = ["id", "vehicleId", "sinceKm", ...EDITABLE];
 
 /** @returns {Promise<import("../shapes/fillUp.js").FillUp[]>} */
 const readFillUps = async (db, condition, values) => {

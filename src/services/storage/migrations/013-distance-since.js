@@ -1,0 +1,1 @@
+export const DISTANCE_SINCE = "ALTER TABLE fillUps ADD COLUMN sinceKm REAL";
