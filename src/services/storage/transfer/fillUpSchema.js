@@ -8,6 +8,7 @@ export const fillUpSchema = z.object({
   atMs: time,
   litres: amount.positive(),
   odometerKm: amount.nonnegative().nullable(),
+  sinceKm: orNull(amount.positive()),
   full: flag,
   cost: amount.nonnegative().nullable(),
   follows: orNull(z.enum(FOLLOWS)),

@@ -34,7 +34,7 @@ export const ROW_KINDS = {
     list: (storage) => storage.fillUps.list(),
     insert: insertFillUp,
     pair: pairFillUps,
-    optional: ["odometerKm", "follows", "confirmed", "agreedFactor"],
+    optional: ["odometerKm", "sinceKm", "follows", "confirmed", "agreedFactor"],
     money: "cost",
   },
   carChange: {

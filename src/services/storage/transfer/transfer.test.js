@@ -73,7 +73,7 @@ describe("export, wipe and import", () => {
     ];
     const fillUp = { vehicleId: petrol.id, atMs: MONDAY_MS, litres: 41.3, odometerKm: 52_340.5, full: true };
     await storage.fillUps.add({ ...fillUp, cost: 70.15 });
-    await storage.fillUps.add({ ...fillUp, vehicleId: diesel.id, full: false });
+    await storage.fillUps.add({ ...fillUp, vehicleId: diesel.id, full: false, sinceKm: 612.5 });
     await storage.privacy.removeRoute(tripIds[2]);
     await addAiReport(storage, tripIds[0]);
     const before = await shown(storage);
