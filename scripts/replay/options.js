@@ -1,5 +1,6 @@
 import { parseArgs } from "node:util";
 import { FUEL_TYPES, MASS_CLASSES } from "../../src/constants/vehicles.js";
+import { averageField } from "../../src/utils/averageField.js";
 import { FORMATS } from "../../src/utils/format.js";
 import { displacementField } from "../../src/utils/vehicleForm.js";
 
@@ -27,6 +28,7 @@ const OPTIONS = {
   fuel: { type: "string", default: "petrol" },
   mass: { type: "string", default: "medium" },
   units: { type: "string", default: "metric" },
+  average: { type: "string", default: "" },
   litres: { type: "string", default: "" },
 };
 
@@ -44,8 +46,11 @@ export const readOptions = (args) => {
     if (CHOICES[name].includes(value)) return value;
     throw new Error(`--${name} ${values[name]}: choose from ${CHOICES[name].join(", ")}.`);
   };
-  const litres = displacementField.safeParse(values.litres);
-  if (!litres.success) throw new Error(`--litres ${values.litres}: ${litres.error.issues[0].message}`);
+  const typed = (name, field) => {
+    const { data, error } = field.safeParse(values[name]);
+    if (error) throw new Error(`--${name} ${values[name]}: ${error.issues[0].message}`);
+    return data;
+  };
   if (values.open && files.length) throw new Error("--open takes one file, and no drive files beside it.");
   const stray = values.open && ["fill-ups", "average", "change"].find((name) => values[name]?.length);
   if (stray) throw new Error(`--${stray} goes with drive files, not with --open.`);
@@ -61,7 +66,8 @@ export const readOptions = (args) => {
       name: "Replay",
       fuelType: choice("fuel"),
       massClass: choice("mass"),
-      displacementL: litres.data,
+      displacementL: typed("litres", displacementField),
+      averageLPer100: typed("average", averageField(FORMATS.metric)),
     },
     units: choice("units"),
     format: FORMATS[choice("units")],

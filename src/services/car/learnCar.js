@@ -20,7 +20,6 @@ const WEEK_MS = 7 * millisecondsInDay;
 const YEAR_MS = daysInYear * millisecondsInDay;
 
 const nextLesson = (tally, tankCount, areTanksEnough) => {
-  if (!tally.trips && !tankCount) return "adapterOrFillUps";
   if (tally.trips && tally.trips < WELL_KNOWN.trips) return "moreTrips";
   if (tally.trips && tally.fast < WELL_KNOWN.fastH) return "fastRoads";
   if (tally.trips && tally.town < WELL_KNOWN.townH) return "town";
@@ -28,9 +27,9 @@ const nextLesson = (tally, tankCount, areTanksEnough) => {
   return areTanksEnough ? null : "moreFillUps";
 };
 
-const howKnown = (fit, tally, tanks) => {
+const howKnown = (fit, tally, tanks, averageLPer100) => {
   const tankCount = tanks.length;
-  const isTaught = tally.km >= LEAST_MEASURED_KM || tankCount > 0;
+  const isTaught = tally.km >= LEAST_MEASURED_KM || tankCount > 0 || averageLPer100 !== null;
   const areTanksEnough =
     tankCount >= WELL_KNOWN.tanks &&
     sum(tanks, ({ recordedShare }) => recordedShare ?? 1) >= WELL_KNOWN.recordedTanks;
@@ -40,8 +39,9 @@ const howKnown = (fit, tally, tanks) => {
     tripCount: tally.trips,
     measuredKm: tally.trips ? tally.km : 0,
     tankCount,
+    averageLPer100,
     margin: Math.sinh(RANGE_DEVIATIONS * spreadOf(fit, TYPICAL_TERMS, TYPICAL_KM)),
-    next: nextLesson(tally, tankCount, areTanksEnough),
+    next: isTaught ? nextLesson(tally, tankCount, areTanksEnough) : "average",
   };
 };
 
@@ -77,8 +77,8 @@ const judgeFillUps = ({ doubts, tankOf, paid }, describe, typedPerL) => {
 };
 
 /**
- * The class's model, taught by the vehicle's `lessons` and put right by its `logbook`. The `recent` trips are those of
- * the last `RECENT_MS`, oldest first.
+ * The class's model, taught by the vehicle's `lessons` and put right by its `logbook` and its typed average. The `recent`
+ * trips are those of the last `RECENT_MS`, oldest first.
  * @returns {import("../shapes/car.js").Car}
  */
 export const learnCar = ({
@@ -92,7 +92,8 @@ export const learnCar = ({
   const typical = classCar(vehicle);
   const taught = readLessons(lessons);
   let fit = fitCar(typical, taught);
-  const { describe, corrections, largeCorrection, scaling } = readPump(logbook, fit, taught.teacher);
+  const pump = readPump(logbook, { fit, teacher: taught.teacher, vehicle, recent });
+  const { describe, corrections, largeCorrection, scaling, usesAverage } = pump;
   const isCorrected = Object.keys(corrections).length > 0;
   if (scaling) fit = scaleFit(fit, scaling);
   else if (isCorrected) fit = fitCar(typical, readLessons(lessons, corrections));
@@ -105,9 +106,15 @@ export const learnCar = ({
     corrections,
     largeCorrection,
     tanks,
+    recent,
     ...judgeFillUps(logbook, describe, vehicle.pricePerL),
     kmPerYear: yearlyKm(used, recent),
-    known: howKnown(fit, taught.tally, isCorrected ? used.filter(({ appLPer100 }) => appLPer100) : []),
+    known: howKnown(
+      fit,
+      taught.tally,
+      isCorrected || scaling ? used : [],
+      usesAverage ? vehicle.averageLPer100 : null,
+    ),
     at: () => car,
     effects: changes.map((change) => ({ change, share: null, range: null, verdict: "tooSoon" })),
   };

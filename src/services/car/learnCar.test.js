@@ -16,7 +16,7 @@ test("an untaught car is its class", () => {
   expect(classRateLh({})).toBeCloseTo(0.43 + 0.31 * 2 + 0.29 * 11.94, 2);
   expect(classRateLh({ displacementL: 3 }) - classRateLh({})).toBeCloseTo(0.31, 6);
   expectWithin(classRateLh({ fuelType: "e85" }) / classRateLh({}), 1.3, 1.45);
-  expect(learnCar({ vehicle: PETROL_CAR }).known).toMatchObject({ level: "class", next: "adapterOrFillUps" });
+  expect(learnCar({ vehicle: PETROL_CAR }).known).toMatchObject({ level: "class", next: "average" });
 });
 
 test("cars with gears, wind and loads are learned from an adapter or the pump, with ranges that hold", async () => {
@@ -71,7 +71,7 @@ test("the car says how well it is known, and what would teach it more", async ()
   const knownAfter = (trips) => learnCar({ vehicle: PETROL_CAR, lessons: totalLessons(trips) }).known;
   const steps = [[], [town], repeat(5, [town]), repeat(3, [town, motorway])].map(knownAfter);
   expect(steps.map(({ level, next }) => `${level} ${next}`)).toEqual([
-    "class adapterOrFillUps",
+    "class average",
     "learning moreTrips",
     "known fastRoads",
     "known fillUps",

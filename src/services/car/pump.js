@@ -1,10 +1,11 @@
-import { greatest, sum } from "d3-array";
-import { factorBetween } from "../../utils/factorBetween.js";
+import { sum } from "d3-array";
 import { addTo, quadratic } from "../../utils/matrix.js";
 import { remember } from "../../utils/remember.js";
 import { RANGE_DEVIATIONS, litresOf } from "./estimate.js";
+import { isLarge, largeByAverages, largeByTanks, withAnswer } from "./largeCorrection.js";
 import { modelTanks } from "./tankEvidence.js";
 import { ESTIMATE } from "./tanks.js";
+import { usualDriving } from "./usualDriving.js";
 import { SURE, foresee, weighEvidence } from "./weighEvidence.js";
 
 /** How far the car may have changed since a tank that is too old to be judged with the others. */
@@ -13,8 +14,6 @@ const DRIFT_SPREAD = 0.1;
 const SOURCE_SHARE = 0.25;
 /** A source is corrected once its tanks leave no more than this of the variance that there was without them. */
 const MOST_VARIANCE_LEFT = 0.5;
-/** An odometer in the other unit looks just like a sensor that is this far out, or further. */
-const LARGE_CORRECTION = 4 / 3;
 
 const speaksFor = ({ shares }, source) => shares[source] >= SOURCE_SHARE;
 
@@ -27,7 +26,8 @@ const correctSources = (model, evidence, { stands, chanceOf, meanOf, spreadOf })
     const none = model.sources.map(() => 0);
     const theirs = model.loadsOf(believed.reduce((total, i) => addTo(total, evidence[i].shares), [...none]));
     const varianceLeft = quadratic(stands.covariance, theirs) / quadratic(stands.prior, theirs);
-    if (varianceLeft > MOST_VARIANCE_LEFT) return { isSettled: true };
+    const isRecorded = believed.some((i) => evidence[i].isRecorded);
+    if (!isRecorded || varianceLeft > MOST_VARIANCE_LEFT) return { isSettled: true };
     const own = model.loadsOf(none.map((_, i) => Number(i === source)));
     return {
       isSettled: true,
@@ -36,19 +36,22 @@ const correctSources = (model, evidence, { stands, chanceOf, meanOf, spreadOf })
     };
   });
 
-/** @returns {import("../shapes/car.js").Car["largeCorrection"]} */
-const findLarge = (corrections, { agreed, lastId }, teacher) => {
-  const measured = Object.entries(corrections).filter(([source]) => source !== ESTIMATE || teacher);
-  const [, factor = 1] = greatest(measured, ([, factor]) => factorBetween(factor, 1)) ?? [];
-  if (factorBetween(factor, 1) <= LARGE_CORRECTION) return null;
-  const word = agreed.find(({ agreedFactor }) => factorBetween(factor, agreedFactor) <= LARGE_CORRECTION);
-  return { factor, isAgreed: Boolean(word), fillUpId: word?.id ?? lastId };
+/**
+ * How estimates are corrected by the typed average and the `believed` tanks, where too little of their driving was
+ * recorded to tell θ from δ. A car that no adapter has taught is taken at their word, so the factor holds both.
+ */
+const scaleByAverages = (model, { meanOf, spreadOf }, believed, teacher) => {
+  const loads = model.unknowns.map((_, i) => Number(i === 0 || (!teacher && i === model.sources.length)));
+  return {
+    factor: Math.exp(meanOf(loads, believed)),
+    spread: Math.hypot(spreadOf(loads, RANGE_DEVIATIONS), teacher ? 0 : model.unrecordedSpread),
+  };
 };
 
 /** @returns {import("../shapes/car.js").Tank["verdict"]} */
 const verdictOn = ({ km, driving }, { isBelieved, isSure, sources }) => {
   const counts = isBelieved && sources.some(({ factor }) => factor);
-  if (driving.waitingKm && !(counts && isSure)) return "waiting";
+  if (driving.waitingKm && !(driving.km && counts && isSure)) return "waiting";
   if (km === null) return counts ? "counts" : "noOdometer";
   if (!sources.length) return "tooShort";
   if (isBelieved && isSure) return counts ? "counts" : "tooLittleRecorded";
@@ -79,18 +82,28 @@ const describeTank = (tank, fit, judgement) => {
 };
 
 /**
- * What a `logbook` says of a car whose model, before any correction, is `fit`: the `corrections` and `largeCorrection`
- * of a `Car`, and in `scaling` what `scaleFit` needs if estimates are corrected. `describe` makes a `Tank` of any of
- * the logbook's.
+ * What a `logbook` and the `vehicle`'s typed average say of a car whose model, before any correction, is `fit`: the
+ * `corrections` and `largeCorrection` of a `Car`, and in `scaling` what `scaleFit` needs if estimates are corrected.
+ * `usesAverage` if that rests on the typed average. `describe` makes a `Tank` of any of the logbook's.
  */
-export const readPump = (logbook, fit, teacher) => {
-  if (!logbook.fitted.length) return { corrections: {}, largeCorrection: null };
+export const readPump = (logbook, { fit, teacher, vehicle, recent }) => {
+  if (!logbook.fitted.length && !vehicle.averageLPer100) return { corrections: {}, largeCorrection: null };
 
-  const model = modelTanks(logbook, fit, teacher);
+  const usual = usualDriving(logbook.fitted, recent);
+  const model = modelTanks({ fit, teacher, usual, vehicle }, logbook.sources);
   const pieceOf = remember(model.evidenceOf);
   const evidence = logbook.fitted.flatMap((tank) => pieceOf(tank) ?? []);
-  const weighed = weighEvidence(model.unknowns, evidence);
+  const isFarFromSensor = teacher && model.average && isLarge(model.average.value, model.unrecordedSpread);
+  const average = isFarFromSensor ? null : model.average;
+  const weighed = weighEvidence(model.unknowns, evidence, average);
   const bySource = correctSources(model, evidence, weighed);
+
+  const isSettled = bySource.some(({ isSettled }) => isSettled);
+  const believed = evidence.flatMap((_, i) => (isSettled && weighed.stands.isSound[i] ? i : []));
+  const restsOnAverages = !bySource.some(({ factor }) => factor);
+  const byAverages =
+    restsOnAverages && (average || isSettled) && scaleByAverages(model, weighed, believed, teacher);
+  if (byAverages && !teacher && bySource[0].isSettled) Object.assign(bySource[0], byAverages);
 
   const judge = (piece) => {
     if (!piece) return { isFitted: false, isBelieved: false, sources: [] };
@@ -112,13 +125,23 @@ export const readPump = (logbook, fit, teacher) => {
   const corrections = Object.fromEntries(
     bySource.flatMap(({ factor }, i) => (factor ? [[model.sources[i], factor]] : [])),
   );
-  const largeCorrection = findLarge(corrections, logbook, teacher);
-  const applied = largeCorrection?.isAgreed === false ? {} : corrections;
-  return {
+  const large =
+    largeByTanks(corrections, teacher, logbook.lastId) ??
+    (teacher && restsOnAverages ? largeByAverages(model, evidence) : null);
+  const largeCorrection = large && withAnswer(large, vehicle, logbook.agreed);
+  const judged = {
     describe: remember((tank) => describeTank(tank, fit, judge(pieceOf(tank)))),
-    corrections: applied,
     largeCorrection,
-    scaling: applied[ESTIMATE] && { ...bySource[0], terms: model.estimatedTerms },
+  };
+  if (large && !largeCorrection.isAgreed) return { ...judged, corrections: {} };
+  if (large && restsOnAverages)
+    return { ...judged, corrections: { [teacher]: large.factor }, usesAverage: Boolean(model.average) };
+  const scaling = corrections[ESTIMATE] ? bySource[0] : byAverages;
+  return {
+    ...judged,
+    corrections,
+    scaling: scaling && { ...scaling, terms: model.estimatedTerms },
+    usesAverage: Boolean(average && byAverages),
   };
 };
 

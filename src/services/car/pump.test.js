@@ -289,7 +289,7 @@ test("a forgotten fill-up stays out of the pump's figure, also where no trip was
     PHONE,
     { trips: [] },
   );
-  expect([pumpConsumption(car), car.known.level]).toEqual([8, "class"]);
+  expect([pumpConsumption(car), car.known.level]).toEqual([8, "learning"]);
 });
 
 test("an amount that is marked prices no trip", () => {

@@ -1,9 +1,8 @@
 import { sum } from "d3-array";
 import { addTo, quadratic, scaled } from "../../utils/matrix.js";
-import { addDriving, noDriving } from "./driving.js";
 import { litresOf } from "./estimate.js";
 import { ESTIMATE } from "./tanks.js";
-import { TYPICAL_KM, TYPICAL_TERMS } from "./typicalTrip.js";
+import { TYPICAL_TERMS } from "./typicalTrip.js";
 
 // What a tank says. The unknowns are the logarithm θ of each source's correction, and δ, by which the driving that
 // was not recorded is thirstier than the driving that was. With shares w of the app's litres, and u unrecorded:
@@ -12,7 +11,8 @@ import { TYPICAL_KM, TYPICAL_TERMS } from "./typicalTrip.js";
 //   variance of the noise = (level / litres)² + (Σ w·the source's spread)² + (u·the spread of δ)²
 //
 // A few forgotten trips are like the others, and only a small recorded part is a selection, hence the square.
-// A tank with nothing recorded has u = 1, and so says what the car uses on average.
+// A tank with nothing recorded has u = 1, and so says what the car uses on average. So does the driver's own figure,
+// but that says nothing of a sensor's θ: the sensor's spread joins its noise.
 
 /** How far a source is from the pump in one `car`, and from that in one `tank`. */
 const SENSOR_SPREADS = { car: 0.12, tank: 0.025 };
@@ -21,10 +21,10 @@ const spreadsOf = (source) => (["engine", "airflow"].includes(source) ? SENSOR_S
 /** θ of a car that is known by its class alone. Real cars burn more than on a test bench. */
 const OF_CLASS = { mean: 0.2, spread: 0.22 };
 
-/** The spread of δ for a `car` and in one `tank`, and how far a `few` trips are from a driver's whole mix. */
-const UNRECORDED_SPREADS = { car: 0.1, tank: 0.08, few: 0.25 };
-/** Less recorded driving than this is made up with the typical trip. */
-const ENOUGH_RECORDED_KM = 30;
+/** The spread of δ for a `car` whose usual driving is known, and in one `tank`. */
+const UNRECORDED_SPREADS = { car: 0.1, tank: 0.08 };
+/** How far a dashboard or a memory is from the pump. */
+const TYPED_SPREAD = 0.07;
 /** With no odometer all driving counts as recorded, and is trusted as if this share were not. */
 const UNREAD_SHARE = 0.6;
 /** A tank whose level leaves more of it open than this tells nothing. */
@@ -46,15 +46,12 @@ const mistakesIn = ({ km, isConfirmed }, unrecorded) => {
 };
 
 /**
- * The `unknowns` of a car, and `evidenceOf(tank)`, which is null for one that tells nothing. The logbook's `fitted`
- * tanks give its usual driving. `fit` is its model before any correction, and `teacher` the source that taught it
- * most, if any.
+ * The `unknowns` of a car, `evidenceOf(tank)`, which is null for one that tells nothing, and the evidence of the
+ * vehicle's typed `average`, if any. `fit` is the car's model before any correction, `teacher` the source that taught
+ * it most, if any, and `usual` its `usualDriving`. `measured` are the sources of the fuel in its tanks.
  */
-export const modelTanks = ({ fitted, sources: measured }, fit, teacher) => {
-  const usual = fitted.reduce((total, { driving }) => addDriving(total, driving), noDriving());
-  const typicalKm = Math.max(0, ENOUGH_RECORDED_KM - usual.km);
-  addDriving(usual, { ...noDriving(), km: TYPICAL_KM, terms: TYPICAL_TERMS }, typicalKm / TYPICAL_KM);
-  const sources = [...new Set([ESTIMATE, teacher ?? ESTIMATE, ...measured])];
+export const modelTanks = ({ fit, teacher, usual, vehicle: { averageLPer100, agreedFactor } }, measured) => {
+  const sources = [...new Set([ESTIMATE, teacher ?? ESTIMATE, ...measured, ...Object.keys(usual.measuredL)])];
   const litresBySource = ({ measuredL, terms }) =>
     sources.map((source) => (source === ESTIMATE ? litresOf(fit, terms) : (measuredL[source] ?? 0)));
   const usualL = litresBySource(usual);
@@ -81,6 +78,7 @@ export const modelTanks = ({ fitted, sources: measured }, fit, teacher) => {
     const tankSpread = sum(shares, (share, i) => share * spreadsOf(sources[i]).tank);
     return {
       shares,
+      isRecorded: driving.km > 0,
       loads: loadsOf(shares, open ** 2),
       value: Math.log(litres / appL),
       variance: levelShare ** 2 + tankSpread ** 2 + (open * UNRECORDED_SPREADS.tank) ** 2,
@@ -88,12 +86,23 @@ export const modelTanks = ({ fitted, sources: measured }, fit, teacher) => {
     };
   };
 
+  const averageOf = (lPer100) => ({
+    loads: [usualL[0] / sum(usualL), ...sources.slice(1).map(() => 0), 1],
+    value: Math.log((lPer100 * usual.km) / 100 / sum(usualL)),
+    variance: TYPED_SPREAD ** 2 + (teacher ? spreadsOf(teacher).car ** 2 : 0),
+    mistakes: [],
+  });
+
   const modelSpread = Math.sqrt(quadratic(fit.covariance, TYPICAL_TERMS)) / litresOf(fit, TYPICAL_TERMS);
-  const sampleVariance = (UNRECORDED_SPREADS.few ** 2 * ENOUGH_RECORDED_KM) / usual.km;
+  const unrecordedSpread = Math.hypot(UNRECORDED_SPREADS.car, usual.spread);
   const unknowns = [
     teacher ? { mean: 0, spread: modelSpread } : OF_CLASS,
-    ...sources.slice(1).map((source) => ({ mean: 0, spread: spreadsOf(source).car })),
-    { mean: 0, spread: Math.sqrt(UNRECORDED_SPREADS.car ** 2 + sampleVariance) },
+    ...sources.slice(1).map((source) => ({
+      mean: source === teacher ? Math.log(agreedFactor ?? 1) : 0,
+      spread: spreadsOf(source).car,
+    })),
+    { mean: 0, spread: unrecordedSpread },
   ];
-  return { sources, unknowns, loadsOf, evidenceOf, estimatedTerms: usual.terms };
+  const average = averageLPer100 ? averageOf(averageLPer100) : null;
+  return { sources, unknowns, unrecordedSpread, loadsOf, evidenceOf, average, estimatedTerms: usual.terms };
 };

@@ -95,17 +95,25 @@ const inHindsight = (account, evidence) => {
 
 /**
  * Weighs `evidence`, oldest first, about independent `unknowns`, each `{ mean, spread }`. The likeliest account
- * `stands`, unless a rival that believes as many pieces believes an earlier one.
+ * `stands`, unless a rival that believes as many pieces believes an earlier one. A `given` piece is part of the
+ * prior: it is never held wrong, and is as likely as the rest of the prior to be too narrow.
  * @param {Evidence[]} evidence
+ * @param {Evidence | null} given
  */
-export const weighEvidence = (unknowns, evidence) => {
+export const weighEvidence = (unknowns, evidence, given) => {
   const start = (chance, factor) => {
-    const prior = unknowns.map(({ spread }, i) =>
-      unknowns.map((_, j) => (i === j ? (factor * spread) ** 2 : 0)),
-    );
-    return { chance, mean: unknowns.map(({ mean }) => mean), covariance: prior, prior, paid: 1, isSound: [] };
+    const open = {
+      mean: unknowns.map(({ mean }) => mean),
+      covariance: unknowns.map(({ spread }, i) =>
+        unknowns.map((_, j) => (i === j ? (factor * spread) ** 2 : 0)),
+      ),
+    };
+    const seen = given && foresee(open, { ...given, variance: factor ** 2 * given.variance });
+    const { mean, covariance } = seen ? learn(open, seen) : open;
+    return { chance: chance * (seen?.sound ?? 1), mean, covariance, prior: covariance, paid: 1, isSound: [] };
   };
-  const followed = evidence.reduce(branchOn, [start(1 - WIDE.chance, 1), start(WIDE.chance, WIDE.factor)]);
+  const starts = likeliest([start(1 - WIDE.chance, 1), start(WIDE.chance, WIDE.factor)]);
+  const followed = evidence.reduce(branchOn, starts);
   const accounts = likeliest(followed.map((account) => inHindsight(account, evidence)));
   const believing = (pieces) => accounts.filter(({ isSound }) => pieces.some((i) => isSound[i]));
   /** That any of these pieces is sound. */
@@ -124,7 +132,7 @@ export const weighEvidence = (unknowns, evidence) => {
      * close call on one of them moves it little. A piece that stands alone is not drawn towards its rivals.
      */
     meanOf: (loads, pieces) =>
-      pieces.length === 1
+      pieces.length <= 1
         ? dot(loads, stands.mean)
         : sum(believing(pieces), ({ chance, mean }) => chance * dot(loads, mean)) / chanceOf(pieces),
     /** √(variance of `loads · unknowns` + (furthest rival / deviations)²), so that a range reaches every rival account. */

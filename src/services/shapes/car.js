@@ -6,8 +6,8 @@
  * @property {number} tripSpread How far one trip strays from the model, as a standard deviation of its logarithm.
  * @property {Object<string, number>} corrections The pump's factor by fuel source, and for `estimate`.
  * A source that no tank has corrected is absent.
- * @property {{ factor: number, isAgreed: boolean, fillUpId: string } | null} largeCorrection One so large that it
- * needs the driver's word, which is kept on that fill-up. Until it is agreed, `corrections` is empty.
+ * @property {LargeCorrection | null} largeCorrection Until it is agreed, `corrections` is empty.
+ * @property {import("./trip.js").Trip[]} recent Its latest trips, oldest first.
  * @property {Tank[]} tanks Those that were fitted, oldest first.
  * @property {(fillUp: import("./fillUp.js").FillUp) => import("./fillUp.js").FillUpRow} rowOf For any of its fill-ups.
  * @property {(atMs: number) => number | null} priceAt Of a litre, for a trip at that moment. Null at all or at none.
@@ -16,6 +16,15 @@
  * @property {(atMs: number) => Car} at The car as it was at that moment. `learnCar` gives it as it is since its last change.
  * @property {ChangeEffect[]} effects One for each of its marked changes, oldest first.
  * @property {boolean} awaitsTrips Some of its trips' reports wait to be made again, and have taught it nothing yet.
+ */
+
+/**
+ * @typedef {object} LargeCorrection One of measured fuel that is so large that it needs the driver's word.
+ * @property {number} factor
+ * @property {"pump" | "average"} by What speaks against the sensor: tanks, or the typed average alone.
+ * @property {boolean} isAgreed
+ * @property {boolean} isRefused The driver has said that the sensor is right.
+ * @property {string | null} fillUpId The fill-up that keeps the word for it. With none, the vehicle does.
  */
 
 /**
@@ -32,8 +41,9 @@
  * @property {number} tripCount Trips with measured fuel that taught it.
  * @property {number} measuredKm
  * @property {number} tankCount Tanks that correct it.
+ * @property {number | null} averageLPer100 The typed average, while its figures rest on that.
  * @property {number} margin A typical estimate is within this share of the truth, nine times in ten.
- * @property {"adapterOrFillUps" | "moreTrips" | "fastRoads" | "town" | "fillUps" | "moreFillUps" | null} next
+ * @property {"average" | "moreTrips" | "fastRoads" | "town" | "fillUps" | "moreFillUps" | null} next
  * What would teach it most.
  */
 

@@ -10,6 +10,7 @@ import { FUEL_WORD } from "./migrations/008-fuel-word.js";
 import { MERGING_IMPORTS } from "./migrations/009-merging-imports.js";
 import { JOURNEYS } from "./migrations/010-journeys.js";
 import { CAR_CHANGES } from "./migrations/011-car-changes.js";
+import { SENSOR_WORD } from "./migrations/012-sensor-word.js";
 import { DISTANCE_SINCE } from "./migrations/013-distance-since.js";
 import { dropOldTablesIfDone, shedOldResults } from "./migrations/version4.js";
 import { inTransaction } from "./sql.js";
@@ -27,6 +28,7 @@ export const MIGRATIONS = [
   MERGING_IMPORTS,
   JOURNEYS,
   CAR_CHANGES,
+  SENSOR_WORD,
   DISTANCE_SINCE,
 ];
 

@@ -11,6 +11,7 @@ const EDITABLE = [
   "pricePerL",
   "averageLPer100",
   "averageAtMs",
+  "agreedFactor",
   "adapterId",
   "saidFuelType",
   "archived",
@@ -43,6 +44,16 @@ const toRow = (vehicle) => ({
 const changedOf = (names, vehicle, changes) =>
   names.filter((name) => changes[name] !== undefined && changes[name] !== vehicle[name]);
 
+/** What else `changes` alter: the driver's answers lapse with what they were about, and a new average is dated. */
+const followingFrom = (vehicle, changes, nowMs) => {
+  const changesAny = (...names) => changedOf(names, vehicle, changes).length > 0;
+  return {
+    ...(changesAny("fuelType", "adapterId") && { saidFuelType: null }),
+    ...(changesAny("averageLPer100", "adapterId") && { agreedFactor: null }),
+    ...(changesAny("averageLPer100") && { averageAtMs: changes.averageLPer100 && nowMs }),
+  };
+};
+
 const readVehicle = async (db, id) => fromRow(await db.getFirstAsync(`${SELECT} WHERE id = ?`, [id]));
 
 export const insertVehicle = (db, vehicle) =>
@@ -65,7 +76,13 @@ export const createVehicleRepository = (connection, { newId, now }) => ({
   add: (vehicle) =>
     connection.change(async (db) => {
       const id = newId();
-      await insertVehicle(db, { ...vehicle, id, createdAt: now() });
+      const createdAt = now();
+      await insertVehicle(db, {
+        averageAtMs: vehicle.averageLPer100 ? createdAt : null,
+        ...vehicle,
+        id,
+        createdAt,
+      });
       return readVehicle(db, id);
     }),
 
@@ -78,8 +95,7 @@ export const createVehicleRepository = (connection, { newId, now }) => ({
       const vehicle = await readVehicle(db, id);
       if (!vehicle) return;
       if (correctTrips) await correctTripsOf(db, vehicle, changes);
-      const lapsed = changedOf(["fuelType", "adapterId"], vehicle, changes).length && { saidFuelType: null };
-      await updateRow(db, "vehicles", id, toRow({ ...lapsed, ...changes }));
+      await updateRow(db, "vehicles", id, toRow({ ...followingFrom(vehicle, changes, now()), ...changes }));
       await settleFuelDoubts(db, id);
     }),
 

@@ -6,8 +6,8 @@ import { ESTIMATE } from "../car/tanks.js";
 import { paragraph } from "./amounts.js";
 
 const LESSONS = {
-  adapterOrFillUps:
-    "Two full fill-ups with the trips between them recorded, or a trip with an adapter, would teach the app.",
+  average:
+    "Say what it usually uses, and its trips show litres at once. Fill-ups or an adapter teach the app too.",
   moreTrips: "A few more trips with the adapter would sharpen it.",
   fastRoads: "A trip on fast roads with the adapter would sharpen it.",
   town: "A trip in town with the adapter would sharpen it.",
@@ -25,8 +25,9 @@ const KNOWN_TITLES = {
  * How well a car is known, and what would teach it more, as `{ title, text }`.
  * @param {import("../shapes/car.js").Known} known
  */
-export const knownInWords = ({ level, tripCount, tankCount, margin, next }, format) => {
+export const knownInWords = ({ level, tripCount, tankCount, averageLPer100, margin, next }, format) => {
   const teachers = [
+    averageLPer100 && `your ${format.consumption(averageLPer100)}`,
     tripCount && format.count(tripCount, "adapter trip"),
     tankCount && format.count(tankCount, "tank"),
   ];
@@ -148,11 +149,11 @@ export const priceHint = (perL, lastPerL, format) => {
 };
 
 /** "41.3 L · €70.00 (€1.69/L) · 52,340 km". The price shows up a mistyped amount or total. */
-export const fillUpInBrief = ({ litres, cost, odometerKm }, format) =>
+export const fillUpInBrief = ({ litres, cost, odometerKm, sinceKm }, format) =>
   [
     format.fuel(litres),
     cost && `${format.money.exact(cost)} (${format.price(cost / litres)})`,
-    odometerKm !== null && format.odometer(odometerKm),
+    odometerKm === null ? sinceKm && `after ${format.distance(sinceKm)}` : format.odometer(odometerKm),
   ]
     .filter(Boolean)
     .join(" · ");

@@ -1,0 +1,1 @@
+export const SENSOR_WORD = "ALTER TABLE vehicles ADD COLUMN agreedFactor REAL";
