@@ -7,22 +7,22 @@ import { wordFinding } from "../src/services/wording/wordFinding.js";
 import { change, steady } from "./drives.js";
 import { historyOf, measure } from "./series.js";
 
-const TOWN = { km: 1.5, kmh: 50 };
-const COMMUTE = [TOWN, TOWN, { km: 7, kmh: 108 }, TOWN];
+export const TOWN = { km: 1.5, kmh: 50 };
+export const COMMUTE = [TOWN, TOWN, { km: 7, kmh: 108 }, TOWN];
 const DIP_KMH = 25;
 
 const kmOf = (speeds) => sum(speeds) / 3600;
 
 /** From one light to the next. Traffic forces slowdowns and queues, and a hurried driver adds slowdowns and speed. */
-const legOf = ({ km, kmh: limitKmh }, { traffic, isHurried }, random) => {
+const legOf = ({ km, kmh: limitKmh }, { traffic, hasteKmh, dips }, random) => {
   const between = randomUniform.source(random);
-  const hasteKmh = isHurried && limitKmh > TOWN.kmh ? 20 : 0;
-  const kmh = limitKmh + hasteKmh + randomNormal.source(random)(-4 * traffic, 0.03 * limitKmh)();
+  const wantedKmh = limitKmh + (limitKmh > TOWN.kmh ? hasteKmh : 0);
+  const kmh = wantedKmh + randomNormal.source(random)(-4 * traffic, 0.03 * limitKmh)();
   const rampS = Math.round(kmh / 4);
   const speeds = change(0, kmh, rampS);
   const queueS = random() < traffic / 2 ? Math.round(between(60, 60 + 160 * km ** 0.5)()) : 0;
   if (queueS) speeds.push(...change(kmh, 12, rampS), ...steady(12, queueS), ...change(12, kmh, rampS));
-  const dipCount = randomPoisson.source(random)(isHurried ? 2 : 1)();
+  const dipCount = randomPoisson.source(random)(dips)();
   const dip = [...steady(kmh, 8), ...change(kmh, kmh - DIP_KMH, 6), ...change(kmh - DIP_KMH, kmh, 9)];
   for (let i = 0; i < dipCount && kmOf(speeds) + 2 * kmOf(dip) < km; i++) speeds.push(...dip);
   const stopping = change(kmh, 0, rampS);
@@ -38,14 +38,16 @@ const legOf = ({ km, kmh: limitKmh }, { traffic, isHurried }, random) => {
 /**
  * One day's trip. The commute can have a `detourKm` by another way, a recording that misses its first `lateKm`, a
  * `waitS` before it, a `gradePct`, and `thirst` times the fuel. `isPhone` measures none, and `isAlone` has no journey.
+ * Another road has other `legs`. `hasteKmh` on fast legs and the mean count of `dips` on each set a style of their own.
  */
 export const dayOf = async (random, day) => {
   const { detourKm = 0, lateKm = 0, waitS = 0, gradePct = 0, thirst = 1, isPhone, isAlone, isHurried } = day;
-  const road = [{ ...TOWN, km: TOWN.km + detourKm - lateKm }, ...COMMUTE.slice(1)];
+  const { legs = COMMUTE, hasteKmh = isHurried ? 20 : 0, dips = isHurried ? 2 : 1 } = day;
+  const road = [{ ...legs[0], km: legs[0].km + detourKm - lateKm }, ...legs.slice(1)];
   const traffic = day.traffic ?? random();
   const speeds = [
     ...steady(0, 1 + waitS),
-    ...road.flatMap((leg) => legOf(leg, { traffic, isHurried }, random)),
+    ...road.flatMap((leg) => legOf(leg, { traffic, hasteKmh, dips }, random)),
   ];
   const fuelRateLh = (t, kmh) => {
     const gainKmh = (speeds[t + 1] ?? kmh) - kmh + 0.35 * gradePct;

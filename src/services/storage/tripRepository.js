@@ -3,6 +3,7 @@ import { createEarlierTrips } from "./earlierTrips.js";
 import { matchTrip } from "./journeys/matchTrip.js";
 import { leaveSpot } from "./journeys/signposts.js";
 import { forgetJourney } from "./journeys/upkeep.js";
+import { readFirstAndLatest } from "./savedTrips.js";
 import { TRIP_KEY, insertRow, pick, updateTrip } from "./sql.js";
 import { eraseTrips, findSamples, writePacked } from "./storedSamples.js";
 import { CAR_DETAILS, TRIP_FACTS, TRIP_FIGURES, readTrip, readTrips, reviseTrips } from "./tripRows.js";
@@ -82,6 +83,9 @@ export const createTripRepository = (connection, { newId, now }) => ({
     connection.run((db) => readPage(db, { vehicleId, after, limit }, now() + FUTURE_FROM_MS)),
 
   ...createEarlierTrips(connection),
+
+  firstAndLatest: (vehicleId) =>
+    connection.run((db) => readFirstAndLatest(db, vehicleId, now() + FUTURE_FROM_MS)),
 
   /** Trips that are recording, processing or failed. */
   unfinished: () => connection.run((db) => readTrips(db, "WHERE state != 'complete'")),
