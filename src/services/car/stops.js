@@ -1,4 +1,5 @@
 import { millisecondsInHour } from "date-fns/constants";
+import { countReadings } from "./countReadings.js";
 import { noDriving, totalDriving } from "./driving.js";
 import { SAME_PLACE_KM, checkOdometer } from "./odometer.js";
 
@@ -10,6 +11,7 @@ import { SAME_PLACE_KM, checkOdometer } from "./odometer.js";
  * @property {boolean} full
  * @property {boolean} confirmed
  * @property {number | null} odometerKm Null too if it does not fit the others.
+ * @property {number | null} sinceKm
  * @property {number} odometer Readings can be subtracted where this is the same.
  * @property {number} missed How many stops so far follow a fill-up that was missed.
  * @property {import("../shapes/car.js").Driving} leg What was recorded since the stop before.
@@ -46,10 +48,10 @@ const joinPayments = (fillUps, legs, doubts) => {
       last.odometerKm ??= fillUp.odometerKm ?? null;
       return;
     }
-    const { id, atMs, litres, full, confirmed, odometerKm = null, follows } = fillUp;
+    const { id, atMs, litres, full, confirmed, odometerKm = null, sinceKm = null, follows } = fillUp;
     const odometer = (last?.odometer ?? 0) + Number(follows === "newOdometer");
     const missed = (last?.missed ?? 0) + Number(follows === "missed");
-    stops.push({ ids: [id], atMs, litres, full, confirmed, odometerKm, odometer, missed, leg });
+    stops.push({ ids: [id], atMs, litres, full, confirmed, odometerKm, sinceKm, odometer, missed, leg });
     since = [];
   });
   return stops;
@@ -63,6 +65,7 @@ const joinPayments = (fillUps, legs, doubts) => {
 export const readStops = (fillUps, legs) => {
   const doubts = new Map();
   const stops = joinPayments(fillUps, legs, doubts);
+  countReadings(stops);
   checkOdometer(stops, doubts);
   return { stops, doubts };
 };
