@@ -4,7 +4,7 @@ import { CURRENT_SUMS, withSums } from "./tripRows.js";
 const LARGEST = Number.MAX_SAFE_INTEGER;
 
 const BRIEF = `SELECT key, id, startedAt, utcOffsetMin, mode, distanceKm, durationS, lPer100, fuelShare, drivingScore,
-  journeyId, wayId, ${CURRENT_SUMS}`;
+  journeyId, wayId, imported AND utcOffsetMin IS NULL AS isUndated, ${CURRENT_SUMS}`;
 
 /** Trips of a like length are sought this far back, which is about a year of driving. Only an index is read for that. */
 const SEARCHED_TRIPS = 1000;
