@@ -59,3 +59,9 @@ export const historyOf = (measured, { vehicle = {}, fillUps } = {}) => {
 /** The explanation of a vehicle's only trip. */
 export const explain = async (speedKmh, others, vehicle) =>
   historyOf([await measure(speedKmh, others, vehicle)], { vehicle }).last;
+
+/** A car that has never changed, with some of its figures replaced. */
+export const carWith = (car, figures) => {
+  const copy = { ...car, ...figures, at: () => copy };
+  return copy;
+};

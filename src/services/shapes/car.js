@@ -32,7 +32,10 @@
  * @property {import("./carChange.js").CarChange} change
  * @property {number | null} share 0.1 is a tenth more. Null while one side has neither measured fuel nor a tank.
  * @property {[number, number] | null} range Meant to hold it nine times in ten.
- * @property {"more" | "less" | "same" | "tooSoon" | "nothingBefore"} verdict "same": any effect is small.
+ * @property {"more" | "less" | "same" | "tooSoon" | "unclear" | "nothingBefore"} verdict "same": any effect is small.
+ * "unclear": more driving will not settle it.
+ * @property {import("./carChange.js").CarChange[]} together Others of the same day, which share these figures.
+ * @property {boolean} isTrafficOut False where a side rests on tanks whose driving was mostly not recorded.
  */
 
 /**
@@ -80,6 +83,7 @@
  * @typedef {object} Driving Recorded trips, or parts of them, added up before any correction.
  * @property {number} km
  * @property {number} waitingKm Of further trips, whose reports wait to be made again.
+ * @property {Object<number, number>} eraKm The part of `km` in each era after a change to the car.
  * @property {Object<string, number>} measuredL By fuel source.
  * @property {import("./analysis.js").Terms} terms Of what had no measured fuel.
  */

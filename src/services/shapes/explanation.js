@@ -101,13 +101,18 @@
  * has not proved as lean.
  * @property {Difference[]} causes Every kind, "pace" (slower or faster roads) and, on a journey, "way", by size whatever
  * the sign.
- * @property {number} restLPer100
+ * @property {number} restLPer100 It holds what a change to the car did since the usual's trips.
+ * @property {import("./carChange.js").CarChange | null} carChange The marked change that accounts for most of the rest.
  * @property {TripParts[]} history This trip's, then those of the usual, then up to five more of their kind.
  */
 
 /**
- * @typedef {{ tripCount: number, share: number }} LastingRest The latest trips, this one included, each burnt more
- * than the driving explains, by about this share over the trips before them.
+ * @typedef {object} LastingRest Up to this trip the car has burnt more than the driving explains, and no change is
+ * marked for it.
+ * @property {number} sinceMs The start of the first such trip or tank.
+ * @property {number} share Over those before it.
+ * @property {"trips" | "tanks"} by
+ * @property {number} count Of those since.
  */
 
 /**
