@@ -140,9 +140,9 @@ test("nothing is requested from another origin, from onboarding to export, wipe 
   await importFile(page, exported.subarray(0, -100));
   await expect(page.getByRole("alert")).toContainText("its end is missing");
   await importFile(page, exported);
-  await expect(page.getByText("Added 18 trips, 3 fill-ups and 1 vehicle.")).toBeVisible();
+  await expect(page.getByText("Added 28 trips, 3 fill-ups and 1 vehicle.")).toBeVisible();
   await importFile(page, exported);
-  await expect(page.getByText("18 trips were already here.")).toBeVisible();
+  await expect(page.getByText("28 trips were already here.")).toBeVisible();
   await press(page, "Back");
   // The reports are being made again meanwhile.
   await visitReports(page, (name) =>
@@ -170,7 +170,7 @@ for (const colorScheme of ["light", "dark"]) {
     await press(page, "Back");
 
     await openPrivacy(page);
-    await expect(page.getByRole("group", { name: "Routes: 16" })).toBeVisible();
+    await expect(page.getByRole("group", { name: "Routes: 26" })).toBeVisible();
     const anyRoute = [" lat,", '"lat":'];
     expect(await foundInBrowser(page, anyRoute)).toEqual(anyRoute);
     await press(page, "Export everything");

@@ -1,7 +1,7 @@
-import { planDemoWeek } from "../src/services/simulation/demoWeek.js";
+import { planDemo } from "../src/services/simulation/demoDiary.js";
 import { expect, expectReport, openApp, press, test } from "./fixtures.js";
 
-const DEMO_TRIPS = planDemoWeek(Date.now()).length;
+const DEMO_TRIPS = planDemo(Date.now()).length;
 const MOST_WORDS = 250;
 /** A browser has no status bar and no home bar. These are an iPhone 14's, whose screen the viewport is. */
 const SYSTEM_BARS = 47 + 34;
@@ -29,7 +29,7 @@ test("every demo trip's answer and next step are on the first screen of a short 
 
   // The list draws only the rows near the screen, so it is read in a window that holds them all.
   const phone = page.viewportSize();
-  const wholeList = { ...phone, height: 4 * phone.height };
+  const wholeList = { ...phone, height: 6 * phone.height };
   const rows = page.getByRole("button", { name: ". Demo. " });
   await page.setViewportSize(wholeList);
   await expect(rows).toHaveCount(DEMO_TRIPS);

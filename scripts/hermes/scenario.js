@@ -1,7 +1,7 @@
 import { loadPayload } from "../../src/services/aiReport/payload.js";
 import { importFiles } from "../../src/services/recording/importFiles.js";
 import { ADAPTER_CHARACTERS } from "../../src/services/simulation/adapterCharacters.js";
-import { addDemoWeek } from "../../src/services/simulation/demo.js";
+import { addDemo } from "../../src/services/simulation/demo.js";
 import { playDrive } from "../../src/services/simulation/playDrive.js";
 import { simulateDrive } from "../../src/services/simulation/simulateDrive.js";
 import { createStorage } from "../../src/services/storage/createStorage.js";
@@ -91,7 +91,7 @@ const moveToNewPhone = async (from, to) => {
 export const playScenario = async (newDriver) => {
   const [storage, newPhone] = [openStorage(newDriver()), openStorage(newDriver())];
   const tripIds = await recordDrives(storage);
-  const demoTripId = await addDemoWeek(storage, { phone: false });
+  const demoTripId = await addDemo(storage, { phone: false });
   const recordings = [];
   for (const id of tripIds) recordings.push(await storage.samples.readPacked(id));
   const csv = await tripToCsv(storage, tripIds[0], { withPositions: true });

@@ -3,7 +3,7 @@ import { format } from "date-fns";
 import { openScratchStorage } from "../../../scripts/lib/nodeStorage.js";
 import { loadCurve } from "../trips/loadCurve.js";
 import { loadPage, loadReport } from "../trips/loadReport.js";
-import { addDemoWeek } from "./demo.js";
+import { addDemo } from "./demo.js";
 
 const NOW_MS = new Date(2026, 4, 4, 9).getTime();
 
@@ -11,17 +11,17 @@ let storage, dispose;
 beforeEach(() => ({ storage, dispose } = openScratchStorage({ now: () => NOW_MS })));
 afterEach(() => dispose());
 
-const openDemo = async (options) => loadReport(storage, await addDemoWeek(storage, options));
+const openDemo = async (options) => loadReport(storage, await addDemo(storage, options));
 
-test("each unusual day of the week is put down to what happened on it, and no other day differs", async () => {
-  await addDemoWeek(storage, { phone: false });
+test("each unusual day of the last week is put down to what happened on it, and no other day takes more", async () => {
+  await addDemo(storage, { phone: false });
   const trips = await loadPage(storage);
   const worse = await Promise.all(
     trips
       .filter(({ explanation }) => explanation.usual?.trend === "worse")
       .map(({ id }) => loadReport(storage, id)),
   );
-  expect(trips).toHaveLength(17);
+  expect(trips).toHaveLength(27);
   const whenOf = ({ startedAt, journeyName }) => `${format(startedAt, "EEEE")}: ${journeyName}`;
   expect(
     Object.fromEntries(
@@ -38,15 +38,15 @@ test("each unusual day of the week is put down to what happened on it, and no ot
   expect(trips[0].endedAt).toBeLessThan(NOW_MS);
 });
 
-test("the week is three named journeys, one of them by two ways, and a name that was changed stays", async () => {
+test("it is three named journeys, one of them by two ways, and a name that was changed stays", async () => {
   const { trip } = await openDemo({ phone: true });
   await storage.journeys.rename(trip.journeyId, "Back again");
-  await addDemoWeek(storage, { phone: true });
+  await addDemo(storage, { phone: true });
   const countWays = (trips) => [trips.length, new Set(trips.map(({ wayId }) => wayId)).size];
   expect(
     Object.fromEntries(rollup(await storage.trips.page(), countWays, (each) => each.journeyName)),
   ).toEqual({
-    "To work": [7, 1],
+    "To work": [17, 1],
     "Back again": [7, 2],
     Shopping: [3, 1],
   });
@@ -74,15 +74,16 @@ test("its phone-only trips get litres from what the mornings taught", async () =
   expect(explanation.fuel).toMatchObject({ source: null, showsLitres: true });
 });
 
-test("a week that was cut off is finished by the next tap, and a whole one is not added again", async () => {
+test("a demo that was cut off is finished by the next tap, and a whole one is not added again", async () => {
   const onProgress = (share) => {
     if (share > 0.2) throw new Error("Out of memory");
   };
-  await expect(addDemoWeek(storage, { phone: true, onProgress })).rejects.toThrow("Out of memory");
-  const tripId = await addDemoWeek(storage, { phone: true });
-  expect(await addDemoWeek(storage, { phone: true })).toBe(tripId);
-  expect(await storage.trips.page()).toHaveLength(17);
+  await expect(addDemo(storage, { phone: true, onProgress })).rejects.toThrow("Out of memory");
+  const tripId = await addDemo(storage, { phone: true });
+  expect(await addDemo(storage, { phone: true })).toBe(tripId);
+  expect(await storage.trips.page()).toHaveLength(27);
   expect(await storage.fillUps.list()).toHaveLength(3);
+  expect(await storage.carChanges.list()).toHaveLength(1);
 });
 
 test("tidying and removing the demo leave the driver's own trips alone", async () => {
@@ -97,13 +98,13 @@ test("tidying and removing the demo leave the driver's own trips alone", async (
   await storage.demo.removeAll();
   expect(await storage.demo.hasTrips()).toBe(false);
   expect(await storage.trips.unfinished()).toEqual([own]);
-  expect(await storage.fillUps.list()).toEqual([]);
+  expect([await storage.fillUps.list(), await storage.carChanges.list()]).toEqual([[], []]);
   expect((await storage.vehicles.list()).map(({ name }) => name)).toEqual(["Golf"]);
 });
 
 test("a wipe ends a demo quietly, and it stores nothing more", async () => {
   let wiped;
   const onProgress = (share) => share > 0.2 && (wiped ??= storage.connection.destroy());
-  expect(await addDemoWeek(storage, { phone: true, onProgress })).toBeNull();
+  expect(await addDemo(storage, { phone: true, onProgress })).toBeNull();
   expect([await storage.vehicles.list(), await storage.trips.page()]).toEqual([[], []]);
 });

@@ -69,11 +69,12 @@ export const simulateCommute = ({
   startCoolantC,
   hasJam,
   isHurried,
+  hasRoofBox,
   road = roadOf(layOutCommute()),
 }) => {
   const random = randomFrom(seed);
   const locate = createReceiver(random);
-  const runEngine = createEngine({ fuelType: "petrol", startCoolantC });
+  const runEngine = createEngine({ fuelType: "petrol", startCoolantC, hasRoofBox });
   const day = { road, hasJam, driver: DRIVERS[isHurried ? "hurried" : "calm"] };
   return driveAlong(day, random).map((driving, tS) => {
     const place = road.placeAt(driving.alongM);

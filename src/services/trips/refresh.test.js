@@ -1,7 +1,7 @@
 import { asFile, exportText } from "../../../test/exportFiles.js";
 import { newStorage } from "../../../test/scratchTrips.js";
 import { FORMATS } from "../../utils/format.js";
-import { addDemoWeek } from "../simulation/demo.js";
+import { addDemo } from "../simulation/demo.js";
 import { importData } from "../storage/transfer/importData.js";
 import { storyOf } from "../wording/storyOf.js";
 import { loadReport } from "./loadReport.js";
@@ -15,7 +15,7 @@ const read = async (storage, tripId) => {
 
 test("a report that is opened straight after an import says that it may shift, until it is as it was", async () => {
   const [oldPhone, newPhone] = [newStorage(), newStorage()];
-  const tripId = await addDemoWeek(oldPhone, { phone: true });
+  const tripId = await addDemo(oldPhone, { phone: true });
   const original = await read(oldPhone, tripId);
   expect(original.saysSo).toBe(false);
 
