@@ -2,7 +2,7 @@ import { asFile, exportText, rewritten } from "../../../../test/exportFiles.js";
 import { DAY_MS, MONDAY_MS, addCar, newStorage } from "../../../../test/scratchTrips.js";
 import { importData } from "./importData.js";
 
-const AVERAGE = { averageLPer100: 6.4, averageAtMs: MONDAY_MS };
+const AVERAGE = { averageLPer100: 6.4, averageAtMs: MONDAY_MS, agreedFactor: 0.5 };
 const on = (day, name) => ({ atMs: MONDAY_MS + day * DAY_MS, name });
 
 /** Each car is its details with its `changes`. */
@@ -22,7 +22,7 @@ test("an average and marked changes come back from an export as they were, once"
   const changes = [on(0, `Dachbox "groß" 🚗\n'); --`), on(0, "Service")];
   const storage = await phoneWith({ ...AVERAGE, changes }, { name: "Demo", demo: true, changes });
   const [before, text] = [await rowsOf(storage), await exportText(storage)];
-  expect(before[0][0]).toMatchObject({ averageLPer100: 6.4 });
+  expect(before[0][0]).toMatchObject(AVERAGE);
   await storage.connection.destroy();
   for (const carChanges of [4, 0]) expect(await take(storage, text)).toMatchObject({ carChanges });
   expect(await rowsOf(storage)).toEqual(before);
@@ -58,13 +58,12 @@ test("the same change to another car is another", async () => {
   expect(await storage.carChanges.ofVehicle(polo.id)).toMatchObject(changes);
 });
 
-test("a car that is on both phones takes the other's average, with its date, only if it has none", async () => {
+test("a car that is on both phones takes the other's average, with its date and answer, only if it has none", async () => {
   const storage = await phoneWith({ name: "Golf" }, { name: "Polo", averageLPer100: 5, averageAtMs: 1 });
   const [, own] = await storage.vehicles.list();
   const other = await phoneWith({ name: "Golf", ...AVERAGE }, { name: "Polo", ...AVERAGE });
   await take(storage, await exportText(other));
-  const [{ averageAtMs }] = await other.vehicles.list();
-  expect(await storage.vehicles.list()).toMatchObject([{ averageLPer100: 6.4, averageAtMs }, own]);
+  expect(await storage.vehicles.list()).toMatchObject([AVERAGE, own]);
 });
 
 test("a change is no price that another currency could leave out", async () => {
@@ -79,7 +78,7 @@ test("a change is no price that another currency could leave out", async () => {
 });
 
 test.each([
-  ["line 2: averageLPer100 is not valid", ([, { vehicle }]) => (vehicle.averageLPer100 = 0)],
+  ["line 2: averageLPer100 is not valid", ([, { vehicle }]) => (vehicle.averageLPer100 = 640)],
   ["line 3: atMs is not valid", ([, , { carChange }]) => (carChange.atMs = "Monday")],
   ["line 3: name is not valid", ([, , { carChange }]) => (carChange.name = "")],
   ["line 3: it belongs to no vehicle", ([, , { carChange }]) => (carChange.vehicleId = "gone")],

@@ -1,6 +1,7 @@
 import CRC32 from "crc-32";
 import { z } from "zod";
 import { FUEL_TYPES, MASS_CLASSES } from "../../../constants/vehicles.js";
+import { isPossibleAverage } from "../../../utils/averageField.js";
 import { sectionsSchema } from "../../aiReport/reply.js";
 import { LAST_SECOND } from "../sampleRows.js";
 import { amount, figure, flag, id, orNull, text, time } from "./fields.js";
@@ -28,8 +29,9 @@ export const vehicleSchema = z.object({
   ...car,
   tankL: figure,
   pricePerL: orNull(amount.positive()),
-  averageLPer100: orNull(amount.positive()),
+  averageLPer100: orNull(amount.refine(isPossibleAverage)),
   averageAtMs: orNull(time),
+  agreedFactor: orNull(amount.positive()),
   adapterId: text.nullable(),
   supportedPids: z.array(text),
   saidFuelType: orNull(text),

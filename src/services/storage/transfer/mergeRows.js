@@ -37,7 +37,9 @@ const findHere = ({ pair }, arriving, here, evidence) => {
 /** What was cleared here on the row with this very id stays cleared. Its price may have been left out before. */
 const fillIn = async (db, { table, money, optional }, same, row) => {
   const fields = [money, ...(same.id === row.id ? [] : optional)];
-  const gained = fields.filter((name) => isEmpty(same[name]) && !isEmpty(row[name]));
+  const gained = fields
+    .map((names) => [names].flat())
+    .flatMap((names) => (isEmpty(same[names[0]]) && !isEmpty(row[names[0]]) ? names : []));
   if (gained.length) await updateRow(db, table, same.id, pick(row, gained));
 };
 
