@@ -91,7 +91,7 @@ test("two fill-ups correct a report and price it, and Progress adds it up", asyn
   await press(page, "Back");
 
   await page.getByRole("button", { name: /^Progress\. .* L · €/ }).click();
-  await expect(page.getByRole("img", { name: /^Your own part\. Week of/ })).toBeVisible();
+  await expect(page.getByRole("img", { name: /^Consumption by week\./ })).toBeVisible();
   await expectAccessible(page);
 });
 

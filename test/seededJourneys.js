@@ -4,9 +4,10 @@ import { group, mean, range, sort } from "d3-array";
 import { randomLcg, randomNormal } from "d3-random";
 import { SIMULATED_CAR } from "../src/constants/vehicles.js";
 import { analyseTrip } from "../src/services/analysis/analyseTrip.js";
-import { explainJourney } from "../src/services/analysis/choices/explainJourney.js";
+import { explainJourney, usualOf } from "../src/services/analysis/choices/explainJourney.js";
 import { READ } from "../src/services/analysis/choices/limits.js";
-import { learnCar } from "../src/services/car/learnCar.js";
+import { yearOf } from "../src/services/analysis/year/yearOf.js";
+import { RECENT_MS, learnCar } from "../src/services/car/learnCar.js";
 import { toColumns } from "../src/services/shapes/channels.js";
 import { samplesFromDrive } from "../src/services/simulation/driveSamples.js";
 import { simulateCommute } from "../src/services/simulation/simulateCommute.js";
@@ -84,10 +85,10 @@ export const createDiaries = async () => {
       route: null,
       older: own.slice(0, READ.tripsOfWay).filter((trip) => !latest.includes(trip)),
     }));
-    const dates = { starts: trips.slice(0, READ.datedTrips), first: trips.at(-1), last: trips[0] };
+    const recent = trips.filter(({ startedAt }) => startedAt >= trips[0].startedAt - RECENT_MS).reverse();
     return {
       journey: { id: "journey", name: null },
-      ...explainJourney({ latest, ways, dates, car }),
+      ...explainJourney({ latest, usual: usualOf(latest, car), ways, year: yearOf({ ...car, recent }), car }),
     };
   };
   return { explain, known, ofItsClass: learnCar({ vehicle: VEHICLE }) };

@@ -111,7 +111,7 @@ test("a trip that was driven once has no link, and no row in Progress", async ()
   expect(screen.queryByRole("button", { name: "This journey" })).toBeNull();
   await press("Back");
   await press(/^Progress\./);
-  await screen.findByText("This month");
+  await screen.findByText("Week by week");
   expect(screen.queryByText("Journeys")).toBeNull();
 });
 
@@ -130,7 +130,8 @@ test("Progress lists the most driven first, also when no trip is recent", async 
       .map(({ props }) => props.accessibilityLabel.split(".")[0]);
   await renderApp();
   await press(/^Progress\./);
-  await screen.findByText("No trips in the last 12 weeks");
+  await screen.findByText("Journeys");
+  expect(screen.queryByText("Week by week")).toBeNull();
   expect(rows()).toEqual(["Work", "Home", expect.any(String)]);
   await press("More journeys");
   expect(rows().slice(2).sort()).toEqual(["Shop", "South"]);

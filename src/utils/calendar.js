@@ -3,8 +3,8 @@ import { daysInWeek, millisecondsInDay, millisecondsInMinute } from "date-fns/co
 // A day is a whole number: a date on the wall, counted from 1 January 1970. Unlike a span of milliseconds, it is
 // the same in every time zone and on the nights when the clocks change.
 
-/** Day 0 was a Thursday. */
-const FIRST_MONDAY = 4;
+/** Weekdays are numbered as `Date` numbers them. Day 0 was a Thursday. */
+export const WEEKDAY = { sunday: 0, monday: 1, thursday: 4, saturday: 6 };
 
 const onWall = (ms, utcOffsetMin) =>
   ms + (utcOffsetMin ?? -new Date(ms).getTimezoneOffset()) * millisecondsInMinute;
@@ -20,7 +20,13 @@ export const minuteOf = (ms, utcOffsetMin) =>
 export const onPhoneClock = (ms, utcOffsetMin) =>
   utcOffsetMin == null ? ms : ms + (utcOffsetMin + new Date(ms).getTimezoneOffset()) * millisecondsInMinute;
 
-export const mondayOf = (day) => day - ((day - FIRST_MONDAY) % daysInWeek);
+/** A trip belongs whole to the date on which it started, by the clock of the place where it was driven. */
+export const dayOfTrip = ({ startedAt, utcOffsetMin }) => dayOf(startedAt, utcOffsetMin);
+
+export const weekdayOf = (day) => (day + WEEKDAY.thursday) % daysInWeek;
+
+export const firstOfWeek = (day, firstWeekday) =>
+  day - ((weekdayOf(day) - firstWeekday + daysInWeek) % daysInWeek);
 
 export const firstOfMonth = (day) => day - new Date(day * millisecondsInDay).getUTCDate() + 1;
 

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
 import { SPACE } from "../../constants/theme.js";
+import { useCalendar } from "../../hooks/useCalendar.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useStored } from "../../hooks/useStored.js";
-import { useToday } from "../../hooks/useToday.js";
-import { loadWeek } from "../../services/trips/loadProgress.js";
+import { loadProgressInBrief } from "../../services/trips/loadProgress.js";
 import { weekInBrief } from "../../services/wording/progress.js";
+import { sumInBrief } from "../../services/wording/sum.js";
 import { RowCard } from "../InfoRow.js";
 import { withUnitsAttached } from "../report/Sentence.js";
 
@@ -14,19 +15,21 @@ export const ProgressCard = ({ trips, showVehicle }) => {
   const { vehicleId, vehicleName } = trips.find(({ demo }) => !demo) ?? trips[0];
   const navigation = useNavigation();
   const format = useFormat();
-  const today = useToday();
+  const calendar = useCalendar();
   const { data, error } = useStored(
-    useCallback((storage) => loadWeek(storage, vehicleId, today), [vehicleId, today]),
+    useCallback((storage) => loadProgressInBrief(storage, vehicleId, calendar), [vehicleId, calendar]),
   );
   const title = showVehicle ? `Progress of ${vehicleName}` : "Progress";
-  const detail = data ? weekInBrief(data, format) : error ? "Could not be loaded" : "…";
+  const lines = data
+    ? [sumInBrief(data, format), weekInBrief(data, format)].filter(Boolean)
+    : [error ? "Could not be loaded" : "…"];
   return (
     <RowCard
       icon="chart-bar"
       tone="good"
       title={title}
-      detail={withUnitsAttached(detail)}
-      aria-label={`${title}. ${detail}`}
+      detail={withUnitsAttached(lines.join("\n"))}
+      aria-label={[title, ...lines].join(". ")}
       style={{ marginBottom: SPACE.hero }}
       onPress={() => navigation.navigate("Progress", { vehicleId })}
     />

@@ -12,17 +12,17 @@ const LABEL_WIDTH = 52;
 const MIN_BAR_HEIGHT = 2;
 
 /**
- * A bar a week. `bars` are `{ value, label, isEstimate }`, with a null value for a week without trips, and an
- * estimated one is hollow. Only a chart with an `axis` shows the labels.
+ * A bar a week. `bars` are `{ value, ownShare, label, isEstimate }`, with a null value for a week without trips. An
+ * estimated one is hollow.
  */
-export const WeekBars = ({ bars, unit, axis, color, chosen, onChoose, summary }) => {
+export const WeekBars = ({ bars, unit, chosen, onChoose, summary }) => {
   const palette = usePalette();
   const last = bars.length - 1;
   return (
     <ChartFrame
       summary={summary}
-      height={axis ? 170 : 140}
-      x={{ domain: [-0.5, last + 0.5], ticks: [], label: axis }}
+      height={190}
+      x={{ domain: [-0.5, last + 0.5], ticks: [], label: "Week starting" }}
       y={{ domain: [0, max(bars, ({ value }) => value) || 1], label: unit }}
       onScrub={(at) => onChoose(Math.max(0, Math.min(last, Math.round(at))))}
     >
@@ -31,8 +31,20 @@ export const WeekBars = ({ bars, unit, axis, color, chosen, onChoose, summary })
         const width = Math.min(MAX_BAR_WIDTH, slot * BAR_SHARE);
         const labelEvery = Math.ceil(LABEL_WIDTH / slot);
         const [bottom, top] = y.range();
-        return bars.map(({ value, label, isEstimate }, i) => {
+        return bars.map(({ value, ownShare, label, isEstimate }, i) => {
           const height = Math.max(MIN_BAR_HEIGHT, bottom - y(value));
+          const part = (color, fromShare, toShare) => (
+            <Rect
+              x={x(i) - width / 2}
+              y={bottom - height * toShare}
+              width={width}
+              height={height * (toShare - fromShare)}
+              rx={2}
+              fill={isEstimate ? tintOf(color) : color}
+              stroke={color}
+              strokeWidth={1.5}
+            />
+          );
           return (
             <G key={i}>
               {i === chosen ? (
@@ -46,18 +58,12 @@ export const WeekBars = ({ bars, unit, axis, color, chosen, onChoose, summary })
                 />
               ) : null}
               {value === null ? null : (
-                <Rect
-                  x={x(i) - width / 2}
-                  y={bottom - height}
-                  width={width}
-                  height={height}
-                  rx={3}
-                  fill={isEstimate ? tintOf(color) : color}
-                  stroke={color}
-                  strokeWidth={1.5}
-                />
+                <>
+                  {part(palette.accent, ownShare, 1)}
+                  {ownShare ? part(palette.fuel, 0, ownShare) : null}
+                </>
               )}
-              {axis && (last - i) % labelEvery === 0 ? (
+              {(last - i) % labelEvery === 0 ? (
                 <ChartText x={x(i)} y={bottom + 18} textAnchor="middle">
                   {label}
                 </ChartText>

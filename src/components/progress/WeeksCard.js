@@ -1,11 +1,20 @@
 import { mean } from "d3-array";
 import { useState } from "react";
+import { View } from "react-native";
 import { useFormat } from "../../hooks/useFormat.js";
 import { usePalette } from "../../hooks/usePalette.js";
-import { OWN_PART, isMostlyEstimated, weekInWords, weekName } from "../../services/wording/progress.js";
+import {
+  barInWords,
+  isMostlyEstimated,
+  lastDrivenAmong,
+  monthsInWords,
+  weekInBrief,
+  weekName,
+} from "../../services/wording/progress.js";
 import { noonOf } from "../../utils/calendar.js";
 import { AppText } from "../AppText.js";
 import { Card } from "../Card.js";
+import { LegendItem, PartLegend, Swatch } from "../charts/Legend.js";
 import { Sentence } from "../report/Sentence.js";
 import { WeekBars } from "./WeekBars.js";
 
@@ -19,47 +28,51 @@ const againstAverage = (weeks) => {
   });
 };
 
-/** Consumption and the driver's own part, week by week. A tap on a week gives its figures. */
-export const WeeksCard = ({ progress: { weeks, showsLitres } }) => {
+/** Consumption week by week, with the driver's own part at the foot of each bar. A tap on a week gives its figures. */
+export const WeeksCard = ({ progress }) => {
   const palette = usePalette();
   const format = useFormat();
   const [tapped, setTapped] = useState(null);
-  const consumption = showsLitres ? format.consumption : againstAverage(weeks);
-  const chosen = weeks[tapped] ? tapped : weeks.map(({ lPer100 }) => lPer100 !== null).lastIndexOf(true);
-
-  const chart = (name, field, quantity) => {
-    const driven = weeks.filter((one) => one[field] !== null);
-    return {
-      unit: `${name}, ${quantity.unit}`,
-      bars: weeks.map((one) => ({
-        value: one[field] === null ? null : quantity.convert(one[field]),
-        label: format.day(noonOf(one.fromDay)),
-        isEstimate: isMostlyEstimated(one),
-      })),
-      summary: `${name}. ${driven.map((one) => `${weekName(one, format)}: ${quantity(one[field])}`).join("; ")}.`,
-      chosen: weeks.length > 1 ? chosen : null,
-      onChoose: setTapped,
-    };
-  };
+  const { weeks, showsLitres } = progress;
+  const chosen = weeks[tapped] ? tapped : lastDrivenAmong(weeks);
+  // A bar in mpg would have no parts, and would grow as the fuel fell.
+  const [scale, consumption] = showsLitres
+    ? [format.fuelPer100, format.consumption]
+    : Array(2).fill(againstAverage(weeks));
+  const spoken = weeks.flatMap((week, index) =>
+    week.lPer100 === null
+      ? []
+      : `${weekName(weeks, index, format)}: ${barInWords(week, consumption, format)}`,
+  );
 
   return (
     <Card title="Week by week">
-      <Sentence
-        variant="secondary"
-        tone="text"
-        aria-live="polite"
-        text={weekInWords(weeks[chosen], consumption, format)}
-      />
-      <WeekBars {...chart("Consumption", "lPer100", consumption)} color={palette.accent} />
+      <View aria-live="polite">
+        <Sentence variant="secondary" tone="text" text={weekInBrief(progress, format, chosen)} />
+        <Sentence variant="secondary" text={barInWords(weeks[chosen], consumption, format) || " "} />
+      </View>
       <WeekBars
-        {...chart("Your own part", "driverLPer100", format.fuelPer100)}
-        color={palette.fuel}
-        axis="Week starting"
+        unit={scale.unit}
+        bars={weeks.map((week) => ({
+          value: week.lPer100 === null ? null : scale.convert(week.lPer100),
+          ownShare: week.driver.share,
+          label: format.day(noonOf(week.fromDay)),
+          isEstimate: isMostlyEstimated(week),
+        }))}
+        summary={`Consumption by week. ${spoken.join(" ")}`}
+        chosen={weeks.length > 1 ? chosen : null}
+        onChoose={setTapped}
       />
-      <AppText variant="caption">
-        {weeks.some(isMostlyEstimated) ? "A hollow bar is mostly estimated. " : ""}
-        {OWN_PART}
-      </AppText>
+      <PartLegend parts={[]}>
+        <LegendItem label="Your own driving">
+          <Swatch color={palette.fuel} />
+        </LegendItem>
+        <LegendItem label="The car and the road">
+          <Swatch color={palette.accent} />
+        </LegendItem>
+        {weeks.some(isMostlyEstimated) ? <AppText variant="caption">Hollow: estimated</AppText> : null}
+      </PartLegend>
+      <Sentence variant="secondary" text={monthsInWords(progress, format).join("\n")} />
     </Card>
   );
 };

@@ -57,7 +57,7 @@ export const explainTrip = ({
     ...account,
     usual: compareWithUsual(trip, peers, car, account.fuel),
     lastingRest: findLastingRest(trip, earlier, car),
-    changes: findChanges(trip, account, earlier, car),
+    changes: findChanges(trip, account, car),
     stretches: account.added && report ? pickStretches(report.stretches, account) : [],
     recent: report ? compareWithRecent(trip, earlier, car) : null,
     charts: report ? correctCharts({ trip, report, phases }, account.fuel) : null,

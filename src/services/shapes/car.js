@@ -11,7 +11,7 @@
  * @property {Tank[]} tanks Those that were fitted, oldest first.
  * @property {(fillUp: import("./fillUp.js").FillUp) => import("./fillUp.js").FillUpRow} rowOf For any of its fill-ups.
  * @property {(atMs: number) => number | null} priceAt Of a litre, for a trip at that moment. Null at all or at none.
- * @property {number | null} kmPerYear By the odometer, else by the recent trips.
+ * @property {object[]} recent Its trips of the last weeks up to its latest, in brief and oldest first.
  * @property {Known} known
  * @property {(atMs: number) => Car} at The car as it was at that moment. `learnCar` gives it as it is since its last change.
  * @property {ChangeEffect[]} effects One for each of its marked changes, oldest first.

@@ -155,8 +155,8 @@
  * @property {number} savedL
  * @property {number} share Of the trip's `totalL`.
  * @property {number | null} cost
- * @property {{ km: number, savedL: number, cost: number | null } | null} yearly Over a year of driving like the
- * earlier trips, once the odometer or a week of trips tells how far that is. Null where they show no such habit.
+ * @property {{ km: number, savedL: number, cost: number | null } | null} yearly Over the car's `Year`, as Progress
+ * has it. Null where that shows no such habit, and while litres are held back.
  * @property {number} [fromKmh] For "slower", with `toKmh` and the `addedS` that it takes.
  * @property {number} [seconds] For "switchOff".
  */

@@ -5,8 +5,8 @@ import { FUTURE_FROM_MS } from "./tripRepository.js";
 import { CURRENT_SUMS, withSums } from "./tripRows.js";
 
 const COUNTS = "state = 'complete' AND NOT failedVersion AND NOT fuelInDoubt";
-const START = "startedAt, utcOffsetMin, imported AND utcOffsetMin IS NULL AS isUndated";
-const TRIPS = `SELECT id, ${START}, distanceKm, durationS, journeyId, wayId, ${CURRENT_SUMS} FROM trips`;
+const TRIPS = `SELECT id, startedAt, utcOffsetMin, imported AND utcOffsetMin IS NULL AS isUndated,
+  distanceKm, durationS, journeyId, wayId, ${CURRENT_SUMS} FROM trips`;
 const NEWEST_FIRST = `WHERE journeyId = ? AND startedAt < ? AND ${COUNTS} ORDER BY startedAt DESC`;
 const SEARCHED = `(
   SELECT key, wayId, startedAt FROM trips WHERE journeyId = ? AND startedAt < ?
@@ -14,7 +14,6 @@ const SEARCHED = `(
 const EARLIEST = `(SELECT wayId, startedAt FROM trips WHERE journeyId = ? ORDER BY startedAt LIMIT ${READ.firstTrips})`;
 
 const LATEST = `${TRIPS} ${NEWEST_FIRST} LIMIT ${READ.latestTrips}`;
-const STARTS = `SELECT ${START} FROM trips ${NEWEST_FIRST} LIMIT ${READ.datedTrips}`;
 // Beside the usual way the latest habits are picked, so that neither old habits nor single detours hide the present ones.
 // Their order is that of the journey's first trips, which a new trip does not change.
 const WAYS = `
@@ -28,9 +27,10 @@ const OLDER = `${TRIPS} WHERE ${OF_KEYS} AND startedAt < ? AND ${COUNTS} ORDER B
 const ROUTE = `
   SELECT route FROM json_each(?) AS wanted CROSS JOIN reports ON trip = wanted.value WHERE route NOT NULL LIMIT 1`;
 
-const VEHICLES_TRIPS = `FROM trips WHERE vehicleId = ? AND startedAt < ? AND ${COUNTS} ORDER BY startedAt`;
 const REPEATED = `
-  SELECT journeyId FROM (SELECT journeyId, startedAt ${VEHICLES_TRIPS} DESC LIMIT ${READ.listedTrips})
+  SELECT journeyId FROM (
+    SELECT journeyId, startedAt FROM trips WHERE vehicleId = ? AND startedAt < ? AND ${COUNTS}
+    ORDER BY startedAt DESC LIMIT ${READ.listedTrips})
   WHERE journeyId NOT NULL GROUP BY journeyId HAVING count(*) > 1
   ORDER BY count(*) DESC, max(startedAt) DESC LIMIT ${READ.journeys}`;
 
@@ -52,8 +52,6 @@ export const createJourneyTrips = (connection, { now }) => {
   return {
     latest: reading((db, journey) => readTrips(db, LATEST, journey)),
 
-    starts: reading((db, journey) => db.getAllAsync(STARTS, journey)),
-
     /** A journey's ways, the first driven first, each with a `route` and with those of its latest trips that are `older` than `beforeMs`. */
     ways: reading(async (db, [id, untilMs], { usualWayId, beforeMs }) => {
       const ways = [];
@@ -61,12 +59,6 @@ export const createJourneyTrips = (connection, { now }) => {
         ways.push(await readWay(db, way, beforeMs));
       return ways;
     }),
-
-    /** When a vehicle's `first` and `last` trips started, on any journey. */
-    span: reading(async (db, vehicle) => ({
-      first: await db.getFirstAsync(`SELECT ${START} ${VEHICLES_TRIPS} LIMIT 1`, vehicle),
-      last: await db.getFirstAsync(`SELECT ${START} ${VEHICLES_TRIPS} DESC LIMIT 1`, vehicle),
-    })),
 
     /** The ids of the journeys that a vehicle's latest trips repeat most. */
     repeated: reading(async (db, vehicle) =>

@@ -12,6 +12,7 @@ import { JOURNEYS } from "./migrations/010-journeys.js";
 import { CAR_CHANGES } from "./migrations/011-car-changes.js";
 import { SENSOR_WORD } from "./migrations/012-sensor-word.js";
 import { DISTANCE_SINCE } from "./migrations/013-distance-since.js";
+import { JOURNEYS_OF_A_YEAR } from "./migrations/014-journeys-of-a-year.js";
 import { dropOldTablesIfDone, shedOldResults } from "./migrations/version4.js";
 import { inTransaction } from "./sql.js";
 
@@ -30,6 +31,7 @@ export const MIGRATIONS = [
   CAR_CHANGES,
   SENSOR_WORD,
   DISTANCE_SINCE,
+  JOURNEYS_OF_A_YEAR,
 ];
 
 export const DATABASE_VERSION = MIGRATIONS.length;

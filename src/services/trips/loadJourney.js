@@ -1,17 +1,16 @@
-import { explainJourney, explainJourneyInBrief, usualWayOf } from "../analysis/choices/explainJourney.js";
+import { explainJourney, explainJourneyInBrief, usualOf } from "../analysis/choices/explainJourney.js";
+import { yearOf } from "../analysis/year/yearOf.js";
 import { loadCar } from "./loadCar.js";
 
 /** What both a row and a page rest on. Null if the journey is gone, or has no trip that counts. */
 const readJourney = async (storage, journeyId) => {
   const journey = await storage.journeys.get(journeyId);
   if (!journey) return null;
-  const [latest, starts, span, car] = await Promise.all([
+  const [latest, car] = await Promise.all([
     storage.journeyTrips.latest(journeyId),
-    storage.journeyTrips.starts(journeyId),
-    storage.journeyTrips.span(journey.vehicleId),
     loadCar(storage, journey.vehicleId),
   ]);
-  return latest.length && span.last && car ? { journey, latest, dates: { starts, ...span }, car } : null;
+  return latest.length && car ? { journey, latest, car, year: yearOf(car) } : null;
 };
 
 /**
@@ -21,11 +20,12 @@ const readJourney = async (storage, journeyId) => {
 export const loadJourney = async (storage, journeyId) => {
   const stored = await readJourney(storage, journeyId);
   if (!stored) return null;
+  const usual = usualOf(stored.latest, stored.car);
   const ways = await storage.journeyTrips.ways(journeyId, {
-    usualWayId: usualWayOf(stored),
+    usualWayId: usual?.wayId ?? null,
     beforeMs: stored.latest.at(-1).startedAt,
   });
-  return { journey: stored.journey, ...explainJourney({ ...stored, ways }) };
+  return { journey: stored.journey, ...explainJourney({ ...stored, usual, ways }) };
 };
 
 /**

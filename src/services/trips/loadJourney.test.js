@@ -99,3 +99,10 @@ test.each(['{"lat":[51.2]}', "{}", "7"])(
     expect((await open()).ways).toMatchObject([{ tripCount: 2, route: null }]);
   },
 );
+
+test("a trip that is taken out of a journey is out of its year", async () => {
+  const { storage, ids, open } = await startDiary("aaaaaaaa");
+  expect((await open()).tripsAYear).toBeCloseTo(365, 0);
+  await storage.journeys.takeOut(ids[3]);
+  expect((await open()).tripsAYear).toBeCloseTo((365 * 6) / 7, 0);
+});

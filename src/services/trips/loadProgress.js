@@ -1,25 +1,35 @@
 import { earliestMsOf } from "../../utils/calendar.js";
 import { CHARTED_WEEKS, firstDayOf, progressOf } from "../analysis/progress.js";
 import { loadCar } from "./loadCar.js";
+import { loadJourneys } from "./loadJourney.js";
+import { loadSaved } from "./loadSaved.js";
 
-const loadWeeks = async (storage, vehicleId, today, weekCount) => {
-  const fromMs = earliestMsOf(firstDayOf(weekCount, today));
+const loadWeeks = async (storage, vehicleId, calendar, weekCount) => {
+  const fromMs = earliestMsOf(firstDayOf(weekCount, calendar));
   const [car, trips] = await Promise.all([
     loadCar(storage, vehicleId),
     storage.trips.between({ vehicleId, fromMs }),
   ]);
-  return car && progressOf({ trips, car, today, weekCount });
+  return car && progressOf({ trips, car, calendar, weekCount });
 };
 
 /**
- * Null if the vehicle is gone. It reads only the trips of the weeks that are charted.
- * @returns {Promise<import("../shapes/progress.js").Progress | null>}
+ * All that Progress shows, or null if the vehicle is gone. No read grows with the history.
+ * @param {import("../shapes/progress.js").Calendar} calendar
+ * @returns {Promise<import("../shapes/progress.js").LoadedProgress | null>}
  */
-export const loadProgress = (storage, vehicleId, today) =>
-  loadWeeks(storage, vehicleId, today, CHARTED_WEEKS);
+export const loadProgress = async (storage, vehicleId, calendar) => {
+  const [progress, vehicle, saved, journeys] = await Promise.all([
+    loadWeeks(storage, vehicleId, calendar, CHARTED_WEEKS),
+    storage.vehicles.get(vehicleId),
+    loadSaved(storage, vehicleId),
+    loadJourneys(storage, vehicleId),
+  ]);
+  return progress && vehicle && { ...progress, vehicle, saved, journeys };
+};
 
-/** Just `showsLitres` and `week`, for the card above the list of trips. */
-export const loadWeek = async (storage, vehicleId, today) => {
-  const progress = await loadWeeks(storage, vehicleId, today, 2);
-  return progress && { showsLitres: progress.showsLitres, week: progress.week };
+/** The `year`, and of the `weeks` only this one and the last, for the card above the list of trips. */
+export const loadProgressInBrief = async (storage, vehicleId, calendar) => {
+  const progress = await loadWeeks(storage, vehicleId, calendar, 2);
+  return progress && { showsLitres: progress.showsLitres, year: progress.year, weeks: progress.weeks };
 };

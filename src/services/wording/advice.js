@@ -1,6 +1,6 @@
 import { secondsInMinute } from "date-fns/constants";
 import { HOURS_FROM_S } from "../../constants/timeline.js";
-import { amountInWords, paragraph, roundWorth } from "./amounts.js";
+import { amountInWords, paragraph, roundDistance, roundWorth } from "./amounts.js";
 import { CAUSE_LABELS } from "./causes.js";
 
 const CHANGES = {
@@ -61,12 +61,8 @@ export const wordStretch = (stretch, format) => ({
 });
 
 /** The distance is named, so that a driver can tell whether the year is theirs. */
-const yearInWords = ({ km, savedL, cost }, format) => {
-  const { distance, odometer } = format;
-  const roundKm = Number(distance.convert(km).toPrecision(2)) / distance.convert(1);
-  const worth = roundWorth({ fuelL: savedL, cost }, format);
-  return `Going by your earlier trips, it is worth an estimated ${worth} over ${odometer(roundKm)} a year.`;
-};
+const yearInWords = ({ km, savedL, cost }, format) =>
+  `Over all your driving, it is worth an estimated ${roundWorth({ fuelL: savedL, cost }, format)} in a year of ${roundDistance(km, format)}.`;
 
 export const wordNextStep = (finding, format) => {
   const { stretch, yearly } = finding;

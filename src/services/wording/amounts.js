@@ -18,6 +18,10 @@ export const amountInWords = (amount, format) => {
 export const roundWorth = ({ fuelL, cost }, { fuel, money }) =>
   cost === null ? `${Math.max(1, Math.round(fuel.convert(fuelL)))} ${fuel.unit}` : money.round(cost);
 
+/** A year's distance: "15,000 km". */
+export const roundDistance = (km, { distance, odometer }) =>
+  odometer(Number(distance.convert(km).toPrecision(2)) / distance.convert(1));
+
 export const capital = (words) => words[0].toUpperCase() + words.slice(1);
 
 export const paragraph = (...sentences) => sentences.filter(Boolean).join(" ");

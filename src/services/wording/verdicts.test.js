@@ -141,9 +141,7 @@ test("one hurried day is not a year of them", async () => {
   expect(await yearOf({})).toMatchObject({ change: "switchOff", yearly: null });
   const { yearly, fuelL, detail } = await yearOf({ waitS: 900 });
   expect(yearly.savedL / fuelL).toBeCloseTo(365, -2);
-  expect(detail).toMatch(
-    /^Going by your earlier trips, it is worth an estimated €\d+ over [\d,]+ km a year\./,
-  );
+  expect(detail).toMatch(/^Over all your driving, it is worth an estimated €\d+ in a year of [\d,]+ km\./);
 });
 
 test("the answer and the next step take at most 65 words, whatever the day and the units", async () => {

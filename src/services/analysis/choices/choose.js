@@ -1,22 +1,17 @@
 import { greatest, mean, sum } from "d3-array";
-import { dot } from "../../../utils/matrix.js";
-import { accountFor } from "../accountFor.js";
-import { findChanges } from "../findChanges.js";
 import { COMPARED_TRIPS, DEAD_BAND } from "../findUsual.js";
 import { LEAST_TRIPS } from "./limits.js";
 
-/** What easing off would have saved on a trip, as its own report says. Most trips need no account for that. */
-const easingOf = (trip, car) =>
-  dot(car.coefficients, trip.sums.eased) > DEAD_BAND.trip * trip.fuel.totalL
-    ? findChanges(trip, accountFor(trip, car), [], car).find(({ kind }) => kind === "slower")
-    : null;
+/** What easing off would have saved on a trip, as its own report says, if that counts. */
+const easingOf = ({ savings: { speed }, fuel }) =>
+  speed.savedL > DEAD_BAND.trip * fuel.totalL ? speed : null;
 
 /**
  * A pace is no comparison of trips: each is priced against itself, so their scatter plays no part. It must be a habit,
  * which costs a share that counts of all the `trips`' fuel.
  */
-const paceOf = (trips, car) => {
-  const easings = trips.map((trip) => easingOf(trip, car));
+const paceOf = (trips) => {
+  const easings = trips.map(easingOf);
   const hurried = trips.filter((_, index) => easings[index]);
   const savedShare = sum(easings, (easing) => easing?.savedL) / sum(trips, ({ fuel }) => fuel.totalL);
   if (hurried.length < LEAST_TRIPS || savedShare <= DEAD_BAND.part) return [];
@@ -36,9 +31,9 @@ const shareTaking = (option, trips) => mean(trips, (trip) => Number(option.trips
  * saving = litres a trip × the share of the `latest` trips that took the worse option, as long as the last few still
  * took it. Else it is a better option that they mostly took, or the open question between the most driven ones.
  */
-export const choose = (pairs, latest, car) => {
+export const choose = (pairs, latest) => {
   const lately = latest.slice(0, COMPARED_TRIPS);
-  const weighed = pairs.concat(paceOf(latest, car)).map((pair) => ({
+  const weighed = pairs.concat(paceOf(latest)).map((pair) => ({
     ...pair,
     savedL: pair.worse.addedL - pair.better.addedL,
     worseShare: shareTaking(pair.worse, latest),

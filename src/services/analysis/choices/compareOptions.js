@@ -1,10 +1,10 @@
 // Whether a journey's trips show one way or hour to be better than another and, if not, what it would take.
 import { group, least, max, mean, sort, sum } from "d3-array";
-import { studentt } from "jstat";
 import { addTo, quadratic } from "../../../utils/matrix.js";
 import { litresOf } from "../../car/estimate.js";
 import { noTerms } from "../../car/terms.js";
 import { DEAD_BAND } from "../findUsual.js";
+import { isBeyond } from "../scatter.js";
 import { LEAST_TRIPS, READ } from "./limits.js";
 
 /** The chance of any false claim on one page, and how it is shared out. */
@@ -24,17 +24,6 @@ const modelDoubt = (one, other, car) => {
   const estimated = mean([...one.trips, ...other.trips], ({ fuel }) => Number(fuel.source === null));
   if (!estimated) return 0;
   return estimated ** 2 * quadratic(car.covariance, addTo(mixOf(one, car), mixOf(other, car), -1));
-};
-
-/**
- * Welch's test: a difference shows if it is beyond t(1 − risk / 2, ν) × √V, where V = Σ vᵢ and ν = V² / Σ (vᵢ² / νᵢ).
- * Each of the `parts` is `[v, ν]`.
- */
-const isBeyond = (difference, parts, risk) => {
-  const total = sum(parts, ([variance]) => variance);
-  if (!total) return true;
-  const freedom = total ** 2 / sum(parts, ([variance, own]) => variance ** 2 / Math.max(1, own));
-  return studentt.cdf(-difference / Math.sqrt(total), freedom) < risk / 2;
 };
 
 /** A few trips can agree by luck, so they are taken to scatter no less than the many. */

@@ -1,9 +1,9 @@
 // What each of a journey's ways and hours adds to a trip, with all else that moves its fuel taken out.
 import { cross, group, mean, sum, variance } from "d3-array";
 import { daysInYear } from "date-fns/constants";
-import { splitLitres } from "../accountFor.js";
+import { dayOfTrip } from "../../../utils/calendar.js";
 import { fitEffects } from "./fitEffects.js";
-import { dayOfTrip, isWeekend } from "./times.js";
+import { isWeekend } from "./times.js";
 
 /** How much each of these may move a trip's fuel, as a share of it. */
 const SPREADS = { way: 1, hour: 0.15, source: 0.3, weekend: 0.15, season: 0.05 };
@@ -27,10 +27,9 @@ const termsOf = (trips, ways, hours) => {
 
 const kmOf = ({ sums }) => sums.km;
 
-const litresOf = ({ sums, fuel }, car) => {
-  const { byKind } = splitLitres(sums, car, fuel);
-  return fuel.totalL - sum(SET_ASIDE, (kind) => byKind[kind]);
-};
+/** By the car as it is, so that a roof box is not blamed on the way that was taken with it. */
+const litresOf = ({ fuel, byKind, sinceThen }) =>
+  sinceThen * (fuel.totalL - sum(SET_ASIDE, (kind) => byKind[kind]));
 
 const secondsOf = ({ durationS, sums }) => durationS - sums.measures.waiting.seconds;
 
@@ -41,12 +40,12 @@ const secondsOf = ({ durationS, sums }) => durationS - sums.measures.waiting.sec
  *
  * `tangleOf` two of them is the variance that their difference has from other effects that came with them.
  */
-export const fitOptions = (trips, ways, hours, car) => {
+export const fitOptions = (trips, ways, hours) => {
   // A recording may have begun late, so a trip counts at its way's mean length.
   const lengths = new Map(ways.flatMap((way) => cross(way.trips, [mean(way.trips, kmOf)])));
   const stretchOf = (trip) => lengths.get(trip) / kmOf(trip);
   const [litres, seconds] = [litresOf, secondsOf].map((of) =>
-    trips.map((trip) => of(trip, car) * stretchOf(trip)),
+    trips.map((trip) => of(trip) * stretchOf(trip)),
   );
   const [meanL, meanS] = [mean(litres), mean(seconds)];
   const terms = termsOf(trips, ways, hours);

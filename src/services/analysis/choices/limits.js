@@ -1,7 +1,7 @@
 /**
  * How much of a history is read. A page rests on the journey's `latestTrips`, and on the latest `tripsOfWay` of each of
- * a few `ways` that its `searchedTrips` took. Its `firstTrips` give the ways their letters, and its `datedTrips` tell how
- * often it is driven. The list holds the `journeys` that the vehicle's `listedTrips` repeat most.
+ * a few `ways` that its `searchedTrips` took. Its `firstTrips` give the ways their letters. The list holds the
+ * `journeys` that the vehicle's `listedTrips` repeat most.
  */
 export const READ = {
   latestTrips: 20,
@@ -9,7 +9,6 @@ export const READ = {
   ways: 3,
   searchedTrips: 200,
   firstTrips: 60,
-  datedTrips: 60,
   journeys: 6,
   listedTrips: 200,
 };

@@ -1,20 +1,15 @@
 // When a journey is driven, by the clock and the calendar of the place where it was driven.
 import { groups, least, mean, sort } from "d3-array";
-import { daysInWeek, daysInYear, minutesInDay } from "date-fns/constants";
-import { dayOf, minuteOf, mondayOf } from "../../../utils/calendar.js";
+import { minutesInDay } from "date-fns/constants";
+import { WEEKDAY, minuteOf, weekdayOf } from "../../../utils/calendar.js";
 
 /** Times of leaving that are nearer than this are one hour to a driver. */
 const LEAST_APART_MIN = 30;
 const SLOT_MIN = 10;
 const MOST_HOURS = 4;
-const LEAST_FOR_A_YEAR = { trips: 5, days: 4 };
-/** A course or a holiday is over within so many days. */
-const PASSING_DAYS = 14;
-const SATURDAY = 5;
 
-export const dayOfTrip = ({ startedAt, utcOffsetMin }) => dayOf(startedAt, utcOffsetMin);
-
-export const isWeekend = (day) => day - mondayOf(day) >= SATURDAY;
+/** A region's first weekday does not tell its weekend: the US and Israel both begin on Sunday. */
+export const isWeekend = (day) => [WEEKDAY.saturday, WEEKDAY.sunday].includes(weekdayOf(day));
 
 const onClock = (minute) => (minute + minutesInDay) % minutesInDay;
 
@@ -47,19 +42,4 @@ export const hoursOf = (trips) => {
 export const usualMinuteOf = (trips) => {
   const [hour] = hoursOf(trips);
   return hour?.trips.length > trips.length / 2 ? hour.minuteOfDay : null;
-};
-
-/**
- * How often a year a journey is driven: the `starts` of its latest trips, newest first, in as many whole weeks as they reach back
- * from the vehicle's `last` trip, so that weekends and holidays count. Null while they are too few to tell, while it is
- * new to a vehicle whose `first` trip lies well before it, and once it has not been driven for longer than they span.
- */
-export const tripsAYear = ({ starts, first, last }) => {
-  const days = starts.filter(({ isUndated }) => !isUndated).map(dayOfTrip);
-  if (days.length < LEAST_FOR_A_YEAR.trips) return null;
-  const [today, spanDays] = [dayOfTrip(last), days[0] - days.at(-1)];
-  const isNew = days.at(-1) - dayOfTrip(first) >= PASSING_DAYS;
-  if (spanDays < Math.max(isNew ? PASSING_DAYS : LEAST_FOR_A_YEAR.days, today - days[0])) return null;
-  const countedDays = daysInWeek * Math.max(1, Math.floor((today - days.at(-1)) / daysInWeek));
-  return (days.filter((day) => day > today - countedDays).length * daysInYear) / countedDays;
 };

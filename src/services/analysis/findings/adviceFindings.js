@@ -25,8 +25,8 @@ const isWorthwhile = ({ cause, share }, { told, usualSteps }) =>
   blamedBy(told).includes(cause) || share >= WORTHWHILE_SHARE[usualSteps ? "again" : "first"];
 
 /** A journey's page counts its own year for the pace, so no second figure is given for that. */
-const yearlyOf = ({ kind, yearly }, { fuel, usual }) =>
-  fuel.showsLitres && !(kind === "slower" && usual?.by === "journey") ? yearly : null;
+const yearlyOf = ({ kind, yearly }, { usual }) =>
+  kind === "slower" && usual?.by === "journey" ? null : yearly;
 
 /** Where another way was among the reasons for more fuel. It saves what that way added, and no more than the trip did. */
 const backToUsualWay = ({ trend, reasons = [] }, { usual }) => {

@@ -1,0 +1,26 @@
+import { litresOf } from "../car/estimate.js";
+import { splitLitres } from "./accountFor.js";
+import { savingsOf } from "./savings.js";
+import { appraise, hasCauses } from "./standing.js";
+
+const NO_CAUSES = { byKind: {}, driverL: 0 };
+
+/**
+ * A past trip as its own report prices it: by the car as it then was, at that day's price.
+ * @returns {import("../shapes/progress.js").PricedTrip}
+ */
+export const priceTrip = ({ startedAt, sums }, car) => {
+  const then = car.at(startedAt);
+  const { standing, fuel } = appraise(sums, then);
+  const { byKind, driverL } = hasCauses({ standing }) ? splitLitres(sums, then, fuel) : NO_CAUSES;
+  const thenL = then === car ? 0 : litresOf(then, sums.driven);
+  fuel.pricePerL = car.priceAt(startedAt);
+  return {
+    standing,
+    fuel,
+    byKind,
+    driverL,
+    savings: savingsOf(sums, then, byKind),
+    sinceThen: thenL ? litresOf(car, sums.driven) / thenL : 1,
+  };
+};
