@@ -58,6 +58,7 @@ export const dayOf = async (random, day) => {
     ...(await measure(speeds, { ...engine, gradePct })),
     ...(!isAlone && { journeyId: "commute", wayId: detourKm ? `${detourKm} km more` : "usual" }),
     durationS: speeds.length,
+    burntL: sum(speeds, (kmh, t) => fuelRateLh(t, kmh)) / 3600,
   };
 };
 

@@ -3,7 +3,8 @@
  * added on the same trips. Less fuel is positive.
  * @property {"saved" | "grown" | "unclear"} verdict "unclear": it is within what chance and traffic can do.
  * @property {SavedAmount} amount
- * @property {[SavedAmount, SavedAmount]} range Meant to hold it nine times in ten.
+ * @property {[SavedAmount, SavedAmount]} range Meant to hold it at least nine times in ten. It spans 0 just when that
+ * is "unclear".
  * @property {"uneven" | "speed" | "waiting" | null} cause The one that makes up most of it, if one does.
  * @property {number} tripCount The trips that it was saved on.
  * @property {number} km Of those.

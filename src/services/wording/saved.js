@@ -2,7 +2,7 @@
 import { sort } from "d3-array";
 import { noonOf } from "../../utils/calendar.js";
 import { WEEKS } from "../analysis/saved/limits.js";
-import { capital, paragraph, qualifierOf, roundWorth } from "./amounts.js";
+import { capital, paragraph, qualifierOf } from "./amounts.js";
 
 const MOSTLY = {
   saved: {
@@ -17,13 +17,14 @@ const MOSTLY = {
   },
 };
 
-/** "€23", "13 L" with no price, or "6%" while litres are held back, whatever its sign. */
-const sizeOf = ({ fuelL, cost, share }, format) =>
-  fuelL === null
-    ? format.percent(Math.abs(share))
-    : roundWorth({ fuelL: Math.abs(fuelL), cost: cost && Math.abs(cost) }, format);
+/** "€23.40", "13.0 L" with no price, or "6%" while litres are held back, whatever its sign. */
+const sizeOf = ({ fuelL, cost, share }, format, money = format.money) => {
+  if (fuelL === null) return format.percent(Math.abs(share));
+  return cost === null ? format.fuel(Math.abs(fuelL)) : money(Math.abs(cost));
+};
 
-const worthOf = (amount, format) => `${sizeOf(amount, format)}${amount.fuelL === null ? " of the fuel" : ""}`;
+const worthOf = (amount, format, money) =>
+  `${sizeOf(amount, format, money)}${amount.fuelL === null ? " of the fuel" : ""}`;
 
 const UNCLEAR = {
   title: "No clear change",
@@ -37,32 +38,30 @@ const changeInWords = ({ verdict, amount, cause, fromDay }, format) => {
       ? `Your own driving has cost ${way} since your first weeks`
       : `Since ${format.date(noonOf(fromDay))} your own driving has cost ${way} than in your first weeks`;
   return {
-    title: `${capital(qualifierOf(amount))} ${worthOf(amount, format)} ${outcome}`,
+    title: `${capital(qualifierOf(amount))} ${worthOf(amount, format, format.money.round)} ${outcome}`,
     text: cause ? `${claim}, mostly ${MOSTLY[verdict][cause]}.` : `${claim}.`,
   };
 };
 
 const rangeInWords = ({ range: [low, high] }, format) => {
   if (low.share < 0 && high.share > 0)
-    return `It may be anything from ${worthOf(low, format)} extra to ${worthOf(high, format)} saved.`;
+    return `anything from ${worthOf(low, format)} extra to ${worthOf(high, format)} saved`;
   const [least, most] = sort([low, high], ({ share }) => Math.abs(share));
-  const side = high.share > 0 ? "saved" : "extra";
-  return `It is likely between ${sizeOf(least, format)} and ${worthOf(most, format)} ${side}.`;
+  return `${sizeOf(least, format)} to ${worthOf(most, format)} ${high.share > 0 ? "saved" : "extra"}`;
 };
 
-const sizeInWords = ({ verdict, amount }, format) =>
+const shareInWords = ({ verdict, amount: { fuelL, share } }, { fuel, percent }) =>
   verdict !== "unclear" &&
-  amount.fuelL !== null &&
-  `The estimate is ${format.fuel(Math.abs(amount.fuelL))}, or ${format.percent(Math.abs(amount.share))} of what those trips would have burnt.`;
+  fuelL !== null &&
+  `The best figure is ${fuel(Math.abs(fuelL))}, or ${percent(Math.abs(share))} of what they would have burnt.`;
 
 /** The card's `title` with its one figure, its one sentence of `text`, and the paragraphs of `detail` behind a tap. */
 export const savedInWords = (saved, format) => ({
   ...(saved.verdict === "unclear" ? UNCLEAR : changeInWords(saved, format)),
   detail: [
     paragraph(
-      rangeInWords(saved, format),
-      `That is over ${format.count(saved.tripCount, "trip")} and ${format.odometer(saved.km)}.`,
-      sizeInWords(saved, format),
+      `Over ${format.count(saved.tripCount, "trip")} and ${format.odometer(saved.km)}, the likely range is ${rangeInWords(saved, format)}.`,
+      shareInWords(saved, format),
     ),
     `They are held against ${format.count(saved.firstTripCount, "trip")} from your first ${WEEKS.first} weeks on the same roads, or on roads like them. Only your own part counts: uneven speed, high speed and long waits with the engine on.`,
     "Another road, the cold, the price and a change to the car save nothing here. Traffic sways your own part too, so a change is named only when it is beyond what traffic and chance could do.",

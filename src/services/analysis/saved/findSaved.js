@@ -1,34 +1,46 @@
 import { greatest, min, sum } from "d3-array";
+import { daysInWeek } from "date-fns/constants";
 import { dayOf } from "../../../utils/calendar.js";
 import { litresOf } from "../../car/estimate.js";
 import { costOf, splitLitres } from "../accountFor.js";
-import { isBeyond, marginOf } from "../scatter.js";
+import { marginOf } from "../scatter.js";
 import { appraise, isComparable } from "../standing.js";
 import { compareWeeks } from "./compareWeeks.js";
 import { likeTrips } from "./likeTrips.js";
 
-/** Of a false claim at one look, which is small since a driver looks every week, and that the range misses. */
-const RISK = { claim: 0.04, range: 0.1 };
+/** Of a false claim at one look. It is well under a tenth, since a driver looks every week. */
+const RISK = 0.04;
 
 /**
  * Every trip's causes are priced by the one `car`, and by its model alone. So a change to the car, or a hybrid that is
  * charged more often, makes no difference between trips.
  */
-const entriesOf = (trips, car, isLatest) =>
-  trips.flatMap(({ startedAt, utcOffsetMin, durationS, wayId, sums }) => {
+const entriesOf = (first, latest, car) => {
+  const trips = [...first, ...latest];
+  const days = trips.map(({ startedAt, utcOffsetMin }) => dayOf(startedAt, utcOffsetMin));
+  return trips.flatMap(({ startedAt, durationS, wayId, sums }, n) => {
     const appraisal = sums && appraise(sums, car.at(startedAt));
     if (!appraisal || !isComparable(appraisal)) return [];
     const modelledL = litresOf(car, sums.driven);
-    const litres = splitLitres(sums, car, { totalL: modelledL }).byKind;
-    const day = dayOf(startedAt, utcOffsetMin);
-    return { startedAt, day, durationS, wayId, sums, isLatest, fuel: appraisal.fuel, modelledL, litres };
+    return {
+      startedAt,
+      day: days[n],
+      week: Math.floor((days[n] - days[0]) / daysInWeek),
+      isLatest: n >= first.length,
+      durationS,
+      wayId,
+      sums,
+      fuel: appraisal.fuel,
+      modelledL,
+      litres: splitLitres(sums, car, { totalL: modelledL }).byKind,
+    };
   });
+};
 
-/** Turns the one car's litres into those of the `trips`' own reports, at their own prices. */
+/** Scales the one car's litres to what the `trips` burnt, by the car as it then was, and gives them the prices of then. */
 const amountsOn = (trips, car, savedL) => {
   const burntL = sum(trips, ({ fuel }) => fuel.totalL);
-  const restL = sum(trips, ({ startedAt, sums, fuel }) => splitLitres(sums, car.at(startedAt), fuel).restL);
-  const worth = (burntL - restL) / sum(trips, ({ modelledL }) => modelledL);
+  const worth = burntL / sum(trips, ({ modelledL }) => modelledL);
   const paid = sum(trips, ({ startedAt, fuel }) => fuel.totalL * car.priceAt(startedAt));
   const pricePerL = paid ? paid / burntL : null;
   const showsLitres = trips.every(({ fuel }) => fuel.showsLitres);
@@ -47,20 +59,24 @@ const amountsOn = (trips, car, savedL) => {
  * @returns {import("../../shapes/saved.js").Saved | null}
  */
 export const findSaved = ({ first, latest, car }) => {
-  const sets = likeTrips([...entriesOf(first, car, false), ...entriesOf(latest, car, true)]);
+  const sets = likeTrips(entriesOf(first, latest, car));
   if (!sets.length) return null;
   const { byCause, parts } = compareWeeks(sets);
   const savedL = sum(byCause, ({ fuelL }) => fuelL);
   const later = sets.flatMap((set) => set.later.flat());
   const amountOf = amountsOn(later, car, savedL);
-  // What is unknown of the car scales a saving, and cannot make one.
-  const reachL = Math.hypot(marginOf(parts, RISK.range), car.known.margin * savedL);
+  const marginL = marginOf(parts, RISK);
+  const isShown = Math.abs(savedL) > marginL;
+  // What is unknown of the car scales a saving, and can neither make nor undo one.
+  const endOf = (side) => {
+    const endL = savedL + side * marginL;
+    return amountOf(endL * (1 + car.known.margin) ** Math.sign(side * endL));
+  };
   const largest = greatest(byCause, ({ fuelL }) => fuelL * savedL);
-  const isShown = isBeyond(savedL, parts, RISK.claim);
   return {
     verdict: isShown ? (savedL > 0 ? "saved" : "grown") : "unclear",
     amount: amountOf(savedL),
-    range: [amountOf(savedL - reachL), amountOf(savedL + reachL)],
+    range: [endOf(-1), endOf(1)],
     cause: isShown && largest.fuelL / savedL > 0.5 ? largest.kind : null,
     tripCount: later.length,
     km: sum(later, ({ sums }) => sums.km),

@@ -1,6 +1,5 @@
 // Which later trips can be held against which of the first weeks.
 import { group, groups } from "d3-array";
-import { daysInWeek } from "date-fns/constants";
 import { LEAST_TRIPS } from "../choices/limits.js";
 import { areOfLikeLength, areOfLikePace } from "../roads.js";
 import { WEEKS } from "./limits.js";
@@ -32,15 +31,14 @@ const dividedInTime = (trips) => {
 };
 
 /**
- * Sorts `trips`, oldest first and each with its `day` and `fuel`, into sets that share a fuel source, a length and a
+ * Sorts `trips`, oldest first and each with its `week` and `fuel`, into sets that share a fuel source, a length and a
  * pace. A road that is repeated keeps to itself, so a new commute is never held against the old one or against outings.
  * @returns {{ first: object[][], later: object[][], isOneWay: boolean }[]} The trips of each set, week by week.
  */
 export const likeTrips = (trips) => {
-  const dated = trips.map((trip) => ({ ...trip, week: Math.floor((trip.day - trips[0].day) / daysInWeek) }));
-  const byRoad = group(dated, roadOf);
+  const byRoad = group(trips, roadOf);
   const habitOf = (trip) => (byRoad.get(roadOf(trip)).length >= LEAST_TRIPS ? roadOf(trip) : null);
-  return groups(dated, (trip) => `${trip.fuel.source} ${habitOf(trip)}`).flatMap(([, own]) =>
+  return groups(trips, (trip) => `${trip.fuel.source} ${habitOf(trip)}`).flatMap(([, own]) =>
     byLikeRoads(own)
       .flatMap(dividedInTime)
       .map((set) => ({ ...set, isOneWay: Boolean(own[0].wayId && habitOf(own[0])) })),

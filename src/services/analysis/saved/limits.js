@@ -6,4 +6,4 @@ export const WEEKS = { first: 3, later: 2 };
  * the vehicle's `firstTrips`, and the `firstOfJourney` of the `journeys` that the latest repeat most. The first trips
  * with an adapter and those without are read apart.
  */
-export const READ = { latestTrips: 400, firstTrips: 50, journeys: 6, firstOfJourney: 20 };
+export const READ = { latestTrips: 300, firstTrips: 50, journeys: 6, firstOfJourney: 20 };
