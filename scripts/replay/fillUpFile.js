@@ -1,10 +1,10 @@
-import { readNumber } from "../../src/services/driveFiles/csvNumbers.js";
-import { lineError } from "../../src/services/driveFiles/csvRows.js";
+import { findHeader, lineError } from "../../src/services/driveFiles/csvRows.js";
 import { readCsvTable } from "../../src/services/driveFiles/csvTable.js";
+import { asTyped, readAnswer } from "../../src/services/driveFiles/fillUpLists/cells.js";
+import { checkFillUps } from "../../src/services/driveFiles/limits.js";
 import { fillUpFormSchema } from "../../src/utils/fillUpForm.js";
 import { FORMATS } from "../../src/utils/format.js";
 
-export const MAX_FILL_UPS = 2000;
 /** The column behind each of the form's fields. Only the cost may be left out. */
 const COLUMNS = {
   afterDrive: "after_drive",
@@ -13,10 +13,6 @@ const COLUMNS = {
   full: "full",
   cost: "cost",
 };
-const ANSWERS = new Map([
-  ...["yes", "y", "true", "1"].map((word) => [word, true]),
-  ...["no", "n", "false", "0"].map((word) => [word, false]),
-]);
 
 const readHeader = (names, line) => {
   const columns = Object.entries(COLUMNS).map(([field, name]) => ({
@@ -28,15 +24,6 @@ const readHeader = (names, line) => {
   const missing = columns.find(({ field, index }) => index < 0 && (field !== "cost" || stranger));
   if (missing) throw lineError(line, `the header needs a column named ${missing.name}`);
   return columns.filter(({ index }) => index >= 0);
-};
-
-/** The file's own decimal mark settles what "70.125" is. What is no plain number, such as "€70", is the form's to read. */
-const asTyped = (cell, decimalMark) => {
-  try {
-    return readNumber(cell, decimalMark)?.toFixed(4) ?? "";
-  } catch {
-    return cell;
-  }
 };
 
 const readRow = ({ cells, line }, { columns, decimalMark }, driveCount) => {
@@ -54,7 +41,7 @@ const readRow = ({ cells, line }, { columns, decimalMark }, driveCount) => {
       line,
       `after_drive must be a whole number from 0 to ${driveCount}, the number of drive files`,
     );
-  const full = ANSWERS.get(text.full.toLowerCase());
+  const full = readAnswer(text.full);
   if (full === undefined) throw lineError(line, "full must be yes or no");
   return { line, afterDrive: drives, typed: { litres, odometerKm, cost, full } };
 };
@@ -65,7 +52,7 @@ const readRow = ({ cells, line }, { columns, decimalMark }, driveCount) => {
  */
 export const readFillUps = (text, vehicle, startsMs) => {
   const table = readCsvTable(text, COLUMNS.afterDrive, readHeader);
-  if (table.body.length > MAX_FILL_UPS) throw new Error(`The file holds more than ${MAX_FILL_UPS} fill-ups.`);
+  checkFillUps(table.body.length);
   const rows = table.body.map((row) => readRow(row, table, startsMs.length - 1));
   const fillUps = [];
   const form = fillUpFormSchema({ format: FORMATS.metric, vehicle, now: () => Infinity });
@@ -73,7 +60,7 @@ export const readFillUps = (text, vehicle, startsMs) => {
     // Each is entered just before its drive, and after those above it in the file.
     const { data, error } = form.safeParse({
       ...typed,
-      atMs: startsMs[afterDrive] - MAX_FILL_UPS + fillUps.length,
+      atMs: startsMs[afterDrive] - rows.length + fillUps.length,
     });
     if (error)
       throw new Error(`Line ${line}, ${COLUMNS[error.issues[0].path[0]]}: ${error.issues[0].message}`);
@@ -81,3 +68,6 @@ export const readFillUps = (text, vehicle, startsMs) => {
   }
   return fillUps;
 };
+
+/** Whether a text is replay's own table, which counts drives in place of dates. */
+export const countsDrives = (text) => Boolean(findHeader(text, COLUMNS.afterDrive));

@@ -1,4 +1,5 @@
-import { MAX_FILL_UPS, readFillUps } from "./fillUpFile.js";
+import { MAX_FILL_UPS } from "../../src/services/driveFiles/limits.js";
+import { readFillUps } from "./fillUpFile.js";
 
 const STARTS_MS = [1, 2, 3].map((day) => Date.UTC(2024, 0, day, 8));
 const HEADER = "after_drive,litres,odometer_km,full,cost";
@@ -45,7 +46,7 @@ test.each([
   [[HEADER, "0,lots,100,yes,70"], "Line 2, litres: Enter a number"],
   [[HEADER, "0,-40,100,yes,70"], "Line 2, litres: "],
   [[HEADER, "0,40,far,yes,70"], "Line 2, odometer_km: Enter a number"],
-  [[HEADER, ...Array(MAX_FILL_UPS + 1).fill("0,40,100,yes,70")], "more than 2000 fill-ups"],
+  [[HEADER, ...Array(MAX_FILL_UPS + 1).fill("0,40,100,yes,70")], "more than 10,000 fill-ups"],
 ])("a faulty file is refused with its cause (%#)", (lines, cause) =>
   expect(() => read(...lines)).toThrow(cause),
 );

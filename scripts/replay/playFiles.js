@@ -4,7 +4,8 @@ import { IMPORTED_CHANNELS, channelsOf } from "../../src/services/shapes/channel
 import { DEFAULT_AUTO_END_MIN, playDrive } from "../../src/services/simulation/playDrive.js";
 import { remarksOn } from "../../src/services/wording/imports.js";
 import { readCsvFile, readLogFile } from "./driveFile.js";
-import { readFillUps } from "./fillUpFile.js";
+import { countsDrives, readFillUps } from "./fillUpFile.js";
+import { importList } from "./fillUpList.js";
 
 /** The app's own files hold no dates. Unless its name has one, a drive is played the day after the one before. */
 const FIRST_ORIGIN_MS = new Date(2024, 0, 1, 8).getTime();
@@ -78,12 +79,15 @@ export const playFiles = async ({ storage }, { files, phone, fillUpFile, changes
     plans.push({ file, ...(await readLogFile(file, plan)) });
   }
   const startsMs = [...plans.map(({ startMs }) => startMs), plans.at(-1).nextMs];
-  const fillUps = fillUpFile
-    ? await readCsvFile(fillUpFile, (text) => readFillUps(text, options.vehicle, startsMs))
-    : [];
 
   const vehicle = await storage.vehicles.add(options.vehicle);
-  for (const fillUp of fillUps) await storage.fillUps.add({ vehicleId: vehicle.id, ...fillUp });
+  const enterFillUps = async (text) => {
+    if (!countsDrives(text))
+      return importList(storage, text, { file: fillUpFile, vehicle, format: options.format });
+    for (const fillUp of readFillUps(text, vehicle, startsMs))
+      await storage.fillUps.add({ vehicleId: vehicle.id, ...fillUp });
+  };
+  if (fillUpFile) await readCsvFile(fillUpFile, enterFillUps);
   for (const count of changesAfter)
     await storage.carChanges.add({
       vehicleId: vehicle.id,

@@ -47,12 +47,15 @@ export const FillUpsScreen = ({ navigation, route }) => {
   );
   const stored = useStored(load);
   const add = () => navigation.navigate("FillUpForm", { vehicleId });
+  const importList = () => navigation.navigate("ImportDrives", { fillUpsOf: vehicleId });
+  const actions = (
+    <>
+      <IconButton icon="tray-arrow-down" label="Import fill-ups" onPress={importList} />
+      <IconButton icon="plus" label="Add fill-up" onPress={add} />
+    </>
+  );
   return (
-    <Page
-      back
-      title="Fill-ups"
-      action={stored.data?.rows.length ? <IconButton icon="plus" label="Add fill-up" onPress={add} /> : null}
-    >
+    <Page back title="Fill-ups" action={stored.data?.rows.length ? actions : null}>
       <Loaded from={stored}>
         {(data) =>
           data.rows.length && data.vehicle ? (
@@ -64,6 +67,7 @@ export const FillUpsScreen = ({ navigation, route }) => {
               message="Enter what the pump says when you fill up. The app then holds its figures to the pump, and shows what each trip cost."
             >
               <Button title="Add fill-up" icon="plus" onPress={add} />
+              <Button title="Import fill-ups" kind="plain" onPress={importList} />
             </EmptyState>
           )
         }

@@ -4,13 +4,13 @@ import { Page } from "../components/Page.js";
 import { EmptyState, Loaded } from "../components/StateView.js";
 import { useVehicles } from "../hooks/useVehicles.js";
 
-export const ImportDrivesScreen = ({ navigation }) => (
-  <Page back title="Import drives">
+export const ImportDrivesScreen = ({ navigation, route: { params: { fillUpsOf } = {} } }) => (
+  <Page back title={fillUpsOf ? "Import fill-ups" : "Import drives"}>
     <Loaded from={useVehicles()}>
       {(vehicles) => {
-        const inUse = vehicles.filter(({ archived }) => !archived);
+        const inUse = vehicles.filter(({ id, archived }) => !archived || id === fillUpsOf);
         return inUse.length > 0 ? (
-          <ImportPanel vehicles={inUse} />
+          <ImportPanel vehicles={inUse} fillUpsOf={fillUpsOf} />
         ) : (
           <EmptyState
             icon="car"

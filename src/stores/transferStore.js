@@ -2,7 +2,8 @@ import { create } from "zustand";
 
 /**
  * The export or import that is running, `{ task, share }`, or how the last one ended: `{ task }` with what was
- * `saved` or `added`, and `stopped` or an `error` if it did not finish.
+ * `saved` or `added`, and `stopped` or an `error` if it did not finish. `lists` are the lists of fill-ups that an import
+ * found, each `{ name, list }`, until they are saved or dropped.
  * It lives here because the work goes on when its screen is left.
  */
 export const useTransferStore = create(() => ({}));

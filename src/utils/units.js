@@ -1,5 +1,6 @@
 export const KM_PER_MILE = 1.609344;
 export const LITRES_PER_GALLON = 3.785411784;
+export const LITRES_PER_UK_GALLON = 4.54609;
 export const METRES_PER_FOOT = 0.3048;
 const MPG_AT_ONE_L_PER_100 = 235.215;
 const IMPERIAL_MPG_AT_ONE_L_PER_100 = 282.481;

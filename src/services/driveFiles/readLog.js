@@ -18,9 +18,10 @@ const OTHER_FILES = [
 ];
 /** Decoding and changing line ends need many times the memory of what they are given. */
 const PIECE_BYTES = 256 * 1024;
+export const LIST_NEEDS = "A list of fill-ups needs a header row with columns such as Date and Litres.";
 const UNKNOWN =
   "This is no drive that the app can read. It reads GPX, the CSV of Torque, Car Scanner, OBD Fusion and " +
-  `OBD Auto Doctor, and its own, which has a header row with a ${TIME_COLUMN} column.`;
+  `OBD Auto Doctor, and its own, which has a header row with a ${TIME_COLUMN} column. ${LIST_NEEDS}`;
 
 /** The text of a `{ size, readBytes(offset, length) }` file. `pause` is awaited between its pieces. */
 export const readText = async ({ size, readBytes }, pause) => {
@@ -85,13 +86,13 @@ const recognise = (text) => {
 
 /**
  * Reads any drive file, whichever app wrote it. An error names the cause, and that app where the file shows it.
- * `onProgress(share)` is awaited between steps.
+ * `onProgress(share)` is awaited between steps, and `text` is the file's if that has been read.
  *
  * @param {{ name: string, size: number, readBytes: Function }} file
  * @returns {Promise<import("../shapes/driveLog.js").DriveLog>}
  */
-export const readLog = async (file, { onProgress = () => {} } = {}) => {
-  const text = await readText(file, () => onProgress(0));
+export const readLog = async (file, { onProgress = () => {}, text: known } = {}) => {
+  const text = known ?? (await readText(file, () => onProgress(0)));
   const { app, isOwn = false, read } = recognise(text);
   const named = { namedMs: wallTimeInName(file.name), namedDayMs: dayInName(file.name) };
   try {

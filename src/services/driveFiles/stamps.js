@@ -40,14 +40,21 @@ const readWordDate = (year, word, day, { nearMs, beforeMs, monthBeside, onGuess 
   return dayIn(known ?? Math.max(...months));
 };
 
+const eitherWay = (midnightMs) => ({ dayFirst: midnightMs, monthFirst: midnightMs });
+
+/** A date's midnight if its day comes first, and if its month does, each or null. `mark` stands between its numbers. */
+const readBothWays = (text, hints) => {
+  const [, first, mark, middle, last] = DATE_PARTS.exec(text.trim()) ?? [];
+  if (!first) return eitherWay(null);
+  if (first.length === 4) return eitherWay(midnightOf(first, middle, last));
+  const year = last.length === 2 ? `20${last}` : last;
+  if (/\D/.test(middle)) return eitherWay(readWordDate(year, middle, first, hints));
+  return { dayFirst: midnightOf(year, middle, first), monthFirst: midnightOf(year, first, middle), mark };
+};
+
 /** Between numbers that could each be the month, points put the day first. Slashes and dashes leave it open. */
 const readDate = (text, { order, dayFirstMarks = ".", ...hints }) => {
-  const [, first, mark, middle, last] = DATE_PARTS.exec(text.trim()) ?? [];
-  if (!first) return null;
-  if (first.length === 4) return midnightOf(first, middle, last);
-  const year = last.length === 2 ? `20${last}` : last;
-  if (/\D/.test(middle)) return readWordDate(year, middle, first, hints);
-  const [dayFirst, monthFirst] = [midnightOf(year, middle, first), midnightOf(year, first, middle)];
+  const { dayFirst, monthFirst, mark } = readBothWays(text, hints);
   if (dayFirstMarks.includes(mark) || !dayFirst || !monthFirst || dayFirst === monthFirst)
     return dayFirst ?? monthFirst;
   const near = [monthFirst, dayFirst].find((ms) => isNear(ms, hints.nearMs));
@@ -90,6 +97,44 @@ export const readZone = (text) => {
   const [, sign, hours, minutes] = OFFSET.exec(text) ?? [];
   const eastMin = sign ? (sign === "-" ? -1 : 1) * (hours * 60 + Number(minutes)) : ZONES[text] * 60;
   return Math.abs(eastMin) <= MAX_OFFSET_MIN ? eastMin + 0 : undefined;
+};
+
+/** What people write, turned into what loggers do: no weekday, the day before a month's name, and seconds. */
+const LOOSE_FORMS = [
+  [/(\d)(?:st|nd|rd|th)\b/i, "$1"],
+  [/^(?:[a-z]+,? )?([a-z]{3,})\.? (\d\d?),? (\d{4})/i, "$2 $1 $3"],
+  [/^[a-z]+\.?,? (?=\d)/i, ""],
+  [/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3"],
+  [/([ T]\d\d?:\d\d)(?![:\d])/, "$1:00"],
+];
+const ZONE_AFTER_TIME = /(:\d\d(?:\.\d+)?) ?(Z|UTC|[+-]\d\d:?\d\d)$/;
+const LONGEST_DATE = 60;
+/** A spreadsheet that has lost a date's format shows its days since this one. */
+const SHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
+const SHEET_DAYS = /^[3-6]\d{4}$/;
+
+/**
+ * A date with or without a time, or null. The midnights are wall times, and null where that order gives no date. A time of
+ * 0:00 is how programs write none.
+ *
+ * @returns {{ dayFirst: number | null, monthFirst: number | null, hasPoints: boolean, timeMs: number | null,
+ *   utcOffsetMin?: number } | null}
+ */
+export const readDayAndTime = (cell) => {
+  if (cell.length > LONGEST_DATE) return null;
+  const tidy = LOOSE_FORMS.reduce(
+    (text, [from, to]) => text.replace(from, to),
+    inLatinDigits(cell).replace(/\s+/g, " "),
+  );
+  const zone = ZONE_AFTER_TIME.exec(tidy)?.[2];
+  const time = findTime(tidy.replace(ZONE_AFTER_TIME, "$1"));
+  const text = time ? time.input.slice(0, time.index) : tidy;
+  const { mark, ...days } = SHEET_DAYS.test(text)
+    ? eitherWay(SHEET_EPOCH_MS + text * millisecondsInDay)
+    : readBothWays(text, {});
+  if (!days.dayFirst && !days.monthFirst) return null;
+  const utcOffsetMin = zone && readZone(zone.replace("Z", "UTC"));
+  return { ...days, hasPoints: mark === ".", timeMs: (time && msIntoDay(time)) || null, utcOffsetMin };
 };
 
 /** The minutes east of UTC in "Wed Feb 23 06:39:25 GMT+08:00 2022", if known. */

@@ -56,6 +56,21 @@ export const createFillUpRepository = (connection, { newId }) => ({
     return fillUp;
   },
 
+  /**
+   * Adds the fill-ups that `compare(here)` finds `lacking`, marks the ids in `afterMissed`, and gives the count of the
+   * first. One transaction holds both the look and the change.
+   */
+  addLacking: (vehicleId, compare) =>
+    connection.change(async (db) => {
+      if (!(await db.getFirstAsync("SELECT 1 FROM vehicles WHERE id = ?", [vehicleId])))
+        throw new Error("That vehicle is no longer here.");
+      const { lacking, afterMissed } = compare(await readFillUps(db, "vehicleId = ?", [vehicleId]));
+      for (const fields of lacking)
+        await insertFillUp(db, { ...UNMARKED, ...fields, vehicleId, id: newId() });
+      for (const id of afterMissed) await updateRow(db, "fillUps", id, { follows: "missed" });
+      return lacking.length;
+    }),
+
   update: (id, changes) =>
     connection.overwrite((db) => updateRow(db, "fillUps", id, pick(changes, EDITABLE))),
 

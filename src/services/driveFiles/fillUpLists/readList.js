@@ -1,0 +1,147 @@
+import Papa from "papaparse";
+import { errorOfKind } from "../../../utils/errors.js";
+import { decimalMarkOf } from "../csvNumbers.js";
+import {
+  COMMENT,
+  HEAD_LENGTH,
+  checkLines,
+  findHeader,
+  lineError,
+  plainName,
+  rowBatches,
+} from "../csvRows.js";
+import { checkCars, checkFillUps } from "../limits.js";
+import { readDayAndTime } from "../stamps.js";
+import { LIST_APPS } from "./apps.js";
+import { asTyped, createLevelReader, readAnswer, readFigure } from "./cells.js";
+import { matchHeader, unitsIn } from "./columns.js";
+
+const DELIMITERS = [",", ";", "\t", "|"];
+/** Room for a title and a few sums above the header. */
+const HEAD_LINES = 50;
+const MOST_COLUMNS = 200;
+/** Whether each may have three decimals, as in the form. */
+const FIGURES = {
+  amount: true,
+  odometer: false,
+  trip: false,
+  distance: false,
+  consumption: false,
+  unitPrice: true,
+  price: true,
+};
+const MONEY = ["cost", "unitPrice", "price"];
+const LONGEST_TEXT = 40;
+const HAS_DATE = new RegExp(LIST_APPS.flatMap(({ columns }) => columns.date).join("|"), "i");
+
+const findTable = (text) => {
+  let index = 0;
+  for (const [i, row] of text.slice(0, HEAD_LENGTH).split("\n", HEAD_LINES).entries()) {
+    for (const delimiter of HAS_DATE.test(row) ? DELIMITERS : []) {
+      const [cells] = Papa.parse(row, { delimiter }).data;
+      const found = cells.length <= MOST_COLUMNS && matchHeader({ cells, line: i + 1 }, LIST_APPS);
+      if (found) return { ...found, index, delimiter, header: cells, line: i + 1 };
+    }
+    index += row.length + 1;
+  }
+  return null;
+};
+
+/** The row under the header that holds `key`, by its columns' plain names. */
+const readVehicle = (text, key) => {
+  const start = key && findHeader(text, key);
+  if (!start) return {};
+  const [names, cells = []] = Papa.parse(text.slice(start.index), {
+    ...start,
+    skipEmptyLines: "greedy",
+  }).data;
+  return Object.fromEntries(names.map((name, i) => [plainName(name), cells[i]?.trim()]));
+};
+
+/** Each row's `line`, and the `text` of its wanted cells by field. One that has lost or gained cells `isAskew`. */
+const readBody = (text, table) => {
+  const { columns, header } = table;
+  const fields = Object.entries(columns);
+  const body = [];
+  for (const { rows } of rowBatches(text, table)) {
+    for (const { cells, line } of rows) {
+      if (cells[columns.date.index] === header[columns.date.index] || COMMENT.test(cells[0])) continue;
+      const cellsByField = {};
+      for (const [field, { index }] of fields) cellsByField[field] = (cells[index] ?? "").trim();
+      const isAskew = cells.slice(header.length).some((cell) => cell.trim());
+      body.push({ line, text: cellsByField, isAskew, isShort: cells.length < header.length });
+    }
+    checkFillUps(body.length);
+  }
+  // A file may leave out empty cells at the end of its rows, but one short row among full ones has lost some.
+  const short = body.filter(({ isShort }) => isShort);
+  if (short.length === 1 && body.length > 1) short[0].isAskew = true;
+  return body;
+};
+
+const readRows = (body, { app, columns, delimiter }, vehicle) => {
+  const numbers = [...Object.keys(FIGURES), "cost"].filter((field) => columns[field]);
+  const decimalMark = decimalMarkOf(
+    body.flatMap(({ text }) => numbers.map((field) => text[field])),
+    delimiter,
+  );
+  const levelOf = ({ text }) => text.full ?? text.partial ?? "";
+  const readLevel = createLevelReader(body.map(levelOf), { reversed: !columns.full });
+  const car = (app.declares?.(vehicle).car ?? "").slice(0, LONGEST_TEXT);
+
+  return body.map((cells) => {
+    const { text, line, isAskew } = cells;
+    const row = {
+      line,
+      car: text.car?.slice(0, LONGEST_TEXT) ?? car,
+      dateText: text.date.slice(0, LONGEST_TEXT),
+      date: (text.time && readDayAndTime(`${text.date} ${text.time}`)) || readDayAndTime(text.date),
+      cost: asTyped(text.cost ?? "", decimalMark),
+      stated: text.currency ? { currency: text.currency } : {},
+      full: readLevel(levelOf(cells)),
+      followsMissed: text.missed ? readAnswer(text.missed) : false,
+    };
+    for (const field in FIGURES) {
+      const { value = null, word } = text[field] ? readFigure(text[field], decimalMark, FIGURES[field]) : {};
+      row[field] = value;
+      if (!word) continue;
+      const { stated, rest } = unitsIn(word);
+      if (MONEY.includes(field)) row.stated.currency ??= word.split("/")[0];
+      else if (rest || !Object.keys(stated).length) row[field] = NaN;
+      else Object.assign(row.stated, stated);
+    }
+    const { fuel = "liquid", ...meant } = app.meaning?.(text, vehicle) ?? {};
+    const fault = row.full === undefined || row.followsMissed === undefined ? "flag" : null;
+    return Object.assign(row, { fuel, fault }, meant, isAskew && { fault: "cells" });
+  });
+};
+
+/**
+ * The list of fill-ups that a file's text holds, whichever app wrote it, or null if it is no such list.
+ * @returns {import("../../shapes/fillUpList.js").FillUpList | null}
+ */
+export const readList = (text) => {
+  const table = findTable(text);
+  if (!table) return null;
+  const { app, columns, index, line } = table;
+  try {
+    const before = text.slice(0, index);
+    const tidied = app.tidy ? before + app.tidy(text.slice(index)) : text;
+    checkLines(tidied);
+    const body = readBody(tidied, table);
+    if (!body.length) throw lineError(line, "no rows follow the header");
+    const vehicle = readVehicle(before, app.vehicleKey);
+    const rows = readRows(body, table, vehicle);
+    checkCars(new Set(rows.map(({ car }) => car)).size);
+    const { car, ...declared } = app.declares?.(vehicle) ?? {};
+    return {
+      app: app.app,
+      isNewestFirst: Boolean(app.isNewestFirst),
+      columns: Object.fromEntries(Object.entries(columns).map(([field, { stated }]) => [field, stated])),
+      declared,
+      rows,
+    };
+  } catch (error) {
+    throw errorOfKind("badLog", `Read as ${app.app ?? "a list of fill-ups"}. ${error.message}`);
+  }
+};

@@ -1,0 +1,110 @@
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+import { noonOf } from "../../../utils/calendar.js";
+import { fillUpFormSchema } from "../../../utils/fillUpForm.js";
+import { median } from "../../../utils/median.js";
+import { believedPrice } from "../../../utils/regions.js";
+import { readTypedNumber } from "../../../utils/typedNumber.js";
+import { momentOf } from "../stamps.js";
+import { odometerOf, tripOf } from "./inOrder.js";
+import { KM_IN, LITRES_IN } from "./settle.js";
+
+const momentIn = ({ date }, { dateOrder }) => {
+  const { [dateOrder]: midnightMs, timeMs, utcOffsetMin } = date;
+  if (timeMs === null) return noonOf(midnightMs / millisecondsInDay);
+  const wallMs = Math.floor(midnightMs + timeMs);
+  return utcOffsetMin === undefined ? momentOf(wallMs) : wallMs - utcOffsetMin * millisecondsInMinute;
+};
+
+/** What tells one fill-up from another, for a row that has a date. */
+export const figuresOf = (row, reading) => {
+  const inKm = (distance) => distance && distance * KM_IN[reading.distance];
+  const odometerKm = inKm(odometerOf(row, reading));
+  return {
+    atMs: momentIn(row, reading),
+    litres: row.amount * LITRES_IN[reading.fuel],
+    odometerKm,
+    sinceKm: odometerKm ? null : inKm(tripOf(row, reading)),
+  };
+};
+
+/** Gives what reads a row's total as `{ cost }`, or says in `problem` why it has none. */
+const createCostReader = (rows, { app, columns }, { reading, format, form }) => {
+  const { code } = format.money.currency;
+  const isTotal = reading.priceIs === "total";
+  const perUnitOf = (row) => row.unitPrice ?? (isTotal ? null : row.price);
+  const named = columns.unitPrice?.fuel;
+  const litresEach =
+    LITRES_IN[!named || named.includes(reading.fuel) ? reading.fuel : named.length === 1 && named[0]];
+  // Only a sheet of one's own holds a forecourt's 142.9. In an app's list that is another currency.
+  const usual = median(rows, perUnitOf) / litresEach;
+  const scale = (!app && believedPrice(usual, code) / usual) || 1;
+
+  return (row, litres) => {
+    const total = Number(row.cost) === 0 ? null : row.cost;
+    const amount = (isTotal && row.price) || (perUnitOf(row) * scale * litres) / litresEach;
+    if (!total && amount === 0) return { cost: null };
+    const column = total
+      ? columns.cost
+      : isTotal && row.price
+        ? columns.price
+        : (columns.unitPrice ?? columns.price);
+    const currency = row.stated.currency || readTypedNumber(row.cost)?.word || column?.currency || "";
+    const isCents = !total && scale !== 1 && currency.length < 3 && /^[a-z¢]/.test(currency);
+    if (!isCents && !form.shape.cost.safeParse(`1 ${currency}`).success)
+      return { cost: null, problem: "currency" };
+    const { data: cost } = form.shape.cost.safeParse(total ?? amount.toFixed(4));
+    if (cost === null) return { cost };
+    return believedPrice(cost / litres, code) === cost / litres ? { cost } : { cost: null, problem: "price" };
+  };
+};
+
+const faultOf = (row, reading, burnt) => {
+  if (row.fuel !== burnt) return row.fuel === "noFuel" ? "noFuel" : "otherFuel";
+  if (row.fault) return row.fault;
+  if (!row.date?.[reading.dateOrder]) return "date";
+  if (!(row.amount > 0)) return "amount";
+  if (!((row.odometer ?? row.distance) >= 0)) return "odometer";
+  return ["distance", "fuel"].some((kind) => row.stated[kind]?.includes(reading[kind]) === false)
+    ? "unit"
+    : null;
+};
+
+/**
+ * The `fillUps` of one car's rows, which are oldest first, each checked by the form. The one after a row that is
+ * `skipped` follows a missed fill-up, unless that row was no fuel. An `unpriced` row is kept without its cost.
+ */
+export const toFillUps = (rows, list, { reading, vehicle, format, nowMs }) => {
+  const form = fillUpFormSchema({ format, vehicle, now: () => nowMs });
+  const costOf = createCostReader(rows, list, { reading, format, form });
+  const burnt = vehicle.fuelType === "lpg" && rows.some(({ fuel }) => fuel === "lpg") ? "lpg" : "liquid";
+  const typed = (quantity, metric) => (metric ? quantity.convert(metric).toFixed(4) : "");
+  const [fillUps, skipped, unpriced] = [[], [], []];
+  let isAfterGap = false;
+
+  for (const row of rows) {
+    const remark = (kind, message) => ({ kind, line: row.line, dateText: row.dateText, message });
+    const fault = faultOf(row, reading, burnt);
+    const figures = !fault && figuresOf(row, reading);
+    const isTimed = row.date?.timeMs !== null;
+    const { error } = fault
+      ? {}
+      : form.safeParse({
+          litres: typed(format.fuel, figures.litres),
+          odometerKm: typed(format.distance, figures.odometerKm),
+          cost: "",
+          full: row.full,
+          atMs: isTimed ? figures.atMs : momentOf(row.date[reading.dateOrder]),
+        });
+    if (fault || error) {
+      skipped.push(remark(fault ?? "form", error?.issues[0].message));
+      isAfterGap ||= fault !== "noFuel";
+      continue;
+    }
+    const { cost, problem } = costOf(row, figures.litres);
+    if (problem) unpriced.push(remark(problem));
+    const follows = isAfterGap || row.followsMissed ? "missed" : null;
+    fillUps.push({ vehicleId: vehicle.id, ...figures, full: row.full, cost, follows, isTimed });
+    isAfterGap = false;
+  }
+  return { fillUps, skipped, unpriced };
+};
