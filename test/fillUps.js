@@ -1,6 +1,7 @@
 import { range } from "d3-array";
 import { millisecondsInHour } from "date-fns/constants";
 import { drivingWithin } from "../src/services/car/driving.js";
+import { withEras } from "../src/services/car/eras.js";
 import { litresOf, rangeOf } from "../src/services/car/estimate.js";
 import { learnCar } from "../src/services/car/learnCar.js";
 import { readLogbook } from "../src/services/car/logbook.js";
@@ -13,7 +14,8 @@ export const legsOf = (fillUps = [], trips) => {
   return fillUps.map(({ atMs }, i) => drivingWithin(ended, fillUps[i - 1]?.atMs ?? atMs, atMs));
 };
 
-export const logbookOf = (fillUps, trips, tankL) => readLogbook(fillUps, legsOf(fillUps, trips), tankL);
+export const logbookOf = (fillUps, trips, tankL, changes = []) =>
+  readLogbook(fillUps, legsOf(fillUps, withEras(trips, changes)), tankL);
 
 /** A car without its functions, which no two share. */
 export const dataOf = (car) => JSON.parse(JSON.stringify(car ?? null));
@@ -52,14 +54,15 @@ export const fillUpAfter = (tanks, changes) => ({
 });
 
 /** The car after these fill-ups, and the litres that it gives a trip with `sums`. Its class would give 2.5 L. */
-export const learnFrom = (fillUps, sums = fiftyKm(), { trips, vehicle, lessons } = {}) => {
+export const learnFrom = (fillUps, sums = fiftyKm(), { trips, vehicle, lessons, changes } = {}) => {
   const sorted = [...fillUps].sort((a, b) => a.atMs - b.atMs);
   const recent = trips ?? tripsOf(Math.ceil(sorted.at(-1).atMs / (24 * HOUR_MS)), sums);
   const { source, fuelL } = sums.measured ?? {};
   const car = learnCar({
     vehicle: { fuelType: "petrol", massClass: "medium", ...vehicle },
     lessons,
-    logbook: logbookOf(sorted, recent, vehicle?.tankL),
+    logbook: logbookOf(sorted, recent, vehicle?.tankL, changes),
+    changes,
     recent,
   });
   const rows = sorted.map(car.rowOf);

@@ -1,6 +1,7 @@
 // Trips measured straight from their five series, for testing the figures without the cleaning.
 import { explainTrip } from "../src/services/analysis/explainTrip.js";
 import { measureSeries } from "../src/services/analysis/measureSeries.js";
+import { lessonsInEra, withEras } from "../src/services/car/eras.js";
 import { learnCar } from "../src/services/car/learnCar.js";
 import { PETROL_CAR, change } from "./drives.js";
 import { logbookOf } from "./fillUps.js";
@@ -35,15 +36,22 @@ export const DAY_MS = 86_400_000;
 const reportOf = ({ report, stretches, breakdown }) =>
   report ?? { stretches, breakdown, timeline: {}, steady: { bins: [] } };
 
-/** Measured trips as a vehicle's history, a day apart from day 1, with the car that they and the fill-ups teach. */
-export const historyOf = (measured, { vehicle = {}, fillUps } = {}) => {
-  const trips = measured.map((trip, i) => ({ ...trip, id: `trip ${i}`, startedAt: (i + 1) * DAY_MS }));
-  const car = learnCar({
+/** The car that storage would learn from dated `trips`, oldest first, each with its `sums` and `lessons`. */
+export const carOf = (trips, { vehicle = {}, fillUps, changes = [] } = {}) =>
+  learnCar({
     vehicle: { ...PETROL_CAR, ...vehicle },
-    lessons: totalLessons(trips),
-    logbook: logbookOf(fillUps, trips),
-    recent: trips,
+    lessons: totalLessons(
+      withEras(trips, changes).map(({ lessons = {}, era }) => ({ lessons: lessonsInEra(lessons, era) })),
+    ),
+    logbook: logbookOf(fillUps, trips, vehicle.tankL, changes),
+    changes,
+    recent: trips.map((trip) => ({ endedAt: trip.startedAt + 1, ...trip })),
   });
+
+/** Measured trips as a vehicle's history, a day apart from day 1, with the car that they and the fill-ups teach. */
+export const historyOf = (measured, options) => {
+  const trips = measured.map((trip, i) => ({ ...trip, id: `trip ${i}`, startedAt: (i + 1) * DAY_MS }));
+  const car = carOf(trips, options);
   const explanations = trips.map((trip, i) =>
     explainTrip({
       trip,

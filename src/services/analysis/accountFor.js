@@ -63,10 +63,11 @@ const causesIn = (byKind, { measures }, fuel) =>
     .sort((a, b) => b.fuelL - a.fuelL);
 
 /**
- * The parts of an `Explanation` that need no other trip.
+ * The parts of an `Explanation` that need no other trip, by the car as it then was.
  * @returns {import("../shapes/explanation.js").Account}
  */
-export const accountFor = ({ startedAt, sums }, car) => {
+export const accountFor = ({ startedAt, sums }, anyCar) => {
+  const car = anyCar.at(startedAt);
   const appraisal = appraise(sums, car);
   const { standing, fuel } = appraisal;
   fuel.rangeL = rangeFor(sums, car, appraisal);

@@ -1,4 +1,5 @@
 import { mean, sum } from "d3-array";
+import { litresOf } from "../car/estimate.js";
 import { costOf, splitLitres } from "./accountFor.js";
 import { differenceIn } from "./differenceIn.js";
 import { COMPARED_TRIPS, DEAD_BAND, HABIT_TRIPS, appraisalOf, findUsual } from "./findUsual.js";
@@ -7,17 +8,25 @@ import { COMPARED_TRIPS, DEAD_BAND, HABIT_TRIPS, appraisalOf, findUsual } from "
 const LEVELS = ["kmh", "startC"];
 /** A way with a halt this much longer, or a new one so many times as long, was taken to call somewhere. */
 const CALL = { haltS: 60, lengthTimes: 1.5 };
+const MOST_OF_REST = 0.5;
+
+/** What `car` burns on a trip's driving, as a multiple of what the car then did. */
+const growthSince = ({ sums, startedAt }, car) => {
+  const thenL = litresOf(car.at(startedAt), sums.driven);
+  return thenL ? litresOf(car, sums.driven) / thenL : 1;
+};
 
 /**
- * The litres are scaled to the trip's consumption, which may be that of a little less than the whole way.
+ * The litres are scaled to the trip's consumption, which may be that of a little less than the whole way. Those of a trip
+ * from before a change are also scaled to `car`, so that the change shows in no cause.
  * @returns {import("../shapes/explanation.js").TripParts}
  */
 const partsOf = (trip, usual, car) => {
   const { km, measures, fastRoadKm, switchedOffS } = trip.sums;
   const { fuel } = appraisalOf(trip, car);
-  const { byKind: litres, steadyL } = splitLitres(trip.sums, car, fuel);
+  const { byKind: litres, steadyL } = splitLitres(trip.sums, car.at(trip.startedAt), fuel);
   litres.pace = steadyL;
-  const scale = (fuel.lPer100 * km) / (100 * fuel.totalL);
+  const scale = (growthSince(trip, car) * fuel.lPer100 * km) / (100 * fuel.totalL);
   for (const kind in litres) litres[kind] *= scale;
   return {
     km,
@@ -84,10 +93,26 @@ const isWorthAvoiding = (usual, own, baseline, ownWay) => {
 };
 
 /**
+ * The latest marked change since the usual's `trips`, if what the car has grown by is most of the rest. A measured rest
+ * may be the day's own, so it is put down only to a change whose effect is beyond doubt.
+ */
+const changeBehind = (restLPer100, trip, trips, car) => {
+  const change = car.changes.findLast(({ atMs }) => atMs <= trip.startedAt);
+  if (!(change?.atMs > trips.at(-1).startedAt)) return null;
+  const grownLPer100 = mean(
+    trips,
+    (each) => (growthSince(each, car) - 1) * appraisalOf(each, car).fuel.lPer100,
+  );
+  if (!(grownLPer100 / restLPer100 >= MOST_OF_REST)) return null;
+  return !trip.sums.measured || ["more", "less"].includes(car.effectOf(change).verdict) ? change : null;
+};
+
+/**
  * The trip's usual among its `peers`, with the difference from it split into causes. `fuel` is the trip's, with its price.
  * @returns {import("../shapes/explanation.js").Usual | null}
  */
-export const compareWithUsual = (trip, peers, car, fuel) => {
+export const compareWithUsual = (trip, peers, anyCar, fuel) => {
+  const car = anyCar.at(trip.startedAt);
   const usual = findUsual(trip, peers, car);
   if (!usual) return null;
 
@@ -98,17 +123,20 @@ export const compareWithUsual = (trip, peers, car, fuel) => {
     ? peers.ownWay.slice(0, COMPARED_TRIPS).map((each) => partsOf(each, usual, car))
     : [];
   const causes = causesOf(usual, own, baseline, ownWay);
-  const litresOf = (lPer100) => (fuel.showsLitres ? (lPer100 * usual.km) / 100 : null);
-  const differenceL = litresOf(usual.differenceLPer100);
+  const usualLitres = (lPer100) => (fuel.showsLitres ? (lPer100 * usual.km) / 100 : null);
+  const differenceL = usualLitres(usual.differenceLPer100);
+  const trips = peers.trips.slice(0, COMPARED_TRIPS);
+  const restLPer100 = usual.differenceLPer100 - sum(causes, ({ lPer100 }) => lPer100);
   return {
     ...usual,
-    usualL: litresOf(usual.usualLPer100),
+    usualL: usualLitres(usual.usualLPer100),
     differenceL,
     differenceCost: differenceL === null ? null : costOf(differenceL, fuel),
-    usualDurationS: usual.way && mean(peers.trips.slice(0, COMPARED_TRIPS), ({ durationS }) => durationS),
+    usualDurationS: usual.way && mean(trips, ({ durationS }) => durationS),
     isWayToAvoid: isOtherWay && !peers.isLastResort && isWorthAvoiding(usual, own, baseline, ownWay),
     causes,
-    restLPer100: usual.differenceLPer100 - sum(causes, ({ lPer100 }) => lPer100),
+    restLPer100,
+    carChange: changeBehind(restLPer100, trip, trips, car),
     history,
   };
 };

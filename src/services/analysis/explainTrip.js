@@ -2,7 +2,7 @@ import { SMALLEST_L, accountFor, costOf } from "./accountFor.js";
 import { compareWithUsual } from "./compareWithUsual.js";
 import { compareWithRecent } from "./compareWithRecent.js";
 import { findChanges } from "./findChanges.js";
-import { findLastingRest } from "./findLastingRest.js";
+import { findLastingRest, readRests } from "./findLastingRest.js";
 import { appraisalOf, findUsual, peersOf } from "./findUsual.js";
 import { MAX_STRETCHES } from "./measuring/stretches.js";
 import { correctCurve } from "./steady/tripCurve.js";
@@ -38,10 +38,10 @@ const correctCharts = ({ trip, report, phases }, { correction }) => {
 };
 
 /**
- * What a trip's figures are worth and why it took the fuel that it did, by the car as it is known now. The trip and
+ * What a trip's figures are worth and why it took the fuel that it did, by the car as it then was. The trip and
  * the others, which are of its vehicle and mode and newest first, each have `startedAt` and `sums`. The `earlier` ones
- * came just before it, and its usual is the first of its `peers`. Given the trip's stored `report` and `phases`, it
- * also gives what only an opened report shows.
+ * came just before it, its usual is the first of its `peers`, and the `rests` reach furthest back. Given the trip's
+ * stored `report` and `phases`, it also gives what only an opened report shows.
  * @returns {import("../shapes/explanation.js").Explanation}
  */
 export const explainTrip = ({
@@ -49,6 +49,7 @@ export const explainTrip = ({
   car,
   earlier = [],
   peers = peersOf(trip, earlier, car),
+  rests = readRests([trip, ...earlier].reverse(), car),
   report,
   phases,
 }) => {
@@ -56,8 +57,8 @@ export const explainTrip = ({
   return {
     ...account,
     usual: compareWithUsual(trip, peers, car, account.fuel),
-    lastingRest: findLastingRest(trip, earlier, car),
-    changes: findChanges(trip, account, car),
+    lastingRest: findLastingRest(trip, rests, car),
+    changes: findChanges(trip, account, car.at(trip.startedAt)),
     stretches: account.added && report ? pickStretches(report.stretches, account) : [],
     recent: report ? compareWithRecent(trip, earlier, car) : null,
     charts: report ? correctCharts({ trip, report, phases }, account.fuel) : null,

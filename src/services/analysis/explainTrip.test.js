@@ -182,7 +182,7 @@ describe("why a commute differed", () => {
     const [first, second, third] = explanations.slice(-3);
     expect(first.usual.restLPer100).toBeGreaterThan(0.8 * first.usual.differenceLPer100);
     expect([first.lastingRest, second.lastingRest]).toEqual([null, null]);
-    expect(third.lastingRest).toEqual({ tripCount: 3, share: expect.closeTo(0.12, 1) });
+    expect(third.lastingRest).toMatchObject({ count: 3, share: expect.closeTo(0.12, 1) });
   });
 });
 

@@ -1,29 +1,43 @@
-import { mean } from "d3-array";
-import { median } from "../../utils/median.js";
-import { modelledFor } from "./accountFor.js";
-import { appraisalOf, comparableAmong } from "./findUsual.js";
+import { group } from "d3-array";
+import { litresOf } from "../car/estimate.js";
+import { findRise } from "../car/findRise.js";
+import { shortness } from "../car/lessons.js";
 
-/** So many trips in a row must each be this far above what the driving explains, against so many before them. */
-const LASTING_REST = { trips: 3, share: 0.06, against: 3 };
+/** With less of its way measured, a trip is mostly the model's word against itself. */
+const LEAST_MEASURED_SHARE = 0.5;
+
+const readingOf = ({ startedAt, sums: { km, measured, driven, unmeasured } }, car) => {
+  if (!(measured?.km >= LEAST_MEASURED_SHARE * km)) return [];
+  const modelledL = litresOf(car, driven) - (unmeasured ? litresOf(car, unmeasured) : 0);
+  const value = Math.log(measured.fuelL / modelledL);
+  const weight = 1 / shortness(measured.km);
+  return weight && Number.isFinite(value) ? { atMs: startedAt, source: measured.source, value, weight } : [];
+};
+
+/** The moment from which a rest can last: one that began earlier has a change marked for it. */
+export const lastMarkedMs = (car) => car.changes.at(-1)?.atMs ?? -Infinity;
 
 /**
- * Whether the car has lately burnt more than the driving explains. That is the car's doing, so the `earlier` trips are
- * those just before, whatever their roads. A battery makes a hybrid's trips scatter too far to tell.
+ * What the driving leaves unexplained on each of these `trips`, which are oldest first, by fuel source. A battery makes a
+ * hybrid's trips scatter too far to tell.
+ * @returns {Map<string, import("../car/findRise.js").Reading[]>}
+ */
+export const readRests = (trips, car) => {
+  const open = car.family === "hybrid" ? [] : trips.filter(({ startedAt }) => startedAt >= lastMarkedMs(car));
+  return group(
+    open.flatMap((trip) => readingOf(trip, car)),
+    ({ source }) => source,
+  );
+};
+
+/**
+ * Whether the car has come to burn more than the driving explains. That is the car's doing, so the `rests` are those of
+ * all its measured trips, whatever their roads. A trip with no measured fuel goes by the tanks.
  * @returns {import("../shapes/explanation.js").LastingRest | null}
  */
-export const findLastingRest = (trip, earlier, car) => {
-  if (car.family === "hybrid" || appraisalOf(trip, car).fuel.source === null) return null;
-  const ratios = [trip, ...comparableAmong(trip, earlier, car)].map((each) => {
-    const { fuel } = appraisalOf(each, car);
-    return fuel.totalL / modelledFor(each.sums, car, fuel);
-  });
-  // Most trips end here, without a median.
-  if (Math.min(...ratios.slice(0, LASTING_REST.trips)) < (1 + LASTING_REST.share) * Math.min(...ratios))
-    return null;
-  for (let count = ratios.length - LASTING_REST.against; count >= LASTING_REST.trips; count--) {
-    const [latest, before] = [ratios.slice(0, count), median(ratios.slice(count))];
-    if (Math.min(...latest) >= (1 + LASTING_REST.share) * before)
-      return { tripCount: count, share: mean(latest) / before - 1 };
-  }
-  return null;
+export const findLastingRest = ({ startedAt, sums }, rests, { unmarkedRise }) => {
+  const upToTrip = rests.get(sums.measured?.source)?.filter(({ atMs }) => atMs <= startedAt);
+  const rise = upToTrip && findRise(upToTrip);
+  if (rise) return { ...rise, by: "trips", tripCount: rise.count };
+  return unmarkedRise?.sinceMs <= startedAt ? { ...unmarkedRise, by: "tanks" } : null;
 };

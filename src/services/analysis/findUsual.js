@@ -27,7 +27,9 @@ export const trendOf = (difference, band) =>
 /** The rows of a list share most of their earlier trips, so each is appraised once. */
 const appraised = new WeakMap();
 
-export const appraisalOf = ({ sums }, car) => {
+/** By the car as it was on that trip. */
+export const appraisalOf = ({ sums, startedAt }, anyCar) => {
+  const car = anyCar.at(startedAt);
   let known = appraised.get(sums);
   if (known?.car !== car) appraised.set(sums, (known = { car, appraisal: appraise(sums, car) }));
   return known.appraisal;

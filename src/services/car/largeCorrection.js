@@ -34,12 +34,14 @@ export const largeByAverages = ({ average, unrecordedSpread }, evidence) => {
  * on the vehicle or at one of the `agreed` fill-ups. The vehicle's word for a factor of 1 refuses it.
  * @returns {import("../shapes/car.js").LargeCorrection}
  */
-export const withAnswer = (large, { agreedFactor }, agreed) => {
+export const withAnswer = (large, { id, averageLPer100, agreedFactor }, agreed) => {
   const word = [...agreed, { id: null, agreedFactor }].find(
     (each) => each.agreedFactor && factorBetween(large.factor, each.agreedFactor) <= LARGE_CORRECTION,
   );
   return {
     ...large,
+    vehicleId: id,
+    averageLPer100,
     isAgreed: Boolean(word),
     isRefused: !word && agreedFactor === 1,
     fillUpId: word ? word.id : large.fillUpId,

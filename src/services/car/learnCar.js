@@ -1,23 +1,24 @@
 import { sum } from "d3-array";
-import { daysInYear, millisecondsInDay } from "date-fns/constants";
+import { millisecondsInDay } from "date-fns/constants";
+import { remember } from "../../utils/remember.js";
 import { classCar } from "./classCar.js";
+import { findEffect } from "./effects.js";
+import { eraAt, withEras } from "./eras.js";
 import { RANGE_DEVIATIONS, spreadOf } from "./estimate.js";
-import { fitCar, scaleFit } from "./fitCar.js";
-import { readLessons } from "./lessons.js";
+import { scaleFit } from "./fitCar.js";
 import { readLogbook } from "./logbook.js";
 import { readPrices } from "./prices.js";
 import { isSuspect, readPump } from "./pump.js";
+import { resizeFit } from "./sizes.js";
+import { findTankRise } from "./tankRise.js";
+import { teachCar } from "./teachCar.js";
 import { TYPICAL_KM, TYPICAL_TERMS } from "./typicalTrip.js";
 
 /** Less measured driving than this leaves the car as good as unknown. */
 const LEAST_MEASURED_KM = 2;
 const WELL_KNOWN = { trips: 5, tanks: 3, recordedTanks: 2, townH: 0.25, fastH: 0.1 };
-/** The trips of this long tell how far the car goes in a year, until the odometer does. */
+/** A year, and the driver's mix of driving, rest on the trips of this long. */
 export const RECENT_MS = 56 * millisecondsInDay;
-const LEAST_SPAN = { odometerMs: 28 * millisecondsInDay, tripsMs: 4 * millisecondsInDay };
-const LEAST_RECENT_TRIPS = 5;
-const WEEK_MS = 7 * millisecondsInDay;
-const YEAR_MS = daysInYear * millisecondsInDay;
 
 const nextLesson = (tally, tankCount, areTanksEnough) => {
   if (tally.trips && tally.trips < WELL_KNOWN.trips) return "moreTrips";
@@ -45,19 +46,6 @@ const howKnown = (fit, tally, tanks, averageLPer100) => {
   };
 };
 
-/** By the odometer, else by the trips. Those are spread over a week at least, for its weekend. */
-const yearlyKm = (tanks, trips) => {
-  const sound = tanks.filter(({ km }) => km);
-  const odometerMs = sum(sound, ({ fromMs, toMs }) => toMs - fromMs);
-  if (odometerMs >= LEAST_SPAN.odometerMs) return (sum(sound, ({ km }) => km) * YEAR_MS) / odometerMs;
-  const lastMs = trips[trips.length - 1]?.startedAt;
-  const recent = trips.filter(({ startedAt, sums }) => sums && startedAt > lastMs - RECENT_MS);
-  const spanMs = lastMs - recent[0]?.startedAt;
-  if (!(spanMs >= LEAST_SPAN.tripsMs) || recent.length < LEAST_RECENT_TRIPS) return null;
-  const drivenMs = Math.max(WEEK_MS, (spanMs * recent.length) / (recent.length - 1));
-  return (sum(recent, ({ sums }) => sums.km) * YEAR_MS) / drivenMs;
-};
-
 /** The `priceAt` and `rowOf` of a `Car`. They judge only the tanks and prices that they are asked about. */
 const judgeFillUps = ({ doubts, tankOf, paid }, describe, typedPerL) => {
   const tankAround = ({ id }) => (tankOf.has(id) ? describe(tankOf.get(id)) : null);
@@ -76,9 +64,31 @@ const judgeFillUps = ({ doubts, tankOf, paid }, describe, typedPerL) => {
   return { priceAt, rowOf };
 };
 
+/** What a `Car` holds of one era, from what it was `taught` and what the `pump` made of the `fitted` tanks. */
+const describeEra = (era, { taught, pump, fitted, vehicle }) => {
+  const { corrections, largeCorrection, describe, sizes, usesAverage } = pump;
+  const sized = sizes?.of(era) ?? { size: 1, spread: 0 };
+  const isCorrected = Object.keys(corrections).length > 0;
+  const fit = sized.scaling
+    ? scaleFit(taught.fit, sized.scaling)
+    : resizeFit(isCorrected ? taught.fitWith(corrections) : taught.fit, sized);
+  const tanks = fitted.map((tank) => describe(tank));
+  const used = largeCorrection?.isAgreed === false ? [] : tanks.filter(({ isUsed }) => isUsed);
+  const average = usesAverage ? vehicle.averageLPer100 : null;
+  return {
+    ...fit,
+    corrections,
+    lessonFactors: taught.factorsWith(corrections, sized.size),
+    largeCorrection,
+    tanks,
+    known: howKnown(fit, taught.tally, isCorrected || sized.scaling ? used : [], average),
+  };
+};
+
 /**
- * The class's model, taught by the vehicle's `lessons` and put right by its `logbook` and its typed average. The `recent`
- * trips are those of the last `RECENT_MS`, oldest first.
+ * The class's model, taught by the vehicle's `lessons` and put right by its `logbook` and its typed average. Its size may
+ * step at each of its marked `changes`, and where the tanks show a lasting rise. Each earlier era is worked out when it
+ * is first asked for, from the tanks around its end. The `recent` trips are its latest, oldest first.
  * @returns {import("../shapes/car.js").Car}
  */
 export const learnCar = ({
@@ -88,35 +98,45 @@ export const learnCar = ({
   changes = [],
   recent = [],
   awaitsTrips = false,
+  typical = classCar(vehicle),
 }) => {
-  const typical = classCar(vehicle);
-  const taught = readLessons(lessons);
-  let fit = fitCar(typical, taught);
-  const pump = readPump(logbook, { fit, teacher: taught.teacher, vehicle, recent });
-  const { describe, corrections, largeCorrection, scaling, usesAverage } = pump;
-  const isCorrected = Object.keys(corrections).length > 0;
-  if (scaling) fit = scaleFit(fit, scaling);
-  else if (isCorrected) fit = fitCar(typical, readLessons(lessons, corrections));
-  const tanks = logbook.fitted.map((tank) => describe(tank));
-  const used = largeCorrection?.isAgreed === false ? [] : tanks.filter(({ isUsed }) => isUsed);
-  const car = {
-    ...fit,
+  const taught = teachCar(typical, lessons);
+  const unmarkedRise = findTankRise(logbook.latest, taught.fit, changes.at(-1)?.atMs);
+  const steps = unmarkedRise ? [...changes, { atMs: unmarkedRise.sinceMs }] : changes;
+  const known = { ...taught, changes: steps, vehicle, recent: withEras(recent, changes) };
+  const fittedIn = (era) => logbook.around(steps[era]?.atMs ?? Infinity);
+  const pumpIn = remember((era) => readPump(logbook, fittedIn(era), known));
+
+  // A tank that the present car does not rest on is judged in its own era.
+  const isLatest = (tank) => fittedIn(steps.length).includes(tank);
+  const describe = (tank) => pumpIn(isLatest(tank) ? steps.length : eraAt(steps, tank.fromMs)).describe(tank);
+  const effectOf = remember((change) =>
+    findEffect(changes.indexOf(change), {
+      changes,
+      lastEra: steps.length,
+      sizesAround: (era) => pumpIn(era).sizes,
+      covariance: taught.fit.covariance,
+    }),
+  );
+  const shared = {
     family: typical.family,
     awaitsTrips,
-    corrections,
-    largeCorrection,
-    tanks,
     recent,
+    changes,
+    unmarkedRise,
+    effectOf,
     ...judgeFillUps(logbook, describe, vehicle.pricePerL),
-    kmPerYear: yearlyKm(used, recent),
-    known: howKnown(
-      fit,
-      taught.tally,
-      isCorrected || scaling ? used : [],
-      usesAverage ? vehicle.averageLPer100 : null,
-    ),
-    at: () => car,
-    effects: changes.map((change) => ({ change, share: null, range: null, verdict: "tooSoon" })),
+    at: (atMs) => carIn(eraAt(steps, atMs)),
   };
-  return car;
+  const carIn = remember((era) => {
+    const own = describeEra(era, { taught, pump: pumpIn(era), fitted: fittedIn(era), vehicle });
+    return {
+      ...shared,
+      ...own,
+      get effects() {
+        return changes.map(effectOf);
+      },
+    };
+  });
+  return carIn(steps.length);
 };

@@ -1,8 +1,11 @@
+import { remember } from "../../utils/remember.js";
 import { readStops } from "./stops.js";
 import { cutTanks } from "./tanks.js";
 
 /** Enough to outvote a mistake, and few enough to follow a sensor that drifts. */
-const FITTED_TANKS = 8;
+export const FITTED_TANKS = 8;
+/** A rise in fuel that has lasted for so many tanks has become the car's normal. */
+const LATEST_TANKS = 40;
 /** A tank is worth this much of the next one. */
 const AGEING = 0.9;
 
@@ -20,6 +23,12 @@ const chooseTanks = (tanks) => {
   return tanks.filter((_, i) => chosen.has(i) || i >= tanks.length - FITTED_TANKS);
 };
 
+/** Those chosen from the tanks that began before a moment, and as many from those after it, the nearest counting most. */
+const chooseAround = (tanks, atMs) => [
+  ...chooseTanks(tanks.filter(({ fromMs }) => fromMs < atMs)),
+  ...chooseTanks(tanks.filter(({ fromMs }) => fromMs >= atMs).reverse()).reverse(),
+];
+
 /**
  * All the work that grows with the number of `fillUps`, which are oldest first. It rests on nothing that a later trip
  * changes. `legs[i]` is the `Driving` between `fillUps[i − 1]` and `fillUps[i]`.
@@ -33,7 +42,8 @@ export const readLogbook = (fillUps = [], legs = [], tankL = null) => {
   return {
     doubts,
     tankOf,
-    fitted: chooseTanks(tanks),
+    around: remember((atMs) => chooseAround(tanks, atMs)),
+    latest: tanks.slice(-LATEST_TANKS),
     sources: [...new Set(tanks.flatMap(({ driving }) => Object.keys(driving.measuredL)))],
     paid: fillUps.filter(({ cost }) => cost > 0),
     agreed: fillUps.filter(({ agreedFactor }) => agreedFactor),

@@ -1,8 +1,10 @@
 import { sum } from "d3-array";
 import { addTo, quadratic } from "../../utils/matrix.js";
 import { remember } from "../../utils/remember.js";
-import { RANGE_DEVIATIONS, litresOf } from "./estimate.js";
+import { litresOf } from "./estimate.js";
 import { isLarge, largeByAverages, largeByTanks, withAnswer } from "./largeCorrection.js";
+import { readSizes } from "./sizes.js";
+import { placeSteps } from "./steps.js";
 import { modelTanks } from "./tankEvidence.js";
 import { ESTIMATE } from "./tanks.js";
 import { usualDriving } from "./usualDriving.js";
@@ -17,34 +19,32 @@ const MOST_VARIANCE_LEFT = 0.5;
 
 const speaksFor = ({ shares }, source) => shares[source] >= SOURCE_SHARE;
 
-/** For each of the model's sources, `isSettled` if some tank is sound, and its `factor` and `spread` if they tell enough. */
-const correctSources = (model, evidence, { stands, chanceOf, meanOf, spreadOf }) =>
+/** For each of the model's sources, `isSettled` if some tank is sound, and its `factor` and `loads` if they tell enough. */
+const correctSources = (model, evidence, { stands, chanceOf, meanOf }) =>
   model.sources.map((_, source) => {
     const speakers = evidence.flatMap((piece, i) => (speaksFor(piece, source) ? i : []));
     const believed = speakers.filter((i) => stands.isSound[i]);
     if (!believed.length || chanceOf(speakers) < SURE) return { isSettled: false };
     const none = model.sources.map(() => 0);
-    const theirs = model.loadsOf(believed.reduce((total, i) => addTo(total, evidence[i].shares), [...none]));
+    const theirs = model.loadsOf(none);
+    for (const i of believed) addTo(theirs, model.loadsOf(evidence[i].shares, 0, evidence[i].steps));
     const varianceLeft = quadratic(stands.covariance, theirs) / quadratic(stands.prior, theirs);
     const isRecorded = believed.some((i) => evidence[i].isRecorded);
     if (!isRecorded || varianceLeft > MOST_VARIANCE_LEFT) return { isSettled: true };
     const own = model.loadsOf(none.map((_, i) => Number(i === source)));
-    return {
-      isSettled: true,
-      factor: Math.exp(meanOf(own, believed)),
-      spread: spreadOf(own, RANGE_DEVIATIONS),
-    };
+    return { isSettled: true, factor: Math.exp(meanOf(own, believed)), loads: own };
   });
 
 /**
  * How estimates are corrected by the typed average and the `believed` tanks, where too little of their driving was
  * recorded to tell θ from δ. A car that no adapter has taught is taken at their word, so the factor holds both.
  */
-const scaleByAverages = (model, { meanOf, spreadOf }, believed, teacher) => {
+const scaleByAverages = (model, { meanOf }, believed, teacher) => {
   const loads = model.unknowns.map((_, i) => Number(i === 0 || (!teacher && i === model.sources.length)));
   return {
     factor: Math.exp(meanOf(loads, believed)),
-    spread: Math.hypot(spreadOf(loads, RANGE_DEVIATIONS), teacher ? 0 : model.unrecordedSpread),
+    loads,
+    mixSpread: teacher ? 0 : model.unrecordedSpread,
   };
 };
 
@@ -82,20 +82,24 @@ const describeTank = (tank, fit, judgement) => {
 };
 
 /**
- * What a `logbook` and the `vehicle`'s typed average say of a car whose model, before any correction, is `fit`: the
- * `corrections` and `largeCorrection` of a `Car`, and in `scaling` what `scaleFit` needs if estimates are corrected.
- * `usesAverage` if that rests on the typed average. `describe` makes a `Tank` of any of the logbook's.
+ * What some `tanks` of a `logbook`, the `vehicle`'s typed average and the adapter's `readings` say of a car whose model,
+ * before any correction, is `fit`: the `corrections` and `largeCorrection` of a `Car`, and its `sizes` by era.
+ * `usesAverage` if estimates rest on the typed average. `describe` makes a `Tank` of any of the logbook's.
  */
-export const readPump = (logbook, { fit, teacher, vehicle, recent }) => {
-  if (!logbook.fitted.length && !vehicle.averageLPer100) return { corrections: {}, largeCorrection: null };
+export const readPump = (logbook, tanks, { fit, teacher, readings, changes, vehicle, recent }) => {
+  if (!tanks.length && !vehicle.averageLPer100 && !changes.length)
+    return { corrections: {}, largeCorrection: null };
 
-  const usual = usualDriving(logbook.fitted, recent);
-  const model = modelTanks({ fit, teacher, usual, vehicle }, logbook.sources);
+  const places = placeSteps(changes, { readings, tanks, vehicle });
+  const usual = usualDriving(tanks, recent);
+  const model = modelTanks({ fit, teacher, usual, places, vehicle }, logbook.sources);
   const pieceOf = remember(model.evidenceOf);
-  const evidence = logbook.fitted.flatMap((tank) => pieceOf(tank) ?? []);
+  const telling = tanks.filter(pieceOf);
+  const evidence = telling.map(pieceOf);
   const isFarFromSensor = teacher && model.average && isLarge(model.average.value, model.unrecordedSpread);
   const average = isFarFromSensor ? null : model.average;
-  const weighed = weighEvidence(model.unknowns, evidence, average);
+  const given = average ? [...model.contrasts, average] : model.contrasts;
+  const weighed = weighEvidence(model.unknowns, evidence, given);
   const bySource = correctSources(model, evidence, weighed);
 
   const isSettled = bySource.some(({ isSettled }) => isSettled);
@@ -129,20 +133,26 @@ export const readPump = (logbook, { fit, teacher, vehicle, recent }) => {
     largeByTanks(corrections, teacher, logbook.lastId) ??
     (teacher && restsOnAverages ? largeByAverages(model, evidence) : null);
   const largeCorrection = large && withAnswer(large, vehicle, logbook.agreed);
+  const isHeldBack = large && !largeCorrection.isAgreed;
+  const areTanksHeard = isSettled && !isHeldBack;
+  const heard = areTanksHeard ? believed : [];
+  const sizesWith = (scaling) =>
+    readSizes(areTanksHeard || !evidence.length ? weighed : weighEvidence(model.unknowns, [], given), {
+      ...{ model, places, readings, scaling },
+      believed: heard,
+      tanks: heard.flatMap((i) => model.witnessOf(telling[i], evidence[i]) ?? []),
+    });
   const judged = {
     describe: remember((tank) => describeTank(tank, fit, judge(pieceOf(tank)))),
     largeCorrection,
   };
-  if (large && !largeCorrection.isAgreed) return { ...judged, corrections: {} };
-  if (large && restsOnAverages)
-    return { ...judged, corrections: { [teacher]: large.factor }, usesAverage: Boolean(model.average) };
+  if (isHeldBack) return { ...judged, corrections: {}, sizes: sizesWith(null) };
+  if (large && restsOnAverages) {
+    const usesAverage = Boolean(model.average);
+    return { ...judged, corrections: { [teacher]: large.factor }, sizes: sizesWith(null), usesAverage };
+  }
   const scaling = corrections[ESTIMATE] ? bySource[0] : byAverages;
-  return {
-    ...judged,
-    corrections,
-    scaling: scaling && { ...scaling, terms: model.estimatedTerms },
-    usesAverage: Boolean(average && byAverages),
-  };
+  return { ...judged, corrections, sizes: sizesWith(scaling), usesAverage: Boolean(average && byAverages) };
 };
 
 /** The consumption at the pump over the tanks that are used, or null with none. */

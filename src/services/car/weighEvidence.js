@@ -13,6 +13,7 @@ import { addTo, dot, quadratic, times } from "../../utils/matrix.js";
  * @property {number} value
  * @property {number} variance
  * @property {{ chance: number, shift: number, spread: number }[]} mistakes How it can be wrong, and by how much.
+ * @property {boolean} [isOpinion]
  */
 
 /**
@@ -20,7 +21,8 @@ import { addTo, dot, quadratic, times } from "../../utils/matrix.js";
  * @property {number} chance
  * @property {number[]} mean Of the unknowns.
  * @property {number[][]} covariance
- * @property {number[][]} prior The covariance that it began with.
+ * @property {number[][]} open The covariance that it began with.
+ * @property {number[][]} prior That after the given pieces.
  * @property {number} paid The factor of its chance that comes from the pieces which it holds wrong.
  * @property {boolean[]} isSound For each piece of evidence.
  */
@@ -30,6 +32,8 @@ const WIDE = { chance: 0.1, factor: 3 };
 /** A slipped digit can put a value anywhere: a Cauchy distribution of this scale. */
 const SLIP = { chance: 0.05, spread: 0.3 };
 const KEPT = { accounts: 12, ofBest: 0.002 };
+/** Keeps a given piece that no prior foresaw from making every chance 0. */
+const LEAST_DENSITY = 1e-12;
 /** A piece that is sound with a chance between these two is in doubt. */
 const POSSIBLE = 0.1;
 export const SURE = 0.8;
@@ -82,7 +86,8 @@ const branchOn = (accounts, piece) => {
   return likeliest(branches).map(({ account, seen, isSound, chance }) => {
     const { mean, covariance } = isSound ? learn(account, seen) : account;
     const paid = isSound ? account.paid : account.paid * seen.wrong;
-    return { chance, mean, covariance, prior: account.prior, paid, isSound: [...account.isSound, isSound] };
+    const { open, prior } = account;
+    return { chance, mean, covariance, open, prior, paid, isSound: [...account.isSound, isSound] };
   });
 };
 
@@ -93,26 +98,33 @@ const inHindsight = (account, evidence) => {
   return { ...account, chance: (account.chance * due) / account.paid };
 };
 
+/** The account that believes no piece yet, with a prior `factor` times as wide as the `unknowns` say. */
+const startAccount = (unknowns, given, { chance, factor }) => {
+  const open = unknowns.map(({ spread }, i) =>
+    unknowns.map((_, j) => (i === j ? (factor * spread) ** 2 : 0)),
+  );
+  let state = { mean: unknowns.map(({ mean }) => mean), covariance: open };
+  for (const piece of given) {
+    const seen = foresee(
+      state,
+      piece.isOpinion ? { ...piece, variance: factor ** 2 * piece.variance } : piece,
+    );
+    chance *= Math.max(LEAST_DENSITY, seen.sound);
+    state = learn(state, seen);
+  }
+  return { ...state, chance, open, prior: state.covariance, paid: 1, isSound: [] };
+};
+
 /**
  * Weighs `evidence`, oldest first, about independent `unknowns`, each `{ mean, spread }`. The likeliest account
- * `stands`, unless a rival that believes as many pieces believes an earlier one. A `given` piece is part of the
- * prior: it is never held wrong, and is as likely as the rest of the prior to be too narrow.
+ * `stands`, unless a rival that believes as many pieces believes an earlier one. The `given` pieces are part of the
+ * prior, and are never held wrong. One that `isOpinion` is as likely as the rest of the prior to be too narrow.
  * @param {Evidence[]} evidence
- * @param {Evidence | null} given
+ * @param {Evidence[]} given
  */
-export const weighEvidence = (unknowns, evidence, given) => {
-  const start = (chance, factor) => {
-    const open = {
-      mean: unknowns.map(({ mean }) => mean),
-      covariance: unknowns.map(({ spread }, i) =>
-        unknowns.map((_, j) => (i === j ? (factor * spread) ** 2 : 0)),
-      ),
-    };
-    const seen = given && foresee(open, { ...given, variance: factor ** 2 * given.variance });
-    const { mean, covariance } = seen ? learn(open, seen) : open;
-    return { chance: chance * (seen?.sound ?? 1), mean, covariance, prior: covariance, paid: 1, isSound: [] };
-  };
-  const starts = likeliest([start(1 - WIDE.chance, 1), start(WIDE.chance, WIDE.factor)]);
+export const weighEvidence = (unknowns, evidence, given = []) => {
+  const priors = [{ chance: 1 - WIDE.chance, factor: 1 }, WIDE];
+  const starts = likeliest(priors.map((prior) => startAccount(unknowns, given, prior)));
   const followed = evidence.reduce(branchOn, starts);
   const accounts = likeliest(followed.map((account) => inHindsight(account, evidence)));
   const believing = (pieces) => accounts.filter(({ isSound }) => pieces.some((i) => isSound[i]));

@@ -6,6 +6,8 @@
  * @property {number} tripSpread How far one trip strays from the model, as a standard deviation of its logarithm.
  * @property {Object<string, number>} corrections The pump's factor by fuel source, and for `estimate`.
  * A source that no tank has corrected is absent.
+ * @property {Object<string, number>} lessonFactors By the name of a source in its lessons, what brings that fuel to this
+ * car: the correction, and the steps since its era.
  * @property {LargeCorrection | null} largeCorrection Until it is agreed, `corrections` is empty.
  * @property {import("./trip.js").Trip[]} recent Its latest trips, oldest first.
  * @property {Tank[]} tanks Those that were fitted, oldest first.
@@ -13,14 +15,21 @@
  * @property {(atMs: number) => number | null} priceAt Of a litre, for a trip at that moment. Null at all or at none.
  * @property {object[]} recent Its trips of the last weeks up to its latest, in brief and oldest first.
  * @property {Known} known
- * @property {(atMs: number) => Car} at The car as it was at that moment. `learnCar` gives it as it is since its last change.
- * @property {ChangeEffect[]} effects One for each of its marked changes, oldest first.
+ * @property {(atMs: number) => Car} at The car as it was at that moment, one object for each era. `learnCar` gives it as
+ * it is since its last change.
+ * @property {import("./carChange.js").CarChange[]} changes All that are marked, oldest first.
+ * @property {(change: import("./carChange.js").CarChange) => ChangeEffect} effectOf For one of those. It costs a fit.
+ * @property {ChangeEffect[]} effects That of each, worked out when it is read.
+ * @property {{ sinceMs: number, share: number, count: number } | null} unmarkedRise What the latest `count` tanks burnt
+ * beyond their driving, with no change marked for it. It begins an era as a change does.
  * @property {boolean} awaitsTrips Some of its trips' reports wait to be made again, and have taught it nothing yet.
  */
 
 /**
  * @typedef {object} LargeCorrection One of measured fuel that is so large that it needs the driver's word.
  * @property {number} factor
+ * @property {string} vehicleId
+ * @property {number | null} averageLPer100 The typed one.
  * @property {"pump" | "average"} by What speaks against the sensor: tanks, or the typed average alone.
  * @property {boolean} isAgreed
  * @property {boolean} isRefused The driver has said that the sensor is right.
@@ -34,7 +43,8 @@
  * @property {[number, number] | null} range Meant to hold it nine times in ten.
  * @property {"more" | "less" | "same" | "tooSoon" | "unclear" | "nothingBefore"} verdict "same": any effect is small.
  * "unclear": more driving will not settle it.
- * @property {import("./carChange.js").CarChange[]} together Others of the same day, which share these figures.
+ * @property {import("./carChange.js").CarChange[]} together Others with no adapter trip and no tank between them and this
+ * one. They share its figures.
  * @property {boolean} isTrafficOut False where a side rests on tanks whose driving was mostly not recorded.
  */
 
@@ -72,7 +82,9 @@
  * @property {Map<string, "twice" | "odometer">} doubts By fill-up id: it repeats another and is left out, or its
  * reading is.
  * @property {Map<string, object>} tankOf By fill-up id, the tank of `cutTanks` that holds it.
- * @property {object[]} fitted The few tanks that can correct the car, oldest first.
+ * @property {(atMs: number) => object[]} around The few tanks that can correct the car as it was up to a moment, oldest
+ * first.
+ * @property {object[]} latest The tanks in which a lasting rise is sought, oldest first.
  * @property {string[]} sources Of all the fuel that was measured in its tanks.
  * @property {import("./fillUp.js").FillUp[]} paid Those with a total.
  * @property {import("./fillUp.js").FillUp[]} agreed Those with an `agreedFactor`.
@@ -83,9 +95,10 @@
  * @typedef {object} Driving Recorded trips, or parts of them, added up before any correction.
  * @property {number} km
  * @property {number} waitingKm Of further trips, whose reports wait to be made again.
- * @property {Object<number, number>} eraKm The part of `km` in each era after a change to the car.
  * @property {Object<string, number>} measuredL By fuel source.
  * @property {import("./analysis.js").Terms} terms Of what had no measured fuel.
+ * @property {Object<number, number>} eraKm The distance of that, by era.
+ * @property {Object<number, number>} eraL The measured fuel, by era.
  */
 
 export {};

@@ -10,13 +10,17 @@ import { IS_CURRENT, withSums } from "./tripRows.js";
 
 const TRIPS_A_SPAN = 32;
 
+/** A column of `trips`: how many changes to its car came before it. */
+export const ERA =
+  "(SELECT count(*) FROM carChanges WHERE vehicleId = trips.vehicleId AND atMs <= trips.startedAt) AS era";
+
 const NEXT_BOUND = `
   SELECT startedAt FROM trips WHERE vehicleId = ? AND startedAt > ? AND startedAt < ?
   ORDER BY startedAt LIMIT 1 OFFSET ${TRIPS_A_SPAN - 1}`;
 
 // A trip whose report cannot be made again, or that may be another car's, counts as one that was not recorded.
 const TRIPS_WITHIN = `
-  SELECT startedAt, endedAt, distanceKm, iif(${IS_CURRENT}, sums, NULL) AS sums FROM trips
+  SELECT startedAt, endedAt, distanceKm, ${ERA}, iif(${IS_CURRENT}, sums, NULL) AS sums FROM trips
   WHERE vehicleId = ? AND startedAt >= ? AND endedAt > ? AND startedAt < ? AND state = 'complete'
     AND failedVersion != ${ANALYSIS_VERSION} AND NOT fuelInDoubt`;
 

@@ -1,5 +1,5 @@
 import { LIKE_LENGTH_TIMES } from "../analysis/roads.js";
-import { CURRENT_SUMS, withSums } from "./tripRows.js";
+import { CURRENT_SUMS, IS_CURRENT, withSums } from "./tripRows.js";
 
 const LARGEST = Number.MAX_SAFE_INTEGER;
 
@@ -51,6 +51,16 @@ const readEarlier = async (db, trips, count, kind) => {
   return lists.map((keys) => keys.map((key) => byKey.get(key)));
 };
 
+/** A rest that has lasted for so many adapter trips has become the car's normal. */
+const MEASURED_TRIPS = 400;
+
+// SQLite cuts the sums down to a quarter, which spares the app's own thread most of the parsing.
+const MEASURED = `
+  SELECT startedAt, json_remove(sums, '$.causes', '$.measures', '$.eased', '$.easing', '$.shares') AS sums FROM trips
+  WHERE vehicleId = ? AND mode = 'adapter' AND startedAt >= ? AND state = 'complete' AND NOT failedVersion
+    AND NOT fuelInDoubt AND ${IS_CURRENT} AND json_valid(sums)
+  ${NEWEST} LIMIT ${MEASURED_TRIPS}`;
+
 /** The part of the trips' repository that reads trips in brief, to hold against each other. */
 export const createEarlierTrips = (connection) => ({
   /**
@@ -58,6 +68,23 @@ export const createEarlierTrips = (connection) => ({
    * and real ones never meet, and a trip whose fuel is in doubt meets none. The `kind` is "any", "journey" or "likeLength".
    */
   earlier: (trips, count, kind = "any") => connection.run((db) => readEarlier(db, trips, count, kind)),
+
+  /** A vehicle's latest adapter trips from `fromMs` on, oldest first, with just their start and the sums of their fuel. */
+  measured: async (vehicleId, fromMs) => {
+    const rows = await connection.run((db) =>
+      db.getAllAsync(MEASURED, [vehicleId, Math.max(-LARGEST, fromMs)]),
+    );
+    return rows.map(withSums).reverse();
+  },
+
+  /** When the vehicle's `count`th complete trip back from a moment started, or null if it has fewer. */
+  startOfNthLatest: async (vehicleId, atMs, count) => {
+    const sql = `SELECT startedAt FROM trips WHERE vehicleId = ? AND startedAt <= ? AND state = 'complete'
+      ${NEWEST} LIMIT 1 OFFSET ?`;
+    return (
+      (await connection.run((db) => db.getFirstAsync(sql, [vehicleId, atMs, count - 1])))?.startedAt ?? null
+    );
+  },
 
   /** A vehicle's complete trips that started from `fromMs` up to `toMs`, in brief and oldest first. None whose fuel is in doubt. */
   between: async ({ vehicleId, fromMs = -LARGEST, toMs = LARGEST }) => {

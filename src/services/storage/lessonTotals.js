@@ -1,5 +1,7 @@
 import { parseJson } from "../../utils/json.js";
 import { ANALYSIS_VERSION } from "../analysis/version.js";
+import { lessonsInEra } from "../car/eras.js";
+import { ERA } from "./drivingTotals.js";
 import { writeIfPossible } from "./sql.js";
 import { IS_CURRENT } from "./tripRows.js";
 
@@ -23,11 +25,11 @@ const addUp = (parts) => {
 };
 
 const readTripLessons = async (db, block) => {
-  const sql = `SELECT key, lessons FROM trips LEFT JOIN reports ON trip = key WHERE ${IN_BLOCK} ORDER BY key`;
+  const sql = `SELECT key, lessons, ${ERA} FROM trips LEFT JOIN reports ON trip = key WHERE ${IN_BLOCK} ORDER BY key`;
   const parts = [];
-  for (const { key, lessons } of await db.getAllAsync(sql, block)) {
+  for (const { key, lessons, era } of await db.getAllAsync(sql, block)) {
     const intact = parseJson(lessons);
-    if (intact) parts.push(intact);
+    if (intact) parts.push(lessonsInEra(intact, era));
     else await writeIfPossible(db, "UPDATE trips SET analysisVersion = 0 WHERE key = ?", [key]);
   }
   return parts;
@@ -44,7 +46,7 @@ const readInnerTotals = async (db, block, depth) => {
 };
 
 /**
- * The lessons of a vehicle's trips, added up. Only trips analysed by the current version count.
+ * The lessons of a vehicle's trips, added up with each era's fuel apart. Only trips analysed by the current version count.
  * @returns {Promise<import("../shapes/analysis.js").Lessons>}
  */
 export const readLessonTotals = async (db, vehicleId, fromKey = 0, depth = 0) => {

@@ -13,6 +13,7 @@ import { CAR_CHANGES } from "./migrations/011-car-changes.js";
 import { SENSOR_WORD } from "./migrations/012-sensor-word.js";
 import { DISTANCE_SINCE } from "./migrations/013-distance-since.js";
 import { JOURNEYS_OF_A_YEAR } from "./migrations/014-journeys-of-a-year.js";
+import { TOTALS_BY_ERA } from "./migrations/015-totals-by-era.js";
 import { dropOldTablesIfDone, shedOldResults } from "./migrations/version4.js";
 import { inTransaction } from "./sql.js";
 
@@ -32,6 +33,7 @@ export const MIGRATIONS = [
   SENSOR_WORD,
   DISTANCE_SINCE,
   JOURNEYS_OF_A_YEAR,
+  TOTALS_BY_ERA,
 ];
 
 export const DATABASE_VERSION = MIGRATIONS.length;

@@ -260,7 +260,7 @@ test("a rest that lasts is found in a mixed week, also on a trip that has no usu
   expect((await explained(second)).lastingRest).toBeNull();
   expect(await explained(last)).toMatchObject({
     usual: null,
-    lastingRest: { tripCount: 3, share: expect.closeTo(0.12, 1) },
+    lastingRest: { count: 3, share: expect.closeTo(0.12, 1) },
   });
 });
 

@@ -24,12 +24,17 @@ const whileStamped = async (storage, vehicleId, kind, read) => {
   return cached(storage, `${kind} ${vehicleId}`, `${stamp} ${storage.currency()}`, read);
 };
 
+/** The driver's mix of driving rests on so many trips, also after a pause. */
+const LEAST_RECENT_TRIPS = 100;
+
 /** The latest trip is the one that a list begins with, so one that is dated in the future is left out. */
 const readRecent = async (storage, vehicleId) => {
   const [latest] = await storage.trips.page({ vehicleId, limit: 1 });
   if (!latest) return [];
   const { startedAt } = latest;
-  return storage.trips.between({ vehicleId, fromMs: startedAt - RECENT_MS, toMs: startedAt + 1 });
+  const enoughMs = await storage.trips.startOfNthLatest(vehicleId, startedAt, LEAST_RECENT_TRIPS);
+  const fromMs = enoughMs === null ? undefined : Math.min(enoughMs, startedAt - RECENT_MS);
+  return storage.trips.between({ vehicleId, fromMs, toMs: startedAt + 1 });
 };
 
 const logbookOf = async (storage, vehicleId, draft) => {

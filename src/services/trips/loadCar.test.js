@@ -107,9 +107,9 @@ test("no fill-up is read again after a trip since the last, but all are after an
   const before = await loadCar(storage, vehicle.id);
   const reads = jest.spyOn(storage.fillUps, "withLegs");
   const tripId = await addTrip(storage, vehicle, 9);
-  expect((await loadCar(storage, vehicle.id)).kmPerYear).not.toBe(before.kmPerYear);
+  expect((await loadCar(storage, vehicle.id)).recent).toHaveLength(before.recent.length + 1);
   await storage.trips.remove(tripId);
-  expect((await loadCar(storage, vehicle.id)).kmPerYear).toBe(before.kmPerYear);
+  expect((await loadCar(storage, vehicle.id)).recent).toHaveLength(before.recent.length);
   expect(reads).not.toHaveBeenCalled();
 
   await addTrip(storage, vehicle, 8 - 1 / 48);
@@ -147,12 +147,12 @@ test("a demo trip, and one that may be another car's, teach the vehicle nothing"
   expect((await tank()).recordedShare).toBe(1);
 });
 
-test("a trip dated a year ahead leaves the year's distance as it was", async () => {
+test("a trip dated a year ahead is not among the recent ones", async () => {
   const storage = newStorage();
   const vehicle = await addCar(storage);
   const today = (Date.now() - START_MS) / DAY_MS;
   for (const daysAgo of [...range(1, 15), -365]) await addTrip(storage, vehicle, today - daysAgo);
-  expect((await loadCar(storage, vehicle.id)).kmPerYear).toBeCloseTo(50 * 365.2425, 0);
+  expect((await loadCar(storage, vehicle.id)).recent).toHaveLength(14);
 });
 
 const bytesOfMs = ({ atMs }) => Buffer.from(atMs.toString(16).padStart(12, "0"), "hex");

@@ -1,4 +1,5 @@
 import { explainInBrief, explainTrip } from "../analysis/explainTrip.js";
+import { lastMarkedMs, readRests } from "../analysis/findLastingRest.js";
 import { learnCar } from "../car/learnCar.js";
 import { figuresOf } from "../storage/reportRepository.js";
 import { loadCar } from "./loadCar.js";
@@ -8,6 +9,16 @@ import { searchJustBefore, searchPeers } from "./searchEarlier.js";
 /** A trip on which the car named another fuel may be another car's, so nothing known of its vehicle applies to it. */
 const carOf = (trip, vehiclesCar) => (trip.fuelInDoubt ? learnCar({ vehicle: trip }) : vehiclesCar);
 
+/** A car is learned again whenever its trips change, so their rests are read once for each. */
+const restsByCar = new WeakMap();
+
+const loadRests = async (storage, { vehicleId, sums, fuelInDoubt }, car) => {
+  if (!sums.measured || fuelInDoubt) return new Map();
+  if (!restsByCar.has(car))
+    restsByCar.set(car, readRests(await storage.trips.measured(vehicleId, lastMarkedMs(car)), car));
+  return restsByCar.get(car);
+};
+
 /** What is `stored` of a trip and, if it has a report, the `others` that it is compared with and the ids of `stale` ones. */
 const withOthers = async (storage, stored) => {
   if (!stored?.report) return { stored, stale: [] };
@@ -16,7 +27,8 @@ const withOthers = async (storage, stored) => {
   const { earlier, stale: staleBefore } = await searchJustBefore(storage, { trip, car });
   const [{ peers, stale }] = await searchPeers(storage, [{ trip, car }]);
   const staleIds = new Set([...staleBefore, ...stale].map(({ id }) => id));
-  return { stored: { ...stored, car }, others: { earlier, peers }, stale: [...staleIds] };
+  const rests = await loadRests(storage, trip, car);
+  return { stored: { ...stored, car }, others: { earlier, peers, rests }, stale: [...staleIds] };
 };
 
 const read = async (storage, tripId) => withOthers(storage, await storage.reports.get(tripId));
