@@ -17,7 +17,7 @@ import { TYPICAL_KM, TYPICAL_TERMS } from "./typicalTrip.js";
 /** Less measured driving than this leaves the car as good as unknown. */
 const LEAST_MEASURED_KM = 2;
 const WELL_KNOWN = { trips: 5, tanks: 3, recordedTanks: 2, townH: 0.25, fastH: 0.1 };
-/** A year, and the driver's mix of driving, rest on the trips of this long. */
+/** A year rests on the trips of this long. */
 export const RECENT_MS = 56 * millisecondsInDay;
 
 const nextLesson = (tally, tankCount, areTanksEnough) => {
@@ -121,7 +121,7 @@ export const learnCar = ({
   const shared = {
     family: typical.family,
     awaitsTrips,
-    recent,
+    recent: recent.filter(({ startedAt }) => startedAt >= recent.at(-1).startedAt - RECENT_MS),
     changes,
     unmarkedRise,
     effectOf,
