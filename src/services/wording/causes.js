@@ -13,6 +13,7 @@ export const CAUSE_LABELS = {
   pace: "Road speed",
   way: "Another way",
   ends: "Distance recorded",
+  changedCar: "Change to the car",
   rest: "Not explained",
 };
 
@@ -40,6 +41,8 @@ export const LESSONS = {
   pace: "A car goes furthest on its fuel at a moderate, steady speed. Town streets and fast roads both take more.",
   way: "This is what the other way's length, hills and roads came to. Its traffic on the day, and how you drove it, are counted apart.",
   ends: "You took your usual way, but the recording began or ended at another point of it. That changes the litres, and says nothing about the driving.",
+  changedCar:
+    "Your usual trips are from before a change that you marked. This is what the driving does not explain, so the day's wind and load are in it too.",
   rest: "No sensor shows wind, rain, load, tyre pressure or air conditioning, or what a hybrid's battery carries from one trip to the next. What the driving does not explain is left here, and never pushed into a cause.",
 };
 

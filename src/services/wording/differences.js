@@ -1,4 +1,5 @@
 import { FAST_KMH } from "../analysis/measuring/causeRules.js";
+import { quoted } from "./carChanges.js";
 
 export const gap = ({ value, usual }) => Math.abs(value - usual);
 
@@ -111,10 +112,21 @@ const unexplained = (size) => [
   `The car burnt ${size} less fuel than the driving explains.`,
 ];
 
+const sinceChange = (size, what) => [
+  `The car took ${size} more fuel for this driving than it did before ${what}.`,
+  `The car took ${size} less fuel for this driving than it did before ${what}.`,
+];
+
+const restOf = ({ share, carChange }, { percent }) => {
+  const size = percent(Math.abs(share));
+  return carChange ? sinceChange(size, quoted(carChange)) : unexplained(size);
+};
+
 /** One step of the difference from the usual trip, as a sentence. */
-export const differenceInWords = ({ cause, share, evidence }, format) => {
+export const differenceInWords = (step, format) => {
+  const { cause, share, evidence } = step;
   const measured = evidence && EVIDENCE[cause][evidence.name](evidence, format);
-  const words = measured ?? PLAIN[cause] ?? unexplained(format.percent(Math.abs(share)));
+  const words = measured ?? PLAIN[cause] ?? restOf(step, format);
   return Array.isArray(words) ? words[share > 0 ? 0 : 1] : words;
 };
 

@@ -19,6 +19,7 @@ const NAMES = {
   cold: ["a cold engine", "a warmer engine"],
   way: ["another way", "another way"],
   ends: ["a longer recording", "a shorter recording"],
+  changedCar: ["the change to the car", "the change to the car"],
   rest: ["something the app cannot see", "something the app cannot see"],
 };
 

@@ -51,7 +51,7 @@ const ownerOf = ({ kind, owner, lPer100 }, trafficLPer100) =>
   HELD_BACK_BY_TRAFFIC.includes(kind) && lPer100 < 0 && trafficLPer100 > -lPer100 ? "road" : owner;
 
 /** @returns {import("../../shapes/findings.js").Step[]} Those of a whole percent or more, the largest first. */
-export const stepsFromUsual = ({ causes, restLPer100, usualLPer100, way }) => {
+export const stepsFromUsual = ({ causes, restLPer100, usualLPer100, way, carChange }) => {
   const trafficLPer100 = sum(causes, ({ kind, lPer100 }) => (TRAFFIC.includes(kind) ? lPer100 : 0));
   const steps = [
     ...causes.map((cause) => ({
@@ -59,7 +59,7 @@ export const stepsFromUsual = ({ causes, restLPer100, usualLPer100, way }) => {
       owner: ownerOf(cause, trafficLPer100),
       evidence: evidenceOf(cause),
     })),
-    { cause: "rest", owner: null, evidence: null },
+    { ...(carChange ? { cause: "changedCar", carChange } : { cause: "rest" }), owner: null, evidence: null },
   ];
   const sizes = [...causes.map(({ lPer100 }) => lPer100), restLPer100];
   const shares = wholePercents(sizes.map((lPer100) => lPer100 / usualLPer100));
