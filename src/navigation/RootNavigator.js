@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { AdapterPairingScreen } from "../screens/AdapterPairingScreen.js";
 import { AiPayloadScreen } from "../screens/AiPayloadScreen.js";
 import { AiReportScreen } from "../screens/AiReportScreen.js";
+import { CarChangeFormScreen } from "../screens/CarChangeFormScreen.js";
+import { CarChangesScreen } from "../screens/CarChangesScreen.js";
 import { DrivingScreen } from "../screens/DrivingScreen.js";
 import { FillUpFormScreen } from "../screens/FillUpFormScreen.js";
 import { FillUpsScreen } from "../screens/FillUpsScreen.js";
@@ -35,6 +37,8 @@ export const RootNavigator = () => {
       <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
       <Stack.Screen name="FillUps" component={FillUpsScreen} />
       <Stack.Screen name="FillUpForm" component={FillUpFormScreen} />
+      <Stack.Screen name="CarChanges" component={CarChangesScreen} />
+      <Stack.Screen name="CarChangeForm" component={CarChangeFormScreen} />
       <Stack.Screen name="Progress" component={ProgressScreen} />
       <Stack.Screen name="AdapterPairing" component={AdapterPairingScreen} />
       <Stack.Screen name="SteadySpeed" component={SteadySpeedScreen} />

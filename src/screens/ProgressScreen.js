@@ -1,5 +1,6 @@
 import { useCallback } from "react";
 import { Button } from "../components/Button.js";
+import { LatestChangeCard } from "../components/carChanges/LatestChangeCard.js";
 import { Page } from "../components/Page.js";
 import { JourneysCard } from "../components/progress/JourneysCard.js";
 import { SavedCard } from "../components/progress/SavedCard.js";
@@ -22,6 +23,7 @@ export const ProgressScreen = ({ navigation, route }) => {
             <>
               <SumCard progress={progress} today={calendar.today} />
               <SavedCard saved={progress.saved} />
+              <LatestChangeCard vehicleId={vehicleId} />
               <JourneysCard journeys={progress.journeys} />
               {progress.weeks.length ? <WeeksCard progress={progress} /> : null}
             </>

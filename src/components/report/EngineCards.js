@@ -1,4 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
 import { FoldCard } from "./FoldCard.js";
+import { MoreLink } from "./MoreLink.js";
 import { Notes } from "./Notes.js";
 
 const ICONS = {
@@ -8,6 +10,16 @@ const ICONS = {
   coolant_slow: "coolant-temperature",
   high_idle_rpm: "gauge-full",
   low_voltage: "car-battery",
+};
+
+const MarkChangeLink = ({ hint: { vehicleId, sinceMs } }) => {
+  const navigation = useNavigation();
+  return (
+    <MoreLink
+      title="Mark a change to the car"
+      onPress={() => navigation.navigate("CarChangeForm", { vehicleId, atMs: sinceMs })}
+    />
+  );
 };
 
 /**
@@ -21,6 +33,7 @@ export const EngineCards = ({ findings }) =>
     return (
       <FoldCard key={title} icon={ICONS[signal ?? kind]} tone={tone} title={title} takeaway={brief}>
         <Notes findings={[finding]} />
+        {kind === "lastingRest" ? <MarkChangeLink hint={finding} /> : null}
       </FoldCard>
     );
   });

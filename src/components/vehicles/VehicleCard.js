@@ -3,9 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { FUEL_TYPES, MASS_CLASSES } from "../../constants/vehicles.js";
 import { useAction } from "../../hooks/useAction.js";
+import { useLatestEffect } from "../../hooks/useChangeEffects.js";
 import { storage } from "../../services/runtime/storage.js";
 import { Button } from "../Button.js";
 import { ErrorCallout } from "../Callout.js";
+import { CarChangesRow } from "../carChanges/CarChangesRow.js";
 import { Card } from "../Card.js";
 import { Icon } from "../Icon.js";
 import { InfoRow } from "../InfoRow.js";
@@ -44,6 +46,7 @@ export const VehicleCard = ({ vehicle, guard = (onPress) => onPress }) => {
         </InfoRow>
       </Touchable>
       <BestSpeedRow vehicle={vehicle} guard={guard} />
+      <CarChangesRow vehicleId={vehicle.id} from={useLatestEffect(vehicle.id)} guard={guard} />
       <PumpRows vehicleId={vehicle.id} guard={guard} />
       <ErrorCallout error={unarchive.error} />
       {vehicle.archived ? (

@@ -38,6 +38,6 @@ export const readRests = (trips, car) => {
 export const findLastingRest = ({ startedAt, sums }, rests, { unmarkedRise }) => {
   const upToTrip = rests.get(sums.measured?.source)?.filter(({ atMs }) => atMs <= startedAt);
   const rise = upToTrip && findRise(upToTrip);
-  if (rise) return { ...rise, by: "trips", tripCount: rise.count };
+  if (rise) return { ...rise, by: "trips" };
   return unmarkedRise?.sinceMs <= startedAt ? { ...unmarkedRise, by: "tanks" } : null;
 };

@@ -21,7 +21,7 @@
  * |            | stepsFromSteady | source; to: Amount; steps: Bar[]                                                   |
  * | nextStep   | nextStep        | Those of the first "change", and its "stretch" if it has one                       |
  * |            | nothingToChange | driver: the "owner"; isBlamed, isPraised and metTraffic, by the answer             |
- * | hint       | lastingRest     | tripCount, share                                                                   |
+ * | hint       | lastingRest     | Those of a `LastingRest`; vehicleId                                                |
  * | stretch    | stretch         | Amount; those of a `CandidateStretch`; cause; number, from 1; tripS; knowsEngine   |
  * | total      | fuelTotal       | fuelL and lPer100, of the measuredShare if that is not null; estimated;            |
  * |            |                 | wholeTripL, where it differs; cost, of the whole trip; isCostEstimated             |
@@ -87,7 +87,9 @@
 /**
  * @typedef {object} Step One bar on the way from the usual fuel to this trip's.
  * @property {string} cause A cause's kind, "pace", or "rest" for what the driving does not explain. On a journey also
- * "way" for another one, or "ends" for where a recording of the usual one began and ended.
+ * "way" for another one, or "ends" for where a recording of the usual one began and ended. The rest is
+ * "changedCar" where a marked change accounts for it.
+ * @property {import("./carChange.js").CarChange} [carChange] That change.
  * @property {"driver" | "road" | null} owner
  * @property {number} share Of the usual fuel, in whole percents that add up. More is positive.
  * @property {{ name: string, value: number, usual: number } | null} evidence The measure that shows the difference.

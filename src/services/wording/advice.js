@@ -87,8 +87,8 @@ export const wordNothingToChange = ({ driver, isBlamed, isPraised, metTraffic })
   };
 };
 
-export const wordLastingRest = ({ tripCount, share }, format) => ({
+export const wordLastingRest = ({ sinceMs, share }, format) => ({
   title: "Worth a look at the car",
-  text: `Your last ${format.count(tripCount, "trip")} each burnt about ${format.percent(share)} more than the driving explains. Soft tyres, a roof box or a heavy load would do that.`,
+  text: `Since ${format.date(sinceMs)} the car has burnt about ${format.percent(share)} more than the driving explains. Soft tyres, a roof box or a heavy load would do that.`,
   caveat: "So would a spell of cold, wind or air conditioning. This is a hint, not a diagnosis.",
 });

@@ -77,7 +77,7 @@ export const drivingFindingsOf = (stored) => {
     { ...told, hasAdvice: changes.length > 0 },
     ...stepsOf(found, stored),
     ...nextStepOf({ changes, stretches, owners, told }, stored),
-    ...lastingRest(explanation),
+    ...lastingRest(stored),
     ...stretches,
     total,
     ...causes,

@@ -86,5 +86,5 @@ export const againstUsual = (verdict, steps, stored) => {
   };
 };
 
-export const lastingRest = ({ lastingRest }) =>
-  lastingRest ? [{ kind: "lastingRest", topic: "hint", ...lastingRest }] : [];
+export const lastingRest = ({ trip: { vehicleId }, explanation: { lastingRest } }) =>
+  lastingRest ? [{ kind: "lastingRest", topic: "hint", vehicleId, ...lastingRest }] : [];
