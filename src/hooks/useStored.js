@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { putFirst } from "../services/runtime/screenReads.js";
 import { storage } from "../services/runtime/storage.js";
 
 /**
@@ -13,9 +14,11 @@ export const useStored = (load) => {
     let latest = 0;
     const read = async () => {
       const turn = ++latest;
-      const result = await load(storage).then(
-        (data) => ({ data }),
-        (error) => ({ error }),
+      const result = await putFirst(
+        load(storage).then(
+          (data) => ({ data }),
+          (error) => ({ error }),
+        ),
       );
       if (turn === latest) setAnswer({ load, ...result });
     };

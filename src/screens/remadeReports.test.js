@@ -44,6 +44,22 @@ test("after an update the trips stay listed, under a line of progress that goes 
   await waitFor(() => expect(screen.queryByText(/^Updating reports/)).toBeNull());
 });
 
+test("reports wait while the list is being read, and are made after it", async () => {
+  await storeDays(2);
+  await renderApp();
+  let answer;
+  const listed = await storage.trips.page();
+  jest
+    .spyOn(storage.trips, "page")
+    .mockImplementationOnce(() => new Promise((resolve) => (answer = resolve)));
+  const pack = jest.spyOn(storage.samples, "pack");
+  await asAfterUpdate();
+  await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
+  expect(pack).not.toHaveBeenCalled();
+  await act(async () => answer(listed));
+  await allCurrent();
+});
+
 test("reports wait for an export or import that the driver is watching, and are made after it", async () => {
   await storeDays(2);
   await renderApp();

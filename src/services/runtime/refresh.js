@@ -1,9 +1,10 @@
 import { useRefreshStore } from "../../stores/refreshStore.js";
 import { isTransferring, useTransferStore } from "../../stores/transferStore.js";
-import { isOnScreen, onReturnToScreen, yieldToScreen } from "../device/appState.js";
+import { isOnScreen, onReturnToScreen } from "../device/appState.js";
 import { refreshReports } from "../trips/refresh.js";
 import { log } from "./log.js";
 import { recorder } from "./recorder.js";
+import { giveWayToScreens } from "./screenReads.js";
 import { storage } from "./storage.js";
 
 let isStarted = false;
@@ -31,7 +32,7 @@ const runIfDue = async () => {
   try {
     while (isDue && !shouldStop()) {
       isDue = false;
-      await refreshReports(storage, { pause: yieldToScreen, onProgress: setProgress, shouldStop });
+      await refreshReports(storage, { pause: giveWayToScreens, onProgress: setProgress, shouldStop });
     }
   } catch (error) {
     // The last known figures stay listed, and the next change or launch tries again.
