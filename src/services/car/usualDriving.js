@@ -16,7 +16,7 @@ const BORROWED_TRIPS = (MIX_SPREADS.trip / MIX_SPREADS.driver) ** 2;
  * @returns {import("../shapes/car.js").Driving & { spread: number }}
  */
 export const usualDriving = (tanks, recent) => {
-  const trips = recent.filter(({ sums, fuelInDoubt }) => sums && !fuelInDoubt);
+  const trips = recent.filter(({ sums }) => sums);
   const usual = noDriving();
   let fromMs = -Infinity;
   for (const tank of tanks) {

@@ -3,7 +3,7 @@ import { CURRENT_SUMS, IS_CURRENT, withSums } from "./tripRows.js";
 
 const LARGEST = Number.MAX_SAFE_INTEGER;
 
-const BRIEF = `SELECT key, id, startedAt, utcOffsetMin, mode, distanceKm, durationS, lPer100, fuelShare, drivingScore,
+const BRIEF = `SELECT key, id, startedAt, endedAt, utcOffsetMin, mode, distanceKm, durationS, lPer100, fuelShare, drivingScore,
   journeyId, wayId, imported AND utcOffsetMin IS NULL AS isUndated, ${CURRENT_SUMS}`;
 
 /** Trips of a like length are sought this far back, which is about a year of driving. Only an index is read for that. */
