@@ -6,6 +6,7 @@ import {
   MAX_NAME_LENGTH,
   TANK_RANGE_L,
 } from "../constants/vehicles.js";
+import { averageField, averageValues } from "./averageField.js";
 import { priceField, priceText } from "./fillUpForm.js";
 import { textOf, typedNumber, typedQuantity } from "./typedNumber.js";
 import { UNIT_WORDS } from "./units.js";
@@ -65,7 +66,7 @@ const nameField = ({ vehicle, others = [] }) =>
     });
 
 /**
- * The form's rules. It takes the typed text, with the tank in the driver's units, and gives a vehicle's fields.
+ * The form's rules. It takes the typed text, with the tank and the average in the driver's units, and gives a vehicle's fields.
  * `garage` is `{ vehicle, others }`: the one that is edited, if any, and the driver's other vehicles.
  */
 export const vehicleFormSchema = (format, garage = {}) =>
@@ -75,6 +76,7 @@ export const vehicleFormSchema = (format, garage = {}) =>
     massClass: z.enum(Object.keys(MASS_CLASSES)),
     displacementL: displacementField,
     tankL: tankField(format),
+    averageLPer100: averageField(format),
     pricePerL: priceField(format),
   });
 
@@ -84,5 +86,6 @@ export const vehicleFormValues = (vehicle, format) => ({
   massClass: vehicle?.massClass ?? "medium",
   displacementL: String(vehicle?.displacementL ?? ""),
   tankL: textOf(vehicle?.tankL && format.fuel.convert(vehicle.tankL), 2),
+  ...averageValues(vehicle?.averageLPer100, format),
   pricePerL: priceText(vehicle?.pricePerL, format),
 });

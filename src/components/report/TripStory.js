@@ -5,6 +5,7 @@ import { fuelRingOf } from "../../services/analysis/findings/fuelRing.js";
 import { storyOf } from "../../services/wording/storyOf.js";
 import { AiReportCard } from "../aiReport/AiReportCard.js";
 import { TripSteadyCard } from "../steady/TripSteadyCard.js";
+import { AskAverageButton } from "../vehicles/AskAverageButton.js";
 import { BreakdownCard } from "./BreakdownCard.js";
 import { ComparisonCard } from "./ComparisonCard.js";
 import { ElevationCard } from "./ElevationCard.js";
@@ -15,6 +16,7 @@ import { NextStepCard } from "./NextStepCard.js";
 import { Notes } from "./Notes.js";
 import { RouteCard } from "./RouteCard.js";
 import { ScoreCard } from "./ScoreCard.js";
+import { SensorQuestion } from "./SensorQuestion.js";
 import { Sentence } from "./Sentence.js";
 import { StoryCard } from "./StoryCard.js";
 import { StretchModal } from "./StretchModal.js";
@@ -26,7 +28,7 @@ import { Why } from "./Why.js";
 
 /** The figure, the answer and the next step come first. Then the charts and the sentences, each with its detail folded. */
 export const TripStory = ({ stored }) => {
-  const { trip, report, route, explanation } = stored;
+  const { trip, report, route, explanation, car } = stored;
   const format = useFormat();
   const story = useMemo(() => storyOf(stored, format), [stored, format]);
   const [[answer], [steps], [nextStep], [total], [timeline], [hills], [comparison]] = [
@@ -52,6 +54,9 @@ export const TripStory = ({ stored }) => {
   return (
     <>
       <TripByline trip={trip} />
+      {limits("question").map((finding) => (
+        <SensorQuestion key={finding.kind} {...finding} />
+      ))}
       <HeroCard
         trip={trip}
         ring={ring}
@@ -60,6 +65,11 @@ export const TripStory = ({ stored }) => {
       />
       {nextStep ? <NextStepCard nextStep={nextStep} onStretch={marks.onStretch} /> : null}
       <Warnings findings={limits("warning")} />
+      <AskAverageButton
+        vehicleId={trip.vehicleId}
+        car={car}
+        isHidden={explanation.fuel.showsLitres || car.awaitsTrips || trip.demo || trip.fuelInDoubt}
+      />
       <TripTiles
         trip={trip}
         total={{ ...total, rangeL: explanation.fuel.rangeL }}

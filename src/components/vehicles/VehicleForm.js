@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { FUEL_TYPES, MASS_CLASSES } from "../../constants/vehicles.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useDraft } from "../../hooks/useDraft.js";
@@ -6,12 +7,14 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { storage } from "../../services/runtime/storage.js";
 import { CAR_DETAILS } from "../../services/storage/tripRows.js";
 import { UNIT_WORDS } from "../../utils/units.js";
-import { vehicleFormSchema, vehicleFormValues } from "../../utils/vehicleForm.js";
+import { displacementField, vehicleFormSchema, vehicleFormValues } from "../../utils/vehicleForm.js";
 import { Button } from "../Button.js";
 import { ErrorCallout } from "../Callout.js";
 import { ChosenField, DiscardModal, TypedField } from "../DraftFields.js";
 import { PickerField } from "../Field.js";
+import { AverageField, questioningAverage } from "./AverageField.js";
 import { CorrectTripsField } from "./CorrectTripsField.js";
+import { PriceField } from "./PriceField.js";
 import { RemoveVehicleModal, canRemove } from "./RemoveVehicleModal.js";
 
 const FUEL_OPTIONS = Object.entries(FUEL_TYPES).map(([value, { label }]) => ({ value, label }));
@@ -20,6 +23,11 @@ const MASS_OPTIONS = Object.entries(MASS_CLASSES).map(([value, { label, example 
   label: `${label} (${example})`,
 }));
 
+const detailsIn = (values) => ({
+  ...values,
+  displacementL: displacementField.safeParse(values.displacementL).data,
+});
+
 /** Edits `vehicle`, or adds one that starts from `presets`, and then goes back. `others` are the driver's other vehicles. */
 export const VehicleForm = ({ vehicle: stored, others, presets }) => {
   // The form outlives the vehicle while its deletion sheet closes.
@@ -27,8 +35,9 @@ export const VehicleForm = ({ vehicle: stored, others, presets }) => {
   const format = useFormat();
   const draft = useDraft(
     vehicleFormValues(vehicle ?? presets, format),
-    vehicleFormSchema(format, { vehicle, others }),
+    questioningAverage(vehicleFormSchema(format, { vehicle, others }), format, detailsIn),
   );
+  const details = detailsIn(useWatch({ control: draft.control }));
   const [correctTrips, setCorrectTrips] = useState(true);
   const [edits, setEdits] = useState({});
 
@@ -71,13 +80,12 @@ export const VehicleForm = ({ vehicle: stored, others, presets }) => {
         hint="Catches a mistyped fill-up."
         inputMode="decimal"
       />
-      <TypedField
+      <AverageField
         draft={draft}
-        name="pricePerL"
-        label={`Fuel price in ${format.money.currency.code}/${format.fuel.unit} (optional)`}
-        hint="Prices your trips until you enter what a fill-up cost."
-        inputMode="decimal"
+        vehicle={details}
+        label={`What it usually uses, in ${format.consumption.unit} (optional)`}
       />
+      <PriceField draft={draft} />
       {vehicle?.hasTrips && CAR_DETAILS.some(draft.isEdited) ? (
         <CorrectTripsField value={correctTrips} onChange={setCorrectTrips} />
       ) : null}

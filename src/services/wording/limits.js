@@ -1,4 +1,5 @@
 import { paragraph } from "./amounts.js";
+import { sensorAgainst, unitsOfFillUps } from "./sensor.js";
 
 const whereMissing = ({ atStart, atEnd }) => {
   if (atStart && atEnd) return "The start and the end of this trip were not recorded.";
@@ -43,13 +44,15 @@ const WHY_NO_FUEL = {
 const estimateInWords = ({ why, rangeL }, format) => {
   if (rangeL)
     return `This trip most likely took between ${format.fuel(rangeL[0])} and ${format.fuel(rangeL[1])}.`;
-  return why === "phone"
-    ? "A trip's fuel and cost appear once fill-ups or an adapter have taught the app this car."
-    : "A trip's fuel and cost appear once fill-ups have taught the app this car.";
+  return why === "phone" && "A trip's fuel and cost appear once you have said what the car usually uses.";
 };
 
-const correctedInWords = ({ share, estimated }, format) => {
+const correctedInWords = ({ by, share, estimated }, format) => {
   const size = format.percent(Math.abs(share));
+  if (by === "average")
+    return share > 0
+      ? `Corrected by your own average, to ${size} more fuel than the car reported.`
+      : `Corrected by your own average, to ${size} less fuel than the car reported.`;
   if (share === 0) return "Checked against your fill-ups, which agree with these figures.";
   if (estimated)
     return share > 0
@@ -61,6 +64,11 @@ const correctedInWords = ({ share, estimated }, format) => {
 };
 
 export const LIMITS = {
+  sensorInDoubt: (finding, format) => ({
+    title: "A sensor is in doubt",
+    text: paragraph(sensorAgainst(finding, format), "Which is right?"),
+    caveat: finding.by === "pump" ? unitsOfFillUps(format) : undefined,
+  }),
   cutShort: () => ({
     title: "This trip was cut short",
     text: "The figures end where recording broke off, before the car was seen to park.",
@@ -118,8 +126,12 @@ export const LIMITS = {
     title: "Ethanol blend",
     text: `The car reported ${format.percent(share)} ethanol in its fuel, and the figures are for that blend.`,
   }),
+  fromAverage: ({ averageLPer100 }, format) => ({
+    title: "Your own average",
+    text: `Estimated from this trip's driving and your usual ${format.consumption(averageLPer100)}.`,
+  }),
   corrected: (finding, format) => ({
-    title: "Your fill-ups",
+    title: finding.by === "average" ? "Your own average" : "Your fill-ups",
     text: correctedInWords(finding, format),
   }),
   settling: () => ({

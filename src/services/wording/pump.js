@@ -1,9 +1,9 @@
-import { UNIT_WORDS } from "../../utils/units.js";
 import { wholePercent } from "../analysis/findings/amounts.js";
 import { pricesAgree } from "../car/prices.js";
 import { isSuspect } from "../car/pump.js";
 import { ESTIMATE } from "../car/tanks.js";
 import { paragraph } from "./amounts.js";
+import { largeInWords } from "./sensor.js";
 
 const LESSONS = {
   average:
@@ -51,18 +51,10 @@ const correctionInWords = (figures, share, format) => {
     : `${figures} are lowered by ${size} to match the pump.`;
 };
 
-const largeInWords = ({ factor }, format) => {
-  const size = format.percent(Math.abs(wholePercent(factor - 1)));
-  const [distance, fuel] = [format.distance, format.fuel].map(({ unit }) => UNIT_WORDS[unit].name);
-  return paragraph(
-    `Your fill-ups would ${factor > 1 ? "raise" : "lower"} the app's figures by ${size}, which is more than a sensor is usually out.`,
-    `Did you enter them in ${distance} and ${fuel}?`,
-  );
-};
-
 /** What the fill-ups do to the car's figures. Their sources are told apart only where they are corrected apart. */
 export const correctionsInWords = ({ corrections, largeCorrection, tanks }, format) => {
-  if (largeCorrection?.isAgreed === false) return largeInWords(largeCorrection, format);
+  if (largeCorrection?.isAgreed === false || largeCorrection?.by === "average")
+    return largeInWords(largeCorrection, format);
   const shares = Object.entries(corrections).map(([source, factor]) => [source, wholePercent(factor - 1)]);
   if (shares.length > 1 && shares.every(([, share]) => share === shares[0][1]))
     return correctionInWords("The app's figures", shares[0][1], format);

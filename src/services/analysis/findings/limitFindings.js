@@ -7,8 +7,8 @@ const NOTABLE_GAP_S = 30;
 const NOTABLE_GAP_KM = 0.1;
 
 /**
- * A `warning` is about this trip. A `caption` says what its litres rest on, or why it has none. A `footnote` adds to
- * what the figures' own labels say, and only it is behind a tap.
+ * A `question` waits for the driver. A `warning` is about this trip. A `caption` says what its litres rest on, or why
+ * none were measured. A `footnote` adds to what the figures' own labels say, and only it is behind a tap.
  */
 const limit = (kind, weight, figures) => ({ kind, topic: "limit", weight, ...figures });
 
@@ -49,7 +49,7 @@ const diesel = ({ report: { fuel } }) => fuel.looksDiesel && limit("looksDiesel"
 const estimate = ({ report: { fuel }, explanation }) => {
   if (!fuel.missing) return null;
   const { showsLitres, rangeL } = explanation.fuel;
-  const weights = { adapterLost: "warning", phone: showsLitres ? "footnote" : "caption" };
+  const weights = { adapterLost: "warning", phone: "footnote" };
   return limit("noFuel", weights[fuel.missing] ?? "caption", {
     why: fuel.missing,
     rangeL: showsLitres ? rangeL : null,
@@ -65,9 +65,21 @@ const otherApp = ({ explanation: { fuel } }) =>
 const blend = ({ report: { fuel } }) =>
   fuel.ethanolPct > 0 && limit("blend", "footnote", { share: fuel.ethanolPct / 100 });
 
-const correction = ({ explanation: { fuel } }) =>
+const sensorInDoubt = ({ car }) => {
+  const large = car?.largeCorrection;
+  return large && !large.isAgreed && !large.isRefused && limit("sensorInDoubt", "question", large);
+};
+
+const fromAverage = ({ car, explanation: { fuel } }) => {
+  const { averageLPer100, tripCount, tankCount } = car?.known ?? {};
+  const restsOnIt = averageLPer100 && !tripCount && !tankCount && fuel.source === null;
+  return restsOnIt && limit("fromAverage", "caption", { averageLPer100 });
+};
+
+const correction = ({ car, explanation: { fuel } }) =>
   fuel.correction !== null &&
   limit("corrected", "caption", {
+    by: car?.largeCorrection?.by ?? "pump",
     share: wholePercent(fuel.correction - 1),
     estimated: fuel.isEstimate,
   });
@@ -77,6 +89,7 @@ const settling = ({ car }) => car?.awaitsTrips && limit("settling", "caption");
 /** How far to trust the figures. */
 export const limitFindings = (stored) =>
   [
+    sensorInDoubt,
     ending,
     gaps,
     interrupted,
@@ -88,6 +101,7 @@ export const limitFindings = (stored) =>
     pressure,
     otherApp,
     blend,
+    fromAverage,
     correction,
     settling,
   ]
