@@ -5,6 +5,7 @@ import { useStored } from "../../hooks/useStored.js";
 import { loadCar } from "../../services/trips/loadCar.js";
 import { knownInWords } from "../../services/wording/pump.js";
 import { ErrorCallout } from "../Callout.js";
+import { AverageCorrection } from "../fillUps/AverageCorrection.js";
 import { Icon } from "../Icon.js";
 import { InfoRow } from "../InfoRow.js";
 import { Touchable } from "../Touchable.js";
@@ -25,7 +26,8 @@ export const PumpRows = ({ vehicleId, guard = (onPress) => onPress }) => {
   const { data, error } = useStored(load);
   const { car, last } = data ?? {};
   const known = car && knownInWords(car.known, format);
-  const isAsking = car?.largeCorrection?.isAgreed === false;
+  const large = car?.largeCorrection;
+  const isAsking = large?.by === "pump" && !large.isAgreed && !large.isRefused;
   const lastOn = last ? `Last on ${format.date(last.atMs)}` : data ? "None yet" : "…";
   const detail = isAsking ? "A correction waits for your answer" : lastOn;
   return (
@@ -51,6 +53,7 @@ export const PumpRows = ({ vehicleId, guard = (onPress) => onPress }) => {
           detail={known.text}
         />
       ) : null}
+      {large?.by === "average" ? <AverageCorrection {...large} /> : null}
       <ErrorCallout title="Its fuel use could not be loaded" error={error} />
     </>
   );

@@ -39,7 +39,7 @@
  * | phases     | phases          | basis: "fuel" or "time"; total; isWhole; slices; cruisingLPer100; gainingLPer100   |
  * | hills      | hills           | shape, ending, climbM, endM, riseM                                                 |
  * | comparison | comparison      | whyNot; or those of a `Recent`, and unlikeCount: bars not in the usual             |
- * | limit      | all             | weight: "warning", "caption" or "footnote"                                         |
+ * | limit      | all             | weight: "question", "warning", "caption" or "footnote"                             |
  * |            | gaps            | gapS, km, atStart, atEnd                                                           |
  * |            | interrupted     | km, which is not counted                                                           |
  * |            | carried         | km, seconds                                                                        |
@@ -47,7 +47,9 @@
  * |            | rejected        | source, why, partly, usedInstead                                                   |
  * |            | noFuel          | why, rangeL                                                                        |
  * |            | blend           | share, of ethanol                                                                  |
- * |            | corrected       | share, estimated                                                                   |
+ * |            | corrected       | by, share, estimated                                                               |
+ * |            | fromAverage     | averageLPer100                                                                     |
+ * |            | sensorInDoubt   | Those of a `LargeCorrection`                                                       |
  * |            | the others      | cutShort, looksDiesel, fromPressure, fromOtherApp and settling have none           |
  *
  * The AI Report adds four with no topic of their own: "scored" (a "score"), "recentAverage" (metric, average,
