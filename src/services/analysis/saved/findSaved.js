@@ -19,14 +19,16 @@ const entriesOf = (first, latest, car) => {
   const trips = [...first, ...latest];
   const days = trips.map(({ startedAt, utcOffsetMin }) => dayOf(startedAt, utcOffsetMin));
   return trips.flatMap(({ startedAt, durationS, wayId, sums }, n) => {
-    const appraisal = sums && appraise(sums, car.at(startedAt));
+    const isLatest = n >= first.length;
+    // The car of years ago takes a fit of its own, and what an old trip burnt is not needed.
+    const appraisal = sums && appraise(sums, isLatest ? car.at(startedAt) : car);
     if (!appraisal || !isComparable(appraisal)) return [];
     const modelledL = litresOf(car, sums.driven);
     return {
       startedAt,
       day: days[n],
       week: Math.floor((days[n] - days[0]) / daysInWeek),
-      isLatest: n >= first.length,
+      isLatest,
       durationS,
       wayId,
       sums,
