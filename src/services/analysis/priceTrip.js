@@ -5,11 +5,7 @@ import { appraise, hasCauses } from "./standing.js";
 
 const NO_CAUSES = { byKind: {}, driverL: 0 };
 
-/**
- * A past trip as its own report prices it: by the car as it then was, at that day's price.
- * @returns {import("../shapes/progress.js").PricedTrip}
- */
-export const priceTrip = ({ startedAt, sums }, car) => {
+const price = ({ startedAt, sums }, car) => {
   const then = car.at(startedAt);
   const { standing, fuel } = appraise(sums, then);
   const { byKind, driverL } = hasCauses({ standing }) ? splitLitres(sums, then, fuel) : NO_CAUSES;
@@ -23,4 +19,16 @@ export const priceTrip = ({ startedAt, sums }, car) => {
     savings: savingsOf(sums, then, byKind),
     sinceThen: thenL ? litresOf(car, sums.driven) / thenL : 1,
   };
+};
+
+/** The year and the weeks share most of their trips, so each is priced once. */
+const priced = new WeakMap();
+
+/**
+ * A past trip as its own report prices it: by the car as it then was, at that day's price.
+ * @returns {import("../shapes/progress.js").PricedTrip}
+ */
+export const priceTrip = (trip, car) => {
+  if (priced.get(trip)?.car !== car) priced.set(trip, { car, result: price(trip, car) });
+  return priced.get(trip).result;
 };

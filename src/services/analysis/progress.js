@@ -13,42 +13,39 @@ export const CHARTED_WEEKS = 12;
 export const firstDayOf = (count, { today, firstWeekday }) =>
   firstOfWeek(today, firstWeekday) - (count - 1) * daysInWeek;
 
-const entryOf = (trip, car) => ({
-  day: dayOfTrip(trip),
-  km: kmOf(trip),
-  ...(trip.sums && priceTrip(trip, car)),
-});
-
 /** @returns {import("../shapes/progress.js").Period} */
-const periodOf = (entries, car) => {
-  const priced = entries.filter(({ fuel }) => fuel);
-  const fuelKm = sum(priced, ({ km }) => km);
-  const totalL = sum(priced, ({ fuel }) => fuel.totalL);
-  const amountOf = (litresOf) => {
-    const fuelL = sum(priced, litresOf);
-    return {
-      fuelL,
-      cost: car.priceAt(Infinity) && sum(priced, (entry) => litresOf(entry) * entry.fuel.pricePerL),
-      share: totalL && fuelL / totalL,
-    };
-  };
+const periodOf = (trips, car) => {
+  const total = { fuelKm: 0, fuelL: 0, cost: 0, driverL: 0, driverCost: 0, estimatedL: 0 };
+  const current = trips.filter(({ sums }) => sums);
+  for (const trip of current) {
+    const { fuel, driverL } = priceTrip(trip, car);
+    total.fuelKm += trip.sums.km;
+    total.fuelL += fuel.totalL;
+    total.cost += fuel.totalL * fuel.pricePerL;
+    total.driverL += driverL;
+    total.driverCost += driverL * fuel.pricePerL;
+    total.estimatedL += fuel.estimatedL;
+  }
+  const worthOf = (fuelL, cost) => ({
+    fuelL,
+    cost: car.priceAt(Infinity) === null ? null : cost,
+    share: fuelL && fuelL / total.fuelL,
+  });
   return {
-    tripCount: entries.length,
-    pendingCount: entries.length - priced.length,
-    km: sum(entries, ({ km }) => km),
-    fuel: amountOf(({ fuel }) => fuel.totalL),
-    driver: amountOf(({ driverL }) => driverL),
-    estimatedL: sum(priced, ({ fuel }) => fuel.estimatedL),
-    lPer100: fuelKm >= SHORTEST_CONSUMPTION_KM ? (100 * totalL) / fuelKm : null,
+    tripCount: trips.length,
+    pendingCount: trips.length - current.length,
+    km: sum(trips, kmOf),
+    fuel: worthOf(total.fuelL, total.cost),
+    driver: worthOf(total.driverL, total.driverCost),
+    estimatedL: total.estimatedL,
+    lPer100: total.fuelKm >= SHORTEST_CONSUMPTION_KM ? (100 * total.fuelL) / total.fuelKm : null,
   };
 };
 
 /** @returns {import("../shapes/progress.js").Sum} */
 const sumOf = (car) => {
   const year = yearOf(car);
-  if (year) return { year, soFar: null, wait: null };
-  const entries = car.recent.map((trip) => entryOf(trip, car));
-  return { year, soFar: periodOf(entries, car), wait: waitOf(car.recent) };
+  return { year, soFar: year ? null : periodOf(car.recent, car), wait: year ? null : waitOf(car.recent) };
 };
 
 /**
@@ -58,9 +55,11 @@ const sumOf = (car) => {
  */
 export const progressOf = ({ trips, car, calendar, weekCount = CHARTED_WEEKS }) => {
   const { today } = calendar;
-  const entries = trips.map((trip) => entryOf(trip, car)).filter(({ day }) => day <= today + 1);
+  const days = trips.map(dayOfTrip).map((day) => (day === today + 1 ? today : day));
   const between = (fromDay, toDay) => {
-    const own = entries.filter(({ day }) => Math.min(day, today) >= fromDay && Math.min(day, today) < toDay);
+    const own = trips.filter(
+      (_, index) => days[index] >= fromDay && days[index] < toDay && days[index] <= today,
+    );
     return { fromDay, ...periodOf(own, car) };
   };
   const weeks = range(firstDayOf(weekCount, calendar), today + 1, daysInWeek).map((fromDay) =>

@@ -4,13 +4,13 @@ import { loadCar } from "./loadCar.js";
 import { loadJourneys } from "./loadJourney.js";
 import { loadSaved } from "./loadSaved.js";
 
+/** The car holds its recent trips already, so only those before them are read. */
 const loadWeeks = async (storage, vehicleId, calendar, weekCount) => {
+  const car = await loadCar(storage, vehicleId);
+  if (!car) return null;
   const fromMs = earliestMsOf(firstDayOf(weekCount, calendar));
-  const [car, trips] = await Promise.all([
-    loadCar(storage, vehicleId),
-    storage.trips.between({ vehicleId, fromMs }),
-  ]);
-  return car && progressOf({ trips, car, calendar, weekCount });
+  const older = await storage.trips.between({ vehicleId, fromMs, toMs: car.recent[0]?.startedAt });
+  return progressOf({ trips: [...older, ...car.recent], car, calendar, weekCount });
 };
 
 /**
