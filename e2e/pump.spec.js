@@ -90,7 +90,7 @@ test("two fill-ups correct a report and price it, and Progress adds it up", asyn
   expect((await figure(/^€([\d.]+)$/)) / correctedL).toBeCloseTo(PRICE, 1);
   await press(page, "Back");
 
-  await page.getByRole("button", { name: /^Progress\. .* L · €/ }).click();
+  await page.getByRole("button", { name: /^Progress\. Your own driving adds about €\d+ a year/ }).click();
   await expect(page.getByRole("img", { name: /^Consumption by week\./ })).toBeVisible();
   await expectAccessible(page);
 });

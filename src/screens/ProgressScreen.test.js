@@ -31,7 +31,7 @@ const driveOn = async (days, { road = ROADS.toWork, ...options } = {}) => {
 const setPrice = () => storage.vehicles.update(vehicle.id, { pricePerL: PRICE });
 const openProgress = async () => {
   await renderApp();
-  await press(/^Progress\..*week: /);
+  await press(/^Progress\. \w/);
   await screen.findByText("Week by week");
 };
 const hero = () => screen.getByRole("group", { name: /^Golf/ }).props["aria-label"];
@@ -50,7 +50,7 @@ test("Progress opens with a year of the reports' own figures, and a report quote
   const [{ savedL, addedS, yearly }] = changes;
   const headline = `Your own driving adds about ${aYear(ownL)} a year`;
   await renderApp();
-  await press(new RegExp(`^Progress\\. ${headline}\\. This week: `));
+  await press(`Progress. ${headline}`);
   await screen.findByText("Week by week");
   expect(hero()).toBe(`Golf: ${headline}`);
   expect(

@@ -19,7 +19,7 @@ export const FigureLine = ({ title, figure, text }) => {
           <Sentence variant={cramped ? "body" : "strong"} text={figure} style={styles.figure} />
         ) : null}
       </View>
-      <Sentence variant="secondary" text={text} />
+      {text ? <Sentence variant="secondary" text={text} /> : null}
     </View>
   );
 };

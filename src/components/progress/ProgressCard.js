@@ -20,16 +20,15 @@ export const ProgressCard = ({ trips, showVehicle }) => {
     useCallback((storage) => loadProgressInBrief(storage, vehicleId, calendar), [vehicleId, calendar]),
   );
   const title = showVehicle ? `Progress of ${vehicleName}` : "Progress";
-  const lines = data
-    ? [sumInBrief(data, format), weekInBrief(data, format)].filter(Boolean)
-    : [error ? "Could not be loaded" : "…"];
+  const waiting = error ? "Could not be loaded" : "…";
+  const detail = data ? (sumInBrief(data, format) ?? weekInBrief(data, format)) : waiting;
   return (
     <RowCard
       icon="chart-bar"
       tone="good"
       title={title}
-      detail={withUnitsAttached(lines.join("\n"))}
-      aria-label={[title, ...lines].join(". ")}
+      detail={withUnitsAttached(detail)}
+      aria-label={`${title}. ${detail}`}
       style={{ marginBottom: SPACE.hero }}
       onPress={() => navigation.navigate("Progress", { vehicleId })}
     />

@@ -24,9 +24,9 @@ const CAREFUL = "You already drive carefully: no one change would save much.";
 const worthOf = (worth, { showsLitres }, format) =>
   showsLitres ? roundWorth(worth, format) : format.percent(worth.share);
 
-const changeInWords = (change, year, part, format) =>
+const changeInWords = (change, year, format) =>
   CHANGES[change.cause](
-    `${worthOf(change, year, format)} ${year.showsLitres ? part : "of your fuel"}`,
+    `${worthOf(change, year, format)} ${year.showsLitres ? "of it" : "of your fuel"}`,
     { ...change, estimated: year.estimated },
     format,
   );
@@ -39,7 +39,7 @@ const yearHeadline = (year, format) => {
     lead: `Your own driving ${showsLitres ? "adds" : "takes"} ${estimated ? "an estimated" : "about"}`,
     figure: worthOf(driver, year, format),
     unit: showsLitres ? "a year" : "of your fuel",
-    sentence: changes.length ? changeInWords(changes[0], year, "of it", format) : CAREFUL,
+    sentence: changes.length ? changeInWords(changes[0], year, format) : CAREFUL,
   };
 };
 
@@ -75,7 +75,10 @@ export const sumInBrief = ({ year }, format) => {
   return figure ? `${lead} ${figure} ${unit}` : null;
 };
 
-/** The rows behind the tap, each `{ title, figure, text }`: the whole bill, and then each of the driver's causes. */
+/**
+ * The rows behind the tap, each `{ title, figure, text }`: the whole bill, and then each of the driver's causes. The one
+ * whose change is in the headline has no text.
+ */
 export const yearInRows = (year, format) => {
   const { fuel, km, causes, changes, showsLitres } = year;
   const litres = fuel.cost !== null && `${roundWorth({ ...fuel, cost: null }, format)} for`;
@@ -88,11 +91,9 @@ export const yearInRows = (year, format) => {
     .filter(({ share }) => isNoticeableShare(share))
     .map(({ cause, ...worth }) => {
       const change = changes.find((each) => each.cause === cause);
-      return {
-        title: CAUSE_LABELS[cause],
-        figure: worthOf(worth, year, format),
-        text: change ? changeInWords(change, year, "of it", format) : "There is little to save here.",
-      };
+      const row = { title: CAUSE_LABELS[cause], figure: worthOf(worth, year, format) };
+      if (!change) return { ...row, text: "There is little to save here." };
+      return change === changes[0] ? row : { ...row, text: changeInWords(change, year, format) };
     });
   return showsLitres ? [bill, ...rows] : rows;
 };

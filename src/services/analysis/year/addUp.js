@@ -1,7 +1,9 @@
 // Priced trips, added up. Each has its `times`, and for each of the driver's causes the share of it that `recurs`.
 import { sum } from "d3-array";
-import { DEAD_BAND } from "../findUsual.js";
 import { CAUSE_OWNERS } from "../measuring/causeRules.js";
+
+/** A change matters, on a trip and over a year, once it saves more of the fuel than this. */
+export const WORTHWHILE_SHARE = 0.01;
 
 export const OWN_CAUSES = Object.keys(CAUSE_OWNERS).filter((cause) => CAUSE_OWNERS[cause] === "driver");
 
@@ -19,7 +21,9 @@ export const fuelOf = (trips) =>
 
 /** What a cause's change saves. `tripCount` is of the trips on which it matters, and `addedS` what it costs on one. */
 export const savedBy = (trips, cause) => {
-  const mattering = trips.filter(({ savings, fuel }) => savings[cause].savedL > DEAD_BAND.part * fuel.totalL);
+  const mattering = trips.filter(
+    ({ savings, fuel }) => savings[cause].savedL > WORTHWHILE_SHARE * fuel.totalL,
+  );
   const tripCount = sum(mattering, (trip) => timesOf(trip, cause));
   const addedS = sum(mattering, (trip) => timesOf(trip, cause) * trip.savings[cause].addedS);
   return {

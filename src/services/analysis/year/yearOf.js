@@ -1,10 +1,9 @@
 // The one year that a report's advice, a journey's page and Progress all quote.
 import { sort, sum } from "d3-array";
 import { costOf } from "../accountFor.js";
-import { DEAD_BAND } from "../findUsual.js";
 import { priceTrip } from "../priceTrip.js";
 import { showsEstimates } from "../standing.js";
-import { OWN_CAUSES, addedBy, fuelOf, savedBy } from "./addUp.js";
+import { OWN_CAUSES, WORTHWHILE_SHARE, addedBy, fuelOf, savedBy } from "./addUp.js";
 import { odometerYearOf } from "./odometerYear.js";
 import { kmOf, recurrenceOf } from "./recurrence.js";
 
@@ -35,7 +34,7 @@ const amountsOf = (trips, car) => {
   const changes = OWN_CAUSES.map((cause) => {
     const { fuelL, addedS } = savedBy(trips, cause);
     return { cause, addedS, ...amountOf(fuelL) };
-  }).filter(({ fuelL, share }) => fuelL >= LEAST_SAVED_L && share > DEAD_BAND.part);
+  }).filter(({ fuelL, share }) => fuelL >= LEAST_SAVED_L && share > WORTHWHILE_SHARE);
   return {
     fuel: amountOf(totalL),
     driver: amountOf(sum(causes, ({ fuelL }) => fuelL)),
