@@ -1,4 +1,5 @@
 import { useFormat } from "../../hooks/useFormat.js";
+import { awaitsAnswer } from "../../services/analysis/standing.js";
 import { largeInWords } from "../../services/wording/sensor.js";
 import { InfoRow } from "../InfoRow.js";
 import { LargeCorrectionButton } from "./LargeCorrectionButton.js";
@@ -8,7 +9,7 @@ export const AverageCorrection = (large) => (
   <>
     <InfoRow
       icon="scale-unbalanced"
-      tone={large.isAgreed || large.isRefused ? "secondary" : "warning"}
+      tone={awaitsAnswer(large) ? "warning" : "secondary"}
       title={large.isAgreed ? "Adapter corrected" : "Adapter and average disagree"}
       detail={largeInWords(large, useFormat())}
     />

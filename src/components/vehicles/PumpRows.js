@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useStored } from "../../hooks/useStored.js";
+import { awaitsAnswer } from "../../services/analysis/standing.js";
 import { loadCar } from "../../services/trips/loadCar.js";
 import { knownInWords } from "../../services/wording/pump.js";
 import { ErrorCallout } from "../Callout.js";
@@ -25,9 +26,10 @@ export const PumpRows = ({ vehicleId, guard = (onPress) => onPress }) => {
   );
   const { data, error } = useStored(load);
   const { car, last } = data ?? {};
-  const known = car && knownInWords(car.known, format);
   const large = car?.largeCorrection;
-  const isAsking = large?.by === "pump" && !large.isAgreed && !large.isRefused;
+  const isInDoubt = awaitsAnswer(large);
+  const isAsking = isInDoubt && large.by === "pump";
+  const known = car && !isInDoubt && knownInWords(car.known, format);
   const lastOn = last ? `Last on ${format.date(last.atMs)}` : data ? "None yet" : "…";
   const detail = isAsking ? "A correction waits for your answer" : lastOn;
   return (

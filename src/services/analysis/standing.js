@@ -18,6 +18,9 @@ export const shareOfWay = (share) => Math.max(0.01, Math.round(100 * share) / 10
 /** A car known only by its class is too far off for litres, though good at differences. */
 export const showsEstimates = (car) => car.known.level !== "class";
 
+/** The driver has yet to say whether a car's `largeCorrection` is right, so all its litres are in doubt. */
+export const awaitsAnswer = (large) => Boolean(large) && !large.isAgreed && !large.isRefused;
+
 /**
  * total = correction × measured litres + the model's litres for the rest of the way.
  * Consumption is that of the measured seconds where there are any.

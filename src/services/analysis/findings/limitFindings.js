@@ -1,4 +1,4 @@
-import { isIncomplete, shareOfWay } from "../standing.js";
+import { awaitsAnswer, isIncomplete, shareOfWay } from "../standing.js";
 import { wholePercent } from "./amounts.js";
 import { drivenTimeOf } from "./tripFacts.js";
 
@@ -65,10 +65,8 @@ const otherApp = ({ explanation: { fuel } }) =>
 const blend = ({ report: { fuel } }) =>
   fuel.ethanolPct > 0 && limit("blend", "footnote", { share: fuel.ethanolPct / 100 });
 
-const sensorInDoubt = ({ car }) => {
-  const large = car?.largeCorrection;
-  return large && !large.isAgreed && !large.isRefused && limit("sensorInDoubt", "question", large);
-};
+const sensorInDoubt = ({ car }) =>
+  awaitsAnswer(car?.largeCorrection) && limit("sensorInDoubt", "question", car.largeCorrection);
 
 const fromAverage = ({ car, explanation: { fuel } }) => {
   const { averageLPer100, tripCount, tankCount } = car?.known ?? {};
