@@ -5,6 +5,7 @@ import { phone } from "../../test/fakePhone/phone.js";
 import { newPhone } from "../../test/fakePhone/trip.js";
 import { findReport, openTab, press, renderApp, type } from "../../test/renderApp.js";
 import { storage } from "../services/runtime/storage.js";
+import { FORMATS } from "../utils/format.js";
 
 const [NAME, MOMENT] = ["What changed?", "Date and time"];
 const HOUR_MS = 3_600_000;
@@ -120,7 +121,8 @@ test("a lasting hint offers the change with its date, and gives way to what the 
   const trips = await commute([...days(8, 1), ...days(8, 1.15)]);
   await openLatestReport();
   await press("Worth a look at the car: details");
-  await screen.findByText(/^Since 13 Jan 2026 the car has burnt about 1[3-7]% more/);
+  const since = FORMATS.metric.date(trips[8].startedAt);
+  await screen.findByText(new RegExp(`^Since ${since} the car has burnt about 1[3-7]% more`));
   await press("Mark a change to the car");
   await press("Roof box");
   await press("Save");

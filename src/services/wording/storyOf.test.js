@@ -126,7 +126,7 @@ describe("a later trip says why it differed", () => {
     expect(once.hint).toEqual([]);
     const { hint } = await storyOfLast([...Array(5).fill(usual), ...Array(3).fill(thirsty)]);
     expect(hint).toMatchObject([
-      { text: expect.stringMatching(/last 3 trips.* 20% .*tyres/), caveat: expect.any(String) },
+      { text: expect.stringMatching(/^Since \d Jan 1970 .* 20% .*tyres/), caveat: expect.any(String) },
     ]);
   });
 
