@@ -1,4 +1,5 @@
 import { useController } from "react-hook-form";
+import { Button } from "./Button.js";
 import { ConfirmModal } from "./ConfirmModal.js";
 import { TextField } from "./Field.js";
 
@@ -32,6 +33,21 @@ export const ChosenField = ({ draft, name, as: Chooser, ...props }) => {
     <Chooser value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...props} />
   );
 };
+
+/** Asks, with the `message`, before `onDelete` deletes the thing that `noun` names. */
+export const DeleteButton = ({ draft, noun, message, onDelete }) => (
+  <>
+    <Button title={`Delete ${noun}`} kind="caution" onPress={() => draft.ask("delete")} />
+    <ConfirmModal
+      {...draft.sheet("delete")}
+      title={`Delete this ${noun}?`}
+      message={message}
+      confirmTitle="Delete"
+      destructive
+      onConfirm={onDelete}
+    />
+  </>
+);
 
 export const DiscardModal = ({ draft }) => (
   <ConfirmModal

@@ -9,8 +9,7 @@ import { carChangeFormSchema } from "../../utils/carChangeForm.js";
 import { AppText } from "../AppText.js";
 import { Button } from "../Button.js";
 import { ErrorCallout } from "../Callout.js";
-import { ConfirmModal } from "../ConfirmModal.js";
-import { ChosenField, DiscardModal, TypedField } from "../DraftFields.js";
+import { ChosenField, DeleteButton, DiscardModal, TypedField } from "../DraftFields.js";
 import { MomentField } from "../fillUps/MomentField.js";
 import { NameChips } from "./NameChips.js";
 
@@ -53,17 +52,12 @@ export const CarChangeForm = ({ vehicleId, change, atMs }) => {
       <ErrorCallout title="The change was not saved" error={save.error} />
       <Button title="Save" busy={save.busy} disabled={draft.finished} onPress={save.run} />
       {change ? (
-        <>
-          <Button title="Delete change" kind="caution" onPress={() => draft.ask("delete")} />
-          <ConfirmModal
-            {...draft.sheet("delete")}
-            title="Delete this change?"
-            message="The trips before and after it then count as one car’s. If you have undone the change, mark that as another instead."
-            confirmTitle="Delete"
-            destructive
-            onConfirm={remove}
-          />
-        </>
+        <DeleteButton
+          draft={draft}
+          noun="change"
+          message="The trips before and after it then count as one car’s. If you have undone the change, mark that as another instead."
+          onDelete={remove}
+        />
       ) : null}
       <DiscardModal draft={draft} />
     </>

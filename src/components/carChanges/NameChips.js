@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
+import { useIsCramped } from "../../hooks/useIsCramped.js";
 import { Button } from "../Button.js";
 import { Callout } from "../Callout.js";
 
@@ -18,6 +19,7 @@ const USUAL_CHANGES = [
 /** The usual changes to a car. A tap gives `onChange` its name, which the driver may then reword. */
 export const NameChips = ({ onChange }) => {
   const [chosen, setChosen] = useState(null);
+  const flexBasis = useIsCramped() ? "100%" : "45%";
   return (
     <>
       <View role="group" aria-label="Usual changes" style={styles.chips}>
@@ -27,7 +29,7 @@ export const NameChips = ({ onChange }) => {
             title={change.name}
             icon={change.icon}
             kind="secondary"
-            style={styles.chip}
+            style={{ flexGrow: 1, flexBasis }}
             onPress={() => {
               setChosen(change);
               onChange(change.name);
@@ -42,5 +44,4 @@ export const NameChips = ({ onChange }) => {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.small },
-  chip: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
 });
