@@ -11,6 +11,8 @@ const MAX_NAMES = 10_000;
 /** One a day for 27 years. */
 export const MAX_FILL_UPS = 10_000;
 const MAX_CARS = 50;
+/** Each is held against all others of its day or reading. */
+const MAX_ALIKE = 200;
 
 export const checkSize = (size) => {
   if (size > MAX_FILE_MB * 1e6) throw new Error(`The file is larger than ${MAX_FILE_MB} MB.`);
@@ -26,6 +28,11 @@ export const checkFillUps = (count) => {
 
 export const checkCars = (count) => {
   if (count > MAX_CARS) throw new Error(`The file names more than ${MAX_CARS} cars.`);
+};
+
+export const checkAlike = (count) => {
+  if (count > MAX_ALIKE)
+    throw new Error(`More than ${MAX_ALIKE} rows have the same date or odometer reading.`);
 };
 
 export const checkLogged = (seconds) => {

@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInMinute, secondsInDay } from "date-fns/constants";
 import { isExists } from "date-fns/isExists";
 import { inLatinDigits } from "../../utils/typedNumber.js";
 import { monthsOf } from "./months.js";
@@ -111,7 +111,7 @@ const ZONE_AFTER_TIME = /(:\d\d(?:\.\d+)?) ?(Z|UTC|[+-]\d\d:?\d\d)$/;
 const LONGEST_DATE = 60;
 /** A spreadsheet that has lost a date's format shows its days since this one. */
 const SHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
-const SHEET_DAYS = /^[3-6]\d{4}$/;
+const SHEET_DAYS = /^([3-6]\d{4})(?:[.,](\d+))?$/;
 
 /**
  * A date with or without a time, or null. The midnights are wall times, and null where that order gives no date. A time of
@@ -129,12 +129,14 @@ export const readDayAndTime = (cell) => {
   const zone = ZONE_AFTER_TIME.exec(tidy)?.[2];
   const time = findTime(tidy.replace(ZONE_AFTER_TIME, "$1"));
   const text = time ? time.input.slice(0, time.index) : tidy;
-  const { mark, ...days } = SHEET_DAYS.test(text)
-    ? eitherWay(SHEET_EPOCH_MS + text * millisecondsInDay)
+  const [, sheetDay, share = 0] = SHEET_DAYS.exec(text) ?? [];
+  const { mark, ...days } = sheetDay
+    ? eitherWay(SHEET_EPOCH_MS + sheetDay * millisecondsInDay)
     : readBothWays(text, {});
+  const timeMs = time ? msIntoDay(time) : Math.round(`0.${share}` * secondsInDay) * 1000;
   if (!days.dayFirst && !days.monthFirst) return null;
   const utcOffsetMin = zone && readZone(zone.replace("Z", "UTC"));
-  return { ...days, hasPoints: mark === ".", timeMs: (time && msIntoDay(time)) || null, utcOffsetMin };
+  return { ...days, hasPoints: mark === ".", timeMs: timeMs || null, utcOffsetMin };
 };
 
 /** The minutes east of UTC in "Wed Feb 23 06:39:25 GMT+08:00 2022", if known. */

@@ -25,6 +25,12 @@ export const createLevelReader = (cells, { reversed }) => {
   return (cell) => (cell ? read(cell) : isEmptyFull);
 };
 
+/** A code or a mark as text. A spreadsheet may have made "1.0" of "1". */
+export const asCode = (cell, decimalMark) => {
+  const { value, word } = readFigure(cell, decimalMark);
+  return Number.isInteger(value) && !word ? String(value) : cell;
+};
+
 /** The file's own decimal mark settles what "70.125" is. What is no plain number, such as "€70", is the form's to read. */
 export const asTyped = (cell, decimalMark) => {
   try {

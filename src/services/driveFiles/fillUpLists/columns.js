@@ -93,7 +93,7 @@ const namesFuel = ({ column }) => Boolean(column.stated.fuel?.length);
  */
 export const matchHeader = ({ cells, line }, apps) => {
   const named = cells.flatMap((cell, index) =>
-    cell.length <= LONGEST_NAME ? { index, ...readName(cell) } : [],
+    cell.length <= LONGEST_NAME ? { index, ...readName(cell.normalize("NFKC")) } : [],
   );
   for (const app of apps) {
     const [columns, twins, free] = [{}, [], new Set(named)];

@@ -1,5 +1,7 @@
+import { group } from "d3-array";
 import Papa from "papaparse";
 import { errorOfKind } from "../../../utils/errors.js";
+import { remember } from "../../../utils/remember.js";
 import { decimalMarkOf } from "../csvNumbers.js";
 import {
   COMMENT,
@@ -10,10 +12,10 @@ import {
   plainName,
   rowBatches,
 } from "../csvRows.js";
-import { checkCars, checkFillUps } from "../limits.js";
+import { checkAlike, checkCars, checkFillUps } from "../limits.js";
 import { readDayAndTime } from "../stamps.js";
 import { LIST_APPS } from "./apps.js";
-import { asTyped, createLevelReader, readAnswer, readFigure } from "./cells.js";
+import { asCode, asTyped, createLevelReader, readAnswer, readFigure } from "./cells.js";
 import { matchHeader, unitsIn } from "./columns.js";
 
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -30,6 +32,7 @@ const FIGURES = {
   unitPrice: true,
   price: true,
 };
+const CODES = ["full", "partial", "missed", "kind", "fuel", "tank"];
 const MONEY = ["cost", "unitPrice", "price"];
 const LONGEST_TEXT = 40;
 const HAS_DATE = new RegExp(LIST_APPS.flatMap(({ columns }) => columns.date).join("|"), "i");
@@ -85,6 +88,8 @@ const readRows = (body, { app, columns, delimiter }, vehicle) => {
     body.flatMap(({ text }) => numbers.map((field) => text[field])),
     delimiter,
   );
+  const codeOf = remember((cell) => asCode(cell, decimalMark));
+  for (const { text } of body) for (const field of CODES) text[field] &&= codeOf(text[field]);
   const levelOf = ({ text }) => text.full ?? text.partial ?? "";
   const readLevel = createLevelReader(body.map(levelOf), { reversed: !columns.full });
   const car = (app.declares?.(vehicle).car ?? "").slice(0, LONGEST_TEXT);
@@ -133,6 +138,8 @@ export const readList = (text) => {
     const vehicle = readVehicle(before, app.vehicleKey);
     const rows = readRows(body, table, vehicle);
     checkCars(new Set(rows.map(({ car }) => car)).size);
+    for (const keyOf of [({ date }) => date?.dayFirst ?? date?.monthFirst, ({ odometer }) => odometer])
+      for (const alike of group(rows.filter(keyOf), keyOf).values()) checkAlike(alike.length);
     const { car, ...declared } = app.declares?.(vehicle) ?? {};
     return {
       app: app.app,

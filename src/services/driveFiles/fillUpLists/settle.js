@@ -35,7 +35,7 @@ const allowedBy = (sources, kind) => {
 export const carsIn = (rows, vehicleName) =>
   bestFirst(
     groups(
-      rows.filter(({ car }) => car),
+      rows.filter(({ car, date }) => car && date),
       ({ car }) => car.toLowerCase(),
     ),
     ([name, own]) => (name === vehicleName.toLowerCase() ? Infinity : own.length),

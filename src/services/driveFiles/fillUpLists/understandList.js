@@ -23,8 +23,10 @@ export const understandList = (list, { vehicle, format, nowMs, answers = {}, cou
 
   const cars = carsIn(list.rows, vehicle.name);
   settle("car", cars.length ? cars : [""]);
+  const names = new Set(cars.map((car) => car.toLowerCase()));
   const own = list.rows.flatMap((row) => {
-    if (!row.car) return cars.length > 1 ? { ...row, fault: "car" } : row;
+    if (!names.has(row.car.toLowerCase()))
+      return cars.length > 1 && row.date ? { ...row, fault: "car" } : row;
     return row.car.toLowerCase() === reading.car.toLowerCase() ? row : [];
   });
   const isSound = ({ fault, fuel }) => !fault && fuel !== "noFuel";

@@ -166,7 +166,11 @@ describe("dates", () => {
 
   test("a time is the phone's unless it has a zone, and may have a column of its own", () => {
     const local = new Date(2025, 10, 2, 17, 40).getTime();
-    expect(column(dated(["2025-11-02 17:40", "Nov 2, 2025 5:40 PM"]), "atMs")).toEqual([local, local]);
+    expect(column(dated(["2025-11-02 17:40", "Nov 2, 2025 5:40 PM", "45963,7361111"]), "atMs")).toEqual([
+      local,
+      local,
+      local,
+    ]);
     expect(column(dated(["2025-11-02T17:40:00+05:30"]), "atMs")).toEqual([Date.UTC(2025, 10, 2, 12, 10)]);
     expect(column(read(["Date,Time,Litres", "2025-11-02,17:40,40"]), "atMs")).toEqual([local]);
   });
@@ -263,6 +267,7 @@ describe("rows", () => {
     ["Full", ["x", "", "x"]],
     ["Full tank?", ["", "no", ""]],
     ["Full (y/n)", ["Y", "", "TRUE"]],
+    ["Full", ["1.0", "0.0", "1.0"]],
     ["Partial", ["", "1", ""]],
     ["Fill type", ["Full", "Partial", "full"]],
   ])("%s of %j has the second partial", (name, cells) =>
@@ -298,6 +303,7 @@ describe("rows", () => {
       "Van,500,60,2025-03-01",
       "golf,600,40,2025-02-01",
       "Van,450,55,2025-01-01",
+      "Total,1550,155,",
     ];
     expect(asked(read(lines))).toEqual({ car: ["golf", "Van"] });
     expect(column(read(lines, { answers: { car: "Van" } }), "litres")).toEqual([55, 60]);
@@ -312,6 +318,7 @@ test.each([
     'the columns "Odometer (old)" and "Odometer (new)"',
   ],
   [`Date,Litres${"\n2025-01-01,40".repeat(MAX_FILL_UPS + 1)}`, "more than 10,000 fill-ups"],
+  [`Date,Litres${"\n2025-01-01,40".repeat(201)}`, "More than 200 rows have the same date"],
 ])("a faulty list is refused with its cause (%#)", (text, cause) =>
   expect(() => readList(text)).toThrow(cause),
 );
