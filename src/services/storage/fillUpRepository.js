@@ -12,6 +12,8 @@ const UNMARKED = {
   agreedFactor: null,
 };
 const COLUMNS = ["id", "vehicleId", "sinceKm", ...EDITABLE];
+/** A trigger searches all kept totals at each insert. Past this many, adding them up again is quicker. */
+const FEW = 50;
 
 /** @returns {Promise<import("../shapes/fillUp.js").FillUp[]>} */
 const readFillUps = async (db, condition, values) => {
@@ -65,6 +67,7 @@ export const createFillUpRepository = (connection, { newId }) => ({
       if (!(await db.getFirstAsync("SELECT 1 FROM vehicles WHERE id = ?", [vehicleId])))
         throw new Error("That vehicle is no longer here.");
       const { lacking, afterMissed } = compare(await readFillUps(db, "vehicleId = ?", [vehicleId]));
+      if (lacking.length > FEW) await db.execAsync("DELETE FROM drivingTotals");
       for (const fields of lacking)
         await insertFillUp(db, { ...UNMARKED, ...fields, vehicleId, id: newId() });
       for (const id of afterMissed) await updateRow(db, "fillUps", id, { follows: "missed" });
