@@ -5,6 +5,7 @@ import { FORMATS } from "../../utils/format.js";
 import { readList } from "../driveFiles/fillUpLists/readList.js";
 import { simulateDrive } from "../simulation/simulateDrive.js";
 import { loadFillUps } from "../trips/loadFillUps.js";
+import { loadReport } from "../trips/loadReport.js";
 import { importFiles } from "./importFiles.js";
 import { previewList, saveList } from "./importFillUps.js";
 
@@ -132,6 +133,22 @@ test("a save that fails half way stores nothing, and two at once store one list"
   await expect(saveList(storage, vehicle.id, broken, NOW_MS)).rejects.toThrow("NOT NULL");
   expect(await stored()).toEqual([]);
   expect(await Promise.all([1, 2].map(() => saveList(storage, vehicle.id, fillUps, NOW_MS)))).toEqual([5, 0]);
+});
+
+test.each([5, 9])("old tanks of %d L/100 km give a first trip its litres and its cost", async (lPer100) => {
+  const truth = inventFillUps(30, { lPer100 });
+  await importList(LOOK_ALIKE_LISTS.Spritmonitor(truth));
+  const track = LOOK_ALIKES.gpx(simulateDrive({ seed: 3, durationS: 1500 }), at(5, 8));
+  const [{ tripIds }] = await importFiles(storage, [chosenFile(track)], {
+    vehicle,
+    autoEndMin: 5,
+    keepsRoute: () => true,
+  });
+  const { fuel } = (await loadReport(storage, tripIds[0])).explanation;
+  expect(fuel).toMatchObject({ showsLitres: true, isEstimate: true });
+  // One trip's roads are not the car's whole mix.
+  expect(Math.abs(fuel.lPer100 / lPer100 - 1)).toBeLessThan(0.15);
+  expect(fuel.cost).toBeCloseTo((fuel.totalL * truth[29].cost) / truth[29].litres);
 });
 
 test("among drive files, a list is told apart and is not saved", async () => {
