@@ -83,7 +83,7 @@ test("the year is in litres until a price is typed", async () => {
   );
 });
 
-test("a car known only by its class has shares, and neither litres nor money", async () => {
+test("a car known only by its class has shares, until the driver says what it uses", async () => {
   await setPrice();
   const { ownL, fuel: ofTrip } = await driveOn(range(8), { isHurried: true, phone: true });
   await openProgress();
@@ -93,6 +93,12 @@ test("a car known only by its class has shares, and neither litres nor money", a
   );
   expect(screen.getByText(/^An estimated 100% of the average\./)).toBeOnTheScreen();
   expect(screen.queryByText(/€|\d\sL\b/)).toBeNull();
+
+  await press("Show litres");
+  await type("Average in L/100 km", "7");
+  await press("Save");
+  await screen.findByRole("group", { name: /^Golf: Your own driving adds an estimated €\d+ a year$/ });
+  expect(screen.getByRole("group", { name: /^All your fuel\. €\d+\./ })).toBeOnTheScreen();
 });
 
 test("a careful driver is told so, and promised nothing", async () => {

@@ -7,6 +7,7 @@ import { FigureHeroCard } from "../FigureHeroCard.js";
 import { FigureLine, spokenOf } from "../journey/FigureLine.js";
 import { MoreLink } from "../report/MoreLink.js";
 import { Sentence, withUnitsAttached } from "../report/Sentence.js";
+import { AskAverageButton } from "../vehicles/AskAverageButton.js";
 
 const YearDetail = ({ year, vehicleId }) => {
   const navigation = useNavigation();
@@ -28,10 +29,11 @@ const YearDetail = ({ year, vehicleId }) => {
 export const SumCard = ({ progress, today }) => {
   const format = useFormat();
   const [open, setOpen] = useState(false);
-  const { vehicle, year } = progress;
+  const { vehicle, car, year } = progress;
   const { sentence, ...headline } = sumInWords(progress, today, format);
   return (
     <FigureHeroCard name={vehicle.name} {...headline} sentence={withUnitsAttached(sentence)}>
+      <AskAverageButton vehicleId={vehicle.id} car={car} isHidden={vehicle.demo} />
       {year ? (
         <View style={styles.link}>
           <MoreLink title="See the year" expanded={open} onPress={() => setOpen(!open)} />

@@ -5,8 +5,8 @@
  */
 
 /**
- * @typedef {Progress & { vehicle: import("./vehicle.js").Vehicle, saved: import("./saved.js").Saved | null,
- *   journeys: import("./journey.js").JourneyInBrief[] }} LoadedProgress
+ * @typedef {Progress & { vehicle: import("./vehicle.js").Vehicle, car: import("./car.js").Car,
+ *   saved: import("./saved.js").Saved | null, journeys: import("./journey.js").JourneyInBrief[] }} LoadedProgress
  *
  * @typedef {Sum & RecentDriving} Progress
  *

@@ -10,7 +10,7 @@ const loadWeeks = async (storage, vehicleId, calendar, weekCount) => {
   if (!car) return null;
   const fromMs = earliestMsOf(firstDayOf(weekCount, calendar));
   const older = await storage.trips.between({ vehicleId, fromMs, toMs: car.recent[0]?.startedAt });
-  return progressOf({ trips: [...older, ...car.recent], car, calendar, weekCount });
+  return { car, ...progressOf({ trips: [...older, ...car.recent], car, calendar, weekCount }) };
 };
 
 /**

@@ -201,6 +201,6 @@ export const methodInWords = ({ usual }) =>
     usual?.estimated &&
       paragraph(
         "The fuel is estimated from how the car moved.",
-        usual.fuelL === null && "Litres and money appear once the car is known, from fill-ups or an adapter.",
+        usual.fuelL === null && "Litres and money appear once you have said what the car usually uses.",
       ),
   ].filter(Boolean);

@@ -18,7 +18,7 @@ const CHANGES = {
       : `Switching the engine off for long waits would save ${saving}.`,
 };
 
-const CAREFUL = "You already drive carefully: no one change would save much.";
+const CAREFUL = "You already drive carefully: no one change at the wheel would save much.";
 
 /** "€140", else "78 L", else "9%" while litres are held back. */
 const worthOf = (worth, { showsLitres }, format) =>
@@ -52,8 +52,11 @@ const waitInWords = ({ moreTrips, fromDay }, today, format) => {
 
 const soFarHeadline = ({ soFar, wait, showsLitres }, today, format) => {
   const { driver, tripCount, pendingCount, estimatedL } = soFar;
-  if (pendingCount) return { sentence: "The trips' reports are being brought up to date." };
-  const [trips, sentence] = [format.count(tripCount, "trip"), waitInWords(wait, today, format)];
+  if (pendingCount === tripCount) return { sentence: "The trips' reports are being brought up to date." };
+  const [trips, sentence] = [
+    format.count(tripCount - pendingCount, "trip"),
+    waitInWords(wait, today, format),
+  ];
   if (!isNoticeableShare(driver.share))
     return { sentence: `On ${trips} so far, your own driving added next to nothing. ${sentence}` };
   const amount = driver.cost === null ? format.fuel(driver.fuelL) : format.money(driver.cost);
