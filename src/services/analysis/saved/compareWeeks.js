@@ -15,6 +15,8 @@ const OWN_CAUSES = Object.keys(CHANCES);
  * Traffic both forces slowdowns and holds the speed down, so it can pull either way and cannot be subtracted.
  */
 const LASTING = { oneWay: 0.01, alike: 0.02, heldUp: 0.14 };
+/** The driver's part of real commutes strays by this share of the fuel from day to day. */
+const COMMON_SCATTER = 0.02;
 
 const kmOf = ({ sums }) => sums.km;
 const heldUpSOf = ({ sums: { measures } }) => measures.stops.seconds + measures.crawling.seconds;
@@ -30,14 +32,19 @@ const sideOf = (weeks) => {
   return { trips, km, causes, heldUp, weekCount: weeks.length };
 };
 
-/** How far each trip of one side pulls the result, by straying from that side's rates. */
-const pullsOf = ({ trips, causes, weekCount }, atStake, sign) =>
+/** How far each trip of one side pulls the result, by straying from that side's rates, and how far one commonly does. */
+const pullsOf = ({ trips, causes, weekCount }, atStake, fuelL) =>
   trips.map(({ week, sums, litres }) => {
     const pullL = sum(causes, ({ kind, chances, rate }, i) =>
       chances ? (atStake[i] * (litres[kind] - rate * CHANCES[kind](sums))) / chances : 0,
     );
-    const unbiased = (count) => sign * pullL * Math.sqrt(count / (count - 1));
-    return { week, amongTripsL: unbiased(trips.length), amongWeeksL: unbiased(weekCount) };
+    const unbiased = (count) => pullL * Math.sqrt(count / (count - 1));
+    return {
+      week,
+      amongWeeksL: unbiased(weekCount),
+      amongTripsL: unbiased(trips.length),
+      commonL: (COMMON_SCATTER * fuelL) / trips.length,
+    };
   });
 
 /** For each cause, saved = (first litres a chance − later litres a chance) × the chances that both sides had. */
@@ -49,8 +56,8 @@ const compareSet = ({ first, later, isOneWay }) => {
   const fuelL = sum(since.trips, ({ modelledL }) => modelledL);
   return {
     savedL: atStake.map((chances, i) => chances * (before.causes[i].rate - since.causes[i].rate)),
-    firstPulls: pullsOf(before, atStake, 1),
-    laterPulls: pullsOf(since, atStake, -1),
+    firstPulls: pullsOf(before, atStake, fuelL),
+    laterPulls: pullsOf(since, atStake, fuelL),
     unseenL: fuelL * (isOneWay ? LASTING.oneWay : LASTING.alike),
     trafficL: fuelL * LASTING.heldUp * Math.abs(since.heldUp - before.heldUp),
   };
@@ -58,7 +65,7 @@ const compareSet = ({ first, later, isOneWay }) => {
 
 /**
  * The trips of one week share their traffic, so their pulls are added before they are squared. A few weeks can agree
- * by luck, so they are taken to scatter no less than their trips would make them.
+ * by luck, so they are taken to scatter no less than their trips would make them, nor than is common.
  */
 const scatterPartOf = (pulls) => {
   const weeks = rollups(
@@ -68,7 +75,8 @@ const scatterPartOf = (pulls) => {
   );
   const ofWeeks = sum(weeks, ([, square]) => square);
   const ofTrips = sum(pulls, ({ amongTripsL }) => amongTripsL ** 2);
-  return [Math.max(ofWeeks, ofTrips), weeks.length - 1];
+  const common = sum(pulls, ({ commonL }) => commonL ** 2);
+  return [Math.max(ofWeeks, ofTrips, common), weeks.length - 1];
 };
 
 /**

@@ -105,6 +105,21 @@ describe("what is no saving", () => {
     for (const each of [car, leaner]) expect(savedOn(changed, each).amount.share).toBeCloseTo(share, 3);
   });
 
+  test("three trips and two that agree by luck", async () => {
+    const mondays = (await diaryOf({ weeks: 5 })).filter((_, n) => n % 10 === 0);
+    const { sums } = mondays[0];
+    const { share } = accountFor(mondays[0], car).added.causes.find(({ kind }) => kind === "uneven");
+    const steadier = {
+      ...sums,
+      causes: { ...sums.causes, uneven: scaled(sums.causes.uneven, 1 - 0.035 / share) },
+    };
+    const trips = mondays.map((trip) => ({ ...trip, sums: isLater(trip) ? steadier : sums, durationS: 600 }));
+    expect(savedOn(trips, car)).toMatchObject({
+      verdict: "unclear",
+      amount: { share: expect.closeTo(0.034, 2) },
+    });
+  });
+
   test("a week that stands apart counts as one week, however many trips it has", async () => {
     const [hurried, calm] = [
       await diaryOf({ weeks: 7 }),
@@ -114,12 +129,19 @@ describe("what is no saving", () => {
     expect(savedOn(trips, car).verdict).toBe("unclear");
   });
 
+  // Diaries that are drawn from a few trips would all share those trips' luck.
+  const independentDiaryOf = createMonths({ seed: 5, stock: 50 });
+
   test.each(["week to week", "drifting", "turns light", "turns heavy"])(
     "traffic that is %s, in nine diaries of ten for a driver who looks every week",
     async (traffic) => {
       let claims = 0;
       for (let n = 0; n < 20; n++) {
-        const trips = await diaryOf({ weeks: 10, traffic, always: { style: "calm", forcedDips: 2 } });
+        const trips = await independentDiaryOf({
+          weeks: 10,
+          traffic,
+          always: { style: "calm", forcedDips: 2 },
+        });
         claims += range(50, 101, 10).some(
           (count) => savedOn(trips.slice(0, count), car).verdict !== "unclear",
         );
