@@ -170,12 +170,12 @@ describe("a trip with fuel for part of the way", () => {
 
 test("money appears only with a price, and the next step has its worth over a year", async () => {
   const [unpriced, priced] = await Promise.all(
-    [null, 2].map((pricePerL) => afterFive(withFuel(SURGING), withFuel(SURGING), { vehicle: { pricePerL } })),
+    [null, 2].map((pricePerL) => storyOfLast(Array(8).fill(withFuel(SURGING)), { vehicle: { pricePerL } })),
   );
   expect(said(Object.values(unpriced).flat())).not.toMatch(/€/);
   expect(priced.total[0].cost).toBeCloseTo(2 * priced.total[0].fuelL);
   for (const { text } of priced.cause) expect(text).toMatch(/\(€\d/);
-  expect(priced.nextStep[0].detail).toMatch(/worth an estimated €\d+ over [\d,]+00 km a year\./);
+  expect(priced.nextStep[0].detail).toMatch(/worth an estimated €\d+ in a year of [\d,]+00 km\./);
 });
 
 test("a report that the pump corrects says by how much, and its charts follow", async () => {

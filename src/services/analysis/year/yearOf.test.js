@@ -1,4 +1,5 @@
 import { range, sum } from "d3-array";
+import { randomInt, randomLcg } from "d3-random";
 import { daysInYear } from "date-fns/constants";
 import { PETROL_CAR, hop, steady } from "../../../../test/drives.js";
 import { DAY_MS, measure } from "../../../../test/series.js";
@@ -6,7 +7,7 @@ import { scaled } from "../../../utils/matrix.js";
 import { learnCar } from "../../car/learnCar.js";
 import { priceTrip } from "../priceTrip.js";
 import { journeyYearOf } from "./journeyYear.js";
-import { waitOf } from "./recurrence.js";
+import { kmOf, waitOf } from "./recurrence.js";
 import { yearOf } from "./yearOf.js";
 
 /** Day 0 of these diaries is a Monday. */
@@ -183,4 +184,33 @@ describe("a journey", () => {
     ["is a week old", weekdays(49, 55)],
     ["was given up", weekdays(0, 20)],
   ])("that %s has none", (_, days) => expect(tripsAYear(days)).toBeUndefined());
+});
+
+test("on any diary, a year holds at least what was driven, and no part of it is more than its whole", () => {
+  const upTo = (count, random) => randomInt.source(random)(count)();
+  const years = range(300).flatMap((seed) => {
+    const random = randomLcg(seed / 300);
+    const spanDays = 5 + upTo(50, random);
+    const trips = range(3 + upTo(40, random)).map(() => {
+      const kind = Object.keys(kinds)[upTo(4, random)];
+      return tripOn(upTo(spanDays, random), kind, random() < 0.1 && { sums: null, distanceKm: 30 });
+    });
+    const spans = range(upTo(6, random)).map(() => [1 + upTo(40, random), 1 + upTo(900, random)]);
+    return yearAfter(trips, { tanks: tanksUpTo(spanDays, spans) }) ?? [];
+  });
+  expect(years.length).toBeGreaterThan(200);
+  for (const year of years) {
+    const { fuel, driver, causes, changes, recorded, km } = year;
+    const ofCause = (parts, name) => parts.find(({ cause }) => cause === name)?.fuelL;
+    const kmOn = (timesOf) => sum(recorded, (each) => timesOf(each) * kmOf(each.trip));
+    const easedL = sum(Object.keys(kinds), (kind) => journeyYearOf(year, kind)?.easing.fuelL);
+    const partsAndWholes = [
+      [kmOn(() => 1), km],
+      [kmOn(({ times }) => times), km],
+      [driver.fuelL, fuel.fuelL],
+      ...changes.map(({ cause, fuelL }) => [fuelL, ofCause(causes, cause)]),
+      [easedL, ofCause(changes, "speed") ?? ofCause(causes, "speed")],
+    ];
+    expect(partsAndWholes.filter(([part, whole]) => !(part >= 0 && part <= whole + 1e-6))).toEqual([]);
+  }
 });
