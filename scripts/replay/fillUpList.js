@@ -19,7 +19,13 @@ export const importList = async (storage, text, { file, vehicle, format }) => {
   const list = readList(text);
   if (!list) throw new Error(`${LIST_NEEDS} Replay's own has after_drive, litres, odometer_km and full.`);
   const nowMs = Date.now();
-  const preview = previewList(list, { vehicle, format, nowMs, here: [] });
+  const previewWith = (answers) => previewList(list, { vehicle, format, nowMs, here: [], answers });
+  const preview = previewWith({});
+  const [car, next] = preview.questions.find(({ kind }) => kind === "car")?.options ?? [];
+  if (next && previewWith({ car: next }).fillUps.length >= preview.fillUps.length)
+    throw new Error(
+      `Neither of the cars "${car}" and "${next}" is the likelier. Leave only one in the file.`,
+    );
   const remarks = Object.entries({
     skipped: preview.skipped,
     "kept without a cost": preview.unpriced,

@@ -32,7 +32,7 @@ test("from the fill-ups, a list's open questions come first, then what was under
   await choose(list);
 
   await press("Blue", "radio");
-  await screen.findByText("What is an amount like 9 in?");
+  await screen.findByText("In which unit is an amount like 9?");
   expect(screen.queryByRole("button", { name: /^Add \d/ })).toBeNull();
   await press("UK gallons", "radio");
   await screen.findByLabelText("Golf: 7.1 L/100 km on average");

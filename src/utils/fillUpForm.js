@@ -113,7 +113,7 @@ export const firstDoubts = ({ odometerKm, follows, cost, litres }, others, forma
 /** Pumps show a price to a tenth of a cent, where a litre is cheap enough for that to matter. */
 const priceDecimals = (format) =>
   format.money.currency.decimals > 0 && scaleOf(format) !== "thousands" ? 3 : 1;
-const CENT_WORDS = ["p", "pence", "c", "ct", "¢", "cent", "cents"];
+export const CENT_WORDS = ["p", "pence", "c", "ct", "¢", "cent", "cents"];
 
 /** Typed text, for a litre or a gallon and as a forecourt shows it, to the price of a litre or to null. */
 export const priceField = (format) => {

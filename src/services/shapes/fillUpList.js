@@ -27,7 +27,7 @@
  * @property {boolean} full
  * @property {boolean} followsMissed
  * @property {"liquid" | "lpg" | "gas" | "noFuel"} fuel "gas" is sold by weight. "noFuel" is AdBlue or a charge.
- * @property {"cells" | "invalid" | "flag" | null} fault
+ * @property {"cells" | "invalid" | "flag" | "car" | null} fault
  *
  * @typedef {object} FillUpList A file of fill-ups, before its units are settled. It holds no station, note or position.
  * @property {string | null} app Null for a spreadsheet.
@@ -51,7 +51,7 @@
  * @property {string | number} [example] From the file.
  *
  * @typedef {object} RowRemark Why a row was skipped, or for "currency" and "price" only its cost.
- * @property {ListRow["fault"] | "car" | "date" | "amount" | "odometer" | "unit" | "otherFuel" | "noFuel" | "form"
+ * @property {ListRow["fault"] | "date" | "amount" | "odometer" | "unit" | "otherFuel" | "noFuel" | "form"
  *   | "currency" | "price"} kind
  * @property {number} line
  * @property {string} dateText

@@ -22,8 +22,8 @@ const QUESTIONS = {
   car: () => "Which of the file's cars is it?",
   dateOrder: (example) => `How is a date like ${example} written?`,
   distanceIs: (example) => `What is a distance like ${example}?`,
-  fuel: (example) => `What is an amount like ${example} in?`,
-  distance: (example) => `What is a distance like ${example} in?`,
+  fuel: (example) => `In which unit is an amount like ${example}?`,
+  distance: (example) => `In which unit is a distance like ${example}?`,
   priceIs: (example) => `What is a price like ${example}?`,
 };
 

@@ -106,7 +106,7 @@ export const LIST_APPS = [
     columns: {
       date: ["Date", "Fill-up date", "Date of fill-up", "Date/Time", "Datum", "Data", "Fecha", "Day", "When"],
       time: ["Time", "Uhrzeit", "Zeit"],
-      car: ["Car", "Vehicle", "Car name", "Vehicle name", "Fahrzeug"],
+      car: ["Car", "Vehicle", "Car name", "Vehicle name", "Fahrzeug", "Auto", "Plate", "Registration"],
       odometer: ["Odometer", "Odometer reading", "Odo", "Kilometerstand", "Stand", "Tachostand", "Reading"],
       trip: ["Trip", "Trip distance", "Trip meter", "Driven", "Distance driven", "Since last", "Gefahrene"],
       amount: [

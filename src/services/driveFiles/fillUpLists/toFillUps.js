@@ -1,10 +1,8 @@
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { noonOf } from "../../../utils/calendar.js";
 import { fillUpFormSchema } from "../../../utils/fillUpForm.js";
-import { median } from "../../../utils/median.js";
-import { believedPrice } from "../../../utils/regions.js";
-import { readTypedNumber } from "../../../utils/typedNumber.js";
 import { momentOf } from "../stamps.js";
+import { createCostReader } from "./costs.js";
 import { odometerOf, tripOf } from "./inOrder.js";
 import { KM_IN, LITRES_IN } from "./settle.js";
 
@@ -27,37 +25,6 @@ export const figuresOf = (row, reading) => {
   };
 };
 
-/** Gives what reads a row's total as `{ cost }`, or says in `problem` why it has none. */
-const createCostReader = (rows, { app, columns }, { reading, format, form }) => {
-  const { code } = format.money.currency;
-  const isTotal = reading.priceIs === "total";
-  const perUnitOf = (row) => row.unitPrice ?? (isTotal ? null : row.price);
-  const named = columns.unitPrice?.fuel;
-  const litresEach =
-    LITRES_IN[!named || named.includes(reading.fuel) ? reading.fuel : named.length === 1 && named[0]];
-  // Only a sheet of one's own holds a forecourt's 142.9. In an app's list that is another currency.
-  const usual = median(rows, perUnitOf) / litresEach;
-  const scale = (!app && believedPrice(usual, code) / usual) || 1;
-
-  return (row, litres) => {
-    const total = Number(row.cost) === 0 ? null : row.cost;
-    const amount = (isTotal && row.price) || (perUnitOf(row) * scale * litres) / litresEach;
-    if (!total && amount === 0) return { cost: null };
-    const column = total
-      ? columns.cost
-      : isTotal && row.price
-        ? columns.price
-        : (columns.unitPrice ?? columns.price);
-    const currency = row.stated.currency || readTypedNumber(row.cost)?.word || column?.currency || "";
-    const isCents = !total && scale !== 1 && currency.length < 3 && /^[a-z¢]/.test(currency);
-    if (!isCents && !form.shape.cost.safeParse(`1 ${currency}`).success)
-      return { cost: null, problem: "currency" };
-    const { data: cost } = form.shape.cost.safeParse(total ?? amount.toFixed(4));
-    if (cost === null) return { cost };
-    return believedPrice(cost / litres, code) === cost / litres ? { cost } : { cost: null, problem: "price" };
-  };
-};
-
 const faultOf = (row, reading, burnt) => {
   if (row.fuel !== burnt) return row.fuel === "noFuel" ? "noFuel" : "otherFuel";
   if (row.fault) return row.fault;
@@ -75,7 +42,7 @@ const faultOf = (row, reading, burnt) => {
  */
 export const toFillUps = (rows, list, { reading, vehicle, format, nowMs }) => {
   const form = fillUpFormSchema({ format, vehicle, now: () => nowMs });
-  const costOf = createCostReader(rows, list, { reading, format, form });
+  const costOf = createCostReader(rows, list, { reading, format, costField: form.shape.cost });
   const burnt = vehicle.fuelType === "lpg" && rows.some(({ fuel }) => fuel === "lpg") ? "lpg" : "liquid";
   const typed = (quantity, metric) => (metric ? quantity.convert(metric).toFixed(4) : "");
   const [fillUps, skipped, unpriced] = [[], [], []];

@@ -229,6 +229,7 @@ describe("money", () => {
   test.each([
     ["Cost;Currency", ["72;EUR", "34;CHF", "54;eur"], [72, null, 54], ["3 currency"]],
     ["Cost", [72, "£30", 1350], [72, null, null], ["3 currency", "4 price"]],
+    ["Price/L", ["21 kr", "22 kr", "21 kr"], [null, null, null], ["2 currency", "3 currency", "4 currency"]],
     ["Cost (USD)", [72, "", 0], [null, null, null], ["2 currency"]],
     ["Price per litre", [1.8, "1.6 CHF", 38], [72, null, null], ["3 currency", "4 price"]],
   ])("another currency prices nothing: %s", (name, prices, costs, remarks) => {
