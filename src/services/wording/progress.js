@@ -5,14 +5,16 @@ import { paragraph } from "./amounts.js";
 /** Less than this would be written as nothing. */
 const LEAST_L = 0.005;
 
+const hasEstimate = ({ estimatedL }) => estimatedL >= LEAST_L;
+
 export const isMostlyEstimated = ({ fuel, estimatedL }) => estimatedL > fuel.fuelL / 2;
 
 /** "84.0 km · about 5.90 L · €10.62". Fuel that lacks a trip whose report waits is left out. */
 export const periodInBrief = (period, showsLitres, format) => {
-  const { tripCount, pendingCount, km, fuel, estimatedL } = period;
+  const { tripCount, pendingCount, km, fuel } = period;
   if (!tripCount) return "no trips";
   if (!showsLitres || pendingCount) return format.distance(km);
-  const litres = `${estimatedL >= LEAST_L ? "about " : ""}${format.fuel(fuel.fuelL)}`;
+  const litres = `${hasEstimate(period) ? "about " : ""}${format.fuel(fuel.fuelL)}`;
   return [format.distance(km), litres, fuel.cost && format.money(fuel.cost)].filter(Boolean).join(" · ");
 };
 
@@ -34,7 +36,7 @@ export const barInWords = (week, consumption, format) =>
   week.lPer100 === null
     ? ""
     : paragraph(
-        `${isMostlyEstimated(week) ? "An estimated " : ""}${consumption(week.lPer100)}.`,
+        `${hasEstimate(week) ? "An estimated " : ""}${consumption(week.lPer100)}.`,
         `Your own driving took ${format.percent(week.driver.share)} of the fuel.`,
       );
 

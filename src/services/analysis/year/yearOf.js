@@ -7,9 +7,6 @@ import { OWN_CAUSES, WORTHWHILE_SHARE, addedBy, fuelOf, savedBy } from "./addUp.
 import { odometerYearOf } from "./odometerYear.js";
 import { kmOf, recurrenceOf } from "./recurrence.js";
 
-/** Less over a year is no habit, whatever its share. */
-const LEAST_SAVED_L = 2;
-
 const yearlyKm = (counted) => sum(counted, ({ trip, times }) => times * kmOf(trip));
 const isOrdinary = ({ isOnce }) => !isOnce;
 
@@ -34,7 +31,7 @@ const amountsOf = (trips, car) => {
   const changes = OWN_CAUSES.map((cause) => {
     const { fuelL, addedS } = savedBy(trips, cause);
     return { cause, addedS, ...amountOf(fuelL) };
-  }).filter(({ fuelL, share }) => fuelL >= LEAST_SAVED_L && share > WORTHWHILE_SHARE);
+  }).filter(({ share }) => share > WORTHWHILE_SHARE);
   return {
     fuel: amountOf(totalL),
     driver: amountOf(sum(causes, ({ fuelL }) => fuelL)),

@@ -165,8 +165,11 @@ test("the year ahead is by the car as it is, and at the latest price", () => {
   expect(yearOf(car).fuel.cost).toBeCloseTo(1.1 * 3 * yearOf(before).fuel.fuelL, 6);
 });
 
-test("no saving is named for a careful driver", () => {
-  const changesOf = (kind) => yearAfter(weekdays(0, 14).map((day) => tripOn(day, kind))).changes;
+test.each([
+  ["every weekday", weekdays(0, 14)],
+  ["every other week", range(0, 57, 14)],
+])("a saving is named for a hurried driver and not for a careful one, who each drive %s", (_, days) => {
+  const changesOf = (kind) => yearAfter(days.map((day) => tripOn(day, kind))).changes;
   expect([changesOf("calm"), changesOf("commute")]).toMatchObject([[], [{ cause: "speed" }]]);
 });
 
