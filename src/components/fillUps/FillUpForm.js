@@ -22,7 +22,7 @@ import { UNIT_WORDS } from "../../utils/units.js";
 import { Button } from "../Button.js";
 import { ErrorCallout } from "../Callout.js";
 import { ConfirmModal } from "../ConfirmModal.js";
-import { ChosenField, DiscardModal, TypedField } from "../DraftFields.js";
+import { ChosenField, DeleteButton, DiscardModal, TypedField } from "../DraftFields.js";
 import { SegmentedControl } from "../SegmentedControl.js";
 import { FollowsField } from "./FollowsField.js";
 import { MomentField } from "./MomentField.js";
@@ -123,17 +123,12 @@ export const FillUpForm = ({ vehicle, fillUps, fillUpId }) => {
         onPress={() => save.run(Boolean(fillUp?.confirmed) && !draft.isDirty)}
       />
       {fillUp ? (
-        <>
-          <Button title="Delete fill-up" kind="caution" onPress={() => draft.ask("delete")} />
-          <ConfirmModal
-            {...draft.sheet("delete")}
-            title="Delete this fill-up?"
-            message="Corrections and costs are worked out again without it."
-            confirmTitle="Delete"
-            destructive
-            onConfirm={remove}
-          />
-        </>
+        <DeleteButton
+          draft={draft}
+          noun="fill-up"
+          message="Corrections and costs are worked out again without it."
+          onDelete={remove}
+        />
       ) : null}
       {/* The large button is the safe answer. */}
       <ConfirmModal
