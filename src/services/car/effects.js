@@ -13,14 +13,14 @@ import { noTerms } from "./terms.js";
  * @property {boolean} [isTank]
  */
 
-/** The weather before a change is not that after it, however many trips each side has. */
-const SPELL_SPREAD = 0.02;
+/** The season before a change is not that after it, however many trips each side has. */
+const SEASON_SPREAD = 0.02;
 /** A tank tells of each era that holds this much of it. */
 const ERA_SHARE = 0.25;
 /** A figure that is less sure than this says nothing. */
 const WIDEST_SPREAD = 0.25;
 /** A range within this shows that the change did little. */
-const SMALL_EFFECT = 0.05;
+const SMALL_EFFECT = 0.06;
 /** More driving helps while the side after the change holds this much of the doubt. */
 const WORTH_WAITING = 0.2;
 
@@ -56,7 +56,7 @@ const verdictOn = (range, canWait) => {
 /**
  * The effect of the change at `index`: the step from the nearest era before it that has a witness to the nearest after.
  * `sizesAround(era)` gives the `witnesses` and `stepBetween` of the fit around an era's end. What is unknown of the car's
- * shape counts as far as the driving differs: variance = the step's + Δmixᵀ·covariance·Δmix + spell².
+ * shape counts as far as the driving differs: variance = the step's + Δmixᵀ·covariance·Δmix + season².
  * @returns {import("../shapes/car.js").ChangeEffect}
  */
 export const findEffect = (index, { changes, lastEra, sizesAround, covariance }) => {
@@ -70,7 +70,7 @@ export const findEffect = (index, { changes, lastEra, sizesAround, covariance })
 
   const step = stepBetween(before.era, after.era);
   const ofShape = quadratic(covariance, addTo([...after.mix], before.mix, -1));
-  const spread = Math.sqrt(step.variance + ofShape + SPELL_SPREAD ** 2);
+  const spread = Math.sqrt(step.variance + ofShape + SEASON_SPREAD ** 2);
   const isTold = spread <= WIDEST_SPREAD;
   const range = isTold
     ? [-1, 1].map((sign) => Math.expm1(step.mean + sign * RANGE_DEVIATIONS * spread))

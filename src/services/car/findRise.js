@@ -1,4 +1,4 @@
-import { cumsum, pairs, range, sum } from "d3-array";
+import { cumsum, greatest, pairs, range, sum } from "d3-array";
 
 /**
  * @typedef {object} Reading One trip or tank against the model.
@@ -11,7 +11,7 @@ import { cumsum, pairs, range, sum } from "d3-array";
 const LEAST_READINGS = 3;
 const LEAST_RISE = 0.06;
 /** Every moment is tried as the start, and again after each trip, so a rise must be many deviations high. */
-const DEVIATIONS = 3.3;
+const DEVIATIONS = 3.8;
 /** How far the weather of one stretch is from that of another, however many readings each has. */
 const SPELL_SPREAD = 0.015;
 /** A reading's usual scatter counts as so many of the car's own. */
@@ -38,50 +38,57 @@ const varianceOf = (readings) => {
   return ((own + BORROWED.readings * BORROWED.spread) / (gaps.length + BORROWED.readings)) ** 2;
 };
 
+/** The weighted `mean` of the readings from one place up to another, and its `noise` as a variance. */
+const meansOf = (readings) => {
+  const variance = varianceOf(readings);
+  const values = withoutSpikes(readings.map(({ value }) => value));
+  const weights = [0, ...cumsum(readings, ({ weight }) => weight)];
+  const totals = [0, ...cumsum(readings, ({ weight }, i) => weight * values[i])];
+  return {
+    mean: (from, to) => (totals[to] - totals[from]) / (weights[to] - weights[from]),
+    noise: (from, to) => variance / (weights[to] - weights[from]),
+  };
+};
+
 /**
  * The step up that the `readings`, oldest first, took and have not come down from, or null. It starts where
- * (mean after − mean before) / √(variance / weight after + variance / weight before + spell²) is highest.
+ * (mean after − mean before)² / their noise is highest. Once it has stood out it lasts, even if it would not any more.
  * @param {Reading[]} readings
  * @returns {{ sinceMs: number, share: number, count: number } | null}
  */
 export const findRise = (readings) => {
   const { length } = readings;
   if (length < 2 * LEAST_READINGS) return null;
-  const variance = varianceOf(readings);
-  const values = withoutSpikes(readings.map(({ value }) => value));
-  const weights = cumsum(readings, ({ weight }) => weight);
-  const totals = cumsum(readings, ({ weight }, i) => weight * values[i]);
-  const weightFrom = (i) => weights[length - 1] - weights[i - 1];
-  const meanFrom = (i) => (totals[length - 1] - totals[i - 1]) / weightFrom(i);
+  const { mean, noise } = meansOf(readings);
+  const riseOf = (start, end = length) => mean(start, end) - mean(0, start);
+  const noiseOf = (start, end = length) => noise(0, start) + noise(start, end);
+  const halfwayOf = (start) => mean(0, start) + Math.max(LEAST_RISE, riseOf(start)) / 2;
 
-  const bestFrom = (first) => {
-    let best = null;
-    for (let start = first; start <= length - LEAST_READINGS; start++) {
-      const before = totals[start - 1] / weights[start - 1];
-      const rise = meanFrom(start) - before;
-      if (rise < LEAST_RISE) continue;
-      const noise = variance / weights[start - 1] + variance / weightFrom(start);
-      if (rise < DEVIATIONS * Math.sqrt(noise + SPELL_SPREAD ** 2)) continue;
-      const fit = rise ** 2 / noise;
-      if (!(best?.fit >= fit)) best = { start, rise, halfway: before + rise / 2, fit };
-    }
-    return best;
-  };
-  /** The latest reading from which all are back, by the log-likelihood ratio weight × rise × (halfway − mean) / variance. */
-  const backFrom = ({ start, rise, halfway }) =>
-    range(length - LEAST_READINGS, start, -1).find(
-      (i) => (weightFrom(i) * rise * (halfway - meanFrom(i))) / variance > BACK_EVIDENCE,
+  const likeliestStart = (first) =>
+    greatest(
+      range(first, length - LEAST_READINGS + 1).filter((start) => riseOf(start) >= LEAST_RISE / 2),
+      (start) => riseOf(start) ** 2 / noiseOf(start),
     );
+  const hasStoodOut = (start) =>
+    range(start + LEAST_READINGS, length + 1).some(
+      (end) =>
+        riseOf(start, end) >=
+        Math.max(LEAST_RISE, DEVIATIONS * Math.sqrt(noiseOf(start, end) + SPELL_SPREAD ** 2)),
+    );
+  /** The latest place from which the fuel is back. The log-likelihood ratio is rise × (halfway − mean) / variance. */
+  const backFrom = (start) => {
+    const halfway = halfwayOf(start);
+    const rise = 2 * (halfway - mean(0, start));
+    return range(length - LEAST_READINGS, start, -1).find(
+      (from) =>
+        (rise * (halfway - mean(from, length))) / (noise(from, length) + SPELL_SPREAD ** 2) > BACK_EVIDENCE,
+    );
+  };
 
-  for (let best = bestFrom(LEAST_READINGS); best;) {
-    const back = backFrom(best);
-    if (back) {
-      best = bestFrom(back + 1);
-      continue;
-    }
-    const since = readings.slice(best.start);
-    if (sum(since, ({ value }) => value > best.halfway) < LEAST_READINGS) return null;
-    return { sinceMs: since[0].atMs, share: Math.expm1(best.rise), count: since.length };
-  }
-  return null;
+  let start = likeliestStart(LEAST_READINGS);
+  for (let back; start && (back = backFrom(start));) start = likeliestStart(back + 1);
+  if (!start || !hasStoodOut(start)) return null;
+  const [since, halfway] = [readings.slice(start), halfwayOf(start)];
+  if (sum(since, ({ value }) => value > halfway) < LEAST_READINGS) return null;
+  return { sinceMs: since[0].atMs, share: Math.expm1(riseOf(start)), count: since.length };
 };

@@ -11,13 +11,15 @@ import { TERM_NAMES } from "./terms.js";
  * @property {string} source
  * @property {number} era
  * @property {number} value ln(measured litres / the model's).
- * @property {number} variance Of that, by the trips' scatter.
+ * @property {number} variance Of that, by the trips' scatter and their weather.
  * @property {number[]} mix The terms of one litre of their driving.
  */
 
 const FUEL = TERM_NAMES.length;
 /** The usual scatter between trips counts as this many of the car's own. A battery makes a hybrid's wider. */
 const BORROWED = { trips: 4, spread: TRIP_SPREAD, hybridSpread: 0.2 };
+/** Trips in a row share their weather, which takes about so many to change. */
+const WEATHER = { spread: 0.03, trips: 15 };
 
 /** The sources of the `lessons`, each with the matrix M = Σ w·z·zᵀ over its trips' totals z of terms and fuel. */
 const tripsBySource = (lessons) =>
@@ -30,7 +32,8 @@ const tripsBySource = (lessons) =>
 
 /**
  * With the model's litres m and the measured y of each trip, ratio = Σ w·m·y / Σ w·m². What those ratios leave of the
- * fuel gives the scatter, which is widened as Student's t is, since it rests on few trips.
+ * fuel gives the scatter, which is widened as Student's t is, since it rests on few trips. With n = Σ w·m² over
+ * the car's size², which counts long trips, variance = scatter / n + weather² / (1 + n / the trips that it lasts).
  * @returns {EraReading[]}
  */
 const readEras = (sources, { coefficients }, { trips, tally }, family) => {
@@ -46,7 +49,7 @@ const readEras = (sources, { coefficients }, { trips, tally }, family) => {
   return sums.map(({ name, source, era, mm, my, mix }) => ({
     ...{ name, source, era, mix },
     value: Math.log(my / mm),
-    variance: (scatter * squaredSize) / mm,
+    variance: (scatter * squaredSize) / mm + WEATHER.spread ** 2 / (1 + mm / squaredSize / WEATHER.trips),
   }));
 };
 
