@@ -6,7 +6,7 @@ import { findEffect } from "./effects.js";
 import { eraAt, withEras } from "./eras.js";
 import { RANGE_DEVIATIONS, spreadOf } from "./estimate.js";
 import { scaleFit } from "./fitCar.js";
-import { readLogbook } from "./logbook.js";
+import { FITTED_TANKS, readLogbook } from "./logbook.js";
 import { readPrices } from "./prices.js";
 import { isSuspect, readPump } from "./pump.js";
 import { resizeFit } from "./sizes.js";
@@ -104,17 +104,18 @@ export const learnCar = ({
   const unmarkedRise = findTankRise(logbook.latest, taught.fit, changes.at(-1)?.atMs);
   const steps = unmarkedRise ? [...changes, { atMs: unmarkedRise.sinceMs }] : changes;
   const known = { ...taught, changes: steps, vehicle, recent: withEras(recent, changes) };
-  const fittedIn = (era) => logbook.around(steps[era]?.atMs ?? Infinity);
-  const pumpIn = remember((era) => readPump(logbook, fittedIn(era), known));
+  const tanksAround = (era) => logbook.around(steps[era]?.atMs ?? Infinity);
+  const pumpOn = remember((tanks) => readPump(logbook, tanks, known));
+  const latest = tanksAround(steps.length);
+  /** An era that the latest tanks hold enough of needs no fit of its own. */
+  const tanksFor = (era) =>
+    latest[FITTED_TANKS / 2]?.fromMs <= steps[era]?.atMs ? latest : tanksAround(era);
 
-  // A tank that the present car does not rest on is judged in its own era.
-  const isLatest = (tank) => fittedIn(steps.length).includes(tank);
-  const describe = (tank) => pumpIn(isLatest(tank) ? steps.length : eraAt(steps, tank.fromMs)).describe(tank);
   const effectOf = remember((change) =>
     findEffect(changes.indexOf(change), {
       changes,
       lastEra: steps.length,
-      sizesAround: (era) => pumpIn(era).sizes,
+      sizesAround: (era) => pumpOn(tanksAround(era)).sizes,
       covariance: taught.fit.covariance,
     }),
   );
@@ -125,11 +126,12 @@ export const learnCar = ({
     changes,
     unmarkedRise,
     effectOf,
-    ...judgeFillUps(logbook, describe, vehicle.pricePerL),
+    ...judgeFillUps(logbook, pumpOn(latest).describe, vehicle.pricePerL),
     at: (atMs) => carIn(eraAt(steps, atMs)),
   };
   const carIn = remember((era) => {
-    const own = describeEra(era, { taught, pump: pumpIn(era), fitted: fittedIn(era), vehicle });
+    const fitted = tanksFor(era);
+    const own = describeEra(era, { taught, pump: pumpOn(fitted), fitted, vehicle });
     return {
       ...shared,
       ...own,

@@ -1,3 +1,4 @@
+import { bisector } from "d3-array";
 import { remember } from "../../utils/remember.js";
 import { readStops } from "./stops.js";
 import { cutTanks } from "./tanks.js";
@@ -8,6 +9,8 @@ export const FITTED_TANKS = 8;
 const LATEST_TANKS = 40;
 /** A tank is worth this much of the next one. */
 const AGEING = 0.9;
+
+const begunBefore = bisector(({ fromMs }) => fromMs).left;
 
 /**
  * The latest tanks, and those worth most, by recorded share × AGEING^age. So tanks with nothing recorded push out none
@@ -23,11 +26,17 @@ const chooseTanks = (tanks) => {
   return tanks.filter((_, i) => chosen.has(i) || i >= tanks.length - FITTED_TANKS);
 };
 
-/** Those chosen from the tanks that began before a moment, and as many from those after it, the nearest counting most. */
-const chooseAround = (tanks, atMs) => [
-  ...chooseTanks(tanks.filter(({ fromMs }) => fromMs < atMs)),
-  ...chooseTanks(tanks.filter(({ fromMs }) => fromMs >= atMs).reverse()).reverse(),
-];
+/**
+ * For a moment, those chosen from the tanks that began before it, and as many from the rest, the nearest counting most.
+ * A short logbook is chosen whole. Moments with the same choice share one list, and so one fit.
+ */
+const chooseAround = (tanks) => {
+  const at = remember((count) => [
+    ...chooseTanks(tanks.slice(0, count)),
+    ...chooseTanks(tanks.slice(count).reverse()).reverse(),
+  ]);
+  return (atMs) => at(tanks.length > FITTED_TANKS ? begunBefore(tanks, atMs) : tanks.length);
+};
 
 /**
  * All the work that grows with the number of `fillUps`, which are oldest first. It rests on nothing that a later trip
@@ -42,7 +51,7 @@ export const readLogbook = (fillUps = [], legs = [], tankL = null) => {
   return {
     doubts,
     tankOf,
-    around: remember((atMs) => chooseAround(tanks, atMs)),
+    around: chooseAround(tanks),
     latest: tanks.slice(-LATEST_TANKS),
     sources: [...new Set(tanks.flatMap(({ driving }) => Object.keys(driving.measuredL)))],
     paid: fillUps.filter(({ cost }) => cost > 0),

@@ -1,5 +1,6 @@
 import { group, sum } from "d3-array";
 import { addTo, dot, emptyTriangle, fromTriangle, scaled, times } from "../../utils/matrix.js";
+import { remember } from "../../utils/remember.js";
 import { splitSource } from "./eras.js";
 import { fitCar } from "./fitCar.js";
 import { TRIP_SPREAD, readLessons, sizeOver } from "./lessons.js";
@@ -102,7 +103,7 @@ export const teachCar = (typical, lessons) => {
     tally: taught.tally,
     teacher: taught.teacher,
     readings: readAll(),
-    fitWith: (corrections) => fitCar(typical, read(corrections)),
+    fitWith: remember((corrections) => fitCar(typical, read(corrections))),
     factorsWith: (corrections, size) => ({
       ...corrections,
       ...Object.fromEntries(

@@ -1,5 +1,5 @@
 import { sum } from "d3-array";
-import { addTo, dot, quadratic, times } from "../../utils/matrix.js";
+import { addTo, dot, quadratic, scaled } from "../../utils/matrix.js";
 
 // A Kalman filter that follows several accounts of which evidence is sound. Each piece says
 //
@@ -47,7 +47,9 @@ const normal = (offset, variance) =>
  */
 export const foresee = ({ mean, covariance }, { loads, value, variance: noise, mistakes }) => {
   const offset = value - dot(loads, mean);
-  const gain = times(covariance, loads);
+  // Most steps at a car's changes lie far from any one piece, so rows with no load or no gain are passed over.
+  const gain = scaled(loads, 0);
+  loads.forEach((load, i) => load && addTo(gain, covariance[i], load));
   const variance = dot(loads, gain) + noise;
   let soundChance = 1 - SLIP.chance;
   let wrong = SLIP.chance / (Math.PI * SLIP.spread * (1 + (offset / SLIP.spread) ** 2));
@@ -61,7 +63,7 @@ export const foresee = ({ mean, covariance }, { loads, value, variance: noise, m
 /** Kalman's update: the mean gains g·e / s, and the covariance loses g·gᵀ / s. */
 const learn = ({ mean, covariance }, { offset, gain, variance }) => ({
   mean: addTo([...mean], gain, offset / variance),
-  covariance: covariance.map((row, i) => addTo([...row], gain, -gain[i] / variance)),
+  covariance: covariance.map((row, i) => (gain[i] ? addTo(row.slice(), gain, -gain[i] / variance) : row)),
 });
 
 /** The likeliest of these, in that order, with chances that add up to 1. */

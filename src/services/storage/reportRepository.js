@@ -118,7 +118,8 @@ export const createReportRepository = (connection, { newId }) => ({
       await connection.run((db) => db.getFirstAsync(`${STALE} AND vehicleId = ? LIMIT 1`, [vehicleId])),
     ),
 
-  readLessons: (vehicleId) => connection.run((db) => readLessonTotals(db, vehicleId)),
+  /** The `part` is "model" or "curve". */
+  readLessons: (vehicleId, part = "model") => connection.run((db) => readLessonTotals(db, vehicleId, part)),
 
   /** Why the vehicle's latest adapter trip had no fuel figures: null if it had them, "phone" if there is none. */
   readMissingFuel: async (vehicleId) => {

@@ -9,7 +9,7 @@ export const loadCurve = async (storage, vehicleId) => {
   const [vehicle, car] = [await storage.vehicles.get(vehicleId), await loadCar(storage, vehicleId)];
   if (!vehicle || !car) return null;
   const { family, coefficients, covariance, lessonFactors: corrections } = car;
-  const lessons = await storage.reports.readLessons(vehicleId);
+  const lessons = await storage.reports.readLessons(vehicleId, "curve");
   const curve = steadyCurve(lessons, { family, coefficients, covariance, corrections });
   const isEmpty = !curve.bins.length && !curve.thinBins.length;
   const missingFuel = isEmpty ? await storage.reports.readMissingFuel(vehicleId) : null;
