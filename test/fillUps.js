@@ -17,8 +17,9 @@ export const legsOf = (fillUps = [], trips) => {
 export const logbookOf = (fillUps, trips, tankL, changes = []) =>
   readLogbook(fillUps, legsOf(fillUps, withEras(trips, changes)), tankL);
 
-/** A car without its functions, which no two share. */
-export const dataOf = (car) => JSON.parse(JSON.stringify(car ?? null));
+/** A car without its functions and its trips' ids, which no two share. */
+export const dataOf = (car) =>
+  car ? JSON.parse(JSON.stringify({ ...car, recent: car.recent.map(({ sums }) => sums) })) : null;
 
 const HOUR_MS = millisecondsInHour;
 export const TRIPS_A_TANK = 8;
