@@ -17,7 +17,7 @@ const guessInWords = (question) => {
 /** Saves another app's list as the app's import does, with the likeliest answers, and says how it was read. */
 export const importList = async (storage, text, { file, vehicle, format }) => {
   const list = readList(text);
-  if (!list) throw new Error(`${LIST_NEEDS} Replay's own has after_drive, litres, odometer_km and full.`);
+  if (!list) throw new Error(`${LIST_NEEDS} Replay's own has an after_drive column in place of dates.`);
   const nowMs = Date.now();
   const previewWith = (answers) => previewList(list, { vehicle, format, nowMs, here: [], answers });
   const preview = previewWith({});
