@@ -1,13 +1,75 @@
-import { range } from "d3-array";
-import { scoreEstimates } from "./lib/estimateScores.js";
+// Scores the car's model on invented cars, or on the real ones in some folders. For real cars it also repeats the
+// choice of `PRIOR` once for each car, without that car, and scores the car by what the others chose.
+//   node scripts/modelAccuracy.js [--without SLUG]... [FOLDER]...
+import { parseArgs } from "node:util";
+import { cross, least, mean, range, rollup } from "d3-array";
+import { PRIOR } from "../src/services/car/classCar.js";
+import { meanScores, scorerOf } from "./lib/estimateScores.js";
+import { inventedCar, realCars } from "./lib/testCars.js";
 
-const FIRST_SEED = 1001;
-const CARS = 100;
+const INVENTED_SEEDS = range(1001, 1101);
+const CANDIDATES = cross(
+  [1, 1.2, 1.4, 1.6, 1.8],
+  [0.1, 0.2, 0.3],
+  [0.1, 0.2, 0.3],
+  (losses, partSpread, ownSpread) => ({ losses, partSpread, ownSpread }),
+);
 
 const inPercent = (shares) =>
-  Object.fromEntries(Object.entries(shares).map(([name, share]) => [name, `${(100 * share).toFixed(1)}%`]));
+  Object.fromEntries(
+    Object.entries(shares).map(([name, share]) => [name, share && `${(100 * share).toFixed(1)}%`]),
+  );
 
-const scores = await scoreEstimates(range(FIRST_SEED, FIRST_SEED + CARS));
-console.table(
-  Object.fromEntries(Object.entries(scores).map(([knownBy, shares]) => [knownBy, inPercent(shares)])),
+const print = (title, scores) => {
+  if (!scores.length) return;
+  console.log(`${title} (${scores.length})`);
+  const ways = Object.entries(meanScores(scores));
+  console.table(Object.fromEntries(ways.map(([way, shares]) => [way, inPercent(shares)])));
+};
+
+/** The candidate whose errors over some cars have the least mean. */
+const choose = (candidates, isUsed) =>
+  least(candidates, ({ scores }) =>
+    mean(
+      Object.values(meanScores(scores.filter((_, car) => isUsed(car)))).flatMap((way) => [
+        way.error,
+        way.steadyError,
+      ]),
+    ),
+  );
+
+const printLeftOut = (scorers) => {
+  const candidates = CANDIDATES.map((prior) => ({ prior, scores: scorers.map((score) => score(prior)) }));
+  const chosen = scorers.map((_, left) => choose(candidates, (car) => car !== left));
+  print(
+    "Each car by the prior that the others chose",
+    chosen.map(({ scores }, car) => scores[car]),
+  );
+  const countOf = (choices) => choices.length;
+  console.log(
+    "Times chosen:",
+    rollup(chosen, countOf, ({ prior }) => prior),
+  );
+  console.log("Chosen by all cars:", choose(candidates, () => true).prior);
+};
+
+const { values, positionals: folders } = parseArgs({
+  options: { without: { type: "string", multiple: true } },
+  allowPositionals: true,
+});
+const cars = await realCars(folders, values.without);
+if (!folders.length) for (const seed of INVENTED_SEEDS) cars.push(await inventedCar(seed));
+
+const isHybrid = ({ vehicle }) => vehicle.fuelType === "hybrid";
+const [hybrids, others] = [true, false].map((are) =>
+  cars.filter((car) => isHybrid(car) === are).map(scorerOf),
 );
+for (const [title, scorers] of [
+  ["Hybrids", hybrids],
+  ["Other cars", others],
+])
+  print(
+    title,
+    scorers.map((score) => score(PRIOR)),
+  );
+if (folders.length && others.length > 1) printLeftOut(others);

@@ -1,85 +1,99 @@
-// Holds the car's model against invented cars, through the real analysis.
+// Holds a car's model against drives whose fuel is known.
 import { mean, range, sum } from "d3-array";
-import { accountFor } from "../../src/services/analysis/accountFor.js";
-import { analyseTrip } from "../../src/services/analysis/analyseTrip.js";
-import { steadyRate } from "../../src/services/car/estimate.js";
+import { classCar } from "../../src/services/car/classCar.js";
+import { litresOf, rangeOf, steadyRate } from "../../src/services/car/estimate.js";
 import { learnCar } from "../../src/services/car/learnCar.js";
-import { samplesFromDrive } from "../../src/services/simulation/driveSamples.js";
-import { toColumns } from "../../src/services/shapes/channels.js";
-import { DAY_MS, historyOf } from "../../test/series.js";
-import { createDice, driveOnce, inventCar } from "./inventedCars.js";
+import { logbookOf } from "../../test/fillUps.js";
+import { DAY_MS, totalLessons } from "../../test/series.js";
+import { createDice } from "./inventedCars.js";
 
-const TAUGHT_TRIPS = 6;
-const JUDGED_TRIPS = 6;
-const TANKS = 3;
-/** A tank is the taught trips this many times over. */
-const ROUNDS = 4;
-const STEADY_KMH = [50, 80, 110];
+/**
+ * @typedef {object} TestCar
+ * @property {string} name
+ * @property {object} vehicle
+ * @property {{ lessons: object, phone: object, litres: number }[]} drives Each one's lessons with an adapter, its sums
+ *   by the phone alone, and its true fuel.
+ * @property {{ kmh: number, lPer100: number }[]} steady Its true consumption at some steady speeds.
+ */
 
-const driveBothWays = async (truth, dice) => {
-  const samples = driveOnce(truth, dice);
-  const fixes = samplesFromDrive(
-    samples.map((sample) => ({ ...sample, tS: sample.t })),
-    { phone: true },
-  );
-  const analyse = (rows) => analyseTrip({ samples: toColumns(rows), vehicle: truth.vehicle });
-  const [adapter, phone] = [await analyse(samples), await analyse(fixes)];
-  return { adapter, phone, km: adapter.figures.distanceKm, litres: adapter.figures.fuelUsedL };
-};
+const MOST_TAUGHT = 8;
+/** A car's drives are divided this many times, each time from a later one on. */
+const DIVISIONS = 4;
+const TANKS = { count: 3, litres: 30, levelSpreadL: 0.5 };
+const TYPED_SPREAD = 0.04;
 
-const taughtByPump = (drives, vehicle, { normal }) => {
-  const tank = Array(ROUNDS).fill(drives).flat();
-  const levelsL = range(TANKS + 1).map(() => 0.5 * normal());
+const litresIn = (drives) => sum(drives, ({ litres }) => litres);
+const kmIn = (drives) => sum(drives, ({ phone }) => phone.km);
+const asTrips = (drives) =>
+  drives.map(({ phone }, i) => ({ sums: phone, startedAt: (i + 1) * DAY_MS, endedAt: (i + 1.1) * DAY_MS }));
+
+/** Each tank is the same drives, as many times over as fill it. */
+const tanksOf = (drives, { normal }) => {
+  const tank = range(Math.ceil(TANKS.litres / litresIn(drives))).flatMap(() => drives);
+  const levelsL = range(TANKS.count + 1).map(() => TANKS.levelSpreadL * normal());
   const fillUps = levelsL.map((levelL, n) => ({
     id: `fill-up ${n}`,
     atMs: (n * tank.length + 0.5) * DAY_MS,
-    litres: sum(tank, ({ litres }) => litres) + levelL - (levelsL[n - 1] ?? 0),
-    odometerKm: n * sum(tank, ({ km }) => km),
+    litres: litresIn(tank) + levelL - (levelsL[n - 1] ?? 0),
+    odometerKm: n * kmIn(tank),
     full: true,
     cost: null,
   }));
-  const trips = Array(TANKS).fill(tank).flat();
-  return historyOf(
-    trips.map(({ phone }) => phone),
-    { vehicle, fillUps },
-  ).car;
+  return logbookOf(fillUps, asTrips(range(TANKS.count).flatMap(() => tank)));
 };
 
-const measureCar = async (seed) => {
-  const dice = createDice(seed);
-  const truth = inventCar(dice);
-  const { vehicle } = truth;
-  const drives = [];
-  while (drives.length < TAUGHT_TRIPS + JUDGED_TRIPS) drives.push(await driveBothWays(truth, dice));
-  const taught = drives.slice(0, TAUGHT_TRIPS);
-  const cars = {
-    class: learnCar({ vehicle }),
-    adapter: historyOf(
-      taught.map(({ adapter }) => adapter),
-      { vehicle },
-    ).car,
-    pump: taughtByPump(taught, vehicle, dice),
+/** Half of the drives are `judged`. `evidence` is what `learnCar` gets, for each way of knowing a car. */
+const divide = ({ vehicle, drives }, division, dice) => {
+  const first = Math.floor((division * drives.length) / DIVISIONS);
+  const turned = [...drives.slice(first), ...drives.slice(0, first)];
+  const taught = turned.splice(0, Math.min(MOST_TAUGHT, Math.floor(drives.length / 2)));
+  const averageLPer100 = ((100 * litresIn(drives)) / kmIn(drives)) * (1 + TYPED_SPREAD * dice.normal());
+  return {
+    judged: turned,
+    evidence: {
+      class: { vehicle },
+      adapter: { vehicle, lessons: totalLessons(taught) },
+      tanks: { vehicle, logbook: tanksOf(taught, dice) },
+      average: { vehicle: { ...vehicle, averageLPer100 }, recent: asTrips(drives) },
+    },
   };
-  return { truth, cars, judged: drives.slice(TAUGHT_TRIPS) };
 };
 
-/** For a car known by its `class`, by `adapter` trips and by the `pump`: how its phone-only trips come out, as shares. */
-export const scoreEstimates = async (seeds) => {
-  const results = [];
-  for (const seed of seeds) results.push(await measureCar(seed));
-  const score = (name) => {
-    const trips = results.flatMap(({ cars, judged }) =>
-      judged.map(({ phone, litres }) => ({ litres, ...accountFor(phone, cars[name]).fuel })),
-    );
-    const steadyErrors = results.flatMap(({ cars, truth }) =>
-      STEADY_KMH.map((kmh) => (100 * steadyRate(cars[name], kmh).rateLh) / kmh / truth.lPer100At(kmh) - 1),
-    );
-    return {
-      error: mean(trips, ({ totalL, litres }) => Math.abs(totalL / litres - 1)),
-      rangeHolds: mean(trips, ({ rangeL: [low, high], litres }) => litres >= low && litres <= high),
-      rangeHalfWidth: mean(trips, ({ rangeL: [low, high], totalL }) => (high - low) / 2 / totalL),
-      steadyError: mean(steadyErrors, Math.abs),
-    };
+const judge = (car, drives, steady) => {
+  const trips = drives.map(({ phone: { driven, km }, litres }) => {
+    const [low, high] = rangeOf(car, driven, km);
+    return { estimate: litresOf(car, driven), low, high, litres };
+  });
+  const steadyOff = ({ kmh, lPer100 }) => (100 * steadyRate(car, kmh).rateLh) / kmh / lPer100 - 1;
+  return {
+    error: mean(trips, ({ estimate, litres }) => Math.abs(estimate / litres - 1)),
+    rangeHolds: mean(trips, ({ low, high, litres }) => litres >= low && litres <= high),
+    rangeHalfWidth: mean(trips, ({ low, high, estimate }) => (high - low) / 2 / estimate),
+    steadyError: mean(steady.map(steadyOff), Math.abs),
   };
-  return { class: score("class"), adapter: score("adapter"), pump: score("pump") };
+};
+
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.keys(object).map((key) => [key, change(key)]));
+
+/** The mean of some scores, in which a missing figure does not count. */
+export const meanScores = (all) =>
+  mapValues(all[0], (way) => mapValues(all[0][way], (name) => mean(all, (scores) => scores[way][name])));
+
+/**
+ * Gives `score(prior)`: how the phone-only trips of a car come out, as shares, when it is known by its `class`, by
+ * `adapter` trips, by `tanks` and by a typed `average`. Every prior meets the same noise.
+ * @param {TestCar} testCar
+ */
+export const scorerOf = (testCar, seed) => {
+  const dice = createDice(seed + 1);
+  const divisions = range(DIVISIONS).map((division) => divide(testCar, division, dice));
+  return (prior) => {
+    const typical = classCar(testCar.vehicle, prior);
+    return meanScores(
+      divisions.map(({ judged, evidence }) =>
+        mapValues(evidence, (way) => judge(learnCar({ ...evidence[way], typical }), judged, testCar.steady)),
+      ),
+    );
+  };
 };

@@ -31,9 +31,9 @@ describe("what added fuel", () => {
 
   test("a crawl costs the engine's own losses for the time that it adds", async () => {
     const { added } = await explain([...hop(50, 100), ...hop(10, 600), ...hop(50, 100)]);
-    // 1.7 km take 8 minutes longer than at 50 km/h, at 1.05 L/h, less the air that is not pushed.
+    // 1.7 km take 8 minutes longer than at 50 km/h, at 1.47 L/h, less the air that is not pushed.
     expect(added.causes[0].kind).toBe("crawling");
-    expectWithin(added.causes[0].fuelL, 0.12, 0.145);
+    expectWithin(added.causes[0].fuelL, 0.18, 0.21);
     expectWithin(added.causes[0].measure.seconds, 600, 645);
   });
 

@@ -76,7 +76,8 @@ describe("old tanks with no trips", () => {
   test.each([1, 20])("%d of them give litres on the first trip", (count) => {
     const { car, tripL, rangeL } = learnFrom(oldTanks(count), PHONE, { trips: tripsOf(1, PHONE) });
     expect(car.known).toMatchObject({ level: "learning", tankCount: Math.min(count, 8) });
-    expectTrip(tripL, 0.1);
+    // One trip at a steady speed is taken to be leaner than the driving in the tanks.
+    expectTrip(tripL, 0.12);
     expectWithin(TRIP_L, ...rangeL);
   });
 

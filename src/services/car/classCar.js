@@ -10,7 +10,19 @@ const BODIES = {
 
 const IDLE_LH_PER_LITRE = 0.31;
 
-/** On the move, L/h = baseLh + litresPerKwh × kW. `runningShare` is how much of its standing the engine runs. */
+/**
+ * Chosen on real drives by `scripts/modelAccuracy.js`. A petrol engine's own `losses` are this many times those on a
+ * test bench. Cars stray from their class by `partSpread` in those losses and in what work costs, and by `ownSpread`
+ * in each term besides.
+ */
+export const PRIOR = { losses: 1.4, partSpread: 0.3, ownSpread: 0.1 };
+/** A hybrid's losses are in what its work costs, since its engine runs only for that. */
+const HYBRID_WORK = 1.2;
+
+/**
+ * On a test bench, L/h = baseLh + litresPerKwh × kW on the move. `runningShare` is how much of its standing the engine
+ * runs.
+ */
 const ENGINES = {
   petrol: (litres) => ({ baseLh: 0.43 + 0.31 * litres, litresPerKwh: 0.29 }),
   diesel: (litres) => ({ baseLh: 0.32 * litres, litresPerKwh: 0.25 }),
@@ -23,7 +35,7 @@ const COLD_LH_PER_LITRE = 0.6;
 const TYPICAL_START_COLDNESS = 0.2;
 
 /** A typical car of the vehicle's fuel, mass class and engine size, in litres of its own fuel. */
-export const classCar = ({ fuelType, massClass, displacementL }) => {
+export const classCar = ({ fuelType, massClass, displacementL }, prior = PRIOR) => {
   const fuel = FUEL_TYPES[fuelType];
   const body = BODIES[massClass];
   const litres = displacementL ?? body.typicalL;
@@ -34,24 +46,28 @@ export const classCar = ({ fuelType, massClass, displacementL }) => {
     roadLoad = 1,
     runningShare = 1,
   } = ENGINES[fuel.family](litres);
-  const perKwh = (part) => (litresPerKwh * body[part]) / REFERENCE_BODY[part];
+  const work = fuel.family === "hybrid" ? HYBRID_WORK : 1;
+  const perKwh = (part) => (work * litresPerKwh * body[part]) / REFERENCE_BODY[part];
   const own = litresPerFamilyLitre(fuel);
+  const losses = fuel.family === "petrol" ? prior.losses : 1;
   const rates = {
-    idling: IDLE_LH_PER_LITRE * litres,
-    pulling: baseLh,
+    idling: losses * IDLE_LH_PER_LITRE * litres,
+    pulling: losses * baseLh,
     rolling: roadLoad * perKwh("rollingN"),
     drag: roadLoad * perKwh("dragN"),
     speeding: perKwh("massKg"),
     slope: perKwh("massKg"),
-    coasting: baseLh,
-    braking: (-regainedPerKwh * body.massKg) / REFERENCE_BODY.massKg,
+    coasting: losses * baseLh,
+    braking: (-work * regainedPerKwh * body.massKg) / REFERENCE_BODY.massKg,
     cold: COLD_LH_PER_LITRE * litres,
   };
   rates.standing = rates.idling * runningShare;
   rates.starting = rates.cold * TYPICAL_START_COLDNESS;
   return {
+    prior,
     family: fuel.family,
     massKg: body.massKg,
+    benchIdleLh: own * IDLE_LH_PER_LITRE * litres,
     litresPerKwh: own * litresPerKwh,
     coefficients: TERM_NAMES.map((name) => own * (rates[name] ?? 0)),
   };

@@ -6,7 +6,7 @@ import { litresOf } from "./estimate.js";
 import { TYPICAL_KM, TYPICAL_TERMS } from "./typicalTrip.js";
 
 /** With its cold starts and its waits, everyday driving takes about this much more than the typical trip. */
-const EVERYDAY = 1.25;
+const EVERYDAY = 1.1;
 /** Hardly a car uses this many times more, or less, than its class. */
 const UNUSUAL = 1.9;
 

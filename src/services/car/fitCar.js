@@ -1,56 +1,32 @@
 import { SECONDS_PER_HOUR } from "../../constants/physics.js";
-import { addTo, dot, invert, quadratic, scaled, times } from "../../utils/matrix.js";
+import { addTo, dot, invert, quadratic, scaled, symmetric, times } from "../../utils/matrix.js";
 import { TRIP_SPREAD, sizeOver } from "./lessons.js";
-import { STRAIN_KW, TERM, TERM_NAMES } from "./terms.js";
+import { TERM, TERM_NAMES } from "./terms.js";
 
-/** How far cars stray from their class: as a whole, in the engine's own losses, and in what work costs. */
-const SHARED_SPREADS = [
-  { names: TERM_NAMES, spread: 0.18 },
-  { names: ["idling", "pulling", "coasting", "standing"], spread: 0.3 },
-  { names: ["rolling", "drag", "speeding", "slope", "braking"], spread: 0.1 },
+/** Each part's coefficients stray from the class's together. */
+const PARTS = [
+  ["idling", "pulling", "coasting", "cold", "standing", "starting"],
+  ["rolling", "drag", "speeding", "slope", "braking"],
 ];
-/**
- * How far each coefficient strays besides, as a share of itself. Slope is held close, since physics fixes it and
- * the noise in a phone's heights would drag it down. Rolling also takes up the engine's friction in top gear.
- */
-const OWN_SPREADS = {
-  idling: 0.2,
-  pulling: 0.25,
-  coasting: 0.35,
-  rolling: 0.4,
-  drag: 0.2,
-  speeding: 0.2,
-  slope: 0.08,
-  braking: 0.2,
-  cold: 0.5,
-  starting: 1,
-};
-/** These stray by a share of the idling rate instead, which follows the engine's size. */
-const ENGINE_SPREADS = { standing: 0.2, ends: 45 / SECONDS_PER_HOUR };
-const STRAIN_SPREAD = 0.03;
+/** All of them do, by about a sensor's error. */
+const WHOLE_SPREAD = 0.12;
+/** These follow the weather and the driver's habits more than the car. */
+const HABIT_SPREADS = { cold: 0.5, starting: 1 };
 
 /** A hybrid's engine runs to a plan of its own, so its minutes say less. */
 const HYBRID_BLOCK_NOISE = 4;
 /** The class's scatter between trips counts as this many trips of the car's own, and its habits as these hours. */
 const BORROWED = { trips: 4, hours: 30 / SECONDS_PER_HOUR };
 
-const classCovariance = ({ coefficients, litresPerKwh }) => {
-  const own = TERM_NAMES.map(
-    (name, i) =>
-      (OWN_SPREADS[name] ?? 0) * coefficients[i] + (ENGINE_SPREADS[name] ?? 0) * coefficients[TERM.idling],
-  );
-  own[TERM.strain] = STRAIN_SPREAD * litresPerKwh * STRAIN_KW;
-  const shared = SHARED_SPREADS.map(({ names, spread }) =>
-    TERM_NAMES.map((name, i) => (names.includes(name) ? spread * coefficients[i] : 0)),
-  );
-  return own.map((spread, i) =>
-    shared.reduce(
-      (row, group) => addTo(row, group, group[i]),
-      // A coefficient that is fixed at 0 still needs a variance that can be inverted.
-      own.map((_, j) => (i === j ? spread ** 2 + 1e-10 : 0)),
-    ),
-  );
-};
+const classCovariance = ({ coefficients, prior: { partSpread, ownSpread } }) =>
+  symmetric(TERM_NAMES.length, (i, j) => {
+    const [a, b] = [TERM_NAMES[i], TERM_NAMES[j]];
+    const ofPart = PARTS.some((names) => names.includes(a) && names.includes(b)) ? partSpread : 0;
+    const ofTerm = i === j ? (HABIT_SPREADS[a] ?? ownSpread) : 0;
+    const shares = WHOLE_SPREAD ** 2 + ofPart ** 2 + ofTerm ** 2;
+    // A coefficient that is fixed at 0 still needs a variance that can be inverted.
+    return shares * coefficients[i] * coefficients[j] + (i === j ? 1e-10 : 0);
+  });
 
 /** Prices what the phone alone cannot see by what this car did when an adapter could. */
 const withHabits = (fitted, tally) => {

@@ -1,5 +1,6 @@
 import { range } from "d3-array";
-import { scoreEstimates } from "../../../scripts/lib/estimateScores.js";
+import { meanScores, scorerOf } from "../../../scripts/lib/estimateScores.js";
+import { inventedCar } from "../../../scripts/lib/testCars.js";
 import { PETROL_CAR, analyse, expectWithin, hop, steady } from "../../../test/drives.js";
 import { dataOf } from "../../../test/fillUps.js";
 import { historyOf, measure, repeat, totalLessons } from "../../../test/series.js";
@@ -13,19 +14,21 @@ const classRateLh = (vehicle) => steadyRate(learnCar({ vehicle: { ...PETROL_CAR,
 
 test("an untaught car is its class", () => {
   // 160 N and 0.508 × 25² N at 25 m/s are 11.94 kW.
-  expect(classRateLh({})).toBeCloseTo(0.43 + 0.31 * 2 + 0.29 * 11.94, 2);
-  expect(classRateLh({ displacementL: 3 }) - classRateLh({})).toBeCloseTo(0.31, 6);
+  expect(classRateLh({})).toBeCloseTo(1.4 * (0.43 + 0.31 * 2) + 0.29 * 11.94, 2);
+  expect(classRateLh({ displacementL: 3 }) - classRateLh({})).toBeCloseTo(1.4 * 0.31, 6);
   expectWithin(classRateLh({ fuelType: "e85" }) / classRateLh({}), 1.3, 1.45);
   expect(learnCar({ vehicle: PETROL_CAR }).known).toMatchObject({ level: "class", next: "average" });
 });
 
 test("cars with gears, wind and loads are learned from an adapter or the pump, with ranges that hold", async () => {
-  const scores = await scoreEstimates(range(1, 11));
+  const scores = await Promise.all(range(1, 11).map(inventedCar)).then((cars) =>
+    meanScores(cars.map((car, seed) => scorerOf(car, seed)())),
+  );
   expect(scores.class.error).toBeGreaterThan(0.12);
   expect(scores.adapter.error).toBeLessThan(0.06);
   expect(scores.adapter.steadyError).toBeLessThan(0.06);
-  expect(scores.pump.error).toBeLessThan(0.075);
-  for (const { rangeHolds, rangeHalfWidth } of [scores.adapter, scores.pump]) {
+  expect(scores.tanks.error).toBeLessThan(0.075);
+  for (const { rangeHolds, rangeHalfWidth } of [scores.adapter, scores.tanks]) {
     expect(rangeHolds).toBeGreaterThanOrEqual(0.8);
     expect(rangeHalfWidth).toBeLessThan(0.15);
   }

@@ -20,8 +20,8 @@ import { TYPICAL_TERMS } from "./typicalTrip.js";
 const SENSOR_SPREADS = { car: 0.12, tank: 0.025 };
 const MODEL_SPREADS = { car: 0.2, tank: 0.045 };
 const spreadsOf = (source) => (["engine", "airflow"].includes(source) ? SENSOR_SPREADS : MODEL_SPREADS);
-/** θ of a car that is known by its class alone. Real cars burn more than on a test bench. */
-const OF_CLASS = { mean: 0.2, spread: 0.22 };
+/** θ of a car that is known by its class alone. The class follows warm engines' air flow, which a pump exceeds. */
+const OF_CLASS = { mean: 0.05, spread: 0.2 };
 
 /** The spread of δ for a `car` whose usual driving is known, and in one `tank`. */
 const UNRECORDED_SPREADS = { car: 0.1, tank: 0.08 };

@@ -11,7 +11,6 @@ export const TERM_NAMES = [
   "drag", // kW against the air, while pulling
   "speeding", // kW into speed, while pulling
   "slope", // kW into height, while pulling
-  "strain", // (kW / STRAIN_KW)², since a hard-worked engine changes down and runs rich
   "coasting", // 1 while moving without power
   "braking", // kW taken out of the car, of which a hybrid wins some back
   "cold", // `coldness` while the engine runs
@@ -30,7 +29,6 @@ const ROLLING_KW = rollingN / 1000 / KMH_PER_MS;
 const DRAG_KW = dragN / 1000 / KMH_PER_MS ** 3;
 export const SPEEDING_KW = (ROTATING_MASS * massKg) / 1000 / KMH_PER_MS;
 export const SLOPE_KW = (massKg * GRAVITY_MS2) / 100_000 / KMH_PER_MS;
-export const STRAIN_KW = 20;
 /** The throttle closes gradually: pulling fades into coasting over this much power below zero. */
 const LIFT_OFF_KW = 2;
 
@@ -57,7 +55,7 @@ export const noTerms = () => NO_TERMS.slice();
 export const addMoving = (terms, { kmh, accelMs2, gradePct }, runs, powerKw) => {
   // The sums are local, since this runs three times over every trip, on an engine with no JIT.
   let [pulling, speed, cube, speeding, slope] = [0, 0, 0, 0, 0];
-  let [seconds, strain, braking] = [0, 0, 0];
+  let [seconds, braking] = [0, 0];
   for (const { from, to } of runs) {
     seconds += to - from;
     for (let t = from; t < to; t++) {
@@ -69,7 +67,6 @@ export const addMoving = (terms, { kmh, accelMs2, gradePct }, runs, powerKw) => 
       if (powerKw) powerKw[t] = kw;
       let pulled = v;
       if (kw > 0) {
-        strain += kw * kw;
         pulling++;
       } else {
         braking -= kw;
@@ -89,7 +86,6 @@ export const addMoving = (terms, { kmh, accelMs2, gradePct }, runs, powerKw) => 
   terms[TERM.drag] += DRAG_KW * cube;
   terms[TERM.speeding] += SPEEDING_KW * speeding;
   terms[TERM.slope] += SLOPE_KW * slope;
-  terms[TERM.strain] += strain / STRAIN_KW ** 2;
   terms[TERM.coasting] += seconds - pulling;
   terms[TERM.braking] += braking;
   return terms;

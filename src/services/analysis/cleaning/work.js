@@ -1,6 +1,6 @@
 import { bisectLeft } from "d3-array";
 import { classCar } from "../../car/classCar.js";
-import { REFERENCE_BODY, TERM, addMoving, noTerms } from "../../car/terms.js";
+import { REFERENCE_BODY, addMoving, noTerms } from "../../car/terms.js";
 import { STANDING_KMH } from "../motion.js";
 import { knownRuns } from "../runs.js";
 import { accelerations } from "../series.js";
@@ -37,8 +37,8 @@ export const measureWork = ({ speedKmh, gradePct }, rpm, vehicle) => {
       );
     }
   }
-  const turningLh = ({ coefficients }) =>
-    (coefficients[TERM.idling] * (car.family === "diesel" ? DIESEL_TURNING : 1)) / TYPICAL_IDLE_RPM;
+  const turningLh = ({ benchIdleLh }) =>
+    (benchIdleLh * (car.family === "diesel" ? DIESEL_TURNING : 1)) / TYPICAL_IDLE_RPM;
   return {
     secondsAt: { standing, coasting, gentle, pulling },
     ...{ speedKmh, gradePct, rpm, powerKw },
