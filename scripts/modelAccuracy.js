@@ -8,12 +8,7 @@ import { meanScores, scorerOf } from "./lib/estimateScores.js";
 import { inventedCar, realCars } from "./lib/testCars.js";
 
 const INVENTED_SEEDS = range(1001, 1101);
-const CANDIDATES = cross(
-  [1, 1.2, 1.4, 1.6, 1.8],
-  [0.1, 0.2, 0.3],
-  [0.1, 0.2, 0.3],
-  (losses, partSpread, ownSpread) => ({ losses, partSpread, ownSpread }),
-);
+const CANDIDATES = cross([1, 1.2, 1.4, 1.6, 1.8], [0.1, 0.2, 0.3], (losses, spread) => ({ losses, spread }));
 
 const inPercent = (shares) =>
   Object.fromEntries(
@@ -27,15 +22,10 @@ const print = (title, scores) => {
   console.table(Object.fromEntries(ways.map(([way, shares]) => [way, inPercent(shares)])));
 };
 
-/** The candidate whose errors over some cars have the least mean. */
+/** The candidate with the least error in some cars' trips, over all ways of knowing them. */
 const choose = (candidates, isUsed) =>
   least(candidates, ({ scores }) =>
-    mean(
-      Object.values(meanScores(scores.filter((_, car) => isUsed(car)))).flatMap((way) => [
-        way.error,
-        way.steadyError,
-      ]),
-    ),
+    mean(Object.values(meanScores(scores.filter((_, car) => isUsed(car)))), ({ error }) => error),
   );
 
 const printLeftOut = (scorers) => {

@@ -11,11 +11,10 @@ const BODIES = {
 const IDLE_LH_PER_LITRE = 0.31;
 
 /**
- * Chosen on real drives by `scripts/modelAccuracy.js`. A petrol engine's own `losses` are this many times those on a
- * test bench. Cars stray from their class by `partSpread` in those losses and in what work costs, and by `ownSpread`
- * in each term besides.
+ * What `scripts/modelAccuracy.js` holds against real drives. A petrol engine's own `losses` are this many times those
+ * on a test bench. Cars stray from their class by `spread`: in those losses, in what work costs, and in each term.
  */
-export const PRIOR = { losses: 1.4, partSpread: 0.3, ownSpread: 0.1 };
+export const PRIOR = { losses: 1.4, spread: 0.2 };
 /** A hybrid's losses are in what its work costs, since its engine runs only for that. */
 const HYBRID_WORK = 1.2;
 

@@ -18,11 +18,12 @@ const HYBRID_BLOCK_NOISE = 4;
 /** The class's scatter between trips counts as this many trips of the car's own, and its habits as these hours. */
 const BORROWED = { trips: 4, hours: 30 / SECONDS_PER_HOUR };
 
-const classCovariance = ({ coefficients, prior: { partSpread, ownSpread } }) =>
+/** S(i, j) = cᵢ·cⱼ × (whole² + spread² within a part + the term's own spread² where i = j). */
+const classCovariance = ({ coefficients, prior: { spread } }) =>
   symmetric(TERM_NAMES.length, (i, j) => {
     const [a, b] = [TERM_NAMES[i], TERM_NAMES[j]];
-    const ofPart = PARTS.some((names) => names.includes(a) && names.includes(b)) ? partSpread : 0;
-    const ofTerm = i === j ? (HABIT_SPREADS[a] ?? ownSpread) : 0;
+    const ofPart = PARTS.some((names) => names.includes(a) && names.includes(b)) ? spread : 0;
+    const ofTerm = i === j ? (HABIT_SPREADS[a] ?? spread) : 0;
     const shares = WHOLE_SPREAD ** 2 + ofPart ** 2 + ofTerm ** 2;
     // A coefficient that is fixed at 0 still needs a variance that can be inverted.
     return shares * coefficients[i] * coefficients[j] + (i === j ? 1e-10 : 0);
