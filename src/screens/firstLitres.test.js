@@ -140,6 +140,21 @@ describe("the vehicle's form", () => {
   });
 });
 
+test("a sensor that reads half of what the pump says is questioned on the report, and corrected in a tap", async () => {
+  const vehicle = await addVehicle();
+  for (const n of range(4))
+    await storage.fillUps.add({
+      vehicleId: vehicle.id,
+      atMs: Date.UTC(2023, n),
+      ...{ litres: 65, odometerKm: 52_000 + 500 * n, full: true },
+    });
+  const { distanceKm } = await openReport(vehicle, { phone: false });
+  expect(screen.getByText(/^The adapter counts \d\d% less fuel than your fill-ups/)).toBeOnTheScreen();
+  await press("The pump");
+  expect(await screen.findByText(/^Corrected by your fill-ups/)).toBeOnTheScreen();
+  expectWithin((100 * (await litresIn(/^Fuel used/))) / distanceKm, 12, 14.5);
+});
+
 describe("a sensor that reads half of the driver's average", () => {
   const openDoubted = async () => {
     const vehicle = await addVehicle();

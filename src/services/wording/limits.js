@@ -67,7 +67,8 @@ export const LIMITS = {
   sensorInDoubt: (finding, format) => ({
     title: "A sensor is in doubt",
     text: paragraph(sensorAgainst(finding, format), "Which is right?"),
-    caveat: finding.by === "pump" ? unitsOfFillUps(format) : undefined,
+    caveat:
+      finding.by === "pump" ? `First check that you entered them in ${unitsOfFillUps(format)}.` : undefined,
   }),
   cutShort: () => ({
     title: "This trip was cut short",

@@ -11,9 +11,10 @@ export const sensorAgainst = ({ factor, by, averageLPer100 }, format) => {
     : `The adapter counts ${format.percent(1 / factor - 1)} more fuel than ${witness}.`;
 };
 
+/** "kilometres and litres". */
 export const unitsOfFillUps = (format) => {
   const [distance, fuel] = [format.distance, format.fuel].map(({ unit }) => UNIT_WORDS[unit].name);
-  return `Did you enter them in ${distance} and ${fuel}?`;
+  return `${distance} and ${fuel}`;
 };
 
 /** What it would do, or does, to the car's figures. */
@@ -23,6 +24,6 @@ export const largeInWords = ({ factor, by, isAgreed }, format) => {
   if (isAgreed) return `Your own average ${verb}s the adapter's figures by ${size}.`;
   const effect = `would ${verb} the app's figures by ${size}, which is more than a sensor is usually out.`;
   return by === "pump"
-    ? paragraph(`Your fill-ups ${effect}`, unitsOfFillUps(format))
+    ? paragraph(`Your fill-ups ${effect}`, `Did you enter them in ${unitsOfFillUps(format)}?`)
     : `Your own average ${effect}`;
 };
