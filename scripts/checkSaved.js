@@ -4,7 +4,7 @@ import { mean, range } from "d3-array";
 import { TRAFFIC, createMonths, savedOn } from "../test/seededMonths.js";
 import { carOf } from "../test/series.js";
 
-const [seed = 1, diaries = 200] = process.argv.slice(2).map(Number);
+const [seed = 1, diaries = 50] = process.argv.slice(2).map(Number);
 
 const FORCED = { style: "calm", forcedDips: 2 };
 const NO_SAVING = {
