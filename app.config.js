@@ -24,7 +24,7 @@ const SYSTEM_API_REASONS = {
 export default {
   name: "Fuel Consumption Analyzer",
   slug: "fuel-consumption-analyzer",
-  version: "1.2.0",
+  version: "1.3.0",
   scheme: "fuelanalyzer",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
