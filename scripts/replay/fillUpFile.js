@@ -1,6 +1,7 @@
+import { readNumber } from "../../src/services/driveFiles/csvNumbers.js";
 import { findHeader, lineError } from "../../src/services/driveFiles/csvRows.js";
 import { readCsvTable } from "../../src/services/driveFiles/csvTable.js";
-import { asTyped, readAnswer } from "../../src/services/driveFiles/fillUpLists/cells.js";
+import { readAnswer } from "../../src/services/driveFiles/fillUpLists/cells.js";
 import { checkFillUps } from "../../src/services/driveFiles/limits.js";
 import { fillUpFormSchema } from "../../src/utils/fillUpForm.js";
 import { FORMATS } from "../../src/utils/format.js";
@@ -12,6 +13,15 @@ const COLUMNS = {
   odometerKm: "odometer_km",
   full: "full",
   cost: "cost",
+};
+
+/** The file's own decimal mark settles what "70.125" is. What is no plain number, such as "€70", is the form's to read. */
+const asTyped = (cell, decimalMark) => {
+  try {
+    return readNumber(cell, decimalMark)?.toFixed(4) ?? "";
+  } catch {
+    return cell;
+  }
 };
 
 const readHeader = (names, line) => {

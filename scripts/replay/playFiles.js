@@ -68,7 +68,7 @@ const planImport = async (log, firstMs, { file, phone, savedMs }) => {
   return { startMs: recordings[0]?.originMs ?? firstMs, nextMs, play };
 };
 
-/** Gives the vehicle's id, and `sources`: each `{ file, tripIds }`. */
+/** Gives the vehicle's id, `sources`: each `{ file, tripIds }`, and the `currency` of a list of fill-ups. */
 export const playFiles = async ({ storage }, { files, phone, fillUpFile, changesAfter = [], ...options }) => {
   // A mistake in the last file should not come to light only after all the others have been played.
   const plans = [];
@@ -83,11 +83,11 @@ export const playFiles = async ({ storage }, { files, phone, fillUpFile, changes
   const vehicle = await storage.vehicles.add(options.vehicle);
   const enterFillUps = async (text) => {
     if (!countsDrives(text))
-      return importList(storage, text, { file: fillUpFile, vehicle, format: options.format });
+      return importList(storage, text, { file: fillUpFile, vehicle, units: options.format.units });
     for (const fillUp of readFillUps(text, vehicle, startsMs))
       await storage.fillUps.add({ vehicleId: vehicle.id, ...fillUp });
   };
-  if (fillUpFile) await readCsvFile(fillUpFile, enterFillUps);
+  const currency = fillUpFile && (await readCsvFile(fillUpFile, enterFillUps));
   for (const count of changesAfter)
     await storage.carChanges.add({
       vehicleId: vehicle.id,
@@ -96,5 +96,5 @@ export const playFiles = async ({ storage }, { files, phone, fillUpFile, changes
     });
   const sources = [];
   for (const { file, play } of plans) sources.push({ file, tripIds: await play(storage, vehicle) });
-  return { vehicleId: vehicle.id, sources };
+  return { vehicleId: vehicle.id, sources, currency };
 };

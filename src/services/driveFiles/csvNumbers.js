@@ -28,7 +28,7 @@ const isClearly = (mark, cell) =>
   Number.isFinite(readWith(mark, tidy(cell)));
 
 /** The decimal mark that the clear cases among `cells` agree on, or null. */
-const findDecimalMark = (cells) => {
+export const findDecimalMark = (cells) => {
   const marks = Object.keys(SPELLINGS).filter((mark) => cells.some((cell) => isClearly(mark, cell)));
   return marks.length === 1 ? marks[0] : null;
 };

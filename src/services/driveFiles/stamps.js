@@ -40,16 +40,22 @@ const readWordDate = (year, word, day, { nearMs, beforeMs, monthBeside, onGuess 
   return dayIn(known ?? Math.max(...months));
 };
 
-const eitherWay = (midnightMs) => ({ dayFirst: midnightMs, monthFirst: midnightMs });
+const eitherWay = (midnightMs) => ({ dayFirst: midnightMs, monthFirst: midnightMs, yearFirst: midnightMs });
 
-/** A date's midnight if its day comes first, and if its month does, each or null. `mark` stands between its numbers. */
+/** A date's midnight if its day, its month or its year comes first, each or null. `mark` stands between its numbers. */
 const readBothWays = (text, hints) => {
   const [, first, mark, middle, last] = DATE_PARTS.exec(text.trim()) ?? [];
   if (!first) return eitherWay(null);
   if (first.length === 4) return eitherWay(midnightOf(first, middle, last));
   const year = last.length === 2 ? `20${last}` : last;
   if (/\D/.test(middle)) return eitherWay(readWordDate(year, middle, first, hints));
-  return { dayFirst: midnightOf(year, middle, first), monthFirst: midnightOf(year, first, middle), mark };
+  const yearFirst = last.length <= 2 ? midnightOf(`20${first}`, middle, last) : null;
+  return {
+    dayFirst: midnightOf(year, middle, first),
+    monthFirst: midnightOf(year, first, middle),
+    yearFirst,
+    mark,
+  };
 };
 
 /** Between numbers that could each be the month, points put the day first. Slashes and dashes leave it open. */
@@ -104,6 +110,8 @@ const LOOSE_FORMS = [
   [/(\d)(?:st|nd|rd|th)\b/i, "$1"],
   [/^(?:[a-z]+,? )?([a-z]{3,})\.? (\d\d?),? (\d{4})/i, "$2 $1 $3"],
   [/^[a-z]+\.?,? (?=\d)/i, ""],
+  [/^(\d+)\. (\d+)\. (\d+)\.?/, "$1.$2.$3"],
+  [/ de /g, " "],
   [/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3"],
   [/([ T]\d\d?:\d\d)(?![:\d])/, "$1:00"],
 ];
@@ -117,8 +125,8 @@ const SHEET_DAYS = /^([3-6]\d{4})(?:[.,](\d+))?$/;
  * A date with or without a time, or null. The midnights are wall times, and null where that order gives no date. A time of
  * 0:00 is how programs write none.
  *
- * @returns {{ dayFirst: number | null, monthFirst: number | null, hasPoints: boolean, timeMs: number | null,
- *   utcOffsetMin?: number } | null}
+ * @returns {{ dayFirst: number | null, monthFirst: number | null, yearFirst: number | null, hasPoints: boolean,
+ *   timeMs: number | null, utcOffsetMin?: number } | null}
  */
 export const readDayAndTime = (cell) => {
   if (cell.length > LONGEST_DATE) return null;
@@ -134,7 +142,7 @@ export const readDayAndTime = (cell) => {
     ? eitherWay(SHEET_EPOCH_MS + sheetDay * millisecondsInDay)
     : readBothWays(text, {});
   const timeMs = time ? msIntoDay(time) : Math.round(`0.${share}` * secondsInDay) * 1000;
-  if (!days.dayFirst && !days.monthFirst) return null;
+  if (!Object.values(days).some(Boolean)) return null;
   const utcOffsetMin = zone && readZone(zone.replace("Z", "UTC"));
   return { ...days, hasPoints: mark === ".", timeMs: timeMs || null, utcOffsetMin };
 };

@@ -1,7 +1,7 @@
 /**
  * @typedef {"km" | "mi"} DistanceUnit
  * @typedef {"L" | "usGal" | "ukGal"} FuelUnit
- * @typedef {"dayFirst" | "monthFirst"} DateOrder
+ * @typedef {"dayFirst" | "monthFirst" | "yearFirst"} DateOrder
  *
  * @typedef {object} Stated What one part of a file says of the units. Each list holds all that it can mean.
  * @property {DistanceUnit[]} [distance]
@@ -20,19 +20,20 @@
  * @property {number | null} trip The distance since the fill-up before.
  * @property {number | null} distance One of those two, by its column's name.
  * @property {number | null} consumption
- * @property {string} cost The total, as text for the form.
+ * @property {number | null} cost The total.
  * @property {number | null} unitPrice
  * @property {number | null} price One of those two, by its column's name.
  * @property {Stated} stated By the words beside its numbers, and by its currency's cell.
  * @property {boolean} full
  * @property {boolean} followsMissed
  * @property {"liquid" | "lpg" | "gas" | "noFuel"} fuel "gas" is sold by weight. "noFuel" is AdBlue or a charge.
- * @property {"cells" | "invalid" | "flag" | "car" | null} fault
+ * @property {"cells" | "invalid" | "flag" | "car" | "sum" | null} fault "sum" is a heading or a total.
  *
  * @typedef {object} FillUpList A file of fill-ups, before its units are settled. It holds no station, note or position.
  * @property {string | null} app Null for a spreadsheet.
  * @property {boolean} isNewestFirst As that app writes it.
  * @property {Record<string, Stated>} columns Those that it has, by field.
+ * @property {boolean} mayBeMoney Its amounts are named only "Amount", and no other column is named as their cost.
  * @property {Stated} declared By the part before the table.
  * @property {ListRow[]} rows In the file's order.
  *
@@ -52,7 +53,7 @@
  *
  * @typedef {object} RowRemark Why a row was skipped, or for "currency" and "price" only its cost.
  * @property {ListRow["fault"] | "date" | "amount" | "odometer" | "unit" | "otherFuel" | "noFuel" | "form"
- *   | "currency" | "price"} kind
+ *   | "money" | "falling" | "currency" | "price"} kind
  * @property {number} line
  * @property {string} dateText
  * @property {string} [message] The form's.

@@ -11,6 +11,7 @@ const LABELS = {
   ukGal: "UK gallons",
   dayFirst: "Day first",
   monthFirst: "Month first",
+  yearFirst: "Year first",
   odometer: "The odometer",
   trip: "Since the last fill-up",
   total: "The total paid",
@@ -41,6 +42,10 @@ const REASONS = {
   invalid: () => "It is marked as invalid.",
   flag: () => "Its full or missed mark is neither yes nor no.",
   car: () => "It names no car.",
+  sum: () => "It is a heading or a total.",
+  money: () => 'The column "Amount" could be fuel or money. Name it Litres, Gallons or Cost.',
+  falling: () =>
+    "The odometer falls again and again. If the file holds several cars, name them in a column Car.",
   date: () => "Its date is missing or cannot be read.",
   amount: () => "It has no amount above 0.",
   odometer: () => "Its odometer reading cannot be read.",
@@ -102,7 +107,7 @@ export const readingInWords = ({ list, reading, fillUps }, format) => {
       ? `The last price is ${format.price(paid.cost / paid.litres)}.`
       : `It gives no price in ${format.money.currency.code}.`,
     !hasDistance && "It gives no distances, and so no average.",
-    !saysLevel && "It has no Full column, so each counts as a full tank.",
+    !saysLevel && "It has no Full column, so each counts as a full tank unless its row says partial.",
   ]
     .filter(Boolean)
     .join(" ");

@@ -46,6 +46,12 @@ const MONEY_SIGNS = new Set(
 );
 const BRACKETS = /\([^)]*\)|\[[^\]]*\]/g;
 const FILLERS = /(?:^| )(?:in|p|pence|cents)(?= |$)/g;
+/** "Litres added" and "Current odometer" say no more than "Litres" and "Odometer". */
+const IDLE_WORDS = new RegExp(
+  "\\b(?:fuel|petrol|diesel|gas|gasoline|tank|getankt|fill|fillup|fuelup|up|filled|refuel|added|pumped|bought|" +
+    "purchased?|current|reading|no|number|of|at|to|is|the)\\b ?",
+  "g",
+);
 const LONGEST_NAME = 60;
 
 /** The `stated` units in a text, and the `rest` of its words. */
@@ -66,29 +72,32 @@ const readName = (cell) => {
     .replace(/[€£]/g, " $& ")
     .split(/[\s()[\]/_]+/)
     .find((word) => MONEY_SIGNS.has(word));
-  const text = currency ? cell.replace(currency, " ") : cell;
+  const text = (currency ? cell.replace(currency, " ") : cell).replace(/([a-z]{2})([A-Z])/g, "$1 $2");
   return {
     name: unitsIn(text.replace(BRACKETS, " ")).rest,
     stated: { ...unitsIn(text).stated, ...(currency && { currency }) },
-    isPerUnit: /(?:\/|\bper )\s*(?:l|g|u[sk] g)/i.test(text),
+    isPerUnit: /(?:\/|\bper )\s*(?:l|g|u[sk] g)|^(?:lit|gal)\w+ price/i.test(text),
   };
 };
 
-const namesOf = remember((names) => names.map((name) => unitsIn(name).rest));
+const namesOf = remember((names) => names.split(",").map((name) => readName(name).name));
 
 /** The place of a column's name among a field's `names`, or −1. */
 const rankOf = ({ name, stated, isPerUnit }, field, names) => {
   const kinds = Object.keys(stated);
   if (!kinds.every((kind) => TAKES[field]?.includes(kind)) || !(name || kinds.length)) return -1;
   const isInBrackets = isPerUnit && field === "unitPrice" && !/\bper\b/.test(name);
-  return namesOf(names).indexOf(isInBrackets ? `${name} per`.trim() : name);
+  const [known, whole] = [namesOf(names), isInBrackets ? `${name} per`.trim() : name];
+  if (known.includes(whole)) return known.indexOf(whole);
+  const core = whole.replace(IDLE_WORDS, "").trim();
+  return (core || kinds.length) && known.includes(core) ? known.length + known.indexOf(core) : -1;
 };
 
-/** "Amount (L)" is the amount, whatever "Fuel" beside it holds. */
-const namesFuel = ({ column }) => Boolean(column.stated.fuel?.length);
+/** "Amount (L)" is the amount, whatever "Fuel" beside it holds, and litres are surer than either gallon. */
+const namesFuel = ({ column }) => 1 / (column.stated.fuel?.length || Infinity);
 
 /**
- * The first of `apps` whose header these `cells` are, as `{ app, columns }`, or null. Each column is `{ index, stated }`,
+ * The first of `apps` whose header these `cells` are, as `{ app, columns }`, or null. Each column is `{ index, name, stated }`,
  * by its field.
  */
 export const matchHeader = ({ cells, line }, apps) => {
@@ -103,8 +112,7 @@ export const matchHeader = ({ cells, line }, apps) => {
         .filter(({ rank }) => rank >= 0)
         .sort((a, b) => namesFuel(b) - namesFuel(a) || a.rank - b.rank);
       if (!best) continue;
-      const { index, stated } = best.column;
-      columns[field] = { index, stated };
+      const { index, stated } = (columns[field] = best.column);
       free.delete(best.column);
       if (next?.rank === best.rank && JSON.stringify(next.column.stated) === JSON.stringify(stated))
         twins.push([index, next.column.index]);

@@ -1,8 +1,8 @@
-import { group } from "d3-array";
+import { greatest, group } from "d3-array";
 import Papa from "papaparse";
 import { errorOfKind } from "../../../utils/errors.js";
 import { remember } from "../../../utils/remember.js";
-import { decimalMarkOf } from "../csvNumbers.js";
+import { decimalMarkOf, findDecimalMark } from "../csvNumbers.js";
 import {
   COMMENT,
   HEAD_LENGTH,
@@ -15,7 +15,7 @@ import {
 import { checkAlike, checkCars, checkFillUps } from "../limits.js";
 import { readDayAndTime } from "../stamps.js";
 import { LIST_APPS } from "./apps.js";
-import { asCode, asTyped, createLevelReader, readAnswer, readFigure } from "./cells.js";
+import { asCode, createLevelReader, readAnswer, readFigure, saysPartial } from "./cells.js";
 import { matchHeader, unitsIn } from "./columns.js";
 
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -29,25 +29,31 @@ const FIGURES = {
   trip: false,
   distance: false,
   consumption: false,
+  cost: false,
   unitPrice: true,
   price: true,
 };
 const CODES = ["full", "partial", "missed", "kind", "fuel", "tank"];
 const MONEY = ["cost", "unitPrice", "price"];
 const LONGEST_TEXT = 40;
-const HAS_DATE = new RegExp(LIST_APPS.flatMap(({ columns }) => columns.date).join("|"), "i");
+const HAS_DATE = new RegExp(LIST_APPS.flatMap(({ columns }) => columns.date.split(", ")).join("|"), "i");
+const SUM = /total|sum|gesamt|average/i;
 
+/** The header with most columns that are known, since a summary may stand above it. */
 const findTable = (text) => {
+  const tables = [];
   let index = 0;
   for (const [i, row] of text.slice(0, HEAD_LENGTH).split("\n", HEAD_LINES).entries()) {
+    const end = index + row.length;
     for (const delimiter of HAS_DATE.test(row) ? DELIMITERS : []) {
       const [cells] = Papa.parse(row, { delimiter }).data;
-      const found = cells.length <= MOST_COLUMNS && matchHeader({ cells, line: i + 1 }, LIST_APPS);
-      if (found) return { ...found, index, delimiter, header: cells, line: i + 1 };
+      const apps = LIST_APPS.filter(({ sign }) => sign?.test(text.slice(0, end)) ?? true);
+      const found = cells.length <= MOST_COLUMNS && matchHeader({ cells, line: i + 1 }, apps);
+      if (found) tables.push({ ...found, index, delimiter, header: cells, line: i + 1 });
     }
-    index += row.length + 1;
+    index = end + 1;
   }
-  return null;
+  return tables.find(({ app }) => app.app) ?? greatest(tables, ({ columns }) => Object.keys(columns).length);
 };
 
 /** The row under the header that holds `key`, by its columns' plain names. */
@@ -70,7 +76,10 @@ const readBody = (text, table) => {
     for (const { cells, line } of rows) {
       if (cells[columns.date.index] === header[columns.date.index] || COMMENT.test(cells[0])) continue;
       const cellsByField = {};
-      for (const [field, { index }] of fields) cellsByField[field] = (cells[index] ?? "").trim();
+      // A € or £ that was not saved as UTF-8 has become U+FFFD.
+      for (const [field, { index }] of fields)
+        cellsByField[field] = (cells[index] ?? "").replaceAll("\ufffd", "").trim();
+      if (!columns.full && !columns.partial && saysPartial(cells)) cellsByField.full = "partial";
       const isAskew = cells.slice(header.length).some((cell) => cell.trim());
       body.push({ line, text: cellsByField, isAskew, isShort: cells.length < header.length });
     }
@@ -83,10 +92,14 @@ const readBody = (text, table) => {
 };
 
 const readRows = (body, { app, columns, delimiter }, vehicle) => {
-  const numbers = [...Object.keys(FIGURES), "cost"].filter((field) => columns[field]);
-  const decimalMark = decimalMarkOf(
-    body.flatMap(({ text }) => numbers.map((field) => text[field])),
-    delimiter,
+  const numbers = Object.keys(FIGURES).filter((field) => columns[field]);
+  const cellsOf = (field) => body.map(({ text }) => text[field] ?? "");
+  // No amount has thousands, so it settles a file whose every number has three decimals.
+  const decimalMark =
+    decimalMarkOf(numbers.flatMap(cellsOf), delimiter) ?? /\d([.,])\d/.exec(body[0].text.amount)?.[1];
+  // People group an odometer's digits with whichever mark, and give it no three decimals.
+  const markOf = remember((field) =>
+    !app.app && ["odometer", "distance"].includes(field) ? findDecimalMark(cellsOf(field)) : decimalMark,
   );
   const codeOf = remember((cell) => asCode(cell, decimalMark));
   for (const { text } of body) for (const field of CODES) text[field] &&= codeOf(text[field]);
@@ -101,13 +114,14 @@ const readRows = (body, { app, columns, delimiter }, vehicle) => {
       car: text.car?.slice(0, LONGEST_TEXT) ?? car,
       dateText: text.date.slice(0, LONGEST_TEXT),
       date: (text.time && readDayAndTime(`${text.date} ${text.time}`)) || readDayAndTime(text.date),
-      cost: asTyped(text.cost ?? "", decimalMark),
       stated: text.currency ? { currency: text.currency } : {},
       full: readLevel(levelOf(cells)),
       followsMissed: text.missed ? readAnswer(text.missed) : false,
     };
     for (const field in FIGURES) {
-      const { value = null, word } = text[field] ? readFigure(text[field], decimalMark, FIGURES[field]) : {};
+      const { value = null, word } = text[field]
+        ? readFigure(text[field], markOf(field), FIGURES[field])
+        : {};
       row[field] = value;
       if (!word) continue;
       const { stated, rest } = unitsIn(word);
@@ -116,8 +130,15 @@ const readRows = (body, { app, columns, delimiter }, vehicle) => {
       else Object.assign(row.stated, stated);
     }
     const { fuel = "liquid", ...meant } = app.meaning?.(text, vehicle) ?? {};
+    const isSum = !row.date && !row.odometer && (!row.amount || SUM.test(text.date));
     const fault = row.full === undefined || row.followsMissed === undefined ? "flag" : null;
-    return Object.assign(row, { fuel, fault }, meant, isAskew && { fault: "cells" });
+    return Object.assign(
+      row,
+      { fuel, fault },
+      meant,
+      isAskew && { fault: "cells" },
+      isSum && { fault: "sum" },
+    );
   });
 };
 
@@ -145,6 +166,7 @@ export const readList = (text) => {
       app: app.app,
       isNewestFirst: Boolean(app.isNewestFirst),
       columns: Object.fromEntries(Object.entries(columns).map(([field, { stated }]) => [field, stated])),
+      mayBeMoney: columns.amount.name === "amount" && !columns.amount.stated.fuel && !columns.cost,
       declared,
       rows,
     };

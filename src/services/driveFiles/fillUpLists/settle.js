@@ -1,4 +1,5 @@
-import { cross, groups, max, pairs } from "d3-array";
+import { count, cross, groups, max, pairs, sum } from "d3-array";
+import { millisecondsInDay } from "date-fns/constants";
 import { factorBetween } from "../../../utils/factorBetween.js";
 import { median } from "../../../utils/median.js";
 import { believedPrice, isUsualPrice } from "../../../utils/regions.js";
@@ -14,6 +15,7 @@ export const LITRES_IN = { L: 1, usGal: LITRES_PER_GALLON, ukGal: LITRES_PER_UK_
 /** The two gallons, which are the nearest units, differ by a fifth. */
 const SAME_CONSUMPTION = 1.08;
 const TANKS_COMPARED = 30;
+const LONGEST_USUAL_MS = 360 * millisecondsInDay;
 const POSSIBLE_L_PER_100 = [1, 40];
 
 const narrow = (options, ...tests) =>
@@ -41,7 +43,8 @@ export const carsIn = (rows, vehicleName) =>
     ([name, own]) => (name === vehicleName.toLowerCase() ? Infinity : own.length),
   ).map(([, [{ car }]]) => car);
 
-export const isOpenDate = ({ date }) => Boolean(date) && date.dayFirst !== date.monthFirst;
+export const isOpenDate = ({ date }) =>
+  Boolean(date) && (date.dayFirst !== date.monthFirst || date.dayFirst !== date.yearFirst);
 
 export const dateOrdersOf = (rows, { columns, declared }, { format, todayMs }) => {
   const dated = rows.filter(({ date }) => date);
@@ -49,9 +52,16 @@ export const dateOrdersOf = (rows, { columns, declared }, { format, todayMs }) =
   const byOdometer = dated.filter(({ odometer }) => odometer > 0).sort((a, b) => a.odometer - b.odometer);
   const rise = (some, order) =>
     pairs(some.map(({ date }) => date[order]).filter(Boolean)).every(([a, b]) => a <= b);
+  const stepOf = (order) => median(pairs(dated, (a, b) => Math.abs(a.date[order] - b.date[order]) || null));
+  const orders = format.units === "us" ? ["monthFirst", "dayFirst"] : ["dayFirst", "monthFirst"];
+  const counts = new Map(
+    [...orders, "yearFirst"].map((order) => [order, count(dated, ({ date }) => date[order])]),
+  );
   return narrow(
-    format.units === "us" ? ["monthFirst", "dayFirst"] : ["dayFirst", "monthFirst"],
-    (order) => dated.every(({ date }) => date[order]),
+    [...counts.keys()],
+    (order) => counts.get(order) === max(counts.values()),
+    // A day that is read as the year puts years between fill-ups.
+    (order) => !(stepOf(order) > LONGEST_USUAL_MS),
     (order) => rise(byOdometer, order),
     (order) => allowedBy([columns.date, declared], "dateOrder")?.includes(order),
     (order) => order === "dayFirst" && dated.every(({ date }) => date.hasPoints),
@@ -60,16 +70,19 @@ export const dateOrdersOf = (rows, { columns, declared }, { format, todayMs }) =
   );
 };
 
-/** The latest rows that end a tank of their own, each with its `amount` and `distance` in the file's units. */
+/** The last row of each of the latest tanks, with the tank's `amount` and `distance` in the file's units. */
 const tanksIn = (rows, reading) =>
-  pairs(rows)
-    .filter(([before, row]) => before.full && row.full && !row.followsMissed && row.amount > 0)
-    .map(([before, row]) => {
-      const [from, to] = [odometerOf(before, reading), odometerOf(row, reading)];
-      return { ...row, distance: from && to ? Math.max(0, to - from) : tripOf(row, reading) };
-    })
-    .filter(({ distance }) => distance !== null)
-    .slice(-TANKS_COMPARED);
+  pairs(rows.flatMap(({ full }, i) => (full ? i : [])))
+    .slice(-TANKS_COMPARED)
+    .flatMap(([first, last]) => {
+      const since = rows.slice(first + 1, last + 1);
+      const [from, to] = [odometerOf(rows[first], reading), odometerOf(rows[last], reading)];
+      const trips = since.map((row) => tripOf(row, reading));
+      const isWhole = since.every(({ followsMissed, amount }) => !followsMissed && amount > 0);
+      if (!isWhole || (!(from && to) && trips.includes(null))) return [];
+      const distance = from && to ? Math.max(0, to - from) : sum(trips);
+      return { ...rows[last], amount: sum(since, ({ amount }) => amount), distance };
+    });
 
 const lPer100Of = ({ amount, distance }, units) =>
   (100 * amount * LITRES_IN[units.fuel]) / (distance * KM_IN[units.distance]);
@@ -149,12 +162,18 @@ export const unitsOf = (rows, list, { reading, format, countHere }) => {
 /** Whether a column named "Price" is the total. A total follows the amount, and some prices no litre has. */
 export const priceKindsOf = (rows, { columns }, { reading, format }) => {
   const priced = rows.filter(({ price, amount }) => price > 0 && amount > 0);
-  if (columns.cost || !priced.length) return ["perUnit"];
-  if (columns.unitPrice) return ["total"];
+  if (!priced.length) return ["perUnit"];
   const { code } = format.money.currency;
-  const perUnitIf = { total: ({ price, amount }) => price / amount, perUnit: ({ price }) => price };
+  const perUnitIf = {
+    total: ({ price, amount }) => price / amount,
+    perUnit: ({ price, cost, amount }) => (cost ? cost / amount : price),
+  };
   const unevenness = (kind) =>
     median(pairs(priced.map(perUnitIf[kind]), (a, b) => Math.abs(Math.log(a / b)))) ?? 0;
+  const followsAmount = 2 * unevenness("total") < unevenness("perUnit");
+  // Beside it, a column named "Total" may be a running sum.
+  if (columns.cost) return [followsAmount ? "total" : "perUnit"];
+  if (columns.unitPrice) return ["total"];
   return narrow(
     bestFirst(Object.keys(perUnitIf), (kind) => -unevenness(kind)),
     (kind) => {
@@ -162,6 +181,6 @@ export const priceKindsOf = (rows, { columns }, { reading, format }) => {
       return isUsualPrice(kind === "total" ? perL : believedPrice(perL, code), code);
     },
     // Even prices prove nothing, since some drivers always pay the same sum.
-    (kind) => kind === "total" && 2 * unevenness("total") < unevenness("perUnit"),
+    (kind) => kind === "total" && followsAmount,
   );
 };

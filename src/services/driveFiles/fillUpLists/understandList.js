@@ -3,7 +3,7 @@ import { dayOf } from "../../../utils/calendar.js";
 import { pastMomentField } from "../../../utils/fillUpForm.js";
 import { inOrder, odometerOf, tripOf } from "./inOrder.js";
 import { carsIn, dateOrdersOf, distanceKindsOf, isOpenDate, priceKindsOf, unitsOf } from "./settle.js";
-import { figuresOf, toFillUps } from "./toFillUps.js";
+import { figuresOf, isSound, toFillUps } from "./toFillUps.js";
 
 /**
  * Reads a list for `vehicle`, by what the file settles, then by the driver's `answers`, and else in the likeliest way.
@@ -29,7 +29,6 @@ export const understandList = (list, { vehicle, format, nowMs, answers = {}, cou
       return cars.length > 1 && row.date ? { ...row, fault: "car" } : row;
     return row.car.toLowerCase() === reading.car.toLowerCase() ? row : [];
   });
-  const isSound = ({ fault, fuel }) => !fault && fuel !== "noFuel";
 
   const todayMs = dayOf(nowMs) * millisecondsInDay;
   settle(
