@@ -4,6 +4,7 @@ import { ROADS, addDrive, roadThrough } from "../../../test/diaries.js";
 import { SIMULATED_CAR } from "../../constants/vehicles.js";
 import { dayOf } from "../../utils/calendar.js";
 import { READ } from "../analysis/saved/limits.js";
+import { addDemo } from "../simulation/demo.js";
 import { loadReport } from "./loadReport.js";
 import { loadSaved } from "./loadSaved.js";
 
@@ -44,6 +45,11 @@ test("the saving is what the reports of the first weeks state, less what the lat
   expect(amount.fuelL).toBeGreaterThan(0.9 * statedL);
   expect(amount.fuelL).toBeLessThan(statedL);
   expect(amount.cost).toBeCloseTo(2 * amount.fuelL, 9);
+});
+
+test("the demo's driver has saved by easing off", async () => {
+  const { vehicleId } = await storage.trips.get(await addDemo(storage, { phone: false }));
+  expect(await loadSaved(storage, vehicleId)).toMatchObject({ verdict: "saved", cause: "speed" });
 });
 
 test("a deleted trip is in it no more", async () => {
