@@ -21,11 +21,8 @@ const isSameFillUp = (a, b) =>
 
 const wasMended = (a, b) => dayOf(a.atMs) === dayOf(b.atMs) && (haveSameLitres(a, b) || readAlike(a, b));
 
-/**
- * Which of the fill-ups `here` each arriving one is, as a map between them. Each is taken once, since two like payments
- * in one list are both real.
- */
-export const pairFillUps = (arriving, here, isSame = isSameFillUp) => {
+/** Each is taken once, since two like payments in one list are both real. */
+const pairBy = (isSame, arriving, here) => {
   const indexes = [dayKey, odometerKey].map((keyOf) => ({ keyOf, byKey: group(here, keyOf) }));
   const [pairs, taken] = [new Map(), new Set()];
   for (const fillUp of arriving) {
@@ -42,6 +39,9 @@ export const pairFillUps = (arriving, here, isSame = isSameFillUp) => {
   return pairs;
 };
 
+/** Which of the fill-ups `here` each arriving one is, as a map between them. */
+export const pairFillUps = (arriving, here) => pairBy(isSameFillUp, arriving, here);
+
 /**
  * The same for the rows of another app's list. An export knows by its id a fill-up whose amount or reading was mended
  * since. A row has no id, and is known by its day and the other of the two.
@@ -49,5 +49,5 @@ export const pairFillUps = (arriving, here, isSame = isSameFillUp) => {
 export const pairListed = (listed, here) => {
   const pairs = pairFillUps(listed, here);
   const left = listed.filter((fillUp) => !pairs.has(fillUp));
-  return new Map([...pairs, ...pairFillUps(left, [...difference(here, pairs.values())], wasMended)]);
+  return new Map([...pairs, ...pairBy(wasMended, left, [...difference(here, pairs.values())])]);
 };
