@@ -59,6 +59,13 @@ test("from the fill-ups, a list's open questions come first, then what was under
   await press("Done");
   await screen.findByRole("button", { name: "Choose files" });
   expect(await storage.fillUps.list()).toHaveLength(3);
+
+  await screen.findByText(/^3 fill-ups, imported on /);
+  await press("Undo this import");
+  await screen.findByText("Delete 3 fill-ups?");
+  await press("Delete");
+  await screen.findByText("Deleted 3 fill-ups");
+  expect(await storage.fillUps.list()).toEqual([]);
 });
 
 test("lists that are picked with a drive wait their turn, each for a vehicle of its own, and a failed save can be tried again", async () => {

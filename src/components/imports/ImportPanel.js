@@ -10,6 +10,7 @@ import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 import { TransferStatus } from "../privacy/TransferStatus.js";
 import { VehicleChooser } from "../record/VehicleChooser.js";
+import { LastImportCard } from "./LastImportCard.js";
 import { ListReview } from "./ListReview.js";
 import { RemarksCard } from "./RemarksCard.js";
 
@@ -62,6 +63,7 @@ export const ImportPanel = ({ vehicles, fillUpsOf }) => {
           </TransferStatus>
         </Card>
         <RemarksCard results={results} />
+        <LastImportCard vehicle={vehicle} />
       </View>
     </>
   );

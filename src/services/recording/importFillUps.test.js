@@ -172,3 +172,19 @@ test("among drive files, a list is told apart and is not saved", async () => {
   expect(results.map(({ tripIds }) => tripIds.length)).toEqual(logs.map(() => 1));
   expect(await stored()).toEqual([]);
 });
+
+test("imports are undone from the last, and what was typed in stays", async () => {
+  const typed = await typeIn({ atMs: at(5, 12), litres: 35, odometerKm: 1500 });
+  await importList([HEADER, "2026-01-01,1000,40", "2026-01-05,1500,35", "2026-01-10,2000,30"]);
+  const afterFirst = await stored();
+  await importList([HEADER, "2026-01-10,2000,30", "2026-01-15,2500,33"]);
+  for (const [count, left] of [
+    [1, afterFirst],
+    [2, [typed]],
+  ]) {
+    const last = await storage.fillUps.lastImport(vehicle.id);
+    await storage.fillUps.removeImport(vehicle.id, last);
+    expect([last.count, await stored()]).toEqual([count, left]);
+  }
+  expect(await storage.fillUps.lastImport(vehicle.id)).toBeNull();
+});

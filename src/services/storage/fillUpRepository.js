@@ -12,8 +12,14 @@ const UNMARKED = {
   agreedFactor: null,
 };
 const COLUMNS = ["id", "vehicleId", "sinceKm", ...EDITABLE];
-/** A trigger searches all kept totals at each insert. Past this many, adding them up again is quicker. */
+const LAST_IMPORT = `
+  SELECT importedAtMs AS atMs, count(*) AS count FROM fillUps WHERE vehicleId = ? AND importedAtMs NOT NULL
+  GROUP BY importedAtMs ORDER BY importedAtMs DESC`;
+/** A trigger searches all kept totals for each row that changes. Past this many, adding them up again is quicker. */
 const FEW = 50;
+
+/** Call it before `count` fill-ups or changes to a car are written at once. */
+export const prepareForMany = (db, count) => count > FEW && db.execAsync("DELETE FROM drivingTotals");
 
 /** @returns {Promise<import("../shapes/fillUp.js").FillUp[]>} */
 const readFillUps = async (db, condition, values) => {
@@ -29,9 +35,10 @@ const readFillUps = async (db, condition, values) => {
   return rows;
 };
 
-export const insertFillUp = (db, fillUp) => insertRow(db, "fillUps", pick(fillUp, COLUMNS));
+export const insertFillUp = (db, fillUp) =>
+  insertRow(db, "fillUps", pick(fillUp, [...COLUMNS, "importedAtMs"]));
 
-export const createFillUpRepository = (connection, { newId }) => ({
+export const createFillUpRepository = (connection, { newId, now }) => ({
   /** Oldest first. */
   ofVehicle: (vehicleId) => connection.run((db) => readFillUps(db, "vehicleId = ?", [vehicleId])),
 
@@ -67,11 +74,23 @@ export const createFillUpRepository = (connection, { newId }) => ({
       if (!(await db.getFirstAsync("SELECT 1 FROM vehicles WHERE id = ?", [vehicleId])))
         throw new Error("That vehicle is no longer here.");
       const { lacking, afterMissed } = compare(await readFillUps(db, "vehicleId = ?", [vehicleId]));
-      if (lacking.length > FEW) await db.execAsync("DELETE FROM drivingTotals");
+      const last = await db.getFirstAsync(LAST_IMPORT, [vehicleId]);
+      // It also tells imports apart, whatever the clock does.
+      const importedAtMs = Math.max(now(), (last?.atMs ?? 0) + 1);
+      await prepareForMany(db, lacking.length);
       for (const fields of lacking)
-        await insertFillUp(db, { ...UNMARKED, ...fields, vehicleId, id: newId() });
+        await insertFillUp(db, { ...UNMARKED, ...fields, vehicleId, importedAtMs, id: newId() });
       for (const id of afterMissed) await updateRow(db, "fillUps", id, { follows: "missed" });
       return lacking.length;
+    }),
+
+  /** `{ atMs, count }` of the latest list of which the vehicle still has fill-ups, or null. */
+  lastImport: (vehicleId) => connection.run((db) => db.getFirstAsync(LAST_IMPORT, [vehicleId])),
+
+  removeImport: (vehicleId, { atMs, count }) =>
+    connection.overwrite(async (db) => {
+      await prepareForMany(db, count);
+      await db.runAsync("DELETE FROM fillUps WHERE vehicleId = ? AND importedAtMs = ?", [vehicleId, atMs]);
     }),
 
   update: (id, changes) =>

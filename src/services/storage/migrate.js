@@ -11,7 +11,7 @@ import { MERGING_IMPORTS } from "./migrations/009-merging-imports.js";
 import { JOURNEYS } from "./migrations/010-journeys.js";
 import { CAR_CHANGES } from "./migrations/011-car-changes.js";
 import { SENSOR_WORD } from "./migrations/012-sensor-word.js";
-import { DISTANCE_SINCE } from "./migrations/013-distance-since.js";
+import { FILL_UP_LISTS } from "./migrations/013-fill-up-lists.js";
 import { JOURNEYS_OF_A_YEAR } from "./migrations/014-journeys-of-a-year.js";
 import { TOTALS_BY_ERA } from "./migrations/015-totals-by-era.js";
 import { dropOldTablesIfDone, shedOldResults } from "./migrations/version4.js";
@@ -31,7 +31,7 @@ export const MIGRATIONS = [
   JOURNEYS,
   CAR_CHANGES,
   SENSOR_WORD,
-  DISTANCE_SINCE,
+  FILL_UP_LISTS,
   JOURNEYS_OF_A_YEAR,
   TOTALS_BY_ERA,
 ];

@@ -66,6 +66,14 @@ test("a car that is on both phones takes the other's average, with its date and 
   expect(await storage.vehicles.list()).toMatchObject([AVERAGE, own]);
 });
 
+test("a car that came from an earlier export takes the average that was typed since", async () => {
+  const [storage, other] = [newStorage(), await phoneWith({ name: "Golf" })];
+  await take(storage, await exportText(other));
+  await other.vehicles.update((await other.vehicles.list())[0].id, AVERAGE);
+  await take(storage, await exportText(other));
+  expect(await storage.vehicles.list()).toMatchObject([AVERAGE]);
+});
+
 test("a change is no price that another currency could leave out", async () => {
   const storage = await phoneWith({ pricePerL: 1.8 });
   const text = await exportText(

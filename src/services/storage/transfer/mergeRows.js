@@ -1,4 +1,5 @@
 import { group, index } from "d3-array";
+import { prepareForMany } from "../fillUpRepository.js";
 import { createNaming } from "../merging/sameVehicle.js";
 import { pick, updateRow } from "../sql.js";
 import { ROW_KINDS } from "./rowKinds.js";
@@ -34,9 +35,9 @@ const findHere = ({ pair }, arriving, here, evidence) => {
   return (row) => byId.get(row.id) ?? pairs.get(row);
 };
 
-/** What was cleared here on the row with this very id stays cleared. Its price may have been left out before. */
-const fillIn = async (db, { table, money, optional }, same, row) => {
-  const fields = [money, ...(same.id === row.id ? [] : optional)];
+/** An `optional` field that was cleared here, on the row with this very id, stays cleared. */
+const fillIn = async (db, { table, money, needed, optional }, same, row) => {
+  const fields = [money, needed, ...(same.id === row.id ? [] : optional)];
   const gained = fields
     .map((names) => [names].flat())
     .flatMap((names) => (isEmpty(same[names[0]]) && !isEmpty(row[names[0]]) ? names : []));
@@ -67,6 +68,7 @@ export const mergeRows = async (db, arriving, here, { keepers, takesMoney }) => 
   const evidence = evidenceOf(arriving, here, keepers);
   const nameFor = createNaming(here.vehicle, arriving.vehicle);
   let demoCar = here.vehicle.find(({ demo }) => demo);
+  await prepareForMany(db, arriving.fillUp.length + arriving.carChange.length);
 
   for (const [kind, rules] of Object.entries(ROW_KINDS)) {
     const rows = arriving[kind].map((row) => ({ ...row, vehicleId: vehicleIds.get(row.vehicleId) }));

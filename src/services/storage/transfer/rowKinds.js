@@ -10,8 +10,8 @@ import { fillUpSchema } from "./fillUpSchema.js";
 /**
  * The lines of an export other than trips, each written as `{ [kind]: row }`, in this order. A row has an `id`, and all
  * but a vehicle have a `vehicleId`. `pair` knows the rows that were entered on both phones, under other ids. Such a row
- * takes those `optional` fields that were left empty here, and a list of them whole if its first was. Its `money`, if it
- * has any, is in the file's currency.
+ * takes those `optional` fields that were left empty here. Any row that is here takes the `needed` ones, whole, if the first
+ * is empty, and likewise its `money`, which is in the file's currency.
  */
 export const ROW_KINDS = {
   vehicle: {
@@ -23,7 +23,8 @@ export const ROW_KINDS = {
     list: (storage) => storage.vehicles.list(),
     insert: insertVehicle,
     pair: pairVehicles,
-    optional: ["tankL", ["averageLPer100", "averageAtMs", "agreedFactor"]],
+    optional: ["tankL"],
+    needed: ["averageLPer100", "averageAtMs", "agreedFactor"],
     money: "pricePerL",
   },
   fillUp: {

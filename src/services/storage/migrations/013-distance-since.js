@@ -1,1 +1,0 @@
-export const DISTANCE_SINCE = "ALTER TABLE fillUps ADD COLUMN sinceKm REAL";
