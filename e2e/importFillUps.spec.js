@@ -5,7 +5,7 @@ const sheet = LOOK_ALIKE_LISTS.spreadsheet(inventFillUps(40))
   .replace("Odometer (km)", "Odometer")
   .replace("13 Nov 2025", "31 Nov 2025");
 
-test("a driver imports a spreadsheet of fill-ups, answers its one question, and sees the car's average", async ({
+test("a driver imports a spreadsheet of fill-ups, answers its one question, sees the car's average, and undoes it", async ({
   page,
 }) => {
   await openApp(page, { units: "metric", currency: "EUR" });
@@ -22,4 +22,10 @@ test("a driver imports a spreadsheet of fill-ups, answers its one question, and 
 
   await press(page, "Add 39 fill-ups");
   await expect(page.getByRole("group", { name: "Golf: 6.5 L/100 km at the pump" })).toBeVisible();
+
+  await press(page, "Import fill-ups");
+  await press(page, "Undo this import");
+  await expect(page.getByText("Delete 39 fill-ups?")).toBeVisible();
+  await press(page, "Delete");
+  await expect(page.getByText("Last list of fill-ups")).toBeHidden();
 });
