@@ -12,7 +12,10 @@ const CANDIDATES = cross([1, 1.2, 1.4, 1.6, 1.8], [0.1, 0.2, 0.3], (losses, spre
 
 const inPercent = (shares) =>
   Object.fromEntries(
-    Object.entries(shares).map(([name, share]) => [name, share && `${(100 * share).toFixed(1)}%`]),
+    Object.entries(shares).map(([name, share]) => [
+      name,
+      share === undefined ? "" : `${(100 * share).toFixed(1)}%`,
+    ]),
   );
 
 const print = (title, scores) => {
@@ -24,9 +27,10 @@ const print = (title, scores) => {
 
 /** The candidate with the least error in some cars' trips, over all ways of knowing them. */
 const choose = (candidates, isUsed) =>
-  least(candidates, ({ scores }) =>
-    mean(Object.values(meanScores(scores.filter((_, car) => isUsed(car)))), ({ error }) => error),
-  );
+  least(candidates, ({ scores }) => {
+    const means = meanScores(scores.filter((_, car) => isUsed(car)));
+    return mean(["class", "adapter", "tanks", "average"], (way) => means[way].error);
+  });
 
 const printLeftOut = (scorers) => {
   const candidates = CANDIDATES.map((prior) => ({ prior, scores: scorers.map((score) => score(prior)) }));

@@ -55,6 +55,7 @@ const divide = ({ vehicle, drives }, division, dice) => {
       adapter: { vehicle, lessons: totalLessons(taught) },
       tanks: { vehicle, logbook: tanksOf(taught, dice) },
       average: { vehicle: { ...vehicle, averageLPer100 }, recent: asTrips(drives) },
+      hindsight: { vehicle, lessons: totalLessons(drives) },
     },
   };
 };
@@ -82,7 +83,8 @@ export const meanScores = (all) =>
 
 /**
  * Gives `score(prior)`: how the phone-only trips of a car come out, as shares, when it is known by its `class`, by
- * `adapter` trips, by `tanks` and by a typed `average`. Every prior meets the same noise.
+ * `adapter` trips, by `tanks` and by a typed `average`. In `hindsight` the judged trips teach it too, which shows what
+ * no learning can remove. Every prior meets the same noise.
  * @param {TestCar} testCar
  */
 export const scorerOf = (testCar, seed) => {
