@@ -6,11 +6,11 @@ import { ERA } from "./drivingTotals.js";
 import { pick, writeIfPossible } from "./sql.js";
 import { IS_CURRENT } from "./tripRows.js";
 
-// A vehicle's total is a tree over the keys of its trips: blocks of 16, blocks of 256, and all. A trigger drops the
-// three totals above a trip that changes, and the next read adds them up again from a few dozen rows. Nothing is ever
+// A vehicle's total is a tree over the keys of its trips: blocks of 16, of 256, of 4,096, and all. A trigger drops
+// the totals above a trip that changes, and the next read adds them up again from a few dozen rows. Nothing is ever
 // subtracted, so a deleted trip leaves no rounding behind.
 
-const BLOCK_SIZES = [2 ** 40, 256, 16];
+const BLOCK_SIZES = [2 ** 40, 4096, 256, 16];
 const IN_BLOCK = `${IS_CURRENT} AND vehicleId = ? AND key >= ? AND key < ?`;
 
 const isSteadyLesson = (name) => /^(bins|gears)\./.test(name);
