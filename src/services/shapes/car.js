@@ -9,7 +9,6 @@
  * @property {Object<string, number>} lessonFactors By the name of a source in its lessons, what brings that fuel to this
  * car: the correction, and the steps since its era.
  * @property {LargeCorrection | null} largeCorrection Until it is agreed, `corrections` is empty.
- * @property {import("./trip.js").Trip[]} recent Its latest trips, oldest first.
  * @property {Tank[]} tanks Those that were fitted, oldest first.
  * @property {(fillUp: import("./fillUp.js").FillUp) => import("./fillUp.js").FillUpRow} rowOf For any of its fill-ups.
  * @property {(atMs: number) => number | null} priceAt Of a litre, for a trip at that moment. Null at all or at none.
