@@ -69,6 +69,16 @@ test("--fill-ups prices each trip at the fill-up before it", () => {
   ]);
 });
 
+test("--average gives a phone-only trip its litres, and --change is told after so many files", () => {
+  const run = (...args) => JSON.parse(replay("--json", ...args).stdout);
+  const [lean, thirsty] = ["6", "9,0"].map((average) => run("--phone", "--average", average, "drive.csv"));
+  expect(thirsty.trips[0].estimatedFuelL / lean.trips[0].estimatedFuelL).toBeGreaterThan(1.15);
+  expect(run("--change", "0", "--change", "1", "drive.csv", "drive.csv").vehicle.changes).toMatchObject([
+    { share: null, verdict: "nothingBefore" },
+    { share: expect.closeTo(0, 2) },
+  ]);
+});
+
 test("--ai-payload prints one body and nothing else", () => {
   const { stdout } = replay("--ai-payload", "--fuel", "hybrid", "drive.csv");
   expect(JSON.stringify(JSON.parse(stdout))).toMatch(/"hybrid"/);
@@ -113,6 +123,7 @@ test.each([
   [["--fill-ups", "broken.csv", "drive.csv"], /^broken\.csv: .* after_drive column/],
   [["--fuel", "coal", "drive.csv"], /^--fuel coal: choose from petrol, diesel, hybrid/],
   [["--litres", "1598", "drive.csv"], /^--litres 1598: Enter litres, not cc/],
+  [["--change", "2", "drive.csv"], /^--change 2: give a whole number from 0 to 1/],
   [["--ai-payload", "parked.csv"], /^No trip was long enough/],
   [[], /^Name at least one drive file/],
 ])("%j fails with its cause", (args, message) => {
