@@ -22,7 +22,7 @@ export const ProgressScreen = ({ navigation, route }) => {
           progress?.year || progress?.soFar.tripCount ? (
             <>
               <SumCard progress={progress} today={calendar.today} />
-              <SavedCard saved={progress.saved} />
+              <SavedCard vehicleId={vehicleId} />
               <LatestChangeCard vehicleId={vehicleId} />
               <JourneysCard journeys={progress.journeys} />
               {progress.weeks.length ? <WeeksCard progress={progress} /> : null}

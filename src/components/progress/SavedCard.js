@@ -1,4 +1,7 @@
+import { useCallback } from "react";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useStored } from "../../hooks/useStored.js";
+import { loadSaved } from "../../services/trips/loadSaved.js";
 import { savedInWords } from "../../services/wording/saved.js";
 import { FoldCard } from "../report/FoldCard.js";
 import { Sentence } from "../report/Sentence.js";
@@ -9,9 +12,10 @@ const LOOKS = {
   unclear: { icon: "trending-neutral" },
 };
 
-/** What has been `saved` since the first weeks. It draws nothing until that can be told. */
-export const SavedCard = ({ saved }) => {
+/** What has been saved since the first weeks, once that can be told. It has its own read, so the sum need not wait for it. */
+export const SavedCard = ({ vehicleId }) => {
   const format = useFormat();
+  const { data: saved } = useStored(useCallback((storage) => loadSaved(storage, vehicleId), [vehicleId]));
   if (!saved) return null;
   const { title, text, detail } = savedInWords(saved, format);
   return (

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { ROADS, addDrive } from "../../../test/diaries.js";
 import { phone } from "../../../test/fakePhone/phone.js";
 import { newPhone } from "../../../test/fakePhone/trip.js";
@@ -21,12 +21,13 @@ const openAfter = async (weeks, options) => {
   await renderApp();
   await press(/^Progress\./);
   await screen.findByText("Journeys");
-  return loadSaved(storage, vehicle.id);
+  return vehicle.id;
 };
 
 test("a driver who has eased off reads one figure and one sentence, and the range after a tap", async () => {
-  const { amount, range } = await openAfter("HHHcc");
-  expect(screen.getByRole("heading", { name: `About ${money.round(amount.cost)} saved` })).toBeOnTheScreen();
+  const vehicleId = await openAfter("HHHcc");
+  const { amount, range } = await act(() => loadSaved(storage, vehicleId));
+  await screen.findByRole("heading", { name: `About ${money.round(amount.cost)} saved` });
   expect(
     screen.getByText(/^Your own driving has cost less since your first weeks, mostly /),
   ).toBeOnTheScreen();
@@ -42,13 +43,13 @@ test("a driver who has eased off reads one figure and one sentence, and the rang
 
 test("a driver who has begun to hurry is told so, as a share while the car is not known", async () => {
   await openAfter("cccHH", { phone: true });
-  expect(screen.getByRole("heading", { name: /^An estimated \d+% of the fuel extra$/ })).toBeOnTheScreen();
+  await screen.findByRole("heading", { name: /^An estimated \d+% of the fuel extra$/ });
   expect(screen.getByText(/^Your own driving has cost more since your first weeks/)).toBeOnTheScreen();
 });
 
 test("a driver who has not changed gets no figure", async () => {
   await openAfter("HHHHH");
-  expect(screen.getByRole("heading", { name: "No clear change" })).toBeOnTheScreen();
+  await screen.findByRole("heading", { name: "No clear change" });
   await press(DETAILS);
   expect(
     screen.getByText(/the likely range is anything from €[\d.]+ extra to €[\d.]+ saved\.$/),
@@ -58,4 +59,12 @@ test("a driver who has not changed gets no figure", async () => {
 test("nothing is said in the first weeks", async () => {
   await openAfter("HHHc");
   expect(screen.queryByLabelText(DETAILS)).toBeNull();
+});
+
+test("the sum does not wait for the saving", async () => {
+  const read = jest.spyOn(storage.trips, "firstAndLatest").mockReturnValue(new Promise(() => {}));
+  await openAfter("HHHcc");
+  expect(screen.getByRole("group", { name: /Your own driving adds about €\d+ a year/ })).toBeOnTheScreen();
+  expect(read).toHaveBeenCalled();
+  read.mockRestore();
 });

@@ -1,5 +1,8 @@
 import { dot } from "../../utils/matrix.js";
+import { CAUSE_OWNERS } from "./measuring/causeRules.js";
 import { clamp } from "./series.js";
+
+export const OWN_CAUSES = Object.keys(CAUSE_OWNERS).filter((cause) => CAUSE_OWNERS[cause] === "driver");
 
 /** Bends, junctions and other drivers force some of the changes of speed. */
 const AVOIDABLE_UNEVEN_SHARE = 0.5;

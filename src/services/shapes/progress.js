@@ -6,7 +6,7 @@
 
 /**
  * @typedef {Progress & { vehicle: import("./vehicle.js").Vehicle, car: import("./car.js").Car,
- *   saved: import("./saved.js").Saved | null, journeys: import("./journey.js").JourneyInBrief[] }} LoadedProgress
+ *   journeys: import("./journey.js").JourneyInBrief[] }} LoadedProgress
  *
  * @typedef {Sum & RecentDriving} Progress
  *

@@ -2,7 +2,6 @@ import { earliestMsOf } from "../../utils/calendar.js";
 import { CHARTED_WEEKS, firstDayOf, progressOf } from "../analysis/progress.js";
 import { loadCar } from "./loadCar.js";
 import { loadJourneys } from "./loadJourney.js";
-import { loadSaved } from "./loadSaved.js";
 
 /** The car holds its recent trips already, so only those before them are read. */
 const loadWeeks = async (storage, vehicleId, calendar, weekCount) => {
@@ -14,18 +13,17 @@ const loadWeeks = async (storage, vehicleId, calendar, weekCount) => {
 };
 
 /**
- * All that Progress shows, or null if the vehicle is gone. No read grows with the history.
+ * What Progress opens with, or null if the vehicle is gone. No read grows with the history.
  * @param {import("../shapes/progress.js").Calendar} calendar
  * @returns {Promise<import("../shapes/progress.js").LoadedProgress | null>}
  */
 export const loadProgress = async (storage, vehicleId, calendar) => {
-  const [progress, vehicle, saved, journeys] = await Promise.all([
+  const [progress, vehicle, journeys] = await Promise.all([
     loadWeeks(storage, vehicleId, calendar, CHARTED_WEEKS),
     storage.vehicles.get(vehicleId),
-    loadSaved(storage, vehicleId),
     loadJourneys(storage, vehicleId),
   ]);
-  return progress && vehicle && { ...progress, vehicle, saved, journeys };
+  return progress && vehicle && { ...progress, vehicle, journeys };
 };
 
 /** The `year`, and of the `weeks` only this one and the last, for the card above the list of trips. */

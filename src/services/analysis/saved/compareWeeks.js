@@ -1,5 +1,6 @@
 // How much less the driver added in the later weeks than in the first, and how far chance and traffic could move that.
 import { rollups, sum } from "d3-array";
+import { OWN_CAUSES } from "../savings.js";
 
 /** What gives each of the driver's causes its chance: any distance, fast road, and long waits. */
 const CHANCES = {
@@ -7,7 +8,6 @@ const CHANCES = {
   speed: ({ fastRoadKm }) => fastRoadKm,
   waiting: ({ measures, switchedOffS }) => measures.waiting.seconds + switchedOffS,
 };
-const OWN_CAUSES = Object.keys(CHANCES);
 
 /**
  * Standard deviations of what the roads can do to the driver's part for months on end, as shares of the fuel: with no

@@ -1,11 +1,9 @@
 // Priced trips, added up. Each has its `times`, and for each of the driver's causes the share of it that `recurs`.
 import { sum } from "d3-array";
-import { CAUSE_OWNERS } from "../measuring/causeRules.js";
+import { OWN_CAUSES } from "../savings.js";
 
 /** A change matters, on a trip and over a year, once it saves more of the fuel than this. */
 export const WORTHWHILE_SHARE = 0.01;
-
-export const OWN_CAUSES = Object.keys(CAUSE_OWNERS).filter((cause) => CAUSE_OWNERS[cause] === "driver");
 
 /** The share of a cause that does not recur counts once. */
 const timesOf = ({ times, recurs }, cause) => 1 + (times - 1) * (recurs?.[cause] ?? 1);

@@ -2,8 +2,9 @@
 import { sort, sum } from "d3-array";
 import { costOf } from "../accountFor.js";
 import { priceTrip } from "../priceTrip.js";
+import { OWN_CAUSES } from "../savings.js";
 import { showsEstimates } from "../standing.js";
-import { OWN_CAUSES, WORTHWHILE_SHARE, addedBy, fuelOf, savedBy } from "./addUp.js";
+import { WORTHWHILE_SHARE, addedBy, fuelOf, savedBy } from "./addUp.js";
 import { odometerYearOf } from "./odometerYear.js";
 import { kmOf, recurrenceOf } from "./recurrence.js";
 
