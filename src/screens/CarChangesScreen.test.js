@@ -143,5 +143,5 @@ test("the first report after a change puts the difference down to it, and not to
     screen.getByText(/more than usual on this journey, mostly from the change to the car\.$/),
   ).toBeOnTheScreen();
   await press("See why");
-  expect(screen.getByText(/more fuel for this driving than it did before “Roof box”/)).toBeOnTheScreen();
+  expect(screen.getByText(/The change “Roof box” added (1[89]|2[0-2])% to your usual fuel/)).toBeOnTheScreen();
 });

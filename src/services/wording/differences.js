@@ -112,9 +112,10 @@ const unexplained = (size) => [
   `The car burnt ${size} less fuel than the driving explains.`,
 ];
 
+/** Some of the usual trips may be from after the change, so this is not its whole effect. */
 const sinceChange = (size, what) => [
-  `The car took ${size} more fuel for this driving than it did before ${what}.`,
-  `The car took ${size} less fuel for this driving than it did before ${what}.`,
+  `The change ${what} added ${size} to your usual fuel.`,
+  `The change ${what} took ${size} off your usual fuel.`,
 ];
 
 const restOf = ({ share, carChange }, { percent }) => {
