@@ -25,7 +25,7 @@ const stepsFor = (locationReason) => [
       {
         icon: "cellphone",
         title: "With your phone alone",
-        detail: "A Driving Score, stops, hills, and an estimate of what your driving style cost.",
+        detail: "A Driving Score, stops, hills, and estimates of the fuel, its cost and your own part in it.",
       },
       {
         icon: "bluetooth",
