@@ -3,8 +3,8 @@ import { AppText } from "../components/AppText.js";
 import { Button, IconButton } from "../components/Button.js";
 import { FigureHeroCard } from "../components/FigureHeroCard.js";
 import { FillUpPage } from "../components/fillUps/FillUpPage.js";
-import { LargeCorrectionButton } from "../components/fillUps/LargeCorrectionButton.js";
 import { Page } from "../components/Page.js";
+import { SensorAnswers } from "../components/sensor/SensorAnswers.js";
 import { EmptyState, Loaded } from "../components/StateView.js";
 import { useFormat } from "../hooks/useFormat.js";
 import { useStored } from "../hooks/useStored.js";
@@ -24,7 +24,7 @@ const FillUps = ({ vehicle, car, ...page }) => {
         unit={`${unit} at the pump`}
         sentence={correctionsInWords(car, format)}
       >
-        {car.largeCorrection ? <LargeCorrectionButton {...car.largeCorrection} /> : null}
+        {car.largeCorrection ? <SensorAnswers large={car.largeCorrection} /> : null}
       </FigureHeroCard>
       {car.tanks.some(({ km }) => km) ? (
         <AppText variant="secondary">

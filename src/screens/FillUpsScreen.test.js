@@ -235,12 +235,16 @@ test("a sensor is corrected by over a third only on the driver's word, which can
     litres = 0;
   }
   await openVehicles();
-  await press("Fill-ups: A correction waits for your answer");
-  expect(await screen.findByText(/would raise .* by \d\d%.* in kilometres and litres\?$/)).toBeOnTheScreen();
-  await press("Yes, apply it");
+  await press("Fill-ups: A question waits for your answer");
+  const question = /counts 3\d% less fuel than your fill-ups.* kilometres and litres\. Which is right\?$/;
+  expect(await screen.findByText(question)).toBeOnTheScreen();
+  await press("The pump");
   expect(await screen.findByText(/are raised by (5\d|60)% to match the pump/)).toBeOnTheScreen();
-  await press("Undo this correction");
-  expect(await screen.findByText(/would raise/)).toBeOnTheScreen();
+  await press("Change my answer");
+  await press("The adapter");
+  expect(await screen.findByText(/You said that it is right\.$/)).toBeOnTheScreen();
+  await press("Change my answer");
+  expect(await screen.findByText(question)).toBeOnTheScreen();
 });
 
 test("a vehicle's price is taken as the forecourt shows it", async () => {

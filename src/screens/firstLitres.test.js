@@ -96,6 +96,17 @@ test.each([
   expect(asking()).toBeNull();
 });
 
+test("a vehicle that is not known asks what it uses on a tap", async () => {
+  await addVehicle();
+  await renderApp();
+  await openTab("Vehicles");
+  await press(/^Fuel use not known yet/);
+  await type(onForm("L/100 km"), "6.8");
+  await press("Save");
+  expect(await screen.findByText(/^From your 6\.8.L/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /fuel use/i })).toBeNull();
+});
+
 describe("the vehicle's form", () => {
   test("offers litres for a figure too low for mpg, and keeps an unusual one on the driver's word", async () => {
     await addVehicle();
@@ -177,10 +188,14 @@ describe("a sensor that reads half of the driver's average", () => {
     expect(screen.getByText(/^Corrected by your own average/)).toBeOnTheScreen();
     await press("Back");
     await openTab("Vehicles");
-    await press("Undo this correction");
-    expect(await screen.findByText("Adapter and average disagree")).toBeOnTheScreen();
+    await press("Change my answer");
+    expect(await screen.findByText("Which is right?")).toBeOnTheScreen();
     expect(screen.queryByText(/a phone-only trip's fuel is within/)).toBeNull();
     expect((await stored()).agreedFactor).toBeNull();
+
+    await press("The adapter");
+    expect(await screen.findByText("Adapter believed")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "My figure" })).toBeNull();
   });
 
   test("is believed on another tap, until the average changes", async () => {

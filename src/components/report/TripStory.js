@@ -4,6 +4,7 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { fuelRingOf } from "../../services/analysis/findings/fuelRing.js";
 import { storyOf } from "../../services/wording/storyOf.js";
 import { AiReportCard } from "../aiReport/AiReportCard.js";
+import { SensorQuestion } from "../sensor/SensorQuestion.js";
 import { TripSteadyCard } from "../steady/TripSteadyCard.js";
 import { AskAverageButton } from "../vehicles/AskAverageButton.js";
 import { BreakdownCard } from "./BreakdownCard.js";
@@ -16,7 +17,6 @@ import { NextStepCard } from "./NextStepCard.js";
 import { Notes } from "./Notes.js";
 import { RouteCard } from "./RouteCard.js";
 import { ScoreCard } from "./ScoreCard.js";
-import { SensorQuestion } from "./SensorQuestion.js";
 import { Sentence } from "./Sentence.js";
 import { StoryCard } from "./StoryCard.js";
 import { StretchModal } from "./StretchModal.js";
@@ -54,9 +54,7 @@ export const TripStory = ({ stored }) => {
   return (
     <>
       <TripByline trip={trip} />
-      {limits("question").map((finding) => (
-        <SensorQuestion key={finding.kind} {...finding} />
-      ))}
+      <SensorQuestion car={car} />
       <HeroCard
         trip={trip}
         ring={ring}

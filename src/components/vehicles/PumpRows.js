@@ -6,17 +6,32 @@ import { awaitsAnswer } from "../../services/analysis/standing.js";
 import { loadCar } from "../../services/trips/loadCar.js";
 import { knownInWords } from "../../services/wording/pump.js";
 import { ErrorCallout } from "../Callout.js";
-import { AverageCorrection } from "../fillUps/AverageCorrection.js";
 import { Icon } from "../Icon.js";
 import { InfoRow } from "../InfoRow.js";
+import { SensorRow } from "../sensor/SensorQuestion.js";
 import { Touchable } from "../Touchable.js";
 
 const KNOWN_TONES = { class: "secondary", learning: "accentText", known: "good" };
+
+/** While the car is not known, the row leads to the form that asks what it uses. */
+const KnownRow = ({ known, onAsk }) => {
+  const { title, text } = knownInWords(known, useFormat());
+  const row = { icon: "school-outline", tone: KNOWN_TONES[known.level], title, detail: text };
+  if (known.next !== "average") return <InfoRow {...row} />;
+  return (
+    <Touchable aria-label={`${title}. ${text}`} onPress={onAsk}>
+      <InfoRow {...row}>
+        <Icon name="chevron-right" tone="secondary" />
+      </InfoRow>
+    </Touchable>
+  );
+};
 
 /** A vehicle's way to its fill-ups, and how well its fuel use is known. `guard` wraps the press handler. */
 export const PumpRows = ({ vehicleId, guard = (onPress) => onPress }) => {
   const navigation = useNavigation();
   const format = useFormat();
+  const open = (screen) => guard(() => navigation.navigate(screen, { vehicleId }));
   const load = useCallback(
     async (storage) => ({
       car: await loadCar(storage, vehicleId),
@@ -29,15 +44,11 @@ export const PumpRows = ({ vehicleId, guard = (onPress) => onPress }) => {
   const large = car?.largeCorrection;
   const isInDoubt = awaitsAnswer(large);
   const isAsking = isInDoubt && large.by === "pump";
-  const known = car && !isInDoubt && knownInWords(car.known, format);
   const lastOn = last ? `Last on ${format.date(last.atMs)}` : data ? "None yet" : "…";
-  const detail = isAsking ? "A correction waits for your answer" : lastOn;
+  const detail = isAsking ? "A question waits for your answer" : lastOn;
   return (
     <>
-      <Touchable
-        aria-label={`Fill-ups: ${detail}`}
-        onPress={guard(() => navigation.navigate("FillUps", { vehicleId }))}
-      >
+      <Touchable aria-label={`Fill-ups: ${detail}`} onPress={open("FillUps")}>
         <InfoRow
           icon="gas-station"
           tone={isAsking ? "warning" : last ? undefined : "secondary"}
@@ -47,15 +58,8 @@ export const PumpRows = ({ vehicleId, guard = (onPress) => onPress }) => {
           <Icon name="chevron-right" tone="secondary" />
         </InfoRow>
       </Touchable>
-      {known ? (
-        <InfoRow
-          icon="school-outline"
-          tone={KNOWN_TONES[car.known.level]}
-          title={known.title}
-          detail={known.text}
-        />
-      ) : null}
-      {large?.by === "average" ? <AverageCorrection {...large} /> : null}
+      {car && !isInDoubt ? <KnownRow known={car.known} onAsk={open("VehicleForm")} /> : null}
+      {large?.by === "average" ? <SensorRow large={large} /> : null}
       <ErrorCallout title="Its fuel use could not be loaded" error={error} />
     </>
   );

@@ -65,6 +65,12 @@ export const VehicleForm = ({ vehicle: stored, others, presets }) => {
         label="Mass class"
         options={MASS_OPTIONS}
       />
+      <AverageField
+        draft={draft}
+        vehicle={details}
+        label={`What it usually uses, in ${format.consumption.unit} (optional)`}
+      />
+      <PriceField draft={draft} />
       <TypedField
         draft={draft}
         name="displacementL"
@@ -80,12 +86,6 @@ export const VehicleForm = ({ vehicle: stored, others, presets }) => {
         hint="Catches a mistyped fill-up."
         inputMode="decimal"
       />
-      <AverageField
-        draft={draft}
-        vehicle={details}
-        label={`What it usually uses, in ${format.consumption.unit} (optional)`}
-      />
-      <PriceField draft={draft} />
       {vehicle?.hasTrips && CAR_DETAILS.some(draft.isEdited) ? (
         <CorrectTripsField value={correctTrips} onChange={setCorrectTrips} />
       ) : null}

@@ -1,5 +1,5 @@
 import { paragraph } from "./amounts.js";
-import { sensorAgainst, unitsOfFillUps } from "./sensor.js";
+import { doubtInWords } from "./sensor.js";
 
 const whereMissing = ({ atStart, atEnd }) => {
   if (atStart && atEnd) return "The start and the end of this trip were not recorded.";
@@ -66,9 +66,8 @@ const correctedInWords = ({ by, share, estimated }, format) => {
 export const LIMITS = {
   sensorInDoubt: (finding, format) => ({
     title: "A sensor is in doubt",
-    text: paragraph(sensorAgainst(finding, format), "Which is right?"),
-    caveat:
-      finding.by === "pump" ? `First check that you entered them in ${unitsOfFillUps(format)}.` : undefined,
+    text: doubtInWords(finding, format),
+    caveat: "Its figures stand until you say which is right.",
   }),
   cutShort: () => ({
     title: "This trip was cut short",

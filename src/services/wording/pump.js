@@ -1,4 +1,5 @@
 import { wholePercent } from "../analysis/findings/amounts.js";
+import { awaitsAnswer } from "../analysis/standing.js";
 import { pricesAgree } from "../car/prices.js";
 import { isSuspect } from "../car/pump.js";
 import { ESTIMATE } from "../car/tanks.js";
@@ -6,8 +7,7 @@ import { paragraph } from "./amounts.js";
 import { largeInWords } from "./sensor.js";
 
 const LESSONS = {
-  average:
-    "Say what it usually uses, and its trips show litres at once. Fill-ups or an adapter teach the app too.",
+  average: "Say what it usually uses, and every trip shows its fuel.",
   moreTrips: "A few more trips with the adapter would sharpen it.",
   fastRoads: "A trip on fast roads with the adapter would sharpen it.",
   town: "A trip in town with the adapter would sharpen it.",
@@ -54,7 +54,10 @@ const correctionInWords = (figures, share, format) => {
 /** What the fill-ups do to the car's figures. Their sources are told apart only where they are corrected apart. */
 export const correctionsInWords = ({ corrections, largeCorrection, tanks }, format) => {
   if (largeCorrection?.isAgreed === false || largeCorrection?.by === "average")
-    return largeInWords(largeCorrection, format);
+    return paragraph(
+      largeInWords(largeCorrection, format).text,
+      awaitsAnswer(largeCorrection) && "Which is right?",
+    );
   const shares = Object.entries(corrections).map(([source, factor]) => [source, wholePercent(factor - 1)]);
   if (shares.length > 1 && shares.every(([, share]) => share === shares[0][1]))
     return correctionInWords("The app's figures", shares[0][1], format);

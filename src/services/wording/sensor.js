@@ -3,27 +3,35 @@ import { UNIT_WORDS } from "../../utils/units.js";
 import { wholePercent } from "../analysis/findings/amounts.js";
 import { paragraph } from "./amounts.js";
 
-/** How the sensor stands to what speaks against it. The typed figure is named, since the slip may be there. */
-export const sensorAgainst = ({ factor, by, averageLPer100 }, format) => {
-  const witness = by === "pump" ? "your fill-ups" : `your usual ${format.consumption(averageLPer100)}`;
-  return factor > 1
-    ? `The adapter counts ${format.percent(1 - 1 / factor)} less fuel than ${witness}.`
-    : `The adapter counts ${format.percent(1 / factor - 1)} more fuel than ${witness}.`;
-};
+/** The typed figure is named, since the slip may be there. */
+const witnessOf = ({ by, averageLPer100 }, format) =>
+  by === "pump" ? "your fill-ups" : `your usual ${format.consumption(averageLPer100)}`;
 
-/** "kilometres and litres". */
-export const unitsOfFillUps = (format) => {
+const sensorAgainst = (large, format) =>
+  large.factor > 1
+    ? `The adapter counts ${format.percent(1 - 1 / large.factor)} less fuel than ${witnessOf(large, format)}.`
+    : `The adapter counts ${format.percent(1 / large.factor - 1)} more fuel than ${witnessOf(large, format)}.`;
+
+/** An odometer in the other unit looks just like a sensor that is far out. */
+export const doubtInWords = (large, format) => {
   const [distance, fuel] = [format.distance, format.fuel].map(({ unit }) => UNIT_WORDS[unit].name);
-  return `${distance} and ${fuel}`;
+  return paragraph(
+    sensorAgainst(large, format),
+    large.by === "pump" && `Check that they are in ${distance} and ${fuel}.`,
+  );
 };
 
-/** What it would do, or does, to the car's figures. */
-export const largeInWords = ({ factor, by, isAgreed }, format) => {
-  const size = format.percent(Math.abs(wholePercent(factor - 1)));
-  const verb = factor > 1 ? "raise" : "lower";
-  if (isAgreed) return `Your own average ${verb}s the adapter's figures by ${size}.`;
-  const effect = `would ${verb} the app's figures by ${size}, which is more than a sensor is usually out.`;
-  return by === "pump"
-    ? paragraph(`Your fill-ups ${effect}`, `Did you enter them in ${unitsOfFillUps(format)}?`)
-    : `Your own average ${effect}`;
+/** The question, or what its answer does to the car's figures, as `{ title, text }`. */
+export const largeInWords = (large, format) => {
+  if (large.isRefused)
+    return {
+      title: "Adapter believed",
+      text: paragraph(sensorAgainst(large, format), "You said that it is right."),
+    };
+  if (!large.isAgreed) return { title: "Which is right?", text: doubtInWords(large, format) };
+  const size = format.percent(Math.abs(wholePercent(large.factor - 1)));
+  return {
+    title: "Adapter corrected",
+    text: `The adapter's figures are ${large.factor > 1 ? "raised" : "lowered"} by ${size} to match ${witnessOf(large, format)}.`,
+  };
 };

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../constants/theme.js";
+import { useAction } from "../../hooks/useAction.js";
+import { awaitsAnswer } from "../../services/analysis/standing.js";
+import { storage } from "../../services/runtime/storage.js";
+import { Button } from "../Button.js";
+import { ErrorCallout } from "../Callout.js";
+
+/** The driver's word on a car's `large` correction: its two answers while it waits, and then the way to take one back. */
+export const SensorAnswers = ({ large }) => {
+  const { vehicleId, fillUpId, factor, by, isRefused } = large;
+  const answer = useAction((agreedFactor, isOnVehicle) =>
+    fillUpId && !isOnVehicle
+      ? storage.fillUps.update(fillUpId, { agreedFactor })
+      : storage.vehicles.update(vehicleId, { agreedFactor }),
+  );
+  const choice = { kind: "secondary", disabled: answer.busy, style: styles.answer };
+  return (
+    <>
+      {awaitsAnswer(large) ? (
+        <View style={styles.answers}>
+          <Button
+            {...choice}
+            title={by === "pump" ? "The pump" : "My figure"}
+            onPress={() => answer.run(factor)}
+          />
+          <Button {...choice} title="The adapter" onPress={() => answer.run(1, true)} />
+        </View>
+      ) : (
+        <Button
+          title="Change my answer"
+          kind="plain"
+          busy={answer.busy}
+          onPress={() => answer.run(null, isRefused)}
+        />
+      )}
+      <ErrorCallout title="Your answer was not saved" error={answer.error} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.small },
+  answer: { flexGrow: 1, maxWidth: "100%" },
+});
