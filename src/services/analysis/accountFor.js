@@ -62,23 +62,30 @@ const causesIn = (byKind, { measures }, fuel) =>
     }))
     .sort((a, b) => b.fuelL - a.fuelL);
 
-/**
- * The parts of an `Explanation` that need no other trip, by the car as it then was.
- * @returns {import("../shapes/explanation.js").Account}
- */
-export const accountFor = ({ startedAt, sums }, anyCar) => {
-  const car = anyCar.at(startedAt);
-  const appraisal = appraise(sums, car);
-  const { standing, fuel } = appraisal;
-  fuel.rangeL = rangeFor(sums, car, appraisal);
+/** A past trip's appraisal and `split`, by the car as it `then` was and at that day's price. */
+export const priceAsThen = ({ startedAt, sums }, car) => {
+  const then = car.at(startedAt);
+  const { standing, fuel } = appraise(sums, then);
   fuel.pricePerL = car.priceAt(startedAt);
   fuel.cost = costOf(fuel.totalL, fuel);
-  const { byKind, steadyL, restL } = splitLitres(sums, car, fuel);
+  return { then, standing, fuel, split: splitLitres(sums, then, fuel) };
+};
+
+/**
+ * The parts of an `Explanation` that need no other trip.
+ * @returns {import("../shapes/explanation.js").Account}
+ */
+export const accountFor = (trip, car) => {
+  const { sums } = trip;
+  const priced = priceAsThen(trip, car);
+  const { then, standing, fuel } = priced;
+  const { byKind, steadyL, restL } = priced.split;
+  fuel.rangeL = rangeFor(sums, then, priced);
   return {
     standing,
     fuel,
     shares: sums.shares,
-    added: hasCauses(appraisal) ? { steadyL, causes: causesIn(byKind, sums, fuel), restL } : null,
+    added: hasCauses(priced) ? { steadyL, causes: causesIn(byKind, sums, fuel), restL } : null,
     styleCostL: byKind.uneven,
   };
 };

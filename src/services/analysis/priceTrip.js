@@ -1,16 +1,15 @@
 import { litresOf } from "../car/estimate.js";
-import { splitLitres } from "./accountFor.js";
+import { priceAsThen } from "./accountFor.js";
 import { savingsOf } from "./savings.js";
-import { appraise, hasCauses } from "./standing.js";
+import { hasCauses } from "./standing.js";
 
 const NO_CAUSES = { byKind: {}, driverL: 0 };
 
-const price = ({ startedAt, sums }, car) => {
-  const then = car.at(startedAt);
-  const { standing, fuel } = appraise(sums, then);
-  const { byKind, driverL } = hasCauses({ standing }) ? splitLitres(sums, then, fuel) : NO_CAUSES;
+const price = (trip, car) => {
+  const { sums } = trip;
+  const { then, standing, fuel, split } = priceAsThen(trip, car);
+  const { byKind, driverL } = hasCauses({ standing }) ? split : NO_CAUSES;
   const thenL = then === car ? 0 : litresOf(then, sums.driven);
-  fuel.pricePerL = car.priceAt(startedAt);
   return {
     standing,
     fuel,

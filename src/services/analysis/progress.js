@@ -21,7 +21,7 @@ const periodOf = (trips, car) => {
     const { fuel, driverL } = priceTrip(trip, car);
     total.fuelKm += trip.sums.km;
     total.fuelL += fuel.totalL;
-    total.cost += fuel.totalL * fuel.pricePerL;
+    total.cost += fuel.cost;
     total.driverL += driverL;
     total.driverCost += driverL * fuel.pricePerL;
     total.estimatedL += fuel.estimatedL;
