@@ -43,7 +43,7 @@ test("a driver who has eased off reads one figure and one sentence, and the rang
 
 test("a driver who has begun to hurry is told so, as a share while the car is not known", async () => {
   await openAfter("cccHH", { phone: true });
-  await screen.findByRole("heading", { name: /^An estimated \d+% of the fuel extra$/ });
+  await screen.findByRole("heading", { name: /^An estimated \d+% more fuel$/ });
   expect(screen.getByText(/^Your own driving has cost more since your first weeks/)).toBeOnTheScreen();
 });
 

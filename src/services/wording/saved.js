@@ -23,8 +23,7 @@ const sizeOf = ({ fuelL, cost, share }, format, money = format.money) => {
   return cost === null ? format.fuel(Math.abs(fuelL)) : money(Math.abs(cost));
 };
 
-const worthOf = (amount, format, money) =>
-  `${sizeOf(amount, format, money)}${amount.fuelL === null ? " of the fuel" : ""}`;
+const worthOf = (amount, format) => `${sizeOf(amount, format)}${amount.fuelL === null ? " of the fuel" : ""}`;
 
 const UNCLEAR = {
   title: "No clear change",
@@ -37,8 +36,9 @@ const changeInWords = ({ verdict, amount, cause, fromDay }, format) => {
     fromDay === null
       ? `Your own driving has cost ${way} since your first weeks`
       : `Since ${format.date(noonOf(fromDay))} your own driving has cost ${way} than in your first weeks`;
+  const size = sizeOf(amount, format, format.money.round);
   return {
-    title: `${capital(qualifierOf(amount))} ${worthOf(amount, format, format.money.round)} ${outcome}`,
+    title: `${capital(qualifierOf(amount))} ${size} ${amount.fuelL === null ? `${way} fuel` : outcome}`,
     text: cause ? `${claim}, mostly ${MOSTLY[verdict][cause]}.` : `${claim}.`,
   };
 };
