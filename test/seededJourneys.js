@@ -7,7 +7,7 @@ import { analyseTrip } from "../src/services/analysis/analyseTrip.js";
 import { explainJourney, usualOf } from "../src/services/analysis/choices/explainJourney.js";
 import { READ } from "../src/services/analysis/choices/limits.js";
 import { yearOf } from "../src/services/analysis/year/yearOf.js";
-import { RECENT_MS, learnCar } from "../src/services/car/learnCar.js";
+import { learnCar } from "../src/services/car/learnCar.js";
 import { toColumns } from "../src/services/shapes/channels.js";
 import { samplesFromDrive } from "../src/services/simulation/driveSamples.js";
 import { simulateCommute } from "../src/services/simulation/simulateCommute.js";
@@ -85,7 +85,7 @@ export const createDiaries = async () => {
       route: null,
       older: own.slice(0, READ.tripsOfWay).filter((trip) => !latest.includes(trip)),
     }));
-    const recent = trips.filter(({ startedAt }) => startedAt >= trips[0].startedAt - RECENT_MS).reverse();
+    const recent = trips.toReversed();
     return {
       journey: { id: "journey", name: null },
       ...explainJourney({ latest, usual: usualOf(latest, car), ways, year: yearOf({ ...car, recent }), car }),

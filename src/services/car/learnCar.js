@@ -1,5 +1,4 @@
 import { sum } from "d3-array";
-import { millisecondsInDay } from "date-fns/constants";
 import { remember } from "../../utils/remember.js";
 import { classCar } from "./classCar.js";
 import { findEffect } from "./effects.js";
@@ -17,8 +16,6 @@ import { TYPICAL_KM, TYPICAL_TERMS } from "./typicalTrip.js";
 /** Less measured driving than this leaves the car as good as unknown. */
 const LEAST_MEASURED_KM = 2;
 const WELL_KNOWN = { trips: 5, tanks: 3, recordedTanks: 2, townH: 0.25, fastH: 0.1 };
-/** A year rests on the trips of this long. */
-export const RECENT_MS = 56 * millisecondsInDay;
 
 const nextLesson = (tally, tankCount, areTanksEnough) => {
   if (tally.trips && tally.trips < WELL_KNOWN.trips) return "moreTrips";
@@ -122,7 +119,7 @@ export const learnCar = ({
   const shared = {
     family: typical.family,
     awaitsTrips,
-    recent: recent.filter(({ startedAt }) => startedAt >= recent.at(-1).startedAt - RECENT_MS),
+    recent,
     changes,
     unmarkedRise,
     effectOf,

@@ -12,7 +12,7 @@
  * @property {Tank[]} tanks Those that were fitted, oldest first.
  * @property {(fillUp: import("./fillUp.js").FillUp) => import("./fillUp.js").FillUpRow} rowOf For any of its fill-ups.
  * @property {(atMs: number) => number | null} priceAt Of a litre, for a trip at that moment. Null at all or at none.
- * @property {object[]} recent Its trips of the last weeks up to its latest, in brief and oldest first.
+ * @property {object[]} recent Its latest trips, in brief and oldest first.
  * @property {Known} known
  * @property {(atMs: number) => Car} at The car as it was at that moment, one object for each era. `learnCar` gives it as
  * it is since its last change.

@@ -52,7 +52,7 @@
  * @property {number} km
  * @property {boolean} isByOdometer
  * @property {number} unrecordedKm What the odometer shows beyond the trips.
- * @property {number} onceKm Of unusually long days, which count once.
+ * @property {number} onceKm Of unusually long days and holidays, which count once.
  * @property {number} pausedWeeks A break in the driving, which counts once too.
  * @property {number} tripCount Those that it rests on, from `fromDay` to `toDay`.
  * @property {number} fromDay
@@ -62,7 +62,7 @@
  */
 
 /**
- * @typedef {import("./explanation.js").Appraisal & TripParts} PricedTrip Its `fuel` also has the day's `pricePerL`.
+ * @typedef {import("./explanation.js").Appraisal & TripParts} PricedTrip Its `fuel` also has the day's `pricePerL` and `cost`.
  *
  * @typedef {object} TripParts
  * @property {Object<string, number>} byKind Litres by cause. Empty for a trip that has no causes.

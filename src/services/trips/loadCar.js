@@ -1,5 +1,7 @@
+import { millisecondsInWeek } from "date-fns/constants";
 import { believedPrice } from "../../utils/regions.js";
-import { RECENT_MS, learnCar } from "../car/learnCar.js";
+import { RECENT_WEEKS } from "../analysis/year/recurrence.js";
+import { learnCar } from "../car/learnCar.js";
 import { readLogbook } from "../car/logbook.js";
 
 /** For each storage, `{ version, result }` by key, where `result` is a promise. */
@@ -33,7 +35,8 @@ const readRecent = async (storage, vehicleId) => {
   if (!latest) return [];
   const { startedAt } = latest;
   const enoughMs = await storage.trips.startOfNthLatest(vehicleId, startedAt, LEAST_RECENT_TRIPS);
-  const fromMs = enoughMs === null ? undefined : Math.min(enoughMs, startedAt - RECENT_MS);
+  const fromMs =
+    enoughMs === null ? undefined : Math.min(enoughMs, startedAt - RECENT_WEEKS * millisecondsInWeek);
   return storage.trips.between({ vehicleId, fromMs, toMs: startedAt + 1 });
 };
 

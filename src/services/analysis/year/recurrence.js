@@ -1,11 +1,15 @@
 // How often each of a car's recent trips comes round in a year. What happened once in these weeks counts once.
-import { descending, max, pairs, rollup, rollups, sort, sum } from "d3-array";
+import { descending, extent, max, pairs, rollup, rollups, sort, sum } from "d3-array";
 import { daysInWeek, daysInYear } from "date-fns/constants";
 import { dayOfTrip } from "../../../utils/calendar.js";
 import { median } from "../../../utils/median.js";
 
 /** With the latest trip's day left out, a year rests on one trip fewer. */
 const LEAST_TRIPS = 5;
+/** A year rests on the trips of so many weeks. */
+export const RECENT_WEEKS = 8;
+/** Fewer trips tell too little of how often the car is driven, so earlier ones of the last year make them up. */
+const TELLING_TRIPS = 30;
 /** A holiday's long days fall in fewer weeks than this. */
 const HABIT_WEEKS = 3;
 /** A day is a long one from so many `times` the longest that is a habit, and never under `km`. */
@@ -13,18 +17,29 @@ const LONG_DAY = { times: 2, km: 100 };
 
 export const kmOf = ({ sums, distanceKm }) => sums?.km ?? distanceKm;
 
-const datedAmong = (trips) =>
-  trips.filter(({ isUndated }) => !isUndated).map((trip) => ({ trip, day: dayOfTrip(trip) }));
+/** Those of the `trips` that a year rests on, each with its `day`. After a long pause it starts again. */
+const datedAmong = (trips) => {
+  const dated = trips.filter(({ isUndated }) => !isUndated).map((trip) => ({ trip, day: dayOfTrip(trip) }));
+  const days = sort(dated.map(({ day }) => day));
+  const recentDays = RECENT_WEEKS * daysInWeek;
+  const fromDay = Math.max(
+    Math.min(days.at(-1) - recentDays + 1, days.at(-TELLING_TRIPS) ?? days[0]),
+    days.findLast((day, i) => !i || day - days[i - 1] > recentDays),
+    days.at(-1) - daysInYear,
+  );
+  return dated.filter(({ day }) => day >= fromDay);
+};
 
 const wholeWeeksIn = (days) => Math.floor(days / daysInWeek);
 
-/** The whole weeks by which the longest gap between the `days` exceeds every other. One week is always left. */
+/** The weeks by which the longest gap between the `days` exceeds every other, from a whole one up. One week is always left. */
 const pausedWeeksOf = (days) => {
   const [longest, next = 1] = sort(
     pairs(days, (one, other) => other - one),
     descending,
   );
-  return Math.min(wholeWeeksIn(longest - next), wholeWeeksIn(days.at(-1) - days[0]) - 1);
+  if (longest - next < daysInWeek) return 0;
+  return Math.min(Math.round((longest - next) / daysInWeek), wholeWeeksIn(days.at(-1) - days[0]) - 1);
 };
 
 const longestOrdinaryKm = (kmByDay, fromDay) => {
@@ -35,6 +50,22 @@ const longestOrdinaryKm = (kmByDay, fromDay) => {
   );
   const [, habitKm = 0] = sort(weeks, ([, km]) => -km)[HABIT_WEEKS - 1] ?? [];
   return Math.max(LONG_DAY.km, LONG_DAY.times * Math.max(habitKm, median([...kmByDay.values()])));
+};
+
+/**
+ * Gives whether a day is one of the `longDays`, or of a holiday between them: a short time in which none of the
+ * journeys of home was driven.
+ */
+const onceAmong = (past, longDays) => {
+  const [leftDay, backDay] = extent(longDays);
+  const isAway = (day) => day >= leftDay && day <= backDay;
+  const atHome = new Set(past.filter(({ day }) => !isAway(day)).map(({ trip }) => trip.journeyId));
+  const between = past.filter(({ day }) => isAway(day) && !longDays.includes(day));
+  const isHoliday =
+    backDay - leftDay <= HABIT_WEEKS * daysInWeek &&
+    atHome.size > 0 &&
+    !between.some(({ trip }) => atHome.has(trip.journeyId));
+  return isHoliday ? isAway : (day) => longDays.includes(day);
 };
 
 /**
@@ -51,17 +82,22 @@ export const recurrenceOf = (trips) => {
   const past = dated.filter(({ day }) => day < lastDay);
   if (past.length < LEAST_TRIPS - 1 || lastDay - fromDay < daysInWeek) return null;
 
-  const pausedWeeks = pausedWeeksOf(days);
   const kmByDay = rollup(
     past,
     (some) => sum(some, ({ trip }) => kmOf(trip)),
     ({ day }) => day,
   );
   const longestKm = longestOrdinaryKm(kmByDay, fromDay);
+  const isOnceOn = onceAmong(
+    past,
+    days.filter((day) => kmByDay.get(day) > longestKm),
+  );
+  const pausedWeeks = pausedWeeksOf(days.filter((day) => day === fromDay || !isOnceOn(day)));
+  const drivenWeeks = daysInYear / daysInWeek - pausedWeeks;
   const counted = past.map(({ trip, day }) => {
     const rounds = wholeWeeksIn(day - fromDay) + 1 + wholeWeeksIn(lastDay - 1 - day) - pausedWeeks;
-    const isOnce = kmByDay.get(day) > longestKm;
-    return { trip, day, isOnce, times: isOnce ? 1 : (daysInYear / daysInWeek - pausedWeeks) / rounds };
+    const isOnce = isOnceOn(day);
+    return { trip, day, isOnce, times: isOnce ? 1 : drivenWeeks / rounds };
   });
   return { fromDay, toDay: lastDay - 1, pausedWeeks, counted };
 };

@@ -5,7 +5,7 @@ import { priceTrip } from "../priceTrip.js";
 import { OWN_CAUSES } from "../savings.js";
 import { showsEstimates } from "../standing.js";
 import { WORTHWHILE_SHARE, addedBy, fuelOf, savedBy } from "./addUp.js";
-import { odometerYearOf } from "./odometerYear.js";
+import { TELLING_DAYS, odometerYearOf } from "./odometerYear.js";
 import { kmOf, recurrenceOf } from "./recurrence.js";
 
 const yearlyKm = (counted) => sum(counted, ({ trip, times }) => times * kmOf(trip));
@@ -51,8 +51,10 @@ const workOut = (car) => {
 
   const recordedKm = yearlyKm(counted);
   const odometerKm = odometerYearOf(car, car.recent.at(-1).startedAt);
-  const drivenKm = sum(counted, ({ trip }) => kmOf(trip));
-  const km = odometerKm === null ? recordedKm : Math.max(odometerKm, drivenKm);
+  // The odometer can show a first week or two to be busy ones, but not a month.
+  const isTelling = weeks.toDay - weeks.fromDay >= TELLING_DAYS;
+  const leastKm = isTelling ? recordedKm : sum(counted, ({ trip }) => kmOf(trip));
+  const km = Math.max(odometerKm ?? recordedKm, leastKm);
   /** By which the ordinary ones among `some` trips make up the year's distance. */
   const factorOf = (some) => 1 + (km - yearlyKm(some)) / yearlyKm(some.filter(isOrdinary));
   return {
@@ -62,7 +64,7 @@ const workOut = (car) => {
     estimated: trips.some(({ fuel }) => fuel.estimatedL > 0),
     tripCount: trips.length,
     km,
-    isByOdometer: odometerKm !== null,
+    isByOdometer: km === odometerKm,
     unrecordedKm: Math.max(0, km - recordedKm),
     onceKm: yearlyKm(counted.filter(({ isOnce }) => isOnce)),
     recorded: scaled(counted, Math.min(1, factorOf(counted))),

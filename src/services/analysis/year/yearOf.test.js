@@ -50,7 +50,13 @@ const commutesAYear = (...diary) => yearAfter(...diary).km / COMMUTE_KM;
 /** Believed tanks, one after the other up to `lastDay`, each `[days, km]`. */
 const tanksUpTo = (lastDay, spans) => {
   let day = lastDay - sum(spans, ([days]) => days);
-  return spans.map(([days, km]) => ({ isUsed: true, km, fromMs: msOf(day), toMs: msOf((day += days)) }));
+  return spans.map(([days, km]) => ({
+    isUsed: true,
+    km,
+    recordedShare: 0,
+    fromMs: msOf(day),
+    toMs: msOf((day += days)),
+  }));
 };
 
 describe("how often the trips come round", () => {
@@ -62,9 +68,29 @@ describe("how often the trips come round", () => {
     expect(commutesAYear([6, 20, 34, 48, 62].map((day) => tripOn(day)))).toBeCloseTo(WEEKS / 2, 6);
   });
 
-  test("a pause of three weeks counts once", () => {
-    const year = yearAfter([...commutes(0, 13), ...commutes(35, 56)]);
+  test.each([14, 15, 16, 17, 18])("a pause of three weeks from day %i counts once", (day) => {
+    const year = yearAfter([...commutes(0, day - 1), ...commutes(day + 21, 53)]);
     expect([year.pausedWeeks, year.km / COMMUTE_KM]).toEqual([3, expect.closeTo(5 * (WEEKS - 3), 6)]);
+  });
+
+  test("after half a year in which nothing was recorded, the year starts again", () => {
+    expect(commutesAYear([...commutes(0, 55), ...commutes(238, 245)])).toBeCloseTo(5 * WEEKS, 6);
+  });
+
+  test("a car that is driven every fourth week has a year", () => {
+    expect(commutesAYear(range(5, 300, 28).map((day) => tripOn(day)))).toBeCloseTo(WEEKS / 4, 6);
+  });
+
+  test("a new commute counts in full after eight weeks", () => {
+    const year = yearAfter([...commutes(0, 55), ...weekdays(56, 112).map((day) => tripOn(day, "far"))]);
+    expect(year.km / kinds.far.km).toBeCloseTo(5 * WEEKS, 6);
+  });
+
+  test("a fortnight away counts once, with its outings, and takes only that fortnight from the commute", () => {
+    const away = [tripOn(19, "far"), ...range(20, 34).map((day) => tripOn(day, "calm")), tripOn(34, "far")];
+    const year = yearAfter([...commutes(0, 18), ...away, ...commutes(35, 53)]);
+    expect(year.onceKm).toBeCloseTo(sum(away, kmOf), 6);
+    expect(year.km - year.onceKm).toBeCloseTo(5 * (WEEKS - 2) * COMMUTE_KM, 6);
   });
 
   test("a holiday of two long days each way counts once, and a long drive every week is a habit", () => {
@@ -142,7 +168,22 @@ describe("the odometer", () => {
     );
   });
 
+  test("follows a shorter commute, whatever the tanks before it showed", () => {
+    const tanks = tanksUpTo(56, [...fortnights(5, 6), ...fortnights(3, 2)]);
+    expect(commutesAYear(commutes(15, 71), { tanks })).toBeCloseTo(10 * WEEKS, 6);
+  });
+
+  test("is not led by a tank that holds a pause", () => {
+    const tanks = tanksUpTo(56, [...fortnights(1, 1), [35, 10 * COMMUTE_KM], ...fortnights(1, 1)]);
+    expect(commutesAYear(commutes(49, 56), { tanks })).toBeCloseTo(5 * (WEEKS - 3), 6);
+  });
+
   test.each([
+    ["show less than two months of trips do", () => ({ tanks: tanksUpTo(0, fortnights(8, 0.4)) })],
+    [
+      "were recorded whole, on an earlier commute",
+      () => ({ tanks: tanksUpTo(0, fortnights(8, 3)).map((tank) => ({ ...tank, recordedShare: 0.97 })) }),
+    ],
     ["ended years ago", () => ({ tanks: tanksUpTo(-700, fortnights(8, 3)) })],
     ["span two weeks", () => ({ tanks: tanksUpTo(56, fortnights(1, 3)) })],
     [
