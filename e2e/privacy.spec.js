@@ -140,9 +140,9 @@ test("nothing is requested from another origin, from onboarding to export, wipe 
   await importFile(page, exported.subarray(0, -100));
   await expect(page.getByRole("alert")).toContainText("its end is missing");
   await importFile(page, exported);
-  await expect(page.getByText("Added 28 trips, 3 fill-ups and 1 vehicle.")).toBeVisible();
+  await expect(page.getByText("Added 29 trips, 5 fill-ups, 1 marked change and 1 vehicle.")).toBeVisible();
   await importFile(page, exported);
-  await expect(page.getByText("28 trips were already here.")).toBeVisible();
+  await expect(page.getByText("29 trips were already here.")).toBeVisible();
   await press(page, "Back");
   // The reports are being made again meanwhile.
   await visitReports(page, (name) =>

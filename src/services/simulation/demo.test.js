@@ -1,7 +1,9 @@
 import { rollup } from "d3-array";
 import { format } from "date-fns";
 import { openScratchStorage } from "../../../scripts/lib/nodeStorage.js";
+import { dayOf } from "../../utils/calendar.js";
 import { loadCurve } from "../trips/loadCurve.js";
+import { loadProgress } from "../trips/loadProgress.js";
 import { loadPage, loadReport } from "../trips/loadReport.js";
 import { addDemo } from "./demo.js";
 
@@ -21,7 +23,7 @@ test("each unusual day of the last week is put down to what happened on it, and 
       .filter(({ explanation }) => explanation.usual?.trend === "worse")
       .map(({ id }) => loadReport(storage, id)),
   );
-  expect(trips).toHaveLength(27);
+  expect(trips).toHaveLength(28);
   const whenOf = ({ startedAt, journeyName }) => `${format(startedAt, "EEEE")}: ${journeyName}`;
   expect(
     Object.fromEntries(
@@ -47,7 +49,7 @@ test("it is three named journeys, one of them by two ways, and a name that was c
     Object.fromEntries(rollup(await storage.trips.page(), countWays, (each) => each.journeyName)),
   ).toEqual({
     "To work": [17, 1],
-    "Back again": [7, 2],
+    "Back again": [8, 2],
     Shopping: [3, 1],
   });
 });
@@ -68,6 +70,15 @@ test("the car's curve has a best speed, and finds the gear that is held too long
   expect(gear).toMatchObject({ kmh: 47, highRpm: expect.closeTo(47 * 45, -2) });
 });
 
+test("its odometer shows a commuter's year, in which each journey has its part", async () => {
+  const { trip } = await openDemo({ phone: false });
+  const calendar = { today: dayOf(NOW_MS), firstWeekday: 1 };
+  const { year, journeys } = await loadProgress(storage, trip.vehicleId, calendar);
+  expect(year.km / 1000).toBeCloseTo(13, 0);
+  expect(year.driver.cost).toBeGreaterThan(60);
+  expect(journeys.map(({ tripsAYear }) => tripsAYear > 0)).toEqual([true, true, true]);
+});
+
 test("its phone-only trips get litres from what the mornings taught", async () => {
   const { trip, explanation } = await openDemo({ phone: true });
   expect(trip).toMatchObject({ mode: "phone", fuelUsedL: null });
@@ -81,8 +92,8 @@ test("a demo that was cut off is finished by the next tap, and a whole one is no
   await expect(addDemo(storage, { phone: true, onProgress })).rejects.toThrow("Out of memory");
   const tripId = await addDemo(storage, { phone: true });
   expect(await addDemo(storage, { phone: true })).toBe(tripId);
-  expect(await storage.trips.page()).toHaveLength(27);
-  expect(await storage.fillUps.list()).toHaveLength(3);
+  expect(await storage.trips.page()).toHaveLength(28);
+  expect(await storage.fillUps.list()).toHaveLength(5);
   expect(await storage.carChanges.list()).toHaveLength(1);
 });
 
