@@ -6,6 +6,7 @@ import { JourneysCard } from "../components/progress/JourneysCard.js";
 import { SavedCard } from "../components/progress/SavedCard.js";
 import { SumCard } from "../components/progress/SumCard.js";
 import { WeeksCard } from "../components/progress/WeeksCard.js";
+import { SensorQuestion } from "../components/sensor/SensorQuestion.js";
 import { EmptyState, Loaded } from "../components/StateView.js";
 import { useCalendar } from "../hooks/useCalendar.js";
 import { useStored } from "../hooks/useStored.js";
@@ -21,6 +22,7 @@ export const ProgressScreen = ({ navigation, route }) => {
         {(progress) =>
           progress?.year || progress?.soFar.tripCount ? (
             <>
+              <SensorQuestion car={progress.car} />
               <SumCard progress={progress} today={calendar.today} />
               <SavedCard vehicleId={vehicleId} />
               <LatestChangeCard vehicleId={vehicleId} />

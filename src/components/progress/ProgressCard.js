@@ -10,6 +10,11 @@ import { sumInBrief } from "../../services/wording/sum.js";
 import { RowCard } from "../InfoRow.js";
 import { withUnitsAttached } from "../report/Sentence.js";
 
+const IN_DOUBT = "The adapter's fuel figures are in doubt. Say which is right.";
+
+const detailOf = (progress, format) =>
+  progress.isSensorInDoubt ? IN_DOUBT : (sumInBrief(progress, format) ?? weekInBrief(progress, format));
+
 /** The way to Progress from the top of Trips. It follows the vehicle of the newest of `trips`, the driver's own first. */
 export const ProgressCard = ({ trips, showVehicle }) => {
   const { vehicleId, vehicleName } = trips.find(({ demo }) => !demo) ?? trips[0];
@@ -21,11 +26,11 @@ export const ProgressCard = ({ trips, showVehicle }) => {
   );
   const title = showVehicle ? `Progress of ${vehicleName}` : "Progress";
   const waiting = error ? "Could not be loaded" : "…";
-  const detail = data ? (sumInBrief(data, format) ?? weekInBrief(data, format)) : waiting;
+  const detail = data ? detailOf(data, format) : waiting;
   return (
     <RowCard
-      icon="chart-bar"
-      tone="good"
+      icon={data?.isSensorInDoubt ? "scale-unbalanced" : "chart-bar"}
+      tone={data?.isSensorInDoubt ? "warning" : "good"}
       title={title}
       detail={withUnitsAttached(detail)}
       aria-label={`${title}. ${detail}`}

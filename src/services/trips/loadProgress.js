@@ -1,5 +1,6 @@
 import { earliestMsOf } from "../../utils/calendar.js";
 import { CHARTED_WEEKS, firstDayOf, progressOf } from "../analysis/progress.js";
+import { awaitsAnswer } from "../analysis/standing.js";
 import { loadCar } from "./loadCar.js";
 import { loadJourneys } from "./loadJourney.js";
 
@@ -29,5 +30,7 @@ export const loadProgress = async (storage, vehicleId, calendar) => {
 /** The `year`, and of the `weeks` only this one and the last, for the card above the list of trips. */
 export const loadProgressInBrief = async (storage, vehicleId, calendar) => {
   const progress = await loadWeeks(storage, vehicleId, calendar, 2);
-  return progress && { showsLitres: progress.showsLitres, year: progress.year, weeks: progress.weeks };
+  if (!progress) return null;
+  const { car, showsLitres, year, weeks } = progress;
+  return { showsLitres, year, weeks, isSensorInDoubt: awaitsAnswer(car.largeCorrection) };
 };
