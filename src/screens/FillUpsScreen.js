@@ -8,7 +8,7 @@ import { SensorAnswers } from "../components/sensor/SensorAnswers.js";
 import { EmptyState, Loaded } from "../components/StateView.js";
 import { useFormat } from "../hooks/useFormat.js";
 import { useStored } from "../hooks/useStored.js";
-import { pumpConsumption } from "../services/car/pump.js";
+import { pumpConsumption } from "../services/car/verdicts.js";
 import { loadFillUps } from "../services/trips/loadFillUps.js";
 import { correctionsInWords } from "../services/wording/pump.js";
 

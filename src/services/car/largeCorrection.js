@@ -22,8 +22,8 @@ export const largeByTanks = (corrections, teacher, fillUpId) => {
  * What the typed average and the tanks together make of a sensor that no tank corrects, if it is large. They are only
  * averages over driving that was hardly recorded, so anything less leaves the sensor alone.
  */
-export const largeByAverages = ({ average, unrecordedSpread }, evidence) => {
-  if (!average && evidence.length < LEAST_TANKS) return null;
+export const largeByAverages = ({ teacher, unrecordedSpread }, { average, evidence }) => {
+  if (!teacher || (!average && evidence.length < LEAST_TANKS)) return null;
   const value = median(average ? [average, ...evidence] : evidence, ({ value }) => value);
   if (!isLarge(value, unrecordedSpread)) return null;
   return { factor: Math.exp(value), by: evidence.length ? "pump" : "average", fillUpId: null };

@@ -6,7 +6,8 @@ import { stepsBetween } from "./steps.js";
  * What the `weighed` evidence, of whose pieces the `believed` are sound, says of the car's size in each era. `scaling` is
  * the pump's correction of estimates, if it has one, and `tanks` are the witnesses among those pieces.
  */
-export const readSizes = (weighed, { model, places, readings, scaling, believed, tanks }) => {
+export const readSizes = (weighed, { model, readings, scaling, believed, tanks }) => {
+  const { places, usual } = model;
   const { stands, meanOf, spreadOf } = weighed;
   const loadsBetween = (place, other) => model.loadsOn(stepsBetween(place, other));
   return {
@@ -33,7 +34,7 @@ export const readSizes = (weighed, { model, places, readings, scaling, believed,
         spreadOf(addTo(loads, scaling.loads), RANGE_DEVIATIONS),
         scaling.mixSpread ?? 0,
       );
-      return { size, scaling: { factor: size * scaling.factor, spread, terms: model.estimatedTerms } };
+      return { size, scaling: { factor: size * scaling.factor, spread, terms: usual.terms } };
     },
 
     /**

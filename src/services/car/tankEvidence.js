@@ -1,12 +1,10 @@
 import { sum } from "d3-array";
-import { addTo, quadratic, scaled } from "../../utils/matrix.js";
+import { addTo, scaled } from "../../utils/matrix.js";
 import { litresOf } from "./estimate.js";
-import { STEP_SPREAD, stepsBetween } from "./steps.js";
-import { ESTIMATE } from "./tanks.js";
-import { TYPICAL_TERMS } from "./typicalTrip.js";
+import { stepsBetween } from "./steps.js";
+import { UNRECORDED_SPREADS, spreadsOf } from "./unknowns.js";
 
-// What a tank says. The unknowns are the logarithm θ of each source's correction, and δ, by which the driving that
-// was not recorded is thirstier than the driving that was. With shares w of the app's litres, and u unrecorded:
+// What a tank says of the unknowns. With shares w of the app's litres, and u unrecorded:
 //
 //   ln(pump litres / app litres) = Σ w·θ + u²·δ + steps + noise
 //   variance of the noise = (level / litres)² + (Σ w·the source's spread)² + (u·the spread of δ)²
@@ -16,15 +14,6 @@ import { TYPICAL_TERMS } from "./typicalTrip.js";
 // but that says nothing of a sensor's θ: the sensor's spread joins its noise. The steps are those between the tank's
 // place among the car's changes and the place that its litres were worked out for. Its own measured fuel has none.
 
-/** How far a source is from the pump in one `car`, and from that in one `tank`. */
-const SENSOR_SPREADS = { car: 0.12, tank: 0.025 };
-const MODEL_SPREADS = { car: 0.2, tank: 0.045 };
-const spreadsOf = (source) => (["engine", "airflow"].includes(source) ? SENSOR_SPREADS : MODEL_SPREADS);
-/** θ of a car that is known by its class alone. The class follows warm engines' air flow, which a pump exceeds. */
-const OF_CLASS = { mean: 0.05, spread: 0.2 };
-
-/** The spread of δ for a `car` whose usual driving is known, and in one `tank`. */
-const UNRECORDED_SPREADS = { car: 0.1, tank: 0.08 };
 /** How far a dashboard or a memory is from the pump. */
 const TYPED_SPREAD = 0.07;
 /** With no odometer all driving counts as recorded, and is trusted as if this share were not. */
@@ -51,124 +40,67 @@ const mistakesIn = ({ km, isConfirmed }, unrecorded) => {
   return isConfirmed ? [] : [...FORGOTTEN, highReading(unrecorded)];
 };
 
-/**
- * The `unknowns` of a car, `evidenceOf(tank)`, which is null for one that tells nothing, and the evidence of the
- * vehicle's typed `average`, if any. `fit` is the car's model before any correction, `teacher` the source that taught
- * it most, if any, `usual` its `usualDriving` and `places` its `placeSteps`. `measured` are the sources of the fuel in its tanks.
- */
-export const modelTanks = ({ fit, teacher, usual, places, vehicle }, measured) => {
-  const { averageLPer100, agreedFactor } = vehicle;
-  const sources = [...new Set([ESTIMATE, teacher ?? ESTIMATE, ...measured, ...Object.keys(usual.measuredL)])];
-  const litresBySource = ({ measuredL, terms }) =>
-    sources.map((source) => (source === ESTIMATE ? litresOf(fit, terms) : (measuredL[source] ?? 0)));
-  const usualL = litresBySource(usual);
-
-  const noSteps = scaled(places.home, 0);
-  const usualEstimated = usualL[0] / sum(usualL);
-  /** The place of the usual litres: the model's for the estimated ones, and else where they were measured. */
-  const usualPlace = addTo(
-    scaled(places.home, usualEstimated),
-    places.ofAmounts(usual.eraL) ?? noSteps,
-    1 - usualEstimated,
+/** @returns {import("./weighEvidence.js").Evidence | null} Null for a tank that tells nothing. */
+export const tankEvidence = (
+  tank,
+  { sources, usual, usualL, usualPlace, places, litresBySource, loadsOf },
+) => {
+  const { km, litres, levelL, driving } = tank;
+  // Unrecorded driving is far likelier than measured fuel that is wrong, so only an odometer can show the latter.
+  if (km === null && (sources.length > 1 || driving.waitingKm)) return null;
+  const unrecorded = km === null ? 0 : 1 - driving.km / km;
+  const own = litresBySource(driving);
+  const guessed = scaled(usualL, unrecorded > 0 ? (unrecorded * km) / usual.km : 0);
+  const parts = addTo(scaled(own, 1 / (1 - Math.min(0, unrecorded))), guessed);
+  const appL = sum(parts);
+  const levelShare = levelL / Math.max(litres, appL);
+  if (!appL || levelShare > MOST_LEVEL_SHARE) return null;
+  const shares = scaled(parts, 1 / appL);
+  const open = km === null ? UNREAD_SHARE : Math.max(0, unrecorded);
+  const tankSpread = sum(shares, (share, i) => share * spreadsOf(sources[i]).tank);
+  const [ownShare, guessedShare] = [(parts[0] - guessed[0]) / appL, sum(guessed) / appL];
+  const [byTrips, byTime] = [places.byTrips(tank), places.byTime(tank)];
+  const steps = addTo(
+    scaled(stepsBetween(byTrips, places.home), ownShare),
+    stepsBetween(byTime, usualPlace),
+    guessedShare,
   );
-
-  /** An estimate shares the error of the source that taught the model. */
-  const loadsOf = (shares, unrecorded = 0, steps = noSteps) => [
-    ...shares.map((share, i) => share + (sources[i] === teacher ? shares[0] : 0)),
-    unrecorded,
-    ...steps,
-  ];
-  const loadsOn = (steps) => loadsOf(scaled(usualL, 0), 0, steps);
-
-  const evidenceOf = (tank) => {
-    const { km, litres, levelL, driving } = tank;
-    // Unrecorded driving is far likelier than measured fuel that is wrong, so only an odometer can show the latter.
-    if (km === null && (sources.length > 1 || driving.waitingKm)) return null;
-    const unrecorded = km === null ? 0 : 1 - driving.km / km;
-    const own = litresBySource(driving);
-    const guessed = scaled(usualL, unrecorded > 0 ? (unrecorded * km) / usual.km : 0);
-    const parts = addTo(scaled(own, 1 / (1 - Math.min(0, unrecorded))), guessed);
-    const appL = sum(parts);
-    const levelShare = levelL / Math.max(litres, appL);
-    if (!appL || levelShare > MOST_LEVEL_SHARE) return null;
-    const shares = scaled(parts, 1 / appL);
-    const open = km === null ? UNREAD_SHARE : Math.max(0, unrecorded);
-    const tankSpread = sum(shares, (share, i) => share * spreadsOf(sources[i]).tank);
-    const [ownShare, guessedShare] = [(parts[0] - guessed[0]) / appL, sum(guessed) / appL];
-    const [byTrips, byTime] = [places.byTrips(tank), places.byTime(tank)];
-    const steps = addTo(
-      scaled(stepsBetween(byTrips, places.home), ownShare),
-      stepsBetween(byTime, usualPlace),
-      guessedShare,
-    );
-    return {
-      shares,
-      steps,
-      isRecorded: driving.km > 0,
-      loads: loadsOf(shares, open ** 2, steps),
-      value: Math.log(litres / appL),
-      variance: levelShare ** 2 + tankSpread ** 2 + (open * UNRECORDED_SPREADS.tank) ** 2,
-      mistakes: mistakesIn(tank, unrecorded),
-    };
-  };
-
-  const averageOf = (lPer100) => ({
-    loads: [
-      usualEstimated,
-      ...sources.slice(1).map(() => 0),
-      1,
-      ...stepsBetween(places.ofAverage, usualPlace),
-    ],
-    value: Math.log((lPer100 * usual.km) / 100 / sum(usualL)),
-    variance: TYPED_SPREAD ** 2 + (teacher ? spreadsOf(teacher).car ** 2 : 0),
-    mistakes: [],
-    isOpinion: true,
-  });
-
-  /** @returns {import("./effects.js").Witness | null} Null where the fuel was measured, and so tells only of the sensor. */
-  const witnessOf = (tank, { shares, variance }) => {
-    const { km, driving } = tank;
-    const recordedShare = km === null ? 1 : Math.min(1, driving.km / km);
-    const telling = 1 - recordedShare * (1 - shares[0]);
-    if (telling < LEAST_TELLING) return null;
-    const isRecorded = recordedShare >= MOSTLY;
-    const { terms } = isRecorded ? driving : usual;
-    return {
-      place: isRecorded ? places.byTrips(tank) : places.byTime(tank),
-      variance: variance / telling ** 2,
-      mix: scaled(terms, 1 / (litresOf(fit, terms) || 1)),
-      isRecorded,
-      isTank: true,
-    };
-  };
-
-  const modelSpread = Math.sqrt(quadratic(fit.covariance, TYPICAL_TERMS)) / litresOf(fit, TYPICAL_TERMS);
-  const unrecordedSpread = Math.hypot(UNRECORDED_SPREADS.car, usual.spread);
-  const unknowns = [
-    teacher ? { mean: 0, spread: modelSpread } : OF_CLASS,
-    ...sources.slice(1).map((source) => ({
-      mean: source === teacher ? Math.log(agreedFactor ?? 1) : 0,
-      spread: spreadsOf(source).car,
-    })),
-    { mean: 0, spread: unrecordedSpread },
-    ...noSteps.map(() => ({ mean: 0, spread: STEP_SPREAD })),
-  ];
-  const average = averageLPer100 ? averageOf(averageLPer100) : null;
-  const contrasts = places.contrasts.map(({ steps, ...said }) => ({
-    ...said,
-    loads: loadsOn(steps),
-    mistakes: [],
-  }));
   return {
-    sources,
-    unknowns,
-    unrecordedSpread,
-    loadsOf,
-    loadsOn,
-    evidenceOf,
-    witnessOf,
-    average,
-    contrasts,
-    estimatedTerms: usual.terms,
+    shares,
+    steps,
+    isRecorded: driving.km > 0,
+    loads: loadsOf(shares, open ** 2, steps),
+    value: Math.log(litres / appL),
+    variance: levelShare ** 2 + tankSpread ** 2 + (open * UNRECORDED_SPREADS.tank) ** 2,
+    mistakes: mistakesIn(tank, unrecorded),
+  };
+};
+
+/** @returns {import("./weighEvidence.js").Evidence} */
+export const averageEvidence = (
+  lPer100,
+  { sources, teacher, usual, usualL, usualEstimated, usualPlace, places },
+) => ({
+  loads: [usualEstimated, ...sources.slice(1).map(() => 0), 1, ...stepsBetween(places.ofAverage, usualPlace)],
+  value: Math.log((lPer100 * usual.km) / 100 / sum(usualL)),
+  variance: TYPED_SPREAD ** 2 + (teacher ? spreadsOf(teacher).car ** 2 : 0),
+  mistakes: [],
+  isOpinion: true,
+});
+
+/** @returns {import("./effects.js").Witness | null} Null where the fuel was measured, and so tells only of the sensor. */
+export const witnessOf = (tank, { shares, variance }, { fit, usual, places }) => {
+  const { km, driving } = tank;
+  const recordedShare = km === null ? 1 : Math.min(1, driving.km / km);
+  const telling = 1 - recordedShare * (1 - shares[0]);
+  if (telling < LEAST_TELLING) return null;
+  const isRecorded = recordedShare >= MOSTLY;
+  const { terms } = isRecorded ? driving : usual;
+  return {
+    place: isRecorded ? places.byTrips(tank) : places.byTime(tank),
+    variance: variance / telling ** 2,
+    mix: scaled(terms, 1 / (litresOf(fit, terms) || 1)),
+    isRecorded,
+    isTank: true,
   };
 };

@@ -48,7 +48,10 @@ const readEras = (sources, { coefficients }, { trips, tally }, family) => {
   const usual = family === "hybrid" ? BORROWED.hybridSpread : BORROWED.spread;
   const scatter = (BORROWED.trips * usual ** 2 + missed) / (BORROWED.trips + tally.trips - sums.length - 2);
   return sums.map(({ name, source, era, mm, my, mix }) => ({
-    ...{ name, source, era, mix },
+    name,
+    source,
+    era,
+    mix,
     value: Math.log(my / mm),
     variance: (scatter * squaredSize) / mm + WEATHER.spread ** 2 / (1 + mm / squaredSize / WEATHER.trips),
   }));

@@ -1,7 +1,7 @@
 import { wholePercent } from "../analysis/findings/amounts.js";
 import { awaitsAnswer } from "../analysis/standing.js";
 import { pricesAgree } from "../car/prices.js";
-import { isSuspect } from "../car/pump.js";
+import { isSuspect } from "../car/verdicts.js";
 import { ESTIMATE } from "../car/tanks.js";
 import { paragraph } from "./amounts.js";
 import { largeInWords } from "./sensor.js";

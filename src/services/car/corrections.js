@@ -1,0 +1,70 @@
+import { addTo, quadratic } from "../../utils/matrix.js";
+import { ESTIMATE } from "./tanks.js";
+import { SURE } from "./weighEvidence.js";
+
+/**
+ * @typedef {object} Correcting What is done to a car's litres.
+ * @property {"tanks" | "averages" | "nothing"} basis Tanks with recorded trips; else the typed average and tanks with
+ * too few of those.
+ * @property {Object<string, number>} corrections As a `Car` has them.
+ * @property {{ factor: number, loads: number[], mixSpread?: number } | null} scaling Of estimates.
+ * @property {boolean} usesAverage It rests on the typed average.
+ */
+
+/** @type {Correcting} */
+export const UNCORRECTED = { basis: "nothing", corrections: {}, scaling: null, usesAverage: false };
+
+/** A tank speaks for each source that gave this much of its fuel. */
+const SOURCE_SHARE = 0.25;
+/** A source is corrected once its tanks leave no more than this of the variance that there was without them. */
+const MOST_VARIANCE_LEFT = 0.5;
+
+/** The indexes of the sources that a piece of evidence speaks for. */
+export const sourcesOf = ({ shares }) =>
+  shares.flatMap((share, source) => (share >= SOURCE_SHARE ? source : []));
+
+/** For each of the model's sources, `isSettled` if some tank is sound, and its `factor` and `loads` if they tell enough. */
+export const correctSources = (model, evidence, { stands, chanceOf, meanOf }) =>
+  model.sources.map((_, source) => {
+    const speakers = evidence.flatMap((piece, i) => (sourcesOf(piece).includes(source) ? i : []));
+    const believed = speakers.filter((i) => stands.isSound[i]);
+    if (!believed.length || chanceOf(speakers) < SURE) return { isSettled: false };
+    const none = model.sources.map(() => 0);
+    const theirs = model.loadsOf(none);
+    for (const i of believed) addTo(theirs, model.loadsOf(evidence[i].shares, 0, evidence[i].steps));
+    const varianceLeft = quadratic(stands.covariance, theirs) / quadratic(stands.prior, theirs);
+    const isRecorded = believed.some((i) => evidence[i].isRecorded);
+    if (!isRecorded || varianceLeft > MOST_VARIANCE_LEFT) return { isSettled: true };
+    const own = model.loadsOf(none.map((_, i) => Number(i === source)));
+    return { isSettled: true, factor: Math.exp(meanOf(own, believed)), loads: own };
+  });
+
+/**
+ * How estimates are corrected by the typed average and the `believed` tanks, where too little of their driving was
+ * recorded to tell θ from δ. A car that no adapter has taught is taken at their word, so the factor holds both.
+ */
+const scaleByAverages = ({ priors, sources, teacher, unrecordedSpread }, { meanOf }, believed) => {
+  const loads = priors.map((_, i) => Number(i === 0 || (!teacher && i === sources.length)));
+  return {
+    factor: Math.exp(meanOf(loads, believed)),
+    loads,
+    mixSpread: teacher ? 0 : unrecordedSpread,
+  };
+};
+
+/**
+ * The best basis that there is, from what `correctSources` found and the `believed` pieces of the `weighed` evidence.
+ * @returns {Correcting}
+ */
+export const chooseCorrecting = (model, { bySource, weighed, believed, hasAverage }) => {
+  const [ofEstimates] = bySource;
+  const factors = bySource.flatMap(({ factor }, i) => (factor ? [[model.sources[i], factor]] : []));
+  if (factors.length) {
+    const scaling = ofEstimates.factor ? ofEstimates : null;
+    return { basis: "tanks", corrections: Object.fromEntries(factors), scaling, usesAverage: false };
+  }
+  if (!hasAverage && !believed.length) return UNCORRECTED;
+  const scaling = scaleByAverages(model, weighed, believed);
+  const corrections = ofEstimates.isSettled && !model.teacher ? { [ESTIMATE]: scaling.factor } : {};
+  return { basis: "averages", corrections, scaling, usesAverage: hasAverage };
+};
