@@ -41,7 +41,9 @@ export const carOf = (trips, { vehicle = {}, fillUps, changes = [] } = {}) =>
   learnCar({
     vehicle: { ...PETROL_CAR, ...vehicle },
     lessons: totalLessons(
-      withEras(trips, changes).map(({ lessons = {}, era }) => ({ lessons: lessonsInEra(lessons, era) })),
+      withEras(trips, changes).map(({ lessons = {}, ...trip }) => ({
+        lessons: lessonsInEra(lessons, { ...vehicle, ...trip }),
+      })),
     ),
     logbook: logbookOf(fillUps, trips, vehicle.tankL, changes),
     changes,

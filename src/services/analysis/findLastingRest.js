@@ -9,7 +9,7 @@ const LEAST_MEASURED_SHARE = 0.5;
 const readingOf = ({ startedAt, sums: { km, measured, driven, unmeasured } }, car) => {
   if (!(measured?.km >= LEAST_MEASURED_SHARE * km)) return [];
   const modelledL = litresOf(car, driven) - (unmeasured ? litresOf(car, unmeasured) : 0);
-  const value = Math.log(measured.fuelL / modelledL);
+  const value = Math.log((car.worthAt(startedAt) * measured.fuelL) / modelledL);
   const weight = 1 / shortness(measured.km);
   return weight && Number.isFinite(value) ? { atMs: startedAt, source: measured.source, value, weight } : [];
 };

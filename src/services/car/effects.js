@@ -57,9 +57,10 @@ const verdictOn = (range, canWait) => {
  * The effect of the change at `index`: the step from the nearest era before it that has a witness to the nearest after.
  * `sizesAround(era)` gives the `witnesses` and `stepBetween` of the fit around an era's end. What is unknown of the car's
  * shape counts as far as the driving differs: variance = the step's + Δmixᵀ·covariance·Δmix + season².
+ * The driver counts litres, so what `growthWith` gives for a switch of fuel is part of the effect.
  * @returns {import("../shapes/car.js").ChangeEffect}
  */
-export const findEffect = (index, { changes, lastEra, sizesAround, covariance }) => {
+export const findEffect = (index, { changes, lastEra, sizesAround, covariance, growthWith }) => {
   const untold = { change: changes[index], share: null, range: null, together: [], isTrafficOut: true };
   const before = nearestSide(sizesAround(index).witnesses, index, -1, lastEra);
   if (!before) return { ...untold, verdict: "nothingBefore" };
@@ -69,19 +70,18 @@ export const findEffect = (index, { changes, lastEra, sizesAround, covariance })
   if (!after) return { ...untold, together, verdict: "tooSoon" };
 
   const step = stepBetween(before.era, after.era);
+  const mean = step.mean + Math.log(growthWith([changes[index], ...together]));
   const ofShape = quadratic(covariance, addTo([...after.mix], before.mix, -1));
   const spread = Math.sqrt(step.variance + ofShape + SEASON_SPREAD ** 2);
   const isTold = spread <= WIDEST_SPREAD;
-  const range = isTold
-    ? [-1, 1].map((sign) => Math.expm1(step.mean + sign * RANGE_DEVIATIONS * spread))
-    : null;
+  const range = isTold ? [-1, 1].map((sign) => Math.expm1(mean + sign * RANGE_DEVIATIONS * spread)) : null;
   const canWait =
     after.era === lastEra &&
     after.tankCount < FITTED_TANKS &&
     1 / after.weight >= WORTH_WAITING * spread ** 2;
   return {
     ...untold,
-    share: isTold ? Math.expm1(step.mean) : null,
+    share: isTold ? Math.expm1(mean) : null,
     range,
     verdict: verdictOn(range, canWait),
     together,

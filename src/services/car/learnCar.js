@@ -2,7 +2,9 @@ import { remember } from "../../utils/remember.js";
 import { classCar } from "./classCar.js";
 import { findEffect } from "./effects.js";
 import { eraAt, withEras } from "./eras.js";
+import { litresOf } from "./estimate.js";
 import { scaleFit } from "./fitCar.js";
+import { readFuels } from "./fuels.js";
 import { howKnown } from "./howKnown.js";
 import { FITTED_TANKS, readLogbook } from "./logbook.js";
 import { readPump } from "./pump.js";
@@ -11,26 +13,34 @@ import { findTankRise } from "./tankRise.js";
 import { teachCar } from "./teachCar.js";
 import { describeTank, judgeFillUps } from "./verdicts.js";
 
-/** What a `Car` holds of one era, from what it was `taught` and what the `pump` made of the `fitted` tanks. */
-const describeEra = (era, { taught, pump, fitted, vehicle }) => {
-  const { corrections, largeCorrection, judge, sizes, usesAverage } = pump;
+/** What a `Car` holds of one era, from what it was `taught` and what the `pump` made of its `tanks`. */
+const describeEra = (era, { taught, pump, tanks, vehicle }) => {
+  const { corrections, largeCorrection, sizes, usesAverage } = pump;
   const sized = sizes?.of(era) ?? { size: 1, spread: 0 };
   const isCorrected = Object.keys(corrections).length > 0;
   const fit = sized.scaling
     ? scaleFit(taught.fit, sized.scaling)
     : resizeFit(isCorrected ? taught.fitWith(corrections) : taught.fit, sized);
-  const tanks = fitted.map((tank) => describeTank(tank, taught.fit, judge(tank)));
-  const used = largeCorrection?.isAgreed === false ? [] : tanks.filter(({ isUsed }) => isUsed);
-  const average = usesAverage ? vehicle.averageLPer100 : null;
+  const used = isCorrected || sized.scaling ? tanks.filter(({ isUsed }) => isUsed) : [];
   return {
     ...fit,
     corrections,
     lessonFactors: taught.factorsWith(corrections, sized.size),
     largeCorrection,
     tanks,
-    known: howKnown(fit, taught.tally, isCorrected || sized.scaling ? used : [], average),
+    known: howKnown(fit, taught.tally, used, usesAverage ? vehicle.averageLPer100 : null),
   };
 };
+
+/** The pump's fits in the fuel of today, each made once: by the `tanks` in it, `{ ...readPump, describe }`. */
+const createPumps = (logbook, fuels, known) =>
+  remember((tanks) => {
+    const today = remember(fuels.tankToday);
+    const pump = readPump(logbook, tanks.map(today), known);
+    const estimateFor = (tank) => litresOf(known.fit, tank.driving.terms) / fuels.worthOver(tank);
+    const describe = remember((tank) => describeTank(tank, pump.judge(today(tank)), estimateFor(tank)));
+    return { ...pump, describe };
+  });
 
 /**
  * The class's model, taught by the vehicle's `lessons` and put right by its `logbook` and its typed average. Its size may
@@ -43,16 +53,23 @@ export const learnCar = ({
   lessons = {},
   logbook = readLogbook(),
   changes = [],
+  fuelSpells = [],
   recent = [],
   awaitsTrips = false,
   typical = classCar(vehicle),
 }) => {
-  const taught = teachCar(typical, lessons);
-  const unmarkedRise = findTankRise(logbook.latest, taught.fit, changes.at(-1)?.atMs);
+  const fuels = readFuels(fuelSpells, vehicle, changes);
+  const taught = teachCar(typical, lessons, vehicle.fuelType);
+  const unmarkedRise = findTankRise(logbook.latest.map(fuels.tankToday), taught.fit, changes.at(-1)?.atMs);
   const steps = unmarkedRise ? [...changes, { atMs: unmarkedRise.sinceMs }] : changes;
-  const known = { ...taught, changes: steps, vehicle, recent: withEras(recent, changes) };
+  const pumpOn = createPumps(logbook, fuels, {
+    ...taught,
+    changes: steps,
+    vehicle,
+    averageLPer100: fuels.averageToday,
+    recent: withEras(recent, changes).map(fuels.tripToday),
+  });
   const tanksAround = (era) => logbook.around(steps[era]?.atMs ?? Infinity);
-  const pumpOn = remember((tanks) => readPump(logbook, tanks, known));
   const latest = tanksAround(steps.length);
   /** An era that the latest tanks hold enough of needs no fit of its own. */
   const tanksFor = (era) =>
@@ -64,6 +81,7 @@ export const learnCar = ({
       lastEra: steps.length,
       sizesAround: (era) => pumpOn(tanksAround(era)).sizes,
       covariance: taught.fit.covariance,
+      growthWith: fuels.growthWith,
     }),
   );
   const shared = {
@@ -73,23 +91,22 @@ export const learnCar = ({
     changes,
     unmarkedRise,
     effectOf,
-    ...judgeFillUps(
-      logbook,
-      remember((tank) => describeTank(tank, taught.fit, pumpOn(latest).judge(tank))),
-      vehicle.pricePerL,
-    ),
-    at: (atMs) => carIn(eraAt(steps, atMs)),
+    ...judgeFillUps(logbook, pumpOn(latest).describe, vehicle.pricePerL),
+    at: (atMs) => carIn(eraAt(steps, atMs))(fuels.worthAt(atMs)),
   };
+  /** By era, and then by the worth of a litre of its fuel. */
   const carIn = remember((era) => {
     const fitted = tanksFor(era);
-    const own = describeEra(era, { taught, pump: pumpOn(fitted), fitted, vehicle });
-    return {
+    const pump = pumpOn(fitted);
+    const own = describeEra(era, { taught, pump, tanks: fitted.map(pump.describe), vehicle });
+    return remember((worth) => ({
       ...shared,
-      ...own,
+      ...(worth === 1 ? own : resizeFit(own, { size: 1 / worth, spread: 0 })),
+      worthAt: (atMs) => fuels.worthAt(atMs) / worth,
       get effects() {
         return changes.map(effectOf);
       },
-    };
+    }));
   });
-  return carIn(steps.length);
+  return carIn(steps.length)(1);
 };

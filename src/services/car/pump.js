@@ -49,13 +49,13 @@ const afterAnswer = (proposed, large, { teacher }, { average }) => {
 };
 
 /**
- * What some `tanks` of a `logbook`, the `vehicle`'s typed average and the adapter's `readings` say of a car whose model,
+ * What some `tanks` of a `logbook`, the typed `averageLPer100` and the adapter's `readings` say of a car whose model,
  * before any correction, is `fit`: the `corrections` and `largeCorrection` of a `Car`, and its `sizes` by era.
  * `usesAverage` if estimates rest on the typed average. `judge` takes any tank of the logbook.
  */
-export const readPump = (logbook, tanks, { fit, teacher, readings, changes, vehicle, recent }) => {
-  if (!tanks.length && !vehicle.averageLPer100 && !changes.length)
-    return { corrections: {}, largeCorrection: null };
+export const readPump = (logbook, tanks, known) => {
+  const { fit, teacher, readings, changes, vehicle, averageLPer100, recent } = known;
+  if (!tanks.length && !averageLPer100 && !changes.length) return { corrections: {}, largeCorrection: null };
 
   const model = modelUnknowns({
     fit,
@@ -65,7 +65,7 @@ export const readPump = (logbook, tanks, { fit, teacher, readings, changes, vehi
     measured: logbook.sources,
     agreedFactor: vehicle.agreedFactor,
   });
-  const gathered = gatherEvidence(model, tanks, vehicle.averageLPer100);
+  const gathered = gatherEvidence(model, tanks, averageLPer100);
   const { pieceOf, telling, evidence, given } = gathered;
   const { weighed, believed, proposed, sources } = weighTanks(model, gathered);
 

@@ -3,6 +3,7 @@ import { addTo, dot, emptyTriangle, fromTriangle, scaled, times } from "../../ut
 import { remember } from "../../utils/remember.js";
 import { splitSource } from "./eras.js";
 import { fitCar } from "./fitCar.js";
+import { bulkOf } from "./fuels.js";
 import { TRIP_SPREAD, readLessons, sizeOver } from "./lessons.js";
 import { TERM_NAMES } from "./terms.js";
 
@@ -11,6 +12,7 @@ import { TERM_NAMES } from "./terms.js";
  * @property {string} name Of that source and era, in the lessons.
  * @property {string} source
  * @property {number} era
+ * @property {number} worth Of one of their litres, in the fuel of today.
  * @property {number} value ln(measured litres / the model's).
  * @property {number} variance Of that, by the trips' scatter and their weather.
  * @property {number[]} mix The terms of one litre of their driving.
@@ -22,13 +24,18 @@ const BORROWED = { trips: 4, spread: TRIP_SPREAD, hybridSpread: 0.2 };
 /** Trips in a row share their weather, which takes about so many to change. */
 const WEATHER = { spread: 0.03, trips: 15 };
 
-/** The sources of the `lessons`, each with the matrix M = Σ w·z·zᵀ over its trips' totals z of terms and fuel. */
-const tripsBySource = (lessons) =>
+/**
+ * The sources of the `lessons`, each with the matrix M = Σ w·z·zᵀ over its trips' totals z of terms and fuel, and what
+ * one of its litres is `worth` in the car's fuel of today.
+ */
+const tripsBySource = (lessons, todaysFuel) =>
   Object.keys(lessons)
     .filter((name) => name.startsWith("trips."))
     .map((lesson) => {
       const name = lesson.split(".")[1];
-      return { name, ...splitSource(name), matrix: fromTriangle(lessons[lesson], FUEL + 1) };
+      const { source, era, fuelType } = splitSource(name);
+      const worth = bulkOf(todaysFuel) / bulkOf(fuelType);
+      return { name, source, era, worth, matrix: fromTriangle(lessons[lesson], FUEL + 1) };
     });
 
 /**
@@ -47,12 +54,13 @@ const readEras = (sources, { coefficients }, { trips, tally }, family) => {
   const missed = sum(sums, ({ mm, my, yy }) => (yy * (mm / my) ** 2 - mm) / squaredSize);
   const usual = family === "hybrid" ? BORROWED.hybridSpread : BORROWED.spread;
   const scatter = (BORROWED.trips * usual ** 2 + missed) / (BORROWED.trips + tally.trips - sums.length - 2);
-  return sums.map(({ name, source, era, mm, my, mix }) => ({
+  return sums.map(({ name, source, era, worth, mm, my, mix }) => ({
     name,
     source,
     era,
+    worth,
     mix,
-    value: Math.log(my / mm),
+    value: Math.log((worth * my) / mm),
     variance: (scatter * squaredSize) / mm + WEATHER.spread ** 2 / (1 + mm / squaredSize / WEATHER.trips),
   }));
 };
@@ -63,7 +71,7 @@ const evenOut = (readings) =>
     [...group(readings, ({ source }) => source).values()].flatMap((some) => {
       const mean =
         sum(some, ({ value, variance }) => value / variance) / sum(some, ({ variance }) => 1 / variance);
-      return some.map(({ name, value }) => [name, Math.exp(mean - value)]);
+      return some.map(({ name, worth, value }) => [name, worth * Math.exp(mean - value)]);
     }),
   );
 
@@ -84,14 +92,14 @@ const joinEras = (lessons, factors) => {
 };
 
 /**
- * What adapter trips teach of a `typical` car. They all share one shape, which is fitted with each era's fuel brought to
+ * What adapter trips teach of a `typical` car, in litres of its `fuelType`. They all share one shape, which is fitted with each era's fuel brought to
  * their mean, so that a change to the car is not taken for a difference between its roads. So the `fit` has the size of
  * that mean, and the `readings` say where each era lies. `fitWith` fits again with the pump's corrections, and
  * `factorsWith` gives what each name's fuel is then multiplied by.
  */
-export const teachCar = (typical, lessons) => {
-  const sources = Math.round(lessons.tally?.[0]) ? tripsBySource(lessons) : [];
-  let factors = Object.fromEntries(sources.map(({ name }) => [name, 1]));
+export const teachCar = (typical, lessons, fuelType) => {
+  const sources = Math.round(lessons.tally?.[0]) ? tripsBySource(lessons, fuelType) : [];
+  let factors = Object.fromEntries(sources.map(({ name, worth }) => [name, worth]));
   const read = (corrections) => readLessons(joinEras(lessons, factors), corrections);
   let taught = read();
   let fit = fitCar(typical, taught);

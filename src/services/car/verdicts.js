@@ -1,6 +1,5 @@
 import { sum } from "d3-array";
 import { sourcesOf } from "./corrections.js";
-import { litresOf } from "./estimate.js";
 import { readPrices } from "./prices.js";
 import { SURE, foresee } from "./weighEvidence.js";
 
@@ -38,9 +37,9 @@ const verdictOn = ({ km, driving }, { isBelieved, isSure, sources }) => {
 export const isSuspect = (tank) => ["implausible", "disputed", "disagrees"].includes(tank?.verdict);
 
 /** @returns {import("../shapes/car.js").Tank} */
-export const describeTank = (tank, fit, judgement) => {
+export const describeTank = (tank, judgement, estimatedL) => {
   const { fillUpIds, fromMs, toMs, km, litres, driving } = tank;
-  const appL = litresOf(fit, driving.terms) + sum(Object.values(driving.measuredL));
+  const appL = estimatedL + sum(Object.values(driving.measuredL));
   const verdict = verdictOn(tank, judgement);
   return {
     fillUpIds,

@@ -14,14 +14,22 @@
  * @property {(atMs: number) => number | null} priceAt Of a litre, for a trip at that moment. Null at all or at none.
  * @property {object[]} recent Its latest trips, in brief and oldest first.
  * @property {Known} known
- * @property {(atMs: number) => Car} at The car as it was at that moment, one object for each era. `learnCar` gives it as
- * it is since its last change.
+ * @property {(atMs: number) => Car} at The car as it was at that moment, one object for each era and fuel. `learnCar`
+ * gives it as it is today.
+ * @property {(atMs: number) => number} worthAt The litres of this car's fuel that a litre of that moment is worth.
  * @property {import("./carChange.js").CarChange[]} changes All that are marked, oldest first.
  * @property {(change: import("./carChange.js").CarChange) => ChangeEffect} effectOf For one of those. It costs a fit.
  * @property {ChangeEffect[]} effects That of each, worked out when it is read.
  * @property {{ sinceMs: number, share: number, count: number } | null} unmarkedRise What the latest `count` tanks burnt
  * beyond their driving, with no change marked for it. It begins an era as a change does.
  * @property {boolean} awaitsTrips Some of its trips' reports wait to be made again, and have taught it nothing yet.
+ */
+
+/**
+ * @typedef {object} FuelSpell A run of a vehicle's trips on one fuel.
+ * @property {string} fuelType
+ * @property {number} firstMs When the first of them started.
+ * @property {number} lastMs When the last did.
  */
 
 /**

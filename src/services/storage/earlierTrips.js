@@ -1,4 +1,5 @@
 import { LIKE_LENGTH_TIMES } from "../analysis/roads.js";
+import { readFuelSpells } from "./fuelSpells.js";
 import { CURRENT_SUMS, IS_CURRENT, withSums } from "./tripRows.js";
 
 const LARGEST = Number.MAX_SAFE_INTEGER;
@@ -68,6 +69,8 @@ export const createEarlierTrips = (connection) => ({
    * and real ones never meet, and a trip whose fuel is in doubt meets none. The `kind` is "any", "journey" or "likeLength".
    */
   earlier: (trips, count, kind = "any") => connection.run((db) => readEarlier(db, trips, count, kind)),
+
+  fuelSpells: (vehicleId) => connection.run((db) => readFuelSpells(db, vehicleId)),
 
   /** A vehicle's latest adapter trips from `fromMs` on, oldest first, with just their start and the sums of their fuel. */
   measured: async (vehicleId, fromMs) => {

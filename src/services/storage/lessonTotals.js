@@ -25,11 +25,11 @@ const addUp = (addends) => {
 };
 
 const readTripLessons = async (db, block, part) => {
-  const sql = `SELECT key, lessons, ${ERA} FROM trips LEFT JOIN reports ON trip = key WHERE ${IN_BLOCK} ORDER BY key`;
+  const sql = `SELECT key, lessons, fuelType, ${ERA} FROM trips LEFT JOIN reports ON trip = key WHERE ${IN_BLOCK} ORDER BY key`;
   const addends = [];
-  for (const { key, lessons, era } of await db.getAllAsync(sql, block)) {
+  for (const { key, lessons, ...trip } of await db.getAllAsync(sql, block)) {
     const intact = parseJson(lessons);
-    if (intact) addends.push(lessonsInEra(pick(intact, Object.keys(intact).filter(PARTS[part])), era));
+    if (intact) addends.push(lessonsInEra(pick(intact, Object.keys(intact).filter(PARTS[part])), trip));
     else await writeIfPossible(db, "UPDATE trips SET analysisVersion = 0 WHERE key = ?", [key]);
   }
   return addends;
@@ -53,7 +53,7 @@ const readInnerTotals = async (db, [vehicleId, ...keys], part, depth) => {
 };
 
 /**
- * One `part` of the lessons of a vehicle's trips, added up with each era's fuel apart. Only trips analysed by the
+ * One `part` of the lessons of a vehicle's trips, added up with the litres of each era and fuel apart. Only trips analysed by the
  * current version count.
  * @returns {Promise<import("../shapes/analysis.js").Lessons>}
  */

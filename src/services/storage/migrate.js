@@ -14,6 +14,7 @@ import { SENSOR_WORD } from "./migrations/012-sensor-word.js";
 import { FILL_UP_LISTS } from "./migrations/013-fill-up-lists.js";
 import { JOURNEYS_OF_A_YEAR } from "./migrations/014-journeys-of-a-year.js";
 import { TOTALS_BY_ERA } from "./migrations/015-totals-by-era.js";
+import { FUEL_SPELLS } from "./migrations/016-fuel-spells.js";
 import { dropOldTablesIfDone, shedOldResults } from "./migrations/version4.js";
 import { inTransaction } from "./sql.js";
 
@@ -34,6 +35,7 @@ export const MIGRATIONS = [
   FILL_UP_LISTS,
   JOURNEYS_OF_A_YEAR,
   TOTALS_BY_ERA,
+  FUEL_SPELLS,
 ];
 
 export const DATABASE_VERSION = MIGRATIONS.length;

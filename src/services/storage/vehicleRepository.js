@@ -1,4 +1,8 @@
+import { millisecondsInDay } from "date-fns/constants";
+import { FUEL_TYPES } from "../../constants/vehicles.js";
 import { parseJson } from "../../utils/json.js";
+import { bulkOf } from "../car/fuels.js";
+import { insertCarChange } from "./carChangeRepository.js";
 import { settleFuelDoubts } from "./fuelDoubts.js";
 import { requireIntact } from "./repair/damage.js";
 import { insertRow, pick, updateRow } from "./sql.js";
@@ -66,6 +70,15 @@ const correctTripsOf = async (db, vehicle, changes) => {
     await reviseTrips(db, pick(changes, changed), "vehicleId = ? AND NOT fuelInDoubt", [vehicle.id]);
 };
 
+/** A switch to or from LPG or E85 is a change to the car. The driver may just have marked it. */
+const markSwitchOfFuel = async (db, vehicle, { fuelType = vehicle.fuelType }, { id, atMs }) => {
+  if (bulkOf(fuelType) === bulkOf(vehicle.fuelType)) return;
+  const name = FUEL_TYPES[fuelType].label;
+  const sql = "SELECT 1 FROM carChanges WHERE vehicleId = ? AND atMs > ?";
+  if (!(await db.getFirstAsync(sql, [vehicle.id, atMs - millisecondsInDay])))
+    await insertCarChange(db, { id, vehicleId: vehicle.id, atMs, name });
+};
+
 export const createVehicleRepository = (connection, { newId, now }) => ({
   /** Every vehicle, oldest first, archived and demo ones included. */
   list: () =>
@@ -94,8 +107,10 @@ export const createVehicleRepository = (connection, { newId, now }) => ({
     connection.overwrite(async (db) => {
       const vehicle = await readVehicle(db, id);
       if (!vehicle) return;
+      const atMs = now();
       if (correctTrips) await correctTripsOf(db, vehicle, changes);
-      await updateRow(db, "vehicles", id, toRow({ ...followingFrom(vehicle, changes, now()), ...changes }));
+      else await markSwitchOfFuel(db, vehicle, changes, { id: newId(), atMs });
+      await updateRow(db, "vehicles", id, toRow({ ...followingFrom(vehicle, changes, atMs), ...changes }));
       await settleFuelDoubts(db, id);
     }),
 

@@ -52,6 +52,7 @@ const readCar = async (storage, vehicleId, logbook) => {
     vehicle: { ...vehicle, pricePerL: believedPrice(vehicle.pricePerL, storage.currency()) },
     logbook,
     changes: await storage.carChanges.ofVehicle(vehicleId),
+    fuelSpells: await storage.trips.fuelSpells(vehicleId),
     // Before the lessons, so that a car which lacks some is never taken for a settled one.
     awaitsTrips: await storage.reports.hasStale(vehicleId),
     lessons: await storage.reports.readLessons(vehicleId),
