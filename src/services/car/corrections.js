@@ -1,3 +1,4 @@
+import { sum } from "d3-array";
 import { addTo, quadratic } from "../../utils/matrix.js";
 import { ESTIMATE } from "./tanks.js";
 import { SURE } from "./weighEvidence.js";
@@ -18,6 +19,11 @@ export const UNCORRECTED = { basis: "nothing", corrections: {}, scaling: null, u
 const SOURCE_SHARE = 0.25;
 /** A source is corrected once its tanks leave no more than this of the variance that there was without them. */
 const MOST_VARIANCE_LEFT = 0.5;
+/**
+ * A few recorded trips may all be of one kind, and only a guess prices the rest by them. So a sensor, and the
+ * estimates that it taught, stand until this much of a tank's driving is recorded, in one tank or over several.
+ */
+const LEAST_RECORDED_TANKS = 0.5;
 
 /** The indexes of the sources that a piece of evidence speaks for. */
 export const sourcesOf = ({ shares }) =>
@@ -25,7 +31,7 @@ export const sourcesOf = ({ shares }) =>
 
 /** For each of the model's sources, `isSettled` if some tank is sound, and its `factor` and `loads` if they tell enough. */
 export const correctSources = (model, evidence, { stands, chanceOf, meanOf }) =>
-  model.sources.map((_, source) => {
+  model.sources.map((name, source) => {
     const speakers = evidence.flatMap((piece, i) => (sourcesOf(piece).includes(source) ? i : []));
     const believed = speakers.filter((i) => stands.isSound[i]);
     if (!believed.length || chanceOf(speakers) < SURE) return { isSettled: false };
@@ -33,7 +39,8 @@ export const correctSources = (model, evidence, { stands, chanceOf, meanOf }) =>
     const theirs = model.loadsOf(none);
     for (const i of believed) addTo(theirs, model.loadsOf(evidence[i].shares, 0, evidence[i].steps));
     const varianceLeft = quadratic(stands.covariance, theirs) / quadratic(stands.prior, theirs);
-    const isRecorded = believed.some((i) => evidence[i].isRecorded);
+    const recordedTanks = sum(believed, (i) => evidence[i].recordedShare);
+    const isRecorded = recordedTanks > (name === ESTIMATE && !model.teacher ? 0 : LEAST_RECORDED_TANKS);
     if (!isRecorded || varianceLeft > MOST_VARIANCE_LEFT) return { isSettled: true };
     const own = model.loadsOf(none.map((_, i) => Number(i === source)));
     return { isSettled: true, factor: Math.exp(meanOf(own, believed)), loads: own };

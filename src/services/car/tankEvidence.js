@@ -68,7 +68,7 @@ export const tankEvidence = (
   return {
     shares,
     steps,
-    isRecorded: driving.km > 0,
+    recordedShare: Math.min(1, 1 - unrecorded),
     loads: loadsOf(shares, open ** 2, steps),
     value: Math.log(litres / appL),
     variance: levelShare ** 2 + tankSpread ** 2 + (open * UNRECORDED_SPREADS.tank) ** 2,
@@ -89,13 +89,11 @@ export const averageEvidence = (
 });
 
 /** @returns {import("./effects.js").Witness | null} Null where the fuel was measured, and so tells only of the sensor. */
-export const witnessOf = (tank, { shares, variance }, { fit, usual, places }) => {
-  const { km, driving } = tank;
-  const recordedShare = km === null ? 1 : Math.min(1, driving.km / km);
+export const witnessOf = (tank, { shares, recordedShare, variance }, { fit, usual, places }) => {
   const telling = 1 - recordedShare * (1 - shares[0]);
   if (telling < LEAST_TELLING) return null;
   const isRecorded = recordedShare >= MOSTLY;
-  const { terms } = isRecorded ? driving : usual;
+  const { terms } = isRecorded ? tank.driving : usual;
   return {
     place: isRecorded ? places.byTrips(tank) : places.byTime(tank),
     variance: variance / telling ** 2,
