@@ -13,7 +13,8 @@ export default defineConfig({
   testDir: "e2e",
   testMatch: "*.spec.js",
   outputDir: `test-results/${port}`,
-  timeout: 180_000,
+  // Recording a trip, or playing the demo and reading its reports, takes two minutes on a slow machine.
+  timeout: 400_000,
   expect: { timeout: 30_000 },
   workers: 2,
   reporter: "list",
