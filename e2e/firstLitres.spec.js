@@ -32,7 +32,7 @@ test("from a fresh install, with no adapter and no fill-up, the first trip has l
   await press(page, "Save");
   await expect(page.getByText(/^35 L\/100 km is far more fuel/)).toBeVisible();
   await expectAccessible(page);
-  await press(page, `35 mpg (US), or ${AVERAGE_L_PER_100} L/100 km`);
+  await press(page, `35 mpg (US) = ${AVERAGE_L_PER_100} L/100 km`);
   await expect(page.getByLabel("Average in L/100 km")).toHaveValue(String(AVERAGE_L_PER_100));
   await press(page, "Save");
   await expect(page.getByLabel("Average in L/100 km")).toHaveCount(0);

@@ -126,6 +126,7 @@ test("a lasting hint offers the change with its date, and gives way to what the 
   await press("Mark a change to the car");
   await press("Roof box");
   await press("Save");
+  expect(await screen.findByText("Saved under Vehicles")).toBeOnTheScreen();
   await waitFor(() => expect(screen.queryByText("Worth a look at the car")).toBeNull());
   expect(await stored()).toMatchObject([{ atMs: trips[8].startedAt }]);
 
@@ -143,5 +144,7 @@ test("the first report after a change puts the difference down to it, and not to
     screen.getByText(/more than usual on this journey, mostly from the change to the car\.$/),
   ).toBeOnTheScreen();
   await press("See why");
-  expect(screen.getByText(/The change “Roof box” added (1[89]|2[0-2])% to your usual fuel/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/The change “Roof box” added (1[89]|2[0-2])% to your usual fuel/),
+  ).toBeOnTheScreen();
 });

@@ -242,7 +242,7 @@ test("a sensor is corrected by over a third only on the driver's word, which can
   expect(await screen.findByText(/are raised by (5\d|60)% to match the pump/)).toBeOnTheScreen();
   await press("Change my answer");
   await press("The adapter");
-  expect(await screen.findByText(/You said that it is right\.$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/You chose the adapter\.$/)).toBeOnTheScreen();
   await press("Change my answer");
   expect(await screen.findByText(question)).toBeOnTheScreen();
 });

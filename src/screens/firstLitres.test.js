@@ -80,9 +80,9 @@ describe("the report of a car that is not known", () => {
     await type(AVERAGE, "35");
     await press("Save");
     expect(await screen.findByText(/^35 L\/100 km is far more fuel/)).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "35 mpg (UK), or 8.1 L/100 km" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "35 mpg (UK) = 8.1 L/100 km" })).toBeOnTheScreen();
     expect((await stored()).averageLPer100).toBeNull();
-    await press("35 mpg (US), or 6.7 L/100 km");
+    await press("35 mpg (US) = 6.7 L/100 km");
     await press("Save");
     await expectStored({ averageLPer100: 6.7, pricePerL: null });
   });
@@ -114,7 +114,7 @@ describe("the vehicle's form", () => {
     await openForm();
     await type(onForm("mpg"), "6.5");
     await press("Save");
-    expect(await screen.findByRole("button", { name: "6.5 L/100 km, or 36.2 mpg" })).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name: "6.5 L/100 km = 36.2 mpg" })).toBeOnTheScreen();
     await press("Keep 6.5 mpg");
     await waitFor(() => expect(screen.queryByText(/far more fuel/)).toBeNull());
     await press("Save");

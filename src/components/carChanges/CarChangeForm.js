@@ -27,7 +27,7 @@ export const CarChangeForm = ({ vehicleId, change, atMs }) => {
     draft.submit(async (fields) => {
       if (change) await storage.carChanges.update(change.id, fields);
       else await storage.carChanges.add({ ...fields, vehicleId });
-      announce("Change saved");
+      announce(atMs ? "Saved under Vehicles" : "Change saved");
       draft.finish();
     }),
   );

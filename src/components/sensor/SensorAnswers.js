@@ -6,8 +6,11 @@ import { storage } from "../../services/runtime/storage.js";
 import { Button } from "../Button.js";
 import { ErrorCallout } from "../Callout.js";
 
-/** The driver's word on a car's `large` correction: its two answers while it waits, and then the way to take one back. */
-export const SensorAnswers = ({ large }) => {
+/**
+ * The driver's word on a car's `large` correction: its two answers while it waits, and then the way to take one back.
+ * `guard` wraps each press handler.
+ */
+export const SensorAnswers = ({ large, guard = (onPress) => onPress }) => {
   const { vehicleId, fillUpId, factor, by, isRefused } = large;
   const answer = useAction((agreedFactor, isOnVehicle) =>
     fillUpId && !isOnVehicle
@@ -22,16 +25,16 @@ export const SensorAnswers = ({ large }) => {
           <Button
             {...choice}
             title={by === "pump" ? "The pump" : "My figure"}
-            onPress={() => answer.run(factor)}
+            onPress={guard(() => answer.run(factor))}
           />
-          <Button {...choice} title="The adapter" onPress={() => answer.run(1, true)} />
+          <Button {...choice} title="The adapter" onPress={guard(() => answer.run(1, true))} />
         </View>
       ) : (
         <Button
           title="Change my answer"
           kind="plain"
           busy={answer.busy}
-          onPress={() => answer.run(null, isRefused)}
+          onPress={guard(() => answer.run(null, isRefused))}
         />
       )}
       <ErrorCallout title="Your answer was not saved" error={answer.error} />

@@ -7,13 +7,13 @@ import { withUnitsAttached } from "../report/Sentence.js";
 import { SensorAnswers } from "./SensorAnswers.js";
 
 /** A car's `large` correction as a question, or as it was answered. */
-export const SensorRow = ({ large }) => {
+export const SensorRow = ({ large, guard }) => {
   const { title, text } = largeInWords(large, useFormat());
   const tone = awaitsAnswer(large) ? "warning" : "secondary";
   return (
     <>
       <InfoRow icon="scale-unbalanced" tone={tone} title={title} detail={withUnitsAttached(text)} />
-      <SensorAnswers large={large} />
+      <SensorAnswers large={large} guard={guard} />
     </>
   );
 };

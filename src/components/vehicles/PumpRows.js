@@ -59,7 +59,7 @@ export const PumpRows = ({ vehicleId, guard = (onPress) => onPress }) => {
         </InfoRow>
       </Touchable>
       {car && !isInDoubt ? <KnownRow known={car.known} onAsk={open("VehicleForm")} /> : null}
-      {large?.by === "average" ? <SensorRow large={large} /> : null}
+      {large?.by === "average" ? <SensorRow large={large} guard={guard} /> : null}
       <ErrorCallout title="Its fuel use could not be loaded" error={error} />
     </>
   );

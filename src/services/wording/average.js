@@ -12,8 +12,8 @@ export const unusualInWords = ({ shown, isThirsty, meanings }, { consumption: { 
     meanings.length ? "Did you mean another figure?" : "Is it right?",
   );
 
-/** "35 mpg (US), or 6.7 L/100 km". */
+/** "35 mpg (US) = 6.7 L/100 km". */
 export const meaningInWords = ({ shown, units, lPer100 }, format) =>
   units === format.units
     ? format.consumption(lPer100)
-    : `${shown} ${UNIT_SYSTEMS[units].consumption.unit}${WHOSE_MPG[units] ?? ""}, or ${format.consumption(lPer100)}`;
+    : `${shown} ${UNIT_SYSTEMS[units].consumption.unit}${WHOSE_MPG[units] ?? ""} = ${format.consumption(lPer100)}`;

@@ -26,7 +26,7 @@ export const largeInWords = (large, format) => {
   if (large.isRefused)
     return {
       title: "Adapter believed",
-      text: paragraph(sensorAgainst(large, format), "You said that it is right."),
+      text: paragraph(sensorAgainst(large, format), "You chose the adapter."),
     };
   if (!large.isAgreed) return { title: "Which is right?", text: doubtInWords(large, format) };
   const size = format.percent(Math.abs(wholePercent(large.factor - 1)));
