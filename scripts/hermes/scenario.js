@@ -1,5 +1,6 @@
 import { loadPayload } from "../../src/services/aiReport/payload.js";
 import { importFiles } from "../../src/services/recording/importFiles.js";
+import { previewList, saveList } from "../../src/services/recording/importFillUps.js";
 import { ADAPTER_CHARACTERS } from "../../src/services/simulation/adapterCharacters.js";
 import { addDemo } from "../../src/services/simulation/demo.js";
 import { playDrive } from "../../src/services/simulation/playDrive.js";
@@ -9,12 +10,20 @@ import { readDriveCsv } from "../../src/services/driveFiles/driveCsv.js";
 import { exportData } from "../../src/services/storage/transfer/exportData.js";
 import { importData } from "../../src/services/storage/transfer/importData.js";
 import { tripToCsv } from "../../src/services/storage/transfer/tripCsv.js";
+import { loadEffects } from "../../src/services/trips/loadEffects.js";
 import { loadJourney, loadJourneys } from "../../src/services/trips/loadJourney.js";
+import { loadProgress } from "../../src/services/trips/loadProgress.js";
 import { loadReport } from "../../src/services/trips/loadReport.js";
+import { loadSaved } from "../../src/services/trips/loadSaved.js";
 import { refreshReports } from "../../src/services/trips/refresh.js";
+import { effectInWords } from "../../src/services/wording/carChanges.js";
 import { journeyAnswer } from "../../src/services/wording/journey.js";
+import { savedInWords } from "../../src/services/wording/saved.js";
 import { storyOf } from "../../src/services/wording/storyOf.js";
+import { sumInWords } from "../../src/services/wording/sum.js";
+import { dayOf } from "../../src/utils/calendar.js";
 import { FORMATS } from "../../src/utils/format.js";
+import { LOOK_ALIKE_LISTS, inventFillUps } from "../lib/lookAlikeLists.js";
 import { LOOK_ALIKES, chosenFile } from "../lib/lookAlikeLogs.js";
 
 const NOW_MS = Date.UTC(2026, 4, 11, 12);
@@ -39,7 +48,13 @@ const recordDrives = async (storage) => {
   const vehicles = {};
   const tripIds = [];
   for (const [seed, { fuelType, haste, ...playback }] of DRIVES.entries()) {
-    const details = { name: `Škoda 🚗 ${fuelType}`, fuelType, massClass: "medium", displacementL: 2 };
+    const details = {
+      name: `Škoda 🚗 ${fuelType}`,
+      fuelType,
+      massClass: "medium",
+      displacementL: 2,
+      averageLPer100: 6.5,
+    };
     const vehicle = (vehicles[fuelType] ??= await storage.vehicles.add(details));
     const rows = simulateDrive({ seed, fuelType, haste, durationS: DRIVE_S });
     const originMs = NOW_MS - (DRIVES.length - seed) * DAY_MS;
@@ -59,11 +74,35 @@ const readReports = async (storage) => {
   return reports;
 };
 
-const readJourneys = async (storage, tripId) => {
-  const listed = await loadJourneys(storage, (await storage.trips.get(tripId)).vehicleId);
+const readJourneys = async (storage, vehicleId) => {
+  const listed = await loadJourneys(storage, vehicleId);
   const pages = await Promise.all(listed.map(({ journey }) => loadJourney(storage, journey.id)));
   const answers = pages.map((page) => Object.values(FORMATS).map((format) => journeyAnswer(page, format)));
   return { listed, pages, answers };
+};
+
+const readProgress = async (storage, vehicleId) => {
+  const today = dayOf(NOW_MS);
+  const progress = await loadProgress(storage, vehicleId, { today, firstWeekday: 0 });
+  const [saved, effects] = [await loadSaved(storage, vehicleId), await loadEffects(storage, vehicleId)];
+  const words = Object.values(FORMATS).map((format) => [
+    sumInWords(progress, today, format),
+    savedInWords(saved, format),
+  ]);
+  return { weeks: progress.weeks, saved, effects, words: [...words, effects.map(effectInWords)] };
+};
+
+/** Each app's list of fill-ups, for a vehicle of its own. */
+const importLists = async (storage) => {
+  for (const [name, write] of Object.entries(LOOK_ALIKE_LISTS)) {
+    const vehicle = await storage.vehicles.add({ name, fuelType: "petrol", massClass: "medium" });
+    const file = chosenFile({ name: "list.csv", text: write(inventFillUps(12)) });
+    let list;
+    await importFiles(storage, [file], { vehicle, onList: (found) => (list = found.list) });
+    const { fillUps } = previewList(list, { vehicle, here: [], nowMs: NOW_MS, format: FORMATS.metric });
+    await saveList(storage, vehicle.id, fillUps, NOW_MS);
+  }
+  return storage.fillUps.list();
 };
 
 /** One log in each of the other apps' formats, and a trip's own CSV, twice. */
@@ -91,7 +130,7 @@ const moveToNewPhone = async (from, to) => {
 export const playScenario = async (newDriver) => {
   const [storage, newPhone] = [openStorage(newDriver()), openStorage(newDriver())];
   const tripIds = await recordDrives(storage);
-  const demoTripId = await addDemo(storage, { phone: false });
+  const demoTrip = await storage.trips.get(await addDemo(storage, { phone: false }));
   const recordings = [];
   for (const id of tripIds) recordings.push(await storage.samples.readPacked(id));
   const csv = await tripToCsv(storage, tripIds[0], { withPositions: true });
@@ -102,7 +141,9 @@ export const playScenario = async (newDriver) => {
     logs: await importLogs(openStorage(newDriver()), csv),
     aiPayload: await loadPayload(storage, tripIds[1]),
     reports: await readReports(storage),
-    journeys: await readJourneys(storage, demoTripId),
+    journeys: await readJourneys(storage, demoTrip.vehicleId),
+    progress: await readProgress(storage, demoTrip.vehicleId),
+    fillUps: await importLists(openStorage(newDriver())),
     imported: await moveToNewPhone(storage, newPhone),
     importedReports: await readReports(newPhone),
   };
