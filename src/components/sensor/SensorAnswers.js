@@ -11,9 +11,9 @@ import { ErrorCallout } from "../Callout.js";
  * `guard` wraps each press handler.
  */
 export const SensorAnswers = ({ large, guard = (onPress) => onPress }) => {
-  const { vehicleId, fillUpId, factor, by, isRefused } = large;
-  const answer = useAction((agreedFactor, isOnVehicle) =>
-    fillUpId && !isOnVehicle
+  const { vehicleId, fillUpId, factor, by } = large;
+  const answer = useAction((agreedFactor) =>
+    fillUpId
       ? storage.fillUps.update(fillUpId, { agreedFactor })
       : storage.vehicles.update(vehicleId, { agreedFactor }),
   );
@@ -27,14 +27,14 @@ export const SensorAnswers = ({ large, guard = (onPress) => onPress }) => {
             title={by === "pump" ? "The pump" : "My figure"}
             onPress={guard(() => answer.run(factor))}
           />
-          <Button {...choice} title="The adapter" onPress={guard(() => answer.run(1, true))} />
+          <Button {...choice} title="The adapter" onPress={guard(() => answer.run(1))} />
         </View>
       ) : (
         <Button
           title="Change my answer"
           kind="plain"
           busy={answer.busy}
-          onPress={guard(() => answer.run(null, isRefused))}
+          onPress={guard(() => answer.run(null))}
         />
       )}
       <ErrorCallout title="Your answer was not saved" error={answer.error} />

@@ -8,7 +8,8 @@ import { SURE } from "./weighEvidence.js";
  * @property {"tanks" | "averages" | "nothing"} basis Tanks with recorded trips; else the typed average and tanks with
  * too few of those.
  * @property {Object<string, number>} corrections As a `Car` has them.
- * @property {{ factor: number, loads: number[], mixSpread?: number } | null} scaling Of estimates.
+ * @property {{ factor: number, loads: number[] } | null} scaling Of estimates.
+ * @property {number} [spread] What is unsure of the litres beyond the fit, since they rest on the driver's mix of driving.
  * @property {boolean} usesAverage It rests on the typed average.
  */
 
@@ -17,6 +18,8 @@ export const UNCORRECTED = { basis: "nothing", corrections: {}, scaling: null, u
 
 /** A tank speaks for each source that gave this much of its fuel. */
 const SOURCE_SHARE = 0.25;
+/** Against nothing but a typed average, tanks need only be likelier than not: doubting them leaves a weaker figure. */
+const LIKELY = 0.5;
 /** A source is corrected once its tanks leave no more than this of the variance that there was without them. */
 const MOST_VARIANCE_LEFT = 0.5;
 /**
@@ -30,11 +33,12 @@ export const sourcesOf = ({ shares }) =>
   shares.flatMap((share, source) => (share >= SOURCE_SHARE ? source : []));
 
 /** For each of the model's sources, `isSettled` if some tank is sound, and its `factor` and `loads` if they tell enough. */
-export const correctSources = (model, evidence, { stands, chanceOf, meanOf }) =>
+export const correctSources = (model, { evidence, hasAverage }, { stands, chanceOf, meanOf }) =>
   model.sources.map((name, source) => {
     const speakers = evidence.flatMap((piece, i) => (sourcesOf(piece).includes(source) ? i : []));
     const believed = speakers.filter((i) => stands.isSound[i]);
-    if (!believed.length || chanceOf(speakers) < SURE) return { isSettled: false };
+    const needed = hasAverage && !model.teacher ? LIKELY : SURE;
+    if (!believed.length || chanceOf(speakers) < needed) return { isSettled: false };
     const none = model.sources.map(() => 0);
     const theirs = model.loadsOf(none);
     for (const i of believed) addTo(theirs, model.loadsOf(evidence[i].shares, 0, evidence[i].steps));
@@ -50,12 +54,11 @@ export const correctSources = (model, evidence, { stands, chanceOf, meanOf }) =>
  * How estimates are corrected by the typed average and the `believed` tanks, where too little of their driving was
  * recorded to tell θ from δ. A car that no adapter has taught is taken at their word, so the factor holds both.
  */
-const scaleByAverages = ({ priors, sources, teacher, unrecordedSpread }, { meanOf }, believed) => {
+const scaleByAverages = ({ priors, sources, teacher }, { meanOf }, believed) => {
   const loads = priors.map((_, i) => Number(i === 0 || (!teacher && i === sources.length)));
   return {
     factor: Math.exp(meanOf(loads, believed)),
     loads,
-    mixSpread: teacher ? 0 : unrecordedSpread,
   };
 };
 
@@ -73,5 +76,6 @@ export const chooseCorrecting = (model, { bySource, weighed, believed, hasAverag
   if (!hasAverage && !believed.length) return UNCORRECTED;
   const scaling = scaleByAverages(model, weighed, believed);
   const corrections = ofEstimates.isSettled && !model.teacher ? { [ESTIMATE]: scaling.factor } : {};
-  return { basis: "averages", corrections, scaling, usesAverage: hasAverage };
+  const spread = model.teacher ? 0 : model.unrecordedSpread;
+  return { basis: "averages", corrections, scaling, spread, usesAverage: hasAverage };
 };

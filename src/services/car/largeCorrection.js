@@ -31,19 +31,21 @@ export const largeByAverages = ({ teacher, unrecordedSpread }, { average, eviden
 
 /**
  * A `large` correction with the driver's answer. A word for one of about its size agrees to it, whether it was given
- * on the vehicle or at one of the `agreed` fill-ups. The vehicle's word for a factor of 1 refuses it.
+ * on the vehicle or at one of the `agreed` fill-ups. A word for a factor of 1 refuses it. The vehicle's refusal was
+ * of averages, so recorded tanks ask anew.
  * @returns {import("../shapes/car.js").LargeCorrection}
  */
 export const withAnswer = (large, { id, averageLPer100, agreedFactor }, agreed) => {
-  const word = [...agreed, { id: null, agreedFactor }].find(
-    (each) => each.agreedFactor && factorBetween(large.factor, each.agreedFactor) <= LARGE_CORRECTION,
-  );
+  const words = [...agreed, { id: null, agreedFactor }].filter((word) => word.agreedFactor);
+  const agreement = words.find((word) => factorBetween(large.factor, word.agreedFactor) <= LARGE_CORRECTION);
+  const refusal = words.find((word) => word.agreedFactor === 1 && (word.id || !large.fillUpId));
+  const word = agreement ?? refusal;
   return {
     ...large,
     vehicleId: id,
     averageLPer100,
-    isAgreed: Boolean(word),
-    isRefused: !word && agreedFactor === 1,
+    isAgreed: Boolean(agreement),
+    isRefused: !agreement && Boolean(refusal),
     fillUpId: word ? word.id : large.fillUpId,
   };
 };

@@ -4,7 +4,7 @@ import { isLarge, largeByAverages, largeByTanks, withAnswer } from "./largeCorre
 import { readSizes } from "./sizes.js";
 import { placeSteps } from "./steps.js";
 import { averageEvidence, tankEvidence, witnessOf } from "./tankEvidence.js";
-import { modelUnknowns } from "./unknowns.js";
+import { UNRECORDED_SPREADS, modelUnknowns } from "./unknowns.js";
 import { usualDriving } from "./usualDriving.js";
 import { judgePiece } from "./verdicts.js";
 import { weighEvidence } from "./weighEvidence.js";
@@ -26,9 +26,10 @@ const gatherEvidence = (model, tanks, averageLPer100) => {
 };
 
 /** Tanks are `believed` only once they settle some source. */
-const weighTanks = (model, { evidence, given, hasAverage }) => {
+const weighTanks = (model, gathered) => {
+  const { evidence, given, hasAverage } = gathered;
   const weighed = weighEvidence(model.priors, evidence, given);
-  const bySource = correctSources(model, evidence, weighed);
+  const bySource = correctSources(model, gathered, weighed);
   const isSettled = bySource.some(({ isSettled }) => isSettled);
   const believed = evidence.flatMap((_, i) => (isSettled && weighed.stands.isSound[i] ? i : []));
   const proposed = chooseCorrecting(model, { bySource, weighed, believed, hasAverage });
@@ -40,12 +41,17 @@ const weighTanks = (model, { evidence, given, hasAverage }) => {
 };
 
 /** A large correction waits for the driver's word. Averages correct a sensor only with that word. */
-const afterAnswer = (proposed, large, { teacher }, { average }) => {
+const afterAnswer = (proposed, large, { teacher, unrecordedSpread }, { average }) => {
   if (!large) return proposed;
   if (!large.isAgreed) return UNCORRECTED;
   if (proposed.basis === "tanks") return proposed;
-  const corrections = { [teacher]: large.factor };
-  return { basis: "averages", corrections, scaling: null, usesAverage: Boolean(average) };
+  return {
+    basis: "averages",
+    corrections: { [teacher]: large.factor },
+    scaling: null,
+    usesAverage: Boolean(average),
+    spread: Math.hypot(unrecordedSpread, UNRECORDED_SPREADS.tank),
+  };
 };
 
 /**
@@ -74,17 +80,18 @@ export const readPump = (logbook, tanks, known) => {
       ? largeByTanks(proposed.corrections, teacher, logbook.lastId)
       : largeByAverages(model, gathered);
   const largeCorrection = large && withAnswer(large, vehicle, logbook.agreed);
-  const { corrections, scaling, usesAverage } = afterAnswer(proposed, largeCorrection, model, gathered);
+  const correcting = afterAnswer(proposed, largeCorrection, model, gathered);
 
-  // Tanks that settle nothing, or wait for the driver's word, tell no size either.
+  // Tanks that settle nothing, or wait for the driver's word, tell no size. They do widen the range of an average.
   const heard = largeCorrection?.isAgreed === false ? [] : believed;
-  const sizing = heard.length || !evidence.length ? weighed : weighEvidence(model.priors, [], given);
+  const sizing =
+    heard.length || correcting.scaling || !evidence.length ? weighed : weighEvidence(model.priors, [], given);
   const witnesses = heard.flatMap((i) => witnessOf(telling[i], evidence[i], model) ?? []);
   return {
-    corrections,
+    corrections: correcting.corrections,
+    usesAverage: correcting.usesAverage,
     largeCorrection,
-    usesAverage,
-    sizes: readSizes(sizing, { model, readings, scaling, believed: heard, tanks: witnesses }),
+    sizes: readSizes(sizing, { model, readings, correcting, believed: heard, tanks: witnesses }),
     judge: remember((tank) => judgePiece(pieceOf(tank), { evidence, weighed, sources })),
   };
 };

@@ -3,11 +3,12 @@ import { RANGE_DEVIATIONS } from "./estimate.js";
 import { stepsBetween } from "./steps.js";
 
 /**
- * What the `weighed` evidence, of whose pieces the `believed` are sound, says of the car's size in each era. `scaling` is
- * the pump's correction of estimates, if it has one, and `tanks` are the witnesses among those pieces.
+ * What the `weighed` evidence, of whose pieces the `believed` are sound, says of the car's size in each era. `correcting` is
+ * what the pump does to its litres, and `tanks` are the witnesses among those pieces.
  */
-export const readSizes = (weighed, { model, readings, scaling, believed, tanks }) => {
+export const readSizes = (weighed, { model, readings, correcting, believed, tanks }) => {
   const { places, usual } = model;
+  const { scaling, spread: ownSpread = 0 } = correcting;
   const { stands, meanOf, spreadOf } = weighed;
   const loadsBetween = (place, other) => model.loadsOn(stepsBetween(place, other));
   return {
@@ -29,11 +30,8 @@ export const readSizes = (weighed, { model, readings, scaling, believed, tanks }
     of: (era) => {
       const loads = loadsBetween(places.inEra(era), places.home);
       const size = Math.exp(meanOf(loads, believed));
-      if (!scaling) return { size, spread: spreadOf(loads, RANGE_DEVIATIONS) };
-      const spread = Math.hypot(
-        spreadOf(addTo(loads, scaling.loads), RANGE_DEVIATIONS),
-        scaling.mixSpread ?? 0,
-      );
+      if (!scaling) return { size, spread: Math.hypot(spreadOf(loads, RANGE_DEVIATIONS), ownSpread) };
+      const spread = Math.hypot(spreadOf(addTo(loads, scaling.loads), RANGE_DEVIATIONS), ownSpread);
       return { size, scaling: { factor: size * scaling.factor, spread, terms: usual.terms } };
     },
 

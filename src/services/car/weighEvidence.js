@@ -137,6 +137,8 @@ export const weighEvidence = (unknowns, evidence, given = []) => {
   );
   const countOf = ({ isSound }) => sum(isSound);
   const stands = rivals.find((rival) => countOf(rival) === countOf(accounts[0])) ?? accounts[0];
+  const doubter = accounts.find((account) => !countOf(account));
+  if (doubter && chanceOf(evidence.map((_, i) => i)) < SURE) rivals.push(doubter);
   return {
     /** @type {Account} */
     stands,

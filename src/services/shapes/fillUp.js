@@ -11,7 +11,8 @@
  * @property {"missed" | "newOdometer" | null} follows What parts it from the fill-up before: one that was never
  * entered, or an odometer that counts afresh.
  * @property {boolean} confirmed The form questioned it, and the driver said that it is right.
- * @property {number | null} agreedFactor A large correction of a sensor that the driver agreed to at this fill-up.
+ * @property {number | null} agreedFactor A large correction of a sensor that the driver agreed to at this fill-up, or 1 if
+ *   they said that the sensor is right.
  */
 
 /**
