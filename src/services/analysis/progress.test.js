@@ -2,6 +2,8 @@ import { execFileSync } from "node:child_process";
 import { DAY_MS, historyOf, measure } from "../../../test/series.js";
 import { change } from "../../../test/drives.js";
 import { WEEKDAY } from "../../utils/calendar.js";
+import { FORMATS } from "../../utils/format.js";
+import { periodInBrief } from "../wording/progress.js";
 import { progressOf } from "./progress.js";
 
 const dayOn = (date) => Date.parse(date) / DAY_MS;
@@ -141,5 +143,8 @@ describe("a period's fuel", () => {
     const [alone] = progressOn("2026-06-03", [trip]).weeks;
     const [week] = progressOn("2026-06-03", [trip, { ...trip, sums: null, distanceKm: 10 }]).weeks;
     expect(week).toEqual({ ...alone, tripCount: 2, pendingCount: 1, km: alone.km + 10 });
+    expect(periodInBrief(week, true, FORMATS.metric)).toBe(
+      "22.1 km · 0.64 L · €1.28, without the fuel of 1 trip",
+    );
   });
 });

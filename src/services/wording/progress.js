@@ -9,13 +9,16 @@ const hasEstimate = ({ estimatedL }) => estimatedL >= LEAST_L;
 
 export const isMostlyEstimated = ({ fuel, estimatedL }) => estimatedL > fuel.fuelL / 2;
 
-/** "84.0 km · about 5.90 L · €10.62". Fuel that lacks a trip whose report waits is left out. */
+/** "84.0 km · about 5.90 L · €10.62". A trip with no report has no fuel, and a damaged one never gets any. */
 export const periodInBrief = (period, showsLitres, format) => {
   const { tripCount, pendingCount, km, fuel } = period;
   if (!tripCount) return "no trips";
-  if (!showsLitres || pendingCount) return format.distance(km);
+  if (!showsLitres || pendingCount === tripCount) return format.distance(km);
   const litres = `${hasEstimate(period) ? "about " : ""}${format.fuel(fuel.fuelL)}`;
-  return [format.distance(km), litres, fuel.cost && format.money(fuel.cost)].filter(Boolean).join(" · ");
+  const line = [format.distance(km), litres, fuel.cost && format.money(fuel.cost)]
+    .filter(Boolean)
+    .join(" · ");
+  return pendingCount ? `${line}, without the fuel of ${format.count(pendingCount, "trip")}` : line;
 };
 
 /** The `index` is among the `weeks`, which end with this one. */
