@@ -43,6 +43,8 @@ for (const { colorScheme, units, width } of [
     await expect(earlier).toBeDisabled();
     await expect(pickedTrip(page)).toHaveAccessibleName(/way A$/);
     await later.press("Enter");
+    await expect(earlier).toBeEnabled();
+    await later.press("Enter");
     await expect(pickedTrip(page)).toHaveAccessibleName(/way B$/);
 
     await chart.hover();
