@@ -198,6 +198,16 @@ describe("a sensor that reads half of the driver's average", () => {
     expect(screen.queryByRole("button", { name: "My figure" })).toBeNull();
   });
 
+  test("keeps its litres off the card above the trips, which leads to the question on Progress", async () => {
+    await openDoubted();
+    await press("Back");
+    await press(/^Progress\. The adapter's fuel figures are in doubt/);
+    await press("My figure");
+    await expectSettled();
+    await press("Back");
+    expect(await screen.findByRole("button", { name: /^Progress\.(?!.*doubt)/ })).toBeOnTheScreen();
+  });
+
   test("is believed on another tap, until the average changes", async () => {
     const measuredL = await openDoubted();
     await press("The adapter");
