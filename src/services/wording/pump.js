@@ -76,7 +76,7 @@ const VERDICTS = {
   noOdometer: "With no odometer reading at each end, this tank corrects nothing.",
   waiting: "Its trips' reports are being brought up to date.",
   implausible: "It is far from the app's figure, so it waits for another tank to agree.",
-  disputed: "The tanks disagree. This one stands until more of them settle it.",
+  disputed: "Other tanks or your own figure disagree. This one stands until more tanks settle it.",
   disagrees: "It disagrees with the other tanks, so it corrects nothing.",
 };
 const DOUBTS = {
