@@ -1,4 +1,5 @@
 import fs from "node:fs";
+import { planDemo } from "../src/services/simulation/demoDiary.js";
 import { parkCar, startTrip, stopTrip } from "./drive.js";
 import {
   addVehicle,
@@ -13,6 +14,7 @@ import {
   test,
 } from "./fixtures.js";
 
+const DEMO_TRIPS = planDemo(Date.now()).length;
 const CAR_NAME = "Grandma's Beetle";
 const JOURNEY_NAME = "To Dr Weber";
 
@@ -140,9 +142,11 @@ test("nothing is requested from another origin, from onboarding to export, wipe 
   await importFile(page, exported.subarray(0, -100));
   await expect(page.getByRole("alert")).toContainText("its end is missing");
   await importFile(page, exported);
-  await expect(page.getByText("Added 29 trips, 5 fill-ups, 1 marked change and 1 vehicle.")).toBeVisible();
+  await expect(
+    page.getByText(`Added ${DEMO_TRIPS + 1} trips, 5 fill-ups, 1 marked change and 1 vehicle.`),
+  ).toBeVisible();
   await importFile(page, exported);
-  await expect(page.getByText("29 trips were already here.")).toBeVisible();
+  await expect(page.getByText(`${DEMO_TRIPS + 1} trips were already here.`)).toBeVisible();
   await press(page, "Back");
   // The reports are being made again meanwhile.
   await visitReports(page, (name) =>
@@ -170,7 +174,7 @@ for (const colorScheme of ["light", "dark"]) {
     await press(page, "Back");
 
     await openPrivacy(page);
-    await expect(page.getByRole("group", { name: "Routes: 26" })).toBeVisible();
+    await expect(page.getByRole("group", { name: `Routes: ${DEMO_TRIPS - 1}` })).toBeVisible();
     const anyRoute = [" lat,", '"lat":'];
     expect(await foundInBrowser(page, anyRoute)).toEqual(anyRoute);
     await press(page, "Export everything");
