@@ -6,7 +6,7 @@ import { noTerms } from "./terms.js";
 
 /**
  * @typedef {object} Witness An era's adapter trips, or a believed tank, that tells of the car's size.
- * @property {import("./steps.js").Place} place
+ * @property {import("./pump/steps.js").Place} place
  * @property {number} variance
  * @property {number[]} mix The terms of one litre of its driving.
  * @property {boolean} isRecorded Most of that driving is known.

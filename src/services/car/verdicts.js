@@ -1,7 +1,7 @@
 import { sum } from "d3-array";
-import { sourcesOf } from "./corrections.js";
+import { sourcesOf } from "./pump/corrections.js";
 import { readPrices } from "./prices.js";
-import { SURE, foresee } from "./weighEvidence.js";
+import { SURE, foresee } from "./pump/weighEvidence.js";
 
 /** How far the car may have changed since a tank that is too old to be judged with the others. */
 const DRIFT_SPREAD = 0.1;

@@ -1,9 +1,9 @@
 import { sum } from "d3-array";
-import { addTo, quadratic, scaled } from "../../utils/matrix.js";
-import { litresOf } from "./estimate.js";
+import { addTo, quadratic, scaled } from "../../../utils/matrix.js";
+import { litresOf } from "../estimate.js";
 import { STEP_SPREAD } from "./steps.js";
-import { ESTIMATE } from "./tanks.js";
-import { TYPICAL_TERMS } from "./typicalTrip.js";
+import { ESTIMATE } from "../tanks.js";
+import { TYPICAL_TERMS } from "../typicalTrip.js";
 
 // The unknowns of the pump's fit are, in this order: the logarithm θ of each source's correction, that of estimates first;
 // δ, by which the driving that was not recorded is thirstier than the driving that was; and the step at each change.

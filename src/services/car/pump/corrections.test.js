@@ -1,6 +1,13 @@
 import { range } from "d3-array";
-import { expectWithin } from "../../../test/drives.js";
-import { TRIPS_A_TANK, TRIP_L, beforeTrip, fiftyKm, fillUpAfter, learnFrom } from "../../../test/fillUps.js";
+import { expectWithin } from "../../../../test/drives.js";
+import {
+  TRIPS_A_TANK,
+  TRIP_L,
+  beforeTrip,
+  fiftyKm,
+  fillUpAfter,
+  learnFrom,
+} from "../../../../test/fillUps.js";
 
 /** So many tanks of 400 km, with a `share` of each recorded in `count` trips by a sensor that reads a tenth low. */
 const learnTanks = (tanks, share, count) => {

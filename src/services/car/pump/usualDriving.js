@@ -1,6 +1,6 @@
 import { sum } from "d3-array";
-import { addDriving, drivingWithin, noDriving } from "./driving.js";
-import { TYPICAL_KM, TYPICAL_TERMS } from "./typicalTrip.js";
+import { addDriving, drivingWithin, noDriving } from "../driving.js";
+import { TYPICAL_KM, TYPICAL_TERMS } from "../typicalTrip.js";
 
 /** How far what the model gives for a kilometre differs between drivers' mixes, and between one driver's trips. */
 const MIX_SPREADS = { driver: 0.2, trip: 0.2 };
@@ -13,7 +13,7 @@ const BORROWED_TRIPS = (MIX_SPREADS.trip / MIX_SPREADS.driver) ** 2;
  *
  * With trips of lengths d, the driving counts as n = km·Σd / Σd² trips, so one long journey is not taken for a habit.
  * The typical trip's share is k / (k + n) for k `BORROWED_TRIPS`, and spread² = that share × the drivers' spread².
- * @returns {import("../shapes/car.js").Driving & { spread: number }}
+ * @returns {import("../../shapes/car.js").Driving & { spread: number }}
  */
 export const usualDriving = (tanks, recent) => {
   const trips = recent.filter(({ sums }) => sums);

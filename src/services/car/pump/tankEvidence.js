@@ -1,6 +1,6 @@
 import { sum } from "d3-array";
-import { addTo, scaled } from "../../utils/matrix.js";
-import { litresOf } from "./estimate.js";
+import { addTo, scaled } from "../../../utils/matrix.js";
+import { litresOf } from "../estimate.js";
 import { stepsBetween } from "./steps.js";
 import { UNRECORDED_SPREADS, spreadsOf } from "./unknowns.js";
 
@@ -88,7 +88,7 @@ export const averageEvidence = (
   isOpinion: true,
 });
 
-/** @returns {import("./effects.js").Witness | null} Null where the fuel was measured, and so tells only of the sensor. */
+/** @returns {import("../effects.js").Witness | null} Null where the fuel was measured, and so tells only of the sensor. */
 export const witnessOf = (tank, { shares, recordedShare, variance }, { fit, usual, places }) => {
   const telling = 1 - recordedShare * (1 - shares[0]);
   if (telling < LEAST_TELLING) return null;

@@ -1,5 +1,5 @@
 import { sum } from "d3-array";
-import { addTo, dot, quadratic, scaled } from "../../utils/matrix.js";
+import { addTo, dot, quadratic, scaled } from "../../../utils/matrix.js";
 
 // A Kalman filter that follows several accounts of which evidence is sound. Each piece says
 //

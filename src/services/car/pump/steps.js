@@ -1,6 +1,6 @@
 import { group, sum } from "d3-array";
-import { addTo, scaled } from "../../utils/matrix.js";
-import { eraAt } from "./eras.js";
+import { addTo, scaled } from "../../../utils/matrix.js";
+import { eraAt } from "../eras.js";
 
 // At each change the car's size takes a step, whose logarithm is an unknown of the car's one fit. A `Place` says for
 // each change which share of some driving came after it, so that
@@ -42,7 +42,7 @@ const contrastsOf = (readings, inEra) =>
  * Where all that is known of a car lies among its `changes`. The model's own size is that at `home`: the mean of the
  * adapter's `readings`, else of the `tanks` and the typed average. So a step with nothing on one side moves no figure.
  * The `contrasts` are what the readings say of the steps.
- * @param {{ readings: import("./teachCar.js").EraReading[], tanks: object[], vehicle: object }} known
+ * @param {{ readings: import("../teachCar.js").EraReading[], tanks: object[], vehicle: object }} known
  */
 export const placeSteps = (changes, { readings, tanks, vehicle: { averageLPer100, averageAtMs } }) => {
   const inEra = (era) => changes.map((_, i) => Number(era > i));

@@ -1,9 +1,9 @@
 import { range } from "d3-array";
-import { PETROL_CAR, expectWithin, hop } from "../../../test/drives.js";
-import { TRIP_L, fiftyKm, fillUpAfter, learnFrom, tripsOf } from "../../../test/fillUps.js";
-import { measure, repeat, totalLessons } from "../../../test/series.js";
-import { litresOf, rangeOf } from "./estimate.js";
-import { learnCar } from "./learnCar.js";
+import { PETROL_CAR, expectWithin, hop } from "../../../../test/drives.js";
+import { TRIP_L, fiftyKm, fillUpAfter, learnFrom, tripsOf } from "../../../../test/fillUps.js";
+import { measure, repeat, totalLessons } from "../../../../test/series.js";
+import { litresOf, rangeOf } from "../estimate.js";
+import { learnCar } from "../learnCar.js";
 
 // The car burns 8 L/100 km, and its class 5.
 const PHONE = fiftyKm();

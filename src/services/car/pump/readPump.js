@@ -1,4 +1,4 @@
-import { remember } from "../../utils/remember.js";
+import { remember } from "../../../utils/remember.js";
 import { UNCORRECTED, chooseCorrecting, correctSources } from "./corrections.js";
 import { isLarge, largeByAverages, largeByTanks, withAnswer } from "./largeCorrection.js";
 import { readSizes } from "./sizes.js";
@@ -6,7 +6,7 @@ import { placeSteps } from "./steps.js";
 import { averageEvidence, tankEvidence, witnessOf } from "./tankEvidence.js";
 import { UNRECORDED_SPREADS, modelUnknowns } from "./unknowns.js";
 import { usualDriving } from "./usualDriving.js";
-import { judgePiece } from "./verdicts.js";
+import { judgePiece } from "../verdicts.js";
 import { weighEvidence } from "./weighEvidence.js";
 
 /** The `evidence` of the `telling` tanks, and what is `given`: the adapter's contrasts, and the average if it is taken. */

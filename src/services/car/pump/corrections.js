@@ -1,6 +1,6 @@
 import { sum } from "d3-array";
-import { addTo, quadratic } from "../../utils/matrix.js";
-import { ESTIMATE } from "./tanks.js";
+import { addTo, quadratic } from "../../../utils/matrix.js";
+import { ESTIMATE } from "../tanks.js";
 import { SURE } from "./weighEvidence.js";
 
 /**

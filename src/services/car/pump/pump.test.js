@@ -1,9 +1,9 @@
 import { cross, max, pairs, range } from "d3-array";
-import { expectWithin, hop } from "../../../test/drives.js";
-import { TRIP_L, beforeTrip, fiftyKm, fillUpAfter, learnFrom, tripsOf } from "../../../test/fillUps.js";
-import { DAY_MS, historyOf, measure, repeat, totalLessons } from "../../../test/series.js";
-import { steadyRate } from "./estimate.js";
-import { isSuspect, pumpConsumption } from "./verdicts.js";
+import { expectWithin, hop } from "../../../../test/drives.js";
+import { TRIP_L, beforeTrip, fiftyKm, fillUpAfter, learnFrom, tripsOf } from "../../../../test/fillUps.js";
+import { DAY_MS, historyOf, measure, repeat, totalLessons } from "../../../../test/series.js";
+import { steadyRate } from "../estimate.js";
+import { isSuspect, pumpConsumption } from "../verdicts.js";
 
 const f = fillUpAfter;
 const tanks = (count, changes = () => ({})) => range(count + 1).map((n) => f(n, changes(n)));

@@ -9,7 +9,7 @@ import {
   fillUpAfter,
   learnFrom,
   tripsOf,
-} from "../../../test/fillUps.js";
+} from "../../../../test/fillUps.js";
 
 /**
  * Sound fill-ups as they come: tanks of 24 to 48 L, a level that varies by 0.5 L, an odometer a few per cent out, tanks

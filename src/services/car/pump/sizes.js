@@ -1,5 +1,5 @@
-import { addTo, dot, quadratic, scaled } from "../../utils/matrix.js";
-import { RANGE_DEVIATIONS } from "./estimate.js";
+import { addTo, dot, quadratic, scaled } from "../../../utils/matrix.js";
+import { RANGE_DEVIATIONS } from "../estimate.js";
 import { stepsBetween } from "./steps.js";
 
 /**
@@ -12,7 +12,7 @@ export const readSizes = (weighed, { model, readings, correcting, believed, tank
   const { stands, meanOf, spreadOf } = weighed;
   const loadsBetween = (place, other) => model.loadsOn(stepsBetween(place, other));
   return {
-    /** @type {import("./effects.js").Witness[]} */
+    /** @type {import("../effects.js").Witness[]} */
     witnesses: [
       ...readings.map(({ era, variance, mix }) => ({
         place: places.inEra(era),

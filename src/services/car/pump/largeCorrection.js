@@ -1,7 +1,7 @@
 import { greatest } from "d3-array";
-import { factorBetween } from "../../utils/factorBetween.js";
-import { median } from "../../utils/median.js";
-import { ESTIMATE } from "./tanks.js";
+import { factorBetween } from "../../../utils/factorBetween.js";
+import { median } from "../../../utils/median.js";
+import { ESTIMATE } from "../tanks.js";
 
 /** An odometer in the other unit looks just like a sensor that is this far out, or further. So does a slipped digit. */
 const LARGE_CORRECTION = 4 / 3;
@@ -33,7 +33,7 @@ export const largeByAverages = ({ teacher, unrecordedSpread }, { average, eviden
  * A `large` correction with the driver's answer. A word for one of about its size agrees to it, whether it was given
  * on the vehicle or at one of the `agreed` fill-ups. A word for a factor of 1 refuses it. The vehicle's refusal was
  * of averages, so recorded tanks ask anew.
- * @returns {import("../shapes/car.js").LargeCorrection}
+ * @returns {import("../../shapes/car.js").LargeCorrection}
  */
 export const withAnswer = (large, { id, averageLPer100, agreedFactor }, agreed) => {
   const words = [...agreed, { id: null, agreedFactor }].filter((word) => word.agreedFactor);
