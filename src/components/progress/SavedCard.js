@@ -3,6 +3,7 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { useStored } from "../../hooks/useStored.js";
 import { loadSaved } from "../../services/trips/loadSaved.js";
 import { savedInWords } from "../../services/wording/saved.js";
+import { ErrorCallout } from "../Callout.js";
 import { FoldCard } from "../report/FoldCard.js";
 import { Sentence } from "../report/Sentence.js";
 
@@ -15,8 +16,10 @@ const LOOKS = {
 /** What has been saved since the first weeks, once that can be told. It has its own read, so the sum need not wait for it. */
 export const SavedCard = ({ vehicleId }) => {
   const format = useFormat();
-  const { data: saved } = useStored(useCallback((storage) => loadSaved(storage, vehicleId), [vehicleId]));
-  if (!saved) return null;
+  const { data: saved, error } = useStored(
+    useCallback((storage) => loadSaved(storage, vehicleId), [vehicleId]),
+  );
+  if (!saved) return <ErrorCallout title="What you have saved could not be loaded" error={error} />;
   const { title, text, detail } = savedInWords(saved, format);
   return (
     <FoldCard
