@@ -36,8 +36,9 @@ export const readFuels = (spells, vehicle, changes) => {
   const worths = [...switches.map((_, i) => growthOver(switches.slice(i))), 1];
   const worthAt = (atMs) => worths[eraAt(switches, atMs)];
   const worthOver = ({ fromMs, toMs }) => {
-    const inner = switches.map(({ atMs }) => atMs).filter((atMs) => atMs > fromMs && atMs < toMs);
-    if (!inner.length) return worthAt(fromMs);
+    const [first, last] = [eraAt(switches, fromMs), eraAt(switches, toMs)];
+    if (first === last) return worths[first];
+    const inner = switches.slice(first, last).map(({ atMs }) => atMs);
     return sum(pairs([fromMs, ...inner, toMs], (from, to) => worthAt(from) * (to - from))) / (toMs - fromMs);
   };
 

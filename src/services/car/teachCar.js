@@ -99,22 +99,23 @@ const joinEras = (lessons, factors) => {
  */
 export const teachCar = (typical, lessons, fuelType) => {
   const sources = Math.round(lessons.tally?.[0]) ? tripsBySource(lessons, fuelType) : [];
-  let factors = Object.fromEntries(sources.map(({ name, worth }) => [name, worth]));
-  const read = (corrections) => readLessons(joinEras(lessons, factors), corrections);
-  let taught = read();
-  let fit = fitCar(typical, taught);
-  const readAll = () => readEras(sources, fit, taught, typical.family);
-  if (new Set(sources.map(({ era }) => era)).size > 1) {
-    factors = { ...factors, ...evenOut(readAll()) };
-    taught = read();
-    fit = fitCar(typical, taught);
-  }
+  const teachBy = (factors) => {
+    const joined = joinEras(lessons, factors);
+    const taught = readLessons(joined);
+    const fit = fitCar(typical, taught);
+    return { factors, joined, taught, fit, readings: readEras(sources, fit, taught, typical.family) };
+  };
+  const asMeasured = teachBy(Object.fromEntries(sources.map(({ name, worth }) => [name, worth])));
+  const hasEras = new Set(sources.map(({ era }) => era)).size > 1;
+  const { factors, joined, taught, fit, readings } = hasEras
+    ? teachBy({ ...asMeasured.factors, ...evenOut(asMeasured.readings) })
+    : asMeasured;
   return {
     fit,
     tally: taught.tally,
     teacher: taught.teacher,
-    readings: readAll(),
-    fitWith: remember((corrections) => fitCar(typical, read(corrections))),
+    readings,
+    fitWith: remember((corrections) => fitCar(typical, readLessons(joined, corrections))),
     factorsWith: (corrections, size) => ({
       ...corrections,
       ...Object.fromEntries(
