@@ -10,11 +10,6 @@ import { FUEL_WORD } from "./migrations/008-fuel-word.js";
 import { MERGING_IMPORTS } from "./migrations/009-merging-imports.js";
 import { JOURNEYS } from "./migrations/010-journeys.js";
 import { CAR_CHANGES } from "./migrations/011-car-changes.js";
-import { SENSOR_WORD } from "./migrations/012-sensor-word.js";
-import { FILL_UP_LISTS } from "./migrations/013-fill-up-lists.js";
-import { JOURNEYS_OF_A_YEAR } from "./migrations/014-journeys-of-a-year.js";
-import { TOTALS_BY_ERA } from "./migrations/015-totals-by-era.js";
-import { FUEL_SPELLS } from "./migrations/016-fuel-spells.js";
 import { dropOldTablesIfDone, shedOldResults } from "./migrations/version4.js";
 import { inTransaction } from "./sql.js";
 
@@ -31,11 +26,6 @@ export const MIGRATIONS = [
   MERGING_IMPORTS,
   JOURNEYS,
   CAR_CHANGES,
-  SENSOR_WORD,
-  FILL_UP_LISTS,
-  JOURNEYS_OF_A_YEAR,
-  TOTALS_BY_ERA,
-  FUEL_SPELLS,
 ];
 
 export const DATABASE_VERSION = MIGRATIONS.length;

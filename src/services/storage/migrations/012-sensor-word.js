@@ -1,1 +1,0 @@
-export const SENSOR_WORD = "ALTER TABLE vehicles ADD COLUMN agreedFactor REAL";
