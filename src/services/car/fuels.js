@@ -62,6 +62,5 @@ export const readFuels = (spells, vehicle, changes) => {
       if (worth === 1 || !measured) return trip;
       return { ...trip, sums: { ...trip.sums, measured: { ...measured, fuelL: worth * measured.fuelL } } };
     },
-    averageToday: vehicle.averageLPer100 && vehicle.averageLPer100 * worthAt(vehicle.averageAtMs ?? Infinity),
   };
 };

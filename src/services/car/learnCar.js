@@ -11,10 +11,11 @@ import { readPump } from "./pump/readPump.js";
 import { resizeFit } from "./pump/sizes.js";
 import { findTankRise } from "./tankRise.js";
 import { teachCar } from "./teachCar.js";
+import { readTypedAverages, typedFor } from "./typedAverages.js";
 import { describeTank, judgeFillUps } from "./verdicts.js";
 
 /** What a `Car` holds of one era, from what it was `taught` and what the `pump` made of its `tanks`. */
-const describeEra = (era, { taught, pump, tanks, vehicle }) => {
+const describeEra = (era, { taught, pump, tanks, averages }) => {
   const { corrections, largeCorrection, sizes, usesAverage } = pump;
   const sized = sizes?.of(era) ?? { size: 1, spread: 0 };
   const isCorrected = Object.keys(corrections).length > 0;
@@ -28,7 +29,7 @@ const describeEra = (era, { taught, pump, tanks, vehicle }) => {
     lessonFactors: taught.factorsWith(corrections, sized.size),
     largeCorrection,
     tanks,
-    known: howKnown(fit, taught.tally, used, usesAverage ? vehicle.averageLPer100 : null),
+    known: howKnown(fit, taught.tally, used, usesAverage ? typedFor(averages, era) : null),
   };
 };
 
@@ -62,11 +63,12 @@ export const learnCar = ({
   const taught = teachCar(typical, lessons, vehicle.fuelType);
   const unmarkedRise = findTankRise(logbook.latest.map(fuels.tankToday), taught.fit, changes.at(-1)?.atMs);
   const steps = unmarkedRise ? [...changes, { atMs: unmarkedRise.sinceMs }] : changes;
+  const averages = readTypedAverages(vehicle, steps, fuels.worthAt);
   const pumpOn = createPumps(logbook, fuels, {
     ...taught,
     changes: steps,
     vehicle,
-    averageLPer100: fuels.averageToday,
+    averages,
     recent: withEras(recent, changes).map(fuels.tripToday),
   });
   const tanksAround = (era) => logbook.around(steps[era]?.atMs ?? Infinity);
@@ -98,7 +100,7 @@ export const learnCar = ({
   const carIn = remember((era) => {
     const fitted = tanksFor(era);
     const pump = pumpOn(fitted);
-    const own = describeEra(era, { taught, pump, tanks: fitted.map(pump.describe), vehicle });
+    const own = describeEra(era, { taught, pump, tanks: fitted.map(pump.describe), averages });
     return remember((worth) => ({
       ...shared,
       ...(worth === 1 ? own : resizeFit(own, { size: 1 / worth, spread: 0 })),

@@ -22,7 +22,7 @@ const EDITABLE = [
 ];
 
 const SELECT = `
-  SELECT id, ${EDITABLE}, supportedPids, demo, createdAt,
+  SELECT id, ${EDITABLE}, earlierAverages, supportedPids, demo, createdAt,
     EXISTS (SELECT 1 FROM trips WHERE vehicleId = vehicles.id) AS hasTrips
   FROM vehicles`;
 
@@ -33,14 +33,16 @@ const fromRow = (row) => {
   return {
     ...row,
     supportedPids: parseJson(row.supportedPids) ?? [],
+    earlierAverages: parseJson(row.earlierAverages) ?? [],
     archived: Boolean(row.archived),
     demo: Boolean(row.demo),
     hasTrips: Boolean(row.hasTrips),
   };
 };
 
-const toRow = (vehicle) => ({
+export const vehicleToRow = (vehicle) => ({
   ...pick(vehicle, EDITABLE),
+  ...(vehicle.earlierAverages && { earlierAverages: JSON.stringify(vehicle.earlierAverages) }),
   ...(vehicle.supportedPids && { supportedPids: JSON.stringify(vehicle.supportedPids) }),
 });
 
@@ -48,20 +50,28 @@ const toRow = (vehicle) => ({
 const changedOf = (names, vehicle, changes) =>
   names.filter((name) => changes[name] !== undefined && changes[name] !== vehicle[name]);
 
+export const MAX_EARLIER_AVERAGES = 30;
+
+const averagesSoFar = ({ earlierAverages, averageLPer100: lPer100, averageAtMs: atMs, createdAt }) =>
+  lPer100 ? [...earlierAverages, { lPer100, atMs: atMs ?? createdAt }].slice(-MAX_EARLIER_AVERAGES) : [];
+
 /** What else `changes` alter: the driver's answers lapse with what they were about, and a new average is dated. */
 const followingFrom = (vehicle, changes, nowMs) => {
   const changesAny = (...names) => changedOf(names, vehicle, changes).length > 0;
   return {
     ...(changesAny("fuelType", "adapterId") && { saidFuelType: null }),
     ...(changesAny("averageLPer100", "adapterId") && { agreedFactor: null }),
-    ...(changesAny("averageLPer100") && { averageAtMs: changes.averageLPer100 && nowMs }),
+    ...(changesAny("averageLPer100") && {
+      averageAtMs: changes.averageLPer100 && nowMs,
+      earlierAverages: changes.averageLPer100 ? averagesSoFar(vehicle) : [],
+    }),
   };
 };
 
 const readVehicle = async (db, id) => fromRow(await db.getFirstAsync(`${SELECT} WHERE id = ?`, [id]));
 
 export const insertVehicle = (db, vehicle) =>
-  insertRow(db, "vehicles", { ...toRow(vehicle), ...pick(vehicle, ["id", "demo", "createdAt"]) });
+  insertRow(db, "vehicles", { ...vehicleToRow(vehicle), ...pick(vehicle, ["id", "demo", "createdAt"]) });
 
 /** Only the details that change are passed on, so a trip keeps any other that was once left uncorrected. */
 const correctTripsOf = async (db, vehicle, changes) => {
@@ -110,7 +120,12 @@ export const createVehicleRepository = (connection, { newId, now }) => ({
       const atMs = now();
       if (correctTrips) await correctTripsOf(db, vehicle, changes);
       else await markSwitchOfFuel(db, vehicle, changes, { id: newId(), atMs });
-      await updateRow(db, "vehicles", id, toRow({ ...followingFrom(vehicle, changes, atMs), ...changes }));
+      await updateRow(
+        db,
+        "vehicles",
+        id,
+        vehicleToRow({ ...followingFrom(vehicle, changes, atMs), ...changes }),
+      );
       await settleFuelDoubts(db, id);
     }),
 

@@ -3,17 +3,17 @@ import { UNCORRECTED, chooseCorrecting, correctSources } from "./corrections.js"
 import { isLarge, largeByAverages, largeByTanks, withAnswer } from "./largeCorrection.js";
 import { readSizes } from "./sizes.js";
 import { placeSteps } from "./steps.js";
-import { averageEvidence, tankEvidence, witnessOf } from "./tankEvidence.js";
+import { averageEvidence, retypedEvidence, tankEvidence, witnessOf } from "./tankEvidence.js";
 import { UNRECORDED_SPREADS, modelUnknowns } from "./unknowns.js";
 import { usualDriving } from "./usualDriving.js";
 import { judgePiece } from "../verdicts.js";
 import { weighEvidence } from "./weighEvidence.js";
 
 /** The `evidence` of the `telling` tanks, and what is `given`: the adapter's contrasts, and the average if it is taken. */
-const gatherEvidence = (model, tanks, averageLPer100) => {
+const gatherEvidence = (model, tanks, averages) => {
   const pieceOf = remember((tank) => tankEvidence(tank, model));
   const telling = tanks.filter(pieceOf);
-  const average = averageLPer100 ? averageEvidence(averageLPer100, model) : null;
+  const average = averages.length ? averageEvidence(averages.at(-1).lPer100, model) : null;
   // An average that is far from a sensor is a question for the driver, and no evidence.
   const hasAverage = Boolean(average) && !(model.teacher && isLarge(average.value, model.unrecordedSpread));
   const contrasts = model.places.contrasts.map(({ steps, ...said }) => ({
@@ -21,7 +21,8 @@ const gatherEvidence = (model, tanks, averageLPer100) => {
     loads: model.loadsOn(steps),
     mistakes: [],
   }));
-  const given = hasAverage ? [...contrasts, average] : contrasts;
+  const retyped = retypedEvidence(averages, model, { areAlone: !telling.length && !model.teacher });
+  const given = hasAverage ? [...contrasts, ...retyped, average] : contrasts;
   return { pieceOf, telling, evidence: telling.map(pieceOf), average, hasAverage, given };
 };
 
@@ -55,23 +56,23 @@ const afterAnswer = (proposed, large, { teacher, unrecordedSpread }, { average }
 };
 
 /**
- * What some `tanks` of a `logbook`, the typed `averageLPer100` and the adapter's `readings` say of a car whose model,
+ * What some `tanks` of a `logbook`, the typed `averages` and the adapter's `readings` say of a car whose model,
  * before any correction, is `fit`: the `corrections` and `largeCorrection` of a `Car`, and its `sizes` by era.
  * `usesAverage` if estimates rest on the typed average. `judge` takes any tank of the logbook.
  */
 export const readPump = (logbook, tanks, known) => {
-  const { fit, teacher, readings, changes, vehicle, averageLPer100, recent } = known;
-  if (!tanks.length && !averageLPer100 && !changes.length) return { corrections: {}, largeCorrection: null };
+  const { fit, teacher, readings, changes, vehicle, averages, recent } = known;
+  if (!tanks.length && !averages.length && !changes.length) return { corrections: {}, largeCorrection: null };
 
   const model = modelUnknowns({
     fit,
     teacher,
     usual: usualDriving(tanks, recent),
-    places: placeSteps(changes, { readings, tanks, vehicle }),
+    places: placeSteps(changes, { readings, tanks, average: averages.at(-1) }),
     measured: logbook.sources,
     agreedFactor: vehicle.agreedFactor,
   });
-  const gathered = gatherEvidence(model, tanks, averageLPer100);
+  const gathered = gatherEvidence(model, tanks, averages);
   const { pieceOf, telling, evidence, given } = gathered;
   const { weighed, believed, proposed, sources } = weighTanks(model, gathered);
 

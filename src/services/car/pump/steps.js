@@ -1,6 +1,5 @@
 import { group, sum } from "d3-array";
 import { addTo, scaled } from "../../../utils/matrix.js";
-import { eraAt } from "../eras.js";
 
 // At each change the car's size takes a step, whose logarithm is an unknown of the car's one fit. A `Place` says for
 // each change which share of some driving came after it, so that
@@ -42,9 +41,9 @@ const contrastsOf = (readings, inEra) =>
  * Where all that is known of a car lies among its `changes`. The model's own size is that at `home`: the mean of the
  * adapter's `readings`, else of the `tanks` and the typed average. So a step with nothing on one side moves no figure.
  * The `contrasts` are what the readings say of the steps.
- * @param {{ readings: import("../teachCar.js").EraReading[], tanks: object[], vehicle: object }} known
+ * @param {{ readings: import("../teachCar.js").EraReading[], tanks: object[], average?: { era: number } }} known
  */
-export const placeSteps = (changes, { readings, tanks, vehicle: { averageLPer100, averageAtMs } }) => {
+export const placeSteps = (changes, { readings, tanks, average }) => {
   const inEra = (era) => changes.map((_, i) => Number(era > i));
   /** Of an amount that is kept by era. */
   const ofAmounts = (byEra) => {
@@ -59,8 +58,8 @@ export const placeSteps = (changes, { readings, tanks, vehicle: { averageLPer100
     return timed.map((share, i) => (driven && share > 0 && share < 1 ? driven[i] : share));
   };
 
-  const ofAverage = inEra(eraAt(changes, averageAtMs ?? Infinity));
-  const others = [...tanks.map(byTime), ...(averageLPer100 ? [ofAverage] : [])];
+  const ofAverage = inEra(average?.era ?? changes.length);
+  const others = [...tanks.map(byTime), ...(average ? [ofAverage] : [])];
   const home = readings.length
     ? meanPlace(
         readings.map(({ era }) => inEra(era)),

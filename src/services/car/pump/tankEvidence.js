@@ -1,4 +1,4 @@
-import { sum } from "d3-array";
+import { pairs, sum } from "d3-array";
 import { addTo, scaled } from "../../../utils/matrix.js";
 import { litresOf } from "../estimate.js";
 import { stepsBetween } from "./steps.js";
@@ -16,6 +16,8 @@ import { UNRECORDED_SPREADS, spreadsOf } from "./unknowns.js";
 
 /** How far a dashboard or a memory is from the pump. */
 const TYPED_SPREAD = 0.07;
+/** How far one driver's figures are from each other, beyond what the car did. */
+const RETYPED_SPREAD = 0.015;
 /** With no odometer all driving counts as recorded, and is trusted as if this share were not. */
 const UNREAD_SHARE = 0.6;
 /** A tank whose level leaves more of it open than this tells nothing. */
@@ -87,6 +89,20 @@ export const averageEvidence = (
   mistakes: [],
   isOpinion: true,
 });
+
+/**
+ * Each earlier one of the typed `averages` against the next. Their ratio is taken at the driver's word while they
+ * `areAlone` as evidence of it, so that a new figure leaves earlier trips their litres. Else it counts for little.
+ * @returns {import("./weighEvidence.js").Evidence[]}
+ */
+export const retypedEvidence = (averages, { places, loadsOn }, { areAlone }) =>
+  pairs(averages, (earlier, later) => ({
+    loads: loadsOn(stepsBetween(places.inEra(later.era), places.inEra(earlier.era))),
+    value: Math.log(later.lPer100 / earlier.lPer100),
+    variance: areAlone ? RETYPED_SPREAD ** 2 : 2 * TYPED_SPREAD ** 2,
+    mistakes: [],
+    isOpinion: true,
+  }));
 
 /** @returns {import("../effects.js").Witness | null} Null where the fuel was measured, and so tells only of the sensor. */
 export const witnessOf = (tank, { shares, recordedShare, variance }, { fit, usual, places }) => {

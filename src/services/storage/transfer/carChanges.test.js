@@ -2,7 +2,12 @@ import { asFile, exportText, rewritten } from "../../../../test/exportFiles.js";
 import { DAY_MS, MONDAY_MS, addCar, newStorage } from "../../../../test/scratchTrips.js";
 import { importData } from "./importData.js";
 
-const AVERAGE = { averageLPer100: 6.4, averageAtMs: MONDAY_MS, agreedFactor: 0.5 };
+const AVERAGE = {
+  averageLPer100: 6.4,
+  averageAtMs: MONDAY_MS,
+  earlierAverages: [{ lPer100: 6, atMs: 5 }],
+  agreedFactor: 0.5,
+};
 const on = (day, name) => ({ atMs: MONDAY_MS + day * DAY_MS, name });
 
 /** Each car is its details with its `changes`. */

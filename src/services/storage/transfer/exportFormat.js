@@ -4,6 +4,7 @@ import { FUEL_TYPES, MASS_CLASSES } from "../../../constants/vehicles.js";
 import { isPossibleAverage } from "../../../utils/averageField.js";
 import { sectionsSchema } from "../../aiReport/reply.js";
 import { LAST_SECOND } from "../sampleRows.js";
+import { MAX_EARLIER_AVERAGES } from "../vehicleRepository.js";
 import { amount, figure, flag, id, orNull, text, time } from "./fields.js";
 
 // The export writes only what these schemas pass, and the import takes nothing else.
@@ -31,6 +32,10 @@ export const vehicleSchema = z.object({
   pricePerL: orNull(amount.positive()),
   averageLPer100: orNull(amount.refine(isPossibleAverage)),
   averageAtMs: orNull(time),
+  earlierAverages: z
+    .array(z.object({ lPer100: amount.refine(isPossibleAverage), atMs: time }))
+    .max(MAX_EARLIER_AVERAGES)
+    .default([]),
   agreedFactor: orNull(amount.positive()),
   adapterId: text.nullable(),
   supportedPids: z.array(text),

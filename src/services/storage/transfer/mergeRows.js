@@ -36,12 +36,12 @@ const findHere = ({ pair }, arriving, here, evidence) => {
 };
 
 /** An `optional` field that was cleared here, on the row with this very id, stays cleared. */
-const fillIn = async (db, { table, money, needed, optional }, same, row) => {
+const fillIn = async (db, { table, money, needed, optional, toRow = (fields) => fields }, same, row) => {
   const fields = [money, needed, ...(same.id === row.id ? [] : optional)];
   const gained = fields
     .map((names) => [names].flat())
     .flatMap((names) => (isEmpty(same[names[0]]) && !isEmpty(row[names[0]]) ? names : []));
-  if (gained.length) await updateRow(db, table, same.id, pick(row, gained));
+  if (gained.length) await updateRow(db, table, same.id, toRow(pick(row, gained)));
 };
 
 /** @returns {import("../merging/sameVehicle.js").Evidence} */

@@ -3,7 +3,7 @@ import { insertFillUp } from "../fillUpRepository.js";
 import { pairCarChanges } from "../merging/sameCarChange.js";
 import { pairFillUps } from "../merging/sameFillUp.js";
 import { pairVehicles } from "../merging/sameVehicle.js";
-import { insertVehicle } from "../vehicleRepository.js";
+import { insertVehicle, vehicleToRow } from "../vehicleRepository.js";
 import { carChangeSchema, vehicleSchema } from "./exportFormat.js";
 import { fillUpSchema } from "./fillUpSchema.js";
 
@@ -11,7 +11,7 @@ import { fillUpSchema } from "./fillUpSchema.js";
  * The lines of an export other than trips, each written as `{ [kind]: row }`, in this order. A row has an `id`, and all
  * but a vehicle have a `vehicleId`. `pair` knows the rows that were entered on both phones, under other ids. Such a row
  * takes those `optional` fields that were left empty here. Any row that is here takes the `needed` ones, whole, if the first
- * is empty, and likewise its `money`, which is in the file's currency.
+ * is empty, and likewise its `money`, which is in the file's currency. `toRow` makes columns of fields that are lists.
  */
 export const ROW_KINDS = {
   vehicle: {
@@ -22,9 +22,10 @@ export const ROW_KINDS = {
     schema: vehicleSchema,
     list: (storage) => storage.vehicles.list(),
     insert: insertVehicle,
+    toRow: vehicleToRow,
     pair: pairVehicles,
     optional: ["tankL"],
-    needed: ["averageLPer100", "averageAtMs", "agreedFactor"],
+    needed: ["averageLPer100", "averageAtMs", "earlierAverages", "agreedFactor"],
     money: "pricePerL",
   },
   fillUp: {

@@ -61,6 +61,7 @@ const startLife = async (knownBy, fuelType) => {
     update,
     trip,
     car: () => loadCar(storage, vehicle.id),
+    mark: () => storage.carChanges.add({ vehicleId: vehicle.id, atMs: (nowMs += 60_000), name: "Roof box" }),
     switchTo: (next) => update({ fuelType: next }, { correctTrips: false }),
     explain: async (id) => (await loadReport(storage, id)).explanation,
     driveTanks: async (count) => {
@@ -134,6 +135,29 @@ test("an average that is typed with the new fuel is in its litres", async () => 
   const averageLPer100 = (100 * 1.4 * petrolL) / byPhone.sums.km;
   await life.update({ fuelType: "lpg", averageLPer100 }, { correctTrips: false });
   expectNear((await life.explain(await life.trip())).fuel.totalL, 1.4 * petrolL, 0.03);
+});
+
+test.each([
+  ["after marking a change leaves", ["mark", "type"], 1],
+  ["just before marking a change leaves", ["type", "mark"], 1],
+  ["with no change marked replaces", ["type"], 1.2],
+])("a new average that is typed %s the earlier trips' litres", async (_, steps, earlierTimes) => {
+  const life = await startLife("average", "petrol");
+  await life.driveTanks(3);
+  const earlier = await life.trip();
+  const litresOn = async (id) => (await life.explain(id)).fuel.totalL;
+  const beforeL = await litresOn(earlier);
+  const { averageLPer100 } = (await life.car()).known;
+  const actions = { mark: life.mark, type: () => life.update({ averageLPer100: 1.2 * averageLPer100 }) };
+  for (const step of steps) await actions[step]();
+  expectNear(await litresOn(await life.trip()), 1.2 * beforeL, 0.03);
+  expectNear(await litresOn(earlier), earlierTimes * beforeL, 0.03);
+  const car = await life.car();
+  expect(car.at(0).known.averageLPer100).toBeCloseTo(earlierTimes * averageLPer100);
+  expect(car.effects.filter(({ share }) => share !== null)).toEqual([]);
+
+  await life.update({ averageLPer100: null });
+  expect(await life.storage.vehicles.list()).toMatchObject([{ earlierAverages: [] }]);
 });
 
 test("neither a corrected fuel nor a switch that was just marked adds a mark", async () => {
