@@ -4,7 +4,7 @@ import { addTo, quadratic } from "../../../utils/matrix.js";
 import { litresOf } from "../../car/estimate.js";
 import { noTerms } from "../../car/terms.js";
 import { DEAD_BAND } from "../findUsual.js";
-import { isBeyond } from "../scatter.js";
+import { isBeyond } from "../margin.js";
 import { LEAST_TRIPS, READ } from "./limits.js";
 
 /** The chance of any false claim on one page, and how it is shared out. */

@@ -3,7 +3,7 @@ import { daysInWeek } from "date-fns/constants";
 import { dayOf } from "../../../utils/calendar.js";
 import { litresOf } from "../../car/estimate.js";
 import { costOf, splitLitres } from "../accountFor.js";
-import { marginOf } from "../scatter.js";
+import { marginOf } from "../margin.js";
 import { appraise, isComparable } from "../standing.js";
 import { compareWeeks } from "./compareWeeks.js";
 import { likeTrips } from "./likeTrips.js";
