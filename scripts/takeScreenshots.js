@@ -26,15 +26,16 @@ const walk = async (page) => {
   await take("steady");
   await page.reload();
   await take("trips");
+  await page.getByRole("button", { name: /^Progress/ }).click();
+  await take("progress");
+  await press(page, "Back");
   await page
     .getByRole("button", { name: /^Home\. / })
     .first()
     .click();
   await press(page, "This journey");
   await take("journey");
-  await page.getByRole("heading", { name: "The ways" }).evaluate((heading) => heading.scrollIntoView());
-  await take("ways");
-  return [shots.record, shots.report, shots.journey, shots.ways, shots.steady, shots.trips];
+  return [shots.record, shots.report, shots.progress, shots.journey, shots.steady, shots.trips];
 };
 
 for (const colorScheme of ["dark", "light"]) {
