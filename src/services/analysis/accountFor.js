@@ -12,7 +12,7 @@ const KINDS = Object.keys(CAUSE_OWNERS);
 export const costOf = (fuelL, { pricePerL }) => (pricePerL === null ? null : fuelL * pricePerL);
 
 /** What the model gives for the driving that `fuel.totalL` covers. */
-export const modelledFor = ({ driven, unmeasured }, car, { totalL, measuredL }) =>
+const modelledFor = ({ driven, unmeasured }, car, { totalL, measuredL }) =>
   Math.max(0, litresOf(car, driven) - (unmeasured && totalL === measuredL ? litresOf(car, unmeasured) : 0));
 
 /**

@@ -1,6 +1,6 @@
 import { mean, sum } from "d3-array";
 import { litresOf } from "../car/estimate.js";
-import { costOf, splitLitres } from "./accountFor.js";
+import { splitLitres } from "./accountFor.js";
 import { differenceIn } from "./differenceIn.js";
 import { COMPARED_TRIPS, DEAD_BAND, HABIT_TRIPS, appraisalOf, findUsual } from "./findUsual.js";
 
@@ -108,7 +108,7 @@ const changeBehind = (restLPer100, trip, trips, car) => {
 };
 
 /**
- * The trip's usual among its `peers`, with the difference from it split into causes. `fuel` is the trip's, with its price.
+ * The trip's usual among its `peers`, with the difference from it split into causes. `fuel` is the trip's.
  * @returns {import("../shapes/explanation.js").Usual | null}
  */
 export const compareWithUsual = (trip, peers, anyCar, fuel) => {
@@ -124,14 +124,12 @@ export const compareWithUsual = (trip, peers, anyCar, fuel) => {
     : [];
   const causes = causesOf(usual, own, baseline, ownWay);
   const usualLitres = (lPer100) => (fuel.showsLitres ? (lPer100 * usual.km) / 100 : null);
-  const differenceL = usualLitres(usual.differenceLPer100);
   const trips = peers.trips.slice(0, COMPARED_TRIPS);
   const restLPer100 = usual.differenceLPer100 - sum(causes, ({ lPer100 }) => lPer100);
   return {
     ...usual,
     usualL: usualLitres(usual.usualLPer100),
-    differenceL,
-    differenceCost: differenceL === null ? null : costOf(differenceL, fuel),
+    differenceL: usualLitres(usual.differenceLPer100),
     usualDurationS: usual.way && mean(trips, ({ durationS }) => durationS),
     isWayToAvoid: isOtherWay && !peers.isLastResort && isWorthAvoiding(usual, own, baseline, ownWay),
     causes,

@@ -95,7 +95,6 @@
  * @typedef {object} Differences The causes and the rest add up to the difference.
  * @property {number | null} usualL For `km`. This and the next two are null while the trip's litres are held back.
  * @property {number | null} differenceL
- * @property {number | null} differenceCost At the trip's own price.
  * @property {number | null} usualDurationS On a journey.
  * @property {boolean} isWayToAvoid The trip left a way that the driver repeats, for one that is no call somewhere else and
  * has not proved as lean.
