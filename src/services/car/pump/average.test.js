@@ -48,6 +48,13 @@ describe("a typed average", () => {
     );
   });
 
+  test("is what a week of stop-and-go trips comes to", async () => {
+    const { sums: town } = await measure(repeat(30, hop(40, 4)));
+    const lPer100 = (car) => (100 * litresOf(car, town.driven)) / town.km;
+    const said = lPer100(learnCar({ vehicle: PETROL_CAR }));
+    expectWithin(lPer100(typed(said, tripsOf(10, town))) / said, 0.975, 1.025);
+  });
+
   test.each([4, 5.6, 16])("of %d for 8 gives way to two tanks", (averageLPer100) => {
     const { car, tripL, verdicts } = learnFrom(tanks(2), PHONE, { vehicle: { averageLPer100 } });
     expectTrip(tripL, 0.04);

@@ -2,8 +2,8 @@ import { sum } from "d3-array";
 import { addDriving, drivingWithin, noDriving } from "../driving.js";
 import { TYPICAL_KM, TYPICAL_TERMS } from "../typicalTrip.js";
 
-/** How far what the model gives for a kilometre differs between drivers' mixes, and between one driver's trips. */
-const MIX_SPREADS = { driver: 0.2, trip: 0.2 };
+/** On real cars, how far the model's litres a kilometre lie from the typical trip's for a driver, and from that for a trip. */
+const MIX_SPREADS = { driver: 0.43, trip: 0.24 };
 /** The typical trip weighs as much as this many of the driver's own. */
 const BORROWED_TRIPS = (MIX_SPREADS.trip / MIX_SPREADS.driver) ** 2;
 
