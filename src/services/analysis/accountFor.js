@@ -62,6 +62,13 @@ const causesIn = (byKind, { measures }, fuel) =>
     }))
     .sort((a, b) => b.fuelL - a.fuelL);
 
+/** What `car` burns on a trip's driving, as a multiple of what the car then did. */
+export const growthSince = ({ sums, startedAt }, car) => {
+  const then = car.at(startedAt);
+  const thenL = then === car ? 0 : litresOf(then, sums.driven);
+  return thenL ? litresOf(car, sums.driven) / thenL : 1;
+};
+
 /** A past trip's appraisal and `split`, by the car as it `then` was and at that day's price. */
 export const priceAsThen = ({ startedAt, sums }, car) => {
   const then = car.at(startedAt);

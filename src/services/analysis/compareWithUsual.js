@@ -1,6 +1,5 @@
 import { mean, sum } from "d3-array";
-import { litresOf } from "../car/estimate.js";
-import { splitLitres } from "./accountFor.js";
+import { growthSince, splitLitres } from "./accountFor.js";
 import { differenceIn } from "./differenceIn.js";
 import { COMPARED_TRIPS, DEAD_BAND, HABIT_TRIPS, appraisalOf, findUsual } from "./findUsual.js";
 
@@ -9,12 +8,6 @@ const LEVELS = ["kmh", "startC"];
 /** A way with a halt this much longer, or a new one so many times as long, was taken to call somewhere. */
 const CALL = { haltS: 60, lengthTimes: 1.5 };
 const MOST_OF_REST = 0.5;
-
-/** What `car` burns on a trip's driving, as a multiple of what the car then did. */
-const growthSince = ({ sums, startedAt }, car) => {
-  const thenL = litresOf(car.at(startedAt), sums.driven);
-  return thenL ? litresOf(car, sums.driven) / thenL : 1;
-};
 
 /**
  * The litres are scaled to the trip's consumption, which may be that of a little less than the whole way. Those of a trip

@@ -1,5 +1,4 @@
-import { litresOf } from "../car/estimate.js";
-import { priceAsThen } from "./accountFor.js";
+import { growthSince, priceAsThen } from "./accountFor.js";
 import { savingsOf } from "./savings.js";
 import { hasCauses } from "./standing.js";
 
@@ -9,14 +8,13 @@ const price = (trip, car) => {
   const { sums } = trip;
   const { then, standing, fuel, split } = priceAsThen(trip, car);
   const { byKind, driverL } = hasCauses({ standing }) ? split : NO_CAUSES;
-  const thenL = then === car ? 0 : litresOf(then, sums.driven);
   return {
     standing,
     fuel,
     byKind,
     driverL,
     savings: savingsOf(sums, then, byKind),
-    sinceThen: thenL ? litresOf(car, sums.driven) / thenL : 1,
+    sinceThen: growthSince(trip, car),
   };
 };
 

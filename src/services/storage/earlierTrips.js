@@ -1,11 +1,11 @@
 import { LIKE_LENGTH_TIMES } from "../analysis/roads.js";
 import { readFuelSpells } from "./fuelSpells.js";
-import { CURRENT_SUMS, IS_CURRENT, withSums } from "./tripRows.js";
+import { CURRENT_SUMS, IS_CURRENT, UNDATED, withSums } from "./tripRows.js";
 
 const LARGEST = Number.MAX_SAFE_INTEGER;
 
 const BRIEF = `SELECT key, id, startedAt, endedAt, utcOffsetMin, mode, distanceKm, durationS, lPer100, fuelShare, drivingScore,
-  journeyId, wayId, imported AND utcOffsetMin IS NULL AS isUndated, ${CURRENT_SUMS}`;
+  journeyId, wayId, ${UNDATED} AS isUndated, ${CURRENT_SUMS}`;
 
 /** Trips of a like length are sought this far back, which is about a year of driving. Only an index is read for that. */
 const SEARCHED_TRIPS = 1000;

@@ -2,10 +2,10 @@
 import { LEAST_TRIPS, READ } from "../analysis/choices/limits.js";
 import { parseRoute } from "./journeys/signposts.js";
 import { FUTURE_FROM_MS } from "./tripRepository.js";
-import { CURRENT_SUMS, withSums } from "./tripRows.js";
+import { CURRENT_SUMS, UNDATED, withSums } from "./tripRows.js";
 
 const COUNTS = "state = 'complete' AND NOT failedVersion AND NOT fuelInDoubt";
-const TRIPS = `SELECT id, startedAt, utcOffsetMin, imported AND utcOffsetMin IS NULL AS isUndated,
+const TRIPS = `SELECT id, startedAt, utcOffsetMin, ${UNDATED} AS isUndated,
   distanceKm, durationS, journeyId, wayId, ${CURRENT_SUMS} FROM trips`;
 const NEWEST_FIRST = `WHERE journeyId = ? AND startedAt < ? AND ${COUNTS} ORDER BY startedAt DESC`;
 const SEARCHED = `(

@@ -1,11 +1,10 @@
 // The trips from which what was saved is worked out. Every read has a limit, so it does not grow with the history.
 import { groups, sort } from "d3-array";
 import { READ } from "../analysis/saved/limits.js";
-import { CURRENT_SUMS, withSums } from "./tripRows.js";
+import { CURRENT_SUMS, UNDATED, withSums } from "./tripRows.js";
 
 /** A log with no date of its own lies in no week. */
-const COUNTS =
-  "state = 'complete' AND NOT failedVersion AND NOT fuelInDoubt AND NOT (imported AND utcOffsetMin IS NULL)";
+const COUNTS = `state = 'complete' AND NOT failedVersion AND NOT fuelInDoubt AND NOT (${UNDATED})`;
 const TRIPS = `SELECT key, startedAt, utcOffsetMin, durationS, mode, journeyId, wayId, ${CURRENT_SUMS} FROM trips`;
 
 const LATEST = `${TRIPS} INDEXED BY tripsByVehicle WHERE vehicleId = ? AND startedAt < ? AND ${COUNTS}

@@ -87,3 +87,6 @@ export const reviseTrips = (db, changes, condition, values) =>
      WHERE ${condition}`,
     [...Object.values(changes), ...values],
   );
+
+/** A log that came with no date of its own. */
+export const UNDATED = "imported AND utcOffsetMin IS NULL";

@@ -3,7 +3,7 @@ import { isDamagedRecording, unpackSamples } from "../packing/packSamples.js";
 import { LAST_SECOND } from "../sampleRows.js";
 import { TRIP_KEY } from "../sql.js";
 import { readPacked, samplesBetween } from "../storedSamples.js";
-import { TRIP_FACTS } from "../tripRows.js";
+import { TRIP_FACTS, UNDATED } from "../tripRows.js";
 import { ALONGSIDE, A_COPY, LEAST_SHARED_S, ONE_CAR, placeInDrive, speedsOf } from "./sameDrive.js";
 
 /** More than any one drive is made of. It bounds the work where a stopped clock gave many trips one date. */
@@ -12,7 +12,6 @@ const MAX_AT_THAT_TIME = 20;
 const MAX_ALIKE = 3;
 
 /** An imported drive whose file gave no date has a made-up one, and no zone. */
-const UNDATED = "imported AND utcOffsetMin IS NULL";
 export const isUndated = ({ imported, utcOffsetMin }) => Boolean(imported) && utcOffsetMin === null;
 
 const LAST_LIVE_SECOND = `(
