@@ -1,6 +1,6 @@
 const expoPreset = require("jest-expo/jest-preset");
 
-const ESM_PACKAGES = "d3-|internmap|cookie/";
+const ESM_PACKAGES = "d3-|internmap|cookie/|age-encryption|@noble|@scure";
 const NEEDS_REACT_NATIVE = [
   "src/screens/",
   "src/components/",

@@ -28,6 +28,9 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+jest.mock("expo-crypto", () => {
+  const { randomUUID, webcrypto } = jest.requireActual("node:crypto");
+  return { randomUUID, getRandomValues: (array) => webcrypto.getRandomValues(array) };
+});
 jest.mock("../node_modules/expo-sqlite/build/ExpoSQLite", () => jest.requireActual("./nativeSqlite.js"));
 jest.mock("../node_modules/expo-sqlite/build/SQLiteDevToolsClient");

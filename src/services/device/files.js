@@ -54,12 +54,11 @@ const lend = (name) => {
 const writeInPieces = async (file, fill) => {
   file.create({ intermediates: true, overwrite: true });
   const handle = file.open(FileMode.WriteOnly);
-  const encoder = new TextEncoder();
-  await fill((text) => handle.writeBytes(encoder.encode(text))).finally(() => handle.close());
+  await fill((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
 };
 
 /**
- * Offers a file on the share sheet, once `fill(write)` has written its text piece by piece. If shared copies are removed
+ * Offers a file on the share sheet, once `fill(write)` has written its bytes piece by piece. If shared copies are removed
  * meanwhile, it may hold what was just deleted, so `fill` is called again. No modal may be up: see `SheetModal`.
  */
 export const shareFile = async (offer, fill) => {

@@ -5,7 +5,7 @@ import { emptyCache, readChosenFiles, removeSharedCopies, shareFile } from "./fi
 const MINUTE_MS = 60_000;
 const FILE = { name: "trips.csv", mimeType: "text/csv" };
 
-const share = (text, file = FILE) => shareFile(file, async (write) => write(text));
+const share = (text, file = FILE) => shareFile(file, async (write) => write(Buffer.from(text)));
 
 const textOf = ({ open }) =>
   open(async ({ size, readBytes }) => Buffer.from(await readBytes(0, size)).toString());
@@ -47,7 +47,7 @@ describe.each(["ios", "android"])("on %s", (system) => {
   test("a trip that is deleted while the file is written is not in it", async () => {
     const trips = ["Deleted", "Kept"];
     await shareFile(FILE, async (write) => {
-      write(trips.join());
+      write(Buffer.from(trips.join()));
       if (trips.length === 1) return;
       trips.shift();
       removeSharedCopies();
@@ -57,7 +57,7 @@ describe.each(["ios", "android"])("on %s", (system) => {
 
   test("a file that could not be finished is not kept", async () => {
     const fill = async (write) => {
-      write("Secret");
+      write(Buffer.from("Secret"));
       throw new Error("Stopped");
     };
     await expect(shareFile(FILE, fill)).rejects.toThrow("Stopped");

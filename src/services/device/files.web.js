@@ -10,7 +10,7 @@ export const emptyCache = () => {};
 export const shareFile = async ({ name, mimeType }, fill) => {
   // Blobs live outside the page's memory, and the browser moves large ones to disk.
   const pieces = [];
-  await fill((text) => pieces.push(new Blob([text])));
+  await fill((bytes) => pieces.push(new Blob([bytes])));
   const href = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
   Object.assign(document.createElement("a"), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);

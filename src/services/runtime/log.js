@@ -1,3 +1,4 @@
+import { asText } from "../../utils/asText.js";
 import packageJson from "../../../package.json";
 import { isOnScreen } from "../device/appState.js";
 import { systemClock } from "../device/clock.js";
@@ -9,7 +10,10 @@ import { createEventLog } from "../log/eventLog.js";
 export const log = createEventLog({ file: logFile, clock: systemClock });
 
 export const shareLog = () =>
-  shareFile({ name: "fuel-analyzer-log.txt", mimeType: "text/plain" }, async (write) => write(log.read()));
+  shareFile(
+    { name: "fuel-analyzer-log.txt", mimeType: "text/plain" },
+    asText(async (write) => write(log.read())),
+  );
 
 export const clearLog = () => {
   logFile.remove();

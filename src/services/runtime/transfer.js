@@ -1,6 +1,7 @@
 import { format as formatTime } from "date-fns/format";
 import { setPreferences, usePreferenceStore } from "../../stores/preferenceStore.js";
 import { setTransfer } from "../../stores/transferStore.js";
+import { asText } from "../../utils/asText.js";
 import { yieldToScreen } from "../device/appState.js";
 import { readChosenFiles, removeSharedCopies, shareFile } from "../device/files.js";
 import { exportData } from "../storage/transfer/exportData.js";
@@ -48,9 +49,12 @@ export const exportEverything = ({ withRoutes }) =>
   runTransfer("export", async (onProgress) => {
     const name = `fuel-trips-${formatTime(Date.now(), "yyyy-MM-dd")}.jsonl`;
     let saved;
-    await shareFile({ name, mimeType: "application/octet-stream" }, async (write) => {
-      saved = await exportData(storage, { write, withRoutes, currency: chosenCurrency(), onProgress });
-    });
+    await shareFile(
+      { name, mimeType: "application/octet-stream" },
+      asText(async (write) => {
+        saved = await exportData(storage, { write, withRoutes, currency: chosenCurrency(), onProgress });
+      }),
+    );
     await setPreferences({ lastExportAt: Date.now() });
     // A database that is full or will not open takes nothing from the file that was made.
     await storage.privacy.markExported(saved.tripIds).catch(() => {});
@@ -74,5 +78,5 @@ export const stopTransfer = async () => {
 export const shareTripCsv = (trip, options) =>
   shareFile(
     { name: `trip-${formatTime(trip.startedAt, "yyyy-MM-dd-HHmm")}.csv`, mimeType: "text/csv" },
-    async (write) => write(await tripToCsv(storage, trip.id, options)),
+    asText(async (write) => write(await tripToCsv(storage, trip.id, options))),
   );

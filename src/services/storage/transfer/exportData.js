@@ -61,18 +61,18 @@ const writeEverything = async (
   const writeLine = (content) => {
     const line = JSON.stringify(content);
     checksum = addToChecksum(checksum, line);
-    write(`${line}\n`);
     if (content.vehicle) vehicleIds.add(content.vehicle.id);
+    return write(`${line}\n`);
   };
 
   const { keys, isAll } = await listTrips(storage);
   if (!isAll) saved.losses.push({ title: "Some trips", lost: "all" });
-  writeLine({ format: FORMAT_NAME, version: FORMAT_VERSION, currency });
+  await writeLine({ format: FORMAT_NAME, version: FORMAT_VERSION, currency });
 
   for (const [kind, { label, schema, list }] of Object.entries(ROW_KINDS)) {
     for (const stored of await list(storage).catch(() => [null])) {
       const row = schema.safeParse(stored).data;
-      if (row && (kind === "vehicle" || vehicleIds.has(row.vehicleId))) writeLine({ [kind]: row });
+      if (row && (kind === "vehicle" || vehicleIds.has(row.vehicleId))) await writeLine({ [kind]: row });
       else saved.losses.push({ title: label, lost: "all" });
     }
   }
@@ -94,13 +94,13 @@ const writeEverything = async (
         lost,
       });
     if (record) {
-      if (!vehicleIds.has(record.trip.vehicleId)) writeLine({ vehicle: standInFor(record.trip) });
-      writeLine(record);
+      if (!vehicleIds.has(record.trip.vehicleId)) await writeLine({ vehicle: standInFor(record.trip) });
+      await writeLine(record);
       saved.tripIds.push(record.trip.id);
     }
     await onProgress?.((index + 1) / keys.length);
   }
-  writeLine({ checksum });
+  await writeLine({ checksum });
   return saved;
 };
 
