@@ -1,6 +1,6 @@
 const APP_ID = "com.example.fuelanalyzer";
 /** Both stores refuse an upload whose number is not higher than the last one's. */
-const BUILD_NUMBER = 3;
+const BUILD_NUMBER = 4;
 const ICON_BACKGROUND = "#0A1A33";
 
 const LOCATION_REASON =
@@ -24,7 +24,7 @@ const SYSTEM_API_REASONS = {
 export default {
   name: "Fuel Consumption Analyzer",
   slug: "fuel-consumption-analyzer",
-  version: "1.3.0",
+  version: "1.4.0",
   scheme: "fuelanalyzer",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
