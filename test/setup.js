@@ -1,6 +1,7 @@
 import { Platform } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 import "./mocks/bluetooth.js";
+import "./mocks/clipboard.js";
 import "./mocks/files.js";
 import "./mocks/location.js";
 import "./mocks/maps.js";
