@@ -34,7 +34,13 @@ test("--json gives each kept trip with its file, and the vehicle's curve", () =>
   );
   expect(trips).toMatchObject([{ file: "drive.csv", mode: "adapter", endedBy: "stop", mixed: false }]);
   expect(trips[0].sentences.length).toBeGreaterThan(1);
-  expect(Object.keys(vehicle)).toEqual(["bestSteadyKmh", "steadyBins", "fillUps", "changes"]);
+  expect(Object.keys(vehicle)).toEqual([
+    "bestSteadyKmh",
+    "steadyBins",
+    "steadyEstimate",
+    "fillUps",
+    "changes",
+  ]);
 });
 
 test("a file is played at the time in its name, and its twin next day is held against its journey", () => {

@@ -30,9 +30,33 @@
  */
 
 /**
+ * @typedef {object} FuelBySpeed The measured curve where there is one, carried on by the car's model. It names no best speed.
+ * @property {[number, number]} reachKmh The slowest and the fastest speed to ask it for.
+ * @property {(kmh: number) => SpeedFuel} at
+ * @property {(slowerKmh: number, fasterKmh: number) => SpeedSaving} saving
+ */
+
+/**
+ * @typedef {object} SpeedFuel
+ * @property {number} kmh
+ * @property {number} lPer100
+ * @property {[number, number]} range Meant to hold the truth nine times in ten.
+ * @property {boolean} isMeasured It is at a bin's speed, or between two neighbours'. Electric bins do not count.
+ */
+
+/**
+ * @typedef {object} SpeedSaving What the slower of two speeds saves. Below 0, it uses more.
+ * @property {number} lPer100
+ * @property {[number, number]} range Narrower than the two speeds' own ranges suggest, since they share most of their error.
+ * @property {boolean} isMeasured Both speeds are.
+ */
+
+/**
  * @typedef {object} LoadedCurve All that is known of one vehicle's steady speeds. `loadCurve` makes it.
  * @property {object} vehicle
  * @property {SteadyCurve} curve Over all its trips, true to the pump.
+ * @property {FuelBySpeed | null} bySpeed Null while only the class is known.
+ * @property {SpeedFuel[]} estimate `bySpeed` at every 5 km/h from 50 to 150. Empty without it.
  * @property {string | null} missingFuel Why it has no steady driving at all: "phone", or a report's `fuel.missing`.
  * @property {number | null} pricePerL The latest.
  */

@@ -30,22 +30,35 @@ const electricFigures = (bin, reading) => ({
   high: null,
 });
 
-/** Fits the bins that ran mostly on fuel. `tie(a, b)` says whether bin a may be as good as bin b. */
+/**
+ * Fits the bins that ran mostly on fuel. `covarianceOf(a, b)` is that of two bins' errors in L/100 km, and `tie(a, b)`
+ * says whether bin a may be as good as bin b.
+ */
 const fitFuelBins = (readings, errorCovariance, car) => {
   const { levels, covariance } = fitLevels(readings, errorCovariance, car);
   const scales = readings.map(({ kmh }) => toLPer100(1, kmh));
   const indexOf = (bin) => readings.findIndex(({ fromKmh }) => fromKmh === bin.fromKmh);
   const between = (i, j) => scales[i] * scales[j] * covariance[i][j];
+  // The day's wind and load move all bins together, so the fit cannot see them:
+  // variance = the fit's + lPer100² × (day's / days + lasting² + gear²), of which the gear's is one bin's own.
+  const unseen = readings.map(({ kmh, dayCount }, i) => {
+    const lPer100 = toLPer100(levels[i], kmh);
+    return {
+      shared: lPer100 * Math.sqrt(dayVariance(kmh) / dayCount + LASTING_ERROR ** 2),
+      own: lPer100 * LASTING_GEAR_ERROR * steadyShares(kmh)[0],
+    };
+  });
+  const covarianceOf = (a, b) => {
+    const [i, j] = [indexOf(a), indexOf(b)];
+    return between(i, j) + unseen[i].shared * unseen[j].shared + (i === j ? unseen[i].own ** 2 : 0);
+  };
   return {
+    covarianceOf,
     figures: (bin) => {
       const i = indexOf(bin);
-      const { kmh, dayCount, burnt } = readings[i];
+      const { kmh, burnt } = readings[i];
       const lPer100 = toLPer100(levels[i], kmh);
-      // The day's wind and load move all bins together, so the fit cannot see them:
-      // variance = the fit's + lPer100² × (day's / days + lasting² + gear²).
-      const gearError = LASTING_GEAR_ERROR * steadyShares(kmh)[0];
-      const unseen = lPer100 ** 2 * (dayVariance(kmh) / dayCount + LASTING_ERROR ** 2 + gearError ** 2);
-      const margin = BAND_DEVIATIONS * Math.sqrt(Math.max(0, between(i, i)) + unseen);
+      const margin = BAND_DEVIATIONS * Math.sqrt(covarianceOf(bin, bin));
       const low = Math.min(lPer100 - margin, bin.electricS ? toLPer100(burnt, kmh) : Infinity);
       return {
         kmh: speedOf(readings[i]),
@@ -88,15 +101,16 @@ const NO_BEST = { bestKmh: null, tie: null, edge: null };
 export const noCurve = () => ({ ...NO_BEST, bins: [], thinBins: [], missingS: NEEDED_S, gear: null });
 
 /**
- * The curve from the `lessons` of one trip or of many, and the `car` that they taught.
- * @returns {import("../../shapes/steady.js").SteadyCurve}
+ * The `curve` from the `lessons` of one trip or of many, and the `car` that they taught, with the covariance of the
+ * errors of any two of its bins that are not electric.
+ * @returns {{ curve: import("../../shapes/steady.js").SteadyCurve, covarianceOf: (a: object, b: object) => number }}
  */
-export const steadyCurve = (lessons, car) => {
+export const fitCurve = (lessons, car) => {
   const sums = readSteadyLessons(lessons, "bins", car.corrections);
   const { readings, errorCovariance, costs } = readBins(sums, car);
   const readingOf = (bin) => readings.find(({ fromKmh }) => fromKmh === bin.fromKmh);
   const onFuel = sums.filter((bin) => !isElectric(bin) && bin.weight > 0).map(readingOf);
-  const { figures, tie } = fitFuelBins(onFuel, errorCovariance, car);
+  const { figures, tie, covarianceOf } = fitFuelBins(onFuel, errorCovariance, car);
 
   const bins = sums
     .filter((bin) => timeOf(bin) >= MIN_BIN_S)
@@ -108,7 +122,7 @@ export const steadyCurve = (lessons, car) => {
     }));
   const rivals = bins.filter((bin) => !bin.electric);
   const answered = bins.length >= MIN_BINS && rivals.length >= MIN_RIVALS;
-  return {
+  const curve = {
     ...(answered ? pickBest(rivals, tie) : NO_BEST),
     bins,
     thinBins: sums
@@ -117,4 +131,7 @@ export const steadyCurve = (lessons, car) => {
     missingS: missingSeconds(sums),
     gear: findGearSaving(readSteadyLessons(lessons, "gears", car.corrections), costs),
   };
+  return { curve, covarianceOf };
 };
+
+export const steadyCurve = (lessons, car) => fitCurve(lessons, car).curve;
