@@ -66,12 +66,12 @@ const print = async (storage, { vehicleId, sources }, { format, ...options }) =>
 };
 
 const replay = async (scratch, options) => {
-  const storedCurrency = options.open && (await copyIn(scratch, options.open));
+  const storedCurrency = options.open && (await copyIn(scratch, options.open, options.key));
   const loading = (options.open ? openFile : playFiles)(scratch, options);
   // As in the app, what can be read of a database that will not open can still be exported.
   await (options.open ? Promise.allSettled([loading]) : loading);
   const currency = options.open ? storedCurrency : (await loading).currency;
-  if (options.exportTo) await exportTo(scratch, options.exportTo, options.format, currency);
+  if (options.exportTo) await exportTo(scratch, options.exportTo, { ...options, currency });
   return print(scratch.storage, await loading, { ...options, format: createFormat(options.units, currency) });
 };
 

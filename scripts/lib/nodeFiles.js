@@ -14,11 +14,11 @@ export const readFile = async (file, read) => {
   }
 };
 
-/** Writes a file from the pieces of text that `fill(write)` gives, and answers as `fill` does. */
+/** Writes a file from the pieces, of bytes or text, that `fill(write)` gives, and answers as `fill` does. */
 export const writeFile = async (file, fill) => {
   const descriptor = fs.openSync(file, "w");
   try {
-    return await fill((text) => fs.writeFileSync(descriptor, text));
+    return await fill((piece) => fs.writeFileSync(descriptor, piece));
   } finally {
     fs.closeSync(descriptor);
   }

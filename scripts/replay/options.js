@@ -1,5 +1,6 @@
 import { parseArgs } from "node:util";
 import { FUEL_TYPES, MASS_CLASSES } from "../../src/constants/vehicles.js";
+import { readKey } from "../../src/services/storage/locking/key.js";
 import { averageField } from "../../src/utils/averageField.js";
 import { FORMATS } from "../../src/utils/format.js";
 import { displacementField } from "../../src/utils/vehicleForm.js";
@@ -13,8 +14,8 @@ const choiceUsage = (name) => `[--${name} ${CHOICES[name].join("|")}]`;
 
 export const USAGE = `Usage: npm run -s replay -- [--json] ${choiceUsage("fuel")} ${choiceUsage("mass")}
          [--litres 1.6] [--phone] [--fill-ups FILE] [--average 6.5] [--change N]...
-         ${choiceUsage("units")} [--ai-payload] [--export OUT] FILE...
-       npm run -s replay -- [--json] ${choiceUsage("units")} [--ai-payload] [--export OUT] --open FILE`;
+         ${choiceUsage("units")} [--ai-payload] [--export OUT] [--key KEY] FILE...
+       npm run -s replay -- [--json] ${choiceUsage("units")} [--ai-payload] [--export OUT] [--key KEY] --open FILE`;
 
 const OPTIONS = {
   json: { type: "boolean" },
@@ -24,6 +25,7 @@ const OPTIONS = {
   change: { type: "string", multiple: true, default: [] },
   open: { type: "string" },
   export: { type: "string" },
+  key: { type: "string" },
   help: { type: "boolean", short: "h" },
   fuel: { type: "string", default: "petrol" },
   mass: { type: "string", default: "medium" },
@@ -55,6 +57,10 @@ export const readOptions = (args) => {
   const stray = values.open && ["fill-ups", "average", "change"].find((name) => values[name]?.length);
   if (stray) throw new Error(`--${stray} goes with drive files, not with --open.`);
   if (!values.open && !files.length) throw new Error(`Name at least one drive file.\n${USAGE}`);
+  const key = values.key === undefined ? undefined : readKey(values.key);
+  // Not repeated, since it may be a real key with one slip.
+  if (key === null) throw new Error("--key: a key is five groups of five letters and digits, with no U.");
+  if (key && !values.open && !values.export) throw new Error("--key goes with --export or --open.");
 
   return {
     files,
@@ -62,6 +68,7 @@ export const readOptions = (args) => {
     changesAfter: values.change.map((text) => readChange(text, files.length)),
     open: values.open,
     exportTo: values.export,
+    key,
     vehicle: {
       name: "Replay",
       fuelType: choice("fuel"),
