@@ -1,6 +1,11 @@
 const expoPreset = require("jest-expo/jest-preset");
 
 const ESM_PACKAGES = "d3-|internmap|cookie/|age-encryption|@noble|@scure";
+/** Jest runs CommonJS, so even an `import()` must become a `require`. */
+const DYNAMIC_IMPORTS = [
+  "@babel/plugin-transform-dynamic-import",
+  "@babel/plugin-transform-modules-commonjs",
+];
 const NEEDS_REACT_NATIVE = [
   "src/screens/",
   "src/components/",
@@ -22,7 +27,12 @@ module.exports = {
       displayName: "core",
       testMatch: ["<rootDir>/**/*.test.js"],
       testPathIgnorePatterns: ["/node_modules/", ...NEEDS_REACT_NATIVE],
-      transform: { "\\.m?js$": ["babel-jest", { plugins: ["@babel/plugin-transform-modules-commonjs"] }] },
+      transform: {
+        "\\.m?js$": [
+          "babel-jest",
+          { plugins: ["@babel/plugin-transform-export-namespace-from", ...DYNAMIC_IMPORTS] },
+        ],
+      },
       transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
       sandboxInjectedGlobals: ["Math"],
     },
@@ -32,7 +42,10 @@ module.exports = {
       testMatch: NEEDS_REACT_NATIVE.map((folder) => `${folder}**/*.test.js`),
       setupFiles: ["<rootDir>/test/setup.js"],
       setupFilesAfterEnv: ["<rootDir>/test/setupAfterEnv.js"],
-      transform: { "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"] },
+      transform: {
+        "locking/loadAge\\.js$": ["babel-jest", { plugins: DYNAMIC_IMPORTS }],
+        "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"],
+      },
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
         pattern.replace("(?!(", `(?!(${ESM_PACKAGES}|`),
       ),
