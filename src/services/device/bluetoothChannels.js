@@ -2,11 +2,11 @@ import { fullUUID } from "react-native-ble-plx";
 
 /** Service, notify, write. Brands mix these, so the characteristics' own flags have the last word. */
 const KNOWN_LAYOUTS = [
-  ["fff0", "fff1", "fff2"],
-  ["18f0", "2af0", "2af1"],
-  ["ffe0", "ffe1", "ffe1"],
-  ["e7810a71-73ae-499d-8c15-faa9aef0c3f2"],
-  ["6e400001-b5a3-f393-e0a9-e50e24dcca9e"],
+  ["fff0", "fff1", "fff2"], // OBDLink CX, Veepeak BLE+, Carista and many clones
+  ["18f0", "2af0", "2af1"], // Vgate iCar Pro and vLinker
+  ["ffe0", "ffe1", "ffe1"], // LELink and many clones
+  ["e7810a71-73ae-499d-8c15-faa9aef0c3f2"], // Vgate again
+  ["6e400001-b5a3-f393-e0a9-e50e24dcca9e"], // Nordic's serial service, and below it Microchip's
   [
     "49535343-fe7d-4ae5-8fa9-9fafd205e455",
     "49535343-1e4d-4bd9-ba61-23c647249616",

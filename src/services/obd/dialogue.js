@@ -17,7 +17,11 @@ const OUT_OF_STEP = ["timeout", "stopped", "malformed"];
 const isOwnReply = (command, { error }) =>
   command.startsWith("AT") ? !error || error === "unknown-command" : !OUT_OF_STEP.includes(error);
 
-/** The exchange with an ELM327 over one channel: one command in flight, and each reply read up to its prompt. */
+/**
+ * The exchange with an ELM327 over one channel. One command is in flight, since any byte aborts a protocol search, and
+ * each reply is read up to its prompt, since packets split anywhere. No request carries a reply count, which gives
+ * NO DATA on some adapters.
+ */
 export const createDialogue = ({ channel, clock, deadlines }) => {
   let received = "";
   let inFlight = null;
