@@ -7,7 +7,10 @@ import { isWeekend } from "./times.js";
 
 /** How much each of these may move a trip's fuel, as a share of it. */
 const SPREADS = { way: 1, hour: 0.15, source: 0.3, weekend: 0.15, season: 0.05 };
-/** These come with the day, and not with the way or the hour. */
+/**
+ * These come with the day, and not with the way or the hour. Hurrying stays in: so few trips cannot tell it from a way's
+ * own speed, and taking it out makes for false claims.
+ */
 const SET_ASIDE = ["cold", "waiting"];
 
 const oneFor = (members, kind) => ({ spread: SPREADS[kind], of: (trip) => Number(members.includes(trip)) });
