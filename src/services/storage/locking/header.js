@@ -1,5 +1,5 @@
-import { Decrypter } from "age-encryption";
 import { errorOfKind } from "../../../utils/errors.js";
+import { loadAge } from "./loadAge.js";
 
 /** scrypt's cost, as a power of 2. A random key needs no stretching, and age's default of 18 takes a phone a minute. */
 export const WORK_FACTOR = 10;
@@ -39,6 +39,7 @@ const readHeader = async (file) => {
   const header = new TextEncoder().encode(HEADER.exec(await readText(file, MAX_HEADER_BYTES))?.[0] ?? "");
   // The library shows a header's stanzas only to an identity. This one opens nothing, so the call always fails.
   let stanzas = [];
+  const { Decrypter } = await loadAge();
   const decrypter = new Decrypter();
   decrypter.addIdentity({
     unwrapFileKey: (found) => {
@@ -60,6 +61,7 @@ export const isLocked = async (file) => (await readHeader(file)) !== null;
 export const openHeader = async (file, key) => {
   const header = await readHeader(file);
   if (!header) throw damagedLock();
+  const { Decrypter } = await loadAge();
   const decrypter = new Decrypter();
   decrypter.addPassphrase(key);
   // Asked only if the passphrase did not fit. The library's own errors differ only in their words.

@@ -1,5 +1,5 @@
-import { Encrypter } from "age-encryption";
 import { WORK_FACTOR } from "./header.js";
+import { loadAge } from "./loadAge.js";
 
 /**
  * Locks a file as it is written, in the age format. `fill` waits for `write`, so only a few pieces are ever held. If
@@ -10,6 +10,7 @@ import { WORK_FACTOR } from "./header.js";
  * @returns {import("../../../utils/asText.js").Fill<T>}
  */
 export const locked = (key, fill) => async (write) => {
+  const { Encrypter } = await loadAge();
   const encrypter = new Encrypter();
   encrypter.setPassphrase(key);
   encrypter.setScryptWorkFactor(WORK_FACTOR);

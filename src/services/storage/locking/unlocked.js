@@ -1,10 +1,11 @@
-import { Decrypter } from "age-encryption";
 import { damagedLock, openHeader } from "./header.js";
+import { loadAge } from "./loadAge.js";
 
 const PIECE_BYTES = 64 * 1024;
 
 /** Gives `{ size, next() }`. `next` gives the file's next proved piece, or null after the last. */
 const startUnlocking = async (file, fileKey) => {
+  const { Decrypter } = await loadAge();
   let offset = 0;
   let readFailure;
   const explain = () => {
