@@ -53,11 +53,10 @@ const print = async (storage, { vehicleId, sources }, { format, ...options }) =>
     }
   }
 
+  if (options.json) return JSON.stringify({ trips: printed, vehicle: await vehicleJson(storage, vehicleId) });
+
   const curve = vehicleId && (await loadCurve(storage, vehicleId))?.curve;
   const bestSteadyKmh = curve?.bestKmh ?? null;
-  if (options.json) {
-    return JSON.stringify({ trips: printed, vehicle: await vehicleJson(storage, vehicleId, curve) });
-  }
   if (printed.length > 1 && bestSteadyKmh !== null) {
     const title = `All trips together: the best steady speed is ${bestSpeedText(curve, format)}`;
     printed.push(steadyText(title, curve, format).join("\n").trimStart());
