@@ -1,9 +1,11 @@
 // The native side of expo-file-system, expo-sharing and expo-document-picker, on real files in the fake
 // phone's folder, so that the libraries' own JavaScript runs in tests. It refuses what their native code refuses.
+import { createHash } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 import { Platform } from "react-native";
+import { addFolder, folderAt } from "./fakeFolders.js";
 import { fakeModals } from "./fakeModal.js";
 import "./nativeSqlite.js";
 
@@ -15,13 +17,30 @@ const inPhone = (name) => {
 const uriOf = (file) => pathToFileURL(file).href;
 
 /**
- * `shared` lists what the share sheet was given. Its `text` is read when it is asked for, as the receiving app may do
+ * `shared` lists what the share sheet was given. Its `text` or `bytes` are read when asked for, as the receiving app may do
  * after the sheet has answered.
  *
  * `nextPick` is the content that the driver will choose, or a list of `[name, content, { isPiped }]`. A cloud drive can
  * give a file through a pipe. `documents` are the driver's own files on Android, by their addresses.
+ *
+ * `nextFolder` is the folder that the driver will pick, and `folderPicks` counts the times that they were asked.
+ * `roomBytes` can still be written to the cache. `during(step)` is awaited half way through a "move" and before a "copy".
  */
 export const fakeFiles = (globalThis.fakeFiles ??= { shared: [], nextPick: null, documents: new Map() });
+
+export const resetFakeFolders = () =>
+  Object.assign(fakeFiles, { nextFolder: null, folderPicks: 0, roomBytes: Infinity, during: () => {} });
+if (!fakeFiles.during) resetFakeFolders();
+
+/** A new folder, which the driver will pick when asked. */
+export const driversFolder = (traits) => (fakeFiles.nextFolder = addFolder(traits));
+
+const refusal = (code, message) => Object.assign(new Error(message), { code });
+
+const noRoom = () =>
+  Platform.OS === "ios"
+    ? refusal("ERR_UNEXPECTED", "The file couldn’t be saved because there isn’t enough space.")
+    : refusal("ERR_UNEXPECTED", "java.io.IOException: write failed: ENOSPC (No space left on device)");
 
 /** iOS shows these from the modal that is up, and dismisses them in its place when that modal closes. */
 const requireNoModal = (what) => {
@@ -44,10 +63,15 @@ class Entry {
   constructor(uri) {
     this.uri = uri;
   }
+  get folder() {
+    return folderAt(this.uri);
+  }
   get path() {
-    return fileURLToPath(this.uri);
+    if (this.folder && !this.exists) throw refusal("ERR_MISSING_PERMISSION", `No access to ${this.uri}`);
+    return this.folder?.pathOf(this.uri) ?? fileURLToPath(this.uri);
   }
   get exists() {
+    if (this.folder) return this.folder.isGranted() && fs.existsSync(this.folder.pathOf(this.uri));
     return fakeFiles.documents.has(this.uri) || (this.uri.startsWith("file:") && fs.existsSync(this.path));
   }
   validatePath() {}
@@ -55,6 +79,11 @@ class Entry {
     if (!fakeFiles.documents.delete(this.uri)) fs.rmSync(this.path, { recursive: true });
   }
 }
+
+const asStored = (bytes, fault) => {
+  if (fault === "truncates") return bytes.subarray(0, -1);
+  return fault === "corrupts" ? bytes.map((byte, at) => byte ^ Number(at === bytes.length >> 1)) : bytes;
+};
 
 class FileSystemFile extends Entry {
   create({ intermediates, overwrite } = {}) {
@@ -70,13 +99,38 @@ class FileSystemFile extends Entry {
   get size() {
     return fs.statSync(this.path).size;
   }
+  get document() {
+    const isPiped = Platform.OS === "android" && this.folder?.isCloud;
+    return fakeFiles.documents.get(this.uri) ?? { content: fs.readFileSync(this.path), isPiped };
+  }
   async bytes() {
-    return new Uint8Array(Buffer.from(fakeFiles.documents.get(this.uri).content));
+    return new Uint8Array(Buffer.from(this.document.content));
+  }
+  info() {
+    return { md5: createHash("md5").update(this.document.content).digest("hex") };
   }
   // Android copies as many bytes as the descriptor's size, which for a pipe is 0.
   async copy(target) {
-    const { content, isPiped } = fakeFiles.documents.get(this.uri);
+    await fakeFiles.during("copy");
+    const { content, isPiped } = this.document;
     fs.writeFileSync(target.path, isPiped ? "" : content);
+  }
+  // To another volume, a move is a copy that can be cut off, and then a removal.
+  async move({ folder, path: root }, { overwrite } = {}) {
+    const [name, bytes] = [path.basename(this.path), fs.readFileSync(this.path)];
+    if (folder.fault === "refuses") throw refusal("ERR_UNEXPECTED", `Failed to create file: ${name}`);
+    if (!overwrite && fs.existsSync(path.join(root, name)))
+      throw refusal("ERR_DESTINATION_ALREADY_EXISTS", "Destination already exists");
+    folder.write(name, bytes.subarray(0, bytes.length >> 1));
+    if (bytes.length) await fakeFiles.during("move");
+    if (bytes.length && folder.fault === "full") throw noRoom();
+    folder.write(name, asStored(bytes, folder.fault));
+    this.delete();
+    this.uri = folder.uriOf(name);
+  }
+  rename(name) {
+    if (this.uri.startsWith("content:")) throw new Error("This method cannot be used with content URIs");
+    this.moveSync({ path: path.join(path.dirname(this.path), name) });
   }
   moveSync({ path: target }) {
     fs.renameSync(this.path, target);
@@ -93,7 +147,10 @@ class FileSystemFile extends Entry {
         const bytes = new Uint8Array(length);
         return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, this.offset));
       },
-      writeBytes: (bytes) => void fs.writeSync(descriptor, bytes),
+      writeBytes: (bytes) => {
+        if ((fakeFiles.roomBytes -= bytes.length) < 0) throw noRoom();
+        fs.writeSync(descriptor, bytes);
+      },
       close: () => fs.closeSync(descriptor),
     };
   }
@@ -115,6 +172,14 @@ export const nativeFileSystem = {
   FileSystemDirectory,
   documentDirectory: `${uriOf(globalThis.phoneFolder)}/`,
   cacheDirectory: `${uriOf(inPhone("cache"))}/`,
+  pickDirectoryAsync: async () => {
+    requireNoModal("The folder picker");
+    fakeFiles.folderPicks++;
+    const code = Platform.OS === "ios" ? "ERR_FILE_PICKING_CANCELLED" : "ERR_PICKER_CANCELLED";
+    if (!fakeFiles.nextFolder) throw refusal(code, "Cancelled by the user");
+    fakeFiles.nextFolder.grant();
+    return { uri: fakeFiles.nextFolder.uri };
+  },
 };
 
 export const nativeSharing = {
@@ -124,6 +189,9 @@ export const nativeSharing = {
     fakeFiles.shared.push({
       name: path.basename(file),
       mimeType,
+      get bytes() {
+        return fs.readFileSync(file);
+      },
       get text() {
         return fs.readFileSync(file, "utf8");
       },

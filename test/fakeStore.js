@@ -6,6 +6,8 @@ const PRICES = { ai_reports_5: "1,99 €", ai_reports_10: "2,99 €" };
 const untouched = () => ({
   online: true,
   keychain: new Map(),
+  /** "read" and "write" reject. "silent" is a write or a removal that fails without a word, as both systems allow. */
+  keychainFault: null,
   unfinished: [],
   /** How the next purchase ends: "purchased", "pending", "empty", "killed" or one of the store's error codes. */
   outcome: "purchased",
@@ -80,10 +82,25 @@ export const nativeIap = {
   consumePurchaseAndroid: async (token) => finishWhere((purchase) => purchase.purchaseToken === token),
 };
 
+const failOn = (fault) => {
+  if (fakeStore.keychainFault === fault) throw new Error(`Could not ${fault} the item in SecureStore.`);
+};
+
 export const nativeKeychain = {
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
-  getValueWithKeyAsync: async (key) => fakeStore.keychain.get(key) ?? null,
-  setValueWithKeyAsync: async (value, key) => void fakeStore.keychain.set(key, value),
+  getValueWithKeyAsync: async (key) => {
+    failOn("read");
+    return fakeStore.keychain.get(key) ?? null;
+  },
+  setValueWithKeyAsync: async (value, key, { keychainAccessible }) => {
+    failOn("write");
+    if (keychainAccessible !== 1) throw new Error("The entry would leave this phone in its backups.");
+    if (fakeStore.keychainFault !== "silent") fakeStore.keychain.set(key, value);
+  },
+  deleteValueWithKeyAsync: async (key) => {
+    failOn("write");
+    if (fakeStore.keychainFault !== "silent") fakeStore.keychain.delete(key);
+  },
 };
 
 const connection = () => ({ type: fakeStore.online ? "wifi" : "none", isConnected: fakeStore.online });

@@ -14,8 +14,16 @@ const defaults = () => ({
   onboarded: false,
   lastVehicleId: null,
   keepRoutes: "always",
-  lastExportAt: null,
+  /** When a backup was last read back, and that folder's `{ address, name }`. */
+  lastBackupAt: null,
+  backupFolder: null,
+  hasKeptKey: false,
   remindToExport: true,
+  isLinkOn: false,
+  // Not in the keychain, whose entries can outlive a reinstall.
+  linkSecret: null,
+  menuSecret: null,
+  lastFiring: null,
 });
 
 export const usePreferenceStore = create(

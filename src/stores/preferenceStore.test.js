@@ -22,7 +22,13 @@ test("the settings of release 1.0.0 open whole, and gain the region's currency a
     ...state,
     currency: "GBP",
     keepRoutes: "always",
-    lastExportAt: null,
+    lastBackupAt: null,
+    backupFolder: null,
+    hasKeptKey: false,
     remindToExport: true,
+    isLinkOn: false,
+    linkSecret: null,
+    menuSecret: null,
+    lastFiring: null,
   });
 });

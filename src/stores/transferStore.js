@@ -1,10 +1,19 @@
 import { create } from "zustand";
 
 /**
- * The export or import that is running, `{ task, share }`, or how the last one ended: `{ task }` with what was
- * `saved` or `added`, and `stopped` or an `error` if it did not finish. `lists` are the lists of fill-ups that an import
- * found, each `{ name, list }`, until they are saved or dropped.
- * It lives here because the work goes on when its screen is left.
+ * The backup, export or import that is running, or how the last one ended. It lives here because the work goes on when
+ * its screen is left.
+ *
+ * @typedef {object} Transfer
+ * @property {"backup" | "export" | "import" | "drives"} [task]
+ * @property {number} [share] Only while it runs.
+ * @property {{ problem: null | "wrongKey" | "notAKey" }} [keyQuestion] An import waits for the key of a locked file.
+ * @property {{ trips: number, losses: object[], isLocked: boolean, fileName: string }} [saved]
+ * @property {object} [added]
+ * @property {boolean} [hasAdoptedKey] The key that was typed for an import is the phone's own from here on.
+ * @property {{ name: string, list: object }[]} [lists] Of fill-ups that an import found, until they are saved or dropped.
+ * @property {boolean} [stopped]
+ * @property {Error} [error]
  */
 export const useTransferStore = create(() => ({}));
 

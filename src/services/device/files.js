@@ -1,16 +1,13 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import { systemClock } from "./clock.js";
+import { cacheFolder, copyIn, removeIfPresent, writeInPieces } from "./localCopies.js";
 
 const OUTGOING = "Exports";
 const INCOMING = "DocumentPicker";
 const RECEIVER_GRACE_MS = 10 * 60_000;
-
-const cacheFolder = (name) => new Directory(Paths.cache, name);
-
-const removeIfPresent = (entry) => entry.exists && entry.delete();
 
 /** What takes back each shared file, by its name, from its first byte until the receiving app has had its time. */
 const loans = new Map();
@@ -51,29 +48,24 @@ const lend = (name) => {
   return { file, isLent, takeBack, takeBackLater };
 };
 
-const writeInPieces = async (file, fill) => {
-  file.create({ intermediates: true, overwrite: true });
-  const handle = file.open(FileMode.WriteOnly);
-  await fill((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
-};
-
 /**
- * Offers a file on the share sheet, once `fill(write)` has written its bytes piece by piece. If shared copies are removed
+ * Offers the file that `fill` writes on the share sheet, and answers as `fill` does. If shared copies are removed
  * meanwhile, it may hold what was just deleted, so `fill` is called again. No modal may be up: see `SheetModal`.
  */
 export const shareFile = async (offer, fill) => {
   const { file, isLent, takeBack, takeBackLater } = lend(offer.name);
   try {
-    await writeInPieces(file, fill);
+    const answer = await writeInPieces(file, fill);
     if (!isLent()) return shareFile(offer, fill);
     await shareAsync(file.uri, { mimeType: offer.mimeType });
+    // Android answers when an app is chosen, before that app has read the file. iOS also answers when the driver backs
+    // out of one app, with the sheet still open for another.
+    takeBackLater();
+    return answer;
   } catch (error) {
     takeBack();
     throw error;
   }
-  // Android answers when an app is chosen, before that app has read the file. iOS also answers when the driver backs
-  // out of one app, with the sheet still open for another.
-  takeBackLater();
 };
 
 const readOpened = async (file, read) => {
@@ -95,16 +87,10 @@ const takeOver = (uri, copy) => {
   return (read) => readOpened(copy, read);
 };
 
-/**
- * Android hands over the address of the driver's own file, and a handle on that cannot be relied on: expo-file-system lets
- * the garbage collector close it, and a cloud drive's may not seek. So each is copied in its turn, off the main thread.
- */
+/** Android hands over the address of the driver's own file. Each is copied in its turn, so that only one takes room. */
 const copyWhenOpened = (uri, copy) => async (read) => {
-  const original = new File(uri);
   try {
-    await original.copy(copy, { overwrite: true });
-    // A pipe has no size, and is copied as empty.
-    if (!copy.size) copy.write(await original.bytes());
+    await copyIn(new File(uri), copy);
     return await readOpened(copy, read);
   } finally {
     removeIfPresent(copy);

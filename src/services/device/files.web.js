@@ -1,4 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
+import { blobOf } from "./blobOf.web.js";
 
 const DOWNLOAD_START_MS = 60_000;
 
@@ -8,12 +9,11 @@ export const removeLeftoverCopies = () => {};
 export const emptyCache = () => {};
 
 export const shareFile = async ({ name, mimeType }, fill) => {
-  // Blobs live outside the page's memory, and the browser moves large ones to disk.
-  const pieces = [];
-  await fill((bytes) => pieces.push(new Blob([bytes])));
-  const href = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
+  const { blob, answer } = await blobOf(fill, mimeType);
+  const href = URL.createObjectURL(blob);
   Object.assign(document.createElement("a"), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+  return answer;
 };
 
 export const readChosenFiles = async (take, { multiple = true } = {}) => {

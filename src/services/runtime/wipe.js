@@ -5,6 +5,8 @@ import { emptyCache, removeLeftoverCopies } from "../device/files.js";
 import { keyValues } from "../device/keyValues.js";
 import { releaseAdapter } from "./adapter.js";
 import { cancelAiRequests } from "./aiReports.js";
+import { forgetKey } from "./backupKey.js";
+import { removeUnfinishedBackup } from "./backups.js";
 import { resetCreditsAfterWipe } from "./credits.js";
 import { clearLog } from "./log.js";
 import { stopEverythingForWipe } from "./recorder.js";
@@ -15,7 +17,7 @@ import { stopTransfer } from "./transfer.js";
 const WIPE_KEY = "wipeUnfinished";
 const KEPT_KEYS = [WIPE_KEY, LEDGER_KEY];
 
-/** Erases the database, whatever state it is in. Credits and settings stay. */
+/** Erases the database, whatever state it is in. Credits, settings and the backups' key stay. */
 export const startAfresh = async () => {
   // Whatever will not stop has nothing left to write to, and must not keep the data alive.
   for (const stop of [stopEverythingForWipe, releaseAdapter, cancelAiRequests, stopTransfer]) {
@@ -34,6 +36,7 @@ const wipe = async () => {
   emptyCache();
   await resetCreditsAfterWipe();
   await keyValues.multiRemove((await keyValues.getAllKeys()).filter((key) => !KEPT_KEYS.includes(key)));
+  await forgetKey();
   await keyValues.removeItem(WIPE_KEY);
   // Last, since it opens onboarding: from then on, what the driver stores is theirs to keep.
   await resetPreferences();
@@ -45,8 +48,9 @@ export const deleteMyData = async () => {
   await wipe();
 };
 
-/** At launch, before anything is read: finishes what a kill left of a wipe, an export or an import. */
+/** At launch, before anything is read: finishes what a kill left of a wipe, a backup, an export or an import. */
 export const finishInterruptedWipe = async () => {
+  await removeUnfinishedBackup();
   if (await keyValues.getItem(WIPE_KEY)) await wipe();
   else removeLeftoverCopies();
 };

@@ -1,0 +1,6 @@
+/** The file that `fill` writes, and what `fill` answers. Blobs live outside the page's memory, and large ones on disk. */
+export const blobOf = async (fill, type) => {
+  const pieces = [];
+  const answer = await fill((bytes) => pieces.push(new Blob([bytes])));
+  return { blob: new Blob(pieces, { type }), answer };
+};

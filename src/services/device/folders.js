@@ -1,0 +1,87 @@
+import { Directory, File } from "expo-file-system";
+import { Platform } from "react-native";
+import { cacheFolder, copyIn, removeIfPresent, writeInPieces } from "./localCopies.js";
+
+/**
+ * @typedef {object} Folder One of the driver's own. Each file's name must be new to it.
+ * @property {string} address For `findFolder`.
+ * @property {string | null} name
+ * @property {(name: string, draft: object, onProgress: (share: number) => Promise) => Promise<boolean>} add Puts a draft
+ *   in, reads it back, and answers whether the two are the same. `onProgress` stops it by throwing.
+ * @property {(name: string) => Promise<void>} removeUnfinished Whatever an `add` that did not answer true has left.
+ */
+
+const DRAFTS = "Backup";
+const CANCELLED = ["ERR_FILE_PICKING_CANCELLED", "ERR_PICKER_CANCELLED"];
+/** Only these of Android's addresses hold a path, as in `…/tree/primary%3ADocuments%2FCar`. */
+const ANDROID_STORAGE = "content://com.android.externalstorage.documents/";
+
+export const canPickFolders = true;
+
+/** expo-file-system cannot rename a file in a folder of Android's, so there it has its last name from the start. */
+const unfinishedName = (name) => (Platform.OS === "ios" ? `${name}.part` : name);
+
+const draftOf = (name) => new File(cacheFolder(DRAFTS), unfinishedName(name));
+
+export const removeDrafts = () => removeIfPresent(cacheFolder(DRAFTS));
+
+/** Gives `{ draft, answer }`: the file in the app's cache, where it stays until `removeDrafts`, and what `fill` answered. */
+export const writeDraft = async (name, fill) => {
+  const draft = draftOf(name);
+  return { draft, answer: await writeInPieces(draft, fill) };
+};
+
+/** `md5` alone gives null for any two files that cannot be read, where this throws. */
+const digestOf = (file) => file.info({ md5: true }).md5;
+
+// A move into the folder is the one way of writing that both systems allow, that runs off the main thread, and that
+// tells where the file went. iOS refuses the path of a file that does not exist yet, and Android has no such path.
+const add = async (directory, name, file, onProgress) => {
+  const written = digestOf(file);
+  await file.move(directory);
+  await onProgress(0.5);
+  const copy = new File(cacheFolder(DRAFTS), "read back");
+  await copyIn(file, copy);
+  await onProgress(1);
+  if (digestOf(copy) !== written) return false;
+  if (unfinishedName(name) !== name) file.rename(name);
+  return true;
+};
+
+// A cloud drive's addresses on Android do not tell a file's name, and only an overwriting move looks one up by it.
+const removeUnfinished = async (directory, name) => {
+  const { draft: empty } = await writeDraft(name, async () => {});
+  await empty.move(directory, { overwrite: true });
+  empty.delete();
+};
+
+const nameOf = ({ uri, name }) => {
+  if (Platform.OS === "ios") return name;
+  return (uri.startsWith(ANDROID_STORAGE) && name.split(":").at(-1)) || null;
+};
+
+const asFolder = (directory) => ({
+  address: directory.uri,
+  name: nameOf(directory),
+  add: (...file) => add(directory, ...file),
+  removeUnfinished: (name) => removeUnfinished(directory, name),
+});
+
+/**
+ * Null if it is gone or out of reach. Android keeps the app's access to a picked folder, and iOS only until the app ends.
+ * @returns {Promise<Folder | null>}
+ */
+export const findFolder = async (address) => {
+  const directory = new Directory(address);
+  return directory.exists ? asFolder(directory) : null;
+};
+
+/**
+ * Null if the driver picks none. No modal may be up: see `SheetModal`.
+ * @returns {Promise<Folder | null>}
+ */
+export const pickFolder = (startAddress) =>
+  Directory.pickDirectoryAsync(startAddress).then(asFolder, (error) => {
+    if (CANCELLED.includes(error.code)) return null;
+    throw error;
+  });
