@@ -59,7 +59,7 @@ export const readOptions = (args) => {
   if (!values.open && !files.length) throw new Error(`Name at least one drive file.\n${USAGE}`);
   const key = values.key === undefined ? undefined : readKey(values.key);
   // Not repeated, since it may be a real key with one slip.
-  if (key === null) throw new Error("--key: a key is five groups of five letters and digits, with no U.");
+  if (key === null) throw new Error("--key: a key is five groups of five letters and digits.");
   if (key && !values.open && !values.export) throw new Error("--key goes with --export or --open.");
 
   return {

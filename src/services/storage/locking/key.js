@@ -2,21 +2,24 @@ import { base32crockford } from "@scure/base";
 
 /** A character holds 5 bits, so a key holds 125. */
 const KEY_LENGTH = 25;
+const KEY_BYTES = 16;
 const GROUP = /.{5}/g;
 
 const inGroups = (bytes) =>
   base32crockford.encode(bytes).slice(0, KEY_LENGTH).toLowerCase().match(GROUP).join("-");
 
 /** A new key, such as `7kq2m-xw9fd-3hrtb-pz6nc-a8vje`. Just so, it is the passphrase that the `age` command takes. */
-export const makeKey = () => inGroups(crypto.getRandomValues(new Uint8Array(16)));
+export const makeKey = () => inGroups(crypto.getRandomValues(new Uint8Array(KEY_BYTES)));
 
 /**
- * A typed or pasted key as `makeKey` gave it, or null if it cannot be one. Only its letters and digits count, and the
- * encoding reads O as 0, and I and L as 1.
+ * A typed or pasted key as `makeKey` gave it, or null if it cannot be one. Only its letters and digits count. No key
+ * has a U, which is read as V, nor an O, I or L, which the encoding reads as 0 and 1.
  */
 export const readKey = (typed) => {
-  const characters = typed.replace(/[^0-9a-z]/gi, "");
-  if (characters.length !== KEY_LENGTH || /u/i.test(characters)) return null;
+  const characters = (typed ?? "")
+    .normalize("NFKC")
+    .replace(/[^0-9a-z]/gi, "")
+    .replace(/u/gi, "v");
   // One more character fills the last byte.
-  return inGroups(base32crockford.decode(`${characters}0`));
+  return characters.length === KEY_LENGTH ? inGroups(base32crockford.decode(`${characters}0`)) : null;
 };

@@ -1,5 +1,5 @@
-import { errorOfKind } from "../../../utils/errors.js";
 import { parseJson } from "../../../utils/json.js";
+import { needsKey } from "../locking/errors.js";
 import { isLocked } from "../locking/header.js";
 import { FORMAT_NAME, addToChecksum } from "./exportFormat.js";
 import { createLineReader } from "./lineReader.js";
@@ -19,7 +19,7 @@ const checkOpening = async (file) => {
     throw new Error(`This file is larger than the ${MAX_FILE_GB} GB that an export can be.`);
   const opening = new TextDecoder().decode(await file.readBytes(0, OPENING_BYTES));
   if (opening.includes(`"${FORMAT_NAME}"`)) return;
-  if (await isLocked(file)) throw errorOfKind("needsKey", "This file is locked. It opens only with its key.");
+  if (await isLocked(file)) throw needsKey();
   if (opening.replace(/\0/g, "").includes(FORMAT_NAME)) throw new Error(CHANGED);
   throw new Error(
     'This file is not an export from this app. Choose a backup or export, whose name begins with "fuel-trips".',
