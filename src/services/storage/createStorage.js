@@ -10,6 +10,7 @@ import { createPrivacyRepository } from "./privacyRepository.js";
 import { createRecordingRepository } from "./recordingRepository.js";
 import { createReportRepository } from "./reportRepository.js";
 import { createSampleRepository } from "./sampleRepository.js";
+import { createTrackRepository } from "./trackRepository.js";
 import { createTripRepository } from "./tripRepository.js";
 import { createVehicleRepository } from "./vehicleRepository.js";
 
@@ -23,6 +24,7 @@ const repositoriesOn = (connection, tools) => ({
   journeyTrips: createJourneyTrips(connection, tools),
   samples: createSampleRepository(connection),
   reports: createReportRepository(connection, tools),
+  tracks: createTrackRepository(connection),
   recording: createRecordingRepository(connection, tools),
   aiReports: createAiReportRepository(connection, tools),
   demo: createDemoRepository(connection),

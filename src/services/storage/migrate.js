@@ -10,6 +10,7 @@ import { FUEL_WORD } from "./migrations/008-fuel-word.js";
 import { MERGING_IMPORTS } from "./migrations/009-merging-imports.js";
 import { JOURNEYS } from "./migrations/010-journeys.js";
 import { CAR_CHANGES } from "./migrations/011-car-changes.js";
+import { TRACKS_AND_BACKUPS } from "./migrations/012-tracks-and-backups.js";
 import { dropOldTablesIfDone, shedOldResults } from "./migrations/version4.js";
 import { inTransaction } from "./sql.js";
 
@@ -26,6 +27,7 @@ export const MIGRATIONS = [
   MERGING_IMPORTS,
   JOURNEYS,
   CAR_CHANGES,
+  TRACKS_AND_BACKUPS,
 ];
 
 export const DATABASE_VERSION = MIGRATIONS.length;

@@ -57,6 +57,7 @@ export const writeAnalysis = async (db, tripId, analysis, revision) => {
   await updateTrip(db, tripId, {
     ...figuresOf(trip, analysis),
     hasRoute,
+    awaitsTrack: true,
     state: "complete",
     sums: JSON.stringify(analysis.sums),
     analysisVersion: trip.revision === (revision ?? trip.revision) ? ANALYSIS_VERSION : 0,

@@ -5,11 +5,12 @@ import { remakeIfStale } from "./reanalyse.js";
 const TRIPS_PER_ANNOUNCEMENT = 30;
 
 /**
- * Makes the stale reports again, newest first, and packs the recordings that are not packed yet. Each trip is stored
- * by itself and the database knows which are left, so this can stop anywhere and be called again. A trip that storage
- * fails on holds up no other: its error is thrown at the end, unless the disk is full.
+ * Makes the stale reports again, newest first, then packs the recordings and works out the tracks that wait for it. Each
+ * trip is stored by itself and the database knows which are left, so this can stop anywhere and be called again. A trip
+ * that storage fails on holds up no other: its error is thrown at the end, unless the disk is full.
  *
- * `pause` is awaited between steps. It stops once `shouldStop()`. `onProgress({ done, total })` counts the reports.
+ * `pause` is awaited between steps. It stops once `shouldStop()`. `onProgress({ done, total })` counts the reports, and
+ * is given null after the last.
  */
 export const refreshReports = async (storage, { pause, onProgress, shouldStop } = {}) => {
   let failure = null;
@@ -36,10 +37,17 @@ export const refreshReports = async (storage, { pause, onProgress, shouldStop } 
   } finally {
     if (stored % TRIPS_PER_ANNOUNCEMENT) storage.connection.announce();
   }
-  for (const id of await storage.samples.listPackable()) {
-    await pause?.();
-    if (shouldStop?.()) return;
-    await succeeds(storage.samples.pack(id));
+  if (stale.length) onProgress?.(null);
+  const chores = [
+    [storage.samples.listPackable, storage.samples.pack],
+    [storage.tracks.listAwaiting, storage.tracks.prepare],
+  ];
+  for (const [list, work] of chores) {
+    for (const id of await list()) {
+      await pause?.();
+      if (shouldStop?.()) return;
+      await succeeds(work(id, pause));
+    }
   }
   if (failure) throw failure;
 };

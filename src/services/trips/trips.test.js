@@ -72,12 +72,12 @@ describe("after an update", () => {
     const ids = await driveDays(4);
     await asAfterUpdate();
     const progress = [];
-    const onProgress = ({ done, total }) => progress.push(`${done} of ${total}`);
+    const onProgress = (count) => progress.push(count && `${count.done} of ${count.total}`);
     await refreshReports(storage, { onProgress, shouldStop: () => progress.length > 2 });
     expect(await storage.reports.listStale()).toEqual([ids[1], ids[0]]);
     await storage.connection.close();
     await refreshReports(storage, { onProgress });
-    expect(progress).toEqual(["0 of 4", "1 of 4", "2 of 4", "0 of 2", "1 of 2"]);
+    expect(progress).toEqual(["0 of 4", "1 of 4", "2 of 4", "0 of 2", "1 of 2", null]);
   });
 
   test.each([

@@ -46,10 +46,15 @@ const packChannel = (name, values) => {
 
 const packChannels = (samples, names) => names.flatMap((name) => packChannel(name, samples[name] ?? []));
 
-const sealPart = ({ t }, channels) => {
-  const body = [t.length, t[t.length - 1] ?? -1, ...channels].join(" ");
+const sealPart = ({ count, lastT }, channels) => {
+  const body = [count, lastT, ...channels].join(" ");
   return `${CRC32.bstr(body)} ${body}`;
 };
+
+const sealFor = ({ t }, channels) => sealPart({ count: t.length, lastT: t[t.length - 1] ?? -1 }, channels);
+
+/** A part that holds only the named channels. */
+export const packPart = (samples, names) => sealFor(samples, packChannels(samples, names));
 
 /**
  * Every value comes back as the nearest whole number of its channel's 1 / scale.
@@ -60,8 +65,8 @@ const sealPart = ({ t }, channels) => {
 export const packSamples = (samples) => {
   const positions = packChannels(samples, POSITIONS);
   return {
-    channels: sealPart(samples, packChannels(samples, OTHERS)),
-    positions: positions.length ? sealPart(samples, positions) : null,
+    channels: packPart(samples, OTHERS),
+    positions: positions.length ? sealFor(samples, positions) : null,
   };
 };
 
@@ -125,8 +130,12 @@ export const unpackSamples = (packed, names = CHANNEL_NAMES) => {
   return samples;
 };
 
-/** The `channels` part with the named ones taken from `samples`. The others are carried over as they are packed. */
-export const replaceChannels = (part, samples, names) => {
-  const kept = openPart(part).channels.filter(([name]) => !names.includes(name));
-  return sealPart(samples, [...kept.map((fields) => fields.join()), ...packChannels(samples, names)]);
+/** A `part` with the `other` one's channels in place of its own named ones. Nothing is unpacked. Throws if damaged. */
+export const replaceChannels = (part, other, names) => {
+  const opened = openPart(part);
+  const kept = opened.channels.filter(([name]) => !names.includes(name));
+  return sealPart(
+    opened,
+    [...kept, ...openPart(other).channels].map((fields) => fields.join()),
+  );
 };

@@ -1,6 +1,5 @@
 import { titleOf } from "../../../constants/tripTitles.js";
 import { isDamagedFile } from "../../../utils/errors.js";
-import { packedWithoutPositions } from "../packing/packedWithoutPositions.js";
 import { listRowids } from "../repair/readableRows.js";
 import { pick } from "../sql.js";
 import { CAR_DETAILS } from "../tripRows.js";
@@ -79,10 +78,8 @@ const writeEverything = async (
 
   const nameOf = createNameReader(storage, saved.losses);
   const readTrip = async (key) => {
-    const read = await readTripRecord(storage, key, { isLastChance });
+    const read = await readTripRecord(storage, key, { withRoutes, isLastChance });
     if (read?.record.journey) read.record.journey.name = await nameOf(read.record.journey.id);
-    if (read?.record.packed && !withRoutes)
-      read.record.packed = await packedWithoutPositions(read.record.packed);
     return read;
   };
   for (const [index, { key, startedAt }] of keys.entries()) {

@@ -1,6 +1,8 @@
 import { parseJson } from "../../../utils/json.js";
 import { extentOf } from "../packing/extentOf.js";
+import { packedWithoutPositions } from "../packing/packedWithoutPositions.js";
 import { readPacked } from "../storedSamples.js";
+import { readKeptTrack } from "../trackRepository.js";
 import { readTripAlone } from "../tripRows.js";
 import {
   aiReportSchema,
@@ -32,7 +34,7 @@ const soundParts = (packed) => {
  * and the worst of what could not. Its journey is left without its name. Null for a trip that is gone, or is recording
  * and will be finished here, which it will not if `isLastChance`. Throws if its own row is unreadable.
  */
-export const readTripRecord = async (storage, key, { isLastChance }) => {
+export const readTripRecord = async (storage, key, { withRoutes, isLastChance }) => {
   const { run } = storage.connection;
   const unlessItFails = (job) => run(job).catch(() => null);
   // By its key, since the index of ids may be among what is lost.
@@ -41,7 +43,10 @@ export const readTripRecord = async (storage, key, { isLastChance }) => {
 
   const found = await readTrip();
   if (!found || (found.state === "recording" && !isLastChance)) return null;
-  const stored = await unlessItFails(async (db) => readPacked(db, await readOwn(db, "key, storedAs")));
+  const stored = await unlessItFails(async (db) => ({
+    packed: await readPacked(db, await readOwn(db, "key, storedAs")),
+    track: withRoutes ? null : await readKeptTrack(db, key).catch(() => null),
+  }));
   const faultCodes = parseJson((await unlessItFails((db) => readOwn(db, "faultCodes")))?.faultCodes);
   const { awaitsRoute, ...former } = (await unlessItFails((db) => readOwn(db, UNLISTED))) ?? {};
   const reportRows = await unlessItFails((db) => db.getAllAsync(AI_REPORTS, [key]));
@@ -49,7 +54,7 @@ export const readTripRecord = async (storage, key, { isLastChance }) => {
   const trip = await readTrip();
   if (trip?.id !== found.id) return null;
 
-  const { packed, lost } = soundParts(stored);
+  const { packed, lost } = soundParts(stored?.packed);
   const aiReports = (reportRows ?? []).flatMap(
     (row) => aiReportSchema.safeParse({ ...row, sections: parseJson(row.sectionsJson) }).data ?? [],
   );
@@ -64,7 +69,7 @@ export const readTripRecord = async (storage, key, { isLastChance }) => {
       journey: journeySchema.safeParse({ ...journey, name: null }).data ?? null,
       faultCodes: faultCodesSchema.safeParse(faultCodes).data ?? [],
       aiReports,
-      packed,
+      packed: packed && !withRoutes ? await packedWithoutPositions(packed, stored.track) : packed,
     },
     lost: lost ?? (trip.damaged ? "part" : hasAllAiReports ? null : "aiReport"),
   };
