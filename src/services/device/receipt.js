@@ -1,11 +1,9 @@
-import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, getItemAsync, setItemAsync } from "expo-secure-store";
 import { parseJson } from "../../utils/json.js";
+import { keychain } from "./keychain.js";
 
 const KEY = "creditReceipt";
-// The system can launch the app for a trip while the phone is locked.
-const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const receipt = {
-  readReceipt: async () => parseJson(await getItemAsync(KEY, OPTIONS)),
-  saveReceipt: (value) => setItemAsync(KEY, JSON.stringify(value), OPTIONS),
+  readReceipt: async () => parseJson(await keychain.getItem(KEY)),
+  saveReceipt: (value) => keychain.setItem(KEY, JSON.stringify(value)),
 };
