@@ -12,13 +12,14 @@ import { cacheFolder, copyIn, removeIfPresent, writeInPieces } from "./localCopi
  */
 
 const DRAFTS = "Backup";
+/** iOS's and Android's. Each is made from the name of a native class, which a minified Android build would change. */
 const CANCELLED = ["ERR_FILE_PICKING_CANCELLED", "ERR_PICKER_CANCELLED"];
 /** Only these of Android's addresses hold a path, as in `…/tree/primary%3ADocuments%2FCar`. */
 const ANDROID_STORAGE = "content://com.android.externalstorage.documents/";
 
 export const canPickFolders = true;
 
-/** expo-file-system cannot rename a file in a folder of Android's, so there it has its last name from the start. */
+/** expo-file-system cannot rename a file in a folder of Android's, so there it has its final name from the start. */
 const unfinishedName = (name) => (Platform.OS === "ios" ? `${name}.part` : name);
 
 const draftOf = (name) => new File(cacheFolder(DRAFTS), unfinishedName(name));

@@ -19,7 +19,8 @@ const WRITING_SHARE = 0.9;
 
 const FOLDER_WORDS = {
   folderFull: "There is no room for the backup. Free some space, or try again and choose another folder.",
-  folderRefused: "The folder did not take the backup. Try again, and choose a folder.",
+  folderRefused:
+    "The folder did not take the backup. It may be full, or out of reach. Try again, and choose a folder.",
   readBackWrong: "The file in the folder was not as it was written. Try again, and choose another folder.",
 };
 const folderError = (kind) => errorOfKind(kind, FOLDER_WORDS[kind]);
@@ -54,7 +55,7 @@ export const removeUnfinishedBackup = async () => isTransferring() || removeUnfi
 const addProved = async (folder, name, draft, onProgress) => {
   await keyValues.setItem(UNFINISHED_KEY, JSON.stringify({ address: folder.address, name }));
   const isSame = await folder.add(name, draft, onProgress).catch((error) => {
-    if (["stopped", "outdated"].includes(kindOfError(error))) throw error;
+    if (["stopped", "outdated"].includes(error.kind)) throw error;
     log.error("A folder did not take a backup", error);
     throw folderError(isStorageFull(error) ? "folderFull" : "folderRefused");
   });

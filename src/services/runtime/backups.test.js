@@ -118,6 +118,26 @@ describe.each(SYSTEMS)("on %s", (system) => {
     expect(await restoredTripIds(folder.read(saved.fileName))).toEqual([trips[1].id]);
   });
 
+  test("a trip that is deleted once it is in the draft is in no backup", async () => {
+    const unsubscribe = app.useTransferStore.subscribe(({ share }) => {
+      if (!share) return;
+      unsubscribe();
+      app.storage.trips.remove(trips[0].id);
+    });
+    const { saved } = await backUp();
+    expect(await restoredTripIds(folder.read(saved.fileName))).toEqual([trips[1].id]);
+  });
+
+  test("progress goes on through the move and the reading back", async () => {
+    const shown = [];
+    let nowMs = Date.now();
+    const clock = jest.spyOn(Date, "now").mockImplementation(() => (nowMs += 1000));
+    const unsubscribe = app.useTransferStore.subscribe(({ share }) => share && shown.push(share.toFixed(2)));
+    fakeFiles.during = (step) => shown.push(step);
+    await backUp().finally(() => [unsubscribe(), clock.mockRestore()]);
+    expect(shown).toEqual(["0.45", "0.90", "0.90", "move", "0.95", "copy", "1.00"]);
+  });
+
   test("a launch of the screens while a backup runs leaves it alone", async () => {
     onceDuring("copy", app.finishInterruptedWipe);
     const { saved } = await backUp();
