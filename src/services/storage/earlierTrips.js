@@ -1,8 +1,7 @@
 import { LIKE_LENGTH_TIMES } from "../analysis/roads.js";
 import { readFuelSpells } from "./fuelSpells.js";
+import { LARGEST } from "./sql.js";
 import { CURRENT_SUMS, IS_CURRENT, UNDATED, withSums } from "./tripRows.js";
-
-const LARGEST = Number.MAX_SAFE_INTEGER;
 
 const BRIEF = `SELECT key, id, startedAt, endedAt, utcOffsetMin, mode, distanceKm, durationS, lPer100, fuelShare, drivingScore,
   journeyId, wayId, ${UNDATED} AS isUndated, ${CURRENT_SUMS}`;

@@ -1,11 +1,11 @@
 import { least } from "d3-array";
 import { FUEL_TYPES } from "../../constants/vehicles.js";
+import { LARGEST } from "./sql.js";
 
 const OF_FUEL = `FROM trips INDEXED BY tripsByFuel
   WHERE vehicleId = ? AND fuelType = value AND state = 'complete' AND NOT fuelInDoubt`;
 const NEXT = `SELECT value AS fuelType, (SELECT min(startedAt) ${OF_FUEL} AND startedAt > ?) AS firstMs FROM json_each(?)`;
 const LAST = `SELECT (SELECT max(startedAt) ${OF_FUEL} AND startedAt <= ?) AS lastMs FROM json_each(?)`;
-const LARGEST = Number.MAX_SAFE_INTEGER;
 
 /** The first trip after a `spell` that is on another fuel. */
 const nextAfter = async (db, vehicleId, spell) => {

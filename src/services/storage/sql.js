@@ -17,6 +17,9 @@ export const inTransaction = async (db, job) => {
  */
 export const PAD = "pad BLOB NOT NULL DEFAULT (zeroblob(4061))";
 
+/** Beyond any time or key, for the open end of a range. */
+export const LARGEST = Number.MAX_SAFE_INTEGER;
+
 // Table and column names come from this folder's code. Values are always bound.
 
 export const insertRow = (db, table, row) => {

@@ -4,14 +4,13 @@ import { matchTrip } from "./journeys/matchTrip.js";
 import { leaveSpot } from "./journeys/signposts.js";
 import { forgetJourney } from "./journeys/upkeep.js";
 import { readFirstAndLatest } from "./savedTrips.js";
-import { TRIP_KEY, insertRow, pick, updateTrip } from "./sql.js";
+import { LARGEST, TRIP_KEY, insertRow, pick, updateTrip } from "./sql.js";
 import { eraseTrips, findSamples, writePacked } from "./storedSamples.js";
 import { CAR_DETAILS, TRIP_FACTS, TRIP_FIGURES, readTrip, readTrips, reviseTrips } from "./tripRows.js";
 
 const PAGE_SIZE = 30;
 /** A trip is dated in the future from this far ahead. A log from another time zone can be ahead by less. */
 export const FUTURE_FROM_MS = millisecondsInDay;
-const LARGEST = Number.MAX_SAFE_INTEGER;
 const THE_TRIP = `key = ${TRIP_KEY}`;
 
 /** Newest first: the trips that started after `fromMs` and are listed below the trip `below`. */
