@@ -15,7 +15,15 @@ const imported = async (content) => {
   return storage;
 };
 
-describe.each(["1.1.0", "1.2.0"])("what release %s stored", (release) => {
+describe.each([
+  ["1.1.0", { averageLPer100: null }, []],
+  ["1.2.0", { averageLPer100: null }, []],
+  [
+    "1.3.0",
+    { averageLPer100: 6.9, earlierAverages: [{ lPer100: 7.4 }] },
+    [{ name: "Winter tyres", atMs: Date.UTC(2026, 0, 6, 17) }],
+  ],
+])("what release %s stored", (release, averages, carChanges) => {
   const [contents, fillUps] = ["contents.json", "fill-ups.json"].map((name) =>
     JSON.parse(read(release, name)),
   );
@@ -37,9 +45,11 @@ describe.each(["1.1.0", "1.2.0"])("what release %s stored", (release) => {
     const version = await storage.connection.run((db) => db.getFirstAsync("PRAGMA user_version"));
     expect(version).toEqual({ user_version: DATABASE_VERSION });
     expect(await storage.vehicles.list()).toMatchObject(
-      lines.flatMap(({ vehicle }) => (vehicle ? { ...vehicle, averageLPer100: null } : [])),
+      lines.flatMap(({ vehicle }) => (vehicle ? { ...vehicle, ...averages } : [])),
     );
-    expect(await storage.carChanges.list()).toEqual([]);
+    expect(await storage.carChanges.list()).toMatchObject(
+      carChanges.map((change) => ({ ...change, vehicleId: contents[0].vehicleId })),
+    );
     const unmarked = { vehicleId: contents[0].vehicleId, follows: null, confirmed: false };
     expect(await storage.fillUps.list()).toMatchObject(fillUps.map((fillUp) => ({ ...unmarked, ...fillUp })));
     expect(await storage.trips.page()).toHaveLength(contents.length);
@@ -67,8 +77,14 @@ test.each([
   ["1.0.0", 6],
   ["1.1.0", 7],
   ["1.2.0", 5],
+  ["1.3.0", 4],
 ])("release %s's export adds nothing to its own database", async (release, alreadyHere) => {
   const storage = newStorage(read(release, "trips.db"));
   const added = await importData(storage, asFile(read(release, "export.jsonl")), { currency: "EUR" });
   expect(Object.entries(added).filter(([, count]) => count)).toEqual([["alreadyHere", alreadyHere]]);
+});
+
+test("trips that release 1.3.0 marked as exported count as in no backup, since it marked a cancelled share too", async () => {
+  const storage = newStorage(read("1.3.0", "trips.db"));
+  expect(await storage.privacy.oldestUnexportedMs()).toBe(Date.UTC(2026, 0, 5, 8));
 });

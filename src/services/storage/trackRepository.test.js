@@ -79,6 +79,7 @@ describe("an export without routes is as the slow way makes it, and needs no unp
     ["1.0.0", 4],
     ["1.1.0", 5],
     ["1.2.0", 4],
+    ["1.3.0", 3],
   ])("after an upgrade from %s", (release, routes) =>
     expectRightAtOnceAndQuickSoon(newStorage(fs.readFileSync(`test/released/${release}/trips.db`)), routes),
   );
@@ -157,14 +158,14 @@ describe("a track that cannot be had is worked out", () => {
     ["its upgrade", /user_version =/],
     ["the tracks", /SET track/],
   ])("if the disk has no room for %s", async (_what, refused) => {
-    const bytes = fs.readFileSync("test/released/1.2.0/trips.db");
+    const bytes = fs.readFileSync("test/released/1.3.0/trips.db");
     const { file } = newScratch(bytes);
     const driver = watchedDriver(file, (sql) => {
       if (refused.test(sql)) throw diskFull();
     });
     const storage = openNodeStorage(file, { driver });
     await expect(refreshReports(storage)).rejects.toThrow("full");
-    expect(await countWorkedOut(storage)).toBe(4);
+    expect(await countWorkedOut(storage)).toBe(3);
     await storage.connection.close();
   });
 });
