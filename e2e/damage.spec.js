@@ -1,5 +1,6 @@
 import fs from "node:fs";
-import { expect, expectAccessible, openApp, openTab, press, test } from "./fixtures.js";
+import { askToShare, keepKey, openBackup, pickFolders } from "./backupSteps.js";
+import { expect, expectAccessible, openApp, press, test } from "./fixtures.js";
 
 const PAGE = 4096;
 /** A page of samples, and the page of pointers that all samples hang from. */
@@ -34,10 +35,9 @@ const openWith = async (page, bytes) => {
 };
 
 const exportAll = async (page) => {
-  await openTab(page, "Settings");
-  await press(page, "Privacy");
-  await press(page, "Export everything");
-  await press(page, "With routes");
+  await openBackup(page);
+  await askToShare(page, "Unlocked");
+  await press(page, "Share");
 };
 
 test("a damaged page is repaired, and the export names the trips that it hurt", async ({ page }) => {
@@ -55,8 +55,10 @@ test("a lost page of pointers costs nothing", async ({ page }) => {
 
 test("a cut-off file can be saved from, and left behind", async ({ page }) => {
   await openWith(page, released().subarray(0, 100 * PAGE));
+  await pickFolders(page);
   await press(page, "Save what can be read");
-  await press(page, "With routes");
+  await press(page, "Save");
+  await keepKey(page);
   await expect(page.getByText(/holds 6 trips\.\s+Morning drive.*without its recording\.$/)).toBeVisible();
   await expectAccessible(page);
   await press(page, "Start afresh");

@@ -65,12 +65,6 @@ export const addVehicle = async (page, name = "Golf", displacement = "") => {
 export const expectReport = (page) =>
   expect(page.getByTestId("timeline").filter({ visible: true })).toBeVisible({ timeout: 90_000 });
 
-/** From the Privacy screen. */
-export const importFile = async (page, buffer) => {
-  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), press(page, "Import an export")]);
-  await chooser.setFiles({ name: "trips.jsonl", mimeType: "application/octet-stream", buffer });
-};
-
 const CONTROLS = "button, input, select, [role=button], [role=tab], [role=radio], [role=slider]";
 
 /** The controls on screen that are too small for a thumb. Axe's own rule asks for only 24 points. */

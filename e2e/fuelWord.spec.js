@@ -5,7 +5,8 @@ import { simulateDrive } from "../src/services/simulation/simulateDrive.js";
 import { noteFuelWord } from "../src/services/storage/fuelDoubts.js";
 import { takeIn } from "../src/services/trips/takeIn.js";
 import { exportText } from "../test/exportFiles.js";
-import { expect, expectAccessible, importFile, openApp, openTab, press, test } from "./fixtures.js";
+import { importFile, openBackup } from "./backupSteps.js";
+import { expect, expectAccessible, openApp, openTab, press, test } from "./fixtures.js";
 
 const QUESTION = "The car says Diesel, but Golf is saved as Petrol.";
 
@@ -27,8 +28,7 @@ test("a report asks about a car that named another fuel, until the vehicle is co
 }) => {
   await page.emulateMedia({ reducedMotion: "reduce" });
   await openApp(page);
-  await openTab(page, "Settings");
-  await press(page, "Privacy");
+  await openBackup(page);
   await importFile(page, await exportWithDoubt());
   await expect(page.getByText(/^Added 1 trip/)).toBeVisible();
   await press(page, "Back");

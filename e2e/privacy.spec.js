@@ -1,5 +1,14 @@
-import fs from "node:fs";
 import { planDemo } from "../src/services/simulation/demoDiary.js";
+import {
+  askToShare,
+  download,
+  enterKey,
+  importFile,
+  keepKey,
+  openBackup,
+  pickFolders,
+  takeSavedFiles,
+} from "./backupSteps.js";
 import { parkCar, startTrip, stopTrip } from "./drive.js";
 import {
   addVehicle,
@@ -7,7 +16,6 @@ import {
   expectAccessible,
   expectLoaded,
   expectReport,
-  importFile,
   openApp,
   openTab,
   press,
@@ -28,9 +36,13 @@ const openPrivacy = async (page) => {
   await press(page, "Privacy");
 };
 
-const download = async (page, button) => {
-  const [file] = await Promise.all([page.waitForEvent("download"), press(page, button)]);
-  return fs.readFileSync(await file.path());
+/** All that is stored, as the lines of an unlocked export: vehicles, fill-ups, changes, and trips with their routes. */
+const everything = async (page) => {
+  await askToShare(page, "Unlocked");
+  return String(await download(page, "Share"))
+    .trim()
+    .split("\n")
+    .map((line) => JSON.parse(line));
 };
 
 /** Passing news is left out, since how long it has left depends on the machine. */
@@ -77,7 +89,7 @@ const foundInBrowser = (page, texts) =>
   }, texts);
 
 // The page fixture fails any test in which a request goes to another origin.
-test("nothing is requested from another origin, from onboarding to export, wipe and import", async ({
+test("a locked backup brings everything back after Delete My Data, and nothing is requested from another origin", async ({
   page,
 }) => {
   test.setTimeout(400_000);
@@ -123,11 +135,21 @@ test("nothing is requested from another origin, from onboarding to export, wipe 
   await page.getByRole("button", { name: "What would be sent for" }).first().click();
   await press(page, "In full", "radio");
   await press(page, "Back");
-  await press(page, "Export everything");
-  const exported = await download(page, "With routes");
+  await press(page, "Back");
+  await openBackup(page);
+  const stored = await everything(page);
+  await pickFolders(page);
+  await press(page, "Save a backup");
+  const key = await keepKey(page);
+  await expect(page.getByText("Backup saved and checked")).toBeVisible();
+  const [backup, ...others] = await takeSavedFiles(page);
+  expect(others).toEqual([]);
+  const readable = [CAR_NAME, JOURNEY_NAME, " lat,", "fillUp", "carChange"];
+  expect(readable.filter((text) => JSON.stringify(stored).includes(text))).toEqual(readable);
+  expect([...readable, key].filter((text) => backup.includes(text))).toEqual([]);
   await press(page, "Back");
 
-  const secrets = [CAR_NAME, JOURNEY_NAME, '"lat":[48.13'];
+  const secrets = [CAR_NAME, JOURNEY_NAME, '"lat":[48.13', key];
   expect(await foundInBrowser(page, secrets)).toEqual(secrets);
   await press(page, "Delete My Data");
   await page.getByLabel("Type DELETE to confirm").fill("DELETE");
@@ -137,26 +159,30 @@ test("nothing is requested from another origin, from onboarding to export, wipe 
 
   await page.reload();
   await onboard(page);
-  await openPrivacy(page);
-  await expect(page.getByRole("group", { name: "Trips: 0" })).toBeVisible();
-  await importFile(page, exported.subarray(0, -100));
-  await expect(page.getByRole("alert")).toContainText("its end is missing");
-  await importFile(page, exported);
+  await importFile(page, backup.subarray(0, -100));
+  await enterKey(page, key);
+  await expect(page.getByRole("alert")).toContainText(/damaged.*Nothing was added/);
+  await importFile(page, backup);
+  await enterKey(page, [...key].reverse().join(""));
+  await expect(page.getByRole("alert")).toContainText("This key does not open the file");
+  await enterKey(page, key.toUpperCase().replaceAll("-", " "));
   await expect(
     page.getByText(`Added ${DEMO_TRIPS + 1} trips, 5 fill-ups, 1 marked change and 1 vehicle.`),
   ).toBeVisible();
-  await importFile(page, exported);
+  await importFile(page, backup);
   await expect(page.getByText(`${DEMO_TRIPS + 1} trips were already here.`)).toBeVisible();
   await press(page, "Back");
   // The reports are being made again meanwhile.
   await visitReports(page, (name) =>
     expect.poll(() => wordsAndCharts(page), { timeout: 90_000 }).toBe(before[name]),
   );
+  await openBackup(page);
+  expect(await everything(page)).toEqual(stored);
   expect(sockets).toEqual([]);
 });
 
 for (const colorScheme of ["light", "dark"]) {
-  test(`a trip's CSV, Remove route, Privacy and the delete sheet work and are accessible, in ${colorScheme}`, async ({
+  test(`a trip's CSV, Remove route, Privacy, Backup and the delete sheet work and are accessible, in ${colorScheme}`, async ({
     page,
   }) => {
     await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
@@ -177,16 +203,28 @@ for (const colorScheme of ["light", "dark"]) {
     await expect(page.getByRole("group", { name: `Routes: ${DEMO_TRIPS - 1}` })).toBeVisible();
     const anyRoute = [" lat,", '"lat":'];
     expect(await foundInBrowser(page, anyRoute)).toEqual(anyRoute);
-    await press(page, "Export everything");
     await expectAccessible(page);
-    expect(String(await download(page, "Without routes"))).not.toMatch(/ lat,|"lat":/);
+    await press(page, "Backup and import");
+    await askToShare(page, "No routes");
+    await expectAccessible(page);
+    expect(String(await download(page, "Share"))).not.toMatch(/ lat,|"lat":/);
+    await importFile(page, Buffer.from("Shopping list"));
+    await expect(page.getByRole("alert")).toContainText("not an export from this app");
+    await press(page, "More options");
+    await expectAccessible(page);
+    await press(page, "Save a backup");
+    await press(page, "Copy the key");
+    await expect(page.getByRole("button", { name: "Copied" })).toBeVisible();
+    await expectAccessible(page);
+    await press(page, "I have kept it");
+    await expectAccessible(page);
+    await press(page, "Show the key again");
+    await press(page, "Cancel");
+    await press(page, "Back");
     await press(page, "Not at all", "radio");
     await press(page, "Remove");
     await expect(page.getByRole("group", { name: "Routes: 0" })).toBeVisible({ timeout: 60_000 });
     expect(await foundInBrowser(page, anyRoute)).toEqual([]);
-    await importFile(page, Buffer.from("Shopping list"));
-    await expect(page.getByRole("alert")).toContainText("not an export from this app");
-    await expectAccessible(page);
     await press(page, "Back");
     await press(page, "Delete My Data");
     await expect(page.getByRole("button", { name: "Delete everything" })).toBeDisabled();

@@ -2,7 +2,8 @@ import { range } from "d3-array";
 import { openScratchStorage } from "../scripts/lib/nodeStorage.js";
 import { ROADS, addDrive } from "../test/diaries.js";
 import { exportText } from "../test/exportFiles.js";
-import { expect, expectAccessible, importFile, openApp, openTab, press, test } from "./fixtures.js";
+import { importFile, openBackup } from "./backupSteps.js";
+import { expect, expectAccessible, openApp, openTab, press, test } from "./fixtures.js";
 
 const DAYS = 24;
 
@@ -21,8 +22,7 @@ const openProgress = async (page) => {
 
   await page.clock.install({ time: new Date(2026, 0, 5 + DAYS, 12) });
   await openApp(page, { units: "metric", currency: "EUR" });
-  await openTab(page, "Settings");
-  await press(page, "Privacy");
+  await openBackup(page);
   await importFile(page, file);
   await page.getByText(/^Added /).waitFor();
   await press(page, "Back");

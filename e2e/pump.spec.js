@@ -6,16 +6,8 @@ import { samplesFromDrive } from "../src/services/simulation/driveSamples.js";
 import { simulateDrive } from "../src/services/simulation/simulateDrive.js";
 import { takeIn } from "../src/services/trips/takeIn.js";
 import { exportText } from "../test/exportFiles.js";
-import {
-  addVehicle,
-  expect,
-  expectAccessible,
-  importFile,
-  openApp,
-  openTab,
-  press,
-  test,
-} from "./fixtures.js";
+import { importFile, openBackup } from "./backupSteps.js";
+import { addVehicle, expect, expectAccessible, openApp, openTab, press, test } from "./fixtures.js";
 
 const [TRIPS, PUMP_FACTOR, PRICE] = [12, 1.15, 1.8];
 const daysAgo = (days) => subDays(Date.now(), days).getTime();
@@ -62,8 +54,7 @@ test("two fill-ups correct a report and price it, and Progress adds it up", asyn
   };
 
   await openApp(page);
-  await openTab(page, "Settings");
-  await press(page, "Privacy");
+  await openBackup(page);
   await importFile(page, file);
   await expect(shown(page, "Added 12 trips")).toBeVisible();
   await press(page, "Back");

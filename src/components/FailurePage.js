@@ -11,6 +11,7 @@ export const FailurePage = ({ children }) => {
   const [showsLog, setShowsLog] = useState(false);
   return (
     <ScrollView
+      keyboardShouldPersistTaps="handled"
       style={{ marginTop: top }}
       contentContainerStyle={[styles.content, { paddingBottom: bottom }]}
     >

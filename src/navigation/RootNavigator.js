@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { AdapterPairingScreen } from "../screens/AdapterPairingScreen.js";
 import { AiPayloadScreen } from "../screens/AiPayloadScreen.js";
 import { AiReportScreen } from "../screens/AiReportScreen.js";
+import { BackupScreen } from "../screens/BackupScreen.js";
 import { CarChangeFormScreen } from "../screens/CarChangeFormScreen.js";
 import { CarChangesScreen } from "../screens/CarChangesScreen.js";
 import { DrivingScreen } from "../screens/DrivingScreen.js";
@@ -46,6 +47,7 @@ export const RootNavigator = () => {
       <Stack.Screen name="AiReport" component={AiReportScreen} />
       <Stack.Screen name="AiPayload" component={AiPayloadScreen} />
       <Stack.Screen name="Store" component={StoreScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="PrivacyPolicy" component={PrivacyPolicyScreen} />
       <Stack.Screen name="Log" component={LogScreen} />

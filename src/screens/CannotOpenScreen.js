@@ -1,15 +1,19 @@
 import { useState } from "react";
+import { FileChoice } from "../components/backup/FileChoice.js";
 import { Button } from "../components/Button.js";
 import { ErrorCallout } from "../components/Callout.js";
 import { ConfirmModal } from "../components/ConfirmModal.js";
 import { FailurePage } from "../components/FailurePage.js";
-import { ExportButton } from "../components/privacy/ExportButton.js";
 import { TransferStatus } from "../components/privacy/TransferStatus.js";
 import { EmptyState, ErrorState } from "../components/StateView.js";
 import { useAction } from "../hooks/useAction.js";
+import { canSaveBackups, saveBackup } from "../services/runtime/backups.js";
+import { exportEverything } from "../services/runtime/transfer.js";
 import { startAfresh } from "../services/runtime/wipe.js";
 import { resetPreferences } from "../stores/preferenceStore.js";
 import { explainError, isOutOfReach } from "../utils/errors.js";
+
+const rescue = canSaveBackups ? saveBackup : exportEverything;
 
 const UnreadableSettings = ({ retry }) => {
   const reset = useAction(() => resetPreferences().then(retry));
@@ -38,13 +42,22 @@ const UnopenedTrips = ({ error, retry }) => {
     >
       <TransferStatus>
         <Button title="Try again" onPress={retry} />
-        <ExportButton title="Save what can be read" kind="secondary" />
+        <FileChoice title="Which kind of file?" confirmTitle="Save" write={rescue}>
+          {(ask) => (
+            <Button
+              title="Save what can be read"
+              icon="content-save-outline"
+              kind="secondary"
+              onPress={ask}
+            />
+          )}
+        </FileChoice>
         <Button title="Start afresh" icon="restart" kind="caution" onPress={() => setAsking(true)} />
       </TransferStatus>
       <ConfirmModal
         visible={asking}
         title="Start afresh?"
-        message="Every trip and vehicle is erased from this phone. Your credits and settings stay. Save what can be read first, and check that the file has arrived. You can import it afterwards, under Settings > Privacy."
+        message="Every trip and vehicle is erased from this phone. Your credits, settings and backup key stay. Save what can be read first, and import it afterwards."
         confirmTitle="Erase trips and vehicles"
         destructive
         onConfirm={() => startAfresh().then(retry)}

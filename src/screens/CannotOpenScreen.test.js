@@ -2,8 +2,9 @@ import fs from "node:fs";
 import path from "node:path";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { renderAsync, screen, waitFor } from "@testing-library/react-native";
-import { fakeFiles } from "../../test/fakeFiles.js";
-import { addVehicle, freshInstall, openTab, press } from "../../test/renderApp.js";
+import { importBackup, keepKey } from "../../test/backupSteps.js";
+import { driversFolder, fakeFiles } from "../../test/fakeFiles.js";
+import { addVehicle, freshInstall, press } from "../../test/renderApp.js";
 import { App } from "../App.js";
 import { storage } from "../services/runtime/storage.js";
 import { useCreditStore } from "../stores/creditStore.js";
@@ -24,35 +25,34 @@ const launchWith = async (bytes) => {
   await renderAsync(<App />);
 };
 
-test("from a cut-off file the driver saves what can be read, starts afresh and imports it, with credits and settings", async () => {
+test("from a cut-off file the driver saves what can be read, locked, starts afresh and imports it, with credits and settings", async () => {
   await launchWith(RELEASED.subarray(0, 100 * 4096));
   await screen.findByText(/^The file that holds your trips is damaged/);
-  fakeFiles.shared.length = 0;
+  const folder = driversFolder();
   await press("Save what can be read");
-  await press("With routes");
+  await press("Save");
+  await keepKey();
   await screen.findByText(
-    /The file holds 6 trips\.\s+Morning drive, Jan \d, 2027, .*: saved without its recording\.$/,
+    /The locked file holds 6 trips\.\s+Morning drive, Jan \d, 2027, .*: saved without its recording\.$/,
   );
 
   await press("Start afresh");
   await press("Erase trips and vehicles");
   await screen.findByText("No trips yet. Start one from Record.");
   expect([useCreditStore.getState().balance, usePreferenceStore.getState().units]).toEqual([12, "us"]);
-  // The receiving app may read the file only now.
-  fakeFiles.nextPick = fakeFiles.shared[0].text;
 
-  await openTab("Settings");
-  await press("Privacy");
-  await press("Import an export");
+  await importBackup(folder.read(folder.names()[0]));
   await screen.findByText("Added 6 trips and 2 vehicles.");
   await waitFor(async () => expect(await storage.reports.listStale()).toEqual([]));
 });
 
 test("a file that is no database says that nothing can be saved", async () => {
   await launchWith(Buffer.alloc(8192, "x"));
+  driversFolder();
   await press("Save what can be read");
-  await press("Without routes");
-  await screen.findByText("Nothing in the file that holds your trips can be read.");
+  await press("No routes", "radio");
+  await press("Save");
+  await screen.findByText(/^Nothing in the file that holds your trips can be read\./);
   expect(screen.getByRole("button", { name: "Start afresh" })).toBeOnTheScreen();
 });
 

@@ -28,7 +28,7 @@ test("imports into the chosen vehicle, keeps only recent routes, and leaves no c
   await screen.findByText(
     /^Added 2 trips, .* 1 route was left out, as Keep routes .* 1 file could not be read\.$/,
   );
-  expect(screen.getByText(/Import it in Settings, under Privacy/)).toBeTruthy();
+  expect(screen.getByText(/Import it in Settings, under Backup and import/)).toBeTruthy();
   expect(await storage.trips.page()).toMatchObject([
     { vehicleId: van.id, hasRoute: true },
     { vehicleId: van.id, hasRoute: false },

@@ -1,3 +1,4 @@
+import { BackupRow } from "../components/backup/BackupRow.js";
 import { Page } from "../components/Page.js";
 import { DataSummaryCard } from "../components/privacy/DataSummaryCard.js";
 import { PayloadPickerCard } from "../components/privacy/PayloadPickerCard.js";
@@ -5,14 +6,13 @@ import { PolicyRow } from "../components/privacy/PolicyRow.js";
 import { PromiseCard } from "../components/privacy/PromiseCard.js";
 import { RoutesCard } from "../components/privacy/RoutesCard.js";
 import { SentCard } from "../components/privacy/SentCard.js";
-import { TransferCard } from "../components/privacy/TransferCard.js";
 import { WhatCanLeaveCard } from "../components/privacy/WhatCanLeaveCard.js";
 
 export const PrivacyScreen = () => (
   <Page title="Privacy" back>
     <PromiseCard />
     <DataSummaryCard />
-    <TransferCard />
+    <BackupRow />
     <RoutesCard />
     <WhatCanLeaveCard />
     <SentCard />

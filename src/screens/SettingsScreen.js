@@ -1,5 +1,6 @@
 import { CreditsRow } from "../components/aiReport/CreditsRow.js";
 import { AppText } from "../components/AppText.js";
+import { BackupRow } from "../components/backup/BackupRow.js";
 import { Card } from "../components/Card.js";
 import { RowCard } from "../components/InfoRow.js";
 import { Page } from "../components/Page.js";
@@ -23,10 +24,11 @@ export const SettingsScreen = ({ navigation }) => (
     <AutoEndCard />
     <RecordLinkCard />
     <CreditsRow />
+    <BackupRow />
     <RowCard
       icon="shield-lock-outline"
       title="Privacy"
-      detail="What is stored, what can leave, export and import"
+      detail="What can leave"
       aria-label="Privacy"
       onPress={() => navigation.navigate("Privacy")}
     />

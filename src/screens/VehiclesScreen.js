@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { AppText } from "../components/AppText.js";
+import { ImportBackupButton } from "../components/backup/ImportBackupButton.js";
 import { Button, IconButton } from "../components/Button.js";
 import { Page } from "../components/Page.js";
 import { EmptyState, Loaded } from "../components/StateView.js";
@@ -60,6 +61,7 @@ export const VehiclesScreen = ({ navigation }) => {
               message="Its fuel type and size turn a drive into fuel figures."
             >
               <Button title="Add vehicle" icon="plus" onPress={add} />
+              <ImportBackupButton />
             </EmptyState>
           )
         }

@@ -4,6 +4,7 @@ import { screen } from "@testing-library/react-native";
 import { clearLog, log } from "../../src/services/runtime/log.js";
 import { storage } from "../../src/services/runtime/storage.js";
 import { startStandIn } from "../aiServer.js";
+import { shareAs } from "../backupSteps.js";
 import { fakeFiles, foundOnPhone } from "../fakeFiles.js";
 import { newPhone } from "../fakePhone/trip.js";
 import { openTab, press, pressWhenReady, renderApp, type } from "../renderApp.js";
@@ -34,11 +35,8 @@ test("an average and a change are counted, go with Delete My Data, and come back
   await renderApp();
   await openTab("Settings");
   for (const label of ["Changes to cars: 1", "Typed averages: 1"]) await screen.findByLabelText(label);
-  await press("Privacy");
-  await press("Export everything");
-  await press("Without routes");
-  await screen.findByText("Export made");
-  fakeFiles.nextPick = fakeFiles.shared.at(-1).text;
+  await press("Backup and import");
+  fakeFiles.nextPick = await shareAs("No routes");
   await press("Back");
 
   await press("Delete My Data");
@@ -48,9 +46,7 @@ test("an average and a change are counted, go with Delete My Data, and come back
   expect(foundOnPhone(traces)).toEqual([]);
 
   for (let step = 0; step < 3; step++) await pressWhenReady(/continue$/i);
-  await openTab("Settings");
-  await press("Privacy");
-  await press("Import an export");
+  await press("Import a backup");
   await screen.findByText("Added 2 trips, 1 marked change and 1 vehicle.");
   expect(await storage.carChanges.list()).toEqual(before);
   expect(await storage.vehicles.list()).toMatchObject([{ averageLPer100: AVERAGE }]);

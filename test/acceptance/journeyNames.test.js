@@ -5,6 +5,7 @@ import { clearLog, log } from "../../src/services/runtime/log.js";
 import { storage } from "../../src/services/runtime/storage.js";
 import { startStandIn } from "../aiServer.js";
 import { ROADS, addDrive } from "../diaries.js";
+import { askToShare, openBackup, shareAs } from "../backupSteps.js";
 import { fakeFiles, foundOnPhone, phoneFileNames } from "../fakeFiles.js";
 import { phone } from "../fakePhone/phone.js";
 import { newPhone, startTrip, stopTrip } from "../fakePhone/trip.js";
@@ -94,10 +95,11 @@ describe("a journey's name leaves the phone's files", () => {
   test("with Delete My Data, and comes back with an export, for a new trip too", async () => {
     await phoneWithJourney();
     await renderApp();
-    await openPrivacy();
-    await press("Export everything");
+    await openBackup();
+    await askToShare("No routes");
     await screen.findByText(/still tells when you drove, and what you named your trips and journeys/);
-    await press("With routes");
+    await press("Unlocked", "radio");
+    await press("Share");
     await screen.findByText("Export made");
     fakeFiles.nextPick = fakeFiles.shared.at(-1).text;
     await press("Back");
@@ -106,8 +108,7 @@ describe("a journey's name leaves the phone's files", () => {
 
     for (let step = 0; step < 3; step++) await pressWhenReady(/continue$/i);
     await gone("Two permissions");
-    await openPrivacy();
-    await press("Import an export");
+    await press("Import a backup");
     await screen.findByText("Added 2 trips and 1 vehicle.");
     await waitFor(async () => expect(await storage.reports.listStale()).toEqual([]));
     await addDrive(storage, (await storage.vehicles.list())[0], ROADS.errand, { day: 2 });
@@ -163,10 +164,8 @@ test("a name reaches no AI payload, log, file name, notification or setting", as
     log.error("Uncaught", error);
   }
 
-  await openPrivacy();
-  await press("Export everything");
-  await press("Without routes");
-  await screen.findByText("Export made");
+  await openBackup();
+  await shareAs("No routes");
 
   const said = {
     notification,

@@ -3,6 +3,7 @@ import { storage } from "../../src/services/runtime/storage.js";
 import { stopTransfer } from "../../src/services/runtime/transfer.js";
 import { setPreferences, usePreferenceStore } from "../../src/stores/preferenceStore.js";
 import { useTransferStore } from "../../src/stores/transferStore.js";
+import { openBackup } from "../backupSteps.js";
 import { exportText } from "../exportFiles.js";
 import { fakeFiles, foundOnPhone } from "../fakeFiles.js";
 import { phone } from "../fakePhone/phone.js";
@@ -11,7 +12,7 @@ import { openTab, press, renderApp } from "../renderApp.js";
 import { storeTrip } from "../storeTrip.js";
 import { tracesOfPlace } from "../traces.js";
 
-const REMINDER = /^Trips from .* are in no export/;
+const REMINDER = /^Trips from .* are in no backup/;
 /** How any packed or drawn route shows in a file. */
 const ANY_ROUTE = [" lat,", '"lat":'];
 
@@ -87,7 +88,7 @@ test("with routes not kept at all, a trip still reopens, and leaves no position 
   expect([trip.hasRoute, trip.distanceKm > 2.3, others]).toEqual([false, true, []]);
 });
 
-test("Trips mentions a month of trips in no export, until one is made", async () => {
+test("Trips mentions a month of trips in no backup, until it is asked not to", async () => {
   const vehicle = await newPhone({ system: "ios" });
   await storeTrip(vehicle, { day: daysAgo(28), title: "Recent" });
   await renderApp();
@@ -96,18 +97,6 @@ test("Trips mentions a month of trips in no export, until one is made", async ()
   await storeTrip(vehicle, { day: daysAgo(32) });
   await screen.findByText(REMINDER);
 
-  await press("Export");
-  await screen.findByText("Last export: none yet");
-  await press("Export everything");
-  await press("Without routes");
-  await screen.findByText("The file holds 2 trips.");
-  expect(fakeFiles.shared.at(-1).text).not.toContain(" lat,");
-  expect(screen.getByText(/^Last export: \d/)).toBeOnTheScreen();
-  await press("Back");
-  await screen.findByText("Recent");
-  await gone(REMINDER);
-
-  await storeTrip(vehicle, { day: daysAgo(50) });
   await press("Don't remind me");
   await gone(REMINDER);
   expect(usePreferenceStore.getState().remindToExport).toBe(false);
@@ -119,14 +108,14 @@ test("a stopped import says how much it added, and no outcome is still there on 
   const text = await exportText(storage);
   await newPhone({ system: "ios" });
   await renderApp();
-  await openPrivacy();
+  await openBackup();
 
   fakeFiles.nextPick = text.slice(0, -100);
-  await press("Import an export");
+  await press("Import a backup");
   await screen.findByText(/its end is missing/);
   await press("Back");
-  await press("Privacy");
-  await screen.findByText("Import an export");
+  await press("Backup and import");
+  await screen.findByText("Import a backup");
   expect(screen.queryByText(/its end is missing/)).toBeNull();
 
   fakeFiles.nextPick = text;
@@ -134,10 +123,10 @@ test("a stopped import says how much it added, and no outcome is still there on 
   let nowMs = Date.now();
   const clock = jest.spyOn(Date, "now").mockImplementation(() => (nowMs += 100));
   const unsubscribe = useTransferStore.subscribe(({ share }) => share > 0.4 && stopTransfer());
-  await press("Import an export");
+  await press("Import a backup");
   await screen.findByText("Added 2 trips and 0 vehicles. Import the same file again to finish.");
   unsubscribe();
   clock.mockRestore();
-  await press("Import an export");
+  await press("Import a backup");
   await screen.findByText("Added 1 trip and 0 vehicles. 2 trips were already here.");
 });

@@ -10,6 +10,7 @@ import { stopTransfer } from "../../src/services/runtime/transfer.js";
 import { constantCar } from "../../src/services/simulation/carFromDrive.js";
 import { readDriveCsv } from "../../src/services/driveFiles/driveCsv.js";
 import { setPreferences, usePreferenceStore } from "../../src/stores/preferenceStore.js";
+import { importBackup, openBackup, shareAs } from "../backupSteps.js";
 import { addAiReport } from "../exportFiles.js";
 import { FAKE_ADAPTER_ID, radio } from "../fakeBluetooth.js";
 import { fakeFiles, foundOnPhone, phoneFileNames } from "../fakeFiles.js";
@@ -128,11 +129,12 @@ test("the Privacy screen counts what is stored and sent, opens any trip's payloa
 
   expect(await screen.findByLabelText("Trips: 4")).toBeOnTheScreen();
   expect(await screen.findByText("1 AI Report request, 12 KB in all.")).toBeOnTheScreen();
-  fakeFiles.nextPick = "Shopping list";
-  await press("Import an export");
+  await press("Backup and import");
+  await importBackup("Shopping list");
   expect(await screen.findByText(/not an export from this app/)).toBeOnTheScreen();
   expect(copiesOnPhone()).toEqual([]);
 
+  await press("Back");
   await press("Older trips");
   await press(/^What would be sent for Day 0/);
   expect(await screen.findByText("What it leaves out")).toBeOnTheScreen();
@@ -209,9 +211,9 @@ describe.each(SYSTEMS)("on %s", (system) => {
     await press(/^What would be sent/);
     await press("In full", "radio");
     await press("Back");
-    await press("Export everything");
-    fakeFiles.nextPick = (await nextShared(() => press("With routes"))).text;
-    await screen.findByRole("button", { name: "Export everything" });
+    await press("Back");
+    await openBackup();
+    const exported = await shareAs("Unlocked");
     expect(copiesOnPhone()).toHaveLength(1);
     await phone.wait(600);
     expect(copiesOnPhone()).toEqual([]);
@@ -220,8 +222,7 @@ describe.each(SYSTEMS)("on %s", (system) => {
     await deleteEverything();
     expect(foundOnPhone(traces)).toEqual([]);
     await onboard();
-    await openPrivacy();
-    await press("Import an export");
+    await importBackup(exported);
     await screen.findByText("Added 1 trip and 1 vehicle.");
     const remade = { ...before, trip: { ...before.trip, revision: 0 } };
     await waitFor(async () => expect(await storage.reports.get(tripId)).toEqual(remade));

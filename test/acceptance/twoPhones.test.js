@@ -3,6 +3,7 @@ import { LOOK_ALIKES } from "../../scripts/lib/lookAlikeLogs.js";
 import { storage } from "../../src/services/runtime/storage.js";
 import { simulateDrive } from "../../src/services/simulation/simulateDrive.js";
 import { setPreferences } from "../../src/stores/preferenceStore.js";
+import { importBackup, shareAs } from "../backupSteps.js";
 import { exportText } from "../exportFiles.js";
 import { fakeFiles } from "../fakeFiles.js";
 import { newPhone } from "../fakePhone/trip.js";
@@ -25,9 +26,10 @@ const openPrivacy = async () => {
 };
 
 const importing = async (text, outcome) => {
-  fakeFiles.nextPick = text;
-  await press("Import an export");
+  await press("Backup and import");
+  await importBackup(text);
   expect(await screen.findByText(outcome)).toBeOnTheScreen();
+  await press("Back");
 };
 
 test("an export adds only what was not also entered on this phone", async () => {
@@ -58,11 +60,10 @@ describe("an export made in Swedish kronor", () => {
     await phoneWith([], 690);
     await setPreferences({ currency: "SEK" });
     await openPrivacy();
-    await press("Export everything");
-    await press("Without routes");
-    await screen.findByText("Export made");
+    await press("Backup and import");
+    const text = await shareAs("No routes");
     await screen.unmountAsync();
-    return fakeFiles.shared.at(-1).text;
+    return text;
   };
 
   it("brings its currency to a new phone", async () => {

@@ -30,7 +30,7 @@ export const DeleteDataButton = () => {
       <ConfirmModal
         visible={asking}
         title="Delete all your data?"
-        message="Every trip, route, journey, report, vehicle, fill-up, marked change and setting is erased from this phone. There is no backup, so this cannot be undone."
+        message="Every trip, route, journey, report, vehicle, fill-up, marked change and setting is erased from this phone. Your backup key goes too, so a locked backup then opens only with your own copy of the key. This cannot be undone."
         confirmTitle="Delete everything"
         destructive
         disabled={typed.trim().toUpperCase() !== WORD}
@@ -41,7 +41,7 @@ export const DeleteDataButton = () => {
       >
         <Callout
           title="What is kept"
-          message="Your unspent AI Report credits, the ids of your purchases, and that the free credits were given: no dates and no trips. Files that you exported stay where you put them."
+          message="Your unspent AI Report credits, the ids of your purchases, and that the free credits were given: no dates and no trips. Backups and shared files stay where you put them."
         />
         <TextField
           label={`Type ${WORD} to confirm`}

@@ -1,5 +1,7 @@
 import { useEffect } from "react";
+import { View } from "react-native";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useSpokenOnIos } from "../../hooks/useSpokenOnIos.js";
 import { stopTransfer } from "../../services/runtime/transfer.js";
 import { forgetTransferOutcome, useTransferStore } from "../../stores/transferStore.js";
 import { AppText } from "../AppText.js";
@@ -8,15 +10,18 @@ import { Callout } from "../Callout.js";
 import { ProgressBar } from "../ProgressBar.js";
 import { outcomeOf } from "./transferWords.js";
 
-const DOING = { export: "Exporting", import: "Importing", drives: "Importing" };
+const DOING = { backup: "Saving", export: "Exporting", import: "Importing", drives: "Importing" };
 
-/** The export or import that is running, or else how the last one ended and `children`, which start the next. */
+/** The backup, export or import that is running, or else how the last one ended and `children`, which start the next. */
 export const TransferStatus = ({ children }) => {
   const transfer = useTransferStore();
   const format = useFormat();
   useEffect(() => forgetTransferOutcome, []);
 
   const { task, share } = transfer;
+  const outcome = outcomeOf(transfer, format);
+  // A failure announces itself.
+  useSpokenOnIos(outcome?.tone !== "danger" && outcome?.title);
   if (share !== undefined) {
     return (
       <>
@@ -26,10 +31,13 @@ export const TransferStatus = ({ children }) => {
       </>
     );
   }
-  const outcome = outcomeOf(transfer, format);
   return (
     <>
-      {outcome ? <Callout {...outcome} /> : null}
+      {outcome ? (
+        <View aria-live="polite">
+          <Callout {...outcome} />
+        </View>
+      ) : null}
       {children}
     </>
   );

@@ -67,7 +67,7 @@ export const TripDataActions = ({ trip, hasRoute }) => {
         ) : null}
         <AppText variant="secondary" tone={withPositions ? "warning" : undefined}>
           {withPositions
-            ? "Anyone who gets this file can see where you drove, and where you set off and parked."
+            ? "The file is not locked. Anyone who gets it can see where you drove, and where you set off and parked."
             : "The file holds no latitude or longitude, and heights count from the start."}
         </AppText>
       </ConfirmModal>

@@ -22,8 +22,8 @@ export const WhatCanLeaveCard = () => {
       ) : null}
       <InfoRow
         icon="export-variant"
-        title="When you export, or share the log"
-        detail="The file goes only where you send it."
+        title="When you save a backup, or share a file"
+        detail="It goes only where you send it."
       />
       <InfoRow
         icon="cart-outline"

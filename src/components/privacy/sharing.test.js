@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
+import { askToShare, openBackup } from "../../../test/backupSteps.js";
 import { fakeFiles, foundOnPhone, nativeSharing } from "../../../test/fakeFiles.js";
 import { fakeModals } from "../../../test/fakeModal.js";
 import { addVehicle, freshInstall, openTab, press, renderApp } from "../../../test/renderApp.js";
@@ -15,10 +16,9 @@ const ASK_TO_SHARE = {
     return "Export";
   },
   everything: async () => {
-    await openTab("Settings");
-    await press(/Privacy/);
-    await press("Export everything");
-    return "With routes";
+    await openBackup();
+    await askToShare("Unlocked");
+    return "Share";
   },
 };
 

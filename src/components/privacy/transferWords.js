@@ -29,9 +29,13 @@ const addedInWords = ({ trips, vehicles, fillUps, carChanges, ...rest }) => {
   );
 };
 
-const importOutcome = ({ added, stopped, error }) => {
-  if (!stopped && !error)
-    return added && { tone: "good", title: "Import finished", message: addedInWords(added) };
+const importOutcome = ({ added, hasAdoptedKey, stopped, error }) => {
+  if (!stopped && !error) {
+    const aboutKey = hasAdoptedKey && "This phone now locks its backups with the same key.";
+    return (
+      added && { tone: "good", title: "Import finished", message: sentences(addedInWords(added), aboutKey) }
+    );
+  }
   const soFar = added ? addedInWords(added) : "Nothing was added.";
   const carryOn = (added || stopped) && "Import the same file again to finish.";
   return stopped
@@ -60,21 +64,38 @@ const drivesOutcome = ({ added, stopped, error }, format) => {
   );
 };
 
-const exportOutcome = ({ saved, error }, format) => {
-  if (error) return { tone: "danger", title: "Nothing was exported", message: explainError(error) };
-  if (!saved) return null;
-  const holds = `The file holds ${countOf(saved.trips, "trip")}.`;
-  if (saved.losses.length === 0) return { tone: "good", title: "Export made", message: holds };
-  const unnamed = saved.losses.length - MAX_NAMED_TRIPS;
-  const named = saved.losses.slice(0, MAX_NAMED_TRIPS).map((loss) => lossInWords(loss, format));
-  return {
-    tone: "warning",
-    title: "Not everything could be read",
-    message: [holds, ...named, ...(unnamed > 0 ? [`And ${unnamed} more.`] : [])].join("\n"),
+const BACKUP_WORDS = {
+  done: "Backup saved and checked",
+  notDone: "No backup was saved",
+  afterDone: "If its folder is only on this phone, keep a copy elsewhere too.",
+  afterNotDone: "Any earlier backup is unharmed.",
+};
+const EXPORT_WORDS = { done: "Export made", notDone: "Nothing was shared" };
+
+const fileOutcome =
+  ({ done, notDone, afterDone, afterNotDone }) =>
+  ({ saved, stopped, error }, format) => {
+    if (stopped) return { title: notDone, message: sentences("You stopped it.", afterNotDone) };
+    if (error)
+      return { tone: "danger", title: notDone, message: sentences(explainError(error), afterNotDone) };
+    if (!saved) return null;
+    const holds = `The ${saved.isLocked ? "locked" : "unlocked"} file holds ${countOf(saved.trips, "trip")}.`;
+    if (saved.losses.length === 0) return { tone: "good", title: done, message: sentences(holds, afterDone) };
+    const unnamed = saved.losses.length - MAX_NAMED_TRIPS;
+    const named = saved.losses.slice(0, MAX_NAMED_TRIPS).map((loss) => lossInWords(loss, format));
+    return {
+      tone: "warning",
+      title: "Not everything could be read",
+      message: [holds, ...named, ...(unnamed > 0 ? [`And ${unnamed} more.`] : [])].join("\n"),
+    };
   };
+
+const OUTCOMES = {
+  import: importOutcome,
+  drives: drivesOutcome,
+  backup: fileOutcome(BACKUP_WORDS),
+  export: fileOutcome(EXPORT_WORDS),
 };
 
-const OUTCOMES = { import: importOutcome, drives: drivesOutcome, export: exportOutcome };
-
-/** How an export or import ended, as a `Callout`'s `{ tone, title, message }`, or nothing. */
+/** How a backup, export or import ended, as a `Callout`'s `{ tone, title, message }`, or nothing. */
 export const outcomeOf = (transfer, format) => OUTCOMES[transfer.task]?.(transfer, format);

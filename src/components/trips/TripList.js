@@ -3,11 +3,12 @@ import { FlashList } from "@shopify/flash-list";
 import { useCallback, useRef } from "react";
 import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
+import { BackupReminder } from "../backup/BackupReminder.js";
+import { ImportBackupButton } from "../backup/ImportBackupButton.js";
 import { Button } from "../Button.js";
 import { ErrorCallout } from "../Callout.js";
 import { useBottomClearance } from "../Page.js";
 import { ProgressCard } from "../progress/ProgressCard.js";
-import { ExportReminder } from "../privacy/ExportReminder.js";
 import { EmptyState, Loaded } from "../StateView.js";
 import { DemoCard } from "./DemoCard.js";
 import { TripCard } from "./TripCard.js";
@@ -28,6 +29,7 @@ const NoTrips = () => {
           icon="record-circle-outline"
           onPress={() => navigation.navigate("Record")}
         />
+        <ImportBackupButton />
         <Button
           title="Import from another app"
           kind="plain"
@@ -57,7 +59,7 @@ const Rows = ({ trips, more, showVehicle }) => {
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
         <>
-          <ExportReminder />
+          <BackupReminder />
           <ProgressCard trips={trips} showVehicle={showVehicle} />
         </>
       }

@@ -13,7 +13,10 @@ import { dayInName, momentOf, wallTimeInName } from "./stamps.js";
 
 /** Files that are often picked by mistake, by how they begin. */
 const OTHER_FILES = [
-  [/^\s*\{"format":/, "This is an export of all your data. Import it in Settings, under Privacy."],
+  [
+    /^(\s*\{"format":|age-encryption\.org\/)/,
+    "This is a backup or an export of all your data. Import it in Settings, under Backup and import.",
+  ],
   [/^PK\x03\x04/, "This is a ZIP archive or a workbook. Unpack it, or save it as CSV, and choose that."],
 ];
 /** Decoding and changing line ends need many times the memory of what they are given. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useStored } from "../../hooks/useStored.js";
+import { canSaveBackups, saveBackup } from "../../services/runtime/backups.js";
 import { setPreferences, usePreferenceStore } from "../../stores/preferenceStore.js";
 import { AppText } from "../AppText.js";
 import { Button } from "../Button.js";
@@ -11,25 +12,29 @@ import { Card } from "../Card.js";
 
 const REMIND_AFTER_MS = 30 * millisecondsInDay;
 
-/** When the oldest trip that is in no export began, if that is long enough ago. */
+/** When the oldest trip that is in no backup began, if that is long enough ago. */
 const loadOverdueMs = async ({ privacy }) => {
   const oldestMs = await privacy.oldestUnexportedMs();
   return oldestMs !== null && Date.now() - oldestMs >= REMIND_AFTER_MS ? oldestMs : null;
 };
 
-export const ExportReminder = () => {
+export const BackupReminder = () => {
   const navigation = useNavigation();
   const format = useFormat();
-  const isWanted = usePreferenceStore((preferences) => preferences.remindToExport);
+  const { remindToExport, hasKeptKey } = usePreferenceStore();
   const { data: sinceMs } = useStored(loadOverdueMs);
-  if (!isWanted || !sinceMs) return null;
+  if (!canSaveBackups || !remindToExport || !sinceMs) return null;
+  const save = () => {
+    navigation.navigate("Backup");
+    if (hasKeptKey) saveBackup();
+  };
   return (
     <Card shape="row" style={styles.card}>
       <AppText variant="secondary">
-        {`Trips from ${format.date(sinceMs)} on are in no export, so they would be lost with this phone.`}
+        {`Trips from ${format.date(sinceMs)} on are in no backup, so they would be lost with this phone.`}
       </AppText>
       <View style={styles.choices}>
-        <Button title="Export" kind="plain" onPress={() => navigation.navigate("Privacy")} />
+        <Button title="Save a backup" kind="plain" onPress={save} />
         <Button
           title="Don't remind me"
           kind="plain"

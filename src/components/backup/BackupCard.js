@@ -1,0 +1,48 @@
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "../../constants/theme.js";
+import { canSaveBackups, saveBackup } from "../../services/runtime/backups.js";
+import { usePreferenceStore } from "../../stores/preferenceStore.js";
+import { AppText } from "../AppText.js";
+import { Button } from "../Button.js";
+import { Card } from "../Card.js";
+import { IconBadge } from "../Icon.js";
+import { TransferStatus } from "../privacy/TransferStatus.js";
+import { ImportBackupButton } from "./ImportBackupButton.js";
+import { KeyGate } from "./KeyGate.js";
+import { useLastBackup } from "./useLastBackup.js";
+
+const sentenceOf = ({ backupFolder }) => {
+  if (!canSaveBackups) return "This browser cannot save to a folder, but you can share a file.";
+  return backupFolder?.name
+    ? `The next one goes to “${backupFolder.name}”, locked with your key.`
+    : "Trips are only on this phone, until you save a locked file of them to a folder that you pick.";
+};
+
+export const BackupCard = () => (
+  <Card shape="hero" style={styles.hero}>
+    <View style={styles.words}>
+      <IconBadge name="folder-lock-outline" size={72} />
+      <AppText variant="section" center>
+        {useLastBackup()}
+      </AppText>
+      <AppText tone="secondary" center>
+        {usePreferenceStore(sentenceOf)}
+      </AppText>
+    </View>
+    <TransferStatus>
+      {canSaveBackups ? (
+        <KeyGate>
+          {(withKey) => (
+            <Button title="Save a backup" icon="content-save-outline" onPress={() => withKey(saveBackup)} />
+          )}
+        </KeyGate>
+      ) : null}
+      <ImportBackupButton icon="import" kind="secondary" />
+    </TransferStatus>
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  hero: { padding: SPACE.hero },
+  words: { alignItems: "center", gap: SPACE.medium, marginBottom: SPACE.tiny },
+});
