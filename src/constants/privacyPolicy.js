@@ -11,12 +11,12 @@ export const PRIVACY_POLICY = {
       "Which trips are the same journey. A journey holds no position or address: only its trips, and any name that you give it.",
       "Your vehicles, with a paired adapter's identifier, any fuel price and average consumption that you type, and the date and name of each change that you mark, such as new tyres.",
       "The fill-ups that you enter or import. Each holds its date, amount, odometer reading and cost, but no station, position or note.",
-      "Your settings and AI Report credits, the time of your last export, and the time and size of each AI Report request.",
+      "Your settings and AI Report credits, the time and folder of your last backup, and the time and size of each AI Report request. The secrets with which the start link and the icon's menu start a trip, and when the link last fired, which are in no export or log.",
       "A short log for finding faults: the app's states, permissions, restarts and errors, and an adapter's start-up dialogue. It holds no date, time of day, position, name or adapter identifier. You can clear it in Settings.",
-      "All of this is in the app's private storage, outside cloud and computer backups.",
+      "All of this is in the app's private storage, outside cloud and computer backups. The key that locks your own backups is in the phone's keychain.",
     ],
     "What the app asks to use": [
-      "Location, to check that you are parked and to record a trip. Once you start one, it is used in the background too, when the app is closed or not in use. It stays on for a while after a trip ends by itself, in case you drive on.",
+      "Location, to check that you are parked and to record a trip. Once you or your start link start one, it is used in the background too, when the app is closed or not in use. It stays on for a while after a trip ends by itself, in case you drive on.",
       "Bluetooth, to read the engine through an adapter. Motion, to count steps as a sign that you have left the car. Notifications on Android, to show that a trip is being recorded. You can withdraw each permission in your phone's settings.",
     ],
     "When you ask for an AI Report": [
@@ -28,13 +28,14 @@ export const PRIVACY_POLICY = {
     "What else can leave your phone": [
       "When you open a route on the map, Apple or Google sees the area that you look at and your IP address. Google's map also collects details of the device and an identifier. The routes that the app draws need no map.",
       "Your phone's app store is asked for prices and unfinished purchases, and handles any payment. It learns nothing of your trips, and we never see your payment details.",
-      "An export, a trip's file or the log goes only where you send it. An export has no password. You choose whether it includes routes. Without them it still holds your trips' times and the names that you typed, which can tell a place.",
+      "A backup, an export, a trip's file or the log goes only where you save or send it. A backup or export with routes is locked unless you choose otherwise. We never have its key, and nobody can recover it for you.",
+      "Other files are not locked, and a trip's file holds positions only if you ask. A file without routes still holds your trips' times and the names that you typed, which can tell a place.",
       "Nothing is sold, or used for advertising.",
     ],
     "Keeping and deleting": [
       "A trip stays until you delete it, and a journey's name is erased with its last trip. You can keep routes always, for 30 days or not at all, and remove them at any time. An expired route is erased when you next open the app. The trip keeps its speeds, its heights relative to the start and its journey.",
-      "Delete My Data, in Settings, erases every trip, route, journey, report, vehicle, fill-up, price, typed average, marked change and setting, the log and the record of requests. Files that you exported stay where you put them.",
-      "It keeps the number of your unspent credits, the identifiers of your purchases, and the fact that the free credits were given, with no dates and no trips. On an iPhone this record can outlast removing the app.",
+      "Delete My Data, in Settings, erases every trip, route, journey, report, vehicle, fill-up, price, typed average, marked change and setting, the log, the record of requests, the secrets that start a trip and the backup key. Backups and shared files stay where you put them, and a locked one then needs your own copy of the key.",
+      "It keeps the number of your unspent credits, the identifiers of your purchases, and the fact that the free credits were given, with no dates and no trips. On an iPhone this record can outlast removing the app, and so can a backup key that you have not deleted.",
       "We hold nothing about you, so there is nothing for us to hand over, correct or delete.",
     ],
     "Questions and changes": [
