@@ -7,6 +7,7 @@ import path from "node:path";
 import { transformSync } from "@babel/core";
 import { report } from "./bench/report.js";
 import { differencesBetween } from "./hermes/differences.js";
+import { isSampleWhole } from "./hermes/lockScenario.js";
 import { playScenario } from "./hermes/scenario.js";
 import { createNodeDriver } from "./lib/nodeStorage.js";
 
@@ -18,9 +19,9 @@ const OLDER_SYNTAX = {
   modules: false,
   exclude: ["transform-regenerator", "transform-typeof-symbol", "transform-exponentiation-operator"],
 };
-/** What sql.js expects of its host. Its randomness only names temporary files. */
+/** What sql.js expects of its host, besides random numbers. */
 const SQLITE_HOST = `
-  var self = globalThis, performance = { now: Date.now }, crypto = { getRandomValues: (bytes) => bytes };
+  var self = globalThis, performance = { now: Date.now };
   var console = { log: print, error() {}, warn() {} };`;
 
 const hermes = process.argv[2] ?? resolve(`hermes-engine-cli/${ENGINES[process.platform]}`);
@@ -46,7 +47,7 @@ const writeProgram = () => {
 };
 
 try {
-  const { results, times, error } = JSON.parse(run(hermes, "-w", "-O", writeProgram()));
+  const { results, times, sample, error } = JSON.parse(run(hermes, "-w", "-O", writeProgram()));
   if (error) throw new Error(`On Hermes: ${error}`);
   let databases = 0;
   const inNode = await playScenario(() => createNodeDriver(inFolder(`${++databases}.db`)));
@@ -56,7 +57,9 @@ try {
   for (const { target, ...figure } of times) report(figure);
   for (const difference of differences.slice(0, 20)) console.log(`Hermes against Node at ${difference}`);
   console.log(`${results.reports.length} trips on Hermes: ${differences.length} differences from Node`);
-  if (differences.length) process.exitCode = 1;
+  const opens = await isSampleWhole({ key: sample.key, bytes: Buffer.from(sample.base64, "base64") });
+  console.log(`A file locked on Hermes ${opens ? "opens whole" : "holds other bytes"} in Node`);
+  if (differences.length || !opens) process.exitCode = 1;
 } finally {
   fs.rmSync(folder, { recursive: true });
 }

@@ -21,10 +21,12 @@ import { journeyAnswer } from "../../src/services/wording/journey.js";
 import { savedInWords } from "../../src/services/wording/saved.js";
 import { storyOf } from "../../src/services/wording/storyOf.js";
 import { sumInWords } from "../../src/services/wording/sum.js";
+import { asText } from "../../src/utils/asText.js";
 import { dayOf } from "../../src/utils/calendar.js";
 import { FORMATS } from "../../src/utils/format.js";
 import { LOOK_ALIKE_LISTS, inventFillUps } from "../lib/lookAlikeLists.js";
 import { LOOK_ALIKES, chosenFile } from "../lib/lookAlikeLogs.js";
+import { playMishaps, throughLock } from "./lockScenario.js";
 
 const NOW_MS = Date.UTC(2026, 4, 11, 12);
 const DAY_MS = 86_400_000;
@@ -117,11 +119,8 @@ const importLogs = async (storage, csv) => {
 };
 
 const moveToNewPhone = async (from, to) => {
-  const pieces = [];
-  await exportData(from, { withRoutes: true, write: (text) => pieces.push(text) });
-  const bytes = new TextEncoder().encode(pieces.join(""));
-  const readBytes = async (offset, length) => bytes.subarray(offset, offset + length);
-  const added = await importData(to, { size: bytes.length, readBytes });
+  const file = await throughLock(asText((write) => exportData(from, { withRoutes: true, write })));
+  const added = await importData(to, file);
   await refreshReports(to);
   return added;
 };
@@ -146,5 +145,6 @@ export const playScenario = async (newDriver) => {
     fillUps: await importLists(openStorage(newDriver())),
     imported: await moveToNewPhone(storage, newPhone),
     importedReports: await readReports(newPhone),
+    lockMishaps: await playMishaps(),
   };
 };
