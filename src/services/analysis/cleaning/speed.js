@@ -5,6 +5,10 @@ import { bridge, hasReadings, meanOver, perSecond, runsOf, sumOver } from "../se
 import { LONGEST_STEP_S, fillStep, isLogsOwnStep } from "./longSteps.js";
 import { quartiles } from "./quartiles.js";
 
+// The receiver, the wheels and the positions are judged in turn, because their errors are not noise. A robust smoother
+// over all three takes a long run of false zeros, a parked phone's drift or a walk to the till for the truth, and costs
+// several times as much.
+
 /** The two speeds are compared on so many seconds, spread over the trip. */
 const COMPARED = { fewest: 5, most: 400 };
 const PHONE_LAGS_S = [0, 1, 2, 3, -1, -2];
