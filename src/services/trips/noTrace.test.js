@@ -55,6 +55,7 @@ const phonesThatDrove = (days, { journeys = 3, isMoved = () => true } = {}) =>
         const alter = (rows) => (isMoved(day) ? rows.map(move) : rows);
         phone.ids.push(await addDrive(phone.storage, vehicle, roadTo(day % journeys), { day, alter }));
       }
+      await refreshReports(phone.storage);
       return phone;
     }),
   );

@@ -12,7 +12,7 @@ const READ = channelsOf("position", "fix", "track");
 const PAUSE_FROM_SAMPLES = 5000;
 
 /** What `work` gives, or null if it finds a part damaged. */
-const unlessDamaged = async (work) => {
+const nullIfDamaged = async (work) => {
   try {
     return await work();
   } catch (error) {
@@ -27,7 +27,7 @@ const unlessDamaged = async (work) => {
  * @param {PackedSamples} packed
  */
 export const packTrack = (packed, pause) =>
-  unlessDamaged(async () => {
+  nullIfDamaged(async () => {
     const samples = unpackSamples(packed, READ);
     const wait = samples.t.length >= PAUSE_FROM_SAMPLES ? pause : undefined;
     await wait?.();
@@ -46,7 +46,7 @@ export const packedWithoutPositions = async (packed, keptTrack) => {
   if (!positions) return packed;
   const fits = keptTrack && isWhole({ channels: keptTrack, positions });
   const track = fits ? keptTrack : await packTrack(packed);
-  const withTrack = track && (await unlessDamaged(() => replaceChannels(channels, track, TRACK)));
+  const withTrack = track && (await nullIfDamaged(() => replaceChannels(channels, track, TRACK)));
   // The positions of a damaged recording must go all the same.
   return { channels: withTrack ?? channels, positions: null };
 };
