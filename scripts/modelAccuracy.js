@@ -5,25 +5,11 @@ import { parseArgs } from "node:util";
 import { cross, least, mean, range, rollup } from "d3-array";
 import { PRIOR } from "../src/services/car/classCar.js";
 import { meanScores, scorerOf } from "./lib/estimateScores.js";
-import { inventedCar, realCars } from "./lib/testCars.js";
+import { printScores } from "./lib/printScores.js";
+import { inventedCar, isHybrid, realCars } from "./lib/testCars.js";
 
 const INVENTED_SEEDS = range(1001, 1101);
 const CANDIDATES = cross([1, 1.2, 1.4, 1.6, 1.8], [0.1, 0.2, 0.3], (losses, spread) => ({ losses, spread }));
-
-const inPercent = (shares) =>
-  Object.fromEntries(
-    Object.entries(shares).map(([name, share]) => [
-      name,
-      share === undefined ? "" : `${(100 * share).toFixed(1)}%`,
-    ]),
-  );
-
-const print = (title, scores) => {
-  if (!scores.length) return;
-  console.log(`${title} (${scores.length})`);
-  const ways = Object.entries(meanScores(scores));
-  console.table(Object.fromEntries(ways.map(([way, shares]) => [way, inPercent(shares)])));
-};
 
 /** The candidate with the least error in some cars' trips, over all ways of knowing them. */
 const choose = (candidates, isUsed) =>
@@ -35,7 +21,7 @@ const choose = (candidates, isUsed) =>
 const printLeftOut = (scorers) => {
   const candidates = CANDIDATES.map((prior) => ({ prior, scores: scorers.map((score) => score(prior)) }));
   const chosen = scorers.map((_, left) => choose(candidates, (car) => car !== left));
-  print(
+  printScores(
     "Each car by the prior that the others chose",
     chosen.map(({ scores }, car) => scores[car]),
   );
@@ -51,10 +37,9 @@ const { values, positionals: folders } = parseArgs({
   options: { without: { type: "string", multiple: true } },
   allowPositionals: true,
 });
-const cars = await realCars(folders, values.without);
+const cars = await realCars(folders, values);
 if (!folders.length) for (const seed of INVENTED_SEEDS) cars.push(await inventedCar(seed));
 
-const isHybrid = ({ vehicle }) => vehicle.fuelType === "hybrid";
 const [hybrids, others] = [true, false].map((are) =>
   cars.filter((car) => isHybrid(car) === are).map(scorerOf),
 );
@@ -62,7 +47,7 @@ for (const [title, scorers] of [
   ["Hybrids", hybrids],
   ["Other cars", others],
 ])
-  print(
+  printScores(
     title,
     scorers.map((score) => score(PRIOR)),
   );

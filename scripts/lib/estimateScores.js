@@ -1,7 +1,7 @@
 // Holds a car's model against drives whose fuel is known.
 import { mean, range, sum } from "d3-array";
 import { classCar } from "../../src/services/car/classCar.js";
-import { litresOf, rangeOf, steadyRate } from "../../src/services/car/estimate.js";
+import { litresOf, rangeOf } from "../../src/services/car/estimate.js";
 import { learnCar } from "../../src/services/car/learnCar.js";
 import { logbookOf } from "../../test/fillUps.js";
 import { DAY_MS, totalLessons } from "../../test/series.js";
@@ -11,14 +11,15 @@ import { createDice } from "./inventedCars.js";
  * @typedef {object} TestCar
  * @property {string} name
  * @property {object} vehicle
- * @property {{ lessons: object, phone: object, litres: number }[]} drives Each one's lessons with an adapter, its sums
- *   by the phone alone, and its true fuel.
- * @property {{ kmh: number, lPer100: number }[]} steady Its true consumption at some steady speeds.
+ * @property {{ lessons: object, upTo: Object<number, object>, phone: object, litres: number }[]} drives Each one's lessons
+ *   with an adapter, those with no fuel read above some speeds, its sums by the phone alone, and its true fuel.
+ * @property {{ kmh: number, lPer100: number, plainLPer100: number }[]} steady Its consumption at some steady speeds:
+ *   the truth or its measured curve, and the same without leaning on any model.
  */
 
 const MOST_TAUGHT = 8;
 /** A car's drives are divided this many times, each time from a later one on. */
-const DIVISIONS = 4;
+export const DIVISIONS = 4;
 const TANKS = { count: 3, litres: 30, levelSpreadL: 0.5 };
 const TYPED_SPREAD = 0.04;
 
@@ -42,14 +43,15 @@ const tanksOf = (drives, { normal }) => {
   return logbookOf(fillUps, asTrips(range(TANKS.count).flatMap(() => tank)));
 };
 
-/** Half of the drives are `judged`. `evidence` is what `learnCar` gets, for each way of knowing a car. */
-const divide = ({ vehicle, drives }, division, dice) => {
+/** Half of the drives are `judged`, and the others `recorded`. `evidence` is what `learnCar` gets, for each way of knowing a car. */
+export const divide = ({ vehicle, drives }, division, dice, typedSpread = TYPED_SPREAD) => {
   const first = Math.floor((division * drives.length) / DIVISIONS);
   const turned = [...drives.slice(first), ...drives.slice(0, first)];
   const taught = turned.splice(0, Math.min(MOST_TAUGHT, Math.floor(drives.length / 2)));
-  const averageLPer100 = ((100 * litresIn(drives)) / kmIn(drives)) * (1 + TYPED_SPREAD * dice.normal());
+  const averageLPer100 = ((100 * litresIn(drives)) / kmIn(drives)) * (1 + typedSpread * dice.normal());
   return {
     judged: turned,
+    recorded: asTrips(taught),
     evidence: {
       class: { vehicle },
       adapter: { vehicle, lessons: totalLessons(taught) },
@@ -60,17 +62,15 @@ const divide = ({ vehicle, drives }, division, dice) => {
   };
 };
 
-const judge = (car, drives, steady) => {
+const judge = (car, drives) => {
   const trips = drives.map(({ phone: { driven, km }, litres }) => {
     const [low, high] = rangeOf(car, driven, km);
     return { estimate: litresOf(car, driven), low, high, litres };
   });
-  const steadyOff = ({ kmh, lPer100 }) => (100 * steadyRate(car, kmh).rateLh) / kmh / lPer100 - 1;
   return {
     error: mean(trips, ({ estimate, litres }) => Math.abs(estimate / litres - 1)),
     rangeHolds: mean(trips, ({ low, high, litres }) => litres >= low && litres <= high),
     rangeHalfWidth: mean(trips, ({ low, high, estimate }) => (high - low) / 2 / estimate),
-    steadyError: mean(steady.map(steadyOff), Math.abs),
   };
 };
 
@@ -94,7 +94,7 @@ export const scorerOf = (testCar, seed) => {
     const typical = classCar(testCar.vehicle, prior);
     return meanScores(
       divisions.map(({ judged, evidence }) =>
-        mapValues(evidence, (way) => judge(learnCar({ ...evidence[way], typical }), judged, testCar.steady)),
+        mapValues(evidence, (way) => judge(learnCar({ ...evidence[way], typical }), judged)),
       ),
     );
   };

@@ -1,6 +1,5 @@
 import { dot, quadratic } from "../../utils/matrix.js";
 import { shortness } from "./lessons.js";
-import { steadyTerms } from "./terms.js";
 
 /** A range is meant to hold the truth nine times in ten, which takes this many standard deviations. */
 export const RANGE_DEVIATIONS = 1.645;
@@ -28,10 +27,4 @@ export const rangeOf = (car, terms, km) => {
     Math.max(0, litres - Math.hypot(litres - litres / factor, batteryL)),
     litres + Math.hypot(litres * factor - litres, batteryL),
   ];
-};
-
-/** L/h at a steady speed on a level road with a warm engine, and the standard deviation of that in L/h. */
-export const steadyRate = (car, kmh) => {
-  const terms = steadyTerms(kmh);
-  return { rateLh: litresOf(car, terms), deviationLh: Math.sqrt(quadratic(car.covariance, terms)) };
 };

@@ -46,7 +46,8 @@ const createPumps = (logbook, fuels, known) =>
 /**
  * The class's model, taught by the vehicle's `lessons` and put right by its `logbook` and its typed average. Its size may
  * step at each of its marked `changes`, and where the tanks show a lasting rise. Each earlier era is worked out when it
- * is first asked for, from the tanks around its end. The `recent` trips are its latest, oldest first.
+ * is first asked for, from the tanks around its end. The `recent` trips are its latest, oldest first. The lessons are
+ * named by `lessonsInEra`: as a trip gives them, litres of LPG or E85 would pass for petrol.
  * @returns {import("../shapes/car.js").Car}
  */
 export const learnCar = ({

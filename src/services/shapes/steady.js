@@ -57,6 +57,7 @@
  * @property {SteadyCurve} curve Over all its trips, true to the pump.
  * @property {FuelBySpeed | null} bySpeed Null while only the class is known.
  * @property {SpeedFuel[]} estimate `bySpeed` at every 5 km/h from 50 to 150. Empty without it.
+ * @property {boolean} hasTrips Without one, nothing shows what driving an average is for, and its band is very wide.
  * @property {string | null} missingFuel Why it has no steady driving at all: "phone", or a report's `fuel.missing`.
  * @property {number | null} pricePerL The latest.
  */

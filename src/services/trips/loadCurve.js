@@ -24,6 +24,7 @@ export const loadCurve = async (storage, vehicleId) => {
     curve,
     bySpeed,
     estimate: bySpeed ? ESTIMATE_KMH.map(bySpeed.at) : [],
+    hasTrips: car.recent.length > 0,
     missingFuel: isEmpty ? await storage.reports.readMissingFuel(vehicleId) : null,
     pricePerL: car.priceAt(Infinity),
   };

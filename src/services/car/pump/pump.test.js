@@ -2,7 +2,8 @@ import { cross, max, pairs, range } from "d3-array";
 import { expectWithin, hop } from "../../../../test/drives.js";
 import { TRIP_L, beforeTrip, fiftyKm, fillUpAfter, learnFrom, tripsOf } from "../../../../test/fillUps.js";
 import { DAY_MS, historyOf, measure, repeat, totalLessons } from "../../../../test/series.js";
-import { steadyRate } from "../estimate.js";
+import { litresOf } from "../estimate.js";
+import { steadyTerms } from "../terms.js";
 import { isSuspect, pumpConsumption } from "../verdicts.js";
 
 const f = fillUpAfter;
@@ -257,7 +258,7 @@ test("a sensor is put right when its figures are read, and the model follows it"
   const sensed = await measure(hop(90, 2000), { fuelRateLh: 6.12 }, {}, { source: "airflow" });
   const lessons = totalLessons(repeat(5, [sensed]));
   const { car } = learnFrom(tanks(3), LOW_SENSOR, { lessons });
-  expectWithin(steadyRate(car, 90).rateLh, 7.1, 7.3);
+  expectWithin(litresOf(car, steadyTerms(90)), 7.1, 7.3);
 
   const trips = range(24).map((n) => tripsOf(24, n % 3 ? LOW_SENSOR : PHONE)[n]);
   const mixed = learnFrom(tanks(3), PHONE, { lessons, trips });
