@@ -1,2 +1,2 @@
 /** Raise this when the code behind `analyseTrip` has changed since a release. Stored reports are then made again. */
-export const ANALYSIS_VERSION = 3;
+export const ANALYSIS_VERSION = 4;
