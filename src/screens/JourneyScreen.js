@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { IconButton } from "../components/Button.js";
 import { Callout } from "../components/Callout.js";
 import { FigureHeroCard } from "../components/FigureHeroCard.js";
+import { FastPartRow } from "../components/journey/FastPartRow.js";
 import { JourneyTripsCard } from "../components/journey/JourneyTripsCard.js";
 import { useJourney } from "../components/journey/useJourney.js";
 import { WaysCard } from "../components/journey/WaysCard.js";
@@ -40,6 +41,7 @@ const Journey = ({ loaded, tripId, onName }) => {
       {loaded.isWaiting && loaded.usual ? (
         <Callout message="Some reports are being brought up to date, so these figures may still change." />
       ) : null}
+      {loaded.fastPart ? <FastPartRow loaded={loaded} /> : null}
       {loaded.trips.length ? <JourneyTripsCard key={tripId} loaded={loaded} tripId={tripId} /> : null}
       {loaded.ways.length ? <WaysCard loaded={loaded} /> : null}
       <FoldCard icon="help-circle-outline" title={METHOD} label={METHOD}>

@@ -1,67 +1,86 @@
-import { Button } from "../components/Button.js";
-import { Callout } from "../components/Callout.js";
-import { Card } from "../components/Card.js";
+import { useCallback } from "react";
+import { AppText } from "../components/AppText.js";
+import { FigureHeroCard } from "../components/FigureHeroCard.js";
 import { Page } from "../components/Page.js";
+import { FoldCard } from "../components/report/FoldCard.js";
+import { Notes } from "../components/report/Notes.js";
 import { EmptyState, Loaded } from "../components/StateView.js";
-import { CompareCard } from "../components/steady/CompareCard.js";
 import { GearCard } from "../components/steady/GearCard.js";
+import { NoFuelCard } from "../components/steady/NoFuelCard.js";
+import { PlanAndCurve } from "../components/steady/PlanAndCurve.js";
 import { SteadyHeroCard } from "../components/steady/SteadyHeroCard.js";
 import { SteadyProgress } from "../components/steady/SteadyProgress.js";
 import { TimeBehindCard } from "../components/steady/TimeBehindCard.js";
+import { AskAverageButton } from "../components/vehicles/AskAverageButton.js";
 import { DISCLAIMERS } from "../constants/disclaimers.js";
-import { useVehicleCurve } from "../hooks/useVehicleCurve.js";
-import { HYBRID_BEATS_BEST, NO_FUEL_REASONS, STEADY_METHOD } from "../services/wording/steady.js";
+import { useStored } from "../hooks/useStored.js";
+import { loadPlan } from "../services/trips/loadPlan.js";
+import { SPEED_COSTS, STEADY_METHOD, describeUnknown, whyBestIsBeaten } from "../services/wording/steady.js";
 
-/** The one thing that the driver can do about missing fuel figures, if there is one. */
-const remedyFor = ({ missingFuel, vehicle }) => {
-  if (missingFuel === "phone" && !vehicle.adapterId && !vehicle.demo)
-    return ["Pair adapter", "AdapterPairing"];
-  if (missingFuel === "needsDisplacement" && !vehicle.displacementL)
-    return ["Add engine size", "VehicleForm"];
-  return null;
+const Explained = ({ icon, title, paragraphs }) => (
+  <FoldCard icon={icon} title={title} label={title}>
+    <Notes findings={paragraphs.map((text) => ({ text }))} />
+  </FoldCard>
+);
+
+const Lead = ({ loaded: { vehicle, car, curve, bySpeed } }) => {
+  if (!bySpeed) return <FigureHeroCard name={vehicle.name} sentence={describeUnknown(car)} />;
+  if (curve.bestKmh !== null) return <SteadyHeroCard vehicle={vehicle} curve={curve} />;
+  return <AppText variant="secondary">{vehicle.name}</AppText>;
 };
 
-const NoFuel = ({ missingFuel, vehicle, navigation }) => {
-  const [title, screen] = remedyFor({ missingFuel, vehicle }) ?? [];
-  const isReady = !title && (missingFuel === "phone" || missingFuel === "needsDisplacement");
-  const message = isReady
-    ? "Record a trip with the adapter connected, and the curve starts here."
-    : NO_FUEL_REASONS[missingFuel];
+const SpeedCosts = ({ loaded, journeyId }) => {
+  const { vehicle, car, curve, bySpeed, missingFuel } = loaded;
+  const hasBest = curve.bestKmh !== null;
   return (
-    <EmptyState icon="speedometer" title={`No curve for ${vehicle.name}`} message={message}>
-      {title ? (
-        <Button title={title} onPress={() => navigation.navigate(screen, { vehicleId: vehicle.id })} />
+    <>
+      <Lead loaded={loaded} />
+      {!hasBest && !missingFuel ? <SteadyProgress curve={curve} /> : null}
+      {bySpeed ? <PlanAndCurve loaded={loaded} journeyId={journeyId} /> : null}
+      <AskAverageButton
+        vehicleId={vehicle.id}
+        car={car}
+        averageTitle="Enter what it uses"
+        isHidden={bySpeed !== null || car.awaitsTrips}
+      />
+      {missingFuel ? <NoFuelCard missingFuel={missingFuel} vehicle={vehicle} /> : null}
+      {curve.gear && hasBest ? <GearCard gear={curve.gear} /> : null}
+      {vehicle.fuelType === "hybrid" && hasBest ? (
+        <Explained
+          icon="battery-charging"
+          title="Why cruising can beat the best speed"
+          paragraphs={[whyBestIsBeaten(true)]}
+        />
       ) : null}
-    </EmptyState>
+      <TimeBehindCard curve={curve} />
+      {bySpeed ? (
+        <Explained
+          icon="help-circle-outline"
+          title="How this is worked out"
+          paragraphs={[...STEADY_METHOD, DISCLAIMERS.estimates]}
+        />
+      ) : null}
+    </>
   );
 };
 
-const VehicleCurve = ({ vehicle, curve, pricePerL }) => (
-  <>
-    {curve.bestKmh === null ? (
-      <Card shape="hero" title={vehicle.name}>
-        <SteadyProgress curve={curve} />
-      </Card>
-    ) : (
-      <>
-        <SteadyHeroCard vehicle={vehicle} curve={curve} />
-        {curve.gear ? <GearCard gear={curve.gear} /> : null}
-        <CompareCard curve={curve} pricePerL={pricePerL} />
-        {vehicle.fuelType === "hybrid" ? <Callout message={HYBRID_BEATS_BEST} /> : null}
-      </>
-    )}
-    <TimeBehindCard curve={curve} />
-    <Callout title="How this is worked out" message={`${STEADY_METHOD} ${DISCLAIMERS.estimates}`} />
-  </>
-);
-
-export const SteadySpeedScreen = ({ route, navigation }) => (
-  <Page title="Best steady speed" back>
-    <Loaded from={useVehicleCurve(route.params.vehicleId)}>
-      {(data) => {
-        if (!data) return <EmptyState icon="car-off" title="This vehicle has been deleted" />;
-        return data.missingFuel ? <NoFuel {...data} navigation={navigation} /> : <VehicleCurve {...data} />;
-      }}
-    </Loaded>
-  </Page>
-);
+/** With a `journeyId`, the plan opens on that journey's fast part. */
+export const SteadySpeedScreen = ({ route }) => {
+  const { vehicleId, journeyId } = route.params;
+  const stored = useStored(
+    useCallback((storage) => loadPlan(storage, vehicleId, journeyId), [vehicleId, journeyId]),
+  );
+  return (
+    <Page title={SPEED_COSTS} back>
+      <Loaded from={stored}>
+        {(loaded) =>
+          loaded ? (
+            <SpeedCosts loaded={loaded} journeyId={journeyId} />
+          ) : (
+            <EmptyState icon="car-off" title="This vehicle has been deleted" />
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+};

@@ -14,7 +14,7 @@ const BADGE_SIZE = 32;
 /**
  * A title and a takeaway, with the `children` behind a tap on them. `label` names what the tap unfolds, and with no
  * children there is nothing to tap. `chart(open)` is always shown. `isProminent` darkens the takeaway, and
- * `isWarning` also tints the card.
+ * `isWarning` also tints the card. With `onPress` in place of children, the tap leads on.
  */
 export const FoldCard = ({
   title,
@@ -26,9 +26,11 @@ export const FoldCard = ({
   label = `${title}: details`,
   chart,
   testID,
+  onPress,
   children,
 }) => {
   const [open, setOpen] = useState(false);
+  const expanded = onPress ? undefined : open;
   const tinted = { backgroundColor: tintOf(usePalette().warning), boxShadow: "none" };
   return (
     <Card testID={testID} style={[chart ? null : styles.note, isWarning && tinted]}>
@@ -46,15 +48,15 @@ export const FoldCard = ({
             />
           ) : null}
         </View>
-        {children ? (
+        {children || onPress ? (
           // It lies over the words, since a heading inside a button is lost to a screen reader.
           <Touchable
             aria-label={label}
-            aria-expanded={open}
-            onPress={() => setOpen(!open)}
+            aria-expanded={expanded}
+            onPress={onPress ?? (() => setOpen(!open))}
             style={[styles.button, !takeaway && styles.centred]}
           >
-            <Icon name={chevronOf(open)} />
+            <Icon name={chevronOf(expanded)} />
           </Touchable>
         ) : null}
       </View>

@@ -4,7 +4,11 @@ import { AppText } from "../AppText.js";
 import { Icon } from "../Icon.js";
 import { Touchable } from "../Touchable.js";
 
-export const chevronOf = (open) => (open ? "chevron-up" : "chevron-down");
+/** What does not unfold leads on. */
+export const chevronOf = (expanded) => {
+  if (expanded === undefined) return "chevron-right";
+  return expanded ? "chevron-up" : "chevron-down";
+};
 
 /**
  * A line of a card that leads on or, given `expanded`, unfolds in place. Its target reaches into the card's padding.
@@ -14,7 +18,7 @@ export const MoreLink = ({ title, expanded, onPress }) => (
     <AppText variant="secondary" tone="accentText" style={styles.words}>
       {title}
     </AppText>
-    <Icon name={expanded === undefined ? "chevron-right" : chevronOf(expanded)} size={18} />
+    <Icon name={chevronOf(expanded)} size={18} />
   </Touchable>
 );
 

@@ -82,7 +82,7 @@ export const TripStory = ({ stored }) => {
       {report.elevation ? <ElevationCard finding={hills} elevation={report.elevation} /> : null}
       {comparison.whyNot ? null : <ComparisonCard finding={comparison} />}
       <StoryCard causes={story.cause} total={total} asides={story.aside} />
-      <TripSteadyCard trip={trip} explanation={explanation} />
+      <TripSteadyCard trip={trip} explanation={explanation} phases={story.phases[0]} />
       <EngineCards findings={[...story.hint, ...story.engine]} />
       <ScoreCard findings={story.score} />
       {route ? <RouteCard trip={trip} route={route} {...marks} /> : null}

@@ -5,21 +5,27 @@ import { Icon } from "../Icon.js";
 import { InfoRow } from "../InfoRow.js";
 import { Touchable } from "../Touchable.js";
 
-/** A row that gives the car's answer and opens its screen. `from` is the result of `useVehicleCurve`. */
-export const CurveLink = ({ title, vehicleId, from: { data, error }, guard = (onPress) => onPress }) => {
+/** A row that gives the car's answer, or else the `detail`, and opens its screen. `from` is the result of `useVehicleCurve`. */
+export const CurveLink = ({
+  title,
+  detail,
+  vehicleId,
+  from: { data, error },
+  guard = (onPress) => onPress,
+}) => {
   const navigation = useNavigation();
   const format = useFormat();
-  const detail = data ? bestSpeedInBrief(data, format) : error ? "Could not be loaded" : "…";
+  const answer = detail ?? (data ? bestSpeedInBrief(data, format) : error ? "Could not be loaded" : "…");
   return (
     <Touchable
-      aria-label={`${title}: ${detail}`}
+      aria-label={`${title}: ${answer}`}
       onPress={guard(() => navigation.navigate("SteadySpeed", { vehicleId }))}
     >
       <InfoRow
         icon="speedometer"
         tone={data?.curve.bestKmh ? "good" : "secondary"}
         title={title}
-        detail={detail}
+        detail={answer}
       >
         <Icon name="chevron-right" tone="secondary" />
       </InfoRow>

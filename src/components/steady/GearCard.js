@@ -1,15 +1,13 @@
 import { useFormat } from "../../hooks/useFormat.js";
 import { describeGear } from "../../services/wording/steady.js";
-import { Card } from "../Card.js";
-import { InfoRow } from "../InfoRow.js";
+import { FoldCard } from "../report/FoldCard.js";
 import { Sentence, withUnitsAttached } from "../report/Sentence.js";
 
 export const GearCard = ({ gear }) => {
   const { title, text } = describeGear(gear, useFormat());
   return (
-    <Card>
-      <InfoRow icon="car-shift-pattern" tone="good" title={withUnitsAttached(title)} />
+    <FoldCard icon="car-shift-pattern" tone="good" title={withUnitsAttached(title)}>
       <Sentence variant="secondary" text={text} />
-    </Card>
+    </FoldCard>
   );
 };

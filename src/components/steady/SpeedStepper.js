@@ -5,20 +5,19 @@ import { usePalette } from "../../hooks/usePalette.js";
 import { AppText } from "../AppText.js";
 import { IconButton } from "../Button.js";
 
-/** One of the two compared speeds, with buttons for whoever cannot drag. A missing handler disables its button. */
-export const SpeedStepper = ({ name, kmh, lPer100, onDown, onUp }) => {
-  const { speed, consumption } = useFormat();
+/** One of a plan's two speeds. A missing handler disables its button. */
+export const SpeedStepper = ({ name, kmh, onDown, onUp }) => {
+  const { speed } = useFormat();
   return (
     <View style={[styles.stepper, { backgroundColor: usePalette().control }]}>
       <IconButton icon="minus" label={`Lower the ${name} speed`} disabled={!onDown} onPress={onDown} />
-      <View
-        accessible
-        role="group"
-        aria-label={`The ${name} speed: ${speed(kmh)}, ${consumption(lPer100)}`}
-        style={styles.reading}
-      >
-        <AppText variant="strong">{speed(kmh)}</AppText>
-        <AppText variant="secondary">{consumption(lPer100)}</AppText>
+      <View accessible role="group" aria-label={`The ${name} speed: ${speed(kmh)}`}>
+        <AppText variant="strong" center>
+          {speed.number(kmh)}
+        </AppText>
+        <AppText variant="caption" center>
+          {speed.unit}
+        </AppText>
       </View>
       <IconButton icon="plus" label={`Raise the ${name} speed`} disabled={!onUp} onPress={onUp} />
     </View>
@@ -26,13 +25,12 @@ export const SpeedStepper = ({ name, kmh, lPer100, onDown, onUp }) => {
 };
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: "row", alignItems: "center", padding: SPACE.tiny, borderRadius: RADIUS.row },
-  reading: {
-    flex: 1,
+  stepper: {
+    flexGrow: 1,
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "center",
-    columnGap: SPACE.medium,
+    justifyContent: "space-between",
+    paddingVertical: SPACE.tiny,
+    borderRadius: RADIUS.control,
   },
 });

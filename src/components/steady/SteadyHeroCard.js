@@ -1,6 +1,5 @@
 import { useFormat } from "../../hooks/useFormat.js";
-import { LIMITS_FIRST, bestSpeed, describeBest } from "../../services/wording/steady.js";
-import { AppText } from "../AppText.js";
+import { bestSpeed, describeBest } from "../../services/wording/steady.js";
 import { FigureHeroCard } from "../FigureHeroCard.js";
 import { withUnitsAttached } from "../report/Sentence.js";
 
@@ -9,12 +8,9 @@ export const SteadyHeroCard = ({ vehicle, curve }) => {
   return (
     <FigureHeroCard
       name={vehicle.name}
+      lead="Best steady speed"
       {...bestSpeed(curve, format)}
       sentence={withUnitsAttached(describeBest(curve, format))}
-    >
-      <AppText variant="secondary" center>
-        {LIMITS_FIRST}
-      </AppText>
-    </FigureHeroCard>
+    />
   );
 };

@@ -1,21 +1,20 @@
 import { useFormat } from "../../hooks/useFormat.js";
-import { NOT_ENOUGH, describeMissing } from "../../services/wording/steady.js";
 import { NEEDED_S } from "../../services/analysis/steady/steadyRules.js";
+import { NOT_ENOUGH, describeMissing } from "../../services/wording/steady.js";
 import { AppText } from "../AppText.js";
-import { InfoRow } from "../InfoRow.js";
 import { ProgressBar } from "../ProgressBar.js";
+import { FoldCard } from "../report/FoldCard.js";
 
-/** How far a curve is from its answer. */
+/** How far a curve is from its best speed. */
 export const SteadyProgress = ({ curve }) => {
-  const format = useFormat();
-  const detail = curve.missingS ? `${format.duration(curve.missingS)} still missing` : null;
+  const { duration } = useFormat();
+  const takeaway = curve.missingS ? `${duration(curve.missingS)} still missing for a best speed` : null;
   return (
-    <>
-      <InfoRow icon="timer-sand" title={NOT_ENOUGH} detail={detail} />
+    <FoldCard icon="timer-sand" title={NOT_ENOUGH} takeaway={takeaway}>
       {curve.missingS ? (
         <ProgressBar share={1 - curve.missingS / NEEDED_S} label="Steady driving so far" />
       ) : null}
       <AppText variant="secondary">{describeMissing(curve)}</AppText>
-    </>
+    </FoldCard>
   );
 };

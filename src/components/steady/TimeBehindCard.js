@@ -7,7 +7,7 @@ import { binRange, describeBin } from "../../services/wording/steady.js";
 import { MIN_BIN_S } from "../../services/analysis/steady/steadyRules.js";
 import { AppText } from "../AppText.js";
 import { ProgressBar } from "../ProgressBar.js";
-import { ChartCard } from "../report/ChartCard.js";
+import { FoldCard } from "../report/FoldCard.js";
 
 /** The steady driving in every bin, those that do not count yet included. */
 export const TimeBehindCard = ({ curve }) => {
@@ -26,10 +26,10 @@ export const TimeBehindCard = ({ curve }) => {
   const total = format.duration(sum(bins, (bin) => bin.seconds));
 
   return (
-    <ChartCard
-      title="Time behind each speed"
-      takeaway={`${total} of steady driving so far. More time, on different days, makes a figure surer.`}
-    >
+    <FoldCard icon="timer-outline" title="Time behind each speed">
+      <AppText variant="secondary">
+        {`${total} of steady driving so far. More time, on different days, makes a figure surer.`}
+      </AppText>
       {bins.map((bin) => {
         const [speeds, time, detail] = [
           binRange(bin, format),
@@ -56,7 +56,7 @@ export const TimeBehindCard = ({ curve }) => {
           </View>
         );
       })}
-    </ChartCard>
+    </FoldCard>
   );
 };
 

@@ -1,6 +1,7 @@
+import { useNavigation } from "@react-navigation/native";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useVehicleCurve } from "../../hooks/useVehicleCurve.js";
-import { NOT_ENOUGH, describeMissing, describeTripBest } from "../../services/wording/steady.js";
+import { NOT_ENOUGH, SPEED_COSTS, describeMissing, describeTripBest } from "../../services/wording/steady.js";
 import { FoldCard } from "../report/FoldCard.js";
 import { Sentence } from "../report/Sentence.js";
 import { CurveChart } from "./CurveChart.js";
@@ -13,17 +14,22 @@ const CarLink = ({ vehicleId }) => (
   <CurveLink title="Over all this car's trips" vehicleId={vehicleId} from={useVehicleCurve(vehicleId)} />
 );
 
-/** Only a trip with measured fuel has one. */
-export const TripSteadyCard = ({ trip, explanation: { fuel, shares, charts } }) => {
+const CarRow = ({ vehicleId }) => {
+  const navigation = useNavigation();
+  const open = () => navigation.navigate("SteadySpeed", { vehicleId });
+  return <FoldCard icon="speedometer" title={SPEED_COSTS} label={SPEED_COSTS} onPress={open} />;
+};
+
+/** A trip with no measured fuel has no curve of its own, and only leads to its car's. `phases` is that finding. */
+export const TripSteadyCard = ({ trip, explanation: { fuel, charts }, phases }) => {
   const format = useFormat();
   const curve = charts.steady;
-  if (fuel.source === null) return null;
+  if (fuel.source === null) return <CarRow vehicleId={trip.vehicleId} />;
   const hasBest = curve.bestKmh !== null;
-  const facts = { isMixed: trip.mixed, lPer100: fuel.lPer100, isHybrid: shares.electricWay !== null };
   const { text, detail } = hasBest
-    ? describeTripBest(curve, facts, format)
+    ? describeTripBest(curve, { ...phases, isMixed: trip.mixed }, format)
     : { text: NOT_ENOUGH, detail: describeMissing(curve) };
-  const chart = (open) => <CurveChart curve={curve} height={CHART_HEIGHT} isBrief hasLegend={open} />;
+  const chart = (open) => <CurveChart loaded={{ curve }} height={CHART_HEIGHT} isBrief hasLegend={open} />;
   return (
     <FoldCard title={TITLE} takeaway={text} {...(hasBest ? { chart } : { icon: "speedometer" })}>
       <Sentence variant="secondary" text={detail} />

@@ -10,9 +10,9 @@ import { AskAverageModal } from "./AskAverageModal.js";
 
 /**
  * Leads to what a vehicle's litres and money still wait for, and shows nothing if its `car` has both. Leave it mounted
- * and set `isHidden` instead, since its sheet outlives the need while it closes.
+ * and set `isHidden` instead, since its sheet outlives the need while it closes. `averageTitle` names it while the average is lacking.
  */
-export const AskAverageButton = ({ vehicleId, car, isHidden }) => {
+export const AskAverageButton = ({ vehicleId, car, isHidden, averageTitle }) => {
   const { fuel } = useFormat();
   const lacksAverage = !showsEstimates(car) && !car.largeCorrection && !car.awaitsTrips;
   const lacksPrice = car.priceAt(0) === null;
@@ -25,7 +25,7 @@ export const AskAverageButton = ({ vehicleId, car, isHidden }) => {
     <>
       {lacking.length && !isHidden ? (
         <Button
-          title={`Show ${lacking.join(" and ")}`}
+          title={(lacksAverage && averageTitle) || `Show ${lacking.join(" and ")}`}
           icon="gas-station"
           kind="secondary"
           onPress={open.run}

@@ -36,7 +36,7 @@
  * | engine     | signal          | signal, value                                                                      |
  * |            | warmUp          | coldStart, warmupS, startC                                                         |
  * | timeline   | timeline        | timeline; topKmh; movingKmh; peakLh                                                |
- * | phases     | phases          | basis: "fuel" or "time"; total; isWhole; slices; cruisingLPer100; gainingLPer100   |
+ * | phases     | phases          | basis: "fuel" or "time"; total; isWhole; slices; gainingLPer100; BestAndDriven     |
  * | hills      | hills           | shape, ending, climbM, endM, riseM                                                 |
  * | comparison | comparison      | whyNot; or those of a `Recent`, and unlikeCount: bars not in the usual             |
  * | limit      | all             | weight: "question", "warning", "caption" or "footnote"                             |
@@ -111,5 +111,13 @@
  */
 
 /** @typedef {Object<Topic, (Finding & Words)[]>} Story Every topic's findings with their words, in rank. */
+
+/**
+ * @typedef {object} BestAndDriven A trip's best steady speed beside what it did on the road. Each is null if unknown.
+ * @property {number | null} bestLPer100
+ * @property {number | null} cruisingLPer100
+ * @property {number | null} tripLPer100
+ * @property {boolean} isHybrid
+ */
 
 export {};

@@ -12,8 +12,11 @@
  * @property {JourneyCost | null} usual What its next trip would be held against. Null with no whole trip.
  * @property {number} km The usual one, else of its latest trip.
  * @property {number | null} minuteOfDay When most of its trips leave, by the local clock. Null if at no one time.
+ * @property {FastPart | null} fastPart Null if few of its latest trips had one.
  * @property {number | null} tripsAYear Null until its trips show a habit, and once it has been given up.
  */
+
+/** @typedef {{ km: number, kmh: number }} FastPart What is driven above `FAST_KMH` on one trip, and its mean speed. */
 
 /**
  * @typedef {JourneyInBrief & JourneyDetail} LoadedJourney All that a journey's page shows.

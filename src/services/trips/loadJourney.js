@@ -29,11 +29,12 @@ export const loadJourney = async (storage, journeyId) => {
 };
 
 /**
- * The journeys that a vehicle repeats, the most driven first.
+ * The journeys that a vehicle repeats, the most driven first, and last the one of `alsoId` if it is not among them.
  * @returns {Promise<import("../shapes/journey.js").JourneyInBrief[]>}
  */
-export const loadJourneys = async (storage, vehicleId) => {
+export const loadJourneys = async (storage, vehicleId, alsoId) => {
   const ids = await storage.journeyTrips.repeated(vehicleId);
+  if (alsoId && !ids.includes(alsoId)) ids.push(alsoId);
   const stored = await Promise.all(ids.map((id) => readJourney(storage, id)));
   return stored.filter(Boolean).map((each) => ({ journey: each.journey, ...explainJourneyInBrief(each) }));
 };

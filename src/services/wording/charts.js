@@ -1,4 +1,5 @@
 import { paragraph } from "./amounts.js";
+import { describeCruising } from "./steady.js";
 
 export const wordTimeline = ({ peakLh, topKmh, movingKmh }, format) => ({
   title: peakLh ? "Speed and fuel" : "Speed",
@@ -33,7 +34,7 @@ const phasesInFull = ({ basis, slices, cruisingLPer100, gainingLPer100 }, format
 export const wordPhases = (finding, format) => ({
   title: finding.basis === "fuel" ? "Where the fuel went" : "Where the time went",
   text: TOOK_MOST[finding.slices[0].part],
-  detail: phasesInFull(finding, format),
+  detail: paragraph(phasesInFull(finding, format), describeCruising(finding, format)),
 });
 
 const ENDINGS = {

@@ -1,26 +1,30 @@
+import { sort } from "d3-array";
 import { countOf } from "../../utils/format.js";
-import { bestBin, compareSpeeds } from "../analysis/steady/compareSpeeds.js";
+import { bestBin, fuelBins } from "../analysis/steady/curveParts.js";
 import { BIN_KMH, MIN_BINS, MIN_BIN_S } from "../analysis/steady/steadyRules.js";
 import { paragraph } from "./amounts.js";
 
 export const NOT_ENOUGH = "Not enough steady driving";
 export const LIMITS_FIRST = "Speed limits and traffic come first.";
-export const STEADY_METHOD =
-  "Only steady driving counts, corrected for slope, small changes of speed and a cold engine. A speed with little time behind it leans on what all your driving shows of this car. Wind and load are not measured, and the band allows for them.";
+export const SPEED_COSTS = "What speed costs";
+export const STEADY_METHOD = [
+  "With an adapter, steady driving is measured and corrected for slope, small changes of speed and a cold engine. A speed with little time behind it leans on what all your driving shows of this car.",
+  "Other speeds are estimated from what is known of the car, and from how air and tyres hold it back. An estimate never names a best speed. Wind and load are not measured, and the band allows for them.",
+];
 
-/** Comparisons are for this many kilometres or miles. */
-const COMPARED_DISTANCE = 100;
+/** A screen reader gets one in so many of the estimate's speeds. */
+const SPOKEN_EVERY = 4;
 /** An engine speed is a mean over a gear, and no dial shows it finer than this. */
 const RPM_STEP = 50;
 
 /** By `report.fuel.missing`. */
 export const NO_FUEL_REASONS = {
-  phone: "This needs fuel readings from an OBD-II adapter. The phone alone cannot measure fuel.",
-  adapterLost: "The adapter was lost before it measured any fuel, so there is nothing to compare speeds by.",
-  rejected: "The car's fuel readings could not be believed, so there is nothing to compare speeds by.",
-  noSource: "This car does not report its fuel use or air flow, so there is nothing to compare speeds by.",
+  phone: "It takes a trip with an OBD-II adapter. The phone alone cannot measure fuel.",
+  adapterLost: "The adapter was lost before it measured any fuel.",
+  rejected: "The car's fuel readings could not be believed, so no speed could be measured.",
+  noSource: "This car does not report its fuel use or air flow, so no speed could be measured.",
   needsLambda:
-    "This diesel reports air flow, but not how much fuel goes with it, so speeds cannot be compared.",
+    "This diesel reports air flow, but not how much fuel goes with it, so no speed could be measured.",
   needsDisplacement:
     "This car's fuel use can only be worked out from its engine size. Add that to the vehicle, and its trips will count.",
 };
@@ -51,18 +55,38 @@ export const describeBest = (curve, format) => {
   );
 };
 
-export const HYBRID_BEATS_BEST =
-  "A hybrid's trip can beat its best speed. Driving on the battery burns nothing on the day, while the curve counts the fuel that charges it again.";
+/** Why a trip's own figures can be better than the best steady speed's. */
+export const whyBestIsBeaten = (isHybrid) =>
+  isHybrid
+    ? "A hybrid cruises partly on its battery, which burns nothing at the time, and descents help too. The best speed is for a level road, and counts the fuel that charges the battery again."
+    : "Descents and coasting help on the road, while the best speed is for a level one.";
 
-/** Why a whole trip, at `lPer100`, shows less than its own best speed. Null when it does not. */
-export const describeBeaten = (curve, { lPer100, isHybrid }) => {
-  if (lPer100 === null || lPer100 >= bestBin(curve).lPer100) return null;
-  return isHybrid
-    ? HYBRID_BEATS_BEST
-    : "The whole trip used less than that, since the curve leaves out what descents and coasting save.";
+/** As the two are shown. */
+const beatsBest = (lPer100, { bestLPer100 }, { consumption }) =>
+  lPer100 !== null && lPer100 < bestLPer100 && consumption(lPer100) !== consumption(bestLPer100);
+
+/**
+ * Follows a trip's cruising figure where that beats its best speed's, and is null otherwise.
+ * @param {import("../shapes/findings.js").BestAndDriven} figures
+ */
+export const describeCruising = (figures, format) =>
+  beatsBest(figures.cruisingLPer100, figures, format)
+    ? `Cruising beat even the best steady speed's ${format.consumption(figures.bestLPer100)}. ${whyBestIsBeaten(figures.isHybrid)}`
+    : null;
+
+/** Follows a trip's best speed where its cruising, or else the whole of it, beats that. Null otherwise. */
+const describeBeaten = (figures, format) => {
+  const [what, lPer100] =
+    [
+      ["Cruising", figures.cruisingLPer100],
+      ["The whole trip", figures.tripLPer100],
+    ].find(([, each]) => beatsBest(each, figures, format)) ?? [];
+  return (
+    what && `${what} did better, at ${format.consumption(lPer100)}. ${whyBestIsBeaten(figures.isHybrid)}`
+  );
 };
 
-/** A trip's own answer in one line, and how to read it. */
+/** A trip's own answer in one line, and how to read it. `facts` are a `BestAndDriven`, and `isMixed`. */
 export const describeTripBest = (curve, facts, format) => {
   const { figure, unit } = bestSpeed(curve, format);
   const where = facts.isMixed ? "the part of this trip that had the adapter" : "this trip";
@@ -70,22 +94,10 @@ export const describeTripBest = (curve, facts, format) => {
     text: `${figure} ${unit} used the least fuel.`,
     detail: paragraph(
       `That is about ${format.consumption(bestBin(curve).lPer100)} on the level, going by ${where}.`,
-      describeBeaten(curve, facts),
+      describeBeaten(facts, format),
       LIMITS_FIRST,
     ),
   };
-};
-
-/** Why the curve goes no faster. */
-export const describeReach = (curve, format) => {
-  const last = curve.bins[curve.bins.length - 1];
-  const next = curve.thinBins.find((bin) => bin.fromKmh > last.fromKmh);
-  return paragraph(
-    `The curve ends at ${format.speed(last.kmh)}.`,
-    next
-      ? `You have held ${binRange(next, format)} for ${next.seconds} s, and a speed counts from ${MIN_BIN_S} s.`
-      : `You have not yet held a faster speed steadily with the adapter connected, and none is guessed.`,
-  );
 };
 
 /** @param {import("../shapes/steady.js").GearSaving} gear */
@@ -96,6 +108,12 @@ export const describeGear = ({ kmh, lowRpm, highRpm, savedShare, highShare }, fo
     text: `You held that speed both at ${low} and at ${high}, and spent ${format.percent(highShare)} of the time at ${high}. If you choose the gears, change up as long as the engine pulls smoothly.`,
   };
 };
+
+/** How to teach a car that is known only by its class. */
+export const describeUnknown = ({ awaitsTrips }) =>
+  awaitsTrips
+    ? "Its trips' reports are being brought up to date."
+    : "Say what it usually uses, and this page estimates what each speed costs. Fill-ups or a trip with an adapter teach it too.";
 
 /** The car's answer in a few words, or why there is none. */
 export const bestSpeedInBrief = ({ curve, missingFuel }, format) => {
@@ -124,26 +142,29 @@ export const describeBin = (bin, { bestKmh }, format) => {
   return `${bin.kmh === bestKmh ? "Best: " : ""}${format.consumption(bin.lPer100)}`;
 };
 
-/** The chart, for a screen reader. */
-export const describeChart = (curve, format) => {
-  const points = curve.bins.map(({ kmh, electric, low, high }) => {
-    const ends = [low, high].sort((a, b) => format.consumption.convert(a) - format.consumption.convert(b));
-    return `${format.speed(kmh)}: ${electric ? "mostly electric" : ends.map(format.consumption.number).join(" to ")}`;
-  });
-  return `Consumption by steady speed, in ${format.consumption.unit}. ${points.join("; ")}.`;
+/** The line over the car's chart. */
+export const describeSources = ({ curve, car: { known } }) => {
+  if (fuelBins(curve).length) return "Solid where it was measured. The dashed part is an estimate.";
+  const taughtBy = known.tripCount
+    ? "its trips"
+    : known.tankCount
+      ? "its fill-ups"
+      : "the average that you typed";
+  return `All of it is an estimate, from this kind of car and ${taughtBy}.`;
 };
 
-/** "110 instead of 130 km/h saves about 0.90 L and adds 8 min per 100 km." With a price, also what an hour costs. */
-export const describeComparison = ({ curve, pricePerL }, [slowerKmh, fasterKmh], format) => {
-  const km = COMPARED_DISTANCE / format.distance.convert(1);
-  const { savedL, addedS, perHourL, isSame } = compareSpeeds(curve, slowerKmh, fasterKmh, km);
-  const speeds = `${format.speed.number(slowerKmh)} instead of ${format.speed(fasterKmh)}`;
-  const time = `${format.duration(addedS)} per ${COMPARED_DISTANCE} ${format.distance.unit}`;
-  if (isSame) return `${speeds} uses about the same fuel and adds ${time}.`;
-  if (savedL < 0) return `${speeds} uses about ${format.fuel(-savedL)} more and adds ${time}.`;
+/** The chart, for a screen reader. */
+export const describeChart = ({ curve, estimate = [] }, { speed, consumption }) => {
+  const span = (range) => sort(range, consumption.convert).map(consumption.number).join(" to ");
+  const measured = curve.bins.map(
+    ({ kmh, electric, low, high }) => `${speed(kmh)}: ${electric ? "mostly electric" : span([low, high])}`,
+  );
+  const estimated = estimate
+    .filter(({ isMeasured }, i) => !isMeasured && i % SPOKEN_EVERY === 0)
+    .map(({ kmh, range }) => `${speed(kmh)}: ${span(range)}`);
   return paragraph(
-    `${speeds} saves about ${format.fuel(savedL)} and adds ${time}.`,
-    pricePerL &&
-      `Each hour that you save at ${format.speed(fasterKmh)} costs about ${format.money.round(perHourL * pricePerL)}.`,
+    `Consumption by steady speed, in ${consumption.unit}.`,
+    measured.length && `${measured.join("; ")}.`,
+    estimated.length && `Estimated: ${estimated.join("; ")}.`,
   );
 };

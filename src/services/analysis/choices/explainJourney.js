@@ -7,6 +7,7 @@ import { isComparable } from "../standing.js";
 import { journeyYearOf } from "../year/journeyYear.js";
 import { choose } from "./choose.js";
 import { compareOptions } from "./compareOptions.js";
+import { fastPartOf } from "./fastPart.js";
 import { fitOptions } from "./fitOptions.js";
 import { hoursOf, usualMinuteOf } from "./times.js";
 
@@ -48,6 +49,7 @@ const briefOf = (latest, usual, ownYear) => ({
   },
   km: usual?.km ?? latest[0].distanceKm,
   minuteOfDay: usualMinuteOf(latest),
+  fastPart: fastPartOf(latest.filter(isCurrent)),
   tripsAYear: ownYear?.tripCount ?? null,
 });
 

@@ -1,6 +1,7 @@
 import { max, sum } from "d3-array";
 import { SECONDS_PER_HOUR } from "../motion.js";
 import { isIncomplete } from "../standing.js";
+import { bestBin } from "../steady/curveParts.js";
 import { isNoticeableShare } from "./amounts.js";
 import { endHeightM, secondsIn } from "./tripFacts.js";
 
@@ -29,7 +30,7 @@ const consumptionIn = (totals, ...parts) => {
   return km >= FAR_ENOUGH_KM ? (sum(chosen, ({ fuelL }) => fuelL) / km) * 100 : null;
 };
 
-const phases = ({ explanation: { fuel, charts } }) => {
+const phases = ({ explanation: { fuel, shares, charts } }) => {
   const basis = fuel.measuredL > 0 ? "fuel" : "time";
   const totals = charts.breakdown;
   const sizeOf = ({ fuelL, seconds }) => (basis === "fuel" ? fuelL : seconds);
@@ -46,6 +47,9 @@ const phases = ({ explanation: { fuel, charts } }) => {
       .sort((a, b) => b.size - a.size),
     cruisingLPer100: consumptionIn(totals, "cruise"),
     gainingLPer100: consumptionIn(totals, "pullaway", "speedingUp"),
+    tripLPer100: fuel.lPer100,
+    bestLPer100: bestBin(charts.steady)?.lPer100 ?? null,
+    isHybrid: shares.electricWay !== null,
   };
 };
 
