@@ -4,7 +4,7 @@ import { lastSpeed } from "./endRule.js";
 import { isUnderWay, noticeDisconnection } from "./engineTrack.js";
 import { takeArrivals } from "./intake.js";
 import { createLatestValues, liveFigures } from "./liveStatus.js";
-import { createOutbox, takeLostSight, takeSteps, takeStop, takeTime } from "./session.js";
+import { createOutbox, stopAwaitingFixes, takeLostSight, takeSteps, takeStop, takeTime } from "./session.js";
 import { isInDoubt, placeStamp, readClock } from "./tripClock.js";
 import { createTripWriter } from "./tripWriter.js";
 
@@ -91,7 +91,7 @@ export const createActiveTrip = (
     return taken.filter((reading) => !reading.faultCodes);
   };
 
-  const advance = async ({ fixes = [], steps, stop }) => {
+  const advance = async ({ fixes = [], steps, stop, byClock }) => {
     const { time, engine } = session;
     steppedAtMs = clock.now();
     readClock(time, steppedAtMs, wasKeepingTime(session) ? (2 * tickMs) / 1000 : Infinity);
@@ -106,6 +106,7 @@ export const createActiveTrip = (
     // The end cannot be judged without them.
     if (!stop && readings.some(({ atMs }) => isInDoubt(time, atMs))) return;
     if (adapterStatus === "lost") noticeDisconnection(engine, time.nowT);
+    if (byClock) stopAwaitingFixes(session);
     takeTime(session, outbox);
     if (stop) takeStop(session, outbox);
     if (outbox.change === "ended" && adapter && !engine.hasAnswered)
@@ -114,6 +115,7 @@ export const createActiveTrip = (
 
   return {
     session,
+    vehicleId: trip.vehicleId,
     release,
 
     connect: () => {

@@ -1,14 +1,14 @@
 import { max } from "d3-array";
 import { MAX_BRIDGE_S, ROAD_KMH, STANDING_KMH } from "../analysis/motion.js";
+import { STEPS_TO_LEAVE } from "./boarding.js";
 
-export const NEVER_MOVED_S = 45 * 60;
+const NEVER_MOVED_S = 45 * 60;
 export const WATCH_S = 10 * 60;
 export const RESUME_WITHIN_S = 10 * 60;
 const IGNITION_OFF_S = 2 * 60;
 const TUNNEL_S = 30 * 60;
 /** A queue that creeps on keeps the watch going, for up to this much longer. */
 const LONGEST_CREEP_S = 60 * 60;
-export const STEPS_TO_LEAVE = 30;
 
 /** The last second in which the car was travelling, or undefined if it has yet to move. */
 export const lastTravelT = ({ gps, engine }) => max([gps.travelT, engine.travelT]);
@@ -21,7 +21,12 @@ export const lastSpeed = ({ gps, engine }) =>
 
 export const distanceSoFarM = ({ gps, engine }) => Math.max(gps.distanceM, engine.distanceM);
 
+/** The driver's boarding at this stop, if the car's link has told of one. */
+export const boardingOf = (session) => (lastTravelT(session) > session.boarding?.t ? null : session.boarding);
+
 const hasDriverLeft = (session) => {
+  const boarding = boardingOf(session);
+  if (boarding) return boarding.leftT !== null;
   const { gps, steps } = session;
   const travelT = lastTravelT(session);
   return gps.leftT > travelT || (steps.t > travelT && steps.count >= STEPS_TO_LEAVE);
@@ -40,13 +45,18 @@ const final = (endT, endedBy) => ({ endT, fixesUntilT: endT, closeT: endT, ended
 const watchAfter = (session, endT) => {
   if (hasDriverLeft(session))
     return { fixesUntilT: endT, closeT: session.engine.wheelT === null ? endT : endT + WATCH_S };
-  const closeT = Math.min(max([endT, session.gps.creptT]), endT + LONGEST_CREEP_S) + WATCH_S;
+  const crawledT = Math.min(max([endT, session.gps.creptT]), endT + LONGEST_CREEP_S);
+  const boarding = boardingOf(session);
+  const closeT = max([crawledT + WATCH_S, boarding && boarding.t + NEVER_MOVED_S]);
   return { fixesUntilT: closeT, closeT };
 };
 
 const byMotion = (session) => {
   const travelT = lastTravelT(session);
-  if (travelT === undefined) return final(NEVER_MOVED_S, "parked");
+  if (travelT === undefined) {
+    const { t = 0, leftT } = session.boarding ?? {};
+    return final(leftT ?? t + NEVER_MOVED_S, "parked");
+  }
 
   const speed = lastSpeed(session);
   if (speed.kmh >= ROAD_KMH && speed.t - travelT <= MAX_BRIDGE_S)

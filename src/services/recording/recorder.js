@@ -3,7 +3,7 @@ import { createActiveTrip } from "./activeTrip.js";
 import { IDLE_STATUS } from "./liveStatus.js";
 import { createProcessor } from "./processor.js";
 import { finishLeftovers, restoreTrip } from "./recovery.js";
-import { createSession } from "./session.js";
+import { createSession, mayCarryOn, takeBoarding } from "./session.js";
 import { judgeStart } from "./startCheck.js";
 import { defaultTripTitle } from "./tripTitle.js";
 
@@ -91,7 +91,7 @@ export const createRecorder = ({ storage, clock, location, openAdapter, pause, p
       return job();
     });
 
-  const begin = async ({ vehicle, autoEndMin }) => {
+  const begin = async ({ vehicle, autoEndMin, hasBoarded }) => {
     // Receivers and the adapter session both stamp on whole seconds.
     const originMs = Math.floor(clock.now() / 1000) * 1000;
     await location.start();
@@ -102,6 +102,7 @@ export const createRecorder = ({ storage, clock, location, openAdapter, pause, p
       autoEndS: autoEndMin * 60,
       adapterId: vehicle.adapterId,
     });
+    if (hasBoarded) takeBoarding(session);
     await storage.recording.open(trip, session).catch(async (error) => {
       await storage.trips.remove(trip.id);
       throw error;
@@ -134,6 +135,30 @@ export const createRecorder = ({ storage, clock, location, openAdapter, pause, p
         }
       });
     },
+
+    /** Ends a trip whose time is up, without waiting for more fixes, since the driver asks for the next. */
+    catchUp: () => handle(() => step({ byClock: true })),
+
+    /**
+     * The driver has got into this vehicle. Gives "underWay" during a trip, "carriesOn" where driving on will reopen the
+     * last one, and else "needsTrip".
+     */
+    board: (vehicleId) =>
+      handle(async () => {
+        await step({ byClock: true });
+        if (!active) return "needsTrip";
+        const { session } = active;
+        const isSameCar = active.vehicleId === vehicleId;
+        if (isSameCar && mayCarryOn(session)) {
+          takeBoarding(session);
+          await step({ insist: true });
+          return session.end ? "carriesOn" : "underWay";
+        }
+        if (!session.end) return "underWay";
+        // Another car's drive must not reopen it.
+        if (!isSameCar) await step({ stop: true });
+        return "needsTrip";
+      }),
 
     /** Resolves once the fixes are committed, or kept for later because storage is full. */
     addFixes: (batch) => {

@@ -1,5 +1,6 @@
 import { MAX_BRIDGE_S } from "../analysis/motion.js";
-import { RESUME_WITHIN_S, STEPS_TO_LEAVE, WATCH_S, judgeEnd, lastTravelT, truthOf } from "./endRule.js";
+import { STEPS_TO_LEAVE, createBoarding, followBoarding } from "./boarding.js";
+import { RESUME_WITHIN_S, WATCH_S, boardingOf, judgeEnd, lastTravelT, truthOf } from "./endRule.js";
 import { createEngineTrack, followReading, forgetLink, noticeSilence } from "./engineTrack.js";
 import { createGpsTrack, followFix } from "./gpsTrack.js";
 import { provenMetres } from "./pace.js";
@@ -28,6 +29,7 @@ export const createSession = ({ tripId, originMs, autoEndS, adapterId }) => ({
   gps: createGpsTrack(),
   engine: createEngineTrack(),
   steps: { t: null, count: 0 },
+  boarding: null,
   lastStoredT: 0,
   newestFixT: null,
   fixArrivedT: null,
@@ -109,6 +111,7 @@ const takeFix = (session, outbox, sample) => {
   if (t <= plan.fixesUntilT) {
     followFix(session.gps, sample);
     if (session.gps.last?.t === t) session.wheelMAtFix = session.engine.distanceM;
+    if (boardingOf(session)) followBoarding(session.boarding, session);
     noticeSilence(session.engine, t);
     plan = reconsider(session, outbox, t);
   }
@@ -118,6 +121,11 @@ const takeFix = (session, outbox, sample) => {
 
 const areFixesFlowing = ({ fixArrivedT, time }) =>
   fixArrivedT !== null && time.nowT - fixArrivedT < FIXES_FLOW_S;
+
+/** The last fixes from before a night underground can arrive in the morning, and look as if more were coming. */
+export const stopAwaitingFixes = (session) => {
+  session.fixArrivedT = null;
+};
 
 const endByClock = (session, outbox, plan, t) => {
   if (plan.isOverdue || (t > plan.endT && !areFixesFlowing(session))) end(session, outbox, plan);
@@ -139,9 +147,19 @@ export const takeSample = (session, outbox, sample) =>
 /** Bumps in the road make steps too, so they count from the car's last movement, and a few are forgotten at a pause. */
 export const takeSteps = (session, t, count) => {
   const { steps } = session;
-  const carriesOn = steps.t > lastTravelT(session) && (count > 0 || steps.count >= STEPS_TO_LEAVE);
+  const carriesOn = steps.t > (lastTravelT(session) ?? 0) && (count > 0 || steps.count >= STEPS_TO_LEAVE);
   steps.count = (carriesOn ? steps.count : 0) + count;
   steps.t = session.gps.countedT = t;
+};
+
+/** Whether the car's next drive would still belong to this trip. */
+export const mayCarryOn = (session) => {
+  const { end: ended, time } = session;
+  return !ended || (!session.closed && time.nowT <= Math.min(judgeEnd(session).closeT, ended.t + WATCH_S));
+};
+
+export const takeBoarding = (session) => {
+  session.boarding = createBoarding(Math.floor(session.time.nowT));
 };
 
 const stopWatchingT = (session, plan) => {
