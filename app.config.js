@@ -71,6 +71,7 @@ export default {
   web: { output: "single", favicon: "./src/assets/favicon.png" },
   plugins: [
     // A plugin listed earlier has the last word on a native file.
+    "./plugins/withFreshLinks.cjs",
     "./plugins/withNoBackups.cjs",
     "./plugins/withNoClearText.cjs",
     "./plugins/withOnlyWhatIsUsed.cjs",

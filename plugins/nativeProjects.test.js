@@ -3,6 +3,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { AndroidConfig, IOSConfig, XML } from "expo/config-plugins.js";
 import { parseNative, syntaxErrorsIn } from "../test/nativeSyntax.js";
+import { prepareLinks } from "./withFreshLinks.cjs";
 import { excludeDatabaseFromBackup } from "./withNoBackups.cjs";
 import { addSceneDelegate } from "./withScenes.cjs";
 
@@ -16,6 +17,10 @@ const read = (file) => fs.readFileSync(path.join(project, file), "utf8");
 const readIos = (file) => read(`ios/FuelConsumptionAnalyzer/${file}`);
 const readXml = (file) => XML.parseXMLAsync(read(`android/app/src/${file}`));
 const nameOf = ({ $ }) => $["android:name"].replace("android.permission.", "");
+
+const declaration = (root, kind, regex) => root.find({ rule: { kind, regex } });
+const callsIn = (node) =>
+  node.findAll({ rule: { kind: "call_expression" } }).map((call) => call.child(0).text());
 
 const runExpo = (folder, words, mapsKey) =>
   execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...words], {
@@ -227,12 +232,38 @@ describe("the iOS project", () => {
   });
 });
 
+describe("Android's activity", () => {
+  const source = () => read("android/app/src/main/java/com/example/fuelanalyzer/MainActivity.kt");
+  const method = (name) =>
+    declaration(parseNative("MainActivity.kt", source()), "function_declaration", `fun ${name}\\(`);
+
+  it("is generated as Kotlin that parses, once, or fails the build", () => {
+    expect(syntaxErrorsIn(parseNative("MainActivity.kt", source()))).toEqual([]);
+    expect(prepareLinks(source())).toBe(source());
+    expect(() => prepareLinks("class MainActivity {}")).toThrow("could start a trip");
+  });
+
+  it("prepares each intent before the libraries read it, and drops the link of one that comes again", () => {
+    expect(callsIn(method("onCreate"))[0]).toBe("prepareLink");
+    expect(method("onCreate").text()).toContain("prepareLink(intent, savedInstanceState != null)");
+    expect(callsIn(method("onNewIntent"))).toEqual(["prepareLink", "super.onNewIntent"]);
+    expect(method("prepareLink").text()).toMatch(
+      /isRestored \|\|.*LAUNCHED_FROM_HISTORY.*setData\(null\)\s*}$/,
+    );
+  });
+
+  it("reads the icon's menu through what expo-quick-actions makes public", () => {
+    const folder = "node_modules/expo-quick-actions/android/src/main/java/expo/modules.quickactions";
+    const library = fs.readFileSync(path.join(ROOT, folder, "ExpoQuickActionsModule.kt"), "utf8");
+    expect(library).toMatch(/^ +fun convertShortcutIntent\(intent: Intent\): ActionObject\?/m);
+    expect(callsIn(method("prepareLink"))).toContain("ExpoQuickActionsModule.convertShortcutIntent");
+  });
+});
+
 describe("the iOS scene", () => {
   const appDelegate = () => parseNative("AppDelegate.swift", readIos("AppDelegate.swift"));
-  const declaration = (root, kind, regex) => root.find({ rule: { kind, regex } });
   const sceneDelegate = () => declaration(appDelegate(), "class_declaration", "^class SceneDelegate");
-  const callsIn = (node) =>
-    node.findAll({ rule: { kind: "call_expression" } }).map((call) => call.child(0).text());
+  const method = (regex) => declaration(sceneDelegate(), "function_declaration", regex);
 
   it("is generated as Swift that parses", () => {
     expect(syntaxErrorsIn(appDelegate())).toEqual([]);
@@ -252,18 +283,32 @@ describe("the iOS scene", () => {
   it("leaves starting React Native to the launch, which a relaunch in the background also runs", () => {
     const launch = declaration(appDelegate(), "function_declaration", "didFinishLaunchingWithOptions");
     expect(callsIn(launch)).toContain("factory.startReactNative");
-    expect(callsIn(sceneDelegate())).toEqual(["window?.makeKeyAndVisible", "self.scene"]);
+    expect(callsIn(method("willConnectTo"))).toEqual([
+      "window?.makeKeyAndVisible",
+      "self.scene",
+      "self.windowScene",
+    ]);
     expect(() => addSceneDelegate("class AppDelegate {}")).toThrow("resume in the background");
+  });
+
+  it("opens an item of the icon's menu as a link, also the one that launches the app", () => {
+    expect(method("willConnectTo").text()).toMatch(/connectionOptions.shortcutItem {\s*self.windowScene/);
+    expect(callsIn(method("performActionFor shortcutItem"))).toEqual([
+      "URL",
+      "appDelegate.application",
+      "completionHandler",
+    ]);
   });
 
   it("overrides and calls only what Expo's scene delegate leaves open", () => {
     const file = path.join(ROOT, "node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift");
     const library = fs.readFileSync(file, "utf8").replace(/\s+/g, " ");
-    const [signature] = sceneDelegate()
+    const signatures = sceneDelegate()
       .text()
       .replace(/\s+/g, " ")
-      .match(/func scene\(.*?\)/);
-    expect(library).toContain(`open ${signature}`);
+      .match(/override func .*? {/g);
+    expect(signatures).toHaveLength(2);
+    for (const signature of signatures) expect(library).toContain(signature.replace("override", "open"));
     expect(library).toContain("open func scene(_ scene: UIScene, openURLContexts ");
     expect(library).toContain("open var window: UIWindow?");
   });

@@ -24,6 +24,24 @@ class SceneDelegate: ExpoAppSceneDelegate {
 
     // A link that launches the app arrives here, and not in the launch options.
     self.scene(scene, openURLContexts: connectionOptions.urlContexts)
+    if let item = connectionOptions.shortcutItem {
+      self.windowScene(windowScene, performActionFor: item, completionHandler: { _ in })
+    }
+  }
+
+  // An item of the icon's menu holds a link as its type. expo-linking keeps a link until JavaScript asks for it,
+  // while expo-quick-actions would announce the item at launch before anything listens.
+  override func windowScene(
+    _ windowScene: UIWindowScene,
+    performActionFor shortcutItem: UIApplicationShortcutItem,
+    completionHandler: @escaping (Bool) -> Void
+  ) {
+    if let appDelegate = UIApplication.shared.delegate as? AppDelegate,
+      let link = URL(string: shortcutItem.type)
+    {
+      _ = appDelegate.application(UIApplication.shared, open: link, options: [:])
+    }
+    completionHandler(true)
   }
 }
 `;
