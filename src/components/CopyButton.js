@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { NOTICE_MS } from "../constants/motion.js";
 import { useAction } from "../hooks/useAction.js";
 import { useSpokenOnIos } from "../hooks/useSpokenOnIos.js";
 import { copyText } from "../services/device/clipboard.js";
@@ -15,6 +16,13 @@ export const CopyButton = ({ text, title, onCopied, ...buttonProps }) => {
   });
   const isCopied = copiedText === text;
   useSpokenOnIos(isCopied ? "Copied" : null);
+
+  // Something else may be copied next.
+  useEffect(() => {
+    if (!isCopied) return;
+    const timer = setTimeout(() => setCopiedText(null), NOTICE_MS);
+    return () => clearTimeout(timer);
+  }, [isCopied]);
 
   return (
     <>

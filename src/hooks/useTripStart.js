@@ -4,7 +4,8 @@ import { bluetooth } from "../services/device/bluetooth.js";
 import { systemClock } from "../services/device/clock.js";
 import { starter } from "../services/runtime/recorder.js";
 import { setPreferences, usePreferenceStore } from "../stores/preferenceStore.js";
-import { useAction } from "./useAction.js";
+import { forgetRefusal, useStartStore } from "../stores/startStore.js";
+import { vehicleToDrive } from "../utils/vehicleToDrive.js";
 import { usePhoneStatus } from "./usePhoneStatus.js";
 
 /** Location is off again after a refusal, so nothing would tell that the car has stopped. */
@@ -20,41 +21,23 @@ const useAdapterBlock = ({ adapterId }) => {
 /** All that the Record screen needs to start a trip with one of `vehicles`. */
 export const useTripStart = (vehicles) => {
   const { lastVehicleId, autoEndMin } = usePreferenceStore();
-  const vehicle = vehicles.find(({ id }) => id === lastVehicleId) ?? vehicles[0];
+  const vehicle = vehicleToDrive(vehicles, lastVehicleId);
   const { block, limits, refresh } = usePhoneStatus();
   const adapterBlock = useAdapterBlock(vehicle);
-  const [refused, setRefused] = useState(null);
-
-  const start = useAction(async () => {
-    setRefused(null);
-    const outcome = await starter.begin({ vehicle, autoEndMin });
-    if (outcome.tripId) setPreferences({ lastVehicleId: vehicle.id });
-    await refresh();
-    setRefused(outcome.refused);
-  });
+  const { waitingFor, refused, error } = useStartStore();
 
   useEffect(() => {
-    if (refused === "moving") return systemClock.setTimer(() => setRefused(null), MOVING_SHOWN_MS);
-  }, [refused]);
-
-  // Location is not left on behind a screen that does not show it. Locking the phone is not leaving.
-  useFocusEffect(
-    useCallback(
-      () => () => {
-        starter.cancel();
-        setRefused(null);
-      },
-      [],
-    ),
-  );
+    if (refused) refresh();
+    if (refused === "moving") return systemClock.setTimer(forgetRefusal, MOVING_SHOWN_MS);
+  }, [refused, refresh]);
 
   return {
     vehicle,
     chooseVehicle: (id) => setPreferences({ lastVehicleId: id }),
-    start: () => void start.run(),
+    start: () => void starter.begin({ vehicle, autoEndMin }),
     cancel: starter.cancel,
-    waiting: start.busy,
-    error: start.error,
+    waitingFor,
+    error,
     refused,
     adapterBlock,
     // A question that was put and declined counts as a refusal, even where the system would put it again.
@@ -62,3 +45,15 @@ export const useTripStart = (vehicles) => {
     limits: block ? [] : (limits ?? []),
   };
 };
+
+/** Location is not left on behind a screen that does not show it. Locking the phone is not leaving. */
+export const useCancelOnLeaving = () =>
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        starter.cancel();
+        forgetRefusal();
+      },
+      [],
+    ),
+  );

@@ -15,6 +15,7 @@ import { LogScreen } from "../screens/LogScreen.js";
 import { PrivacyScreen } from "../screens/PrivacyScreen.js";
 import { ProgressScreen } from "../screens/ProgressScreen.js";
 import { RouteMapScreen } from "../screens/RouteMapScreen.js";
+import { StartLinkScreen } from "../screens/StartLinkScreen.js";
 import { SteadySpeedScreen } from "../screens/SteadySpeedScreen.js";
 import { StoreScreen } from "../screens/StoreScreen.js";
 import { TripReportScreen } from "../screens/TripReportScreen.js";
@@ -46,6 +47,7 @@ export const RootNavigator = () => {
       <Stack.Screen name="RouteMap" component={RouteMapScreen} />
       <Stack.Screen name="AiReport" component={AiReportScreen} />
       <Stack.Screen name="AiPayload" component={AiPayloadScreen} />
+      <Stack.Screen name="StartLink" component={StartLinkScreen} />
       <Stack.Screen name="Store" component={StoreScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />

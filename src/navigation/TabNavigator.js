@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useIconMenu } from "../hooks/useIconMenu.js";
 import { useTripNavigation } from "../hooks/useTripNavigation.js";
 import { RecordScreen } from "../screens/RecordScreen.js";
 import { SettingsScreen } from "../screens/SettingsScreen.js";
@@ -12,6 +13,7 @@ const renderTabBar = (props) => <FloatingTabBar {...props} />;
 
 export const TabNavigator = ({ navigation }) => {
   useTripNavigation(navigation);
+  useIconMenu();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Trips" component={TripsScreen} options={{ icon: "map-marker-path" }} />

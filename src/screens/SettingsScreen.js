@@ -7,9 +7,9 @@ import { Page } from "../components/Page.js";
 import { DataSummaryCard } from "../components/privacy/DataSummaryCard.js";
 import { DeleteDataButton } from "../components/privacy/DeleteDataButton.js";
 import { BackgroundStatusCard } from "../components/record/BackgroundStatusCard.js";
-import { RecordLinkCard } from "../components/record/RecordLinkCard.js";
 import { AutoEndCard } from "../components/settings/AutoEndCard.js";
 import { CurrencyRow } from "../components/settings/CurrencyRow.js";
+import { StartLinkRow } from "../components/settings/StartLinkRow.js";
 import { UnitsControl } from "../components/settings/UnitsControl.js";
 import { DemoCard } from "../components/trips/DemoCard.js";
 import { DISCLAIMERS } from "../constants/disclaimers.js";
@@ -22,7 +22,7 @@ export const SettingsScreen = ({ navigation }) => (
       <CurrencyRow />
     </Card>
     <AutoEndCard />
-    <RecordLinkCard />
+    <StartLinkRow onPress={() => navigation.navigate("StartLink")} />
     <CreditsRow />
     <BackupRow />
     <RowCard

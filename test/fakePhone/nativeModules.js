@@ -95,6 +95,12 @@ export const battery = {
 export const linking = {
   getLinkingURL: () => phone.link,
   clearInitialURL: () => (phone.link = null),
+  addEventListener: listen,
+};
+
+/** Only the setting of items. The app's own native code opens a chosen one's id as a link. */
+export const quickActions = {
+  setItems: async (items) => void (phone.menuItems = items),
 };
 
 export const appState = {

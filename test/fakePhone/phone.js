@@ -47,7 +47,10 @@ const newState = ({ system = "ios", ...settings } = {}) => ({
   relaunch: null,
   isHeadless: false,
   hasLostRuntime: false,
+  /** The link that expo-linking keeps for the process. */
   link: null,
+  /** The icon's menu, which outlives the app. */
+  menuItems: [],
   stepTimes: [],
   place: HOME,
   speedKmh: 0,
@@ -195,6 +198,13 @@ export const phone = (globalThis.fakePhone ??= {
       return passSecond(nextRow());
     }),
 
+  /** The system hands a link to the process. JavaScript hears of it only if it is listening already. */
+  handOver: (url) =>
+    happen(async () => {
+      phone.link = url;
+      emit("url", { url });
+    }),
+
   lock: () => setAppState("background"),
   unlock: () => setAppState("active"),
 
@@ -228,7 +238,7 @@ export const phone = (globalThis.fakePhone ??= {
    * that to start the app again for the next delivery.
    */
   kill: (launchInBackground = null) => {
-    Object.assign(phone, { launchInBackground, heldLocations: [], hasLostRuntime: false });
+    Object.assign(phone, { launchInBackground, heldLocations: [], hasLostRuntime: false, link: null });
     for (const task of phone.tasks.values()) task.isRestored = true;
     phone.endRuntime();
     globalThis.fakeRadio?.dropConnections();

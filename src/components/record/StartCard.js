@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from "react-native";
-import { ADAPTER_BLOCKS, START_REFUSALS } from "../../services/wording/recording.js";
+import { ADAPTER_BLOCKS, START_REFUSALS, START_WAITS } from "../../services/wording/recording.js";
 import { MIN_TARGET, SPACE, tintOf } from "../../constants/theme.js";
 import { usePalette } from "../../hooks/usePalette.js";
 import { AppText } from "../AppText.js";
@@ -14,7 +14,6 @@ import { SettingsButton } from "./SettingsButton.js";
 const DISC = 176;
 const HALO = 14;
 
-const WAITING = { title: "Waiting for GPS", message: "Stay parked. Recording begins by itself." };
 const BLOCKED = { message: "A trip cannot start until the app can use your location." };
 const READY = {
   adapter: {
@@ -23,12 +22,13 @@ const READY = {
   phone: { message: "Tap Start and drive as usual. The trip ends by itself once you have parked." },
 };
 
-export const StartCard = ({ mode, isBlocked, adapterBlock, waiting, refused, onStart, onCancel }) => {
+export const StartCard = ({ mode, isBlocked, adapterBlock, waitingFor, refused, onStart, onCancel }) => {
   const palette = usePalette();
+  const waiting = Boolean(waitingFor);
   const why = ADAPTER_BLOCKS[adapterBlock];
   const ready = why ? { message: `${why.title}. ${why.message}` } : READY[mode];
   const refusal = START_REFUSALS[refused];
-  const { title, message } = waiting ? WAITING : isBlocked ? BLOCKED : (refusal ?? ready);
+  const { title, message } = waiting ? START_WAITS[waitingFor] : isBlocked ? BLOCKED : (refusal ?? ready);
 
   useEffect(() => {
     if (title) AccessibilityInfo.announceForAccessibility(title);

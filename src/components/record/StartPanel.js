@@ -11,7 +11,7 @@ import { VehicleChooser } from "./VehicleChooser.js";
 const isWorthAWarning = (limit) => limit !== "batteryOptimised";
 
 export const StartPanel = ({ vehicles }) => {
-  const { vehicle, chooseVehicle, start, cancel, waiting, error, refused, block, adapterBlock, limits } =
+  const { vehicle, chooseVehicle, start, cancel, waitingFor, error, refused, block, adapterBlock, limits } =
     useTripStart(vehicles);
   const mayReopen = useRecordingStore((status) => status.state === "watching" && status.mayReopen);
   const isUnsaved = useRecordingStore((status) => status.state === "processing" && Boolean(status.problem));
@@ -30,12 +30,17 @@ export const StartPanel = ({ vehicles }) => {
         />
       ) : null}
       <ErrorCallout title="The trip could not start" error={error} />
-      <VehicleChooser vehicles={vehicles} chosen={vehicle} onChoose={chooseVehicle} disabled={waiting} />
+      <VehicleChooser
+        vehicles={vehicles}
+        chosen={vehicle}
+        onChoose={chooseVehicle}
+        disabled={Boolean(waitingFor)}
+      />
       <StartCard
         mode={vehicle.adapterId && !adapterBlock ? "adapter" : "phone"}
         isBlocked={Boolean(block)}
         adapterBlock={adapterBlock}
-        waiting={waiting}
+        waitingFor={waitingFor}
         refused={refused}
         onStart={start}
         onCancel={cancel}
@@ -48,7 +53,7 @@ export const StartPanel = ({ vehicles }) => {
       {mayReopen ? (
         <Callout
           icon="map-marker-radius-outline"
-          message="Location stays on for a few minutes and stores nothing. If you drive on, your last trip carries on."
+          message="Location stays on for a while and stores nothing. If you drive on, your last trip carries on."
         />
       ) : null}
       <Callout icon="shield-car" message={DISCLAIMERS.safety} />

@@ -79,5 +79,5 @@ const showStatus = () => isOnScreen() && useRecordingStore.setState(recorder.get
 
 recorder.subscribe(showStatus);
 recorder.subscribe(({ state, problem }) => log.state("Recorder", problem ? `${state}, ${problem}` : state));
+// Waking shows the status too. Before that it can be stale: Android runs nothing for a car parked underground.
 onReturnToScreen(resumeRecording);
-onReturnToScreen(showStatus);

@@ -1,4 +1,6 @@
-import { onReturnToScreen } from "../device/appState.js";
+import { setPreferences } from "../../stores/preferenceStore.js";
+import { useStartStore } from "../../stores/startStore.js";
+import { isOnScreen, onReturnToScreen } from "../device/appState.js";
 import { systemClock } from "../device/clock.js";
 import { requireLocation } from "../device/locationAccess.js";
 import { holdLocation, releaseLocation } from "./locationUse.js";
@@ -6,61 +8,87 @@ import { log } from "./log.js";
 
 /** Long enough for a receiver that starts cold. */
 const MAX_WAIT_MS = 180_000;
+/** Long enough to reach the first junction. */
+const MAX_PATIENT_WAIT_MS = 300_000;
 /** A receiver's first speeds are its worst, so one "moving" is not yet a refusal. */
 const CONFIRM_MOVING_MS = 3000;
 const KEPT_FIXES = 30;
 
+const whyTooLate = ({ wasOnScreen, fixes }) => {
+  if (useStartStore.getState().waitingFor === "standstill") return "keptMoving";
+  return wasOnScreen || fixes.length > 0 ? "waiting" : "locked";
+};
+
 /**
- * The time between a tap on Start and a trip. The recording task itself supplies the fixes, because it has
+ * The time between a tap on Start, or a link, and a trip. The recording task itself supplies the fixes, because it has
  * to be started while the app is on screen, and the driver may lock the phone straight after the tap.
  */
 export const createStarter = (recorder) => {
   let attempt = null;
 
+  const giveUp = (current) => current.resolve({ refused: whyTooLate(current) });
+  // The timer for this is frozen on a locked Android phone.
+  const isOverdue = ({ deadlineMs }) => systemClock.now() >= deadlineMs;
+
   const judge = async (current) => {
-    const { options, fixes, deadlineMs } = current;
+    if (isOverdue(current)) return giveUp(current);
+    const { options, fixes } = current;
     const nowMs = systemClock.now();
-    // The timer for this is frozen on a locked Android phone.
-    if (nowMs >= deadlineMs) return current.resolve({ refused: "waiting" });
     const outcome = await recorder.start({ ...options, fixes });
     current.movingSinceMs = outcome.refused === "moving" ? (current.movingSinceMs ?? nowMs) : null;
     const isMoving = current.movingSinceMs !== null && nowMs - current.movingSinceMs >= CONFIRM_MOVING_MS;
-    if (!outcome.refused || isMoving) current.resolve(outcome);
+    if (!outcome.refused || (isMoving && !current.options.isPatient)) current.resolve(outcome);
+    else if (isMoving && attempt === current) useStartStore.setState({ waitingFor: "standstill" });
+  };
+
+  // Android starts location only on screen. Its own question can leave the app off it, and a link can find it locked.
+  const resume = (current) => {
+    if (isOverdue(current)) return giveUp(current);
+    current.wasOnScreen = true;
+    holdLocation("start").catch(current.reject);
   };
 
   const waitForVerdict = async (current) => {
     const refused = await requireLocation();
     if (attempt !== current) return;
     if (refused) return current.resolve({ refused });
-    current.deadlineMs = systemClock.now() + MAX_WAIT_MS;
+    const waitMs = current.options.isPatient ? MAX_PATIENT_WAIT_MS : MAX_WAIT_MS;
+    Object.assign(current, { deadlineMs: systemClock.now() + waitMs, wasOnScreen: isOnScreen() });
     current.cleanUps.push(
-      systemClock.setTimer(() => current.resolve({ refused: "waiting" }), MAX_WAIT_MS),
-      // Android's own question can leave the app off screen just as location is to start.
-      onReturnToScreen(() => holdLocation("start").catch(current.reject)),
+      systemClock.setTimer(() => giveUp(current), waitMs),
+      onReturnToScreen(() => resume(current)),
     );
     await holdLocation("start");
   };
 
+  const finish = async (current, { tripId, refused = null, error = null }) => {
+    attempt = null;
+    current.cleanUps.forEach((cleanUp) => cleanUp());
+    useStartStore.setState({ waitingFor: null, refused, error });
+    if (error) log.error("Start failed", error);
+    else log.add(`Start: ${tripId ? "parked" : (refused ?? "cancelled")}`);
+    if (tripId) setPreferences({ lastVehicleId: current.options.vehicle.id });
+    // The failure is logged, and the next fix stops location again.
+    await releaseLocation("start").catch(() => {});
+    return { tripId, refused, error };
+  };
+
   return {
     /**
-     * Gives `{ tripId }`, or `{ refused }`: "moving", "waiting", a location block, or null when cancelled.
-     * A second call joins the first.
+     * Takes the recorder's options, and `isPatient` to wait for a moving car to stop. Gives `{ tripId, refused, error }`,
+     * the last two as the start store has them, and none if it was cancelled. A second call joins the first.
      */
     begin: (options) => {
-      if (attempt) return attempt.outcome;
-      const current = { options, fixes: [], cleanUps: [] };
+      if (attempt) {
+        Object.assign(attempt.options, options);
+        return attempt.outcome;
+      }
+      const current = { options: { ...options }, fixes: [], cleanUps: [] };
       attempt = current;
-      current.outcome = new Promise((resolve, reject) => Object.assign(current, { resolve, reject })).finally(
-        () => {
-          attempt = null;
-          current.cleanUps.forEach((cleanUp) => cleanUp());
-          return releaseLocation("start");
-        },
-      );
-      current.outcome.then(
-        ({ tripId, refused }) => log.add(`Start: ${tripId ? "parked" : (refused ?? "cancelled")}`),
-        (error) => log.error("Start failed", error),
-      );
+      useStartStore.setState({ waitingFor: "gps", refused: null, error: null });
+      current.outcome = new Promise((resolve, reject) => Object.assign(current, { resolve, reject }))
+        .catch((error) => ({ error }))
+        .then((outcome) => finish(current, outcome));
       waitForVerdict(current).catch(current.reject);
       return current.outcome;
     },

@@ -43,9 +43,48 @@ export const BACKGROUND_LIMITS = {
   },
 };
 
+const NOT_STARTED = "No trip was started";
+
 export const START_REFUSALS = {
   moving: { title: "Start while parked", message: "The car was moving. Tap Start once it stands still." },
   waiting: { title: "No GPS signal", message: "Try again where the phone can see the sky." },
+  keptMoving: {
+    title: NOT_STARTED,
+    message: "The car did not stop in time. Tap Start once it stands still.",
+  },
+  locked: { title: NOT_STARTED, message: "The phone stayed locked for too long." },
+  staleLink: { title: NOT_STARTED, message: "The link is switched off or out of date. See Settings." },
+  noVehicle: { title: NOT_STARTED, message: "The link is for a vehicle that is no longer in use." },
+};
+
+/** What a start is waiting for. */
+export const START_WAITS = {
+  gps: { title: "Waiting for GPS", message: "Stay parked. Recording begins by itself." },
+  standstill: {
+    title: "Waiting for the car to stop",
+    message:
+      "Keep your eyes on the road. Recording begins at the first stop, and nothing is stored until then.",
+  },
+};
+
+export const CARRIES_ON = "Drive on, and your last trip carries on.";
+
+/** What came of the link's last firing, by its `outcome`. */
+export const FIRING_OUTCOMES = {
+  started: "A trip was started.",
+  underWay: "A trip was being recorded already.",
+  carriesOn: "Your last trip was kept open for you to drive on.",
+  keptMoving: "No trip: the car did not stop in time.",
+  waiting: "No trip: there was no GPS signal.",
+  locked: "No trip: the phone stayed locked.",
+  staleLink: "No trip: the link was out of date. Copy it again.",
+  noVehicle: "No trip: its vehicle is no longer in use.",
+  denied: "No trip: location was not allowed.",
+  approximate: "No trip: precise location was off.",
+  off: "No trip: location was switched off.",
+  cancelled: "No trip: the start was cancelled.",
+  failed: "No trip: something failed. See the troubleshooting log.",
+  unfinished: "No trip: the app was closed while it waited.",
 };
 
 /** Why a paired adapter cannot be used, by the kind of `obdError`. */
