@@ -130,12 +130,20 @@ export const unpackSamples = (packed, names = CHANNEL_NAMES) => {
   return samples;
 };
 
-/** A `part` with the `other` one's channels in place of its own named ones. Nothing is unpacked. Throws if damaged. */
-export const replaceChannels = (part, other, names) => {
+const withoutChannels = (part, names) => {
+  if (!names.some((name) => part.includes(` ${name},`))) return part;
   const opened = openPart(part);
-  const kept = opened.channels.filter(([name]) => !names.includes(name));
-  return sealPart(
-    opened,
-    [...kept, ...openPart(other).channels].map((fields) => fields.join()),
-  );
+  const kept = opened.channels.flatMap((fields) => (names.includes(fields[0]) ? [] : fields.join()));
+  return sealPart(opened, kept);
+};
+
+/**
+ * A `part` with the `other` one's channels in place of its own named ones. Its checksum is carried on over what is added,
+ * which saves reading it: a part that is damaged either throws or stays damaged.
+ */
+export const replaceChannels = (part, other, names) => {
+  const kept = withoutChannels(part, names);
+  const added = ["", ...openPart(other).channels.map((fields) => fields.join())].join(" ");
+  const bodyAt = kept.indexOf(" ");
+  return `${CRC32.bstr(added, Number(kept.slice(0, bodyAt)))}${kept.slice(bodyAt)}${added}`;
 };

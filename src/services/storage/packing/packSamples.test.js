@@ -5,7 +5,7 @@ import { CHANNELS, CHANNEL_NAMES, toColumns } from "../../shapes/channels.js";
 import { samplesFromDrive } from "../../simulation/driveSamples.js";
 import { simulateDrive } from "../../simulation/simulateDrive.js";
 import { packedWithoutPositions } from "./packedWithoutPositions.js";
-import { inspectPacked, packSamples, unpackSamples } from "./packSamples.js";
+import { inspectPacked, packPart, packSamples, replaceChannels, unpackSamples } from "./packSamples.js";
 import { LARGEST_WHOLE } from "./wholeNumbers.js";
 
 const SEEDED = { seed: 12, numRuns: 150 };
@@ -130,4 +130,28 @@ test("taking the positions out of a packed recording gives what taking them out 
   const expected = packSamples(await withoutPositions(unpackSamples(packed)));
   expect(expected.channels).toMatch(/ rpm,.* riseM,/);
   expect(await packedWithoutPositions(packed)).toEqual(expected);
+});
+
+describe("replacing channels of a packed part", () => {
+  const NAMES = ["rpm", "trackKmh", "riseM"];
+
+  test("gives the new ones and all the others, whichever it had", () => {
+    fc.assert(
+      fc.property(anySamples, fc.subarray(NAMES), (samples, given) => {
+        const packed = packSamples(samples);
+        const others = Object.fromEntries(
+          NAMES.map((name) => [name, samples.t.map((t) => (given.includes(name) ? t % 50 : null))]),
+        );
+        const channels = replaceChannels(packed.channels, packPart({ ...samples, ...others }, NAMES), NAMES);
+        expect(unpackSamples({ ...packed, channels })).toEqual({ ...unpackSamples(packed), ...others });
+      }),
+      SEEDED,
+    );
+  });
+
+  test.each([[["rpm"]], [["riseM"]]])("never makes a damaged one pass, with %j replaced", (names) => {
+    const damaged = packSamples(SHORT).channels.replace("gpsSpeedKmh,100", "gpsSpeedKmh,10");
+    const other = packPart({ ...SHORT, riseM: SHORT.t }, names);
+    expect(() => inspectPacked({ channels: replaceChannels(damaged, other, names) })).toThrow(DAMAGED);
+  });
 });
