@@ -11,18 +11,18 @@ import { usePreferenceStore } from "../stores/preferenceStore.js";
 
 export const StartLinkScreen = () => {
   const isOn = usePreferenceStore((preferences) => preferences.isLinkOn);
-  const { accentFill, onFill } = usePalette();
+  const { accentFill, onFill, secondary } = usePalette();
   return (
     <Page title="Start without taps" back>
       <RowCard
         title="Start by link"
-        detail="Your phone opens the link when the car’s Bluetooth connects, and a trip starts."
+        detail="Give the link to an automation, and a trip starts when the car’s Bluetooth connects."
       >
         <Switch
           aria-label="Start by link"
           value={isOn}
           onValueChange={switchLink}
-          trackColor={{ true: accentFill }}
+          trackColor={{ true: accentFill, false: secondary }}
           thumbColor={onFill}
         />
       </RowCard>
