@@ -106,6 +106,18 @@ test("--open prints every trip of a database, and of the export that --export ma
   expect(tripsOf("--open", "again.jsonl")).toEqual(trips);
 });
 
+test("--key locks an export, and opens it however it is typed", () => {
+  const key = "7kq2m-xw9fd-3hrtb-pz6nc-a8vje";
+  const [made] = JSON.parse(
+    replay("--json", "--export", "locked.age", "--key", key, "drive.csv").stdout,
+  ).trips;
+  const typed = key.toUpperCase().replaceAll("-", " ");
+  expect(JSON.parse(replay("--json", "--key", typed, "--open", "locked.age").stdout).trips).toMatchObject([
+    { id: made.id, distanceKm: made.distanceKm, hasRoute: true },
+  ]);
+  expect(replay("--open", "locked.age").stderr).toMatch(/^locked\.age: This file is locked/);
+});
+
 test("--export saves what it can of a database that will not open", () => {
   const cut = fs.readFileSync("test/released/1.0.0/trips.db").subarray(0, 100 * 4096);
   fs.writeFileSync(path.join(folder, "cut.db"), cut);
@@ -130,6 +142,7 @@ test.each([
   [["--fuel", "coal", "drive.csv"], /^--fuel coal: choose from petrol, diesel, hybrid/],
   [["--litres", "1598", "drive.csv"], /^--litres 1598: Enter litres, not cc/],
   [["--change", "2", "drive.csv"], /^--change 2: give a whole number from 0 to 1/],
+  [["--key", "", "--export", "open.age", "drive.csv"], /^--key: a key is five groups/],
   [["--ai-payload", "parked.csv"], /^No trip was long enough/],
   [[], /^Name at least one drive file/],
 ])("%j fails with its cause", (args, message) => {
