@@ -17,7 +17,7 @@ const COUNTS_OF_ROUTES = { restored: "routesRestored", notKept: "routesNotKept" 
  * @property {number} alreadyHere
  * @property {number} routesRestored
  * @property {number} routesNotKept
- * @property {number} pricesLeftOut Since this phone's are in another currency.
+ * @property {number} pricesLeftOut Since this phone's are in another currency, and no exchange rate is known.
  * @property {string} [currency] The file's, where it differs from the phone's and the file holds prices.
  * @property {boolean} [hasTakenCurrency] The phone had no prices, so that currency is its own from here on.
  */

@@ -6,7 +6,10 @@ import { orNull } from "./fields.js";
 import { ROW_KINDS } from "./rowKinds.js";
 import { readVersion1 } from "./version1.js";
 
-/** Later versions only add fields and kinds of row, and let an odometer reading be null. */
+/**
+ * Version 2 is release 1.1.0's. Later ones let an odometer reading be null, and only add to it: 3 (1.2.0) the currency
+ * and journeys, and 4 (1.3.0) averages and changes to a car.
+ */
 const readVersion2 = async (lines, _header, { onRow, onTrip }) => {
   for (let line = await lines.next(); line; line = await lines.next()) {
     const kind = Object.keys(ROW_KINDS).find((name) => line[name]);
