@@ -12,7 +12,7 @@ const NEAR_KMH = 2.5;
 /** How far the engine's, the tyres' and the air's part of the fuel each stray from the model's, as a share. */
 const PART_SPREAD = 0.08;
 /** The engine's part also wanders with the speed: by its gears, and far more by when a hybrid charges its battery. */
-const ENGINE_SPREADS = { geared: 0.2, hybrid: 0.6 };
+const ENGINE_SPREADS = { geared: 0.2, hybrid: 0.5 };
 /**
  * Until an adapter has taught it, a car's covariance is mostly the class's, which is loose so that evidence soon moves
  * it. With this share of its spread, the band holds nine times in ten in `scripts/steadyAccuracy.js`.
@@ -29,7 +29,7 @@ const modelAt = (kmh, { coefficients, covariance, known }) => {
 
 /**
  * The covariance of the model's errors at two speeds. With its terms x, its covariance S, and its parts p, of which
- * the engine's is e: k(a, b) = xₐᵀ·S·x_b + part²·pₐ·p_b + engine²·eₐ·e_b·slower / faster.
+ * the engine's is e: k(a, b) = xₐᵀ·S·x_b + part²·pₐ·p_b + engine²·eₐ·e_b·(slower / faster)².
  * The last is a random walk over the speeds, so it runs from bin to bin with no overshoot, and fades beyond them.
  */
 const priorFor = ({ family }) => {
@@ -37,7 +37,7 @@ const priorFor = ({ family }) => {
   return (a, b) =>
     dot(a.terms, b.doubt) +
     PART_SPREAD ** 2 * dot(a.parts, b.parts) +
-    engineSpread ** 2 * a.parts[0] * b.parts[0] * Math.min(a.kmh / b.kmh, b.kmh / a.kmh);
+    engineSpread ** 2 * a.parts[0] * b.parts[0] * Math.min(a.kmh / b.kmh, b.kmh / a.kmh) ** 2;
 };
 
 const isAmong = (bins, kmh) =>
