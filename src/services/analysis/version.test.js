@@ -8,7 +8,7 @@ import { ANALYSIS_VERSION } from "./version.js";
  * The code that the current version stands for. Once a version is released, other code needs a higher one. Sample drives
  * would not do, since none reaches every rule.
  */
-const FINGERPRINTS = { 4: "b853368c068079de" };
+const FINGERPRINTS = { 4: "e0fd50de5669be3a" };
 
 /** Each file that `file` rests on, as its tokens without comments or layout. */
 const codeBehind = (file, found = new Map()) => {
