@@ -43,7 +43,7 @@ test("a car known only by its class is taught in one sheet, on a small phone in 
   await openApp(page, { units: "us" });
   await addVehicle(page);
   await press(page, "Best steady speed: Needs a trip with an adapter");
-  await expect(page.getByText(/^Say what it usually uses/)).toBeVisible();
+  await expect(page.getByText("this page estimates what each speed costs")).toBeVisible();
   await expectAccessible(page);
 
   await press(page, "Enter what it uses");
