@@ -66,6 +66,7 @@ describe.each(SYSTEMS)("on %s", (system) => {
     const key = await findShownKey();
     expect(screen.getByText(/Nobody can recover it/)).toBeOnTheScreen();
     expect(screen.getByLabelText(`Group 5 of 5: ${[...key.slice(-5)].join(", ")}`)).toBeOnTheScreen();
+    expect(screen.queryByText(/Keep the old one/)).toBeNull();
     await press("Copy the key");
     expect(await getStringAsync()).toBe(key);
     await press("I have kept it");
@@ -213,6 +214,25 @@ test("a keychain that will not take the key says so in the sheet, and nothing is
   await screen.findByText(/keychain could not be used/);
   expect(screen.getByLabelText("Backup key")).toHaveDisplayValue(key);
   expect(folder.names()).toEqual([]);
+});
+
+test("a phone that has lost its key says so, and has a new one kept before the next backup", async () => {
+  const { vehicle, folder, key } = await saveFirstBackup("android");
+  fakeStore.keychain.delete("backupKey");
+  await press("More options");
+  await press("Show my key");
+  await screen.findByText(/does not have the key any more/);
+  await press("Back");
+  await openTab("Trips");
+  await act(() => storeTrip(vehicle, { day: 1 }));
+  await press("Save a backup");
+  await screen.findByText("No backup was saved");
+
+  await press("Save a backup");
+  await screen.findByText(/Keep the old one too/);
+  expect(await keepKey()).not.toBe(key);
+  await screen.findByText(SAVED);
+  expect(folder.names()).toHaveLength(2);
 });
 
 test("a damaged file is not blamed on the key", async () => {

@@ -28,7 +28,7 @@ export const SettingsScreen = ({ navigation }) => (
     <RowCard
       icon="shield-lock-outline"
       title="Privacy"
-      detail="What can leave"
+      detail="What is stored, and what can leave"
       aria-label="Privacy"
       onPress={() => navigation.navigate("Privacy")}
     />

@@ -14,8 +14,8 @@ import { useLastBackup } from "./useLastBackup.js";
 const sentenceOf = ({ backupFolder }) => {
   if (!canSaveBackups) return "This browser cannot save to a folder, but you can share a file.";
   return backupFolder?.name
-    ? `The next one goes to “${backupFolder.name}”, locked with your key.`
-    : "Trips are only on this phone, until you save a locked file of them to a folder that you pick.";
+    ? `It was saved in “${backupFolder.name}”.`
+    : "A locked file, in a folder that you pick, saves your trips from a lost phone.";
 };
 
 export const BackupCard = () => (

@@ -6,15 +6,17 @@ import { copyText } from "../../services/device/clipboard.js";
 import { confirmKey } from "../../services/runtime/backupKey.js";
 import { AppText } from "../AppText.js";
 import { Button } from "../Button.js";
-import { ErrorCallout } from "../Callout.js";
+import { Callout, ErrorCallout } from "../Callout.js";
 import { SheetModal } from "../SheetModal.js";
 import { KeyField } from "./KeyField.js";
 import { KeyView } from "./KeyView.js";
 
+const OLD_KEY_IS_GONE =
+  "This phone has lost its key, so this is a new one. Keep the old one too, for your earlier backups.";
 const NOT_THE_KEY = "This is not the key that was shown. Look at it again, and correct your copy.";
 
 /** Shows a new key, hides it, and asks for it back. `onKept` is called once it came back and the sheet has gone. */
-export const KeepKeyModal = ({ backupKey, visible, onClose, onKept }) => {
+export const KeepKeyModal = ({ backupKey, isReplacement, visible, onClose, onKept }) => {
   const [isChecking, setIsChecking] = useState(false);
   const [typed, setTyped] = useState("");
   const [isWrong, setIsWrong] = useState(false);
@@ -68,6 +70,7 @@ export const KeepKeyModal = ({ backupKey, visible, onClose, onKept }) => {
         </>
       ) : (
         <>
+          {isReplacement ? <Callout tone="warning" message={OLD_KEY_IS_GONE} /> : null}
           <KeyView backupKey={backupKey} onCopied={() => (isOnClipboard.current = true)} />
           <View style={{ gap: SPACE.small }}>
             <Button title="I have kept it" onPress={hideKey} />

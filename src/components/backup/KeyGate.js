@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useAction } from "../../hooks/useAction.js";
 import { keyToKeep } from "../../services/runtime/backupKey.js";
+import { usePreferenceStore } from "../../stores/preferenceStore.js";
 import { ErrorCallout } from "../Callout.js";
 import { KeepKeyModal } from "./KeepKeyModal.js";
 
@@ -8,8 +9,9 @@ import { KeepKeyModal } from "./KeepKeyModal.js";
 export const KeyGate = ({ children }) => {
   const [question, setQuestion] = useState(null);
   const withKey = useAction(async (write) => {
+    const isReplacement = usePreferenceStore.getState().hasKeptKey;
     const backupKey = await keyToKeep();
-    if (backupKey) setQuestion({ backupKey, onKept: write, visible: true });
+    if (backupKey) setQuestion({ backupKey, isReplacement, onKept: write, visible: true });
     else write();
   });
   return (

@@ -13,7 +13,7 @@ export const KeyView = ({ backupKey, onCopied }) => {
   return (
     <>
       <AppText>
-        You need it to open a locked backup on another phone. Nobody can recover it for you, so keep it in a
+        It locks your backups, and you need it on a new phone. Nobody can recover it for you, so keep it in a
         password manager or on paper.
       </AppText>
       <View testID="key" style={[styles.box, { backgroundColor: usePalette().control }]}>
