@@ -38,7 +38,7 @@ export const SettingsScreen = ({ navigation }) => (
     <RowCard
       icon="text-box-search-outline"
       title="Troubleshooting log"
-      detail="Read or share it when something has gone wrong"
+      detail="For when something goes wrong"
       aria-label="Troubleshooting log"
       onPress={() => navigation.navigate("Log")}
     />
