@@ -44,6 +44,8 @@ const EDGES = {
   fastest: "No faster speed has a figure yet, so one may do better.",
 };
 
+const ELECTRIC_BELOW = "Slower speeds were driven mostly on the battery.";
+
 /** One or two sentences that go with `bestSpeed`. */
 export const describeBest = (curve, format) => {
   const [speed, consumption] = [format.speed(curve.bestKmh), format.consumption(bestBin(curve).lPer100)];
@@ -51,7 +53,7 @@ export const describeBest = (curve, format) => {
     curve.tie
       ? `These speeds are too close to call. The likeliest best is ${speed}, at ${consumption}.`
       : `On a level road with a warm engine, ${speed} uses the least fuel: ${consumption}.`,
-    EDGES[curve.edge],
+    curve.edge === "slowest" && curve.bins[0].electric ? ELECTRIC_BELOW : EDGES[curve.edge],
   );
 };
 

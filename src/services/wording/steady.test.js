@@ -30,6 +30,14 @@ test("a tie is named as a range, and the end of what was tried as such", () => {
   expect(describeBest(curve, metric)).toMatch(/too close to call.* No slower speed has a figure yet/);
 });
 
+test("a hybrid's slower speeds on the battery are not called untried", () => {
+  const legs = [{ kmh: 35, lPer100: 0, rpm: 0 }, ...legsOf({ 55: 4, 75: 4.6 })];
+  const { curve } = measureLegs(legs, { fuelType: "hybrid", massClass: "medium" });
+  expect(describeBest(curve, metric)).toMatch(
+    /55 km\/h .* Slower speeds were driven mostly on the battery.$/,
+  );
+});
+
 test("the gear's saving names both engine speeds", () => {
   const gear = { kmh: 50, lowRpm: 1570, highRpm: 1880, savedShare: 0.088, highShare: 0.71 };
   expect(describeGear(gear, metric)).toEqual({
