@@ -1,39 +1,28 @@
 import { StyleSheet, View } from "react-native";
-import { RADIUS, SPACE } from "../../constants/theme.js";
+import { SPACE } from "../../constants/theme.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { usePalette } from "../../hooks/usePalette.js";
 import { journeyTitle } from "../../services/wording/journey.js";
 import { AppText } from "../AppText.js";
-import { Touchable } from "../Touchable.js";
+import { ChoiceChip } from "../ChoiceChip.js";
 
 const LABEL = "Or the fast part of a journey";
 
 /** One of the `journeys` in brief, or none. */
 export const JourneyChips = ({ journeys, value, onChange }) => {
   const format = useFormat();
-  const palette = usePalette();
   return (
     <View role="radiogroup" aria-label={LABEL} style={styles.chips}>
       <AppText variant="secondary" style={styles.label}>
         {LABEL}
       </AppText>
-      {journeys.map((brief) => {
-        const { id } = brief.journey;
-        const chosen = id === value;
-        return (
-          <Touchable
-            key={id}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(id)}
-            style={[styles.chip, { backgroundColor: chosen ? palette.accentFill : palette.control }]}
-          >
-            <AppText variant="secondary" tone={chosen ? "onFill" : "text"} center>
-              {journeyTitle(brief, format)}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {journeys.map((brief) => (
+        <ChoiceChip
+          key={brief.journey.id}
+          label={journeyTitle(brief, format)}
+          chosen={brief.journey.id === value}
+          onPress={() => onChange(brief.journey.id)}
+        />
+      ))}
     </View>
   );
 };
@@ -41,10 +30,4 @@ export const JourneyChips = ({ journeys, value, onChange }) => {
 const styles = StyleSheet.create({
   chips: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.small },
   label: { width: "100%" },
-  chip: {
-    maxWidth: "100%",
-    justifyContent: "center",
-    paddingHorizontal: SPACE.medium,
-    borderRadius: RADIUS.control,
-  },
 });
