@@ -8,7 +8,7 @@ import { paragraph } from "./amounts.js";
 /** Fuel is shown to two digits of the saving, or of this share of the fuel if the saving is smaller. */
 const FINEST_SHARE = 0.05;
 const MOST_DECIMALS = { L: 2, gal: 3 };
-/** A shorter delay is given in seconds. */
+/** A shorter delay is given in seconds, and its rounded figures are too coarse to price an hour by. */
 const MINUTES_FROM_S = 2 * secondsInMinute;
 /** In the driver's unit. */
 const TANK_STEP = 10;
@@ -112,6 +112,7 @@ export const wordPlan = (plan, format) => {
       costs && `Fuel is priced at ${format.price(plan.pricePerL)}.`,
       costs &&
         fuels.range[0] > 0 &&
+        -times.gap >= MINUTES_FROM_S &&
         `Each hour that you save at ${speed(faster)} costs about ${money.round((costs.gap * SECONDS_PER_HOUR) / -times.gap)}.`,
     ),
   };

@@ -71,10 +71,11 @@ test.each([
   },
 );
 
-test("a short way's delay is in seconds", () => {
-  const { sentence, rows } = words({}, [110, 120], 8.6);
+test("a short way's delay is in seconds, and prices no hour", () => {
+  const { sentence, rows, note } = words({}, [110, 120], 8.6);
   expect(sentence).toBe("110 instead of 120 over 8.6 km saves about 0.04 L (€0.07), and takes 23 s longer.");
   expect(rows[2].each).toEqual(["4 min 41 s", "4 min 18 s"]);
+  expect(note).not.toMatch("hour");
 });
 
 const numberIn = (text) => Number(/\d[\d,.]*/.exec(text)[0].replaceAll(",", ""));
