@@ -13,9 +13,10 @@ const IDLE_LH_PER_LITRE = 0.31;
 /**
  * What `scripts/modelAccuracy.js` holds against real drives. A petrol engine's own `losses` are this many times those
  * on a test bench. Cars stray from their class by `spread`: in those losses, in what work costs, and in each term.
+ * A spread of 0.3 gains under a tenth of a point and widens the ranges. Two real diesels needed no such losses.
  */
 export const PRIOR = { losses: 1.4, spread: 0.2 };
-/** A hybrid's losses are in what its work costs, since its engine runs only for that. */
+/** A hybrid's losses are in what its work costs, since its engine runs only for that. This levels three real ones' totals. */
 const HYBRID_WORK = 1.2;
 
 /**

@@ -3,6 +3,8 @@ import { GRAVITY_MS2, KMH_PER_MS, ROTATING_MASS } from "../../constants/physics.
 /**
  * A car's fuel rate in L/h is the sum of these terms, each times a coefficient of its own. They are worked out for
  * one fixed body, so a trip's totals serve any car. Stored totals follow this order and these definitions.
+ * On real cars, each left out, none of these gained a quarter of a point: the square or root of power, pulling away in
+ * a low gear, and friction that grows with speed. Coasting helps only where the readings show a fuel cut.
  */
 export const TERM_NAMES = [
   "idling", // 1 while standing with the engine running

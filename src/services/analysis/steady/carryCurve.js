@@ -15,7 +15,7 @@ const PART_SPREAD = 0.08;
 const ENGINE_SPREADS = { geared: 0.2, hybrid: 0.5 };
 /**
  * Until an adapter has taught it, a car's covariance is mostly the class's, which is loose so that evidence soon moves
- * it. With this share of its spread, the band holds nine times in ten in `scripts/steadyAccuracy.js`.
+ * it. With this share of its spread, the band holds about nine times in ten in `scripts/steadyAccuracy.js`.
  */
 const UNTAUGHT_DOUBT = 0.6;
 
