@@ -1,4 +1,6 @@
 import { loadPayload } from "../../src/services/aiReport/payload.js";
+import { planDrive } from "../../src/services/analysis/steady/planDrive.js";
+import { openingQuestion } from "../../src/services/analysis/steady/planSpeeds.js";
 import { importFiles } from "../../src/services/recording/importFiles.js";
 import { previewList, saveList } from "../../src/services/recording/importFillUps.js";
 import { ADAPTER_CHARACTERS } from "../../src/services/simulation/adapterCharacters.js";
@@ -12,12 +14,14 @@ import { importData } from "../../src/services/storage/transfer/importData.js";
 import { tripToCsv } from "../../src/services/storage/transfer/tripCsv.js";
 import { loadEffects } from "../../src/services/trips/loadEffects.js";
 import { loadJourney, loadJourneys } from "../../src/services/trips/loadJourney.js";
+import { loadPlan } from "../../src/services/trips/loadPlan.js";
 import { loadProgress } from "../../src/services/trips/loadProgress.js";
 import { loadReport } from "../../src/services/trips/loadReport.js";
 import { loadSaved } from "../../src/services/trips/loadSaved.js";
 import { refreshReports } from "../../src/services/trips/refresh.js";
 import { effectInWords } from "../../src/services/wording/carChanges.js";
 import { journeyAnswer } from "../../src/services/wording/journey.js";
+import { wordPlan } from "../../src/services/wording/plan.js";
 import { savedInWords } from "../../src/services/wording/saved.js";
 import { storyOf } from "../../src/services/wording/storyOf.js";
 import { sumInWords } from "../../src/services/wording/sum.js";
@@ -94,6 +98,13 @@ const readProgress = async (storage, vehicleId) => {
   return { weeks: progress.weeks, saved, effects, words: [...words, effects.map(effectInWords)] };
 };
 
+const readPlans = async (storage, vehicleId) => {
+  const loaded = await loadPlan(storage, vehicleId);
+  return Object.values(FORMATS).map((format) =>
+    wordPlan(planDrive(loaded, openingQuestion(null, format)), format),
+  );
+};
+
 /** Each app's list of fill-ups, for a vehicle of its own. */
 const importLists = async (storage) => {
   for (const [name, write] of Object.entries(LOOK_ALIKE_LISTS)) {
@@ -142,6 +153,7 @@ export const playScenario = async (newDriver) => {
     reports: await readReports(storage),
     journeys: await readJourneys(storage, demoTrip.vehicleId),
     progress: await readProgress(storage, demoTrip.vehicleId),
+    plans: await readPlans(storage, demoTrip.vehicleId),
     fillUps: await importLists(openStorage(newDriver())),
     imported: await moveToNewPhone(storage, newPhone),
     importedReports: await readReports(newPhone),
