@@ -1,5 +1,6 @@
 import { DATABASE_VERSION, MIGRATIONS, readVersion } from "../migrate.js";
 import { hasTable } from "../sql.js";
+import { unlessDamaged } from "./damage.js";
 
 // With this, SQLite reads a file whose end is missing. Temporary views are found before the file's own tables.
 const PRAGMAS = "PRAGMA writable_schema = ON; PRAGMA temp_store = MEMORY; PRAGMA foreign_keys = OFF";
@@ -46,7 +47,8 @@ const showAsToday = async (db, { name, columns }, source) => {
 const showAllAsToday = async (db) => {
   const version = await readVersion(db);
   if (version === DATABASE_VERSION) return;
-  for (const table of await listTodaysTables(db)) {
+  // Nothing can be created beside a damaged list of tables, but those that it still names can be read as they are.
+  for (const table of (await unlessDamaged(listTodaysTables(db))) ?? []) {
     const { name } = table;
     const asItIs = (await hasTable(db, name))
       ? `SELECT *, rowid AS rowid FROM main.${name}`

@@ -124,6 +124,17 @@ test("database 6, cut off, exports its vehicles and the trips before the cut, an
   expect(exported.trips.slice(0, 5)).toEqual(sound.trips.slice(0, 5));
 });
 
+test.each(["1.2.0", "1.3.0"])(
+  "the database of %s gives every recording without the last page of its list of tables",
+  async (release) => {
+    const bytes = fs.readFileSync(`test/released/${release}/trips.db`);
+    const page = pagesOf(bytes).findLast(({ name }) => name === "sqlite_schema");
+    const recordingsOf = async (file) =>
+      (await exportOf(newStorage(file))).trips.map(({ trip, packed }) => [trip.id, packed]);
+    expect(await recordingsOf(zeroed(bytes, page))).toEqual(await recordingsOf(bytes));
+  },
+);
+
 test("a file that will not open also gives the trip that was being recorded", async () => {
   const bytes = fs.readFileSync("test/released/1.0.0/recording.db");
   const reference = newStorage(bytes);
