@@ -20,12 +20,19 @@ test.each([
   ["with a notes app's dashes and quotes", "“7kq0m–xw1fd—3hrtb\u2011pz6nc\u2212a8vje.”"],
   ["over several lines", "\uFEFF7kq0m-\r\nxw1fd-\u00AD3hrtb\u200B-\n\tpz6nc\u00A0a8vje\n"],
   ["in full-width letters", "７ｋｑ０ｍ－xw1fd-3hrtb-pz6nc-a8vje"],
+  ["after a label", `Key: ${KEY}`],
+  ["from a whole note", `Fuel app – backup key\n${KEY.toUpperCase()}\n(new phone, 2026-03-01)`],
 ])("a key is read %s", (_how, typed) => expect(readKey(typed)).toBe(KEY));
 
-test.each([null, "", KEY.slice(1), `${KEY}a`, `${KEY}\n${KEY}`, KEY.replace("e", "é")])(
-  "%j is no key",
-  (typed) => expect(readKey(typed)).toBeNull(),
-);
+test.each([
+  null,
+  "",
+  KEY.slice(1),
+  `${KEY}a`,
+  `${KEY}\n${KEY}`,
+  KEY.replace("e", "é"),
+  `Key: ${KEY.slice(1)}`,
+])("%j is no key", (typed) => expect(readKey(typed)).toBeNull());
 
 test("any key is read back in any letter case and spacing", () => {
   const typing = fc.record({
