@@ -1,4 +1,5 @@
 import { roadsForTests } from "../../../scripts/lib/recorderRoad.js";
+import { movedBy } from "../../utils/geo.js";
 
 const { open, begin } = roadsForTests(afterEach);
 
@@ -14,10 +15,10 @@ const startedByLink = async () => {
 };
 
 /** Ten seconds at a time, as the phone counts them. */
-const step = async (road, kmh, seconds, shape = PHONE_ONLY) => {
+const step = async (road, kmh, seconds, { count = 18, ...shape } = {}) => {
   for (let s = 0; s < seconds; s += 10) {
-    await road.keep(kmh, 10, shape);
-    await road.call("addSteps", { atMs: road.systemMs(), count: 18 });
+    await road.keep(kmh, 10, { ...PHONE_ONLY, ...shape });
+    await road.call("addSteps", { atMs: road.systemMs(), count });
   }
 };
 
@@ -58,14 +59,51 @@ describe("a trip that the car's link has started", () => {
     ]);
   });
 
-  test.each([
-    ["in the open", PHONE_ONLY],
-    ["underground", { ...PHONE_ONLY, fix: false }],
-  ])("outlasts de-icing, and a crawl out of the car park %s", async (_where, shape) => {
+  test("is gone some minutes after a straight walk with no step count", async () => {
+    const road = await startedByLink();
+    await road.keep(0, 10, PHONE_ONLY);
+    await road.keep(5, 200, PHONE_ONLY);
+    await road.keep(0, 220, PHONE_ONLY);
+    expect([road.isLocationOn, await road.trips()]).toEqual([false, []]);
+  });
+
+  const shifted = (fix, metres) => ({ ...fix, ...movedBy(fix, metres, 0) });
+  const deIceAndCrawl = (shape) => async (road) => {
+    await step(road, 0, 200, shape);
+    await step(road, 5, 120, { ...shape, count: 0 });
+  };
+
+  test.each(
+    Object.entries({
+      "de-icing, and a crawl out of the car park": deIceAndCrawl(),
+      "the same underground": deIceAndCrawl({ fix: false }),
+      "a crawl of 500 m round a corner, with no step count": async (road) => {
+        await road.keep(7, 80, PHONE_ONLY);
+        road.turn();
+        await road.keep(7, 180, PHONE_ONLY);
+      },
+      "a long crawl over bumps that count as steps": (road) => step(road, 4, 420, { count: 6 }),
+      "a crawl to the gate, and a walk to pay there": async (road) => {
+        await step(road, 6, 100, { count: 0 });
+        await step(road, 0, 10, { count: 0 });
+        await step(road, 4, 40);
+      },
+      "de-icing after first fixes that were 200 m off": (road) =>
+        step(road, 0, 420, { fix: (own) => shifted(own, 200) }),
+      "a walk with no step count that leads back to the car": async (road) => {
+        let metres = 0;
+        for (const perS of [1.4, -1.4])
+          await road.keep(0, 120, {
+            ...PHONE_ONLY,
+            fix: (own) => ({ ...shifted(own, (metres += perS)), speedKmh: 5 }),
+          });
+        await road.keep(0, 200, PHONE_ONLY);
+      },
+    }),
+  )("outlasts %s", async (_what, beforeTheDrive) => {
     const road = await startedByLink();
     await road.keep(0, 5, PHONE_ONLY);
-    await step(road, 0, 300, shape);
-    await road.keep(5, 120, shape);
+    await beforeTheDrive(road);
     await road.keep(0, 20, PHONE_ONLY);
     expect(await driveOn(road)).toEqual([1]);
   });
@@ -102,6 +140,13 @@ describe("a firing at a stop", () => {
     await board(road);
     await step(road, 5, 140);
     expect([road.isLocationOn, (await road.trip()).state]).toEqual([false, "complete"]);
+  });
+
+  test("in a jam does not turn a long crawl into a walk", async () => {
+    const road = await afterLeg(30);
+    await board(road);
+    await road.keep(4, 600, PHONE_ONLY);
+    expect(await driveOn(road)).toEqual([2]);
   });
 
   test("does not make a much later firing part of that trip", async () => {

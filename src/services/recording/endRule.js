@@ -1,14 +1,14 @@
 import { max } from "d3-array";
 import { MAX_BRIDGE_S, ROAD_KMH, STANDING_KMH } from "../analysis/motion.js";
-import { STEPS_TO_LEAVE } from "./boarding.js";
+import { NEVER_MOVED_S } from "./boarding.js";
 
-const NEVER_MOVED_S = 45 * 60;
 export const WATCH_S = 10 * 60;
 export const RESUME_WITHIN_S = 10 * 60;
 const IGNITION_OFF_S = 2 * 60;
 const TUNNEL_S = 30 * 60;
 /** A queue that creeps on keeps the watch going, for up to this much longer. */
 const LONGEST_CREEP_S = 60 * 60;
+export const STEPS_TO_LEAVE = 30;
 
 /** The last second in which the car was travelling, or undefined if it has yet to move. */
 export const lastTravelT = ({ gps, engine }) => max([gps.travelT, engine.travelT]);
@@ -26,7 +26,7 @@ export const boardingOf = (session) => (lastTravelT(session) > session.boarding?
 
 const hasDriverLeft = (session) => {
   const boarding = boardingOf(session);
-  if (boarding) return boarding.leftT !== null;
+  if (boarding) return boarding.hasLeft;
   const { gps, steps } = session;
   const travelT = lastTravelT(session);
   return gps.leftT > travelT || (steps.t > travelT && steps.count >= STEPS_TO_LEAVE);
@@ -46,17 +46,13 @@ const watchAfter = (session, endT) => {
   if (hasDriverLeft(session))
     return { fixesUntilT: endT, closeT: session.engine.wheelT === null ? endT : endT + WATCH_S };
   const crawledT = Math.min(max([endT, session.gps.creptT]), endT + LONGEST_CREEP_S);
-  const boarding = boardingOf(session);
-  const closeT = max([crawledT + WATCH_S, boarding && boarding.t + NEVER_MOVED_S]);
+  const closeT = max([crawledT + WATCH_S, boardingOf(session)?.untilT]);
   return { fixesUntilT: closeT, closeT };
 };
 
 const byMotion = (session) => {
   const travelT = lastTravelT(session);
-  if (travelT === undefined) {
-    const { t = 0, leftT } = session.boarding ?? {};
-    return final(leftT ?? t + NEVER_MOVED_S, "parked");
-  }
+  if (travelT === undefined) return final(session.boarding?.untilT ?? NEVER_MOVED_S, "parked");
 
   const speed = lastSpeed(session);
   if (speed.kmh >= ROAD_KMH && speed.t - travelT <= MAX_BRIDGE_S)

@@ -1,6 +1,14 @@
 import { MAX_BRIDGE_S } from "../analysis/motion.js";
-import { STEPS_TO_LEAVE, createBoarding, followBoarding } from "./boarding.js";
-import { RESUME_WITHIN_S, WATCH_S, boardingOf, judgeEnd, lastTravelT, truthOf } from "./endRule.js";
+import { createBoarding, followBoarding, followSteps } from "./boarding.js";
+import {
+  RESUME_WITHIN_S,
+  STEPS_TO_LEAVE,
+  WATCH_S,
+  boardingOf,
+  judgeEnd,
+  lastTravelT,
+  truthOf,
+} from "./endRule.js";
 import { createEngineTrack, followReading, forgetLink, noticeSilence } from "./engineTrack.js";
 import { createGpsTrack, followFix } from "./gpsTrack.js";
 import { provenMetres } from "./pace.js";
@@ -111,7 +119,7 @@ const takeFix = (session, outbox, sample) => {
   if (t <= plan.fixesUntilT) {
     followFix(session.gps, sample);
     if (session.gps.last?.t === t) session.wheelMAtFix = session.engine.distanceM;
-    if (boardingOf(session)) followBoarding(session.boarding, session);
+    if (boardingOf(session)) followBoarding(session.boarding, session.gps);
     noticeSilence(session.engine, t);
     plan = reconsider(session, outbox, t);
   }
@@ -146,8 +154,9 @@ export const takeSample = (session, outbox, sample) =>
 
 /** Bumps in the road make steps too, so they count from the car's last movement, and a few are forgotten at a pause. */
 export const takeSteps = (session, t, count) => {
-  const { steps } = session;
-  const carriesOn = steps.t > (lastTravelT(session) ?? 0) && (count > 0 || steps.count >= STEPS_TO_LEAVE);
+  const { steps, boarding } = session;
+  if (boarding) followSteps(boarding, { fromT: steps.t ?? 0, t, count });
+  const carriesOn = steps.t > lastTravelT(session) && (count > 0 || steps.count >= STEPS_TO_LEAVE);
   steps.count = (carriesOn ? steps.count : 0) + count;
   steps.t = session.gps.countedT = t;
 };

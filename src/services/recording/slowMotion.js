@@ -7,7 +7,7 @@ import { paceKmh, provenMetres } from "./pace.js";
 
 /** Anything slower is standing, as a drifting receiver sees it. */
 export const CREEP_KMH = 2.5;
-const WALK = { seconds: 90, metres: 80 };
+export const WALK = { seconds: 90, metres: 80 };
 /** The course is taken over this distance. A right angle turns it by at least 45°, wherever the corner falls. */
 const COURSE = { metres: 80, turnDeg: 40 };
 /** A queue that moves up a car's length at a time holds no pace. It shows by getting this much further than before. */
@@ -47,6 +47,12 @@ const gainsGround = ({ reach }, to) => {
   return true;
 };
 
+export const isCounted = ({ countedT }, t) => countedT !== null && t - countedT <= COUNTER_S;
+
+/** Whether the way to this fix was long enough for a walk, with no pause and no touch of driving pace. */
+export const hasWalked = ({ walkFrom }, to) =>
+  Boolean(walkFrom) && to.t - walkFrom.t >= WALK.seconds && metresBetween(walkFrom, to) >= WALK.metres;
+
 /** Takes in the leg between two fixes, covered at a mean speed of `kmh`. */
 export const followSlowMotion = (track, from, to, kmh) => {
   const isMoving = kmh >= CREEP_KMH;
@@ -56,12 +62,10 @@ export const followSlowMotion = (track, from, to, kmh) => {
   if (!isMoving) Object.assign(track, { hasStood: true, walkFrom: null });
   else if (track.hasStood) Object.assign(track, { walkFrom: track.walkFrom ?? from, walkKmh: kmh });
 
-  const { walkFrom, turnedT, travelT, countedT } = track;
-  const isCounted = countedT !== null && to.t - countedT <= COUNTER_S;
-  const mayBeOnFoot = turnedT > travelT && !isCounted;
+  const mayBeOnFoot = track.turnedT > track.travelT && !isCounted(track, to.t);
   if (!mayBeOnFoot) {
     if (gainsGround(track, to) || (isMoving && paceKmh(from, to) >= CREEP_KMH)) track.creptT = to.t;
-  } else if (walkFrom && to.t - walkFrom.t >= WALK.seconds && metresBetween(walkFrom, to) >= WALK.metres) {
+  } else if (hasWalked(track, to)) {
     track.leftT = to.t;
   }
 };
