@@ -32,8 +32,8 @@ export const openLater = async (rig) => {
  * Drives a scenario past a rig. Resolves to the seconds whose `fixes` and `readings` must have been stored, and
  * the `faults` seen on the way. `afterKill(tripId)` gives those that the database shows after a kill.
  */
-export const playScenario = async (rig, { rows, adapter, autoEndMin }, delivery, afterKill) => {
-  const { tripId } = await rig.start({ autoEndMin });
+export const playScenario = async (rig, { rows, adapter, autoEndMin, firings }, delivery, afterKill) => {
+  const { tripId } = await rig.start({ autoEndMin, hasBoarded: firings.includes(0) });
   const owed = { tripId, fixes: new Set(), readings: new Set(), faults: new Set() };
   let [waiting, heard] = [[], []];
   let [drivingT, seenKills, isExcused] = [0, 0, false];
@@ -80,6 +80,7 @@ export const playScenario = async (rig, { rows, adapter, autoEndMin }, delivery,
     if (fix) waiting.push({ fix, tS, dueMs: nowMs + delivery.delayMs(nowMs) });
     if (fix && delivery.repeats?.()) waiting.push({ fix, tS, dueMs: waiting.at(-1).dueMs + 7000 });
     await deliverDue();
+    if (tS > 0 && firings.includes(tS)) await rig.call("board", rig.vehicle.id);
     await rig.settle();
     await delivery.trouble(rig);
   }

@@ -29,7 +29,8 @@ const editSpan = (rows, from, seconds, edit) =>
 
 /**
  * One row a second: a simulated drive, perhaps with a standstill long enough to end the trip for a while
- * (with the engine running or off), a tunnel and adapter drops, and then parking in the open or in a garage.
+ * (with the engine running or off), a tunnel and adapter drops, and then parking in the open or in a garage. The car's
+ * link fires in the seconds of `firings`, of which 0 starts the trip.
  */
 export const createScenario = (seed) => {
   const dice = createDice(seed);
@@ -59,5 +60,13 @@ export const createScenario = (seed) => {
   const isEverBlind = rows.some((row) => row.lat === undefined && (!adapter || row.rpm === undefined));
   const parked = standing(place, autoEndMin * 60 + 30, {});
   rows = [...rows, ...(chance(0.25) ? parked.map(withoutFix) : parked)];
-  return { adapter, autoEndMin, drivenKm, isEverBlind, rows: rows.map((row, tS) => ({ ...row, tS })) };
+  const firings = chance(0.5) ? [0, between(1, rows.length), between(1, rows.length)] : [];
+  return {
+    adapter,
+    autoEndMin,
+    drivenKm,
+    isEverBlind,
+    firings,
+    rows: rows.map((row, tS) => ({ ...row, tS })),
+  };
 };
