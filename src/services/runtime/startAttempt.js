@@ -48,22 +48,27 @@ export const createStarter = (recorder) => {
     holdLocation("start").catch(current.reject);
   };
 
+  const setDeadline = (current) => {
+    const waitMs = current.options.isPatient ? MAX_PATIENT_WAIT_MS : MAX_WAIT_MS;
+    current.deadlineMs = systemClock.now() + waitMs;
+    current.cancelTimer?.();
+    current.cancelTimer = systemClock.setTimer(() => giveUp(current), waitMs);
+  };
+
   const waitForVerdict = async (current) => {
     const refused = await requireLocation();
     if (attempt !== current) return;
     if (refused) return current.resolve({ refused });
-    const waitMs = current.options.isPatient ? MAX_PATIENT_WAIT_MS : MAX_WAIT_MS;
-    Object.assign(current, { deadlineMs: systemClock.now() + waitMs, wasOnScreen: isOnScreen() });
-    current.cleanUps.push(
-      systemClock.setTimer(() => giveUp(current), waitMs),
-      onReturnToScreen(() => resume(current)),
-    );
+    setDeadline(current);
+    current.wasOnScreen = isOnScreen();
+    current.stopListening = onReturnToScreen(() => resume(current));
     await holdLocation("start");
   };
 
   const finish = async (current, { tripId, refused = null, error = null }) => {
     attempt = null;
-    current.cleanUps.forEach((cleanUp) => cleanUp());
+    current.cancelTimer?.();
+    current.stopListening?.();
     useStartStore.setState({ waitingFor: null, refused, error });
     if (error) log.error("Start failed", error);
     else log.add(`Start: ${tripId ? "parked" : (refused ?? "cancelled")}`);
@@ -76,14 +81,16 @@ export const createStarter = (recorder) => {
   return {
     /**
      * Takes the recorder's options, and `isPatient` to wait for a moving car to stop. Gives `{ tripId, refused, error }`,
-     * the last two as the start store has them, and none if it was cancelled. A second call joins the first.
+     * the last two as the start store has them, and none if it was cancelled. A second call joins the first,
+     * and the wait begins anew: that one may have lapsed hours ago, with nothing awake to notice.
      */
     begin: (options) => {
       if (attempt) {
         Object.assign(attempt.options, options);
+        if (attempt.deadlineMs) setDeadline(attempt);
         return attempt.outcome;
       }
-      const current = { options: { ...options }, fixes: [], cleanUps: [] };
+      const current = { options: { ...options }, fixes: [] };
       attempt = current;
       useStartStore.setState({ waitingFor: "gps", refused: null, error: null });
       current.outcome = new Promise((resolve, reject) => Object.assign(current, { resolve, reject }))
