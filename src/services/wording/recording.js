@@ -52,8 +52,11 @@ export const START_REFUSALS = {
     title: NOT_STARTED,
     message: "The car did not stop in time. Tap Start once it stands still.",
   },
-  locked: { title: NOT_STARTED, message: "The phone stayed locked for too long." },
-  staleLink: { title: NOT_STARTED, message: "The link is switched off or out of date. See Settings." },
+  locked: { title: NOT_STARTED, message: "The phone stayed locked for too long. Tap Start while parked." },
+  staleLink: {
+    title: NOT_STARTED,
+    message: "The link is switched off or out of date. See “Start without taps” in Settings.",
+  },
   noVehicle: { title: NOT_STARTED, message: "The link is for a vehicle that is no longer in use." },
 };
 
