@@ -1,3 +1,4 @@
+import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { MAX_TITLE_LENGTH } from "../constants/vehicles.js";
 import { isSameName } from "../utils/vehicleName.js";
@@ -10,6 +11,8 @@ import { TextField } from "./Field.js";
  */
 export const NameModal = ({ label, name, unnamed, placeholder, onSave, ...sheet }) => {
   const [typed, setTyped] = useState(null);
+  // Only a link can lead away from under an open sheet.
+  usePreventRemove(sheet.visible && typed !== null, () => {});
   const text = typed ?? name ?? "";
   const tidy = text.replace(/\s+/g, " ").trim();
   const fault =

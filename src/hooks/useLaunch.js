@@ -2,6 +2,7 @@ import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { loadAsync } from "expo-font";
 import { hide } from "expo-splash-screen";
 import { useEffect, useState } from "react";
+import { takeRecordLink } from "../services/device/recordLink.js";
 import { startCredits } from "../services/runtime/credits.js";
 import { log } from "../services/runtime/log.js";
 import { resumeRecording } from "../services/runtime/recorder.js";
@@ -44,5 +45,10 @@ export const useLaunch = () => {
       .finally(hide);
   }, [attempt]);
 
-  return { ...outcome, retry: () => setAttempt(attempt + 1) };
+  const retry = () => {
+    // A link that could not be followed when it came must not start a trip hours later.
+    takeRecordLink();
+    setAttempt(attempt + 1);
+  };
+  return { ...outcome, retry };
 };

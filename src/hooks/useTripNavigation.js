@@ -1,3 +1,4 @@
+import { usePreventRemoveContext } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { TRIP_NOTICES } from "../services/wording/recording.js";
 import { isOnScreen, onReturnToScreen } from "../services/device/appState.js";
@@ -17,11 +18,11 @@ const fromNowOnArrival = (listener) => {
   return () => stops.forEach((stop) => stop());
 };
 
-const deliverNotices = async (navigation, format, linked) => {
+const deliverNotices = async (navigation, { format, linked, hasTypedText }) => {
   if (!isOnScreen() || isUnderWay(recorder.getStatus())) return;
   const wasLinked = linked.current || isStarting(useStartStore.getState());
   linked.current = false;
-  if (wasLinked) navigation.navigate("Tabs", { screen: "Record" }, { pop: true });
+  if (wasLinked && !hasTypedText) navigation.navigate("Tabs", { screen: "Record" }, { pop: true });
   const notices = await storage.recording.takeNotices();
   const messages = new Set(notices.map(({ kind }) => TRIP_NOTICES[kind].message?.(format)).filter(Boolean));
   if (messages.size > 0) announce([...messages].join(" "));
@@ -40,6 +41,11 @@ export const useTripNavigation = (navigation) => {
   const starting = useStartStore(isStarting);
   /** Whether a link has asked for Record, which has yet to be shown. */
   const linked = useRef(false);
+  // The car's link can fire while its fill-up is being typed in. That form stays, and the trip starts all the same.
+  const { preventedRoutes } = usePreventRemoveContext();
+  const hasTypedText = navigation
+    .getState()
+    .routes.some(({ key, name }) => name !== "Driving" && preventedRoutes[key]?.preventRemove);
 
   // A link is followed as it arrives, also on a locked phone, so that none is found and obeyed hours later.
   useEffect(
@@ -59,8 +65,8 @@ export const useTripNavigation = (navigation) => {
   useEffect(() => {
     if (underWay) return;
     // Notices that cannot be taken now stay in storage for the next time.
-    const deliver = () => deliverNotices(navigation, format, linked).catch(() => {});
+    const deliver = () => deliverNotices(navigation, { format, linked, hasTypedText }).catch(() => {});
     const stops = [storage.connection.subscribe(deliver), fromNowOnArrival(deliver)];
     return () => stops.forEach((stop) => stop());
-  }, [underWay, starting, navigation, format]);
+  }, [underWay, starting, hasTypedText, navigation, format]);
 };

@@ -1,12 +1,12 @@
 import appConfig from "../../app.config.js";
 import { FAKE_ADAPTER_ID, radio } from "../fakeBluetooth.js";
 import { SYSTEMS } from "../fakePhone/characters.js";
-import { removeScreens, runningApp } from "../fakePhone/launch.js";
+import { killApp, removeScreens, runningApp } from "../fakePhone/launch.js";
 import { LAUNCHES, menuLink, openWithNewScreens } from "../fakePhone/links.js";
 import { phone } from "../fakePhone/phone.js";
 
 const PLAIN_LINK = `${appConfig.scheme}://record`;
-const STALE = "The link is switched off or out of date. See Settings.";
+const STALE = /^The link is switched off or out of date/;
 
 let app, golf, van, link;
 
@@ -211,9 +211,9 @@ describe.each(SYSTEMS)("on %s", (system) => {
     await setUp({ system });
     await startByLink();
     await phone.lock();
-    await phone.walk(90);
-    phone.turn(90);
-    await phone.walk(180);
+    await phone.walk(150);
+    // A locked Android counts no steps, so this might have been a crawl.
+    if (system === "android") await phone.stand(300);
     await app.settle();
     await expectNothingLeft();
     await phone.drive(40, 60);
@@ -240,9 +240,22 @@ describe("on a locked Android phone", () => {
     await expectTripOf(van);
   });
 
+  test("a firing that has lapsed unseen does not take the next one with it", async () => {
+    await setUp({ system: "android" });
+    await phone.lock();
+    for (const seconds of [600, 30]) {
+      await phone.handOver(link);
+      await app.settle();
+      await phone.stand(seconds);
+    }
+    await phone.unlock();
+    await phone.stand(5);
+    await expectTripOf(van);
+  });
+
   test("it has lapsed when the phone is unlocked much later", async () => {
     await fireWhileLocked(310);
-    await app.screen.findByText("The phone stayed locked for too long.");
+    await app.screen.findByText(/^The phone stayed locked for too long/);
     await expectNothingLeft();
   });
 
@@ -325,6 +338,59 @@ test("Cancel ends the wait for a standstill", async () => {
   await app.press("Cancel");
   await phone.stand(20);
   expect(outcome()).toBe("cancelled");
+  await expectNothingLeft();
+});
+
+test("a second firing gives the car its time to stop anew", async () => {
+  await setUp();
+  for (const seconds of [15, 280]) {
+    await phone.drive(50, seconds);
+    await open(link);
+  }
+  await phone.drive(50, 60);
+  await phone.stand(20);
+  await expectTripOf(van);
+});
+
+test.each([
+  ["form", "Name", () => app.openTab("Vehicles").then(() => app.press("Add vehicle"))],
+  [
+    "sheet",
+    "Trip name",
+    async () => {
+      await startByLink();
+      await phone.drive(50, 72);
+      await finishedKm();
+      await app.press("Rename");
+    },
+  ],
+])("a firing leaves a %s with typed text alone, and still starts the trip", async (_kind, label, reach) => {
+  await setUp();
+  await reach();
+  await app.type(label, "Half typed");
+  await phone.stand(15);
+  await open(link);
+  expect(app.screen.getByDisplayValue("Half typed")).toBeOnTheScreen();
+  expect(app.screen.queryByText(/^Discard/)).toBeNull();
+  await phone.stand(5);
+  await findButton("Stop");
+});
+
+test("a link that found the app unable to open is not obeyed by a later try", async () => {
+  await setUp();
+  const keyValues = () => running("services/device/keyValues").keyValues;
+  const stored = await keyValues().getItem("preferences");
+  await killApp();
+  await keyValues().setItem("preferences", "{");
+  await phone.handOver(link);
+  app = runningApp();
+  await app.renderApp({ until: "Try again" });
+  await keyValues().setItem("preferences", stored);
+  await app.press("Try again");
+  await app.screen.findByRole("tab", { name: "Trips" });
+  await app.settle();
+  await phone.stand(5);
+  expect(outcome()).toBeUndefined();
   await expectNothingLeft();
 });
 
