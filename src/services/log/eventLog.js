@@ -21,9 +21,9 @@ const PRIVATE = [
   [/(?:\w+:\/)?\/[^\s/]*\/.*/g, "[file]"],
   // Bluetooth addresses on Android, and the ids of adapters on iOS, of vehicles and of trips.
   [/\b[\da-f]{2}(?::[\da-f]{2}){5}\b|\b[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\b/gi, "[id]"],
-  // Dates, times of day and timestamps.
+  // Dates, times of day (in the app's file names too) and timestamps.
   [
-    /\b\d{4}-\d\d-\d\d(?:T[\d:.]+)?|(?:\w{3} \w{3} \d\d \d{4} )?(?<![\w:])\d\d?:\d\d:\d\d\b|\b\d{10,}\b/g,
+    /\b\d{4}-\d\d-\d\d(?:T[\d:.]+|-\d{4})?|(?:\w{3} \w{3} \d\d \d{4} )?(?<![\w:])\d\d?:\d\d:\d\d\b|\b\d{10,}\b/g,
     "[time]",
   ],
   // Coordinates, in degrees or as they are stored.
