@@ -5,6 +5,7 @@ import { resetFakeStore } from "./fakeStore.js";
 
 const MODULES = [
   ...["storage", "wipe", "log", "transfer", "backups", "backupKey"].map((name) => `services/runtime/${name}`),
+  "stores/noticeStore",
   "stores/preferenceStore",
   "stores/transferStore",
 ].map((name) => `../src/${name}.js`);

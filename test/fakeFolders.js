@@ -16,7 +16,7 @@ const treeOf = ({ name, isCloud }) =>
     : `content://com.android.externalstorage.documents/tree/${encodeURIComponent(`${folders.length}:${name}`)}`;
 
 /**
- * `fault` is "full" (after half a file), "refuses", "corrupts" (one bit) or "truncates" (without a word). A cloud drive
+ * `fault` is "full" (after half a file), "refuses", "hangs", "corrupts" (one bit) or "truncates" (without a word). A cloud drive
  * on Android gives its files through a pipe. No address on Android tells a file's name.
  */
 export const addFolder = ({ name = "Backups", isCloud = false } = {}) => {

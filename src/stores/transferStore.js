@@ -10,7 +10,8 @@ import { create } from "zustand";
  * @property {{ problem: null | "wrongKey" | "notAKey" }} [keyQuestion] An import waits for the key of a locked file.
  * @property {{ trips: number, losses: object[], isLocked: boolean, fileName: string }} [saved]
  * @property {object} [added]
- * @property {boolean} [hasAdoptedKey] The key that was typed for an import is the phone's own from here on.
+ * @property {boolean | null} [hasAdoptedKey] Whether the key that was typed for an import is the phone's own from here
+ *   on, or it has another. Null if the keychain failed.
  * @property {{ name: string, list: object }[]} [lists] Of fill-ups that an import found, until they are saved or dropped.
  * @property {boolean} [stopped]
  * @property {Error} [error]

@@ -29,9 +29,14 @@ const addedInWords = ({ trips, vehicles, fillUps, carChanges, ...rest }) => {
   );
 };
 
+const ABOUT_TYPED_KEY = {
+  true: "This phone now locks its backups with the same key.",
+  false: "This phone locks its own backups with another key, so keep both.",
+};
+
 const importOutcome = ({ added, hasAdoptedKey, stopped, error }) => {
   if (!stopped && !error) {
-    const aboutKey = hasAdoptedKey && "This phone now locks its backups with the same key.";
+    const aboutKey = ABOUT_TYPED_KEY[hasAdoptedKey];
     return (
       added && { tone: "good", title: "Import finished", message: sentences(addedInWords(added), aboutKey) }
     );

@@ -40,10 +40,12 @@ export const createLedger = ({ keyValues, billing, newId, now, onBalance }) => {
     return [receipt?.grantGiven ? carriedRow(receipt) : newRow({ delta: FREE_CREDITS, reason: "grant" })];
   };
 
+  const storedRows = async () => rowsSchema.safeParse(parseJson(await keyValues.getItem(LEDGER_KEY))).data;
+
   /** `edit(rows)` gives the new rows, or nothing to leave them. Resolves to whether they changed. */
   const change = (edit) =>
     queue(async () => {
-      const stored = rowsSchema.safeParse(parseJson(await keyValues.getItem(LEDGER_KEY))).data;
+      const stored = await storedRows();
       const before = stored ?? (await openingRows());
       const rows = edit(before) ?? before;
       if (rows !== stored) await keyValues.setItem(LEDGER_KEY, JSON.stringify(rows));
@@ -82,7 +84,10 @@ export const createLedger = ({ keyValues, billing, newId, now, onBalance }) => {
         return [...rows, newRow({ delta: credits, reason: "purchase", purchaseToken: token })];
       }),
 
-    /** Leaves only what the receipt holds: no dates, and no link to a report. */
-    forgetHistory: () => change((rows) => [carriedRow(receiptOf(rows))]),
+    /** Leaves only what the receipt holds: no dates, and no link to a report. It never needs the receipt to be read. */
+    forgetHistory: async () => {
+      await queue(async () => (await storedRows()) || keyValues.removeItem(LEDGER_KEY));
+      if (await storedRows()) await change((rows) => [carriedRow(receiptOf(rows))]);
+    },
   };
 };

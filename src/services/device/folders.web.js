@@ -8,7 +8,7 @@ export const canPickFolders = "showDirectoryPicker" in window;
 /** The folder that was picked last, until the page is closed. */
 let picked = null;
 
-export const removeDrafts = () => {};
+export const removeDrafts = async () => {};
 
 export const writeDraft = async (_name, fill) => {
   const { blob, answer } = await blobOf(fill);
@@ -18,10 +18,7 @@ export const writeDraft = async (_name, fill) => {
 const pieceOf = async (blob, offset) =>
   new Uint8Array(await blob.slice(offset, offset + PIECE_BYTES).arrayBuffer());
 
-const add = async (directory, name, draft, onProgress) => {
-  const handle = await directory.getFileHandle(name, { create: true });
-  // The file stays empty until the last byte has arrived.
-  await draft.stream().pipeTo(await handle.createWritable());
+const readsBackAs = async (handle, draft, onProgress) => {
   const file = await handle.getFile();
   if (file.size !== draft.size) return false;
   for (let offset = 0; offset < file.size; offset += PIECE_BYTES) {
@@ -38,11 +35,23 @@ const nullIf = (name) => (error) => {
   throw error;
 };
 
+const remove = (directory, name) => directory.removeEntry(name).catch(nullIf("NotFoundError"));
+
+const add = async (directory, name, draft) => {
+  const handle = await directory.getFileHandle(name, { create: true });
+  // The file stays empty until the last byte has arrived.
+  await draft.stream().pipeTo(await handle.createWritable());
+  return {
+    isAsDrafted: (onProgress) => readsBackAs(handle, draft, onProgress),
+    remove: () => remove(directory, name),
+  };
+};
+
 const asFolder = (directory) => ({
   address: directory.name,
   name: directory.name,
   add: (...file) => add(directory, ...file),
-  removeUnfinished: (name) => directory.removeEntry(name).catch(nullIf("NotFoundError")),
+  removeUnfinished: (name) => remove(directory, name),
 });
 
 const isInReach = async (directory) =>

@@ -1,10 +1,15 @@
+import { announce } from "../../stores/noticeStore.js";
 import { setPreferences, usePreferenceStore } from "../../stores/preferenceStore.js";
 import { errorOfKind, kindOfError } from "../../utils/errors.js";
 import { keychain } from "../device/keychain.js";
+import { keyValues } from "../device/keyValues.js";
 import { makeKey, readKey } from "../storage/locking/key.js";
 import { unlocked } from "../storage/locking/unlocked.js";
 
 const ENTRY = "backupKey";
+/** Present while the keychain may hold a key that was to be deleted. That key is never used or shown again. */
+const LEFT_KEY = "backupKeyLeft";
+const WAS_LEFT = "The phone's keychain may still hold your backup key. Each launch tries to remove it.";
 
 /** Shown and not yet confirmed. It stays the same, since the driver may have written it down already. */
 let offered = null;
@@ -14,15 +19,18 @@ const fail = () => {
   throw errorOfKind("keychain", "The phone's keychain could not be used. Restart the phone, then try again.");
 };
 
-/** The key in the keychain, or null. A failed read is an error, never a phone without a key. */
-export const rememberedKey = () => keychain.getItem(ENTRY).catch(fail);
+const readEntry = () => keychain.getItem(ENTRY).catch(fail);
+
+/** The phone's key, or null. A failed read is an error, never a phone without a key. */
+export const rememberedKey = async () => ((await keyValues.getItem(LEFT_KEY)) ? null : readEntry());
 
 /** A key that iOS has kept over a reinstall is not known to be in this driver's hands. */
 const keptKey = async () => (usePreferenceStore.getState().hasKeptKey ? rememberedKey() : null);
 
 const keep = async (key) => {
   await keychain.setItem(ENTRY, key).catch(fail);
-  if ((await rememberedKey()) !== key) fail();
+  if ((await readEntry()) !== key) fail();
+  await keyValues.removeItem(LEFT_KEY);
   offered = null;
   await setPreferences({ hasKeptKey: true });
 };
@@ -65,15 +73,34 @@ export const unlock = async (lockedFile, askKey) => {
   return { file, typedKey };
 };
 
-/** A phone with no key takes one that the driver has typed, so that one key opens all of their backups. */
+/**
+ * A phone with no key takes one that the driver has typed, so that one key opens all of their backups. Gives whether
+ * `key` is then the phone's.
+ */
 export const adoptKey = async (key) => {
-  if (await rememberedKey()) return false;
+  if (((await rememberedKey()) ?? key) !== key) return false;
   await keep(key);
   return true;
 };
 
+/** Gives whether the entry is known to be gone. */
+const removeEntry = () =>
+  keychain
+    .removeItem(ENTRY)
+    .then(readEntry)
+    .then(
+      (left) => !left,
+      () => false,
+    );
+
+/** A keychain that keeps failing must not hold up a wipe, which would run again at each launch. */
 export const forgetKey = async () => {
   offered = null;
-  await keychain.removeItem(ENTRY).catch(fail);
-  if (await rememberedKey()) fail();
+  if (await removeEntry()) return;
+  await keyValues.setItem(LEFT_KEY, "yes");
+  announce(WAS_LEFT, "danger");
+};
+
+export const removeLeftKey = async () => {
+  if ((await keyValues.getItem(LEFT_KEY)) && (await removeEntry())) await keyValues.removeItem(LEFT_KEY);
 };

@@ -13,7 +13,10 @@ import { runTransfer } from "./transfer.js";
 
 export { canPickFolders as canSaveBackups } from "../device/folders.js";
 
-/** `{ address, name }` of a file, from before its first byte is in the driver's folder until it has been read back. */
+/**
+ * `{ address, name }` of a file while it is being put into the driver's folder. It is cleared before the file is read
+ * back, so that no kill or failed write can leave a proved backup noted for removal.
+ */
 const UNFINISHED_KEY = "backupUnfinished";
 const WRITING_SHARE = 0.9;
 
@@ -35,32 +38,45 @@ const reachFolder = async (inOtherFolder) => {
   return (address && !inOtherFolder && (await findFolder(address))) || pickFolder(address);
 };
 
-/** What cannot be removed for now stays noted, for the next launch or backup. */
+const logLeftover = (error) => log.error("An unfinished backup could not be removed", error);
+
+/** What cannot be removed for now is noted again. A folder that never answers is thus asked only once. */
 const removeUnfinished = async () => {
-  try {
-    removeDrafts();
-    const { address, name } = parseJson(await keyValues.getItem(UNFINISHED_KEY)) ?? {};
-    const folder = address && (await findFolder(address));
-    if (!folder) return;
-    await folder.removeUnfinished(name).finally(removeDrafts);
-    await keyValues.removeItem(UNFINISHED_KEY);
-  } catch (error) {
-    log.error("An unfinished backup could not be removed", error);
-  }
+  const note = await keyValues.getItem(UNFINISHED_KEY);
+  if (!note) return;
+  await keyValues.removeItem(UNFINISHED_KEY);
+  const { address, name } = parseJson(note);
+  const folder = await findFolder(address);
+  const isRemoved = await folder?.removeUnfinished(name).then(() => true, logLeftover);
+  if (!isRemoved) await keyValues.setItem(UNFINISHED_KEY, note);
 };
 
-/** At launch, removes what a kill left. Android can open the screens anew while a backup is still running. */
-export const removeUnfinishedBackup = async () => isTransferring() || removeUnfinished();
+/** At launch, removes what a kill left, without waiting for the driver's folder. */
+export const removeUnfinishedBackup = () => {
+  // Android can open the screens anew while a backup is still running.
+  if (isTransferring()) return;
+  Promise.all([removeDrafts(), removeUnfinished()]).catch(logLeftover);
+};
+
+const blameFolder = (error) => {
+  if (["stopped", "outdated"].includes(error.kind)) throw error;
+  log.error("A folder did not take a backup", error);
+  throw folderError(isStorageFull(error) ? "folderFull" : "folderRefused");
+};
 
 const addProved = async (folder, name, draft, onProgress) => {
   await keyValues.setItem(UNFINISHED_KEY, JSON.stringify({ address: folder.address, name }));
-  const isSame = await folder.add(name, draft, onProgress).catch((error) => {
-    if (["stopped", "outdated"].includes(error.kind)) throw error;
-    log.error("A folder did not take a backup", error);
-    throw folderError(isStorageFull(error) ? "folderFull" : "folderRefused");
+  const added = await folder.add(name, draft).catch(async (error) => {
+    await removeUnfinished().catch(logLeftover);
+    blameFolder(error);
   });
-  if (!isSame) throw folderError("readBackWrong");
-  await keyValues.removeItem(UNFINISHED_KEY);
+  try {
+    await keyValues.removeItem(UNFINISHED_KEY);
+    if (!(await added.isAsDrafted(onProgress).catch(blameFolder))) throw folderError("readBackWrong");
+  } catch (error) {
+    await added.remove().catch(logLeftover);
+    throw error;
+  }
 };
 
 const writeOnce = async (folder, file, onProgress) => {
@@ -72,7 +88,7 @@ const writeOnce = async (folder, file, onProgress) => {
     await addProved(folder, name, draft, (share) => onProgress(WRITING_SHARE + share * (1 - WRITING_SHARE)));
     return { name, answer };
   } finally {
-    await removeUnfinished();
+    await removeDrafts().catch(logLeftover);
   }
 };
 
@@ -107,13 +123,14 @@ export const saveBackup = ({ inOtherFolder = false, ...choices } = {}) =>
     const file = await prepareExport(choices);
     const folder = await reachFolder(inOtherFolder);
     if (!folder) return {};
-    await removeUnfinished();
+    await removeUnfinished().catch(logLeftover);
+    const begunMs = Date.now();
     const { name, answer } = await writeUpToDate(folder, file, onProgress).catch((error) =>
       forgetIfAtFault(folder, error),
     );
     const backupFolder = { address: folder.address, name: folder.name };
     await setPreferences({ lastBackupAt: Date.now(), backupFolder });
     // A database that is full or will not open takes nothing from the file that was made.
-    await storage.privacy.markExported(answer.tripIds).catch(() => {});
+    await storage.privacy.markExported(answer.tripIds, begunMs).catch(() => {});
     return { saved: file.outcomeOf(answer, name) };
   });

@@ -12,6 +12,7 @@ import {
 } from "../../../test/backupPhone.js";
 import { driversFolder, fakeFiles, phoneFileNames } from "../../../test/fakeFiles.js";
 import { SYSTEMS } from "../../../test/fakePhone/characters.js";
+import { phone } from "../../../test/fakePhone/phone.js";
 
 const BACKUP_NAME = /^fuel-trips-\d{4}-\d\d-\d\d-\d{4}-\w{6}\.jsonl\.age$/;
 
@@ -128,6 +129,29 @@ describe.each(SYSTEMS)("on %s", (system) => {
     expect(await restoredTripIds(folder.read(saved.fileName))).toEqual([trips[1].id]);
   });
 
+  test("a trip that reopens and ends again once it is in the file is not counted as saved", async () => {
+    const sql = "UPDATE trips SET endedAt = ? WHERE id = ?";
+    onceDuring("move", () =>
+      app.storage.connection.run((db) => db.runAsync(sql, [Date.now() + 1, trips[1].id])),
+    );
+    await backUp();
+    expect((await counted()).oldestUnsavedMs).toBe(trips[1].startedAt);
+  });
+
+  test("a folder's refusal puts neither the file's date nor its time into the log", async () => {
+    folder.fault = "refuses";
+    await backUp();
+    expect(app.log.read()).toMatch(/Failed to create file: fuel-trips-\[time\]-\w{6}\./);
+  });
+
+  test("two backups of the same minute are two files", async () => {
+    const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now());
+    await backUp()
+      .then(() => backUp())
+      .finally(() => clock.mockRestore());
+    expect(folder.names()).toHaveLength(2);
+  });
+
   test("progress goes on through the move and the reading back", async () => {
     const shown = [];
     let nowMs = Date.now();
@@ -208,19 +232,48 @@ describe.each(SYSTEMS)("on %s", (system) => {
       expect(preferences()).toMatchObject({ lastBackupAt: null, backupFolder: null });
     });
 
-    test.each(["move", "copy"])(
-      "a kill during the %s leaves nothing that passes for a backup",
-      async (step) => {
-        const backups = folder.names().filter((name) => BACKUP_NAME.test(name));
-        await hangDuring(step);
-        expect(folder.names()).toHaveLength(3);
-        await relaunch();
-        expect(folder.names().filter((name) => BACKUP_NAME.test(name))).toEqual(backups);
-        expect({ ...(await state()), files: null }).toEqual({ ...before, files: null });
+    test("a kill during the move leaves nothing that passes for a backup", async () => {
+      const backups = folder.names().filter((name) => BACKUP_NAME.test(name));
+      await hangDuring("move");
+      expect(folder.names()).toHaveLength(3);
+      await relaunch();
+      await nextTurn();
+      expect(folder.names().filter((name) => BACKUP_NAME.test(name))).toEqual(backups);
+      expect({ ...(await state()), files: null }).toEqual({ ...before, files: null });
 
-        const { fileName } = (await backUp()).saved;
-        expect(contentsOf(folder).filter(([name]) => name !== fileName)).toEqual(before.files);
-      },
-    );
+      const { fileName } = (await backUp()).saved;
+      expect(contentsOf(folder).filter(([name]) => name !== fileName)).toEqual(before.files);
+    });
+
+    test("a kill from the reading back on leaves a whole file, which does not count and is never removed", async () => {
+      const earlier = folder.names();
+      await hangDuring("copy");
+      const left = folder.names().find((name) => !earlier.includes(name));
+      await relaunch();
+      await nextTurn();
+      expect({ ...(await state()), files: null }).toEqual({ ...before, files: null });
+      await backUp();
+      expect(left).toMatch(BACKUP_NAME);
+      expect(await restoredTripIds(folder.read(left))).toHaveLength(3);
+    });
+
+    test.each(["hangs", "refuses"])("a folder that %s after a kill holds up nothing", async (fault) => {
+      await hangDuring("move");
+      folder.fault = fault;
+      await relaunch();
+      await nextTurn();
+      driversFolder();
+      expect((await backUp({ inOtherFolder: true })).saved.trips).toBe(3);
+    });
+
+    test("Delete My Data does not wait for ever for a folder", async () => {
+      await hangDuring("move");
+      const wiped = app.deleteMyData();
+      await nextTurn();
+      await phone.wait(11);
+      await wiped;
+      expect((await app.storage.privacy.summary()).trips).toBe(0);
+      await relaunch();
+    });
   });
 });

@@ -85,7 +85,7 @@ export const importFromFile = () =>
       const { currency } = usePreferenceStore.getState();
       const added = await importData(storage, file, { onProgress, keepsRoute, currency, setCurrency });
       // The trips are in, whatever the keychain does.
-      return { added, ...(typedKey && { hasAdoptedKey: await adoptKey(typedKey).catch(() => false) }) };
+      return { added, ...(typedKey && { hasAdoptedKey: await adoptKey(typedKey).catch(() => null) }) };
     };
     return (await readChosenFiles(([{ open }]) => open(read), { multiple: false })) ?? {};
   });

@@ -1,11 +1,12 @@
 import { resetPreferences } from "../../stores/preferenceStore.js";
 import { forgetTransferOutcome } from "../../stores/transferStore.js";
 import { LEDGER_KEY } from "../credits/ledger.js";
+import { systemClock } from "../device/clock.js";
 import { emptyCache, removeLeftoverCopies } from "../device/files.js";
 import { keyValues } from "../device/keyValues.js";
 import { releaseAdapter } from "./adapter.js";
 import { cancelAiRequests } from "./aiReports.js";
-import { forgetKey } from "./backupKey.js";
+import { forgetKey, removeLeftKey } from "./backupKey.js";
 import { removeUnfinishedBackup } from "./backups.js";
 import { resetCreditsAfterWipe } from "./credits.js";
 import { clearLog } from "./log.js";
@@ -16,11 +17,19 @@ import { stopTransfer } from "./transfer.js";
 /** Present from before the first thing is deleted until after the last. */
 const WIPE_KEY = "wipeUnfinished";
 const KEPT_KEYS = [WIPE_KEY, LEDGER_KEY];
+const TRANSFER_PATIENCE_MS = 10_000;
+
+/** A cloud drive may never answer. If it does later, the transfer's next step finds that it was stopped. */
+const stopOrLeaveTransfer = () =>
+  new Promise((done) => {
+    const cancelTimer = systemClock.setTimer(done, TRANSFER_PATIENCE_MS);
+    stopTransfer().then(cancelTimer).then(done);
+  });
 
 /** Erases the database, whatever state it is in. Credits, settings and the backups' key stay. */
 export const startAfresh = async () => {
   // Whatever will not stop has nothing left to write to, and must not keep the data alive.
-  for (const stop of [stopEverythingForWipe, releaseAdapter, cancelAiRequests, stopTransfer]) {
+  for (const stop of [stopEverythingForWipe, releaseAdapter, cancelAiRequests, stopOrLeaveTransfer]) {
     await Promise.resolve()
       .then(stop)
       .catch(() => {});
@@ -50,7 +59,8 @@ export const deleteMyData = async () => {
 
 /** At launch, before anything is read: finishes what a kill left of a wipe, a backup, an export or an import. */
 export const finishInterruptedWipe = async () => {
-  await removeUnfinishedBackup();
-  if (await keyValues.getItem(WIPE_KEY)) await wipe();
-  else removeLeftoverCopies();
+  if (await keyValues.getItem(WIPE_KEY)) return wipe();
+  removeLeftoverCopies();
+  removeUnfinishedBackup();
+  await removeLeftKey().catch(() => {});
 };

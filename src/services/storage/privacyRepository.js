@@ -1,6 +1,6 @@
 import { leaveSpot } from "./journeys/signposts.js";
 import { packedWithoutPositions } from "./packing/packedWithoutPositions.js";
-import { TRIP_KEY, updateTrip } from "./sql.js";
+import { TRIP_KEY } from "./sql.js";
 import { readPacked, writePacked } from "./storedSamples.js";
 import { readKeptTrack } from "./trackRepository.js";
 
@@ -50,9 +50,11 @@ export const createPrivacyRepository = (connection) => ({
   oldestUnexportedMs: async () =>
     (await connection.run((db) => db.getFirstAsync(OLDEST_UNEXPORTED))).startedAt,
 
-  markExported: (tripIds) =>
+  /** A trip that ended after the file was begun may have reopened, and driven on, since it was written there. */
+  markExported: (tripIds, begunMs) =>
     connection.change(async (db) => {
-      for (const id of tripIds) await updateTrip(db, id, { inExport: true });
+      const sql = `UPDATE trips SET inExport = 1 WHERE key = ${TRIP_KEY} AND endedAt <= ?`;
+      for (const id of tripIds) await db.runAsync(sql, [id, begunMs]);
     }),
 
   /** The finished trips that hold positions and began outside this span, oldest first, as `{ id, mayReopen }`. */
