@@ -235,6 +235,19 @@ test("a phone that has lost its key says so, and has a new one kept before the n
   expect(folder.names()).toHaveLength(2);
 });
 
+test("a phone with a key of its own says that the imported file's key will not open its backups", async () => {
+  const { key, file } = await saveFirstBackup();
+  await screen.unmountAsync();
+  await openWithTrip();
+  await press("Save a backup");
+  await screen.findByText(/^If you had another key, keep that too/);
+  await keepKey();
+  await screen.findByText(SAVED);
+  await importBackup(file);
+  await enterKey(key);
+  await screen.findByText(/This phone locks its own backups with another key, so keep both\.$/);
+});
+
 test("a damaged file is not blamed on the key", async () => {
   const { key, file } = await saveFirstBackup();
   await changePhone();

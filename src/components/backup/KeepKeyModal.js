@@ -13,6 +13,8 @@ import { KeyView } from "./KeyView.js";
 
 const OLD_KEY_IS_GONE =
   "This phone has lost its key, so this is a new one. Keep the old one too, for your earlier backups.";
+// After Delete My Data or a change of phone, the app cannot know of an earlier key.
+const KEEP_ANY_OTHER = "If you had another key, keep that too. Older backups need it.";
 const NOT_THE_KEY = "This is not the key that was shown. Look at it again, and correct your copy.";
 
 /** Shows a new key, hides it, and asks for it back. `onKept` is called once it came back and the sheet has gone. */
@@ -72,6 +74,11 @@ export const KeepKeyModal = ({ backupKey, isReplacement, visible, onClose, onKep
         <>
           {isReplacement ? <Callout tone="warning" message={OLD_KEY_IS_GONE} /> : null}
           <KeyView backupKey={backupKey} onCopied={() => (isOnClipboard.current = true)} />
+          {isReplacement ? null : (
+            <AppText variant="secondary" tone="secondary">
+              {KEEP_ANY_OTHER}
+            </AppText>
+          )}
           <View style={{ gap: SPACE.small }}>
             <Button title="I have kept it" onPress={hideKey} />
             <Button title="Cancel" kind="plain" onPress={onClose} />
