@@ -4,6 +4,11 @@ import { expect, openTab, press } from "./fixtures.js";
 
 const FOLDER = "Backups";
 
+export const openPrivacy = async (page) => {
+  await openTab(page, "Settings");
+  await press(page, "Privacy");
+};
+
 export const openBackup = async (page) => {
   await openTab(page, "Settings");
   await press(page, "Backup and import");
@@ -14,10 +19,11 @@ export const importFile = async (page, buffer) => {
   await chooser.setFiles({ name: "trips.jsonl", mimeType: "application/octet-stream", buffer });
 };
 
-export const download = async (page, button) => {
-  const [file] = await Promise.all([page.waitForEvent("download"), press(page, button)]);
-  return fs.readFileSync(await file.path());
-};
+export const nextDownload = async (page) =>
+  fs.readFileSync(await (await page.waitForEvent("download")).path());
+
+export const download = async (page, button) =>
+  (await Promise.all([nextDownload(page), press(page, button)]))[0];
 
 export const askToShare = async (page, kind) => {
   await press(page, "More options");

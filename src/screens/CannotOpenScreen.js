@@ -7,13 +7,10 @@ import { FailurePage } from "../components/FailurePage.js";
 import { TransferStatus } from "../components/privacy/TransferStatus.js";
 import { EmptyState, ErrorState } from "../components/StateView.js";
 import { useAction } from "../hooks/useAction.js";
-import { canSaveBackups, saveBackup } from "../services/runtime/backups.js";
-import { exportEverything } from "../services/runtime/transfer.js";
+import { saveOrShare } from "../services/runtime/backups.js";
 import { startAfresh } from "../services/runtime/wipe.js";
 import { resetPreferences } from "../stores/preferenceStore.js";
 import { explainError, isOutOfReach } from "../utils/errors.js";
-
-const rescue = canSaveBackups ? saveBackup : exportEverything;
 
 const UnreadableSettings = ({ retry }) => {
   const reset = useAction(() => resetPreferences().then(retry));
@@ -42,7 +39,7 @@ const UnopenedTrips = ({ error, retry }) => {
     >
       <TransferStatus>
         <Button title="Try again" onPress={retry} />
-        <FileChoice title="Which kind of file?" confirmTitle="Save" write={rescue}>
+        <FileChoice title="Which kind of file?" confirmTitle="Save" write={saveOrShare}>
           {(ask) => (
             <Button
               title="Save what can be read"

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
-import { canSaveBackups, saveBackup } from "../../services/runtime/backups.js";
+import { canSaveBackups, saveOrShare } from "../../services/runtime/backups.js";
 import { usePreferenceStore } from "../../stores/preferenceStore.js";
 import { AppText } from "../AppText.js";
 import { Button } from "../Button.js";
@@ -11,8 +11,11 @@ import { ImportBackupButton } from "./ImportBackupButton.js";
 import { KeyGate } from "./KeyGate.js";
 import { useLastBackup } from "./useLastBackup.js";
 
+const SAVE = canSaveBackups ? "Save a backup" : "Download a locked file";
+
 const sentenceOf = ({ backupFolder }) => {
-  if (!canSaveBackups) return "This browser cannot save to a folder, but you can share a file.";
+  if (!canSaveBackups)
+    return "This browser cannot read a saved file back, so a download does not count here.";
   return backupFolder?.name
     ? `It was saved in “${backupFolder.name}”.`
     : "A locked file, in a folder that you pick, saves your trips from a lost phone.";
@@ -30,13 +33,11 @@ export const BackupCard = () => (
       </AppText>
     </View>
     <TransferStatus>
-      {canSaveBackups ? (
-        <KeyGate>
-          {(withKey) => (
-            <Button title="Save a backup" icon="content-save-outline" onPress={() => withKey(saveBackup)} />
-          )}
-        </KeyGate>
-      ) : null}
+      <KeyGate>
+        {(withKey) => (
+          <Button title={SAVE} icon="content-save-outline" onPress={() => withKey(saveOrShare)} />
+        )}
+      </KeyGate>
       <ImportBackupButton icon="import" kind="secondary" />
     </TransferStatus>
   </Card>

@@ -3,15 +3,15 @@ import { setPreferences, usePreferenceStore } from "../../stores/preferenceStore
 import { isTransferring } from "../../stores/transferStore.js";
 import { errorOfKind, isStorageFull, kindOfError } from "../../utils/errors.js";
 import { parseJson } from "../../utils/json.js";
-import { findFolder, pickFolder, removeDrafts, writeDraft } from "../device/folders.js";
+import { canPickFolders, findFolder, pickFolder, removeDrafts, writeDraft } from "../device/folders.js";
 import { newId } from "../device/ids.js";
 import { keyValues } from "../device/keyValues.js";
 import { prepareExport } from "./exportFile.js";
 import { log } from "./log.js";
 import { storage } from "./storage.js";
-import { runTransfer } from "./transfer.js";
+import { exportEverything, runTransfer } from "./transfer.js";
 
-export { canPickFolders as canSaveBackups } from "../device/folders.js";
+export const canSaveBackups = canPickFolders;
 
 /**
  * `{ address, name }` of a file while it is being put into the driver's folder. It is cleared before the file is read
@@ -134,3 +134,6 @@ export const saveBackup = ({ inOtherFolder = false, ...choices } = {}) =>
     await storage.privacy.markExported(answer.tripIds, begunMs).catch(() => {});
     return { saved: file.outcomeOf(answer, name) };
   });
+
+/** A browser that lends no folder gets a download, which cannot be read back. */
+export const saveOrShare = canSaveBackups ? saveBackup : exportEverything;

@@ -10,7 +10,7 @@ import { storage } from "./storage.js";
  * `nameFor(stamp)` is its name, `fillWith(onProgress)` its `Fill`, and `outcomeOf` turns that one's answer into the
  * transfer store's `saved`.
  */
-export const prepareExport = async ({ withRoutes = true, isLocked = withRoutes }) => {
+export const prepareExport = async ({ withRoutes = true, isLocked = withRoutes } = {}) => {
   const key = isLocked ? await keyToLockWith() : null;
   return {
     nameFor: (stamp) => `fuel-trips-${stamp}.jsonl${isLocked ? ".age" : ""}`,
