@@ -47,7 +47,7 @@ export const canBeJudged = ({ steady }) => steady.some(isJudged);
 
 /**
  * How the curve comes out, as shares, for a car known by a typed average, by tanks, and by an adapter at low speeds only.
- * The average is that of all its driving, of which only half is recorded.
+ * The average is that of all its driving, of which at most half is recorded.
  * @param {import("./estimateScores.js").TestCar} testCar
  */
 export const scoreCarried = (testCar, seed) => {
@@ -55,8 +55,11 @@ export const scoreCarried = (testCar, seed) => {
   const dice = createDice(seed + 1);
   const byPhone = range(ROUNDS * DIVISIONS).map((n) => {
     const { evidence, recorded } = divide(testCar, n % DIVISIONS, dice, TYPED_SPREAD);
+    const byAverage = (recent) => judge({ ...evidence.average, recent }, steady);
     return {
-      average: judge({ ...evidence.average, recent: recorded }, steady),
+      "average, no trip": byAverage([]),
+      "average, one trip": byAverage(recorded.slice(0, 1)),
+      average: byAverage(recorded),
       tanks: judge(evidence.tanks, steady),
     };
   });

@@ -140,13 +140,13 @@ test("a phone-only report leads to how to teach the car, and then to an estimate
   await waitFor(async () => expect(await plan()).toMatch(/ L \(\D[\d.]+\), and takes/));
 });
 
-test("the card of a known car with no adapter offers the estimate, which one trip would narrow", async () => {
+test("the card of a known car with no adapter offers the estimate, which trips would sharpen", async () => {
   const vehicle = await addVehicle({ averageLPer100: 7 });
   await openCurve("What speed costs: An estimate for this car");
   expect(await plan()).toMatch(/^110 instead of 130 /);
-  expect(screen.getByText(/Record one trip to narrow this/)).toBeTruthy();
+  expect(screen.getByText(/Record a few trips/)).toBeTruthy();
   await act(() => storeTrip(vehicle, { phone: true }));
-  await waitFor(() => expect(screen.queryByText(/Record one trip/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Record a few trips/)).toBeNull());
 });
 
 test("a journey's page opens the plan on its fast part, without reading a sample", async () => {

@@ -5,7 +5,7 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { useSpokenOnIos } from "../../hooks/useSpokenOnIos.js";
 import { planDrive } from "../../services/analysis/steady/planDrive.js";
 import { paragraph } from "../../services/wording/amounts.js";
-import { RECORD_A_TRIP, wordPlan } from "../../services/wording/plan.js";
+import { RECORD_TRIPS, wordPlan } from "../../services/wording/plan.js";
 import { Card } from "../Card.js";
 import { TextField } from "../Field.js";
 import { MoreLink } from "../report/MoreLink.js";
@@ -24,7 +24,7 @@ export const PlanCard = ({ loaded, question }) => {
     <Card title="Plan a drive">
       <View style={styles.answer}>
         <Sentence testID="plan" variant="strong" aria-live="polite" text={sentence} />
-        <Sentence variant="secondary" text={paragraph(basis, !loaded.hasTrips && RECORD_A_TRIP)} />
+        <Sentence variant="secondary" text={paragraph(basis, !loaded.hasTrips && RECORD_TRIPS)} />
       </View>
       <View style={styles.speeds}>
         {["slower", "faster"].map((name, i) => (

@@ -25,6 +25,7 @@ const describeEra = (era, { taught, pump, tanks, averages }) => {
   const used = isCorrected || sized.scaling ? tanks.filter(({ isUsed }) => isUsed) : [];
   return {
     ...fit,
+    unmixed: sized.unmixed,
     corrections,
     lessonFactors: taught.factorsWith(corrections, sized.size),
     largeCorrection,

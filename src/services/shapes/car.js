@@ -3,6 +3,8 @@
  * @property {"petrol" | "diesel" | "hybrid"} family
  * @property {number[]} coefficients Litres for each of the model's terms, true to the pump.
  * @property {number[][]} covariance Of the coefficients.
+ * @property {{ terms: number[], factor: number, spread: number }} [unmixed] For `scaleFit`, where only averages tell the
+ * car's size. It takes out what may be the driver's mix of driving rather than the car.
  * @property {number} tripSpread How far one trip strays from the model, as a standard deviation of its logarithm.
  * @property {Object<string, number>} corrections The pump's factor by fuel source, and for `estimate`.
  * A source that no tank has corrected is absent.

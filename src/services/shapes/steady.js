@@ -48,7 +48,6 @@
  * @typedef {object} SpeedSaving What the slower of two speeds saves. Below 0, it uses more.
  * @property {number} lPer100
  * @property {[number, number]} range Narrower than the two speeds' own ranges suggest, since they share most of their error.
- * @property {boolean} isMeasured Both speeds are.
  */
 
 /**
@@ -57,7 +56,7 @@
  * @property {SteadyCurve} curve Over all its trips, true to the pump.
  * @property {FuelBySpeed | null} bySpeed Null while only the class is known.
  * @property {SpeedFuel[]} estimate `bySpeed` at every 5 km/h from 50 to 150. Empty without it.
- * @property {boolean} hasTrips Without one, nothing shows what driving an average is for, and its band is very wide.
+ * @property {boolean} hasTrips Without one, nothing shows what driving an average is for.
  * @property {string | null} missingFuel Why it has no steady driving at all: "phone", or a report's `fuel.missing`.
  * @property {number | null} pricePerL The latest.
  */

@@ -70,6 +70,19 @@ test("a typed average gives every speed an estimate in proportion, and no bin or
   expectNear(await at130(), 1.2 * bySpeed.at(130).lPer100);
 });
 
+test("before any trip, a town driver's average is weighed against the class, and trips then bring its word in", async () => {
+  await update({ averageLPer100: 7 });
+  const ofOrdinary = await at130();
+  await update({ averageLPer100: 10.5 });
+  const { lPer100, range: band } = (await load()).bySpeed.at(130);
+  expectWithin(lPer100 / ofOrdinary, 1.03, 1.15);
+  expectWithin(band[1] / lPer100, 1.2, 1.3);
+  await drive(2);
+  const afterTwo = await at130();
+  await drive(3);
+  expectWithin(afterTwo, 1.2 * lPer100, 0.95 * (await at130()));
+});
+
 test("tanks alone give one too", async () => {
   await fillUp(1000, 40);
   const { km } = await drive(8);

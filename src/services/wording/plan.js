@@ -77,8 +77,7 @@ const verdictOf = ({ range: [low, high], gap, number, text }, costs) => {
 };
 
 /** An average alone does not tell a thirsty car from one that is driven in town. */
-export const RECORD_A_TRIP =
-  "Record one trip to narrow this. It shows what kind of driving your average is for.";
+export const RECORD_TRIPS = "Record a few trips to sharpen this. They show what driving your average is for.";
 
 /** A distance as the text of its field, without the unit. */
 export const distanceText = (km, { distance }) => textOf(distance.convert(km), 2);

@@ -1,7 +1,9 @@
 import { extent, pairs } from "d3-array";
 import { dot, invert, scaled, symmetric, times } from "../../../utils/matrix.js";
+import { scaleFit } from "../../car/fitCar.js";
 import { steadyTerms } from "../../car/terms.js";
 import { steadyShares } from "../../car/yardstick.js";
+import { fuelBins } from "./curveParts.js";
 import { BAND_DEVIATIONS, BIN_KMH } from "./steadyRules.js";
 
 /** From 30 to 100 mph. Below, the gear decides, and far above, a petrol engine runs rich. The model knows neither. */
@@ -14,16 +16,22 @@ const PART_SPREAD = 0.08;
 /** The engine's part also wanders with the speed: by its gears, and far more by when a hybrid charges its battery. */
 const ENGINE_SPREADS = { geared: 0.2, hybrid: 0.5 };
 /**
- * Until an adapter has taught it, a car's covariance is mostly the class's, which is loose so that evidence soon moves
- * it. With this share of its spread, the band holds about nine times in ten in `scripts/steadyAccuracy.js`.
+ * The model's own spread, times these, makes bands that hold nine times in ten. Until an adapter has taught it, that
+ * spread is mostly the class's, which is loose so that evidence soon moves it: 18 real cars, each left out in turn, ask
+ * for 0.55 to 0.65. A taught fit is too sure far beyond its speeds, since it knows no gears, as invented cars show.
  */
-const UNTAUGHT_DOUBT = 0.6;
+const DOUBTS = { untaught: 0.6, taught: 1.4 };
+/** From so many trips on, an average taken at its word prices real cars' steady speeds as well as its `unmixed` size. */
+const MIX_KNOWN_TRIPS = 5;
+
+const forSteadySpeeds = (car) =>
+  car.unmixed && car.recent.length < MIX_KNOWN_TRIPS ? scaleFit(car, car.unmixed) : car;
 
 /** What the model says of one speed, in L/100 km. `doubt` is its covariance times the terms. */
 const modelAt = (kmh, { coefficients, covariance, known }) => {
   const terms = scaled(steadyTerms(kmh), 100 / kmh);
   const lPer100 = dot(coefficients, terms);
-  const doubt = scaled(times(covariance, terms), known.tripCount ? 1 : UNTAUGHT_DOUBT ** 2);
+  const doubt = scaled(times(covariance, terms), DOUBTS[known.tripCount ? "taught" : "untaught"] ** 2);
   return { kmh, terms, lPer100, doubt, parts: scaled(steadyShares(kmh), lPer100) };
 };
 
@@ -47,15 +55,16 @@ const isAmong = (bins, kmh) =>
 const marginOf = (variance) => BAND_DEVIATIONS * Math.sqrt(Math.max(0, variance));
 
 /**
- * Carries what `fitCurve` gave on to any speed by the `car`'s model, as a Gaussian process that passes through each bin
+ * Carries what `fitCurve` gave on to any speed by the `learnt` car's model, as a Gaussian process that passes through each bin
  * driven on fuel. With the bins' offsets y from the model, their prior K and their errors E, and a speed's prior k
  * with them: weights w = K⁻¹·k, consumption = model + w·y, and covariance(a, b) = k(a, b) − wₐ·k_b + wₐᵀ·E·w_b.
  * With no bins, that is the model and its prior.
  * @returns {import("../../shapes/steady.js").FuelBySpeed}
  */
-export const carryCurve = ({ curve, covarianceOf }, car) => {
+export const carryCurve = ({ curve, covarianceOf }, learnt) => {
+  const car = forSteadySpeeds(learnt);
   const priorOf = priorFor(car);
-  const bins = curve.bins.filter((bin) => !bin.electric);
+  const bins = fuelBins(curve);
   const anchors = bins.map(({ kmh }) => modelAt(kmh, car));
   const offsets = bins.map(({ lPer100 }, i) => lPer100 - anchors[i].lPer100);
   const inverse = invert(symmetric(bins.length, (i, j) => priorOf(anchors[i], anchors[j])));
@@ -85,11 +94,7 @@ export const carryCurve = ({ curve, covarianceOf }, car) => {
       const [a, b] = [slowerKmh, fasterKmh].map(pointAt);
       const lPer100 = b.lPer100 - a.lPer100;
       const margin = marginOf(between(a, a) + between(b, b) - 2 * between(a, b));
-      return {
-        lPer100,
-        range: [lPer100 - margin, lPer100 + margin],
-        isMeasured: isAmong(bins, slowerKmh) && isAmong(bins, fasterKmh),
-      };
+      return { lPer100, range: [lPer100 - margin, lPer100 + margin] };
     },
   };
 };

@@ -1,6 +1,7 @@
 import { sum } from "d3-array";
 import { addTo, quadratic } from "../../../utils/matrix.js";
 import { ESTIMATE } from "../tanks.js";
+import { UNRECORDED_SPREADS } from "./unknowns.js";
 import { SURE } from "./weighEvidence.js";
 
 /**
@@ -9,6 +10,7 @@ import { SURE } from "./weighEvidence.js";
  * too few of those.
  * @property {Object<string, number>} corrections As a `Car` has them.
  * @property {{ factor: number, loads: number[] } | null} scaling Of estimates.
+ * @property {{ factor: number, loads: number[] }} [unmixed] The same without the driver's mix, where `scaling` holds that.
  * @property {number} [spread] What is unsure of the litres beyond the fit, since they rest on the driver's mix of driving.
  * @property {boolean} usesAverage It rests on the typed average.
  */
@@ -63,6 +65,18 @@ const scaleByAverages = ({ priors, sources, teacher }, { meanOf }, believed) => 
 };
 
 /**
+ * A steady speed is no part of anybody's mix of driving, so its factor leaves out the share of δ that is only doubt
+ * about that mix: ln factor = θ + δ × (δ's spread for a known mix / its spread)². With no trips that stays near the
+ * class, and each trip brings it nearer to the averages' word. It is as unsure as θ.
+ */
+const scaleUnmixed = ({ priors, sources, unrecordedSpread }, { meanOf }, believed) => {
+  const loads = priors.map((_, i) => Number(i === 0));
+  const kept = (UNRECORDED_SPREADS.car / unrecordedSpread) ** 2;
+  const withDelta = loads.map((load, i) => (i === sources.length ? kept : load));
+  return { factor: Math.exp(meanOf(withDelta, believed)), loads };
+};
+
+/**
  * The best basis that there is, from what `correctSources` found and the `believed` pieces of the `weighed` evidence.
  * @returns {Correcting}
  */
@@ -76,6 +90,9 @@ export const chooseCorrecting = (model, { bySource, weighed, believed, hasAverag
   if (!hasAverage && !believed.length) return UNCORRECTED;
   const scaling = scaleByAverages(model, weighed, believed);
   const corrections = ofEstimates.isSettled && !model.teacher ? { [ESTIMATE]: scaling.factor } : {};
-  const spread = model.teacher ? 0 : model.unrecordedSpread;
-  return { basis: "averages", corrections, scaling, spread, usesAverage: hasAverage };
+  const ofMix = !model.teacher && {
+    spread: model.unrecordedSpread,
+    unmixed: scaleUnmixed(model, weighed, believed),
+  };
+  return { basis: "averages", corrections, scaling, ...ofMix, usesAverage: hasAverage };
 };

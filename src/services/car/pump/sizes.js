@@ -8,7 +8,7 @@ import { stepsBetween } from "./steps.js";
  */
 export const readSizes = (weighed, { model, readings, correcting, believed, tanks }) => {
   const { places, usual } = model;
-  const { scaling, spread: ownSpread = 0 } = correcting;
+  const { scaling, unmixed, spread: ownSpread = 0 } = correcting;
   const { stands, meanOf, spreadOf } = weighed;
   const loadsBetween = (place, other) => model.loadsOn(stepsBetween(place, other));
   return {
@@ -25,14 +25,19 @@ export const readSizes = (weighed, { model, readings, correcting, believed, tank
 
     /**
      * An era's `size` as a multiple of the model's, with the `spread` of its logarithm. Where estimates are corrected,
-     * `scaling` is what `scaleFit` needs for both together.
+     * `scaling` is what `scaleFit` needs for both together, and `unmixed` is a `Car`'s.
      */
     of: (era) => {
       const loads = loadsBetween(places.inEra(era), places.home);
       const size = Math.exp(meanOf(loads, believed));
       if (!scaling) return { size, spread: Math.hypot(spreadOf(loads, RANGE_DEVIATIONS), ownSpread) };
-      const spread = Math.hypot(spreadOf(addTo(loads, scaling.loads), RANGE_DEVIATIONS), ownSpread);
-      return { size, scaling: { factor: size * scaling.factor, spread, terms: usual.terms } };
+      const spreadWith = (more) => spreadOf(addTo([...loads], more.loads), RANGE_DEVIATIONS);
+      const { terms } = usual;
+      return {
+        size,
+        scaling: { factor: size * scaling.factor, spread: Math.hypot(spreadWith(scaling), ownSpread), terms },
+        unmixed: unmixed && { factor: unmixed.factor / scaling.factor, spread: spreadWith(unmixed), terms },
+      };
     },
 
     /**
