@@ -12,6 +12,8 @@ const MOST_DECIMALS = { L: 2, gal: 3 };
 const MINUTES_FROM_S = 2 * secondsInMinute;
 /** In the driver's unit. */
 const TANK_STEP = 10;
+/** A range that reaches this many times as far to one side of 0 puts about four chances in five there. */
+const LOPSIDED = 3;
 
 /**
  * Two values in whole `step`s, whose `gap` is their true difference rounded. Rounding each alone could put the gap
@@ -63,15 +65,17 @@ const tankFigures = ({ speeds }, { distance, odometer }) => {
   return { each: speeds.map(({ tankKm }) => Math.round(tankKm / stepKm) * stepKm), text: odometer };
 };
 
-/** What the slower speed `does` to the fuel, and the `range` of that. Nothing is claimed of a range that reaches 0. */
+/** What the slower speed `does` to the fuel, and the `range` of that. Only a range that leaves out 0 is sure. */
 const verdictOf = ({ range: [low, high], gap, number, text }, costs) => {
   const amount = paragraph(text(gap), costs && `(${costs.text(costs.gap)})`);
+  const does = gap > 0 ? `saves about ${amount}` : `uses about ${amount} more`;
   const span = (from, to) => (from === to ? text(to) : `${number(from)} to ${text(to)}`);
-  if (low > 0) return { does: `saves about ${amount}`, range: `the saving is likely ${span(low, high)}` };
-  if (high < 0) return { does: `uses about ${amount} more`, range: `it is likely ${span(high, low)} more` };
+  if (low > 0) return { does, range: `the saving is likely ${span(low, high)}` };
+  if (high < 0) return { does, range: `it is likely ${span(high, low)} more` };
   const ends = [high && `save up to ${text(high)}`, low && `use up to ${text(low)} more`].filter(Boolean);
+  const isProbable = gap !== 0 && Math.max(high, -low) >= LOPSIDED * Math.min(high, -low);
   return {
-    does: "makes no clear difference to the fuel",
+    does: isProbable ? `probably ${does}` : "makes no clear difference to the fuel",
     range: ends.length ? `it could ${ends.join(", or ")}` : "the gap is too small to show",
   };
 };
@@ -108,6 +112,7 @@ export const wordPlan = (plan, format) => {
       .map(([label, { each, text }]) => ({ label, each: each.map((value) => text(value)) })),
     note: paragraph(
       "This is for a level road with no stops or wind.",
+      !rows["A full tank"] && "Add the tank's size to the vehicle to see how far it goes.",
       costs && `Fuel is priced at ${format.price(plan.pricePerL)}.`,
       costs &&
         fuels.range[0] > 0 &&
