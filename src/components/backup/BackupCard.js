@@ -15,7 +15,7 @@ const SAVE = canSaveBackups ? "Save a backup" : "Download a locked file";
 
 const sentenceOf = ({ backupFolder }) => {
   if (!canSaveBackups)
-    return "This browser cannot read a saved file back, so a download does not count here.";
+    return "This browser cannot check a download, so see for yourself that the file is saved.";
   return backupFolder?.name
     ? `It was saved in “${backupFolder.name}”.`
     : "A locked file, in a folder that you pick, saves your trips from a lost phone.";
