@@ -112,7 +112,7 @@ export const wordPlan = (plan, format) => {
       .map(([label, { each, text }]) => ({ label, each: each.map((value) => text(value)) })),
     note: paragraph(
       "This is for a level road with no stops or wind.",
-      !rows["A full tank"] && "Add the tank's size to the vehicle to see how far it goes.",
+      !rows["A full tank"] && "To see how far a tank goes, add its size to the vehicle.",
       costs && `Fuel is priced at ${format.price(plan.pricePerL)}.`,
       costs &&
         fuels.range[0] > 0 &&

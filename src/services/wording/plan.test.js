@@ -54,7 +54,7 @@ test("with no price and no tank size, it leaves them out", () => {
   expect(sentence).toBe("110 instead of 130 over 400 km saves about 4.3 L, and takes 34 min longer.");
   expect(rows.map(({ label }) => label)).toEqual(["Fuel", "Time"]);
   expect(note).not.toMatch(/priced|hour/);
-  expect(note).toMatch("Add the tank's size");
+  expect(note).toMatch("add its size to the vehicle");
 });
 
 test.each([

@@ -14,11 +14,12 @@ const NEAR_KMH = 2.5;
 /** How far the engine's, the tyres' and the air's part of the fuel each stray from the model's, as a share. */
 const PART_SPREAD = 0.08;
 /** The engine's part also wanders with the speed: by its gears, and far more by when a hybrid charges its battery. */
-const ENGINE_SPREADS = { geared: 0.2, hybrid: 0.5 };
+const ENGINE_SPREADS = { geared: 0.3, hybrid: 0.5 };
 /**
- * The model's own spread, times these, makes bands that hold nine times in ten. Until an adapter has taught it, that
- * spread is mostly the class's, which is loose so that evidence soon moves it: 18 real cars, each left out in turn, ask
- * for 0.55 to 0.65. A taught fit is too sure far beyond its speeds, since it knows no gears, as invented cars show.
+ * What the model's own spread is multiplied by. Until an adapter has taught it, that spread is mostly the class's, which
+ * is loose so that evidence soon moves it. A taught fit is too sure far beyond its speeds, since it knows no gears.
+ * With these and the spreads above, invented cars' savings hold about nine times in ten in `scripts/steadyAccuracy.js`.
+ * Real cars alone would ask for less.
  */
 const DOUBTS = { untaught: 0.6, taught: 1.4 };
 /** From so many trips on, an average taken at its word prices real cars' steady speeds as well as its `unmixed` size. */
