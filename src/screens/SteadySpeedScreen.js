@@ -4,6 +4,7 @@ import { FigureHeroCard } from "../components/FigureHeroCard.js";
 import { Page } from "../components/Page.js";
 import { FoldCard } from "../components/report/FoldCard.js";
 import { Notes } from "../components/report/Notes.js";
+import { SensorQuestion } from "../components/sensor/SensorQuestion.js";
 import { EmptyState, Loaded } from "../components/StateView.js";
 import { GearCard } from "../components/steady/GearCard.js";
 import { NoFuelCard } from "../components/steady/NoFuelCard.js";
@@ -34,6 +35,7 @@ const SpeedCosts = ({ loaded, journeyId }) => {
   const hasBest = curve.bestKmh !== null;
   return (
     <>
+      <SensorQuestion car={car} />
       <Lead loaded={loaded} />
       {!hasBest && !missingFuel ? <SteadyProgress curve={curve} /> : null}
       {bySpeed ? <PlanAndCurve loaded={loaded} journeyId={journeyId} /> : null}

@@ -149,6 +149,16 @@ test("the card of a known car with no adapter offers the estimate, which trips w
   await waitFor(() => expect(screen.queryByText(/Record a few trips/)).toBeNull());
 });
 
+test("a plan from a sensor in doubt stands under that question, and follows its answer", async () => {
+  await storeTrip(await addVehicle({ averageLPer100: 14 }), LONG);
+  await openCurve(/^Best steady speed: \d/);
+  const before = savedIn(await plan());
+  expect(screen.getByText("Which is right?")).toBeTruthy();
+  await press("My figure");
+  await waitFor(async () => expect(savedIn(await plan())).toBeGreaterThan(1.5 * before));
+  expect(screen.queryByText("Which is right?")).toBeNull();
+});
+
 test("a journey's page opens the plan on its fast part, without reading a sample", async () => {
   const vehicle = await addVehicle();
   // prettier-ignore
