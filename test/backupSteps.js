@@ -23,9 +23,15 @@ export const keepKey = async () => {
   return key;
 };
 
+/** Long work folds them, but work that ends before the screen is drawn again leaves them open. */
+export const openMoreOptions = async () => {
+  const { props } = await screen.findByRole("button", { name: "More options" });
+  if (!props.accessibilityState.expanded) await press("More options");
+};
+
 /** Opens the sheet of Share a file, and picks `kind` there. */
 export const askToShare = async (kind) => {
-  await press("More options");
+  await openMoreOptions();
   await press("Share a file");
   if (kind) await press(kind, "radio");
 };

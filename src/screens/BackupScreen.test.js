@@ -6,6 +6,7 @@ import {
   importBackup,
   keepKey,
   openBackup,
+  openMoreOptions,
   shareAs,
   waitUntilGone,
 } from "../../test/backupSteps.js";
@@ -128,7 +129,7 @@ describe.each(SYSTEMS)("on %s", (system) => {
     await screen.findByText(
       "Added 1 trip and 1 vehicle. This phone now locks its backups with the same key.",
     );
-    await press("More options");
+    await openMoreOptions();
     await press("Show my key");
     expect(await findShownKey()).toBe(key);
   });
@@ -160,7 +161,7 @@ test("a shared file is locked unless the driver says otherwise, each time", asyn
 
 test("a backup without routes needs no key, and one in another folder leaves the first as it is", async () => {
   const { folder } = await openWithTrip();
-  await press("More options");
+  await openMoreOptions();
   await press("Save unlocked, or without routes");
   await press("No routes", "radio");
   await press("Save");
@@ -169,7 +170,7 @@ test("a backup without routes needs no key, and one in another folder leaves the
   expect([text.includes("To the clinic"), text.includes(" lat,")]).toEqual([true, false]);
 
   const other = driversFolder();
-  await press("More options");
+  await openMoreOptions();
   await press("Save in another folder");
   await keepKey();
   await screen.findByText(/^The locked file holds 1 trip\./);
@@ -219,7 +220,7 @@ test("a keychain that will not take the key says so in the sheet, and nothing is
 test("a phone that has lost its key says so, and has a new one kept before the next backup", async () => {
   const { vehicle, folder, key } = await saveFirstBackup("android");
   fakeStore.keychain.delete("backupKey");
-  await press("More options");
+  await openMoreOptions();
   await press("Show my key");
   await screen.findByText(/does not have the key any more/);
   await press("Back");
