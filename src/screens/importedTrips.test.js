@@ -1,4 +1,5 @@
 import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, renderAsync, screen } from "@testing-library/react-native";
 import * as fc from "fast-check";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -20,6 +21,7 @@ const SAMPLED_EDITS = 25;
 const TRIP_LINE = 2;
 const SCREENS = [TripReportScreen, SteadySpeedScreen, RouteMapScreen, AiPayloadScreen, AiReportScreen];
 const WORDS = ["phone", "adapter", "hybrid", "fuel", "interrupted"];
+const Stack = createNativeStackNavigator();
 
 const wrongValuesFor = (value) => {
   if (typeof value === "number") return [0, -1, 1e9];
@@ -39,13 +41,20 @@ const editsOf = (value, path = []) => [
 const showEverywhere = async () => {
   const [trip] = await loadPage(storage);
   const route = { params: { tripId: trip.id, vehicleId: trip.vehicleId } };
+  const All = () => (
+    <>
+      <TripCard trip={trip} />
+      {SCREENS.map((Screen, i) => (
+        <Screen key={i} route={route} />
+      ))}
+    </>
+  );
   await renderAsync(
     <GestureHandlerRootView>
       <NavigationContainer>
-        <TripCard trip={trip} />
-        {SCREENS.map((Screen, i) => (
-          <Screen key={i} route={route} />
-        ))}
+        <Stack.Navigator>
+          <Stack.Screen name="All" component={All} />
+        </Stack.Navigator>
       </NavigationContainer>
     </GestureHandlerRootView>,
   );
