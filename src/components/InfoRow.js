@@ -3,6 +3,7 @@ import { SPACE } from "../constants/theme.js";
 import { AppText } from "./AppText.js";
 import { Card } from "./Card.js";
 import { Icon, RowBadge } from "./Icon.js";
+import { Touchable } from "./Touchable.js";
 
 /** An icon, a title and a detail at the left, and `children` at the right. */
 export const InfoRow = ({ icon, tone, title, detail, children }) => (
@@ -14,6 +15,15 @@ export const InfoRow = ({ icon, tone, title, detail, children }) => (
     </View>
     {children}
   </View>
+);
+
+/** An `InfoRow` inside a card that leads on. `label` is what a screen reader says. */
+export const LinkRow = ({ title, label = title, onPress, ...row }) => (
+  <Touchable aria-label={label} onPress={onPress}>
+    <InfoRow title={title} {...row}>
+      <Icon name="chevron-right" tone="secondary" />
+    </InfoRow>
+  </Touchable>
 );
 
 /** A list's row: an `InfoRow` on its own card. Without `children`, one that can be tapped shows a chevron. */

@@ -6,24 +6,14 @@ import { exportEverything } from "../../services/runtime/transfer.js";
 import { usePreferenceStore } from "../../stores/preferenceStore.js";
 import { Button } from "../Button.js";
 import { ErrorCallout } from "../Callout.js";
-import { Icon } from "../Icon.js";
-import { InfoRow } from "../InfoRow.js";
+import { LinkRow } from "../InfoRow.js";
 import { FoldCard } from "../report/FoldCard.js";
 import { SheetModal } from "../SheetModal.js";
-import { Touchable } from "../Touchable.js";
 import { FileChoice } from "./FileChoice.js";
 import { KeyGate } from "./KeyGate.js";
 import { KeyView } from "./KeyView.js";
 
 const KEY_IS_GONE = "This phone does not have the key any more. Locked files open only with your own copy.";
-
-const Option = ({ icon, title, onPress }) => (
-  <Touchable aria-label={title} onPress={onPress}>
-    <InfoRow icon={icon} title={title}>
-      <Icon name="chevron-right" tone="secondary" />
-    </InfoRow>
-  </Touchable>
-);
 
 const ShowKey = () => {
   const [shown, setShown] = useState(null);
@@ -35,7 +25,7 @@ const ShowKey = () => {
   const close = () => setShown({ ...shown, visible: false });
   return (
     <>
-      <Option icon="key-outline" title="Show my key" onPress={show.run} />
+      <LinkRow icon="key-outline" title="Show my key" onPress={show.run} />
       <ErrorCallout error={show.error} />
       {shown ? (
         <SheetModal visible={shown.visible} title="Your backup key" onClose={close}>
@@ -55,7 +45,7 @@ export const MoreOptionsCard = () => {
       {backupFolder ? (
         <KeyGate>
           {(withKey) => (
-            <Option
+            <LinkRow
               icon="folder-swap-outline"
               title="Save in another folder"
               onPress={() => withKey(() => saveBackup({ inOtherFolder: true }))}
@@ -65,7 +55,7 @@ export const MoreOptionsCard = () => {
       ) : null}
       {canSaveBackups ? (
         <FileChoice title="Which kind of backup?" confirmTitle="Save" write={saveBackup}>
-          {(ask) => <Option icon="tune-variant" title="Save unlocked, or without routes" onPress={ask} />}
+          {(ask) => <LinkRow icon="tune-variant" title="Save unlocked, or without routes" onPress={ask} />}
         </FileChoice>
       ) : null}
       <FileChoice
@@ -74,7 +64,7 @@ export const MoreOptionsCard = () => {
         confirmTitle="Share"
         write={exportEverything}
       >
-        {(ask) => <Option icon="export-variant" title="Share a file" onPress={ask} />}
+        {(ask) => <LinkRow icon="export-variant" title="Share a file" onPress={ask} />}
       </FileChoice>
     </FoldCard>
   );

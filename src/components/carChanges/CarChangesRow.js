@@ -1,8 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { latestEffectInWords } from "../../services/wording/carChanges.js";
-import { Icon } from "../Icon.js";
-import { InfoRow } from "../InfoRow.js";
-import { Touchable } from "../Touchable.js";
+import { LinkRow } from "../InfoRow.js";
 import { lookOf } from "./effectLook.js";
 
 const TITLE = "Changes to the car";
@@ -18,13 +16,12 @@ export const CarChangesRow = ({
   const untold = effects ? "None marked" : error ? "Could not be loaded" : "…";
   const detail = latest ? latestEffectInWords(latest) : untold;
   return (
-    <Touchable
-      aria-label={`${TITLE}: ${detail}`}
+    <LinkRow
+      {...lookOf(latest)}
+      title={TITLE}
+      detail={detail}
+      label={`${TITLE}: ${detail}`}
       onPress={guard(() => navigation.navigate("CarChanges", { vehicleId }))}
-    >
-      <InfoRow {...lookOf(latest)} title={TITLE} detail={detail}>
-        <Icon name="chevron-right" tone="secondary" />
-      </InfoRow>
-    </Touchable>
+    />
   );
 };

@@ -6,10 +6,8 @@ import { useStored } from "../../hooks/useStored.js";
 import { AppText } from "../AppText.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
-import { Icon } from "../Icon.js";
-import { InfoRow } from "../InfoRow.js";
+import { LinkRow } from "../InfoRow.js";
 import { Loaded } from "../StateView.js";
-import { Touchable } from "../Touchable.js";
 import { whenOf } from "../trips/tripWords.js";
 
 const FIRST_ROWS = 3;
@@ -23,19 +21,14 @@ const TripRows = ({ after, limit }) => {
   const page = useStored(useCallback(({ trips }) => trips.page({ after, limit: limit + 1 }), [after, limit]));
 
   const rowOf = (trip) => (
-    <Touchable
+    <LinkRow
       key={trip.id}
-      aria-label={`What would be sent for ${titleOf(trip)}, ${whenOf(trip, format)}`}
+      icon="text-box-search-outline"
+      title={titleOf(trip)}
+      detail={`${whenOf(trip, format)} · ${format.distance(trip.distanceKm)}`}
+      label={`What would be sent for ${titleOf(trip)}, ${whenOf(trip, format)}`}
       onPress={() => navigation.navigate("AiPayload", { tripId: trip.id })}
-    >
-      <InfoRow
-        icon="text-box-search-outline"
-        title={titleOf(trip)}
-        detail={`${whenOf(trip, format)} · ${format.distance(trip.distanceKm)}`}
-      >
-        <Icon name="chevron-right" tone="secondary" />
-      </InfoRow>
-    </Touchable>
+    />
   );
 
   return (

@@ -3,10 +3,8 @@ import { setPreferences, usePreferenceStore } from "../../stores/preferenceStore
 import { CURRENCY_CODES, currencyOf } from "../../utils/regions.js";
 import { Button } from "../Button.js";
 import { PickerField } from "../Field.js";
-import { Icon } from "../Icon.js";
-import { InfoRow } from "../InfoRow.js";
+import { LinkRow } from "../InfoRow.js";
 import { SheetModal } from "../SheetModal.js";
-import { Touchable } from "../Touchable.js";
 
 const labelOf = (code) => `${code} · ${currencyOf(code).name}`;
 const OPTIONS = CURRENCY_CODES.map((code) => ({ value: code, label: labelOf(code) }));
@@ -18,11 +16,12 @@ export const CurrencyRow = () => {
   const close = () => setChoosing(false);
   return (
     <>
-      <Touchable aria-label={`Currency: ${labelOf(currency)}`} onPress={() => setChoosing(true)}>
-        <InfoRow title="Currency" detail={labelOf(currency)}>
-          <Icon name="chevron-right" tone="secondary" />
-        </InfoRow>
-      </Touchable>
+      <LinkRow
+        title="Currency"
+        detail={labelOf(currency)}
+        label={`Currency: ${labelOf(currency)}`}
+        onPress={() => setChoosing(true)}
+      />
       <SheetModal visible={choosing} title="What do you pay in?" onClose={close}>
         <PickerField
           label="Currency"

@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useFormat } from "../../hooks/useFormat.js";
 import { bestSpeedInBrief } from "../../services/wording/steady.js";
-import { Icon } from "../Icon.js";
-import { InfoRow } from "../InfoRow.js";
-import { Touchable } from "../Touchable.js";
+import { LinkRow } from "../InfoRow.js";
 
 /** A row that gives the car's answer, or else the `detail`, and opens its screen. `from` is the result of `useVehicleCurve`. */
 export const CurveLink = ({
@@ -17,18 +15,13 @@ export const CurveLink = ({
   const format = useFormat();
   const answer = detail ?? (data ? bestSpeedInBrief(data, format) : error ? "Could not be loaded" : "…");
   return (
-    <Touchable
-      aria-label={`${title}: ${answer}`}
+    <LinkRow
+      icon="speedometer"
+      tone={data?.curve.bestKmh ? "good" : "secondary"}
+      title={title}
+      detail={answer}
+      label={`${title}: ${answer}`}
       onPress={guard(() => navigation.navigate("SteadySpeed", { vehicleId }))}
-    >
-      <InfoRow
-        icon="speedometer"
-        tone={data?.curve.bestKmh ? "good" : "secondary"}
-        title={title}
-        detail={answer}
-      >
-        <Icon name="chevron-right" tone="secondary" />
-      </InfoRow>
-    </Touchable>
+    />
   );
 };

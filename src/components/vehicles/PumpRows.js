@@ -6,10 +6,8 @@ import { awaitsAnswer } from "../../services/analysis/standing.js";
 import { loadCar } from "../../services/trips/loadCar.js";
 import { knownInWords } from "../../services/wording/pump.js";
 import { ErrorCallout } from "../Callout.js";
-import { Icon } from "../Icon.js";
-import { InfoRow } from "../InfoRow.js";
+import { InfoRow, LinkRow } from "../InfoRow.js";
 import { SensorRow } from "../sensor/SensorQuestion.js";
-import { Touchable } from "../Touchable.js";
 
 const KNOWN_TONES = { class: "secondary", learning: "accentText", known: "good" };
 
@@ -18,13 +16,7 @@ const KnownRow = ({ known, onAsk }) => {
   const { title, text } = knownInWords(known, useFormat());
   const row = { icon: "school-outline", tone: KNOWN_TONES[known.level], title, detail: text };
   if (known.next !== "average") return <InfoRow {...row} />;
-  return (
-    <Touchable aria-label={`${title}. ${text}`} onPress={onAsk}>
-      <InfoRow {...row}>
-        <Icon name="chevron-right" tone="secondary" />
-      </InfoRow>
-    </Touchable>
-  );
+  return <LinkRow {...row} label={`${title}. ${text}`} onPress={onAsk} />;
 };
 
 /** A vehicle's way to its fill-ups, and how well its fuel use is known. `guard` wraps the press handler. */
@@ -48,16 +40,14 @@ export const PumpRows = ({ vehicleId, guard = (onPress) => onPress }) => {
   const detail = isAsking ? "A question waits for your answer" : lastOn;
   return (
     <>
-      <Touchable aria-label={`Fill-ups: ${detail}`} onPress={open("FillUps")}>
-        <InfoRow
-          icon="gas-station"
-          tone={isAsking ? "warning" : last ? undefined : "secondary"}
-          title="Fill-ups"
-          detail={detail}
-        >
-          <Icon name="chevron-right" tone="secondary" />
-        </InfoRow>
-      </Touchable>
+      <LinkRow
+        icon="gas-station"
+        tone={isAsking ? "warning" : last ? undefined : "secondary"}
+        title="Fill-ups"
+        detail={detail}
+        label={`Fill-ups: ${detail}`}
+        onPress={open("FillUps")}
+      />
       {car && !isInDoubt ? <KnownRow known={car.known} onAsk={open("VehicleForm")} /> : null}
       {large?.by === "average" ? <SensorRow large={large} guard={guard} /> : null}
       <ErrorCallout title="Its fuel use could not be loaded" error={error} />
