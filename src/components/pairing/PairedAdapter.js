@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { fuelOutlook, listReadings } from "../../services/obd/describeCar.js";
@@ -8,7 +7,7 @@ import { AppText } from "../AppText.js";
 import { Button } from "../Button.js";
 import { Callout } from "../Callout.js";
 import { Card } from "../Card.js";
-import { ConfirmModal } from "../ConfirmModal.js";
+import { ConfirmButton } from "../ConfirmButton.js";
 import { Icon, IconBadge } from "../Icon.js";
 import { FuelQuestion } from "../vehicles/FuelQuestion.js";
 import { EngineSizeCard } from "./EngineSizeCard.js";
@@ -33,7 +32,6 @@ const ReadingsCard = ({ vehicle }) => (
 
 /** `namedFuelType` is what the car said as it was paired, if that was just now. */
 export const PairedAdapter = ({ vehicle, namedFuelType, onSearch, onUnpaired }) => {
-  const [isAsking, setAsking] = useState(false);
   const { kind, quality, title, message } = fuelOutlook(vehicle);
   const unpair = async () => {
     await storage.vehicles.update(vehicle.id, { adapterId: null, supportedPids: [] });
@@ -59,15 +57,14 @@ export const PairedAdapter = ({ vehicle, namedFuelType, onSearch, onUnpaired }) 
       {kind === "needsDisplacement" ? <EngineSizeCard vehicle={vehicle} /> : null}
       <ReadingsCard vehicle={vehicle} />
       <Button title="Pair another adapter" kind="secondary" onPress={onSearch} />
-      <Button title="Unpair" kind="caution" onPress={() => setAsking(true)} />
-      <ConfirmModal
-        visible={isAsking}
-        title="Unpair this adapter?"
+      <ConfirmButton
+        title="Unpair"
+        kind="caution"
+        question="Unpair this adapter?"
         message="New trips will be recorded with the phone alone. Earlier trips keep their figures."
         confirmTitle="Unpair adapter"
         destructive
         onConfirm={unpair}
-        onClose={() => setAsking(false)}
       />
     </>
   );

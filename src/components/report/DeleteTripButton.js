@@ -1,15 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { titleOf } from "../../constants/tripTitles.js";
 import { storage } from "../../services/runtime/storage.js";
 import { tidyDemo } from "../../services/runtime/demo.js";
 import { announce } from "../../stores/noticeStore.js";
-import { Button } from "../Button.js";
-import { ConfirmModal } from "../ConfirmModal.js";
+import { ConfirmButton } from "../ConfirmButton.js";
 
 export const DeleteTripButton = ({ trip }) => {
   const navigation = useNavigation();
-  const [asking, setAsking] = useState(false);
   const remove = async () => {
     await storage.trips.remove(trip.id);
     navigation.goBack();
@@ -17,17 +14,15 @@ export const DeleteTripButton = ({ trip }) => {
     if (trip.demo) await tidyDemo();
   };
   return (
-    <>
-      <Button title="Delete trip" icon="trash-can-outline" kind="caution" onPress={() => setAsking(true)} />
-      <ConfirmModal
-        visible={asking}
-        title="Delete this trip?"
-        message={`“${titleOf(trip)}”, its route and its reports are erased from this phone. This cannot be undone.`}
-        confirmTitle="Delete"
-        destructive
-        onConfirm={remove}
-        onClose={() => setAsking(false)}
-      />
-    </>
+    <ConfirmButton
+      title="Delete trip"
+      icon="trash-can-outline"
+      kind="caution"
+      question="Delete this trip?"
+      message={`“${titleOf(trip)}”, its route and its reports are erased from this phone. This cannot be undone.`}
+      confirmTitle="Delete"
+      destructive
+      onConfirm={remove}
+    />
   );
 };

@@ -1,11 +1,9 @@
-import { useState } from "react";
 import { useVehicles } from "../../hooks/useVehicles.js";
 import { renewLink, startLinkFor } from "../../services/runtime/startLink.js";
 import { usePreferenceStore } from "../../stores/preferenceStore.js";
 import { AppText } from "../AppText.js";
-import { Button } from "../Button.js";
 import { Card } from "../Card.js";
-import { ConfirmModal } from "../ConfirmModal.js";
+import { ConfirmButton } from "../ConfirmButton.js";
 import { CopyButton } from "../CopyButton.js";
 import { Loaded } from "../StateView.js";
 
@@ -21,25 +19,21 @@ const Links = ({ vehicles }) => {
   ));
 };
 
-export const VehicleLinksCard = () => {
-  const [isAsking, setAsking] = useState(false);
-  return (
-    <Card>
-      <Loaded from={useVehicles()}>
-        {(vehicles) => <Links vehicles={vehicles.filter(({ archived }) => !archived)} />}
-      </Loaded>
-      <AppText variant="secondary">
-        A link holds a secret, so that no web page can start a trip. Renew it if someone else has seen it.
-      </AppText>
-      <Button title="Renew the secret" kind="plain" onPress={() => setAsking(true)} />
-      <ConfirmModal
-        visible={isAsking}
-        title="Renew the secret?"
-        message="The links that you have copied stop starting trips. Paste the new ones into your automations."
-        confirmTitle="Renew"
-        onConfirm={renewLink}
-        onClose={() => setAsking(false)}
-      />
-    </Card>
-  );
-};
+export const VehicleLinksCard = () => (
+  <Card>
+    <Loaded from={useVehicles()}>
+      {(vehicles) => <Links vehicles={vehicles.filter(({ archived }) => !archived)} />}
+    </Loaded>
+    <AppText variant="secondary">
+      A link holds a secret, so that no web page can start a trip. Renew it if someone else has seen it.
+    </AppText>
+    <ConfirmButton
+      title="Renew the secret"
+      kind="plain"
+      question="Renew the secret?"
+      message="The links that you have copied stop starting trips. Paste the new ones into your automations."
+      confirmTitle="Renew"
+      onConfirm={renewLink}
+    />
+  </Card>
+);
