@@ -2,11 +2,11 @@ import { BackupCard } from "../components/backup/BackupCard.js";
 import { KeyQuestionCard } from "../components/backup/KeyQuestionCard.js";
 import { MoreOptionsCard } from "../components/backup/MoreOptionsCard.js";
 import { Page } from "../components/Page.js";
-import { useTransferStore } from "../stores/transferStore.js";
+import { isRunning, useTransferStore } from "../stores/transferStore.js";
 
 export const BackupScreen = () => {
   const keyQuestion = useTransferStore((transfer) => transfer.keyQuestion);
-  const isBusy = useTransferStore(({ share }) => share !== undefined);
+  const isBusy = useTransferStore(isRunning);
   return (
     <Page title="Backup and import" back>
       {keyQuestion ? <KeyQuestionCard question={keyQuestion} /> : <BackupCard />}

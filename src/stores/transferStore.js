@@ -20,7 +20,9 @@ export const useTransferStore = create(() => ({}));
 
 export const setTransfer = (state) => useTransferStore.setState(state, true);
 
-export const isTransferring = () => useTransferStore.getState().share !== undefined;
+export const isRunning = ({ share }) => share !== undefined;
+
+export const isTransferring = () => isRunning(useTransferStore.getState());
 
 export const forgetTransferOutcome = () => {
   if (!isTransferring()) setTransfer({});

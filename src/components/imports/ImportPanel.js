@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { SPACE } from "../../constants/theme.js";
 import { importDrives } from "../../services/runtime/importDrives.js";
 import { usePreferenceStore } from "../../stores/preferenceStore.js";
-import { useTransferStore } from "../../stores/transferStore.js";
+import { isRunning, useTransferStore } from "../../stores/transferStore.js";
 import { AppText } from "../AppText.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
@@ -44,7 +44,7 @@ export const ImportPanel = ({ vehicles, fillUpsOf }) => {
         vehicles={vehicles}
         chosen={vehicle}
         onChoose={setChosenId}
-        disabled={share !== undefined}
+        disabled={isRunning({ share })}
       />
       {waiting ? <ListReview key={lists.length} {...waiting} vehicle={vehicle} onDone={finishList} /> : null}
       {/* It is hidden and not removed, since the status forgets the import when it goes. */}

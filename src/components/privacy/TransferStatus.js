@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useSpokenOnIos } from "../../hooks/useSpokenOnIos.js";
 import { stopTransfer } from "../../services/runtime/transfer.js";
-import { forgetTransferOutcome, useTransferStore } from "../../stores/transferStore.js";
+import { forgetTransferOutcome, isRunning, useTransferStore } from "../../stores/transferStore.js";
 import { AppText } from "../AppText.js";
 import { Button } from "../Button.js";
 import { Callout } from "../Callout.js";
@@ -22,7 +22,7 @@ export const TransferStatus = ({ children }) => {
   const outcome = outcomeOf(transfer, format);
   // A failure announces itself.
   useSpokenOnIos(outcome?.tone !== "danger" && outcome?.title);
-  if (share !== undefined) {
+  if (isRunning(transfer)) {
     return (
       <>
         <AppText variant="strong">{`${DOING[task]}… ${Math.floor(share * 100)}%`}</AppText>

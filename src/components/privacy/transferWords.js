@@ -1,11 +1,10 @@
 import { lossInWords } from "../../services/storage/transfer/losses.js";
+import { paragraph } from "../../services/wording/amounts.js";
 import { importSummary, mergeRemarks } from "../../services/wording/imports.js";
 import { explainError } from "../../utils/errors.js";
 import { countOf } from "../../utils/format.js";
 
 const MAX_NAMED_TRIPS = 5;
-
-const sentences = (...each) => each.filter(Boolean).join(" ");
 
 const currencyInWords = ({ currency, hasTakenCurrency, pricesLeftOut }) => {
   if (hasTakenCurrency) return `Your currency is now ${currency}, as in the export.`;
@@ -22,7 +21,7 @@ const addedInWords = ({ trips, vehicles, fillUps, carChanges, ...rest }) => {
     fillUps && countOf(fillUps, "fill-up"),
     carChanges && countOf(carChanges, "marked change"),
   ];
-  return sentences(
+  return paragraph(
     `Added ${counts.filter(Boolean).join(", ")} and ${countOf(vehicles, "vehicle")}.`,
     ...mergeRemarks(rest, "trip"),
     currencyInWords(rest),
@@ -38,26 +37,26 @@ const importOutcome = ({ added, hasAdoptedKey, stopped, error }) => {
   if (!stopped && !error) {
     const aboutKey = ABOUT_TYPED_KEY[hasAdoptedKey];
     return (
-      added && { tone: "good", title: "Import finished", message: sentences(addedInWords(added), aboutKey) }
+      added && { tone: "good", title: "Import finished", message: paragraph(addedInWords(added), aboutKey) }
     );
   }
   const soFar = added ? addedInWords(added) : "Nothing was added.";
   const carryOn = (added || stopped) && "Import the same file again to finish.";
   return stopped
-    ? { tone: "accentText", title: "Import stopped", message: sentences(soFar, carryOn) }
+    ? { tone: "accentText", title: "Import stopped", message: paragraph(soFar, carryOn) }
     : {
         tone: "danger",
         title: "The import did not go through",
-        message: sentences(explainError(error), soFar, carryOn),
+        message: paragraph(explainError(error), soFar, carryOn),
       };
 };
 
 const drivesOutcome = ({ added, stopped, error }, format) => {
   const soFar = importSummary(added ?? [], format);
   const carryOn = "Choose the same files again to finish.";
-  if (stopped) return { tone: "accentText", title: "Import stopped", message: sentences(soFar, carryOn) };
+  if (stopped) return { tone: "accentText", title: "Import stopped", message: paragraph(soFar, carryOn) };
   if (error) {
-    const message = sentences(explainError(error), soFar, carryOn);
+    const message = paragraph(explainError(error), soFar, carryOn);
     return { tone: "danger", title: "The import did not go through", message };
   }
   return (
@@ -80,12 +79,12 @@ const EXPORT_WORDS = { done: "Export made", notDone: "Nothing was shared" };
 const fileOutcome =
   ({ done, notDone, afterDone, afterNotDone }) =>
   ({ saved, stopped, error }, format) => {
-    if (stopped) return { title: notDone, message: sentences("You stopped it.", afterNotDone) };
+    if (stopped) return { title: notDone, message: paragraph("You stopped it.", afterNotDone) };
     if (error)
-      return { tone: "danger", title: notDone, message: sentences(explainError(error), afterNotDone) };
+      return { tone: "danger", title: notDone, message: paragraph(explainError(error), afterNotDone) };
     if (!saved) return null;
     const holds = `The ${saved.isLocked ? "locked" : "unlocked"} file holds ${countOf(saved.trips, "trip")}.`;
-    if (saved.losses.length === 0) return { tone: "good", title: done, message: sentences(holds, afterDone) };
+    if (saved.losses.length === 0) return { tone: "good", title: done, message: paragraph(holds, afterDone) };
     const unnamed = saved.losses.length - MAX_NAMED_TRIPS;
     const named = saved.losses.slice(0, MAX_NAMED_TRIPS).map((loss) => lossInWords(loss, format));
     return {
