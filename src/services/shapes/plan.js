@@ -17,7 +17,6 @@
 
 /**
  * @typedef {object} PlanSources What a plan is made from, beside a `LoadedCurve`. `loadPlan` gives both as one.
- * @property {import("./car.js").Car} car
  * @property {import("./journey.js").JourneyInBrief[]} journeys Those that have a `fastPart`.
  */
 

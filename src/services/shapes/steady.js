@@ -53,6 +53,7 @@
 /**
  * @typedef {object} LoadedCurve All that is known of one vehicle's steady speeds. `loadCurve` makes it.
  * @property {object} vehicle
+ * @property {import("./car.js").Car} car
  * @property {SteadyCurve} curve Over all its trips, true to the pump.
  * @property {FuelBySpeed | null} bySpeed Null while only the class is known.
  * @property {SpeedFuel[]} estimate `bySpeed` at every 5 km/h from 50 to 150. Empty without it.

@@ -21,6 +21,7 @@ export const loadCurve = async (storage, vehicleId) => {
   const isEmpty = !curve.bins.length && !curve.thinBins.length;
   return {
     vehicle,
+    car,
     curve,
     bySpeed,
     estimate: bySpeed ? ESTIMATE_KMH.map(bySpeed.at) : [],

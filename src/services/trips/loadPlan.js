@@ -1,4 +1,3 @@
-import { loadCar } from "./loadCar.js";
 import { loadCurve } from "./loadCurve.js";
 import { loadJourneys } from "./loadJourney.js";
 
@@ -8,8 +7,8 @@ import { loadJourneys } from "./loadJourney.js";
  * @returns {Promise<(import("../shapes/steady.js").LoadedCurve & import("../shapes/plan.js").PlanSources) | null>}
  */
 export const loadPlan = async (storage, vehicleId, journeyId) => {
-  const [loaded, car] = [await loadCurve(storage, vehicleId), await loadCar(storage, vehicleId)];
-  if (!loaded || !car) return null;
+  const loaded = await loadCurve(storage, vehicleId);
+  if (!loaded) return null;
   const journeys = loaded.bySpeed ? await loadJourneys(storage, vehicleId, journeyId) : [];
-  return { ...loaded, car, journeys: journeys.filter(({ fastPart }) => fastPart) };
+  return { ...loaded, journeys: journeys.filter(({ fastPart }) => fastPart) };
 };
