@@ -1,3 +1,4 @@
+import { memoryFile } from "../scripts/lib/memoryFile.js";
 import { SECTION_TITLES } from "../src/services/aiReport/reply.js";
 import { exportData } from "../src/services/storage/transfer/exportData.js";
 import { addToChecksum } from "../src/services/storage/transfer/exportFormat.js";
@@ -9,10 +10,7 @@ export const exportText = async (storage, options) => {
 };
 
 /** Text or bytes as the file that `importData` reads. */
-export const asFile = (content) => {
-  const bytes = Buffer.from(content);
-  return { size: bytes.length, readBytes: async (offset, length) => bytes.subarray(offset, offset + length) };
-};
+export const asFile = (content) => memoryFile(Buffer.from(content));
 
 /** An export after `edit(records)`, with a checksum that agrees, as a faulty program would write it. */
 export const rewritten = (text, edit) => {

@@ -2,14 +2,10 @@ import { loadAge } from "../../src/services/storage/locking/loadAge.js";
 import { locked } from "../../src/services/storage/locking/locked.js";
 import { makeKey, readKey } from "../../src/services/storage/locking/key.js";
 import { unlocked } from "../../src/services/storage/locking/unlocked.js";
+import { memoryFile } from "../lib/memoryFile.js";
 
 const PIECE = Uint8Array.from({ length: 100_000 }, (_, place) => place % 251);
 const PIECES_IN_MB = 10;
-
-const fileOf = (bytes) => ({
-  size: bytes.length,
-  readBytes: async (offset, length) => bytes.subarray(offset, offset + length),
-});
 
 const bytesOf = async (fill) => {
   const pieces = [];
@@ -28,14 +24,14 @@ const fillWith = (count) => async (write) => {
 };
 
 const readAll = async (bytes, key) => {
-  const file = await unlocked(fileOf(bytes), key);
+  const file = await unlocked(memoryFile(bytes), key);
   return file.readBytes(0, file.size);
 };
 
 /** What `fill` writes, locked with a new key and opened again. */
 export const throughLock = async (fill) => {
   const key = makeKey();
-  return unlocked(fileOf(await bytesOf(locked(key, fill))), key);
+  return unlocked(memoryFile(await bytesOf(locked(key, fill))), key);
 };
 
 /** Locks a megabyte for another engine to open, and times that, its opening and the library's first loading. */

@@ -2,6 +2,7 @@
 // `(rows, wallMs)`, where `wallMs` is the clock's reading at second 0 as if it were UTC, and gives `{ name, text }`.
 import { KMH_PER_MS } from "../../src/constants/physics.js";
 import { KM_PER_MILE, METRES_PER_FOOT } from "../../src/utils/units.js";
+import { memoryFile } from "./memoryFile.js";
 
 /** Where the Torque and GPX logs were driven. */
 export const LOGGED_UTC_OFFSET_MIN = 120;
@@ -144,6 +145,5 @@ export const LOOK_ALIKES = { torque, carScannerLong, carScannerWide, obdFusionSe
 /** A text as the phone's picker hands it over. */
 export const chosenFile = ({ name, text, savedMs = Date.UTC(2026, 0, 20) }) => {
   const bytes = new TextEncoder().encode(text);
-  const readBytes = async (offset, length) => bytes.subarray(offset, offset + length);
-  return { name, savedMs, open: (read) => read({ name, size: bytes.length, readBytes }) };
+  return { name, savedMs, open: (read) => read({ name, ...memoryFile(bytes) }) };
 };

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { blobOf } from "./blobOf.web.js";
+import { blobOf, readBlob } from "./blobs.web.js";
 
 const DOWNLOAD_START_MS = 60_000;
 
@@ -22,8 +22,7 @@ export const readChosenFiles = async (take, { multiple = true } = {}) => {
   return take(
     assets.map(({ file, uri }) => {
       URL.revokeObjectURL(uri);
-      const readBytes = async (offset, length) =>
-        new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
+      const readBytes = (offset, length) => readBlob(file, offset, length);
       return {
         name: file.name,
         savedMs: file.lastModified,

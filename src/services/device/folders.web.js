@@ -1,4 +1,4 @@
-import { blobOf } from "./blobOf.web.js";
+import { blobOf, readBlob } from "./blobs.web.js";
 
 const PIECE_BYTES = 2 ** 20;
 
@@ -15,8 +15,7 @@ export const writeDraft = async (_name, fill) => {
   return { draft: blob, answer };
 };
 
-const pieceOf = async (blob, offset) =>
-  new Uint8Array(await blob.slice(offset, offset + PIECE_BYTES).arrayBuffer());
+const pieceOf = (blob, offset) => readBlob(blob, offset, PIECE_BYTES);
 
 const readsBackAs = async (handle, draft, onProgress) => {
   const file = await handle.getFile();

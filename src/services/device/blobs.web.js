@@ -4,3 +4,6 @@ export const blobOf = async (fill, type) => {
   const answer = await fill((bytes) => pieces.push(new Blob([bytes])));
   return { blob: new Blob(pieces, { type }), answer };
 };
+
+export const readBlob = async (blob, offset, length) =>
+  new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
